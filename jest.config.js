@@ -1,0 +1,26 @@
+// Workers inherit the time zone, so date assertions do not depend on the machine.
+process.env.TZ = 'America/Sao_Paulo';
+
+function createPlatformProject(platform, directories) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/{lib,utils,repositories,locales,features,config}/**/*.test.js'],
+      setupFiles: ['<rootDir>/test/support/setupFastCheck.js'],
+    },
+    createPlatformProject('ios', ['acceptance', 'services', 'screens', 'components']),
+    createPlatformProject('android', ['acceptance', 'services']),
+  ],
+};

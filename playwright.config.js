@@ -1,0 +1,30 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./scripts/findChromium');
+
+const port = Number(process.env.PREVIEW_PORT ?? 8090);
+
+module.exports = defineConfig({
+  testDir: 'test/e2e',
+  timeout: 300000,
+  expect: { timeout: 30000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 360, height: 740 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'America/Sao_Paulo',
+    actionTimeout: 30000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npm run export && npm run serve -- --port ${port}`,
+    cwd: 'dev',
+    port,
+    timeout: 900000,
+  },
+});
