@@ -1,0 +1,29 @@
+import agenda from './agenda.json';
+import backup from './backup.json';
+import clients from './clients.json';
+import common from './common.json';
+import cutting from './cutting.json';
+import design from './design.json';
+import furniture from './furniture.json';
+import measuring from './measuring.json';
+import projects from './projects.json';
+import quotes from './quotes.json';
+import scene from './scene.json';
+import settings from './settings.json';
+import subscription from './subscription.json';
+
+export default {
+  agenda,
+  backup,
+  clients,
+  common,
+  cutting,
+  design,
+  furniture,
+  measuring,
+  projects,
+  quotes,
+  scene,
+  settings,
+  subscription,
+};

@@ -1,0 +1,18 @@
+/** An error with a known cause. The user sees the translation of messageKey with messageValues. */
+export class UserError extends Error {
+  constructor(messageKey, messageValues = {}, options = undefined) {
+    super(`${messageKey} ${JSON.stringify(messageValues)}`, options);
+    this.name = 'UserError';
+    this.messageKey = messageKey;
+    this.messageValues = messageValues;
+  }
+}
+
+// The messages of SQLite, Android and iOS for a full disk.
+const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space/i;
+
+/** Returns the text that tells the user what went wrong and what to do. */
+export function getErrorMessage(t, error) {
+  if (error instanceof UserError) return t(error.messageKey, error.messageValues);
+  return t(DISK_FULL.test(error.message) ? 'common.errors.diskFull' : 'common.errors.unexpected');
+}

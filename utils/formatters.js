@@ -1,0 +1,31 @@
+/** Returns the number, money and date formatters of a BCP 47 locale and an ISO 4217 currency. */
+export function createFormatters({ locale, currency }) {
+  const twoDecimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  const moneyFormat = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    ...twoDecimals,
+  });
+  const amountFormat = new Intl.NumberFormat(locale, twoDecimals);
+  const numberFormat = new Intl.NumberFormat(locale, {
+    maximumFractionDigits: 2,
+    useGrouping: false,
+  });
+
+  // The returned function takes a Date or an ISO 8601 timestamp.
+  function createDateFormatter(options) {
+    const dateFormat = new Intl.DateTimeFormat(locale, options);
+    return (date) => dateFormat.format(new Date(date));
+  }
+
+  return {
+    locale,
+    formatMoney: (amountCents) => moneyFormat.format(amountCents / 100),
+    formatAmount: (amountCents) => amountFormat.format(amountCents / 100),
+    formatNumber: (value) => numberFormat.format(value),
+    formatMetres: (lengthMm) => `${amountFormat.format(Math.round(lengthMm / 10) / 100)} m`,
+    formatDate: createDateFormatter({ day: '2-digit', month: '2-digit', year: 'numeric' }),
+    formatShortDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
+    formatTime: createDateFormatter({ hour: '2-digit', minute: '2-digit' }),
+  };
+}

@@ -1,0 +1,36 @@
+import escape from 'lodash/escape';
+
+export const PAGE_SIZE_PT = { width: 595, height: 842 };
+export const PAGE_MARGIN_PT = 36;
+
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+
+  toString() {
+    return this.source;
+  }
+}
+
+function renderValue(value) {
+  if (value instanceof Markup) return value.source;
+  if (Array.isArray(value)) return value.map(renderValue).join('');
+  return value === false ? '' : escape(value);
+}
+
+/**
+ * Template tag that escapes every value except the results of other html templates. Arrays are
+ * concatenated; null, undefined and false render nothing. String(result) is the HTML source.
+ */
+export function html(strings, ...values) {
+  return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
+}
+
+/** Adds the CSS page size and margins to the source of a whole HTML document. */
+export function addPageRule(source) {
+  return source.replace(
+    '</head>',
+    `<style>@page { size: A4; margin: ${PAGE_MARGIN_PT}pt; }</style></head>`,
+  );
+}

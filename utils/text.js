@@ -1,0 +1,18 @@
+const MAX_FILE_NAME_LENGTH = 60;
+
+/** Returns text without case, accents or repeated and outer spaces, for comparing and searching. */
+export function foldText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns a file name that is valid on every platform: the letters and digits of title. */
+export function buildFileName(title, extension) {
+  const words = title.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? ['Esquadro'];
+  const characters = [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH);
+  return `${characters.join('')}.${extension}`;
+}
