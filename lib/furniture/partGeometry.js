@@ -1,0 +1,27 @@
+/**
+ * The module axis along which each size of a part runs. The left and right edges are at the minimum
+ * and maximum of the width axis; the bottom and top edges are at those of the height axis. So the
+ * edge that faces the room is "right" on a side part and "top" on a horizontal part.
+ */
+export const PLANE_AXES = {
+  front: { width: 'x', height: 'y', thickness: 'z' },
+  side: { width: 'z', height: 'y', thickness: 'x' },
+  horizontal: { width: 'x', height: 'z', thickness: 'y' },
+};
+
+/** Returns the bounds of a closed part in module coordinates, in mm. */
+export function getPartBox({ plane, xMm, yMm, zMm, widthMm, heightMm, thicknessMm }) {
+  const axes = PLANE_AXES[plane];
+  const size = { x: 0, y: 0, z: 0 };
+  size[axes.width] = widthMm;
+  size[axes.height] = heightMm;
+  size[axes.thickness] = thicknessMm;
+  return {
+    minX: xMm,
+    maxX: xMm + size.x,
+    minY: yMm,
+    maxY: yMm + size.y,
+    minZ: zMm,
+    maxZ: zMm + size.z,
+  };
+}
