@@ -1,0 +1,74 @@
+import { PROJECT_STATUSES } from '../constants/statuses';
+import { foldText } from '../utils/text';
+import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
+
+const SELECT_PROJECTS = `SELECT projects.*, clients.name AS clientName
+  FROM projects JOIN clients ON clients.id = clientId`;
+
+export function insertProject(connection, project) {
+  const now = new Date().toISOString();
+  return insertRow(connection, 'projects', {
+    ...project,
+    searchText: foldText(project.name),
+    createdAt: now,
+    updatedAt: now,
+  });
+}
+
+/** Writes changes, which may be empty, and sets updatedAt. */
+export function updateProject(connection, projectId, changes = {}) {
+  return updateRow(connection, 'projects', projectId, {
+    ...changes,
+    ...(changes.name && { searchText: foldText(changes.name) }),
+    updatedAt: new Date().toISOString(),
+  });
+}
+
+/** Sets status unless the project has already reached it or a later one. */
+export async function advanceProjectStatus(connection, projectId, status) {
+  const project = await getProject(connection, projectId);
+  if (PROJECT_STATUSES.indexOf(status) > PROJECT_STATUSES.indexOf(project.status)) {
+    await updateProject(connection, projectId, { status });
+  }
+}
+
+export function deleteProject(connection, projectId) {
+  return deleteRow(connection, 'projects', projectId);
+}
+
+export function getProject(connection, projectId) {
+  return connection.getFirstAsync(`${SELECT_PROJECTS} WHERE projects.id = ?`, [projectId]);
+}
+
+/** Returns the projects whose name or client matches query, most recently changed first. */
+export function listProjects(connection, { query = '', status = null, limit = -1 } = {}) {
+  const search = buildSearchCondition("projects.searchText || ' ' || clients.searchText", query);
+  return connection.getAllAsync(
+    `${SELECT_PROJECTS} WHERE status = coalesce(?, status) AND ${search.sql}
+     ORDER BY updatedAt DESC LIMIT ?`,
+    [status, ...search.parameters, limit],
+  );
+}
+
+export function listClientProjects(connection, clientId) {
+  return connection.getAllAsync(`${SELECT_PROJECTS} WHERE clientId = ? ORDER BY updatedAt DESC`, [
+    clientId,
+  ]);
+}
+
+export async function countProjects(connection) {
+  const { projectCount } = await connection.getFirstAsync(
+    'SELECT count(*) AS projectCount FROM projects',
+  );
+  return projectCount;
+}
+
+/** Counts the records that deleting the project also deletes. */
+export function countProjectRecords(connection, projectId) {
+  return connection.getFirstAsync(
+    `SELECT (SELECT count(*) FROM measurementNotes WHERE projectId = ?1) AS noteCount,
+       (SELECT count(*) FROM modules WHERE projectId = ?1) AS moduleCount,
+       (SELECT count(*) FROM quotes WHERE projectId = ?1) AS quoteCount`,
+    [projectId],
+  );
+}

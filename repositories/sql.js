@@ -1,0 +1,60 @@
+// Table and column names come from the code. Values are always bound as parameters.
+import { foldText } from '../utils/text';
+
+function buildInsertSql(table, columns) {
+  return `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`;
+}
+
+export async function insertRow(connection, table, row) {
+  await connection.runAsync(buildInsertSql(table, Object.keys(row)), Object.values(row));
+}
+
+/** Inserts rows, which all have the same keys in the same order, with one statement. */
+export async function insertRows(connection, table, rows) {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  await connection.runAsync(
+    `INSERT INTO ${table} (${columns.join(', ')})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows.map(Object.values))],
+  );
+}
+
+/** Unlike INSERT OR REPLACE, this keeps the child rows of an existing row. */
+export async function upsertRow(connection, table, row) {
+  const columns = Object.keys(row);
+  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
+  await connection.runAsync(
+    `${buildInsertSql(table, columns)} ON CONFLICT DO UPDATE SET ${assignments}`,
+    Object.values(row),
+  );
+}
+
+export async function updateRow(connection, table, id, changes) {
+  const assignments = Object.keys(changes)
+    .map((column) => `${column} = ?`)
+    .join(', ');
+  await connection.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [
+    ...Object.values(changes),
+    id,
+  ]);
+}
+
+export async function deleteRow(connection, table, id) {
+  await connection.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
+}
+
+/** Returns a condition that holds when the SQL expression contains every folded word of query. */
+export function buildSearchCondition(expression, query) {
+  const words = foldText(query).split(' ');
+  return { sql: words.map(() => `instr(${expression}, ?) > 0`).join(' AND '), parameters: words };
+}
+
+/** Returns the validated value of a JSON column, or undefined if json is malformed or invalid. */
+export function parseJsonColumn(schema, json) {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}

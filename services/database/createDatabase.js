@@ -1,0 +1,51 @@
+import { Mutex } from 'async-mutex';
+import { migrateDatabase } from './migrateDatabase';
+import { runInTransaction } from './runInTransaction';
+
+/**
+ * Wraps one connection with expo-sqlite's interface. Every task runs under one mutex, so a query
+ * never joins another task's transaction. A task must not call runQuery or runTransaction itself.
+ */
+export function createDatabase(createConnection) {
+  const mutex = new Mutex();
+  const commitListeners = new Set();
+  let connection = null;
+
+  return {
+    openConnection() {
+      return mutex.runExclusive(async () => {
+        connection ??= await createConnection();
+        await connection.execAsync('PRAGMA foreign_keys = ON');
+        await migrateDatabase(connection);
+        await connection.execAsync('PRAGMA journal_mode = WAL');
+      });
+    },
+
+    closeConnection() {
+      return mutex.runExclusive(async () => {
+        await connection.closeAsync();
+        connection = null;
+      });
+    },
+
+    /** Resolves to task(connection, ...parameters). task must not write. */
+    runQuery(task, ...parameters) {
+      return mutex.runExclusive(() => task(connection, ...parameters));
+    },
+
+    /** Resolves to task(connection, ...parameters) after the commit; rolls back if task rejects. */
+    async runTransaction(task, ...parameters) {
+      const result = await mutex.runExclusive(() =>
+        runInTransaction(connection, () => task(connection, ...parameters)),
+      );
+      commitListeners.forEach((listener) => listener());
+      return result;
+    },
+
+    /** Calls listener after each commit. Returns the function that unsubscribes it. */
+    subscribe(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+  };
+}
