@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../contexts/ServicesContext';
+import useAction from '../hooks/useAction';
+import usePagedQuery from '../hooks/usePagedQuery';
+import { insertClient, listClients } from '../repositories/clients';
+import ActionBar from './common/ActionBar';
+import BottomSheet from './common/BottomSheet';
+import Button from './common/Button';
+import EmptyState from './common/EmptyState';
+import FilterBar from './common/FilterBar';
+import ListRow from './common/ListRow';
+import PagedList from './common/PagedList';
+import SearchField from './common/SearchField';
+
+/** Searches the clients, or adds one under the typed name. onSelect receives { id, name }. */
+export default function ClientPickerSheet({ onSelect, onClose }) {
+  const { t } = useTranslation();
+  const { createId, database } = useServices();
+  const [query, setQuery] = useState('');
+  const result = usePagedQuery(listClients, { query });
+  const name = query.trim();
+
+  const [addClient, isPending] = useAction(async () => {
+    const client = { id: createId(), name };
+    await database.runTransaction(insertClient, client);
+    onSelect(client);
+  });
+
+  return (
+    <BottomSheet isTall title={t('clients.picker.title')} onClose={onClose}>
+      <FilterBar>
+        <SearchField label={t('clients.picker.search')} value={query} onChangeText={setQuery} />
+      </FilterBar>
+      <PagedList
+        result={result}
+        renderRow={(client) => (
+          <ListRow title={client.name} subtitle={client.city} onPress={() => onSelect(client)} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="person-add-outline"
+            title={t('clients.noMatchTitle')}
+            message={t('clients.picker.emptyMessage')}
+          />
+        }
+      />
+      <ActionBar>
+        <Button
+          icon="add"
+          label={t('clients.picker.add')}
+          disabled={name === ''}
+          isPending={isPending}
+          onPress={addClient}
+        />
+      </ActionBar>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, Text } from 'react-native';
+import { COLORS, FONT_SIZES, FONTS } from '../../constants/theme';
+
+/** variant is a key of styles, and weight a key of FONTS. */
+export default function AppText({ variant = 'body', weight, color, style, ...props }) {
+  return (
+    <Text
+      style={[
+        styles.base,
+        styles[variant],
+        weight && { fontFamily: FONTS[weight] },
+        color && { color },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { color: COLORS.text, fontFamily: FONTS.regular, fontVariant: ['tabular-nums'] },
+  total: { fontSize: FONT_SIZES.total, fontFamily: FONTS.semibold },
+  title: { fontSize: FONT_SIZES.title, fontFamily: FONTS.semibold },
+  body: { fontSize: FONT_SIZES.body, lineHeight: 20 },
+  section: { fontSize: FONT_SIZES.secondary, fontFamily: FONTS.medium, color: COLORS.sectionText },
+  secondary: { fontSize: FONT_SIZES.secondary, lineHeight: 18, color: COLORS.secondaryText },
+  caption: { fontSize: FONT_SIZES.caption, color: COLORS.secondaryText },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import useBackButton from '../../hooks/useBackButton';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+/**
+ * The one frame of every sheet and dialog. children are usually a ScrollBody and an ActionBar.
+ *
+ * It covers its parent view, so render it as the last child of a Screen. It is not a native Modal,
+ * over which iOS could present no share sheet, picker or screen. isTall fills the height, for lists.
+ * isDocked puts it in the screen's layout with no backdrop, so the content above stays usable.
+ */
+export default function BottomSheet({
+  title,
+  subtitle,
+  isTall = false,
+  isDocked = false,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  useBackButton(onClose);
+
+  const frame = (
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[styles.frame, isTall && styles.tall, isDocked && styles.docked]}
+    >
+      <View style={styles.header}>
+        <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+          {title}
+          {Boolean(subtitle) && <AppText variant="secondary"> · {subtitle}</AppText>}
+        </AppText>
+        <IconButton icon="close" label={t('common.close')} color={COLORS.text} onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+
+  if (isDocked) return frame;
+  return (
+    <View aria-modal style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}>
+      <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+      {frame}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: COLORS.overlay,
+  },
+  frame: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    backgroundColor: COLORS.card,
+  },
+  tall: { flexGrow: 1 },
+  docked: { maxHeight: '58%', boxShadow: '0 -2px 12px rgba(15, 23, 42, 0.15)' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.subtle,
+  },
+  title: { flex: 1, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import BottomSheet from './BottomSheet';
+import DiscardSheet from './DiscardSheet';
+import FormBody from './FormBody';
+
+/** A BottomSheet around a useSchemaForm form. onSubmit receives the parsed values and closes it. */
+export default function FormSheet({
+  form,
+  submitLabel,
+  onSubmit,
+  onClose,
+  children,
+  ...sheetProps
+}) {
+  const { isDirty } = useFormState({ control: form.control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+
+  if (isConfirmingDiscard)
+    return <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
+  return (
+    <BottomSheet onClose={requestClose} {...sheetProps}>
+      <FormBody form={form} submitLabel={submitLabel} onSubmit={onSubmit} onCancel={requestClose}>
+        {children}
+      </FormBody>
+    </BottomSheet>
+  );
+}

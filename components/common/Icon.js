@@ -1,0 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { COLORS } from '../../constants/theme';
+
+/** A decorative Ionicons glyph; the control around it carries the accessibility label. */
+export default function Icon({ name, size = 20, color = COLORS.secondaryText }) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/theme';
+
+// Room between the focused field and the keyboard, for its error message and the ActionBar.
+const KEYBOARD_CLEARANCE = 128;
+
+/** The padded, scrolling content of a screen or sheet. It keeps the focused field visible. */
+export default function ScrollBody({ children, contentStyle }) {
+  const insets = useSafeAreaInsets();
+  // In layout mode the content grows by the keyboard's height, which lifts a bottom sheet.
+  return (
+    <KeyboardAwareScrollView
+      mode="layout"
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={[styles.content, { marginBottom: insets.bottom }, contentStyle]}>
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: SPACING.lg, gap: SPACING.md } });
