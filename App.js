@@ -1,0 +1,57 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './components/common/ErrorBoundary';
+import FailureScreen from './components/common/FailureScreen';
+import { EntitlementProvider } from './contexts/EntitlementContext';
+import { ServicesContext } from './contexts/ServicesContext';
+import { SettingsProvider } from './contexts/SettingsContext';
+import { ToastProvider } from './contexts/ToastContext';
+import useStartup from './hooks/useStartup';
+import { createI18n, resolveLanguage } from './locales';
+import RootNavigator from './navigation/RootNavigator';
+import StartupScreen from './screens/StartupScreen';
+
+function AppContent() {
+  const { t } = useTranslation();
+  const { settings, error, retryStartup } = useStartup();
+
+  if (error)
+    return (
+      <FailureScreen title={t('common.errors.startupTitle')} error={error} onRetry={retryStartup} />
+    );
+  if (!settings) return <StartupScreen />;
+  return (
+    <SettingsProvider initialSettings={settings}>
+      <EntitlementProvider>
+        <RootNavigator />
+      </EntitlementProvider>
+    </SettingsProvider>
+  );
+}
+
+export default function App({ services }) {
+  const [i18n] = useState(() => createI18n(resolveLanguage(services.localization.listLocales())));
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ServicesContext value={services}>
+              <StatusBar style="light" />
+              <ErrorBoundary>
+                <ToastProvider>
+                  <AppContent />
+                </ToastProvider>
+              </ErrorBoundary>
+            </ServicesContext>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

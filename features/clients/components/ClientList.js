@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/common/EmptyState';
+import FilterBar from '../../../components/common/FilterBar';
+import ListRow from '../../../components/common/ListRow';
+import PagedList from '../../../components/common/PagedList';
+import SearchField from '../../../components/common/SearchField';
+import { useFormatters } from '../../../contexts/SettingsContext';
+import usePagedQuery from '../../../hooks/usePagedQuery';
+import { listClients } from '../../../repositories/clients';
+import { formatRelativeDate } from '../../../utils/relativeDate';
+
+export default function ClientList({ onSelect }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const [query, setQuery] = useState('');
+  const result = usePagedQuery(listClients, { query });
+
+  function renderRow({ id, name, city, nextAppointmentType, nextAppointmentAt }) {
+    return (
+      <ListRow
+        title={name}
+        subtitle={city}
+        status={nextAppointmentType && t(`common.appointmentTypes.${nextAppointmentType}`)}
+        detail={nextAppointmentAt && formatRelativeDate(t, formatters, nextAppointmentAt)}
+        onPress={() => onSelect(id)}
+      />
+    );
+  }
+
+  const emptyState =
+    query === '' ? (
+      <EmptyState
+        icon="people-outline"
+        title={t('clients.emptyTitle')}
+        message={t('clients.emptyMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title={t('clients.noMatchTitle')}
+        message={t('clients.noMatchMessage')}
+      />
+    );
+
+  return (
+    <>
+      <FilterBar>
+        <SearchField label={t('clients.search')} value={query} onChangeText={setQuery} />
+      </FilterBar>
+      <PagedList result={result} renderRow={renderRow} emptyState={emptyState} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ClientPickerSheet from '../../../components/ClientPickerSheet';
+import { useServices } from '../../../contexts/ServicesContext';
+import { insertProject } from '../../../repositories/projects';
+import ProjectNameSheet from './ProjectNameSheet';
+
+/** Asks for the client unless initialClient is given, then for the name, and opens the project. */
+export default function NewProjectSheet({ initialClient = null, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { createId, database } = useServices();
+  const [client, setClient] = useState(initialClient);
+
+  async function createProject(name) {
+    const projectId = createId();
+    await database.runTransaction(insertProject, { id: projectId, clientId: client.id, name });
+    onClose();
+    navigation.navigate('Project', { projectId });
+  }
+
+  if (!client) return <ClientPickerSheet onSelect={setClient} onClose={onClose} />;
+  return (
+    <ProjectNameSheet
+      title={t('projects.new')}
+      subtitle={client.name}
+      onSubmit={createProject}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import MenuSheet from '../../../components/common/MenuSheet';
+import DeleteRecordSheet from '../../../components/DeleteRecordSheet';
+import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/statuses';
+import { COLORS } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import useAction from '../../../hooks/useAction';
+import { countProjectRecords, updateProject } from '../../../repositories/projects';
+import useProjectLimit from '../hooks/useProjectLimit';
+import { duplicateProject } from '../services/duplicateProject';
+import { removeProject } from '../services/removeProject';
+import ProjectNameSheet from './ProjectNameSheet';
+
+/** Renders the sheet named sheetName: 'menu', 'status', 'rename', 'duplicate', 'delete' or null. */
+export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const closeSheet = () => onChangeSheet(null);
+  const saveChanges = (changes) =>
+    services.database.runTransaction(updateProject, project.id, changes);
+  const [changeStatus] = useAction((status) => saveChanges({ status }));
+  const openDuplicateSheet = useProjectLimit(() => onChangeSheet('duplicate'));
+
+  async function renameProject(name) {
+    await saveChanges({ name });
+    closeSheet();
+  }
+
+  async function openCopy(name) {
+    navigation.replace('Project', { projectId: await duplicateProject(services, project, name) });
+  }
+
+  const menuItems = [
+    { icon: 'create-outline', label: t('projects.rename'), onPress: () => onChangeSheet('rename') },
+    { icon: 'copy-outline', label: t('projects.duplicate'), onPress: openDuplicateSheet },
+    {
+      icon: 'trash-outline',
+      label: t('projects.delete'),
+      color: COLORS.danger,
+      onPress: () => onChangeSheet('delete'),
+    },
+  ];
+  const statusItems = PROJECT_STATUSES.map((status) => ({
+    label: t(`projects.statuses.${status}`),
+    color: PROJECT_STATUS_COLORS[status],
+    isSelected: status === project.status,
+    onPress: () => changeStatus(status),
+  }));
+
+  switch (sheetName) {
+    case 'menu':
+      return <MenuSheet title={project.name} items={menuItems} onClose={closeSheet} />;
+    case 'status':
+      return <MenuSheet title={t('projects.status')} items={statusItems} onClose={closeSheet} />;
+    case 'rename':
+      return (
+        <ProjectNameSheet
+          title={t('projects.rename')}
+          initialName={project.name}
+          onSubmit={renameProject}
+          onClose={closeSheet}
+        />
+      );
+    case 'duplicate':
+      return (
+        <ProjectNameSheet
+          title={t('projects.duplicate')}
+          initialName={t('projects.copyName', { name: project.name })}
+          onSubmit={openCopy}
+          onClose={closeSheet}
+        />
+      );
+    case 'delete':
+      return (
+        <DeleteRecordSheet
+          title={t('projects.delete')}
+          record={project}
+          countRecords={countProjectRecords}
+          onDelete={() => removeProject(services, project.id)}
+          onClose={closeSheet}
+        />
+      );
+    default:
+      return null;
+  }
+}

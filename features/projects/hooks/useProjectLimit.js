@@ -1,0 +1,15 @@
+import { useServices } from '../../../contexts/ServicesContext';
+import useAction from '../../../hooks/useAction';
+import useEntitlement from '../../../hooks/useEntitlement';
+import { countProjects } from '../../../repositories/projects';
+
+/** Returns a function that runs action if this is the only project, or once the user is entitled. */
+export default function useProjectLimit(action) {
+  const { database } = useServices();
+  const { requireEntitlement } = useEntitlement();
+  const [runWithinLimit] = useAction(async () => {
+    const projectCount = await database.runQuery(countProjects);
+    if (projectCount === 0 || (await requireEntitlement())) await action();
+  });
+  return runWithinLimit;
+}

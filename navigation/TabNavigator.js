@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import ClientsScreen from '../screens/ClientsScreen';
+import ProjectsScreen from '../screens/ProjectsScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+    >
+      <Tab.Screen
+        name="Clients"
+        component={ClientsScreen}
+        options={{ title: t('common.tabs.clients') }}
+      />
+      <Tab.Screen
+        name="Projects"
+        component={ProjectsScreen}
+        options={{ title: t('common.tabs.projects') }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('common.tabs.settings') }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+import CutListScreen from '../../screens/CutListScreen';
+
+export default [{ name: 'CutList', component: CutListScreen }];
