@@ -1,0 +1,7 @@
+import { createDeviceServices } from '../services';
+import { createFakeBilling } from './fakes/createFakeBilling';
+
+/** The services of a development build: the real ones, except billing. */
+export async function createPhoneServices() {
+  return { ...createDeviceServices(), billing: createFakeBilling() };
+}

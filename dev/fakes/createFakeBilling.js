@@ -1,0 +1,3 @@
+export function createFakeBilling() {
+  return { getEntitlement: async () => ({ active: true, trialUsed: true, expiresAt: null }) };
+}

@@ -1,0 +1,14 @@
+import { Database } from 'node-sqlite3-wasm';
+
+/** Opens real SQLite behind the part of expo-sqlite's interface that the app uses. */
+export function openSqliteConnection(filePath = ':memory:') {
+  const database = new Database(filePath);
+  return {
+    execAsync: async (sql) => database.exec(sql),
+    runAsync: async (sql, parameters) => database.run(sql, parameters),
+    getAllAsync: async (sql, parameters) => database.all(sql, parameters),
+    getFirstAsync: async (sql, parameters) => database.get(sql, parameters),
+    isInTransactionAsync: async () => database.inTransaction,
+    closeAsync: async () => database.close(),
+  };
+}

@@ -1,0 +1,22 @@
+import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The preset reports version 1000.0, which sends React Navigation down a path that no phone takes.
+const { major, minor, patch } = ReactNativeVersion;
+Platform.constants.reactNativeVersion = { major, minor, patch };
+
+// The timeout is in fake time, so a slow machine does not reach it.
+configure({ asyncUtilTimeout: 3000 });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T08:00:00-03:00') });
+});
