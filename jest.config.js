@@ -6,7 +6,10 @@ function createPlatformProject(platform, directories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/setupFastCheck.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.js'],
   };
 }
@@ -17,10 +20,10 @@ module.exports = {
     {
       displayName: 'unit',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{lib,utils,repositories,locales,features,config}/**/*.test.js'],
+      testMatch: ['<rootDir>/test/{lib,utils,repositories,locales,config}/**/*.test.js'],
       setupFiles: ['<rootDir>/test/support/setupFastCheck.js'],
     },
-    createPlatformProject('ios', ['acceptance', 'services', 'screens', 'components']),
+    createPlatformProject('ios', ['acceptance', 'services', 'screens', 'components', 'features']),
     createPlatformProject('android', ['acceptance', 'services']),
   ],
 };
