@@ -1,0 +1,66 @@
+// A viewport { scale, offsetX, offsetY } maps content to screen points: content × scale + offset.
+// bounds is { minX, minY, maxX, maxY } in content units; size is the view's { width, height }.
+// Gesture callbacks call the functions marked 'worklet' on the UI thread.
+
+const MIN_VISIBLE_CONTENT = 64;
+
+export function clampValue(value, min, max) {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function convertToScreenPoint({ scale, offsetX, offsetY }, { x, y }) {
+  'worklet';
+  return { x: x * scale + offsetX, y: y * scale + offsetY };
+}
+
+export function convertToContentPoint({ scale, offsetX, offsetY }, { x, y }) {
+  'worklet';
+  return { x: (x - offsetX) / scale, y: (y - offsetY) / scale };
+}
+
+/** Returns the viewport that centres bounds in size, at least padding points from each edge. */
+export function fitViewport({ minX, minY, maxX, maxY }, { width, height }, padding) {
+  const getUsableLength = (length) => Math.max(length - 2 * padding, length / 2, 1);
+  const scale = Math.min(
+    getUsableLength(width) / (maxX - minX),
+    getUsableLength(height) / (maxY - minY),
+  );
+  return {
+    scale,
+    offsetX: (width - (minX + maxX) * scale) / 2,
+    offsetY: (height - (minY + maxY) * scale) / 2,
+  };
+}
+
+export function panViewport({ scale, offsetX, offsetY }, deltaX, deltaY) {
+  'worklet';
+  return { scale, offsetX: offsetX + deltaX, offsetY: offsetY + deltaY };
+}
+
+/** Returns viewport at scale, with the content under the screen point focus kept in position. */
+export function zoomViewport(viewport, scale, focus) {
+  'worklet';
+  const { x, y } = convertToContentPoint(viewport, focus);
+  return { scale, offsetX: focus.x - x * scale, offsetY: focus.y - y * scale };
+}
+
+/** Returns the viewport nearest to viewport in which part of bounds is on screen. */
+export function clampViewport({ scale, offsetX, offsetY }, bounds, { width, height }) {
+  'worklet';
+  const marginX = Math.min(MIN_VISIBLE_CONTENT, width / 2);
+  const marginY = Math.min(MIN_VISIBLE_CONTENT, height / 2);
+  return {
+    scale,
+    offsetX: clampValue(
+      offsetX,
+      marginX - bounds.maxX * scale,
+      width - marginX - bounds.minX * scale,
+    ),
+    offsetY: clampValue(
+      offsetY,
+      marginY - bounds.maxY * scale,
+      height - marginY - bounds.minY * scale,
+    ),
+  };
+}
