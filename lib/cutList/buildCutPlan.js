@@ -1,38 +1,60 @@
+// A cut list is what follows directly from the parts. A cut plan is a cut list with its sheets.
 import sumBy from 'lodash/sumBy';
-import { layoutSheets } from '../cutting/layoutSheets';
 import { getUsableSheetSize } from '../pricing/sheetPrices';
-import { buildPartTable, countHardware } from './partTable';
+import { countHardware } from './countHardware';
+import { layoutJobs } from './layoutJobs';
+import { orientPart } from './partOrientation';
+import { buildPartTable } from './partTable';
 
-function buildJobPart({ part, qty }) {
-  const [lengthMm, widthMm] =
-    part.grainAxis === 'width' ? [part.widthMm, part.heightMm] : [part.heightMm, part.widthMm];
-  return { lengthMm, widthMm, qty, grainLocked: part.grainLocked };
+function buildJob(material, settings) {
+  return {
+    sheet: getUsableSheetSize(settings, material),
+    kerfMm: settings.kerfMm,
+    parts: material.rows.map(({ part, qty }) => {
+      const { lengthMm, widthMm } = orientPart(part, part.grainAxis);
+      return { lengthMm, widthMm, qty, grainLocked: part.grainLocked };
+    }),
+  };
 }
 
 /**
- * Resolves to { materials, hardwareItems, sheetCount, bandingMm }. Each board material has its
- * thicknessMm, finish, decorName, rows, sheets, oversizeRows and bandingMm.
+ * Returns { materials, metalRows, hardwareItems, bandingMm, boardPartCount, trimMm }. Each material
+ * of the part table gains its job for layoutSheets, in which parts[i] describes rows[i].
+ */
+export function buildCutList(modules, settings) {
+  const { materials, metalRows } = buildPartTable(modules);
+  return {
+    materials: materials.map((material) => ({ ...material, job: buildJob(material, settings) })),
+    metalRows,
+    hardwareItems: countHardware(modules),
+    bandingMm: sumBy(materials, 'bandingMm'),
+    boardPartCount: sumBy(materials, ({ rows }) => sumBy(rows, 'qty')),
+    trimMm: settings.trimMm,
+  };
+}
+
+export function listJobs(cutList) {
+  return cutList.materials.map(({ job }) => job);
+}
+
+/** Returns the cut plan of cutList. layouts[i] is the layout of the job of materials[i]. */
+export function applyLayouts(cutList, layouts) {
+  return {
+    ...cutList,
+    materials: cutList.materials.map((material, materialIndex) => {
+      const { sheets, oversizePartIndexes } = layouts[materialIndex];
+      const oversizeRows = oversizePartIndexes.map((partIndex) => material.rows[partIndex]);
+      return { ...material, sheets, oversizeRows };
+    }),
+    sheetCount: sumBy(layouts, ({ sheets }) => sheets.length),
+  };
+}
+
+/**
+ * Resolves to the cut list of modules with a sheetCount, and with sheets and oversizeRows in each
+ * material. options are those of layoutJobs.
  */
 export async function buildCutPlan(modules, settings, options) {
-  const materials = [];
-  for (const material of buildPartTable(modules)) {
-    const job = {
-      sheet: getUsableSheetSize(settings, material),
-      kerfMm: settings.kerfMm,
-      parts: material.rows.map(buildJobPart),
-    };
-    const { sheets, oversizePartIndexes } = await layoutSheets(job, options);
-    materials.push({
-      ...material,
-      job,
-      sheets,
-      oversizeRows: oversizePartIndexes.map((index) => material.rows[index]),
-    });
-  }
-  return {
-    materials,
-    hardwareItems: countHardware(modules),
-    sheetCount: sumBy(materials, 'sheets.length'),
-    bandingMm: sumBy(materials, 'bandingMm'),
-  };
+  const cutList = buildCutList(modules, settings);
+  return applyLayouts(cutList, await layoutJobs(listJobs(cutList), options));
 }

@@ -1,63 +1,104 @@
 import groupBy from 'lodash/groupBy';
+import min from 'lodash/min';
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import { BOARD_FINISHES } from '../../constants/materials';
 import { foldText } from '../../utils/text';
 
-export function getBandingMm({ bandEdges, widthMm, heightMm, qty }) {
-  const { top, right, bottom, left } = bandEdges;
-  return (
-    qty * ((Number(top) + Number(bottom)) * widthMm + (Number(left) + Number(right)) * heightMm)
-  );
+const FINISH_ORDER = [...BOARD_FINISHES, 'metal'];
+
+// Carcass, interior, fronts, then outer panels.
+const ROLE_ORDER = [
+  ['side', 'divider', 'bottom', 'top', 'stretcher', 'back'],
+  ['shelf', 'shoeShelf', 'dishShelf', 'hanger', 'drawerBox', 'drawerBottom', 'rail'],
+  ['door', 'drawerFront'],
+  ['cover', 'filler', 'plinth', 'batten', 'slat', 'foot', 'custom'],
+].flat();
+
+// Parts of one material are identical when these fields and their bandEdges are equal.
+const IDENTITY_FIELDS = [
+  'role',
+  'name',
+  'widthMm',
+  'heightMm',
+  'thicknessMm',
+  'finish',
+  'grainLocked',
+  'grainAxis',
+  'grooveEdge',
+];
+
+function getBandingMm({ part: { bandEdges, widthMm, heightMm }, qty }) {
+  const widthEdgeCount = Number(bandEdges.top) + Number(bandEdges.bottom);
+  const heightEdgeCount = Number(bandEdges.left) + Number(bandEdges.right);
+  return qty * (widthEdgeCount * widthMm + heightEdgeCount * heightMm);
+}
+
+function getDecorKey({ decorName }) {
+  return decorName ? foldText(decorName) : '';
 }
 
 function getMaterialKey({ part }) {
-  return [part.thicknessMm, part.finish, foldText(part.decorName ?? '')].join('|');
+  if (part.finish === 'metal') return 'metal';
+  return `${part.thicknessMm}|${part.finish}|${getDecorKey(part)}`;
 }
 
 function getRowKey({ part }) {
-  return JSON.stringify([
-    part.role,
-    part.name,
-    part.widthMm,
-    part.heightMm,
-    part.bandEdges,
-    part.grainLocked,
-    part.grainAxis,
+  const { top, right, bottom, left } = part.bandEdges;
+  return `${IDENTITY_FIELDS.map((field) => part[field])}|${top}${right}${bottom}${left}`;
+}
+
+/** entries is the [{ module, part }] of identical parts. */
+function buildRow(entries) {
+  const modules = uniq(entries.map(({ module }) => module));
+  return {
+    part: pick(entries[0].part, [...IDENTITY_FIELDS, 'bandEdges']),
+    qty: sumBy(entries, ({ part }) => part.qty),
+    modules: modules.sort((first, second) => first.number - second.number),
+  };
+}
+
+function buildRows(entries) {
+  const entriesByRowKey = groupBy(entries, getRowKey);
+  // The sorted keys break ties in the stable sort below.
+  const rows = Object.keys(entriesByRowKey)
+    .sort()
+    .map((rowKey) => buildRow(entriesByRowKey[rowKey]));
+  return sortBy(rows, [
+    ({ part }) => ROLE_ORDER.indexOf(part.role),
+    ({ part }) => -part.widthMm * part.heightMm,
   ]);
 }
 
-/** Groups the board parts by material, and merges identical parts into numbered rows. */
-export function buildPartTable(modules) {
-  const entries = modules.flatMap((module) =>
-    module.parts.filter((part) => part.finish !== 'metal').map((part) => ({ module, part })),
-  );
-  let rowCount = 0;
-  return sortBy(Object.entries(groupBy(entries, getMaterialKey)), 0).map(
-    ([key, materialEntries]) => {
-      const { thicknessMm, finish, decorName } = materialEntries[0].part;
-      const rows = Object.values(groupBy(materialEntries, getRowKey)).map((rowEntries) => ({
-        number: ++rowCount,
-        part: rowEntries[0].part,
-        qty: sumBy(rowEntries, 'part.qty'),
-        modules: uniq(rowEntries.map(({ module }) => module)),
-      }));
-      return {
-        key,
-        thicknessMm,
-        finish,
-        decorName,
-        rows,
-        bandingMm: sumBy(materialEntries, ({ part }) => getBandingMm(part)),
-      };
-    },
-  );
+function buildMaterial([key, entries]) {
+  const { thicknessMm, finish } = entries[0].part;
+  // A decor may have several spellings; min picks the same one for any order of entries.
+  const decorName = min(entries.map(({ part }) => part.decorName?.trim())) || null;
+  return { key, thicknessMm, finish, decorName, rows: buildRows(entries) };
 }
 
-/** Returns [{ type, lengthMm?, qty }], summed over all parts. */
-export function countHardware(modules) {
-  const items = modules.flatMap((module) => module.parts.flatMap((part) => part.hardwareItems));
-  return Object.values(groupBy(items, ({ type, lengthMm }) => `${type}|${lengthMm}`)).map(
-    (group) => ({ ...group[0], qty: sumBy(group, 'qty') }),
+/**
+ * Returns { materials, metalRows }, the same for any order of modules. A material is a board:
+ * { key, thicknessMm, finish, decorName, rows, bandingMm }. A row merges identical parts:
+ * { number, part, qty, modules }. Numbers run from 1 through all materials and then metalRows.
+ */
+export function buildPartTable(modules) {
+  const entries = modules.flatMap((module) => module.parts.map((part) => ({ module, part })));
+  const sortedMaterials = sortBy(
+    Object.entries(groupBy(entries, getMaterialKey)).map(buildMaterial),
+    [({ finish }) => FINISH_ORDER.indexOf(finish), getDecorKey, ({ thicknessMm }) => -thicknessMm],
   );
+  sortedMaterials
+    .flatMap(({ rows }) => rows)
+    .forEach((row, rowIndex) => {
+      row.number = rowIndex + 1;
+    });
+  return {
+    materials: sortedMaterials
+      .filter(({ finish }) => finish !== 'metal')
+      .map((material) => ({ ...material, bandingMm: sumBy(material.rows, getBandingMm) })),
+    metalRows: sortedMaterials.find(({ finish }) => finish === 'metal')?.rows ?? [],
+  };
 }

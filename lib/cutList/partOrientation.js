@@ -1,0 +1,19 @@
+/**
+ * Returns part as it lies with its lengthAxis ('width' or 'height') running left to right:
+ * { lengthMm, widthMm, bandEdges }. The top and bottom edges of the result are lengthMm long.
+ */
+export function orientPart({ widthMm, heightMm, bandEdges }, lengthAxis) {
+  if (lengthAxis === 'width') return { lengthMm: widthMm, widthMm: heightMm, bandEdges };
+  // A clockwise quarter turn.
+  const { top, right, bottom, left } = bandEdges;
+  return {
+    lengthMm: heightMm,
+    widthMm,
+    bandEdges: { top: left, right: top, bottom: right, left: bottom },
+  };
+}
+
+/** Returns the names of the edges that bandEdges marks, clockwise from the top. */
+export function listBandedEdges(bandEdges) {
+  return ['top', 'right', 'bottom', 'left'].filter((edge) => bandEdges[edge]);
+}
