@@ -18,3 +18,10 @@ export const PROJECT_STATUS_COLORS = {
   approved: COLORS.statusGreen,
   delivered: COLORS.statusGreen,
 };
+
+export const SUBSCRIPTION_STATUS_COLORS = {
+  active: COLORS.statusGreen,
+  unconfirmed: COLORS.statusAmber,
+  expired: COLORS.statusGrey,
+  none: COLORS.statusGrey,
+};

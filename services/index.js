@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import SignatureCanvas from 'react-native-signature-canvas';
+import { createBilling } from './billing';
 import * as camera from './camera';
 import * as clipboard from './clipboard';
 import { createDeviceDatabase } from './database';
@@ -20,6 +21,7 @@ import * as sharing from './sharing';
 /** Returns the device adapters that features reach through useServices(). */
 export function createDeviceServices() {
   return {
+    billing: createBilling(),
     camera,
     clipboard,
     createId: randomUUID,
