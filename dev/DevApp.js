@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App';
 import { COLORS } from '../constants/theme';
+import { EMPTY_ENTITLEMENT } from '../lib/subscription/entitlement';
+import { writeCachedEntitlement } from '../repositories/entitlementCache';
 import DevMenu from './DevMenu';
 
 const MAX_PHONE_WIDTH = 500;
@@ -12,9 +14,18 @@ export default function DevApp({ servicesPromise }) {
   const { width } = useWindowDimensions();
   const [launchCount, setLaunchCount] = useState(0);
 
+  const restartApp = () => setLaunchCount(launchCount + 1);
+
+  async function resetSubscription() {
+    services.billing.setState({ active: false, trialUsed: false }, { isSilent: true });
+    await writeCachedEntitlement(services.secureStore, EMPTY_ENTITLEMENT);
+    restartApp();
+  }
+
   // A fake adds its own entries to the menu through its menuItems property.
   const menuItems = [
-    { label: 'Restart the app', onPress: () => setLaunchCount(launchCount + 1) },
+    { label: 'Restart the app', onPress: restartApp },
+    { label: 'Store: never subscribed', onPress: resetSubscription },
     ...Object.values(services).flatMap((service) => service.menuItems ?? []),
   ];
 

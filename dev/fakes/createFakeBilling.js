@@ -1,3 +1,80 @@
-export function createFakeBilling() {
-  return { getEntitlement: async () => ({ active: true, trialUsed: true, expiresAt: null }) };
+import { addMonths } from 'date-fns/addMonths';
+
+const PURCHASE_OUTCOMES = ['purchased', 'cancelled', 'pending', 'failed'];
+const HANG_DURATION_MS = 60000;
+
+/** An in-memory store. purchase() waits purchaseDelayMs and then ends with purchaseOutcome. */
+export function createFakeBilling({ active = true, ...initialState } = {}) {
+  const listeners = new Set();
+  const state = {
+    active,
+    trialUsed: active,
+    isRevoked: false,
+    isReachable: true,
+    purchaseOutcome: 'purchased',
+    purchaseDelayMs: 0,
+    ...initialState,
+  };
+
+  function setState(changes, { isSilent = false } = {}) {
+    Object.assign(state, changes);
+    if (!isSilent) listeners.forEach((listener) => listener());
+  }
+
+  async function sendAnswer(answer) {
+    if (!state.isReachable) throw new Error('The store is unreachable');
+    return answer;
+  }
+
+  function getEntitlement() {
+    const expiresAt = state.active ? addMonths(Date.now(), 1).toISOString() : null;
+    return sendAnswer({
+      active: state.active,
+      trialUsed: state.trialUsed,
+      expiresAt,
+      isRevoked: state.isRevoked,
+    });
+  }
+
+  async function purchase() {
+    if (state.purchaseDelayMs > 0)
+      await new Promise((resolve) => setTimeout(resolve, state.purchaseDelayMs));
+    const outcome = await sendAnswer(state.purchaseOutcome);
+    if (outcome === 'failed') throw new Error('The store refused the purchase');
+    if (outcome === 'purchased')
+      Object.assign(state, { active: true, trialUsed: true, isRevoked: false });
+    return outcome;
+  }
+
+  const createMenuItem = (label, changes) => ({
+    label: `Store: ${label}`,
+    onPress: () => setState(changes),
+  });
+
+  return {
+    managementUrl: 'https://store.example/subscriptions',
+    getEntitlement,
+    restore: getEntitlement,
+    purchase,
+    getPriceText: () => sendAnswer('R$ 49,90'),
+    isTrialEligible: () => sendAnswer(!state.trialUsed),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setState,
+    menuItems: [
+      createMenuItem('subscription active', { active: true, trialUsed: true, isRevoked: false }),
+      createMenuItem('subscription ended', { active: false, isRevoked: true }),
+      createMenuItem('unreachable', { isReachable: false }),
+      createMenuItem('reachable', { isReachable: true }),
+      ...PURCHASE_OUTCOMES.map((purchaseOutcome) =>
+        createMenuItem(`next purchase is ${purchaseOutcome}`, {
+          purchaseOutcome,
+          purchaseDelayMs: 0,
+        }),
+      ),
+      createMenuItem('next purchase hangs', { purchaseDelayMs: HANG_DURATION_MS }),
+    ],
+  };
 }

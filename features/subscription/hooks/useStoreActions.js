@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { STORE_TIMEOUT_MS } from '../../../constants/subscription';
+import { useEntitlementStore } from '../../../contexts/EntitlementContext';
+import { useServices } from '../../../contexts/ServicesContext';
+
+/**
+ * Runs a purchase or a restore. phase is null, 'purchasing' or 'restoring', and afterwards a key of
+ * subscription.outcomes. A slow call becomes 'slow', and its late outcome still applies.
+ */
+export default function useStoreActions() {
+  const { billing } = useServices();
+  const { applyStoreAnswer } = useEntitlementStore();
+  const [phase, setPhase] = useState(null);
+
+  async function trackStoreCall(pendingPhase, callStore) {
+    setPhase(pendingPhase);
+    const timeoutId = setTimeout(() => setPhase('slow'), STORE_TIMEOUT_MS);
+    setPhase(await callStore().catch(() => 'failed'));
+    clearTimeout(timeoutId);
+  }
+
+  async function purchaseMonthlyPlan() {
+    const outcome = await billing.purchase('monthly');
+    if (outcome !== 'purchased') return outcome;
+    const answer = await billing.getEntitlement();
+    await applyStoreAnswer(answer);
+    return answer.active ? 'activated' : 'pending';
+  }
+
+  async function restorePurchases() {
+    const answer = await billing.restore();
+    await applyStoreAnswer(answer);
+    return answer.active ? 'activated' : 'nothingToRestore';
+  }
+
+  return {
+    phase,
+    isBusy: phase === 'purchasing' || phase === 'restoring',
+    purchase: () => trackStoreCall('purchasing', purchaseMonthlyPlan),
+    restore: () => trackStoreCall('restoring', restorePurchases),
+  };
+}
