@@ -1,5 +1,6 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import useBackButton from '../../hooks/useBackButton';
@@ -24,6 +25,11 @@ export default function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+
+  // The keyboard of a field on the screen would cover the sheet.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   const frame = (
     <View

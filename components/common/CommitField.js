@@ -1,42 +1,62 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
-import { getErrorMessage } from '../../utils/UserError';
+import { getErrorMessage, UserError } from '../../utils/UserError';
 import TextField from './TextField';
 
 /**
  * A field with no Save button. It shows storedText, and calls onCommit with the value that schema
  * parses when editing ends or the field unmounts. If parsing fails or onCommit throws, the typed
  * text stays, with the message. Set its key to the id of the record that it edits.
+ *
+ * A tap on a button does not end editing, so a button that needs the value first awaits
+ * commitRef.current.commitDraft(), which resolves to false if the text was refused.
  */
-export default function CommitField({ storedText, schema, onCommit, ...props }) {
+export default function CommitField({ storedText, schema, commitRef, onCommit, ...props }) {
   const { t } = useTranslation();
   const { showError } = useToast();
   const [draft, setDraft] = useState(null);
 
+  // A value from elsewhere, such as a laser reading or an undo, replaces the typed text.
+  if (draft && draft.storedText !== storedText) setDraft(null);
+
   async function commitDraft() {
-    if (!draft) return;
-    const { text } = draft;
-    const { data, error } = schema.safeParse(text);
-    if (error) return setDraft({ text, error: error.issues[0].message });
-    const submittedDraft = { text };
+    if (!draft) return true;
+    const submittedDraft = { storedText, text: draft.text };
+    const { data, error } = schema.safeParse(draft.text);
+    if (error) {
+      setDraft({ ...submittedDraft, error: error.issues[0].message });
+      return false;
+    }
     setDraft(submittedDraft);
     try {
       await onCommit(data);
       setDraft((current) => (current === submittedDraft ? null : current));
+      return true;
     } catch (commitError) {
-      setDraft({ text, error: getErrorMessage(t, commitError) });
+      setDraft({ ...submittedDraft, error: getErrorMessage(t, commitError) });
+      return false;
     }
   }
 
+  useImperativeHandle(commitRef, () => ({ commitDraft }));
+
   // A focused TextInput sends no blur event when it unmounts.
-  const commitUnsubmittedDraft = useEffectEvent(async () => {
-    const result = draft?.isUnsubmitted && schema.safeParse(draft.text);
-    if (result?.success) await onCommit(result.data);
+  const commitOnUnmount = useEffectEvent(async () => {
+    if (!draft?.isUnsubmitted && !draft?.error) return;
+    const { data, error } = schema.safeParse(draft.text);
+    const reason = draft.error ?? error?.issues[0].message;
+    if (reason)
+      throw new UserError('common.errors.textNotSaved', {
+        label: props.label,
+        text: draft.text,
+        reason,
+      });
+    await onCommit(data);
   });
   useEffect(
     () => () => {
-      commitUnsubmittedDraft().catch(showError);
+      commitOnUnmount().catch(showError);
     },
     [showError],
   );
@@ -45,7 +65,7 @@ export default function CommitField({ storedText, schema, onCommit, ...props }) 
     <TextField
       value={draft?.text ?? storedText}
       error={draft?.error}
-      onChangeText={(text) => setDraft({ text, isUnsubmitted: true })}
+      onChangeText={(text) => setDraft({ storedText, text, isUnsubmitted: true })}
       onBlur={commitDraft}
       {...props}
     />
