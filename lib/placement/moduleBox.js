@@ -2,13 +2,11 @@
 // wall. A module's xMm, yMm and zMm locate its origin, and rotationDeg turns it about +y there: its
 // back faces the back wall at 0, the left wall at 90, the front wall at 180, the right wall at 270.
 import { getPartBox } from '../furniture/partGeometry';
+import { translateBox } from './boxes';
 
-const ROTATIONS = {
-  0: { cos: 1, sin: 0 },
-  90: { cos: 0, sin: 1 },
-  180: { cos: -1, sin: 0 },
-  270: { cos: 0, sin: -1 },
-};
+// Modules and part lists are immutable, so their bounds are computed once.
+const localBoxesByParts = new WeakMap();
+const roomBoxesByModule = new WeakMap();
 
 export function mergeBoxes(a, b) {
   return {
@@ -21,24 +19,56 @@ export function mergeBoxes(a, b) {
   };
 }
 
-/** Converts box from the coordinates of module to room coordinates. */
-export function convertToRoomBox(module, box) {
-  const { cos, sin } = ROTATIONS[module.rotationDeg];
-  const x1 = module.xMm + box.minX * cos + box.minZ * sin;
-  const x2 = module.xMm + box.maxX * cos + box.maxZ * sin;
-  const z1 = module.zMm - box.minX * sin + box.minZ * cos;
-  const z2 = module.zMm - box.maxX * sin + box.maxZ * cos;
-  return {
-    minX: Math.min(x1, x2),
-    maxX: Math.max(x1, x2),
-    minY: module.yMm + box.minY,
-    maxY: module.yMm + box.maxY,
-    minZ: Math.min(z1, z2),
-    maxZ: Math.max(z1, z2),
-  };
+/** Turns box about the y axis by a multiple of 90 degrees. Its bounds may be infinite. */
+export function rotateBox(box, rotationDeg) {
+  const { minX, maxX, minY, maxY, minZ, maxZ } = box;
+  // Subtraction from 0 avoids the negative zero that negation would give.
+  switch ((rotationDeg + 360) % 360) {
+    case 90:
+      return { minX: minZ, maxX: maxZ, minY, maxY, minZ: 0 - maxX, maxZ: 0 - minX };
+    case 180:
+      return { minX: 0 - maxX, maxX: 0 - minX, minY, maxY, minZ: 0 - maxZ, maxZ: 0 - minZ };
+    case 270:
+      return { minX: 0 - maxZ, maxX: 0 - minZ, minY, maxY, minZ: minX, maxZ: maxX };
+    default:
+      return box;
+  }
 }
 
-/** Returns the bounds of all the parts of module, in room coordinates. */
+export function rotateVector({ x = 0, y = 0, z = 0 }, rotationDeg) {
+  const box = rotateBox({ minX: x, maxX: x, minY: y, maxY: y, minZ: z, maxZ: z }, rotationDeg);
+  return { x: box.minX, y, z: box.minZ };
+}
+
+/** Converts box from the coordinates of module to room coordinates. */
+export function convertToRoomBox(module, box) {
+  const { xMm, yMm, zMm, rotationDeg } = module;
+  return translateBox(rotateBox(box, rotationDeg), { x: xMm, y: yMm, z: zMm });
+}
+
+/** Returns the bounds of the carcass of module, in module coordinates. */
+export function getCarcassBox({ widthMm, heightMm, depthMm }) {
+  return { minX: 0, maxX: widthMm, minY: 0, maxY: heightMm, minZ: 0, maxZ: depthMm };
+}
+
+function getLocalBox(module) {
+  if (!localBoxesByParts.has(module.parts)) {
+    const box = module.parts.map(getPartBox).reduce(mergeBoxes, getCarcassBox(module));
+    localBoxesByParts.set(module.parts, box);
+  }
+  return localBoxesByParts.get(module.parts);
+}
+
+/** Returns the bounds of the carcass and all the parts of module, in room coordinates. */
 export function getModuleBox(module) {
-  return convertToRoomBox(module, module.parts.map(getPartBox).reduce(mergeBoxes));
+  if (!roomBoxesByModule.has(module)) {
+    roomBoxesByModule.set(module, convertToRoomBox(module, getLocalBox(module)));
+  }
+  return roomBoxesByModule.get(module);
+}
+
+/** Returns module moved by an offset in room coordinates, or module itself for a zero offset. */
+export function translateModule(module, { x = 0, y = 0, z = 0 }) {
+  if (x === 0 && y === 0 && z === 0) return module;
+  return { ...module, xMm: module.xMm + x, yMm: module.yMm + y, zMm: module.zMm + z };
 }

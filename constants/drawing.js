@@ -1,0 +1,15 @@
+export const DRAWING_COLORS = {
+  outline: '#64748B',
+  room: '#FFFFFF',
+  wall: '#CBD5E1',
+  currentWall: '#334155',
+  floor: '#334155',
+  sideView: '#E2E8F0',
+  handle: '#475569',
+  appliance: '#DDE4EE',
+  applianceGlass: '#526071',
+  interiorShade: 'rgba(51, 65, 85, 0.14)',
+  raisedModule: 'rgba(226, 232, 240, 0.65)',
+  selectionFill: 'rgba(37, 99, 235, 0.16)',
+  outsideFill: 'rgba(185, 28, 28, 0.18)',
+};

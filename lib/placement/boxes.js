@@ -1,0 +1,73 @@
+// A box is { minX, maxX, minY, maxY, minZ, maxZ } in mm. Boxes that only touch do not overlap.
+
+/** The keys of a box along each axis, and the other two axes. */
+export const AXES = {
+  x: { min: 'minX', max: 'maxX', crossAxes: ['y', 'z'] },
+  y: { min: 'minY', max: 'maxY', crossAxes: ['x', 'z'] },
+  z: { min: 'minZ', max: 'maxZ', crossAxes: ['x', 'y'] },
+};
+
+export function getRange(box, axis) {
+  return { min: box[AXES[axis].min], max: box[AXES[axis].max] };
+}
+
+export function setRange(box, axis, { min, max }) {
+  return { ...box, [AXES[axis].min]: min, [AXES[axis].max]: max };
+}
+
+export function getLength(box, axis) {
+  return box[AXES[axis].max] - box[AXES[axis].min];
+}
+
+export function getCenter(box, axis) {
+  return (box[AXES[axis].min] + box[AXES[axis].max]) / 2;
+}
+
+/** Returns the coordinate of the face of box that points in direction (1 or -1) along axis. */
+export function getFace(box, axis, direction) {
+  return box[direction > 0 ? AXES[axis].max : AXES[axis].min];
+}
+
+/** Returns the distance from box to other in direction; it is negative if other is not ahead. */
+export function getGap(box, other, axis, direction) {
+  const { min, max } = AXES[axis];
+  return direction > 0 ? other[min] - box[max] : box[min] - other[max];
+}
+
+/** Returns box with the face that points in direction moved outwards by distanceMm. */
+export function extendBox(box, axis, direction, distanceMm) {
+  const key = direction > 0 ? AXES[axis].max : AXES[axis].min;
+  return { ...box, [key]: box[key] + direction * distanceMm };
+}
+
+export function translateBox(box, { x = 0, y = 0, z = 0 }) {
+  return {
+    minX: box.minX + x,
+    maxX: box.maxX + x,
+    minY: box.minY + y,
+    maxY: box.maxY + y,
+    minZ: box.minZ + z,
+    maxZ: box.maxZ + z,
+  };
+}
+
+export function isOverlappingOnAxis(a, b, axis) {
+  const { min, max } = AXES[axis];
+  return a[min] < b[max] && b[min] < a[max];
+}
+
+/** Returns whether a would meet b if it travelled along axis. */
+export function isInPath(a, b, axis) {
+  const { crossAxes } = AXES[axis];
+  return isOverlappingOnAxis(a, b, crossAxes[0]) && isOverlappingOnAxis(a, b, crossAxes[1]);
+}
+
+export function isOverlapping(a, b) {
+  return isOverlappingOnAxis(a, b, 'x') && isInPath(a, b, 'x');
+}
+
+export function isInside(box, outer) {
+  return Object.values(AXES).every(
+    ({ min, max }) => box[min] >= outer[min] && box[max] <= outer[max],
+  );
+}

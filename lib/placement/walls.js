@@ -1,0 +1,67 @@
+// Wall coordinates are room coordinates turned to face one wall: x runs right along it, y up and
+// z out into the room. The placement rules use them, so each is written once for all four walls.
+import { getModuleBox, rotateBox, rotateVector, translateModule } from './moduleBox';
+
+/** The rotationDeg of a module whose back faces each wall. The walls are in clockwise order. */
+export const WALL_ROTATIONS = { back: 0, right: 270, front: 180, left: 90 };
+
+export const WALLS = Object.keys(WALL_ROTATIONS);
+
+/** The direction along x, in wall coordinates, of each side of a module. */
+export const SIDE_DIRECTIONS = { left: -1, right: 1 };
+
+export function getSide(direction) {
+  return direction > 0 ? 'right' : 'left';
+}
+
+/** Returns the direction in which a run grows from the corner of wall that always exists. */
+export function getRunDirection(wall) {
+  return wall === 'back' || wall === 'right' ? 1 : -1;
+}
+
+export function getModuleWall(module) {
+  return WALLS.find((wall) => WALL_ROTATIONS[wall] === module.rotationDeg);
+}
+
+/** Returns the inside of room. A size that is not set is Infinity. */
+export function getRoomBox({ widthMm, depthMm, heightMm }) {
+  return {
+    minX: 0,
+    maxX: widthMm ?? Infinity,
+    minY: 0,
+    maxY: heightMm ?? Infinity,
+    minZ: 0,
+    maxZ: depthMm ?? Infinity,
+  };
+}
+
+export function convertToWallBox(roomBox, wall) {
+  return rotateBox(roomBox, -WALL_ROTATIONS[wall]);
+}
+
+/** Returns the bounds of module in the coordinates of its own wall. */
+export function getWallBox(module) {
+  return rotateBox(getModuleBox(module), -module.rotationDeg);
+}
+
+/** Returns module moved by an offset in the coordinates of its own wall. */
+export function translateOnWall(module, offset) {
+  return translateModule(module, rotateVector(offset, module.rotationDeg));
+}
+
+export function listRoomWalls(room) {
+  return WALLS.filter((wall) => Number.isFinite(convertToWallBox(getRoomBox(room), wall).minZ));
+}
+
+/**
+ * Returns what limits a module, in the coordinates of wall: { roomBox, obstacles }. obstacles is
+ * [{ module, box }] for each module of design other than excludedId.
+ */
+export function getWallSpace(design, wall, excludedId) {
+  return {
+    roomBox: convertToWallBox(getRoomBox(design.room), wall),
+    obstacles: design.modules
+      .filter((module) => module.id !== excludedId)
+      .map((module) => ({ module, box: convertToWallBox(getModuleBox(module), wall) })),
+  };
+}
