@@ -95,6 +95,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // The rule knows DOM properties, not those of three's elements.
+  { files: ['features/scene/**'], rules: { 'react/no-unknown-property': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['test/**', 'scripts/**', 'plugins/**', '**/*.config.js'],

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import useForeground from '../hooks/useForeground';
 import { createEntitlementStore } from './createEntitlementStore';
 import { useServices } from './ServicesContext';
 
@@ -11,18 +11,13 @@ export function EntitlementProvider({ children }) {
   const services = useServices();
   const [store] = useState(() => createEntitlementStore(services));
 
+  const { refreshEntitlement } = store.getState();
+
+  useForeground(refreshEntitlement);
   useEffect(() => {
-    const { refreshEntitlement } = store.getState();
     refreshEntitlement();
-    const unsubscribe = services.billing.subscribe(refreshEntitlement);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshEntitlement();
-    });
-    return () => {
-      unsubscribe();
-      appStateSubscription.remove();
-    };
-  }, [services, store]);
+    return services.billing.subscribe(refreshEntitlement);
+  }, [services, refreshEntitlement]);
 
   return <EntitlementContext value={store}>{children}</EntitlementContext>;
 }

@@ -9,6 +9,7 @@ import designRoutes from './routes/designRoutes';
 import furnitureRoutes from './routes/furnitureRoutes';
 import measuringRoutes from './routes/measuringRoutes';
 import quoteRoutes from './routes/quoteRoutes';
+import subscriptionRoutes from './routes/subscriptionRoutes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -21,6 +22,7 @@ const ROUTES = [
   ...cuttingRoutes,
   ...quoteRoutes,
   ...agendaRoutes,
+  ...subscriptionRoutes,
   ...backupRoutes,
 ];
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.screen } };

@@ -26,6 +26,14 @@ export function createFormatters({ locale, currency }) {
     formatMetres: (lengthMm) => `${amountFormat.format(Math.round(lengthMm / 10) / 100)} m`,
     formatDate: createDateFormatter({ day: '2-digit', month: '2-digit', year: 'numeric' }),
     formatShortDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
+    formatLongDate: createDateFormatter({
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+    formatMonth: createDateFormatter({ month: 'long' }),
+    formatWeekday: createDateFormatter({ weekday: 'short' }),
     formatTime: createDateFormatter({ hour: '2-digit', minute: '2-digit' }),
   };
 }

@@ -10,7 +10,8 @@ export default class ErrorBoundary extends Component {
 
   render() {
     const { error } = this.state;
-    if (!error) return this.props.children;
-    return <FailureScreen error={error} onRetry={() => this.setState({ error: null })} />;
+    const { children, FallbackComponent = FailureScreen } = this.props;
+    if (!error) return children;
+    return <FallbackComponent error={error} onRetry={() => this.setState({ error: null })} />;
   }
 }

@@ -100,6 +100,7 @@ CREATE TABLE parts (
   hardwareItemsJson TEXT
 ) STRICT;
 CREATE INDEX partsByModule ON parts (moduleId, sortIndex);
+CREATE INDEX partsByMaterial ON parts (thicknessMm, finish);
 
 CREATE TABLE sheetPrices (
   thicknessMm INTEGER NOT NULL,
@@ -112,7 +113,6 @@ CREATE TABLE sheetPrices (
 INSERT INTO sheetPrices VALUES
   (15, 'white', NULL, 2750, 1840), (15, 'coloured', NULL, 2750, 1840), (15, 'woodgrain', NULL, 2750, 1840),
   (18, 'white', NULL, 2750, 1840), (18, 'coloured', NULL, 2750, 1840), (18, 'woodgrain', NULL, 2750, 1840);
-CREATE INDEX partsByMaterial ON parts (thicknessMm, finish);
 
 CREATE TABLE settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -169,5 +169,7 @@ CREATE TABLE appointments (
 ) STRICT;
 CREATE INDEX appointmentsByStartsAt ON appointments (startsAt);
 CREATE INDEX appointmentsByClient ON appointments (clientId, startsAt);
+CREATE INDEX appointmentsByReminderTime ON appointments (unixepoch(startsAt) - leadMin * 60)
+  WHERE NOT done;
 CREATE INDEX appointmentsByProject ON appointments (projectId);
 `;
