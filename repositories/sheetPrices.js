@@ -19,15 +19,15 @@ export function listStoredSheetPrices(connection) {
   return connection.getAllAsync('SELECT * FROM sheetPrices ORDER BY thicknessMm, finish');
 }
 
-export function saveSheetPrice(
-  connection,
-  { thicknessMm, finish, priceCents, sheetWidthMm, sheetHeightMm },
-) {
-  return upsertRow(connection, 'sheetPrices', {
-    thicknessMm,
-    finish,
-    priceCents,
-    sheetWidthMm,
-    sheetHeightMm,
+/** sheetPrice needs thicknessMm and finish. A column that it omits keeps its value or default. */
+export async function saveSheetPrice(connection, sheetPrice) {
+  const storedRow = await connection.getFirstAsync(
+    'SELECT * FROM sheetPrices WHERE thicknessMm = ? AND finish = ?',
+    [sheetPrice.thicknessMm, sheetPrice.finish],
+  );
+  await upsertRow(connection, 'sheetPrices', {
+    ...DEFAULT_SHEET_SIZE,
+    ...storedRow,
+    ...sheetPrice,
   });
 }

@@ -1,19 +1,102 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../components/common/Card';
-import ListRow from '../components/common/ListRow';
 import ScrollBody from '../components/common/ScrollBody';
+import Section from '../components/common/Section';
+import { useFormatters, useSettings } from '../contexts/SettingsContext';
+import DefaultReminderSheet from '../features/settings/components/DefaultReminderSheet';
+import SettingsRow from '../features/settings/components/SettingsRow';
+import SubscriptionRow from '../features/subscription/components/SubscriptionRow';
+import { formatLeadTime } from '../lib/agenda/leadTimes';
+import { HARDWARE_TYPES } from '../lib/furniture/schemas';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
+  const settings = useSettings();
+  const { formatDate, formatNumber } = useFormatters();
+  const [isChoosingReminder, setIsChoosingReminder] = useState(false);
+
   return (
-    <ScrollBody>
-      <Card isList>
-        <ListRow title={t('settings.workshop')} onPress={() => navigation.navigate('Workshop')} />
-        <ListRow
-          title={t('settings.sheetPrices')}
-          onPress={() => navigation.navigate('SheetPrices')}
-        />
-      </Card>
-    </ScrollBody>
+    <>
+      <ScrollBody>
+        <Card isList>
+          <SettingsRow
+            icon="storefront-outline"
+            title={t('settings.workshop.title')}
+            subtitle={settings.workshopName || t('settings.workshop.summary')}
+            onPress={() => navigation.navigate('Workshop')}
+          />
+        </Card>
+        <Section title={t('settings.sections.prices')}>
+          <Card isList>
+            <SettingsRow
+              icon="layers-outline"
+              title={t('settings.sheets.title')}
+              subtitle={t('settings.sheets.summary')}
+              onPress={() => navigation.navigate('SheetPrices')}
+            />
+            <SettingsRow
+              icon="build-outline"
+              title={t('settings.hardware.title')}
+              subtitle={t('settings.hardware.summary', {
+                pricedCount: Object.keys(settings.hardwarePrices).length,
+                typeCount: HARDWARE_TYPES.length,
+              })}
+              onPress={() => navigation.navigate('HardwarePrices')}
+            />
+            <SettingsRow
+              icon="document-text-outline"
+              title={t('settings.quoteDefaults.title')}
+              subtitle={t('settings.quoteDefaults.summary', {
+                marginPct: formatNumber(settings.defaultMarginPct),
+                count: settings.defaultTerms.validityDays,
+              })}
+              onPress={() => navigation.navigate('QuoteDefaults')}
+            />
+          </Card>
+        </Section>
+        <Section title={t('settings.sections.production')}>
+          <Card isList>
+            <SettingsRow
+              icon="cut-outline"
+              title={t('settings.cutting.title')}
+              subtitle={t('settings.cutting.summary', {
+                kerfMm: settings.kerfMm,
+                trimMm: settings.trimMm,
+              })}
+              onPress={() => navigation.navigate('CuttingSettings')}
+            />
+            <SettingsRow
+              icon="cube-outline"
+              title={t('settings.construction.title')}
+              subtitle={t('settings.construction.summary')}
+              onPress={() => navigation.navigate('ConstructionDefaults')}
+            />
+          </Card>
+        </Section>
+        <Section title={t('settings.sections.app')}>
+          <Card isList>
+            <SettingsRow
+              icon="notifications-outline"
+              title={t('settings.reminder')}
+              subtitle={formatLeadTime(t, settings.defaultLeadMin)}
+              onPress={() => setIsChoosingReminder(true)}
+            />
+            <SettingsRow
+              icon="archive-outline"
+              title={t('settings.backup.title')}
+              subtitle={
+                settings.lastBackupAt
+                  ? t('settings.backup.last', { date: formatDate(settings.lastBackupAt) })
+                  : t('settings.backup.none')
+              }
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <SubscriptionRow />
+          </Card>
+        </Section>
+      </ScrollBody>
+      {isChoosingReminder && <DefaultReminderSheet onClose={() => setIsChoosingReminder(false)} />}
+    </>
   );
 }

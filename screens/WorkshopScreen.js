@@ -1,39 +1,79 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../components/common/Button';
+import { z } from 'zod';
 import FormField from '../components/common/FormField';
 import FormScreen from '../components/common/FormScreen';
-import { FILE_TYPES } from '../constants/storage';
+import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../constants/settings';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
-import useAction from '../hooks/useAction';
+import ChoiceField from '../features/settings/components/ChoiceField';
+import LogoField from '../features/settings/components/LogoField';
+import { saveWorkshop } from '../features/settings/services/saveWorkshop';
 import useSchemaForm from '../hooks/useSchemaForm';
-import { updateSettings } from '../repositories/settings';
-import { discardFiles } from '../utils/discardFiles';
 import { createTextSchema } from '../utils/fieldSchemas';
+
+const CURRENCY_OPTIONS = Object.entries(CURRENCY_SYMBOLS).map(([value, symbol]) => ({
+  value,
+  label: `${symbol} ${value}`,
+}));
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
 export default function WorkshopScreen() {
   const { t } = useTranslation();
-  const { database, files, images } = useServices();
-  const { workshopName, logoPath } = useSettings();
-  const form = useSchemaForm({ workshopName: createTextSchema(t) }, { workshopName });
-  const [chooseLogo] = useAction(async () => {
-    const pickedUri = await images.pickImage();
-    if (!pickedUri) return;
-    const { uri } = await images.normalizeImage(pickedUri, { maxSizePx: 800, format: 'png' });
-    await database.runTransaction(updateSettings, {
-      logoPath: await files.importFile(uri, FILE_TYPES.logo),
-    });
-    await discardFiles(files, [logoPath]);
-  });
+  const services = useServices();
+  const settings = useSettings();
+  const optionalTextSchema = createTextSchema(t, { isOptional: true });
+  const form = useSchemaForm(
+    {
+      logo: z.any(),
+      workshopName: optionalTextSchema.transform((name) => name ?? ''),
+      phone: optionalTextSchema,
+      address: optionalTextSchema,
+      taxId: optionalTextSchema,
+      currency: z.string(),
+      language: z.string().nullable(),
+    },
+    {
+      logo: settings.logoPath && { path: settings.logoPath },
+      workshopName: settings.workshopName,
+      phone: settings.phone ?? '',
+      address: settings.address ?? '',
+      taxId: settings.taxId ?? '',
+      currency: settings.currency,
+      language: settings.language,
+    },
+  );
 
   return (
     <FormScreen
-      title={t('settings.workshop')}
+      title={t('settings.workshop.title')}
       form={form}
-      onSubmit={(values) => database.runTransaction(updateSettings, values)}
+      onSubmit={(values) => saveWorkshop(services, values)}
     >
-      <FormField name="workshopName" label={t('settings.workshopName')} />
-      <Button variant="secondary" label={t('settings.chooseLogo')} onPress={chooseLogo} />
+      <LogoField name="logo" />
+      <FormField name="workshopName" label={t('settings.workshop.name')} autoCapitalize="words" />
+      <FormField name="phone" label={t('settings.workshop.phone')} inputMode="tel" />
+      <FormField name="address" label={t('settings.workshop.address')} autoCapitalize="words" />
+      <FormField
+        name="taxId"
+        label={t('settings.workshop.taxId')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ChoiceField
+        name="currency"
+        label={t('settings.workshop.currency')}
+        hint={t('settings.workshop.currencyHint')}
+        options={CURRENCY_OPTIONS}
+      />
+      <ChoiceField
+        name="language"
+        label={t('settings.workshop.language')}
+        hint={t('settings.workshop.languageHint')}
+        options={[
+          { value: null, label: t('settings.workshop.phoneLanguage') },
+          ...LANGUAGE_OPTIONS,
+        ]}
+      />
     </FormScreen>
   );
 }

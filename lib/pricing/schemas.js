@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 export const hardwarePricesSchema = z.record(z.string(), z.int().nonnegative());
 
-export const defaultTermsSchema = z.object({ validityDays: z.int().positive().default(10) });
+export const defaultTermsSchema = z.object({
+  paymentTerms: z.string().nullable().default(null),
+  validityDays: z.int().positive().default(10),
+  notes: z.string().nullable().default(null),
+});
 
 export const quoteSnapshotSchema = z.object({
   number: z.int(),
