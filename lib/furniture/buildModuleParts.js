@@ -1,26 +1,94 @@
+import pickBy from 'lodash/pickBy';
+import { MAX_LENGTH_MM } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
-import { buildCarcass, buildFeet, buildShelves } from './buildCarcass';
-import { buildDoors, buildDrawers } from './buildFronts';
+import { applyOverride, createPart } from './createPart';
+import { addSizedHardware } from './hardware';
+import { buildDrafts } from './kinds';
+import { createTooSmallError, SIZE_FIELDS } from './minimumSize';
+import { isCustomKey } from './partKeys';
+import { MAX_THICKNESS_MM } from './schemas';
+import { splitPart } from './splitPart';
 
-const BUILDERS_BY_KIND = {
-  base: [buildCarcass, buildShelves, buildDoors, buildFeet],
-  wall: [buildCarcass, buildShelves, buildDoors],
-  drawerBank: [buildCarcass, buildDrawers, buildFeet],
+// A custom part has no position in the module, and its override gives its size.
+const CUSTOM_DRAFT = {
+  role: 'custom',
+  plane: 'front',
+  box: { minX: 0, maxX: 1, minY: 0, maxY: 1, minZ: 0, maxZ: 1 },
 };
 
-/** Returns the parts of module. Throws a UserError if the module is too small for its options. */
-export function buildModuleParts(module) {
-  const parts = BUILDERS_BY_KIND[module.kind]
-    .flatMap((buildParts) => buildParts(module))
-    .map((part) => ({ ...part, ...module.partOverrides[part.key] }));
-  if (parts.some((part) => part.widthMm < 1 || part.heightMm < 1)) {
-    throw new UserError('furniture.errors.tooSmall');
-  }
-  return parts;
+function isRemoved(module, part) {
+  return module.partOverrides[part.key]?.isRemoved === true;
 }
 
-/** Returns module with changes applied and its parts rebuilt. */
+function buildDraftParts(module, draft) {
+  const part = addSizedHardware(applyOverride(module, createPart(module, draft)));
+  if (isRemoved(module, part)) return [part];
+  const pieces = splitPart(module, part, draft);
+  return pieces.length === 1 ? pieces : pieces.map((piece) => applyOverride(module, piece));
+}
+
+/** Returns every part of module, including those that the joiner removed. */
+function buildAllParts(module) {
+  const drafts = buildDrafts(module);
+  if (!drafts) throw createTooSmallError(module);
+  const customDrafts = Object.keys(module.partOverrides)
+    .filter(isCustomKey)
+    .map((key) => ({ ...CUSTOM_DRAFT, key }));
+  return [...drafts, ...customDrafts].flatMap((draft) => buildDraftParts(module, draft));
+}
+
+/** Returns the parts of module. Throws a UserError that names the minimum if it is too small. */
+export function buildModuleParts(module) {
+  return buildAllParts(module).filter((part) => !isRemoved(module, part));
+}
+
+export function requireUndamaged(module) {
+  if (module.damagedColumns) throw new UserError('furniture.errors.damaged');
+}
+
+function requireValidSize(module) {
+  for (const field of SIZE_FIELDS) {
+    if (!Number.isInteger(module[field])) {
+      throw new RangeError(`${field} must be an integer, got ${module[field]}`);
+    }
+    const isThickness = module.kind === 'panel' && field === 'depthMm';
+    const maxMm = isThickness ? MAX_THICKNESS_MM : MAX_LENGTH_MM;
+    if (module[field] > maxMm) throw new UserError('common.validation.lengthTooLarge', { maxMm });
+  }
+}
+
+/** Returns the module fields that follow when its options become options. */
+function getDependentFields({ kind, constructionOptions: previous }, options) {
+  const hasNewSupport =
+    options.support !== previous.support || options.supportHeightMm !== previous.supportHeightMm;
+  const hasNewBoard = kind === 'panel' && options.frontThicknessMm !== previous.frontThicknessMm;
+  return {
+    ...(hasNewSupport && options.support !== 'none' && { yMm: options.supportHeightMm }),
+    ...(hasNewBoard && { depthMm: options.frontThicknessMm }),
+  };
+}
+
+/**
+ * Returns module with changes applied and its parts rebuilt. changes.constructionOptions may be
+ * partial. Overrides of parts that no longer exist are dropped, so they never return unnoticed.
+ */
 export function rebuildModule(module, changes = {}) {
-  const changedModule = { ...module, ...changes };
-  return { ...changedModule, parts: buildModuleParts(changedModule) };
+  requireUndamaged(module);
+  const constructionOptions = { ...module.constructionOptions, ...changes.constructionOptions };
+  const changed = {
+    ...module,
+    ...getDependentFields(module, constructionOptions),
+    ...changes,
+    constructionOptions,
+  };
+  requireValidSize(changed);
+
+  const allParts = buildAllParts(changed);
+  const parts = allParts.filter((part) => !isRemoved(changed, part));
+  if (parts.every((part) => part.role === 'custom'))
+    throw new UserError('furniture.errors.lastPart');
+  const partOverrides = pickBy(changed.partOverrides, (_, key) =>
+    allParts.some((part) => part.key === key || part.key === `${key}.piece1`),
+  );
+  return { ...changed, partOverrides, parts };
 }

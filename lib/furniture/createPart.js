@@ -1,25 +1,64 @@
-/** Returns a white board part. bandedEdges lists the names of its banded edges. */
-export function createPart({ bandedEdges = [], ...fields }) {
+import clamp from 'lodash/clamp';
+import { getMaxYMm, PLANE_AXES } from './partGeometry';
+
+function getSurface(options, material) {
+  if (material === 'metal') return { finish: 'metal', decorName: null };
+  return material === 'front'
+    ? { finish: options.frontFinish, decorName: options.frontDecorName }
+    : { finish: options.carcassFinish, decorName: options.carcassDecorName };
+}
+
+/** Returns the part that draft describes (see builders/drafts.js), before any override. */
+export function createPart(module, draft) {
+  const { box, plane, bandedEdges = [] } = draft;
+  const { finish, decorName } = getSurface(module.constructionOptions, draft.material);
+  const size = { x: box.maxX - box.minX, y: box.maxY - box.minY, z: box.maxZ - box.minZ };
+  const axes = PLANE_AXES[plane];
   return {
+    key: draft.key,
+    role: draft.role,
     name: null,
-    xMm: 0,
-    yMm: 0,
-    zMm: 0,
-    finish: 'white',
-    decorName: null,
-    grainLocked: false,
-    grainAxis: fields.plane === 'horizontal' ? 'width' : 'height',
-    qty: 1,
-    groupKey: null,
-    motion: null,
-    grooveEdge: null,
-    hardwareItems: [],
+    widthMm: size[axes.width],
+    heightMm: size[axes.height],
+    thicknessMm: size[axes.thickness],
+    xMm: box.minX,
+    yMm: box.minY,
+    zMm: box.minZ,
+    plane,
+    finish,
+    decorName,
+    grainLocked: finish === 'woodgrain',
+    grainAxis: draft.grainAxis ?? (plane === 'horizontal' ? 'width' : 'height'),
     bandEdges: {
       top: bandedEdges.includes('top'),
       right: bandedEdges.includes('right'),
       bottom: bandedEdges.includes('bottom'),
       left: bandedEdges.includes('left'),
     },
+    qty: 1,
+    groupKey: draft.groupKey ?? null,
+    motion: draft.motion ?? null,
+    grooveEdge: draft.grooveEdge ?? null,
+    hardwareItems: draft.hardwareItems ?? [],
+  };
+}
+
+/** Returns part with the fields that the joiner edited. */
+export function applyOverride(module, part) {
+  const override = module.partOverrides[part.key];
+  if (!override) return part;
+  const { isRemoved, ...fields } = override;
+  const hasOtherFinish = fields.finish !== undefined && fields.finish !== part.finish;
+  const editedPart = {
+    ...part,
+    ...(hasOtherFinish && { decorName: null, grainLocked: fields.finish === 'woodgrain' }),
     ...fields,
   };
+  if (fields.yMm !== undefined) {
+    editedPart.yMm = clamp(fields.yMm, 0, getMaxYMm(module, editedPart));
+  } else if (part.role === 'foot' || part.role === 'plinth') {
+    // These stay attached to the underside of the carcass when their height is edited.
+    editedPart.yMm = -editedPart.heightMm;
+  }
+  return editedPart;
 }

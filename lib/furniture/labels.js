@@ -1,7 +1,20 @@
 // Names that the user sees. t is the i18next translation function.
+import { getPartType, parsePartKey } from './partKeys';
+import { MODULE_PRESETS } from './presets';
 
-export function getKindName(t, module) {
-  return t(`furniture.kinds.${module.kind}`);
+// Where the edges of a part face in the assembled module, if their own names do not say it.
+const EDGE_DIRECTIONS = {
+  front: {},
+  side: { right: 'front', left: 'back' },
+  horizontal: { top: 'front', bottom: 'back' },
+};
+
+/** Returns the name of the module's palette entry: "Sink base" rather than "Base". */
+export function getKindName(t, { kind, constructionOptions }) {
+  const preset = MODULE_PRESETS.find(
+    (entry) => entry.kind === kind && entry.variant === constructionOptions?.variant,
+  );
+  return t(`furniture.presets.${preset?.key ?? kind}`);
 }
 
 export function getModuleName(t, module) {
@@ -10,7 +23,20 @@ export function getModuleName(t, module) {
 
 /** Returns the name that identical parts share in the part table: "Side", not "Left side". */
 export function getPartName(t, part) {
-  return part.name ?? t(`furniture.roles.${part.role}`);
+  return part.name ?? t(`furniture.partTypes.${getPartType(part)}`);
+}
+
+/** Returns the name that identifies a part within its module: "Drawer 2 · Left side". */
+export function getPartTitle(t, { key, name }) {
+  if (name) return name;
+  // Portuguese has different words for the bottom of a drawer and that of a carcass.
+  return parsePartKey(key.replace(/\.bottom$/, '.drawerBottom'))
+    .map((segment) => `${t(`furniture.keySegments.${segment.name}`)} ${segment.number}`.trim())
+    .join(' · ');
+}
+
+export function getEdgeName(t, part, edge) {
+  return t(`furniture.edges.${EDGE_DIRECTIONS[part.plane][edge] ?? edge}`);
 }
 
 export function getMaterialName(t, { thicknessMm, finish, decorName }) {

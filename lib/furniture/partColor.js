@@ -1,10 +1,19 @@
 import { FINISH_COLORS } from '../../constants/theme';
 
-const FRONT_ROLES = ['door', 'drawerFront'];
+const FRONT_MATERIAL_ROLES = ['door', 'drawerFront', 'cover', 'filler', 'plinth', 'slat'];
 
 /** Returns the #RRGGBB colour in which every view draws part. */
 export function getPartColor(module, part) {
   if (part.finish !== 'coloured') return FINISH_COLORS[part.finish];
-  const { frontShade, carcassShade } = module.constructionOptions;
-  return (FRONT_ROLES.includes(part.role) ? frontShade : carcassShade) ?? FINISH_COLORS.coloured;
+  // A part takes the shade of the material with its decor. Its role decides if both have it.
+  const options = module.constructionOptions;
+  const materials = FRONT_MATERIAL_ROLES.includes(part.role)
+    ? ['front', 'carcass']
+    : ['carcass', 'front'];
+  const material =
+    materials.find(
+      (name) =>
+        options[`${name}Finish`] === 'coloured' && options[`${name}DecorName`] === part.decorName,
+    ) ?? materials[0];
+  return options[`${material}Shade`] ?? FINISH_COLORS.coloured;
 }

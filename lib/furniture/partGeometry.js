@@ -1,3 +1,6 @@
+export const EDGES = ['top', 'right', 'bottom', 'left'];
+export const OPPOSITE_EDGES = { top: 'bottom', right: 'left', bottom: 'top', left: 'right' };
+
 /**
  * The module axis along which each size of a part runs. The left and right edges are at the minimum
  * and maximum of the width axis; the bottom and top edges are at those of the height axis. So the
@@ -24,4 +27,10 @@ export function getPartBox({ plane, xMm, yMm, zMm, widthMm, heightMm, thicknessM
     minZ: zMm,
     maxZ: zMm + size.z,
   };
+}
+
+/** Returns the highest yMm at which part is still within the height of module. */
+export function getMaxYMm(module, part) {
+  const { minY, maxY } = getPartBox(part);
+  return Math.max(0, module.heightMm - (maxY - minY));
 }

@@ -1,0 +1,47 @@
+// A door has two hinges, and one more for each of these lengths that its hinged edge exceeds.
+const HINGE_LIMITS_MM = [900, 1600, 2000, 2400];
+const MAX_HEIGHT_WITHOUT_STRAIGHTENER_MM = 2000;
+const MIN_WIDTH_FOR_TWO_STRAIGHTENERS_MM = 700;
+const MAX_ROD_ON_TWO_SUPPORTS_MM = 1000;
+
+function createHingeItem(edgeLengthMm) {
+  return {
+    type: 'hinge',
+    qty: 2 + HINGE_LIMITS_MM.filter((limitMm) => edgeLengthMm > limitMm).length,
+  };
+}
+
+function listDoorItems({ motion, widthMm, heightMm }) {
+  if (motion.type === 'slide') {
+    return [{ type: 'straightener', qty: widthMm >= MIN_WIDTH_FOR_TWO_STRAIGHTENERS_MM ? 2 : 1 }];
+  }
+  if (motion.edge === 'top' || motion.edge === 'bottom') {
+    return [createHingeItem(widthMm), { type: 'flapStay', qty: 2 }];
+  }
+  const needsStraightener = heightMm > MAX_HEIGHT_WITHOUT_STRAIGHTENER_MM;
+  return [
+    createHingeItem(heightMm),
+    ...(needsStraightener ? [{ type: 'straightener', qty: 1 }] : []),
+  ];
+}
+
+/** A part that was edited from metal to a board is cut from a sheet, so it is no longer bought. */
+function listBoughtItems(part, item) {
+  return part.finish === 'metal' ? [{ ...item, qty: 1 }] : [];
+}
+
+const ITEM_LISTERS_BY_ROLE = {
+  door: listDoorItems,
+  foot: (part) => listBoughtItems(part, { type: 'foot' }),
+  dishShelf: (part) => listBoughtItems(part, { type: 'dishRack' }),
+  hanger: (part) => [
+    ...listBoughtItems(part, { type: 'rod', lengthMm: part.widthMm }),
+    { type: 'rodSupport', qty: part.widthMm > MAX_ROD_ON_TWO_SUPPORTS_MM ? 3 : 2 },
+  ],
+};
+
+/** Returns part with the hardware that depends on its final, possibly edited, size and finish. */
+export function addSizedHardware(part) {
+  const items = ITEM_LISTERS_BY_ROLE[part.role]?.(part);
+  return items ? { ...part, hardwareItems: [...items, ...part.hardwareItems] } : part;
+}

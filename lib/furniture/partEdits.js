@@ -1,0 +1,105 @@
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
+import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
+import { UserError } from '../../utils/UserError';
+import { rebuildModule } from './buildModuleParts';
+import { getBoardKey, getPartType, isCustomKey } from './partKeys';
+
+const HEIGHT_ADJUSTABLE_TYPES = ['shelf', 'shoeShelf', 'dishShelf', 'hanger'];
+// A new finish resets these fields, so they count as edited even if they keep their values.
+const FINISH_FIELDS = ['decorName', 'grainLocked'];
+
+export function isHeightAdjustable(part) {
+  return HEIGHT_ADJUSTABLE_TYPES.includes(getPartType(part));
+}
+
+function listOverrideKeys(module, partKey) {
+  return [partKey, getBoardKey(partKey)].filter((key) => key in module.partOverrides);
+}
+
+export function isPartEdited(module, part) {
+  return part.role !== 'custom' && listOverrideKeys(module, part.key).length > 0;
+}
+
+function requireValidSizes({ widthMm, heightMm, thicknessMm }) {
+  const sizesMm = [widthMm, heightMm, thicknessMm];
+  if (sizesMm.some((sizeMm) => sizeMm < MIN_LENGTH_MM)) {
+    throw new UserError('common.validation.lengthTooSmall', { minMm: MIN_LENGTH_MM });
+  }
+  if (sizesMm.some((sizeMm) => sizeMm > MAX_LENGTH_MM)) {
+    throw new UserError('common.validation.lengthTooLarge', { maxMm: MAX_LENGTH_MM });
+  }
+}
+
+function mergeOverride(partOverrides, key, fields) {
+  if (Object.keys(fields).length === 0) return partOverrides;
+  return { ...partOverrides, [key]: { ...partOverrides[key], ...fields } };
+}
+
+/**
+ * Returns module rebuilt with those of changes that differ from the part as an override. The pieces
+ * of a split board share one thickness. changes.yMm is in module coordinates.
+ */
+export function editPart(module, partKey, changes) {
+  requireValidSizes(changes);
+  const part = module.parts.find(({ key }) => key === partKey);
+  const hasNewFinish = 'finish' in changes && changes.finish !== part.finish;
+  const { thicknessMm, ...fields } = pickBy(
+    changes,
+    (value, field) =>
+      !isEqual(value, part[field]) || (hasNewFinish && FINISH_FIELDS.includes(field)),
+  );
+  const partOverrides = mergeOverride(module.partOverrides, partKey, fields);
+  if (thicknessMm === undefined) return rebuildModule(module, { partOverrides });
+
+  const boardKey = getBoardKey(partKey);
+  // The thickness of a panel's board is the depth of its module.
+  if (boardKey === 'panel') return rebuildModule(module, { partOverrides, depthMm: thicknessMm });
+  return rebuildModule(module, {
+    partOverrides: mergeOverride(partOverrides, boardKey, { thicknessMm }),
+  });
+}
+
+/** Drops the edits of a part. This also restores a removed part. */
+export function resetPart(module, partKey) {
+  const keys = listOverrideKeys(module, partKey);
+  return rebuildModule(module, {
+    partOverrides: pickBy(module.partOverrides, (_, key) => !keys.includes(key)),
+  });
+}
+
+export function removePart(module, partKey) {
+  // Placement reads the module's cover fields, so a cover is removed through them.
+  if (partKey === 'leftCover' || partKey === 'rightCover') {
+    return rebuildModule(module, { [partKey]: false });
+  }
+  const partOverrides = isCustomKey(partKey)
+    ? omit(module.partOverrides, partKey)
+    : { ...module.partOverrides, [partKey]: { isRemoved: true } };
+  return rebuildModule(module, { partOverrides });
+}
+
+export function listRemovedPartKeys({ partOverrides }) {
+  return Object.keys(partOverrides).filter((key) => partOverrides[key].isRemoved);
+}
+
+/** Adds a loose part, which is cut and priced but not drawn. fields hold its name and sizes. */
+export function addCustomPart(module, fields) {
+  requireValidSizes(fields);
+  let number = 1;
+  while (`custom${number}` in module.partOverrides) number += 1;
+  return rebuildModule(module, {
+    partOverrides: { ...module.partOverrides, [`custom${number}`]: fields },
+  });
+}
+
+/** Returns the edited parts of the module before that its change into after removed. */
+export function listRemovedEditedParts(before, after) {
+  return before.parts.filter(
+    (part) =>
+      part.role !== 'custom' &&
+      listOverrideKeys(before, part.key).some((key) => !(key in after.partOverrides)) &&
+      !after.parts.some(({ key }) => key === part.key),
+  );
+}

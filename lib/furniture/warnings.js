@@ -1,0 +1,97 @@
+import maxBy from 'lodash/maxBy';
+import uniqBy from 'lodash/uniqBy';
+import { MAX_DOOR_WIDTH_MM } from './builders/buildDoors';
+import { doPartsCollide } from './partCollisions';
+import { isPartEdited } from './partEdits';
+import { getBoardKey, getPartType } from './partKeys';
+
+const MAX_SHELF_SPAN_MM = 900;
+const MIN_SLIDING_DOOR_WIDTH_MM = 500;
+const SHELF_ROLES = ['shelf', 'shoeShelf', 'dishShelf'];
+
+const WIDTH_RULES = [
+  {
+    name: 'wideDoor',
+    limitMm: MAX_DOOR_WIDTH_MM,
+    isViolatedBy: (part) =>
+      part.widthMm > MAX_DOOR_WIDTH_MM && part.role === 'door' && getPartType(part) === 'door',
+  },
+  {
+    name: 'narrowSlidingDoor',
+    limitMm: MIN_SLIDING_DOOR_WIDTH_MM,
+    isViolatedBy: (part) => part.widthMm < MIN_SLIDING_DOOR_WIDTH_MM && part.motion?.axis === 'x',
+  },
+  {
+    name: 'longShelf',
+    limitMm: MAX_SHELF_SPAN_MM,
+    isViolatedBy: (part) =>
+      part.widthMm > MAX_SHELF_SPAN_MM &&
+      SHELF_ROLES.includes(part.role) &&
+      part.finish !== 'metal',
+  },
+];
+
+function createWarning(name, messageValues) {
+  return { messageKey: `furniture.warnings.${name}`, messageValues };
+}
+
+function listWidthWarnings({ parts }) {
+  return WIDTH_RULES.flatMap(({ name, limitMm, isViolatedBy }) => {
+    const part = maxBy(parts.filter(isViolatedBy), 'widthMm');
+    return part ? [createWarning(name, { widthMm: part.widthMm, limitMm })] : [];
+  });
+}
+
+/** Metal parts have no standard thickness. */
+export function hasNonStandardThickness({ thicknessMm, finish }, { standardThicknesses }) {
+  return finish !== 'metal' && !standardThicknesses.includes(thicknessMm);
+}
+
+function hasEditedThickness(module, part) {
+  const boardKey = getBoardKey(part.key);
+  if (boardKey === 'panel') return part.thicknessMm !== module.constructionOptions.frontThicknessMm;
+  return [part.key, boardKey].some((key) => module.partOverrides[key]?.thicknessMm !== undefined);
+}
+
+function listThicknessWarnings(module, settings) {
+  return module.parts
+    .filter((part) => hasNonStandardThickness(part, settings) && hasEditedThickness(module, part))
+    .map((part) =>
+      createWarning(part.name === null ? 'editedThickness' : 'customThickness', {
+        partType: getPartType(part),
+        partName: part.name,
+        thicknessMm: part.thicknessMm,
+        standardThicknesses: settings.standardThicknesses.join(', '),
+      }),
+    );
+}
+
+/** The builders leave no collisions, so only the edited parts are checked. */
+function listCollisionWarnings(module) {
+  if (Object.keys(module.partOverrides).length === 0) return [];
+  const placedParts = module.parts.filter((part) => part.role !== 'custom');
+  return placedParts
+    .filter((part) => isPartEdited(module, part))
+    .flatMap((part) => {
+      const otherPart = placedParts.find((other) => other !== part && doPartsCollide(part, other));
+      if (!otherPart) return [];
+      return [
+        createWarning('collision', {
+          partType: getPartType(part),
+          otherPartType: getPartType(otherPart),
+        }),
+      ];
+    });
+}
+
+/** Returns [{ messageKey, messageValues }] for what the joiner should check in module. */
+export function listModuleWarnings(module, settings) {
+  return uniqBy(
+    [
+      ...listCollisionWarnings(module),
+      ...listThicknessWarnings(module, settings),
+      ...listWidthWarnings(module),
+    ],
+    (warning) => JSON.stringify(warning),
+  );
+}
