@@ -4,7 +4,8 @@ const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
 // The group separator repeats, and differs from the decimal separator: 1.234.567,89.
 const GROUPED_DECIMAL = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const LENGTH_UNIT = / ?(mm|cm|m)\.?$/;
-const CURRENCY_SYMBOL = /^(r\$|us\$|[$€£]|brl|usd|eur|gbp) ?| ?(r\$|[$€£]|brl|usd|eur|gbp|reais)$/;
+const CURRENCY_SYMBOL =
+  /^(r\$|us\$|[$€£]|brl|usd|eur|gbp) ?| ?(r\$|us\$|[$€£]|brl|usd|eur|gbp|reais)$/;
 const DECIMAL_PLACES_BY_UNIT = { mm: 0, cm: 1, m: 3 };
 
 function normalizeText(text) {

@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// The smaller metadata sets check only the length, and accept a number without its area code.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 export function buildCallUrl(phone) {
   return `tel:${phone.replace(/[^\d+]/g, '')}`;

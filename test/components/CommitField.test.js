@@ -1,0 +1,86 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import CommitField from '../../components/common/CommitField';
+import { ToastProvider } from '../../contexts/ToastContext';
+import { createI18n } from '../../locales';
+import { createLengthSchema } from '../../utils/fieldSchemas';
+import { fillField } from '../support/userActions';
+
+const i18n = createI18n('en');
+
+function Providers({ children }) {
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ToastProvider>{children}</ToastProvider>
+    </I18nextProvider>
+  );
+}
+
+function WidthField(props) {
+  return (
+    <CommitField label="Width" storedText="600" schema={createLengthSchema(i18n.t)} {...props} />
+  );
+}
+
+function renderField(props) {
+  const onCommit = jest.fn();
+  render(<WidthField onCommit={onCommit} {...props} />, { wrapper: Providers });
+  return onCommit;
+}
+
+function typeWithoutBlur(text) {
+  fireEvent.changeText(screen.getByLabelText('Width'), text);
+}
+
+test('commits the parsed value on blur', async () => {
+  const onCommit = renderField();
+
+  await fillField('Width', '80 cm');
+
+  expect(onCommit.mock.calls).toEqual([[800]]);
+});
+
+test('keeps invalid text and names the cause', async () => {
+  renderField();
+
+  await fillField('Width', '2,45');
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('2,45');
+  expect(screen.getByRole('alert')).toHaveTextContent(/add the unit/);
+});
+
+test('commitDraft resolves to false for invalid text', async () => {
+  const commitRef = createRef();
+  renderField({ commitRef });
+  typeWithoutBlur('abc');
+
+  expect(await act(() => commitRef.current.commitDraft())).toBe(false);
+});
+
+test('commits typed text when it unmounts', async () => {
+  const onCommit = renderField();
+  typeWithoutBlur('800');
+
+  await screen.rerenderAsync(null);
+
+  expect(onCommit.mock.calls).toEqual([[800]]);
+});
+
+test('reports invalid text when it unmounts', async () => {
+  renderField();
+  typeWithoutBlur('abc');
+
+  await screen.rerenderAsync(null);
+
+  expect(await screen.findByText(/Width: “abc” was not saved/)).toBeOnTheScreen();
+});
+
+test('a new storedText replaces the typed text', () => {
+  renderField();
+  typeWithoutBlur('8');
+
+  screen.rerender(<WidthField storedText="1235" />);
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('1235');
+});
