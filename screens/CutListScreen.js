@@ -1,54 +1,77 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Rect } from 'react-native-svg';
-import AppText from '../components/common/AppText';
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import MenuSheet from '../components/common/MenuSheet';
 import QueryResult from '../components/common/QueryResult';
-import ScrollBody from '../components/common/ScrollBody';
-import Section from '../components/common/Section';
 import ProjectFrame from '../components/ProjectFrame';
-import { COLORS } from '../constants/theme';
+import { useSettings } from '../contexts/SettingsContext';
+import CutListTabs from '../features/cutting/components/CutListTabs';
+import ExportStatus from '../features/cutting/components/ExportStatus';
+import useCutListExports from '../features/cutting/hooks/useCutListExports';
 import useCutPlan from '../hooks/useCutPlan';
-import { getMaterialName, getPartName } from '../lib/furniture/labels';
+import { listCutWarnings } from '../lib/cutList/listCutWarnings';
 
-export default function CutListScreen({ route }) {
+export default function CutListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId } = route.params;
+  const settings = useSettings();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const result = useCutPlan(projectId);
+  const { data, cutList } = result;
+  const warnings = useMemo(
+    () => (data ? listCutWarnings(t, data, settings) : []),
+    [t, data, settings],
+  );
+  const { menuItems, isExporting } = useCutListExports({
+    projectId,
+    cutList,
+    cutPlan: data?.cutPlan,
+    warnings,
+  });
+  const hasParts = cutList && cutList.materials.length + cutList.metalRows.length > 0;
 
-  function renderMaterial(material) {
-    const { lengthMm, widthMm } = material.job.sheet;
+  function renderContent() {
+    if (!cutList) return <QueryResult result={result} />;
+    if (!hasParts) {
+      return (
+        <EmptyState
+          icon="grid-outline"
+          title={t('cutting.empty.title')}
+          message={t('cutting.empty.message')}
+          actionLabel={t('cutting.empty.action')}
+          onAction={() => navigation.navigate('Design', { projectId })}
+        />
+      );
+    }
     return (
-      <Section key={material.key} title={getMaterialName(t, material)}>
-        {material.rows.map(({ number, part, qty }) => (
-          <AppText
-            key={number}
-          >{`${getPartName(t, part)} ${part.widthMm} × ${part.heightMm} × ${part.thicknessMm} ×${qty}`}</AppText>
-        ))}
-        {material.sheets.map(({ placements }, sheetIndex) => (
-          <Svg key={sheetIndex} height={200} viewBox={`0 0 ${lengthMm} ${widthMm}`}>
-            <Rect width={lengthMm} height={widthMm} fill={COLORS.border} />
-            {placements.map((placement, index) => (
-              <Rect
-                key={index}
-                x={placement.xMm}
-                y={placement.yMm}
-                width={placement.lengthMm}
-                height={placement.widthMm}
-                fill={COLORS.selectionSurface}
-                stroke={COLORS.sectionText}
-                strokeWidth={6}
-              />
-            ))}
-          </Svg>
-        ))}
-      </Section>
+      <CutListTabs
+        result={result}
+        warnings={warnings}
+        onOpenSheet={(sheetIndex) => navigation.navigate('SheetDiagram', { projectId, sheetIndex })}
+      />
     );
   }
 
+  const exportButton = hasParts && (
+    <IconButton
+      icon="share-outline"
+      label={t('cutting.export.title')}
+      disabled={isExporting}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
   return (
-    <ProjectFrame projectId={projectId} title={t('cutting.title')}>
-      <QueryResult result={result}>
-        {({ cutPlan }) => <ScrollBody>{cutPlan.materials.map(renderMaterial)}</ScrollBody>}
-      </QueryResult>
+    <ProjectFrame projectId={projectId} title={t('cutting.title')} actions={exportButton}>
+      {renderContent()}
+      {isExporting && <ExportStatus />}
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('cutting.export.title')}
+          items={menuItems}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </ProjectFrame>
   );
 }

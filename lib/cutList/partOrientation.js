@@ -17,3 +17,11 @@ export function orientPart({ widthMm, heightMm, bandEdges }, lengthAxis) {
 export function listBandedEdges(bandEdges) {
   return ['top', 'right', 'bottom', 'left'].filter((edge) => bandEdges[edge]);
 }
+
+/** Counts the banded edges that are as long as the part's width, and as its height. */
+export function countBandedEdges({ top, right, bottom, left }) {
+  return {
+    widthEdgeCount: Number(top) + Number(bottom),
+    heightEdgeCount: Number(left) + Number(right),
+  };
+}

@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import min from 'lodash/min';
-import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { BOARD_FINISHES } from '../../constants/materials';
 import { foldText } from '../../utils/text';
+import { countBandedEdges } from './partOrientation';
 
 const FINISH_ORDER = [...BOARD_FINISHES, 'metal'];
 
@@ -31,8 +31,7 @@ const IDENTITY_FIELDS = [
 ];
 
 function getBandingMm({ part: { bandEdges, widthMm, heightMm }, qty }) {
-  const widthEdgeCount = Number(bandEdges.top) + Number(bandEdges.bottom);
-  const heightEdgeCount = Number(bandEdges.left) + Number(bandEdges.right);
+  const { widthEdgeCount, heightEdgeCount } = countBandedEdges(bandEdges);
   return qty * (widthEdgeCount * widthMm + heightEdgeCount * heightMm);
 }
 
@@ -52,11 +51,12 @@ function getRowKey({ part }) {
 
 /** entries is the [{ module, part }] of identical parts. */
 function buildRow(entries) {
-  const modules = uniq(entries.map(({ module }) => module));
+  const unitModules = entries.flatMap(({ module, part }) => Array(part.qty).fill(module));
   return {
-    part: pick(entries[0].part, [...IDENTITY_FIELDS, 'bandEdges']),
-    qty: sumBy(entries, ({ part }) => part.qty),
-    modules: modules.sort((first, second) => first.number - second.number),
+    part: entries[0].part,
+    qty: unitModules.length,
+    modules: uniq(unitModules),
+    unitModules,
   };
 }
 
@@ -82,10 +82,13 @@ function buildMaterial([key, entries]) {
 /**
  * Returns { materials, metalRows }, the same for any order of modules. A material is a board:
  * { key, thicknessMm, finish, decorName, rows, bandingMm }. A row merges identical parts:
- * { number, part, qty, modules }. Numbers run from 1 through all materials and then metalRows.
+ * { number, part, qty, modules, unitModules }, where unitModules has the module of each of the qty
+ * parts. Numbers run from 1 through all materials and then metalRows.
  */
 export function buildPartTable(modules) {
-  const entries = modules.flatMap((module) => module.parts.map((part) => ({ module, part })));
+  const entries = sortBy(modules, 'number').flatMap((module) =>
+    module.parts.map((part) => ({ module, part })),
+  );
   const sortedMaterials = sortBy(
     Object.entries(groupBy(entries, getMaterialKey)).map(buildMaterial),
     [({ finish }) => FINISH_ORDER.indexOf(finish), getDecorKey, ({ thicknessMm }) => -thicknessMm],

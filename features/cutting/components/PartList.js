@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../../../components/common/AppText';
+import { COLORS, SPACING } from '../../../constants/theme';
+import { listPartSections } from '../../../lib/cutList/labels';
+import CutWarnings from './CutWarnings';
+import PartRow from './PartRow';
+
+export default function PartList({ cutList, warnings }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sections = useMemo(
+    () => listPartSections(t, cutList).map(({ key, title, rows }) => ({ key, title, data: rows })),
+    [t, cutList],
+  );
+  return (
+    <SectionList
+      stickySectionHeadersEnabled
+      sections={sections}
+      initialNumToRender={20}
+      keyExtractor={(row) => String(row.number)}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      ListHeaderComponent={<CutWarnings warnings={warnings} style={styles.warnings} />}
+      renderSectionHeader={({ section }) => (
+        <AppText role="heading" variant="section" style={styles.sectionHeader}>
+          {section.title}
+        </AppText>
+      )}
+      renderItem={({ item, index }) => <PartRow row={item} rowIndex={index} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  warnings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  sectionHeader: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.tableHeader,
+  },
+});

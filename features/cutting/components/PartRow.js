@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import { COLORS, SPACING } from '../../../constants/theme';
+import { formatModuleNames, formatPartNotes, formatPartSize } from '../../../lib/cutList/labels';
+import { getPartName } from '../../../lib/furniture/labels';
+import BandingMark from './BandingMark';
+import TableRow from './TableRow';
+
+function PartRow({ row: { number, part, qty, modules }, rowIndex, style }) {
+  const { t } = useTranslation();
+  const notes = formatPartNotes(t, part);
+  return (
+    <TableRow rowIndex={rowIndex} style={style}>
+      <AppText variant="secondary" style={styles.number}>
+        {number}
+      </AppText>
+      <View style={styles.description}>
+        <View style={styles.firstLine}>
+          <AppText style={styles.name}>{getPartName(t, part)}</AppText>
+          <AppText variant="secondary" weight="medium" color={COLORS.text}>
+            {formatPartSize(part)}
+          </AppText>
+        </View>
+        <AppText variant="caption" numberOfLines={3}>
+          {formatModuleNames(t, modules)}
+        </AppText>
+        {notes !== '' && (
+          <AppText variant="caption" color={COLORS.sectionText}>
+            {notes}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="secondary" color={COLORS.text} style={styles.quantity}>
+        ×{qty}
+      </AppText>
+      <BandingMark part={part} />
+    </TableRow>
+  );
+}
+
+export default memo(PartRow);
+
+const styles = StyleSheet.create({
+  number: { minWidth: 18 },
+  description: { flex: 1 },
+  // The size moves under a name that leaves it no room.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
+  quantity: { minWidth: 26, textAlign: 'right' },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+
+export default function TableRow({ rowIndex = 0, style, children }) {
+  return (
+    <View accessible role="row" style={[styles.row, rowIndex % 2 === 1 && styles.alternate, style]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.card,
+  },
+  alternate: { backgroundColor: COLORS.subtle },
+});

@@ -1,0 +1,56 @@
+import { buildSpreadsheetCsv } from '../../../lib/cutList/exports/spreadsheet';
+import {
+  buildCortecloudText,
+  buildCutListOptimizerCsv,
+  buildLeoMadeirasCsv,
+} from '../../../lib/cutList/exports/suppliers';
+import { buildWorkshopHtml } from '../../../lib/cutList/pdf/buildWorkshopHtml';
+import { getProject } from '../../../repositories/projects';
+import { buildFileName } from '../../../utils/text';
+
+const CSV_FILE = { extension: 'csv', mimeType: 'text/csv' };
+
+const PART_LIST_FORMATS = {
+  spreadsheet: { ...CSV_FILE, buildText: buildSpreadsheetCsv },
+  cortecloud: { extension: 'txt', mimeType: 'text/plain', buildText: buildCortecloudText },
+  leoMadeiras: { ...CSV_FILE, buildText: buildLeoMadeirasCsv },
+  cutListOptimizer: { ...CSV_FILE, buildText: buildCutListOptimizerCsv },
+};
+
+/** format is a key of PART_LIST_FORMATS. */
+export async function sharePartList(
+  { database, files, sharing },
+  { t, projectId, cutList, format },
+) {
+  const { buildText, extension, mimeType } = PART_LIST_FORMATS[format];
+  const project = await database.runQuery(getProject, projectId);
+  const uri = await files.writeTemporaryFile(buildText(cutList, { t, projectName: project.name }));
+  const title = `${t(`cutting.export.${format}.fileName`)} ${project.name} ${project.clientName}`;
+  await sharing.shareFile({ uri, fileName: buildFileName(title, extension), mimeType });
+}
+
+export function copyCortecloudText({ clipboard }, { t, cutList }) {
+  return clipboard.copyText(buildCortecloudText(cutList, { t }));
+}
+
+export async function shareWorkshopPdf(
+  { database, printing, scheduler, sharing },
+  { t, formatters, projectId, cutPlan, warnings, hasLabels },
+) {
+  const project = await database.runQuery(getProject, projectId);
+  const source = await buildWorkshopHtml(cutPlan, {
+    t,
+    formatters,
+    project,
+    date: new Date(),
+    warnings,
+    hasLabels,
+    yieldControl: scheduler.yieldControl,
+  });
+  const uri = await printing.printPdf(source);
+  const fileName = buildFileName(
+    `${t('cutting.title')} ${project.name} ${project.clientName}`,
+    'pdf',
+  );
+  await sharing.shareFile({ uri, fileName, mimeType: 'application/pdf' });
+}

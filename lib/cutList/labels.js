@@ -1,0 +1,86 @@
+// Texts that the screens and the documents share. t is the i18next translation function.
+import { getMaterialName, getModuleName } from '../furniture/labels';
+import { countBandedEdges } from './partOrientation';
+
+export function formatPieceSize({ lengthMm, widthMm }) {
+  return `${lengthMm} × ${widthMm}`;
+}
+
+export function formatFaceSize({ widthMm, heightMm }) {
+  return `${widthMm} × ${heightMm}`;
+}
+
+export function formatPartSize(part) {
+  return `${formatFaceSize(part)} × ${part.thicknessMm}`;
+}
+
+export function formatModuleNames(t, modules) {
+  return modules.map((module) => getModuleName(t, module)).join(', ');
+}
+
+/** Returns the material's name, followed by its finish if a decor has replaced that in the name. */
+export function getMaterialTitle(t, material) {
+  const name = getMaterialName(t, material);
+  return material.decorName ? `${name} (${t(`common.finishes.${material.finish}`)})` : name;
+}
+
+/** sheet is an entry of listSheets. */
+export function getSheetTitle(t, { material, number }) {
+  return t('cutting.sheet.title', {
+    material: getMaterialName(t, material),
+    number,
+    sheetCount: material.sheets.length,
+  });
+}
+
+/** Returns the count and length of the banded edges, such as "2 × 720 + 1 × 550", or "". */
+export function formatBandedEdges({ bandEdges, widthMm, heightMm }) {
+  const { widthEdgeCount, heightEdgeCount } = countBandedEdges(bandEdges);
+  return [
+    { edgeCount: widthEdgeCount, lengthMm: widthMm },
+    { edgeCount: heightEdgeCount, lengthMm: heightMm },
+  ]
+    .filter(({ edgeCount }) => edgeCount > 0)
+    .map(({ edgeCount, lengthMm }) => `${edgeCount} × ${lengthMm}`)
+    .join(' + ');
+}
+
+/** Returns the instructions for part that its size and banding do not give: grain and groove. */
+export function formatPartNotes(t, { widthMm, heightMm, grainLocked, grainAxis, grooveEdge }) {
+  const notes = [];
+  if (grainLocked) {
+    notes.push(t('cutting.part.grain', { lengthMm: grainAxis === 'width' ? widthMm : heightMm }));
+  }
+  if (grooveEdge) {
+    const isAlongWidth = grooveEdge === 'top' || grooveEdge === 'bottom';
+    notes.push(t('cutting.part.groove', { lengthMm: isAlongWidth ? widthMm : heightMm }));
+  }
+  return notes.join(' · ');
+}
+
+/** Returns what the joiner sets up before the first cut of a sheet of job. */
+export function formatSawSetup(t, { sheet, kerfMm }, trimMm) {
+  const values = { size: formatPieceSize(sheet), kerfMm, trimMm };
+  return t(trimMm > 0 ? 'cutting.sheet.trimmedSetup' : 'cutting.sheet.setup', values);
+}
+
+export function formatOffcuts(t, offcuts) {
+  const sizes = offcuts.map(formatPieceSize).join(', ');
+  return t('cutting.sheet.offcuts', { count: offcuts.length, sizes });
+}
+
+export function formatPartNumbers(placedParts) {
+  return placedParts.map(({ row }) => row.number).join(', ');
+}
+
+/** Returns the part table as [{ key, title, rows }]. The titles of a cut plan count its sheets. */
+export function listPartSections(t, { materials, metalRows }) {
+  const boardSections = materials.map((material) => {
+    const { key, rows, sheets } = material;
+    const name = getMaterialTitle(t, material);
+    const title = sheets ? `${name} · ${t('cutting.sheetCount', { count: sheets.length })}` : name;
+    return { key, title, rows };
+  });
+  if (metalRows.length === 0) return boardSections;
+  return [...boardSections, { key: 'metal', title: t('cutting.metalParts'), rows: metalRows }];
+}

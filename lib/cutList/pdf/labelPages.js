@@ -1,0 +1,41 @@
+import chunk from 'lodash/chunk';
+import { html } from '../../../utils/html';
+import { getMaterialName, getModuleName, getPartName } from '../../furniture/labels';
+import { formatBandedEdges, formatPartNotes, formatPartSize } from '../labels';
+import { renderBandingMark } from './renderBandingMark';
+
+// These match the size of .label in workshopStyle.js.
+const LABELS_PER_ROW = 3;
+const LABELS_PER_PAGE = 24;
+
+/** Returns pages of labels [{ material, row, module }], with one label for each board part. */
+export function listLabelPages({ materials }) {
+  const labels = materials.flatMap((material) =>
+    material.rows.flatMap((row) => row.unitModules.map((module) => ({ material, row, module }))),
+  );
+  return chunk(labels, LABELS_PER_PAGE);
+}
+
+function renderLabel({ material, row: { number, part }, module }, { t, project }) {
+  const edges = formatBandedEdges(part);
+  const banding = edges && t('cutting.part.banding', { edges });
+  return html`<div class="label">
+    <div class="split">
+      <span class="line"><b>${number}</b> ${getPartName(t, part)}</span>
+      ${renderBandingMark(part.bandEdges)}
+    </div>
+    <b>${formatPartSize(part)}</b>
+    <div class="line">${getModuleName(t, module)}</div>
+    <div class="line detail">
+      ${[getMaterialName(t, material), banding].filter(Boolean).join(' · ')}
+    </div>
+    <div class="line detail">${formatPartNotes(t, part)}</div>
+    <div class="line detail">${project.name} · ${project.clientName}</div>
+  </div>`;
+}
+
+export function renderLabelPage(labels, context) {
+  const renderRow = (rowLabels) =>
+    html`<div class="label-row">${rowLabels.map((label) => renderLabel(label, context))}</div>`;
+  return html`<section class="page">${chunk(labels, LABELS_PER_ROW).map(renderRow)}</section>`;
+}

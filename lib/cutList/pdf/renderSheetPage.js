@@ -1,0 +1,113 @@
+import chunk from 'lodash/chunk';
+import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../../utils/html';
+import { getPartName } from '../../furniture/labels';
+import {
+  formatFaceSize,
+  formatOffcuts,
+  formatPartNumbers,
+  formatPieceSize,
+  formatSawSetup,
+  getSheetTitle,
+} from '../labels';
+import { buildSheetDiagram, listPlacedRows } from '../sheetDiagram';
+import { buildSheetDrawing } from '../sheetDrawing';
+import { renderTable } from './renderTable';
+
+const MAX_DIAGRAM_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
+const MAX_DIAGRAM_HEIGHT_PT = 360;
+const LABEL_FONT_SIZE_PT = 8;
+const CUT_TABLE_COUNT = 2;
+
+function renderLabel({ x, y, rotationDeg, fontSize, lines }) {
+  const renderLine = ({ text, isBold, baselineY }) =>
+    html`<text y="${baselineY.toFixed(1)}" font-weight="${isBold ? 700 : 400}">${text}</text>`;
+  return html`<g
+    transform="translate(${x} ${y}) rotate(${rotationDeg})"
+    font-size="${fontSize.toFixed(1)}"
+  >
+    ${lines.map(renderLine)}
+  </g>`;
+}
+
+function renderDiagram(diagram, t) {
+  const { lengthMm, widthMm } = diagram;
+  const pointsPerMm = Math.min(MAX_DIAGRAM_WIDTH_PT / lengthMm, MAX_DIAGRAM_HEIGHT_PT / widthMm);
+  const drawing = buildSheetDrawing(diagram, {
+    pointsPerMm,
+    fontSizePt: LABEL_FONT_SIZE_PT,
+    offcutTitle: t('cutting.sheet.offcut'),
+  });
+  return html`<svg
+    class="diagram"
+    height="${widthMm * pointsPerMm}pt"
+    viewBox="0 0 ${lengthMm} ${widthMm}"
+    stroke-width="${0.5 / pointsPerMm}"
+    text-anchor="middle"
+  >
+    <rect width="${lengthMm}" height="${widthMm}" fill="#bbb" stroke="#000" />
+    <path
+      d="${drawing.offcutsPath}"
+      fill="#e8e8e8"
+      stroke="#000"
+      stroke-dasharray="${3 / pointsPerMm}"
+    />
+    <path d="${drawing.partsPath}" fill="#fff" stroke="#000" />
+    <path d="${drawing.grainPath}" stroke="#ccc" />
+    <path d="${drawing.bandingPath}" />
+    ${drawing.labels.map(renderLabel)}
+  </svg>`;
+}
+
+function renderLegendEntry({ number, part, qty }, t) {
+  return html`<span class="legend"
+    ><b>${number}</b> ${getPartName(t, part)}, ${formatFaceSize(part)} (×${qty})</span
+  >`;
+}
+
+function renderCutTables(cuts, t) {
+  const columns = [
+    {
+      title: t('cutting.columns.cut'),
+      widthPct: 34,
+      renderCell: (cut) => `${cut.number}. ${t(`cutting.cut.directions.${cut.direction}`)}`,
+    },
+    {
+      title: t('cutting.columns.piece'),
+      widthPct: 28,
+      renderCell: (cut) => formatPieceSize(cut.piece),
+    },
+    {
+      title: t('cutting.columns.fence'),
+      widthPct: 15,
+      isNumeric: true,
+      renderCell: (cut) => html`<b>${cut.fenceMm}</b>`,
+    },
+    {
+      title: t('cutting.columns.finishedPart'),
+      widthPct: 23,
+      isNumeric: true,
+      renderCell: (cut) => formatPartNumbers(cut.finishedParts),
+    },
+  ];
+  const numberedCuts = cuts.map((cut, cutIndex) => ({ ...cut, number: cutIndex + 1 }));
+  return chunk(numberedCuts, Math.ceil(cuts.length / CUT_TABLE_COUNT)).map((items) =>
+    renderTable({ columns, items }),
+  );
+}
+
+/** Returns the page of an entry of listSheets: its diagram, its parts and its cuts in order. */
+export function renderSheetPage(sheet, { t, project, trimMm }) {
+  const diagram = buildSheetDiagram(sheet);
+  return html`<section class="page">
+    <h2 class="split">
+      <span>${getSheetTitle(t, sheet)}</span>
+      <span>${t('cutting.sheet.used', { percent: diagram.usedPercent })}</span>
+    </h2>
+    <p>${project.name} · ${formatSawSetup(t, sheet.material.job, trimMm)}</p>
+    ${renderDiagram(diagram, t)}
+    <p><small>${t('cutting.pdf.diagramKey')}</small></p>
+    <p>${listPlacedRows(diagram.parts).map((row) => renderLegendEntry(row, t))}</p>
+    <p>${formatOffcuts(t, diagram.offcuts)}</p>
+    <div class="columns">${renderCutTables(diagram.cuts, t)}</div>
+  </section>`;
+}

@@ -1,0 +1,44 @@
+// A label is { x, y, rotationDeg, fontSize, lines } in sheet millimetres, centred on x and y.
+// A line is { text, isBold, baselineY }, with baselineY relative to that centre.
+
+// Proportions of the font size. They are upper bounds for Inter, Helvetica and Roboto.
+const CHARACTER_WIDTH = 0.63;
+const SPACE_WIDTH = 0.28;
+const DIGIT_HEIGHT = 0.73;
+const LINE_HEIGHT = 1.2;
+const CLEARANCE = 0.4;
+
+/** Returns the largest font size at which lines fit in a box of the given width and height. */
+function getFittingFontSize(lines, width, height) {
+  const lineWidths = lines.map(({ text }) => {
+    const spaceCount = text.split(' ').length - 1;
+    return (text.length - spaceCount) * CHARACTER_WIDTH + spaceCount * SPACE_WIDTH;
+  });
+  const textHeight = (lines.length - 1) * LINE_HEIGHT + DIGIT_HEIGHT;
+  return Math.min(width / (Math.max(...lineWidths) + CLEARANCE), height / (textHeight + CLEARANCE));
+}
+
+/**
+ * Returns the label that centres lines in piece, or null if they do not fit. The label is rotated
+ * only if that makes it larger, and shrinks from fontSize to no less than minFontSize.
+ */
+export function fitLabel(piece, lines, { fontSize, minFontSize = fontSize }) {
+  const { xMm, yMm, lengthMm, widthMm } = piece;
+  const horizontalSize = Math.min(fontSize, getFittingFontSize(lines, lengthMm, widthMm));
+  const verticalSize = Math.min(fontSize, getFittingFontSize(lines, widthMm, lengthMm));
+  const fittedSize = Math.max(horizontalSize, verticalSize);
+  if (fittedSize < minFontSize) return null;
+
+  const firstBaseline = (DIGIT_HEIGHT - (lines.length - 1) * LINE_HEIGHT) / 2;
+  return {
+    x: xMm + lengthMm / 2,
+    y: yMm + widthMm / 2,
+    rotationDeg: verticalSize > horizontalSize ? -90 : 0,
+    fontSize: fittedSize,
+    lines: lines.map(({ text, isBold = false }, lineIndex) => ({
+      text,
+      isBold,
+      baselineY: (firstBaseline + lineIndex * LINE_HEIGHT) * fittedSize,
+    })),
+  };
+}

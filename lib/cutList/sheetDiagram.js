@@ -1,0 +1,69 @@
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
+import { buildCutSequence, getAreaMm2 } from './cutSequence';
+import { orientPart } from './partOrientation';
+
+/** Returns [{ material, number, placements }]. number counts from 1 within the material. */
+export function listSheets(cutPlan) {
+  return cutPlan.materials.flatMap((material) =>
+    material.sheets.map(({ placements }, index) => ({ material, number: index + 1, placements })),
+  );
+}
+
+function getPlacedLengthAxis(part, placement) {
+  if (part.widthMm === part.heightMm) return part.grainAxis;
+  return placement.lengthMm === part.widthMm ? 'width' : 'height';
+}
+
+function buildPlacedPart(material, placement) {
+  const row = material.rows[placement.partIndex];
+  const lengthAxis = getPlacedLengthAxis(row.part, placement);
+  return { row, xMm: placement.xMm, yMm: placement.yMm, ...orientPart(row.part, lengthAxis) };
+}
+
+function getPieceKey({ xMm, yMm, lengthMm, widthMm }) {
+  return `${xMm} ${yMm} ${lengthMm} ${widthMm}`;
+}
+
+/**
+ * Returns the geometry of an entry of listSheets, which the screen and the PDF both draw:
+ * { lengthMm, widthMm, usedPercent, parts, cuts, offcuts }. A part is a piece with its table row and
+ * its bandEdges as placed. Each cut lists the finishedParts that it releases.
+ */
+export function buildSheetDiagram({ material, placements }) {
+  const { sheet } = material.job;
+  const parts = placements.map((placement) => buildPlacedPart(material, placement));
+  const partsByPieceKey = new Map(parts.map((part) => [getPieceKey(part), part]));
+  const listFinishedParts = ({ fencePiece, outerPiece }) =>
+    [fencePiece, outerPiece].flatMap((piece) => partsByPieceKey.get(getPieceKey(piece)) ?? []);
+  const { cuts, offcuts } = buildCutSequence(placements, material.job);
+  return {
+    ...sheet,
+    usedPercent: Math.round((100 * sumBy(parts, getAreaMm2)) / getAreaMm2(sheet)),
+    parts,
+    cuts: cuts.map((cut) => ({ ...cut, finishedParts: listFinishedParts(cut) })),
+    offcuts,
+  };
+}
+
+function getDistanceMm({ xMm, yMm, lengthMm, widthMm }, { x, y }) {
+  return Math.hypot(
+    Math.max(xMm - x, 0, x - xMm - lengthMm),
+    Math.max(yMm - y, 0, y - yMm - widthMm),
+  );
+}
+
+/** Returns the part of diagram nearest to point { x, y }, or null if none is within toleranceMm. */
+export function findPartAt(diagram, point, toleranceMm) {
+  const nearestPart = minBy(diagram.parts, (part) => getDistanceMm(part, point));
+  return getDistanceMm(nearestPart, point) <= toleranceMm ? nearestPart : null;
+}
+
+/** Returns the table rows of parts, in order, each with the qty that parts holds. */
+export function listPlacedRows(parts) {
+  const qtyByRow = new Map();
+  parts.forEach(({ row }) => qtyByRow.set(row, (qtyByRow.get(row) ?? 0) + 1));
+  return [...qtyByRow]
+    .map(([row, qty]) => ({ ...row, qty }))
+    .sort((first, second) => first.number - second.number);
+}

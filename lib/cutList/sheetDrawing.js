@@ -1,0 +1,116 @@
+import { formatPieceSize } from './labels';
+import { listBandedEdges } from './partOrientation';
+import { fitLabel } from './pieceLabels';
+
+const BAND_THICKNESS_PT = 2;
+// Limits the band of a narrow part, so that the banded side stays recognisable.
+const MAX_BAND_SHARE = 0.16;
+const GRAIN_LINE_SPACING_MM = 60;
+// A part number that stands alone may shrink to this share of the font size.
+const MIN_NUMBER_FONT_SHARE = 0.6;
+
+export function buildPiecePath({ xMm, yMm, lengthMm, widthMm }) {
+  return `M${xMm} ${yMm}h${lengthMm}v${widthMm}h${-lengthMm}z`;
+}
+
+// Each band is inset by half its thickness, so it cannot be read as the neighbouring part's.
+function buildBandingPath(part, pointsPerMm) {
+  const maxThicknessMm = Math.min(part.lengthMm, part.widthMm) * MAX_BAND_SHARE;
+  const thicknessMm = Math.ceil(Math.min(BAND_THICKNESS_PT / pointsPerMm, maxThicknessMm));
+  const xMm = part.xMm + thicknessMm / 2;
+  const yMm = part.yMm + thicknessMm / 2;
+  const lengthMm = part.lengthMm - thicknessMm;
+  const widthMm = part.widthMm - thicknessMm;
+  const bandsByEdge = {
+    top: { xMm, yMm, lengthMm, widthMm: thicknessMm },
+    right: { xMm: xMm + lengthMm - thicknessMm, yMm, lengthMm: thicknessMm, widthMm },
+    bottom: { xMm, yMm: yMm + widthMm - thicknessMm, lengthMm, widthMm: thicknessMm },
+    left: { xMm, yMm, lengthMm: thicknessMm, widthMm },
+  };
+  return listBandedEdges(part.bandEdges)
+    .map((edge) => buildPiecePath(bandsByEdge[edge]))
+    .join('');
+}
+
+function buildGrainPath({ row, xMm, yMm, lengthMm, widthMm }) {
+  if (!row.part.grainLocked) return '';
+  const lineCount = Math.ceil(widthMm / GRAIN_LINE_SPACING_MM);
+  return Array.from({ length: lineCount }, (_, lineIndex) => {
+    const lineYMm = Math.round(yMm + (widthMm * (lineIndex + 1)) / (lineCount + 1));
+    return `M${xMm} ${lineYMm}h${lengthMm}`;
+  }).join('');
+}
+
+/** Returns the region of piece inside visibleArea. Its size is negative if there is none. */
+function clipPiece(piece, { minX, minY, maxX, maxY }) {
+  const xMm = Math.max(piece.xMm, minX);
+  const yMm = Math.max(piece.yMm, minY);
+  return {
+    xMm,
+    yMm,
+    lengthMm: Math.min(piece.xMm + piece.lengthMm, maxX) - xMm,
+    widthMm: Math.min(piece.yMm + piece.widthMm, maxY) - yMm,
+  };
+}
+
+/** Returns the label of a title and the size of piece, on two lines or one, or null. */
+function fitSizeLabel(piece, titleLine, { visibleArea, fontSize }) {
+  const region = clipPiece(piece, visibleArea);
+  const size = formatPieceSize(piece);
+  return (
+    fitLabel(region, [titleLine, { text: size }], { fontSize }) ??
+    fitLabel(region, [{ text: `${titleLine.text} · ${size}` }], { fontSize })
+  );
+}
+
+export function getSheetBounds({ lengthMm, widthMm }) {
+  return { minX: 0, minY: 0, maxX: lengthMm, maxY: widthMm };
+}
+
+/**
+ * Returns diagram as SVG path data and labels in sheet millimetres, for a view that shows
+ * visibleArea at pointsPerMm: { partsPath, grainPath, bandingPath, offcutsPath, labels,
+ * legendParts }. legendParts are too small for their number and size at fontSizePt.
+ */
+export function buildSheetDrawing(
+  diagram,
+  { pointsPerMm, fontSizePt, offcutTitle, visibleArea = getSheetBounds(diagram) },
+) {
+  const { parts, offcuts } = diagram;
+  const fontSize = fontSizePt / pointsPerMm;
+  const minFontSize = fontSize * MIN_NUMBER_FONT_SHARE;
+  const legendParts = [];
+
+  const partLabels = parts.map((part) => {
+    const numberLine = { text: String(part.row.number), isBold: true };
+    const sizeLabel = fitSizeLabel(part, numberLine, { visibleArea, fontSize });
+    if (sizeLabel) return sizeLabel;
+    legendParts.push(part);
+    return fitLabel(clipPiece(part, visibleArea), [numberLine], { fontSize, minFontSize });
+  });
+  const offcutLabels = offcuts.map((offcut) =>
+    fitSizeLabel(offcut, { text: offcutTitle }, { visibleArea, fontSize }),
+  );
+
+  return {
+    partsPath: parts.map(buildPiecePath).join(''),
+    grainPath: parts.map(buildGrainPath).join(''),
+    bandingPath: parts.map((part) => buildBandingPath(part, pointsPerMm)).join(''),
+    offcutsPath: offcuts.map(buildPiecePath).join(''),
+    labels: [...partLabels, ...offcutLabels].filter(Boolean),
+    legendParts,
+  };
+}
+
+/** Returns { fenceLine, bladeLine }, two opposite edges of cut.fencePiece, as { x1, y1, x2, y2 }. */
+export function getCutLines({ direction, piece, fencePiece }) {
+  const { xMm: x1, yMm: y1 } = fencePiece;
+  const x2 = x1 + fencePiece.lengthMm;
+  const y2 = y1 + fencePiece.widthMm;
+  const nearLine = direction === 'rip' ? { x1, y1, x2, y2: y1 } : { x1, y1, x2: x1, y2 };
+  const farLine = direction === 'rip' ? { x1, y1: y2, x2, y2 } : { x1: x2, y1, x2, y2 };
+  const isFenceNear = x1 === piece.xMm && y1 === piece.yMm;
+  return isFenceNear
+    ? { fenceLine: nearLine, bladeLine: farLine }
+    : { fenceLine: farLine, bladeLine: nearLine };
+}

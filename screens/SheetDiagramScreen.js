@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../components/common/IconButton';
+import QueryResult from '../components/common/QueryResult';
+import Screen from '../components/common/Screen';
+import DiagramGate from '../features/cutting/components/DiagramGate';
+import SheetViewer from '../features/cutting/components/SheetViewer';
+import useCutPlan from '../hooks/useCutPlan';
+import { listSheets } from '../lib/cutList/sheetDiagram';
+import { getMaterialName } from '../lib/furniture/labels';
+
+export default function SheetDiagramScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { projectId, sheetIndex } = route.params;
+  const result = useCutPlan(projectId);
+  const cutPlan = result.data?.cutPlan;
+  const sheets = useMemo(() => cutPlan && listSheets(cutPlan), [cutPlan]);
+
+  if (!sheets) {
+    return (
+      <Screen title={t('cutting.title')}>
+        <QueryResult result={result} />
+      </Screen>
+    );
+  }
+
+  const sheet = sheets[sheetIndex];
+  const isLastSheet = sheetIndex === sheets.length - 1;
+  const showPreviousSheet = () => navigation.setParams({ sheetIndex: sheetIndex - 1 });
+  const showNextSheet = () => navigation.setParams({ sheetIndex: sheetIndex + 1 });
+
+  return (
+    <Screen
+      title={t('cutting.sheet.position', {
+        number: sheet.number,
+        sheetCount: sheet.material.sheets.length,
+      })}
+      subtitle={getMaterialName(t, sheet.material)}
+      actions={
+        <>
+          <IconButton
+            icon="chevron-up"
+            label={t('cutting.sheet.previous')}
+            disabled={sheetIndex === 0}
+            onPress={showPreviousSheet}
+          />
+          <IconButton
+            icon="chevron-down"
+            label={t('cutting.sheet.next')}
+            disabled={isLastSheet}
+            onPress={showNextSheet}
+          />
+        </>
+      }
+    >
+      <DiagramGate>
+        <SheetViewer
+          key={sheetIndex}
+          sheet={sheet}
+          trimMm={cutPlan.trimMm}
+          onFinish={isLastSheet ? () => navigation.goBack() : showNextSheet}
+        />
+      </DiagramGate>
+    </Screen>
+  );
+}
