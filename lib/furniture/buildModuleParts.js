@@ -1,20 +1,13 @@
 import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
-import { applyOverride, createPart } from './createPart';
+import { applyOverride, createPart, CUSTOM_DRAFT } from './createPart';
 import { addSizedHardware } from './hardware';
 import { buildDrafts } from './kinds';
 import { createTooSmallError, SIZE_FIELDS } from './minimumSize';
 import { isCustomKey } from './partKeys';
 import { MAX_THICKNESS_MM } from './schemas';
 import { splitPart } from './splitPart';
-
-// A custom part has no position in the module, and its override gives its size.
-const CUSTOM_DRAFT = {
-  role: 'custom',
-  plane: 'front',
-  box: { minX: 0, maxX: 1, minY: 0, maxY: 1, minZ: 0, maxZ: 1 },
-};
 
 function isRemoved(module, part) {
   return module.partOverrides[part.key]?.isRemoved === true;

@@ -1,6 +1,13 @@
 import clamp from 'lodash/clamp';
 import { getMaxYMm, PLANE_AXES } from './partGeometry';
 
+// A custom part has no position in the module, and its override gives its size.
+export const CUSTOM_DRAFT = {
+  role: 'custom',
+  plane: 'front',
+  box: { minX: 0, maxX: 1, minY: 0, maxY: 1, minZ: 0, maxZ: 1 },
+};
+
 function getSurface(options, material) {
   if (material === 'metal') return { finish: 'metal', decorName: null };
   return material === 'front'

@@ -39,8 +39,12 @@ export function getEdgeName(t, part, edge) {
   return t(`furniture.edges.${EDGE_DIRECTIONS[part.plane][edge] ?? edge}`);
 }
 
-export function getMaterialName(t, { thicknessMm, finish, decorName }) {
-  return `${decorName ?? t(`common.finishes.${finish}`)} ${thicknessMm} mm`;
+export function getSurfaceName(t, { finish, decorName }) {
+  return decorName ?? t(`common.finishes.${finish}`);
+}
+
+export function getMaterialName(t, material) {
+  return `${getSurfaceName(t, material)} ${material.thicknessMm} mm`;
 }
 
 export function getHardwareName(t, { type, lengthMm }) {

@@ -13,7 +13,7 @@ function isInGroove(part, overlap) {
 }
 
 /** Returns whether two closed parts share any volume, other than a panel's edge in its groove. */
-export function doPartsCollide(part, otherPart) {
+function doPartsCollide(part, otherPart) {
   const a = getPartBox(part);
   const b = getPartBox(otherPart);
   const overlap = {
@@ -23,4 +23,12 @@ export function doPartsCollide(part, otherPart) {
   };
   if (overlap.x <= 0 || overlap.y <= 0 || overlap.z <= 0) return false;
   return !isInGroove(part, overlap) && !isInGroove(otherPart, overlap);
+}
+
+/** Returns another part of module that part runs into, if any. Custom parts have no position. */
+export function findCollidingPart(module, part) {
+  if (part.role === 'custom') return undefined;
+  return module.parts.find(
+    (other) => other !== part && other.role !== 'custom' && doPartsCollide(part, other),
+  );
 }

@@ -1,17 +1,23 @@
 import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
+import { BOARD_FINISHES } from '../../constants/materials';
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from './buildModuleParts';
 import { getBoardKey, getPartType, isCustomKey } from './partKeys';
 
 const HEIGHT_ADJUSTABLE_TYPES = ['shelf', 'shoeShelf', 'dishShelf', 'hanger'];
+const METAL_ROLES = ['foot', 'hanger', 'dishShelf'];
 // A new finish resets these fields, so they count as edited even if they keep their values.
 const FINISH_FIELDS = ['decorName', 'grainLocked'];
 
 export function isHeightAdjustable(part) {
   return HEIGHT_ADJUSTABLE_TYPES.includes(getPartType(part));
+}
+
+/** Metal is offered only for the parts that can be bought and priced as hardware. */
+export function listPartFinishes({ role }) {
+  return METAL_ROLES.includes(role) ? ['metal', ...BOARD_FINISHES] : BOARD_FINISHES;
 }
 
 function listOverrideKeys(module, partKey) {
@@ -51,7 +57,11 @@ export function editPart(module, partKey, changes) {
       !isEqual(value, part[field]) || (hasNewFinish && FINISH_FIELDS.includes(field)),
   );
   const partOverrides = mergeOverride(module.partOverrides, partKey, fields);
-  if (thicknessMm === undefined) return rebuildModule(module, { partOverrides });
+  if (thicknessMm === undefined) {
+    return partOverrides === module.partOverrides
+      ? module
+      : rebuildModule(module, { partOverrides });
+  }
 
   const boardKey = getBoardKey(partKey);
   // The thickness of a panel's board is the depth of its module.
@@ -61,12 +71,14 @@ export function editPart(module, partKey, changes) {
   });
 }
 
-/** Drops the edits of a part. This also restores a removed part. */
+function dropOverrides(module, keys) {
+  const partOverrides = pickBy(module.partOverrides, (_, key) => !keys.includes(key));
+  return rebuildModule(module, { partOverrides });
+}
+
+/** Drops the edits of a part, and those of the board that it is a piece of. */
 export function resetPart(module, partKey) {
-  const keys = listOverrideKeys(module, partKey);
-  return rebuildModule(module, {
-    partOverrides: pickBy(module.partOverrides, (_, key) => !keys.includes(key)),
-  });
+  return dropOverrides(module, listOverrideKeys(module, partKey));
 }
 
 export function removePart(module, partKey) {
@@ -74,10 +86,13 @@ export function removePart(module, partKey) {
   if (partKey === 'leftCover' || partKey === 'rightCover') {
     return rebuildModule(module, { [partKey]: false });
   }
-  const partOverrides = isCustomKey(partKey)
-    ? omit(module.partOverrides, partKey)
-    : { ...module.partOverrides, [partKey]: { isRemoved: true } };
+  if (isCustomKey(partKey)) return dropOverrides(module, [partKey]);
+  const partOverrides = { ...module.partOverrides, [partKey]: { isRemoved: true } };
   return rebuildModule(module, { partOverrides });
+}
+
+export function restorePart(module, partKey) {
+  return dropOverrides(module, [partKey]);
 }
 
 export function listRemovedPartKeys({ partOverrides }) {

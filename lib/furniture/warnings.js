@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { MAX_DOOR_WIDTH_MM } from './builders/buildDoors';
-import { doPartsCollide } from './partCollisions';
+import { findCollidingPart } from './partCollisions';
 import { isPartEdited } from './partEdits';
 import { getBoardKey, getPartType } from './partKeys';
 
@@ -69,11 +69,10 @@ function listThicknessWarnings(module, settings) {
 /** The builders leave no collisions, so only the edited parts are checked. */
 function listCollisionWarnings(module) {
   if (Object.keys(module.partOverrides).length === 0) return [];
-  const placedParts = module.parts.filter((part) => part.role !== 'custom');
-  return placedParts
+  return module.parts
     .filter((part) => isPartEdited(module, part))
     .flatMap((part) => {
-      const otherPart = placedParts.find((other) => other !== part && doPartsCollide(part, other));
+      const otherPart = findCollidingPart(module, part);
       if (!otherPart) return [];
       return [
         createWarning('collision', {

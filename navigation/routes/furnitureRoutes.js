@@ -1,1 +1,3 @@
-export default [];
+import ConstructionDefaultsScreen from '../../screens/ConstructionDefaultsScreen';
+
+export default [{ name: 'ConstructionDefaults', component: ConstructionDefaultsScreen }];

@@ -12,7 +12,7 @@ import { divideCarcassEvenly } from '../builders/divideCarcass';
 import { divideFace, getWholeFace } from '../builders/drafts';
 import { MAX_BAY_COUNT } from '../schemas';
 
-export const DEFAULT_BAY = { hangerCount: 1, shelfCount: 1, drawerCount: 3, shoeShelfCount: 0 };
+const DEFAULT_BAY = { hangerCount: 1, shelfCount: 1, drawerCount: 3, shoeShelfCount: 0 };
 // A 900 mm shelf span plus one upright.
 const MAX_AUTOMATIC_BAY_PITCH_MM = 915;
 

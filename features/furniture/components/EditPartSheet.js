@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { getModuleName, getPartTitle } from '../../../lib/furniture/labels';
+import DamagedModuleSheet from './DamagedModuleSheet';
+import EditPartForm from './EditPartForm';
+
+/** Docked, so that the view above stays usable. onSave receives [module], and may throw a UserError. */
+export default function EditPartSheet({ module, partKey, onSave, onClose }) {
+  const { t } = useTranslation();
+  const part = module.parts.find(({ key }) => key === partKey);
+  // An undo can remove the part while its sheet is open.
+  if (!part) return null;
+
+  const sheetProps = {
+    isDocked: true,
+    title: getPartTitle(t, part),
+    subtitle: getModuleName(t, module),
+    onClose,
+  };
+  if (module.damagedColumns) return <DamagedModuleSheet {...sheetProps} />;
+  return (
+    <EditPartForm
+      key={`${module.id}/${partKey}`}
+      module={module}
+      part={part}
+      onSave={onSave}
+      {...sheetProps}
+    />
+  );
+}
