@@ -1,0 +1,11 @@
+/** subscribe(listener) returns the function that unsubscribes listener. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
