@@ -10,6 +10,7 @@ import { EntitlementProvider } from './contexts/EntitlementContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
+import MeterProvider from './features/measuring/components/MeterProvider';
 import useStartup from './hooks/useStartup';
 import { createI18n, resolveLanguage } from './locales';
 import RootNavigator from './navigation/RootNavigator';
@@ -27,7 +28,9 @@ function AppContent() {
   return (
     <SettingsProvider initialSettings={settings}>
       <EntitlementProvider>
-        <RootNavigator />
+        <MeterProvider>
+          <RootNavigator />
+        </MeterProvider>
       </EntitlementProvider>
     </SettingsProvider>
   );

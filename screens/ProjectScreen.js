@@ -9,6 +9,8 @@ import ScrollBody from '../components/common/ScrollBody';
 import CutListTile from '../features/cutting/components/CutListTile';
 import DesignThumbnail from '../features/design/components/DesignThumbnail';
 import DesignTile from '../features/design/components/DesignTile';
+import MeasureTile from '../features/measuring/components/MeasureTile';
+import NoteList from '../features/measuring/components/NoteList';
 import ProjectSheets from '../features/projects/components/ProjectSheets';
 import ProjectStatusButton from '../features/projects/components/ProjectStatusButton';
 import QuoteTile from '../features/quotes/components/QuoteTile';
@@ -48,12 +50,14 @@ export default function ProjectScreen({ route }) {
                 />
               </Card>
               <Columns>
+                <MeasureTile projectId={projectId} />
                 <DesignTile projectId={projectId} />
               </Columns>
               <Columns>
                 <CutListTile projectId={projectId} />
                 <QuoteTile projectId={projectId} />
               </Columns>
+              <NoteList projectId={projectId} />
             </ScrollBody>
             <ProjectSheets project={project} sheetName={sheetName} onChangeSheet={setSheetName} />
           </>

@@ -1,17 +1,43 @@
+import { FILE_TYPES } from '../../../constants/storage';
 import { EMPTY_DESIGN, getDesign, saveDesign } from '../../../repositories/designs';
+import { copyNote, listNotes } from '../../../repositories/notes';
 import { insertProject } from '../../../repositories/projects';
+import { discardFiles } from '../../../utils/discardFiles';
 
-/** Copies project and its design, but not its quotes, under name. Returns the id of the copy. */
-export async function duplicateProject({ createId, database }, project, name) {
+/**
+ * Copies project with its notes, photos and design, but not its quotes, under name. Returns the id
+ * of the copy. A note whose photo file is missing is copied without a photo.
+ */
+export async function duplicateProject({ createId, database, files }, project, name) {
   const copyId = createId();
-  await database.runTransaction(async (connection) => {
+  const copiedPaths = [];
+
+  async function copyPhoto(photoPath) {
+    if (!photoPath || !files.hasFile(photoPath)) return null;
+    const copiedPath = await files.importFile(files.getUri(photoPath), FILE_TYPES.photo);
+    copiedPaths.push(copiedPath);
+    return copiedPath;
+  }
+
+  async function copyRecords(connection) {
+    await insertProject(connection, { id: copyId, clientId: project.clientId, name });
+    for (const note of await listNotes(connection, project.id)) {
+      const photoPath = await copyPhoto(note.photoPath);
+      await copyNote(connection, note.id, { projectId: copyId, photoPath, createId });
+    }
     const design = await getDesign(connection, project.id);
     const modules = design.modules.map((module) => ({ ...module, id: createId() }));
-    await insertProject(connection, { id: copyId, clientId: project.clientId, name });
     await saveDesign(connection, copyId, {
       storedDesign: EMPTY_DESIGN,
       design: { ...design, modules },
     });
-  });
+  }
+
+  try {
+    await database.runTransaction(copyRecords);
+  } catch (error) {
+    await discardFiles(files, copiedPaths);
+    throw error;
+  }
   return copyId;
 }

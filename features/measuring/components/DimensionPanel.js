@@ -1,0 +1,88 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ActionBar from '../../../components/common/ActionBar';
+import Button from '../../../components/common/Button';
+import CommitField from '../../../components/common/CommitField';
+import IconButton from '../../../components/common/IconButton';
+import { COLORS, RADII } from '../../../constants/theme';
+import { isFilled } from '../../../lib/measuring/notes';
+import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
+import useMeter from '../hooks/useMeter';
+import NotePanel from './NotePanel';
+
+/** The fields of the active dimension. With the keyboard open they take a single row above it. */
+export default function DimensionPanel({
+  dimension,
+  actions,
+  keyboardHeight,
+  valueInputRef,
+  onNext,
+}) {
+  const { t } = useTranslation();
+  const { status, lastReadingMm } = useMeter();
+  const valueCommitRef = useRef(null);
+  const { id, number, label, valueMm, source } = dimension;
+  const isKeyboardOpen = keyboardHeight > 0;
+  const mustTypeValue = !isFilled(dimension) && status !== 'connected' && lastReadingMm === null;
+
+  async function commitAndAdvance() {
+    if (await valueCommitRef.current.commitDraft()) onNext();
+  }
+
+  return (
+    <>
+      <NotePanel style={{ marginBottom: keyboardHeight }}>
+        <CommitField
+          label={t('measuring.label')}
+          placeholder={t('measuring.dimensionName', { number })}
+          storedText={label}
+          schema={createTextSchema(t, { isOptional: true })}
+          style={styles.field}
+          onCommit={(text) => actions.changeDimension(id, { label: text ?? '' })}
+        />
+        <CommitField
+          ref={valueInputRef}
+          commitRef={valueCommitRef}
+          isNumeric
+          autoFocus={mustTypeValue}
+          label={t(isFilled(dimension) ? `measuring.valueFrom.${source}` : 'measuring.value')}
+          aria-label={t('measuring.value')}
+          unit="mm"
+          storedText={String(valueMm ?? '')}
+          schema={createLengthSchema(t, { isOptional: true })}
+          style={styles.field}
+          onCommit={(typedMm) => actions.fillDimension(id, { valueMm: typedMm, source: 'manual' })}
+        />
+        {isKeyboardOpen && (
+          <IconButton
+            icon="arrow-forward"
+            label={t('measuring.next')}
+            style={styles.nextButton}
+            onPress={commitAndAdvance}
+          />
+        )}
+      </NotePanel>
+      {!isKeyboardOpen && (
+        <ActionBar>
+          <Button
+            variant="danger"
+            label={t('common.delete')}
+            onPress={() => actions.removeDimension(id)}
+          />
+          <Button label={t('measuring.next')} onPress={commitAndAdvance} />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  nextButton: {
+    alignSelf: 'flex-end',
+    height: 46,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.primary,
+  },
+});

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import MenuSheet from '../../../components/common/MenuSheet';
+import { COLORS } from '../../../constants/theme';
+import MeterSheet from './MeterSheet';
+import NoteTitleSheet from './NoteTitleSheet';
+import PhotoSheet from './PhotoSheet';
+
+/** Renders sheetName: 'meter', 'photo', 'menu', 'rename', 'removePhoto', 'delete' or null. */
+export default function NoteSheets({ note, actions, sheetName, onChangeSheet, onManualEntry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // A slow action can finish after the user has opened another sheet, which stays open.
+  const closeSheet = () => onChangeSheet((openName) => (openName === sheetName ? null : openName));
+
+  async function removePhoto() {
+    await actions.removePhoto();
+    closeSheet();
+  }
+
+  async function removeNote() {
+    await actions.removeNote();
+    navigation.goBack();
+  }
+
+  const menuItems = [
+    {
+      icon: 'create-outline',
+      label: t('measuring.rename'),
+      onPress: () => onChangeSheet('rename'),
+    },
+    note.photoPath && {
+      icon: 'image-outline',
+      label: t('measuring.photo.remove'),
+      onPress: () => onChangeSheet('removePhoto'),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('measuring.delete'),
+      color: COLORS.danger,
+      onPress: () => onChangeSheet('delete'),
+    },
+  ].filter(Boolean);
+
+  switch (sheetName) {
+    case 'meter':
+      return <MeterSheet onManualEntry={onManualEntry} onClose={closeSheet} />;
+    case 'photo':
+      return (
+        <PhotoSheet
+          hasPhoto={note.photoPath !== null}
+          onPhoto={actions.replacePhoto}
+          onClose={closeSheet}
+        />
+      );
+    case 'menu':
+      return <MenuSheet title={note.title} items={menuItems} onClose={closeSheet} />;
+    case 'rename':
+      return (
+        <NoteTitleSheet
+          initialTitle={note.title}
+          onRename={actions.renameNote}
+          onClose={closeSheet}
+        />
+      );
+    case 'removePhoto':
+      return (
+        <ConfirmSheet
+          title={t('measuring.photo.remove')}
+          message={t('measuring.photo.removeMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={removePhoto}
+          onClose={closeSheet}
+        />
+      );
+    case 'delete':
+      return (
+        <ConfirmSheet
+          title={t('measuring.delete')}
+          message={t('common.deleteMessage', { name: note.title })}
+          confirmLabel={t('common.delete')}
+          onConfirm={removeNote}
+          onClose={closeSheet}
+        />
+      );
+    default:
+      return null;
+  }
+}

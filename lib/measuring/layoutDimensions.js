@@ -1,0 +1,87 @@
+// Everything here is in screen points. A box is { left, top, width, height }.
+import minBy from 'lodash/minBy';
+import { TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { clampValue, convertToScreenPoint } from '../drawing/viewport';
+import { clipLine, getDistanceToLine, interpolateLine } from './geometry';
+
+const LABEL_HEIGHT = 22;
+const DIGIT_WIDTH = 8.5;
+// The width of " mm" and of the label's padding.
+const LABEL_BASE_WIDTH = 42;
+const VIEW_MARGIN = 2;
+// The positions along the visible part of a line that its label tries in turn.
+const LABEL_FRACTIONS = [0.5, 0.3, 0.7, 0.15, 0.85];
+
+function buildLabelBox(centre, { width, height }, size) {
+  return {
+    left: clampValue(centre.x - width / 2, VIEW_MARGIN, size.width - width - VIEW_MARGIN),
+    top: clampValue(centre.y - height / 2, VIEW_MARGIN, size.height - height - VIEW_MARGIN),
+    width,
+    height,
+  };
+}
+
+function hasOverlap(first, second) {
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width &&
+    first.top < second.top + second.height &&
+    second.top < first.top + first.height
+  );
+}
+
+/** A label that would hide its whole line stands above or below it instead. */
+function listLabelCentres(line, labelSize) {
+  const spanX = Math.abs(line.end.x - line.start.x);
+  const spanY = Math.abs(line.end.y - line.start.y);
+  if (spanX > labelSize.width + LABEL_HEIGHT || spanY > labelSize.height + LABEL_HEIGHT) {
+    return LABEL_FRACTIONS.map((fraction) => interpolateLine(line, fraction));
+  }
+  const { x, y } = interpolateLine(line, 0.5);
+  const offsetY = spanY / 2 + labelSize.height;
+  return [
+    { x, y: y - offsetY },
+    { x, y: y + offsetY },
+  ];
+}
+
+/**
+ * Returns { dimension, line, text, labelBox } for each line that is in view. Every label is
+ * wholly inside the view, and avoids the earlier labels where its line has room.
+ */
+export function layoutDimensions(dimensions, { viewport, size, fontScale = 1 }) {
+  const layouts = [];
+  for (const dimension of dimensions.filter(({ line }) => line)) {
+    const line = {
+      start: convertToScreenPoint(viewport, dimension.line.start),
+      end: convertToScreenPoint(viewport, dimension.line.end),
+    };
+    const visibleLine = clipLine(line, size);
+    if (!visibleLine) continue;
+
+    const valueText = String(dimension.valueMm ?? '?');
+    const labelSize = {
+      width: (LABEL_BASE_WIDTH + valueText.length * DIGIT_WIDTH) * fontScale,
+      height: LABEL_HEIGHT * fontScale,
+    };
+    const boxes = listLabelCentres(visibleLine, labelSize).map((centre) =>
+      buildLabelBox(centre, labelSize, size),
+    );
+    const freeBox = boxes.find((box) => !layouts.some(({ labelBox }) => hasOverlap(box, labelBox)));
+    layouts.push({ dimension, line, text: `${valueText} mm`, labelBox: freeBox ?? boxes[0] });
+  }
+  return layouts;
+}
+
+/** Returns the dimension whose label is under point, or else the nearest line in reach. */
+export function findTappedDimension(layouts, point) {
+  const pointBox = { left: point.x, top: point.y, width: 0, height: 0 };
+  const getLineDistance = ({ line }) => getDistanceToLine(point, line);
+  const reachableLayouts = layouts.filter(
+    (layout) => getLineDistance(layout) <= TOUCH_TARGET_SIZE / 2,
+  );
+  const layout =
+    layouts.findLast(({ labelBox }) => hasOverlap(labelBox, pointBox)) ??
+    minBy(reachableLayouts, getLineDistance);
+  return layout?.dimension;
+}

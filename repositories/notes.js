@@ -1,0 +1,90 @@
+import { isFilled } from '../lib/measuring/notes';
+import { BLANK_PAGE } from '../lib/measuring/page';
+import { sketchSchema } from '../lib/measuring/sketchSchema';
+import { parseStroke } from '../lib/measuring/strokes';
+import { insertDimensions, listNoteDimensions, saveDimensions } from './dimensions';
+import { advanceProjectStatus, updateProject } from './projects';
+import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';
+
+function buildSketchJson({ page, strokes, dimensions }) {
+  const drawnDimensions = dimensions.filter(({ line }) => line);
+  return JSON.stringify({
+    page,
+    strokes: strokes.map((stroke) => stroke.path),
+    lines: Object.fromEntries(drawnDimensions.map(({ number, line }) => [number, line])),
+  });
+}
+
+/** Returns the note, or null. If its sketchJson is invalid, it has its values but no drawing. */
+export async function getNote(connection, noteId) {
+  const row = await connection.getFirstAsync(
+    'SELECT id, projectId, title, photoPath, sketchJson FROM measurementNotes WHERE id = ?',
+    [noteId],
+  );
+  if (!row) return null;
+  const { sketchJson, ...fields } = row;
+  const sketch = parseJsonColumn(sketchSchema, sketchJson);
+  const dimensions = await listNoteDimensions(connection, noteId);
+  return {
+    ...fields,
+    page: sketch?.page ?? BLANK_PAGE,
+    strokes: sketch?.strokes.map(parseStroke) ?? [],
+    dimensions: dimensions.map((dimension) => ({
+      ...dimension,
+      line: sketch?.lines[dimension.number] ?? null,
+    })),
+    isSketchDamaged: !sketch,
+  };
+}
+
+/** Returns { id, title, photoPath, dimensionCount, emptyCount } of each note, oldest first. */
+export function listNotes(connection, projectId) {
+  return connection.getAllAsync(
+    `SELECT measurementNotes.id, title, photoPath, count(dimensions.id) AS dimensionCount,
+       count(dimensions.id) - count(valueMm) AS emptyCount
+     FROM measurementNotes LEFT JOIN dimensions ON noteId = measurementNotes.id
+     WHERE projectId = ? GROUP BY measurementNotes.id ORDER BY createdAt, measurementNotes.rowid`,
+    [projectId],
+  );
+}
+
+/** Writes note over storedNote, which is null for a new note. A damaged sketch stays as stored. */
+export async function saveNote(connection, { storedNote, note }) {
+  const { id, projectId, title, photoPath, dimensions } = note;
+  const row = {
+    title,
+    photoPath,
+    ...(!note.isSketchDamaged && { sketchJson: buildSketchJson(note) }),
+  };
+  if (storedNote) {
+    await updateRow(connection, 'measurementNotes', id, row);
+  } else {
+    const createdAt = new Date().toISOString();
+    await insertRow(connection, 'measurementNotes', { ...row, id, projectId, createdAt });
+  }
+
+  const storedDimensions = storedNote?.dimensions ?? [];
+  await saveDimensions(connection, id, { storedDimensions, dimensions });
+  await updateProject(connection, projectId);
+  if (!storedDimensions.some(isFilled) && dimensions.some(isFilled)) {
+    await advanceProjectStatus(connection, projectId, 'measured');
+  }
+}
+
+/** Copies a note and its dimensions to the project projectId. photoPath is the copy's own file. */
+export async function copyNote(connection, noteId, { projectId, photoPath, createId }) {
+  const copyId = createId();
+  await connection.runAsync(
+    `INSERT INTO measurementNotes (id, projectId, photoPath, title, sketchJson, createdAt)
+     SELECT ?, ?, ?, title, sketchJson, createdAt FROM measurementNotes WHERE id = ?`,
+    [copyId, projectId, photoPath, noteId],
+  );
+  const dimensions = await listNoteDimensions(connection, noteId);
+  const copies = dimensions.map((dimension) => ({ ...dimension, id: createId() }));
+  await insertDimensions(connection, copyId, copies);
+  if (copies.some(isFilled)) await advanceProjectStatus(connection, projectId, 'measured');
+}
+
+export function deleteNote(connection, noteId) {
+  return deleteRow(connection, 'measurementNotes', noteId);
+}

@@ -1,0 +1,43 @@
+import { act } from '@testing-library/react-native';
+import { getNote } from '../../repositories/notes';
+import { layOutCanvas } from './canvasActions';
+import { createTestServices } from './createTestServices';
+import { openProject, renderApp } from './renderApp';
+import { seedNote } from './seedNote';
+import { seedProject } from './seedRecords';
+import { pressButton } from './userActions';
+
+// A blank page fits this at 10 page units a point, with its origin at (200, 150).
+const CANVAS_SIZE = { width: 400, height: 300 };
+
+/**
+ * Stores a note with noteFields and opens it. Returns the services, and getStoredNote, which reads
+ * that note from the database.
+ */
+export async function openNote(noteFields, serviceOverrides) {
+  const services = await createTestServices(serviceOverrides);
+  const project = await seedProject(services.database);
+  const note = await seedNote(services.database, { projectId: project.id, ...noteFields });
+  await renderApp(services);
+  await openProject();
+  await pressButton(note.title);
+  await layOutCanvas('Drawing area', CANVAS_SIZE);
+  return { ...services, getStoredNote: () => services.database.runQuery(getNote, note.id) };
+}
+
+export async function pairMeter(name = 'DISTO D2') {
+  await pressButton('No meter');
+  await pressButton(name);
+}
+
+/** Runs triggerEvent, which drives a fake device, and then advances the clock by elapsedMs. */
+export function runDeviceEvent(triggerEvent, elapsedMs = 0) {
+  return act(async () => {
+    triggerEvent();
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+  });
+}
+
+export function sendReading(meter, valueMm) {
+  return runDeviceEvent(() => meter.sendReading(valueMm));
+}
