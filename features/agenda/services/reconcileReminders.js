@@ -1,0 +1,86 @@
+import { Mutex } from 'async-mutex';
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+import { buildNotificationId, buildReminder } from '../../../lib/agenda/reminders';
+import {
+  getNotificationIds,
+  listAppointmentsToRemind,
+  listAppointmentsWithDueReminder,
+  replaceNotificationIds,
+} from '../../../repositories/appointments';
+import { UserError } from '../../../utils/UserError';
+
+// iOS keeps at most 64 pending notifications.
+const MAX_SCHEDULED_COUNT = 60;
+// iOS rejects a date that has passed by the time the native call runs.
+const MIN_DELAY_MS = 2000;
+
+// lastRead holds the appointments that the last run read, and scheduled those that it scheduled.
+const stateByAdapter = new WeakMap();
+
+function getState(notifications) {
+  if (!stateByAdapter.has(notifications)) {
+    stateByAdapter.set(notifications, { mutex: new Mutex(), lastRead: null, scheduled: [] });
+  }
+  return stateByAdapter.get(notifications);
+}
+
+// A due reminder is kept until its appointment starts: Android delivers an inexact alarm late.
+async function cancelObsoleteReminders({ database, notifications }, appointments, cutoff) {
+  const dueAppointments = await database.runQuery(listAppointmentsWithDueReminder, cutoff);
+  const validIds = [...appointments, ...dueAppointments].map(buildNotificationId);
+  for (const notificationId of difference(await notifications.listScheduledIds(), validIds)) {
+    await notifications.cancelReminder(notificationId);
+  }
+}
+
+async function storeNotificationIds(database, appointments) {
+  const notificationIds = mapValues(keyBy(appointments, 'id'), buildNotificationId);
+  if (isEqual(notificationIds, await database.runQuery(getNotificationIds))) return;
+  await database.runTransaction(replaceNotificationIds, notificationIds);
+}
+
+function listChangedAppointments(appointments, previousAppointments) {
+  const previousById = keyBy(previousAppointments, 'id');
+  return appointments.filter((appointment) => !isEqual(appointment, previousById[appointment.id]));
+}
+
+async function applyChanges(services, state, { t, formatters, isForced = false }) {
+  const { database, notifications } = services;
+  const cutoff = new Date(Date.now() + MIN_DELAY_MS).toISOString();
+  const appointments = await database.runQuery(listAppointmentsToRemind, {
+    cutoff,
+    limit: MAX_SCHEDULED_COUNT,
+  });
+  if (!isForced && isEqual(appointments, state.lastRead)) return;
+
+  const previouslyScheduled = isForced ? [] : state.scheduled;
+  // scheduled stays empty if a call below fails, so the next change schedules everything again.
+  Object.assign(state, { lastRead: appointments, scheduled: [] });
+
+  await notifications.registerChannel(t('agenda.reminders.channelName'));
+  const { status } = await notifications.getPermission();
+  const scheduled = status === 'granted' ? appointments : [];
+  await cancelObsoleteReminders(services, appointments, cutoff);
+  for (const appointment of listChangedAppointments(scheduled, previouslyScheduled)) {
+    await notifications.scheduleReminder(buildReminder(t, formatters, appointment));
+  }
+  await storeNotificationIds(database, scheduled);
+  state.scheduled = scheduled;
+}
+
+/**
+ * Makes the system's scheduled notifications match the database. options is
+ * { t, formatters, isForced }. An unchanged agenda costs one query. isForced schedules every
+ * reminder again, for changes that the database does not show: permissions, language, lost alarms.
+ */
+export async function reconcileReminders(services, options) {
+  const state = getState(services.notifications);
+  try {
+    await state.mutex.runExclusive(() => applyChanges(services, state, options));
+  } catch (cause) {
+    throw new UserError('agenda.reminders.failed', {}, { cause });
+  }
+}

@@ -1,0 +1,19 @@
+import { formatLeadTime, listLeadTimeOptions } from '../../../lib/agenda/leadTimes';
+import { createI18n } from '../../../locales';
+
+const { t } = createI18n('en');
+
+test.each([
+  [0, 'At the time'],
+  [90, '90 minutes before'],
+  [60, '1 hour before'],
+  [2880, '2 days before'],
+])('formats a leadMin of %i as "%s"', (leadMin, expectedText) => {
+  expect(formatLeadTime(t, leadMin)).toBe(expectedText);
+});
+
+test('inserts a non-standard current lead time in order', () => {
+  const values = listLeadTimeOptions(t, 45).map((option) => option.value);
+
+  expect(values).toEqual([0, 15, 30, 45, 60, 120, 1440, 2880, 10080]);
+});
