@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import useReminders from '../features/agenda/hooks/useReminders';
+import AgendaScreen from '../screens/AgendaScreen';
 import ClientsScreen from '../screens/ClientsScreen';
 import ProjectsScreen from '../screens/ProjectsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
@@ -9,6 +11,7 @@ const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
   const { t } = useTranslation();
+  useReminders();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -23,6 +26,11 @@ export default function TabNavigator() {
         name="Projects"
         component={ProjectsScreen}
         options={{ title: t('common.tabs.projects') }}
+      />
+      <Tab.Screen
+        name="Agenda"
+        component={AgendaScreen}
+        options={{ title: t('common.tabs.agenda') }}
       />
       <Tab.Screen
         name="Settings"

@@ -4,6 +4,7 @@ import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
+import ClientAppointments from '../features/agenda/components/ClientAppointments';
 import ClientDetails from '../features/clients/components/ClientDetails';
 import DeleteClientSheet from '../features/clients/components/DeleteClientSheet';
 import ClientProjects from '../features/projects/components/ClientProjects';
@@ -43,6 +44,7 @@ export default function ClientScreen({ navigation, route }) {
             <ScrollBody>
               <ClientDetails client={client} />
               <ClientProjects clientId={clientId} onAdd={newProjectSheet.openSheet} />
+              <ClientAppointments client={client} />
             </ScrollBody>
             {newProjectSheet.isOpen && (
               <NewProjectSheet initialClient={client} onClose={newProjectSheet.closeSheet} />

@@ -1,0 +1,100 @@
+import { CommonActions, StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import FormScreen from '../../../components/common/FormScreen';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useSettings } from '../../../contexts/SettingsContext';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { APPOINTMENT_TYPES, getDefaultStartsAt } from '../../../lib/agenda/appointments';
+import { toDay } from '../../../lib/agenda/days';
+import { saveAppointment } from '../../../repositories/appointments';
+import useRequestReminderPermission from '../hooks/useRequestReminderPermission';
+import AppointmentFields from './AppointmentFields';
+import AppointmentPicker from './AppointmentPicker';
+
+function createFieldSchemas(t) {
+  return {
+    type: z.enum(APPOINTMENT_TYPES),
+    client: z.object({ id: z.string() }, t('agenda.clientRequired')),
+    project: z.object({ id: z.string() }).nullable(),
+    startsAt: z.iso.datetime(),
+    leadMin: z.int().nonnegative(),
+  };
+}
+
+function getStoredValues({ type, startsAt, leadMin, ...appointment }) {
+  const client = { id: appointment.clientId, name: appointment.clientName };
+  const project = appointment.projectId && {
+    id: appointment.projectId,
+    name: appointment.projectName,
+  };
+  return { type, client, project, startsAt, leadMin };
+}
+
+function createNewValues({ client = null, day = toDay(new Date()), leadMin }) {
+  return { type: 'visit', client, project: null, startsAt: getDefaultStartsAt(day), leadMin };
+}
+
+/**
+ * Edits appointment, or adds one when it is undefined. A new one starts with client, if given.
+ * With agendaDay it starts on that day, and saving returns to the Agenda on the saved day.
+ */
+export default function AppointmentForm({ appointment, client, agendaDay }) {
+  const { t } = useTranslation();
+  const { createId, database } = useServices();
+  const { defaultLeadMin } = useSettings();
+  const requestPermission = useRequestReminderPermission();
+  const [appointmentId] = useState(() => appointment?.id ?? createId());
+  const [pickerName, setPickerName] = useState(null);
+  const form = useSchemaForm(
+    createFieldSchemas(t),
+    appointment
+      ? getStoredValues(appointment)
+      : createNewValues({ client, day: agendaDay, leadMin: defaultLeadMin }),
+  );
+  const values = useWatch({ control: form.control });
+
+  function changeField(name, value) {
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function submitValues({ client: { id: clientId }, project, ...columns }) {
+    const row = { id: appointmentId, clientId, projectId: project?.id ?? null, ...columns };
+    await database.runTransaction(saveAppointment, row);
+    await requestPermission();
+    return row;
+  }
+
+  function getExitAction({ startsAt }) {
+    if (!agendaDay) return CommonActions.goBack();
+    return StackActions.popTo('Tabs', { screen: 'Agenda', params: { day: toDay(startsAt) } });
+  }
+
+  const picker = pickerName && (
+    <AppointmentPicker
+      pickerName={pickerName}
+      values={values}
+      onChange={changeField}
+      onClose={() => setPickerName(null)}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t(appointment ? 'agenda.edit' : 'agenda.new')}
+      form={form}
+      sheet={picker}
+      onSubmit={submitValues}
+      getExitAction={getExitAction}
+    >
+      <AppointmentFields
+        appointmentId={appointmentId}
+        values={values}
+        onChange={changeField}
+        onOpenPicker={setPickerName}
+      />
+    </FormScreen>
+  );
+}

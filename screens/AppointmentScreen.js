@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionBar from '../components/common/ActionBar';
+import IconButton from '../components/common/IconButton';
+import QueryResult from '../components/common/QueryResult';
+import Screen from '../components/common/Screen';
+import AppointmentDetails from '../features/agenda/components/AppointmentDetails';
+import DeleteAppointmentSheet from '../features/agenda/components/DeleteAppointmentSheet';
+import DoneButton from '../features/agenda/components/DoneButton';
+import useQuery from '../hooks/useQuery';
+import { getAppointment } from '../repositories/appointments';
+
+export default function AppointmentScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { appointmentId } = route.params;
+  const result = useQuery(getAppointment, appointmentId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const appointment = result.data;
+  const titleKey = appointment
+    ? `common.appointmentTypes.${appointment.type}`
+    : 'agenda.appointment';
+
+  const actions = appointment && (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('agenda.edit')}
+        onPress={() => navigation.navigate('AppointmentForm', { appointment })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('agenda.delete')}
+        onPress={() => setIsDeleting(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t(titleKey)} subtitle={appointment?.clientName} actions={actions}>
+      <QueryResult result={result}>
+        {() => (
+          <>
+            <AppointmentDetails appointment={appointment} />
+            <ActionBar>
+              <DoneButton appointment={appointment} />
+            </ActionBar>
+            {isDeleting && (
+              <DeleteAppointmentSheet
+                appointmentId={appointmentId}
+                onClose={() => setIsDeleting(false)}
+              />
+            )}
+          </>
+        )}
+      </QueryResult>
+    </Screen>
+  );
+}
