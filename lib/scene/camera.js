@@ -1,0 +1,150 @@
+// A camera is { target, distanceMm, azimuthRad, elevationRad } and orbits target. At azimuth 0 it
+// faces the back wall. A viewport is { width, height } and a screen point { x, y }, in points.
+import clamp from 'lodash/clamp';
+import max from 'lodash/max';
+import min from 'lodash/min';
+import { enclosePoints, getCenter, listCorners } from './bounds';
+import { getDotProduct, movePoint, subtractVectors, X, Y, Z } from './vectors';
+
+export const VERTICAL_FOV_DEG = 36;
+
+const TAN_HALF_FOV = Math.tan((VERTICAL_FOV_DEG * Math.PI) / 360);
+const ORBIT_RAD_PER_POINT = 0.008;
+const MIN_ELEVATION_RAD = -0.35;
+const MAX_ELEVATION_RAD = 1.5;
+const MIN_DISTANCE_MM = 300;
+const MAX_DISTANCE_MM = 1000000;
+const FIT_FILL_FRACTION = 0.9;
+const MIN_NEAR_FRACTION = 0.1;
+
+/** Returns the unit vectors of the camera; backward points from the target to the camera. */
+function getBasis({ azimuthRad, elevationRad }) {
+  const sinAzimuth = Math.sin(azimuthRad);
+  const cosAzimuth = Math.cos(azimuthRad);
+  const sinElevation = Math.sin(elevationRad);
+  const cosElevation = Math.cos(elevationRad);
+  return {
+    right: [cosAzimuth, 0, -sinAzimuth],
+    up: [-sinAzimuth * sinElevation, cosElevation, -cosAzimuth * sinElevation],
+    backward: [sinAzimuth * cosElevation, sinElevation, cosAzimuth * cosElevation],
+  };
+}
+
+function convertToBasis({ right, up, backward }, vector) {
+  return [getDotProduct(vector, right), getDotProduct(vector, up), getDotProduct(vector, backward)];
+}
+
+function moveAlongBasis(point, { right, up, backward }, offset) {
+  return movePoint(
+    movePoint(movePoint(point, right, offset[X]), up, offset[Y]),
+    backward,
+    offset[Z],
+  );
+}
+
+function getPointsPerMm(viewport, depthMm) {
+  return viewport.height / (2 * TAN_HALF_FOV * depthMm);
+}
+
+export function getCameraPosition(camera) {
+  return movePoint(camera.target, getBasis(camera).backward, camera.distanceMm);
+}
+
+/** Returns { x, y, depthMm, pointsPerMm } of a room point. depthMm is negative behind the camera. */
+export function projectPoint(camera, viewport, point) {
+  const offset = convertToBasis(getBasis(camera), subtractVectors(point, camera.target));
+  const depthMm = camera.distanceMm - offset[Z];
+  const pointsPerMm = getPointsPerMm(viewport, depthMm);
+  return {
+    x: viewport.width / 2 + offset[X] * pointsPerMm,
+    y: viewport.height / 2 - offset[Y] * pointsPerMm,
+    depthMm,
+    pointsPerMm,
+  };
+}
+
+/** Returns whether all of points lie beyond the same edge of the viewport, or behind the camera. */
+export function arePointsOffScreen(camera, viewport, points) {
+  const screenPoints = points
+    .map((point) => projectPoint(camera, viewport, point))
+    .filter(({ depthMm }) => depthMm > 0);
+  return (
+    screenPoints.every(({ x }) => x < 0) ||
+    screenPoints.every(({ x }) => x > viewport.width) ||
+    screenPoints.every(({ y }) => y < 0) ||
+    screenPoints.every(({ y }) => y > viewport.height)
+  );
+}
+
+export function orbitCamera(camera, drag) {
+  const elevationRad = camera.elevationRad + drag.y * ORBIT_RAD_PER_POINT;
+  return {
+    ...camera,
+    azimuthRad: camera.azimuthRad - drag.x * ORBIT_RAD_PER_POINT,
+    elevationRad: clamp(elevationRad, MIN_ELEVATION_RAD, MAX_ELEVATION_RAD),
+  };
+}
+
+/** Moves the camera so that whatever is at the target's depth follows drag. */
+export function panCamera(camera, viewport, drag) {
+  const pointsPerMm = getPointsPerMm(viewport, camera.distanceMm);
+  const offset = [-drag.x / pointsPerMm, drag.y / pointsPerMm, 0];
+  return { ...camera, target: moveAlongBasis(camera.target, getBasis(camera), offset) };
+}
+
+/** Magnifies by scale around the screen point focalPoint. */
+export function zoomCamera(camera, viewport, scale, focalPoint) {
+  const distanceMm = clamp(camera.distanceMm / scale, MIN_DISTANCE_MM, MAX_DISTANCE_MM);
+  const growth = camera.distanceMm / distanceMm - 1;
+  return panCamera({ ...camera, distanceMm }, viewport, {
+    x: (viewport.width / 2 - focalPoint.x) * growth,
+    y: (viewport.height / 2 - focalPoint.y) * growth,
+  });
+}
+
+/** Finds the apex of the narrowest wedge with sides of the given slope that contains offsets. */
+function fitAxis(offsets, axis, slope) {
+  const startMm = min(offsets.map((offset) => offset[axis] - offset[Z] * slope));
+  const endMm = max(offsets.map((offset) => offset[axis] + offset[Z] * slope));
+  return { offsetMm: (startMm + endMm) / 2, distanceMm: (endMm - startMm) / (2 * slope) };
+}
+
+/** Returns the nearest camera at the given angles that shows all of points, with a margin. */
+export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
+  const basis = getBasis({ azimuthRad, elevationRad });
+  const slopeY = TAN_HALF_FOV * FIT_FILL_FRACTION;
+  const slopeX = (slopeY * viewport.width) / viewport.height;
+  const center = getCenter(enclosePoints(points));
+  const offsets = points.map((point) => convertToBasis(basis, subtractVectors(point, center)));
+  const horizontal = fitAxis(offsets, X, slopeX);
+  const vertical = fitAxis(offsets, Y, slopeY);
+  return {
+    target: moveAlongBasis(center, basis, [horizontal.offsetMm, vertical.offsetMm, 0]),
+    distanceMm: Math.max(horizontal.distanceMm, vertical.distanceMm, MIN_DISTANCE_MM),
+    azimuthRad,
+    elevationRad,
+  };
+}
+
+export function interpolateCamera(from, to, fraction) {
+  const interpolate = (field) => from[field] + (to[field] - from[field]) * fraction;
+  return {
+    target: movePoint(from.target, subtractVectors(to.target, from.target), fraction),
+    distanceMm: interpolate('distanceMm'),
+    azimuthRad: interpolate('azimuthRad'),
+    elevationRad: interpolate('elevationRad'),
+  };
+}
+
+/**
+ * Returns the tightest { nearMm, farMm } around bounds. expo-gl asks Android for only a 16-bit depth
+ * buffer, in which a fixed near plane would let parts show through a 6 mm back.
+ */
+export function getClipDistances(camera, bounds) {
+  const { backward } = getBasis(camera);
+  const depthsMm = listCorners(bounds).map(
+    (corner) => camera.distanceMm - getDotProduct(subtractVectors(corner, camera.target), backward),
+  );
+  const nearMm = Math.max(Math.min(...depthsMm) * 0.99, camera.distanceMm * MIN_NEAR_FRACTION);
+  return { nearMm, farMm: Math.max(...depthsMm, nearMm) * 1.01 };
+}

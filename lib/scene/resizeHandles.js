@@ -1,0 +1,49 @@
+import clamp from 'lodash/clamp';
+import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
+import { applyOverride } from '../furniture/createPart';
+import { getCenter, getPartAxis, getPartBounds } from './bounds';
+import { projectPoint } from './camera';
+import { getGroupPose } from './frontStates';
+import { convertToRoomPoint } from './motion';
+import { replaceCoordinate } from './vectors';
+
+const DIMENSIONS_BY_FIELD = { widthMm: 'width', heightMm: 'height' };
+// An axis that is foreshortened below this fraction points too nearly at the camera to drag along.
+const MIN_FORESHORTENING = 0.15;
+
+export const RESIZE_FIELDS = Object.keys(DIMENSIONS_BY_FIELD);
+
+/** Returns part with field set to sizeMm, positioned as that edit would position it. */
+export function stretchPart(module, part, field, sizeMm) {
+  return applyOverride({ ...module, partOverrides: { [part.key]: { [field]: sizeMm } } }, part);
+}
+
+/**
+ * Returns the handle that stretches field of part, as { x, y, step, isUsable }. It is at the middle
+ * of the edge that moves, and step is its movement on the screen for 1 mm of growth.
+ */
+export function getResizeHandle({ camera, viewport, frontStates }, module, part, field) {
+  const pose = getGroupPose(frontStates, module, part.groupKey);
+  const axis = getPartAxis(part, DIMENSIONS_BY_FIELD[field]);
+  const bounds = getPartBounds(part);
+  const grownBounds = getPartBounds(stretchPart(module, part, field, part[field] + 1));
+  const movingSide = grownBounds.max[axis] > bounds.max[axis] ? 'max' : 'min';
+  const [start, end] = [bounds, grownBounds].map((edgeBounds) => {
+    const point = replaceCoordinate(getCenter(bounds), axis, edgeBounds[movingSide][axis]);
+    return projectPoint(camera, viewport, convertToRoomPoint(pose, point));
+  });
+  const step = { x: end.x - start.x, y: end.y - start.y };
+  const foreshortening = Math.hypot(step.x, step.y) / start.pointsPerMm;
+  return {
+    x: start.x,
+    y: start.y,
+    step,
+    isUsable: start.depthMm > 0 && foreshortening >= MIN_FORESHORTENING,
+  };
+}
+
+/** Returns the size, in whole mm, after a handle with the given step has been moved by drag. */
+export function getDraggedSizeMm(startSizeMm, step, drag) {
+  const growthMm = (drag.x * step.x + drag.y * step.y) / (step.x ** 2 + step.y ** 2);
+  return clamp(Math.round(startSizeMm + growthMm), MIN_LENGTH_MM, MAX_LENGTH_MM);
+}

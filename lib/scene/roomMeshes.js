@@ -1,0 +1,83 @@
+import clamp from 'lodash/clamp';
+import { SCENE_COLORS } from '../../constants/sceneColors';
+import { replaceExtent } from './bounds';
+import { getModuleExtents, getRoomBounds } from './framing';
+import { createInnerQuad, createSurface, getBoxFace, parseColor } from './quads';
+import { AXES, movePoint, replaceCoordinate, X, Y, Z } from './vectors';
+import { buildQuadIndices, buildVertexArrays } from './vertexArrays';
+
+const FLOOR_FACE = getBoxFace(Y, -1);
+const FLOOR_SURFACE = createSurface(SCENE_COLORS.floor);
+const WALL_SURFACE = createSurface(SCENE_COLORS.wall);
+const FLOOR_TILE_MM = 600;
+
+const SHADOW_COLOR = parseColor(SCENE_COLORS.shadow);
+const SHADOW_OPACITY = 0.3;
+const SHADOW_BLUR_MM = 90;
+const MAX_SHADOW_GAP_MM = 400;
+
+/** The back and left walls always exist; the other two need the room's size. */
+function listWallFaces({ widthMm, depthMm }) {
+  const faces = [getBoxFace(Z, -1), getBoxFace(X, -1)];
+  if (widthMm !== null) faces.push(getBoxFace(X, 1));
+  if (depthMm !== null) faces.push(getBoxFace(Z, 1));
+  return faces;
+}
+
+/**
+ * Returns the vertex arrays of the floor and walls. They face inwards, so back-face culling hides
+ * a wall that is between the camera and the furniture.
+ */
+export function buildRoomVertexArrays(design) {
+  const bounds = getRoomBounds(design);
+  const floor = createInnerQuad(bounds, FLOOR_FACE, FLOOR_SURFACE);
+  const tileUvs = floor.corners.map(([xMm, , zMm]) => [xMm / FLOOR_TILE_MM, zMm / FLOOR_TILE_MM]);
+  const walls = listWallFaces(design.room).map((face) =>
+    createInnerQuad(bounds, face, WALL_SURFACE),
+  );
+  return buildVertexArrays([{ ...floor, uvs: tileUvs }, ...walls]);
+}
+
+/** Returns { point, opacity } for the corners of five quads: a core and its four fading borders. */
+function listShadowVertices(moduleBounds, roomBounds, face) {
+  const { axis, sign } = face;
+  const side = sign > 0 ? 'max' : 'min';
+  const level = roomBounds[side][axis];
+  if (Math.abs(moduleBounds[side][axis] - level) > MAX_SHADOW_GAP_MM) return [];
+
+  const { min, max } = replaceExtent(moduleBounds, axis, level, level);
+  const diagonal = replaceCoordinate([1, 1, 1], axis, 0);
+  const clampToRoom = (point) => AXES.map((index) => clamp(point[index], 0, roomBounds.max[index]));
+  function listRingVertices(marginMm, opacity) {
+    const rectangle = {
+      min: clampToRoom(movePoint(min, diagonal, -marginMm)),
+      max: clampToRoom(movePoint(max, diagonal, marginMm)),
+    };
+    return createInnerQuad(rectangle, face).corners.map((point) => ({ point, opacity }));
+  }
+
+  const inner = listRingVertices(0, SHADOW_OPACITY);
+  const outer = listRingVertices(SHADOW_BLUR_MM, 0);
+  const borders = inner.flatMap((vertex, index) => {
+    const nextIndex = (index + 1) % inner.length;
+    return [vertex, outer[index], outer[nextIndex], inner[nextIndex]];
+  });
+  return inner.concat(borders);
+}
+
+/** Returns the vertex arrays of the soft shadows that modules cast on a nearby floor or wall. */
+export function buildShadowVertexArrays(design) {
+  const roomBounds = getRoomBounds(design);
+  const faces = [FLOOR_FACE, ...listWallFaces(design.room)];
+  const vertices = design.modules.flatMap((module) =>
+    faces.flatMap((face) => listShadowVertices(getModuleExtents(module).closed, roomBounds, face)),
+  );
+  const position = { array: new Float32Array(vertices.length * 3), itemSize: 3 };
+  const color = { array: new Float32Array(vertices.length * 4), itemSize: 4 };
+  vertices.forEach(({ point, opacity }, index) => {
+    position.array.set(point, index * 3);
+    color.array.set(SHADOW_COLOR, index * 4);
+    color.array[index * 4 + 3] = opacity;
+  });
+  return { indices: buildQuadIndices(vertices.length / 4), attributes: { position, color } };
+}
