@@ -1,0 +1,94 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { useServices } from '../../../contexts/ServicesContext';
+import { listDrawnParts } from '../../../lib/furniture/drawnParts';
+import { hasFixtures } from '../../../lib/scene/fixtureQuads';
+import { listFronts } from '../../../lib/scene/motion';
+import { RESIZE_FIELDS } from '../../../lib/scene/resizeHandles';
+import useSceneGesture from '../hooks/useSceneGesture';
+import useSceneStore from '../hooks/useSceneStore';
+import ResizeHandle from './ResizeHandle';
+import SceneButtons from './SceneButtons';
+import SceneCanvas from './SceneCanvas';
+import SceneCaption from './SceneCaption';
+
+/** Returns { module, part } as they are drawn. Either is undefined if it is not selected. */
+function resolveSelection(modules, moduleId, partKey) {
+  const module = modules.find(({ id }) => id === moduleId);
+  return { module, part: module && listDrawnParts(module).find(({ key }) => key === partKey) };
+}
+
+export default function InteractiveScene({ design, selection, onSelect, onResizePart }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { modules } = design;
+  const { moduleId, partKey } = selection ?? {};
+  const selected = useMemo(
+    () => resolveSelection(modules, moduleId, partKey),
+    [modules, moduleId, partKey],
+  );
+  const store = useSceneStore(design, selected);
+  const hasLayout = useStore(store, (state) => state.viewport !== null);
+  const pickerRef = useRef(null);
+  const hasFronts = modules.some((module) => listFronts(module).length > 0);
+
+  function selectHit(hit) {
+    onSelect(hit ? { moduleId: hit.module.id, partKey: hit.part?.key ?? null } : null);
+  }
+
+  function handleTap(screenPoint) {
+    const hit = pickerRef.current?.pickPart(screenPoint);
+    if (hit?.part?.motion) store.getState().toggleFront(hit.module, hit.part.groupKey);
+    else selectHit(hit);
+  }
+
+  function handleLongPress(screenPoint) {
+    const hit = pickerRef.current?.pickPart(screenPoint);
+    if (!hit) return;
+    haptics.playTick();
+    selectHit(hit);
+  }
+
+  const gesture = useSceneGesture(store, { onTap: handleTap, onLongPress: handleLongPress });
+
+  return (
+    <View style={styles.frame}>
+      <GestureDetector gesture={gesture}>
+        <View
+          role="group"
+          aria-label={t('scene.label')}
+          collapsable={false}
+          style={styles.frame}
+          onLayout={({ nativeEvent }) => store.getState().setViewport(nativeEvent.layout)}
+        >
+          {hasLayout && (
+            <SceneCanvas store={store} design={design} selected={selected} pickerRef={pickerRef} />
+          )}
+        </View>
+      </GestureDetector>
+      <SceneButtons
+        store={store}
+        modules={modules}
+        hasFronts={hasFronts}
+        hasFixtures={!selected.part && modules.some(hasFixtures)}
+      />
+      {hasLayout &&
+        selected.part &&
+        RESIZE_FIELDS.map((field) => (
+          <ResizeHandle
+            key={field}
+            store={store}
+            {...selected}
+            field={field}
+            onResize={onResizePart}
+          />
+        ))}
+      <SceneCaption store={store} hasHint={hasFronts && !selected.part} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
