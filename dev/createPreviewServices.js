@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as indexedDb from 'idb-keyval';
 import * as clipboard from '../services/clipboard';
 import { createDeviceDatabase } from '../services/database';
+import * as haptics from '../services/haptics';
 import * as images from '../services/images';
 import * as localization from '../services/localization';
 import * as scheduler from '../services/scheduler';
@@ -21,6 +22,7 @@ export async function createPreviewServices() {
       onWrite: indexedDb.set,
       onDelete: indexedDb.del,
     }),
+    haptics,
     images,
     localization,
     preferences: AsyncStorage,

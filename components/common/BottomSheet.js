@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import useBackButton from '../../hooks/useBackButton';
@@ -24,6 +25,7 @@ export default function BottomSheet({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   useBackButton(onClose);
 
   // The keyboard of a field on the screen would cover the sheet.
@@ -35,7 +37,12 @@ export default function BottomSheet({
     <View
       role="dialog"
       aria-label={title}
-      style={[styles.frame, isTall && styles.tall, isDocked && styles.docked]}
+      style={[
+        styles.frame,
+        isTall && styles.tall,
+        isDocked && styles.docked,
+        isDocked && !isKeyboardVisible && styles.limitedHeight,
+      ]}
     >
       <View style={styles.header}>
         <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
@@ -73,7 +80,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   tall: { flexGrow: 1 },
-  docked: { maxHeight: '58%', boxShadow: '0 -2px 12px rgba(15, 23, 42, 0.15)' },
+  limitedHeight: { maxHeight: '58%' },
+  docked: { boxShadow: '0 -2px 12px rgba(15, 23, 42, 0.15)' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
