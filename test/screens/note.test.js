@@ -1,0 +1,225 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
+import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { updateRow } from '../../repositories/sql';
+import { PICKED_IMAGE_URI } from '../support/createTestServices';
+import { openNote } from '../support/noteActions';
+import { fillField, pressButton } from '../support/userActions';
+
+async function openEmptyDimension() {
+  const services = await openNote({ dimensions: [{}, {}] });
+  await pressButton('Next dimension');
+  return services;
+}
+
+async function openNoteWithPhoto() {
+  const services = await openNote();
+  await pressButton('Photo');
+  await pressButton('Take photo');
+  return services;
+}
+
+describe('the project screen', () => {
+  async function startSecondNote() {
+    await openNote();
+    await pressButton('Back');
+    await pressButton('Measure');
+  }
+
+  test('lists a new note with its counts', async () => {
+    await startSecondNote();
+
+    await pressButton('Add dimension');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Note 2' })).toHaveTextContent(
+      /1 dimension · 1 empty/,
+    );
+  });
+
+  test('lists no note that was left untouched', async () => {
+    await startSecondNote();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('1 note')).toBeOnTheScreen();
+  });
+
+  test('shows Measured after the first value', async () => {
+    await openEmptyDimension();
+
+    await fillField('Value', '2450');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Measured')).toBeOnTheScreen();
+  });
+});
+
+describe('dimensions', () => {
+  test('are listed with their label, value and source', async () => {
+    await openEmptyDimension();
+    await fillField('Label', 'Sill height');
+    await fillField('Value', '1,18 m');
+
+    await pressButton('List');
+
+    expect(screen.getByRole('button', { name: 'Sill height' })).toHaveTextContent(
+      /1180 mm.*Manual/,
+    );
+  });
+
+  test('take the value that is being typed when Next dimension is pressed', async () => {
+    const { getStoredNote } = await openEmptyDimension();
+    fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+
+    await pressButton('Next dimension');
+
+    expect((await getStoredNote()).dimensions).toMatchObject([
+      { valueMm: 2450 },
+      { valueMm: null },
+    ]);
+  });
+
+  test('do not advance from an ambiguous value', async () => {
+    await openEmptyDimension();
+    fireEvent.changeText(screen.getByLabelText('Value'), '2,45');
+
+    await pressButton('Next dimension');
+
+    expect(screen.getByLabelText('Value')).toHaveDisplayValue('2,45');
+    expect(screen.getByRole('alert', { name: /add the unit/ })).toBeOnTheScreen();
+  });
+
+  test('can be deleted', async () => {
+    const { getStoredNote } = await openEmptyDimension();
+
+    await pressButton('Delete');
+
+    expect((await getStoredNote()).dimensions).toMatchObject([{ number: 2 }]);
+  });
+
+  test('return with their value when the deletion is undone', async () => {
+    const { getStoredNote } = await openEmptyDimension();
+    await fillField('Value', '2450');
+    const expectedNote = await getStoredNote();
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(await getStoredNote()).toEqual(expectedNote);
+  });
+});
+
+describe('the photo', () => {
+  test('is resized and stored under a relative path', async () => {
+    const { images, getStoredNote } = await openNoteWithPhoto();
+
+    expect(images.normalizeImage).toHaveBeenCalledWith(ROOM_PHOTO_URI, {
+      maxSizePx: 2048,
+      format: 'jpeg',
+    });
+    expect((await getStoredNote()).photoPath).toMatch(/^photos\/.+\.jpg$/);
+  });
+
+  test('leaves only the new file when it is replaced', async () => {
+    const { files, getStoredNote } = await openNoteWithPhoto();
+
+    await pressButton('Photo');
+    await pressButton('Library');
+
+    const { photoPath } = await getStoredNote();
+    expect([...files.urisByPath]).toEqual([[photoPath, PICKED_IMAGE_URI]]);
+  });
+
+  test('keeps its file when the replacement cannot be saved', async () => {
+    const { database, files, getStoredNote } = await openNoteWithPhoto();
+    jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await pressButton('Photo');
+    await pressButton('Library');
+
+    expect(files.getUri((await getStoredNote()).photoPath)).toBe(ROOM_PHOTO_URI);
+  });
+
+  test.each(['Delete photo', 'Delete note'])('loses its file on %s', async (menuLabel) => {
+    const { files } = await openNoteWithPhoto();
+
+    await pressButton('Note menu');
+    await pressButton(menuLabel);
+    await pressButton('Delete');
+
+    expect(files.urisByPath.size).toBe(0);
+  });
+
+  test('is reported when its file is missing', async () => {
+    await openNote({ photoPath: 'photos/missing.jpg' });
+
+    expect(screen.getByRole('alert', { name: /photo is missing/ })).toBeOnTheScreen();
+  });
+});
+
+test('links to the system settings when camera permission is denied', async () => {
+  const { linking } = await openNote({}, { camera: createFakeCamera({ isGranted: false }) });
+  await pressButton('Photo');
+  expect(screen.getByText('No access to the camera')).toBeOnTheScreen();
+
+  await pressButton('Open settings');
+
+  expect(linking.openedUrls).toEqual(['app-settings:']);
+});
+
+test('renames the note', async () => {
+  const { getStoredNote } = await openNote();
+
+  await pressButton('Note menu');
+  await pressButton('Rename note');
+  await fillField('Title', 'Window wall');
+  await pressButton('Save');
+
+  expect((await getStoredNote()).title).toBe('Window wall');
+});
+
+test('shows the values of a note whose sketch is damaged', async () => {
+  const { database, getStoredNote } = await openNote({ dimensions: [{ valueMm: 2450 }] });
+  const { id } = await getStoredNote();
+  await act(() => database.runTransaction(updateRow, 'measurementNotes', id, { sketchJson: '{' }));
+
+  await pressButton('Back');
+  await pressButton('Sink wall');
+
+  expect(await screen.findByRole('alert', { name: /drawing is damaged/ })).toBeOnTheScreen();
+  expect(screen.getByText('2450 mm')).toBeOnTheScreen();
+});
+
+describe('a failed write', () => {
+  async function typeValueOnFullDisk() {
+    const services = await openEmptyDimension();
+    jest.spyOn(services.database, 'runTransaction').mockRejectedValueOnce(new Error('ENOSPC'));
+    await fillField('Value', '2450');
+    return services;
+  }
+
+  test('names its cause and keeps the value on screen', async () => {
+    await typeValueOnFullDisk();
+
+    expect(screen.getByRole('alert', { name: /not saved.*storage is full/ })).toBeOnTheScreen();
+    expect(screen.getByText('2450 mm')).toBeOnTheScreen();
+  });
+
+  test('can be retried', async () => {
+    const { getStoredNote } = await typeValueOnFullDisk();
+
+    await pressButton('Try again');
+
+    expect((await getStoredNote()).dimensions[0].valueMm).toBe(2450);
+  });
+
+  test('lets the user leave only after discarding it', async () => {
+    await typeValueOnFullDisk();
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('2 dimensions · 2 empty')).toBeOnTheScreen();
+  });
+});
