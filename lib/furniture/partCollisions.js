@@ -12,23 +12,27 @@ function isInGroove(part, overlap) {
   );
 }
 
-/** Returns whether two closed parts share any volume, other than a panel's edge in its groove. */
-function doPartsCollide(part, otherPart) {
-  const a = getPartBox(part);
-  const b = getPartBox(otherPart);
-  const overlap = {
+/** Returns the { x, y, z } size of the volume that two boxes share, or null. */
+function getOverlap(a, b) {
+  if (a.minX >= b.maxX || b.minX >= a.maxX || a.minY >= b.maxY || b.minY >= a.maxY) return null;
+  if (a.minZ >= b.maxZ || b.minZ >= a.maxZ) return null;
+  return {
     x: Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX),
     y: Math.min(a.maxY, b.maxY) - Math.max(a.minY, b.minY),
     z: Math.min(a.maxZ, b.maxZ) - Math.max(a.minZ, b.minZ),
   };
-  if (overlap.x <= 0 || overlap.y <= 0 || overlap.z <= 0) return false;
-  return !isInGroove(part, overlap) && !isInGroove(otherPart, overlap);
 }
 
-/** Returns another part of module that part runs into, if any. Custom parts have no position. */
+/**
+ * Returns another part of module that part intersects, if any. A panel's edge in its groove is no
+ * collision, and custom parts have no position.
+ */
 export function findCollidingPart(module, part) {
   if (part.role === 'custom') return undefined;
-  return module.parts.find(
-    (other) => other !== part && other.role !== 'custom' && doPartsCollide(part, other),
-  );
+  const box = getPartBox(part);
+  return module.parts.find((other) => {
+    if (other === part || other.role === 'custom') return false;
+    const overlap = getOverlap(box, getPartBox(other));
+    return overlap !== null && !isInGroove(part, overlap) && !isInGroove(other, overlap);
+  });
 }

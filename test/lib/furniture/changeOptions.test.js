@@ -1,0 +1,54 @@
+import { changeOptions, listChangedModules } from '../../../lib/furniture/changeOptions';
+import { getPartColor } from '../../../lib/furniture/partColor';
+import { buildTestModule } from '../../support/seedRecords';
+import { buildWithOptions, findPart } from './support/inspectParts';
+
+test('a new shade keeps the stored parts', () => {
+  const base = buildWithOptions('base', { frontFinish: 'coloured' });
+
+  expect(changeOptions(base, { frontShade: '#5B7FA6' }).parts).toBe(base.parts);
+});
+
+test('fronts and carcass are drawn in their own shades', () => {
+  const base = changeOptions(buildTestModule('base'), {
+    frontFinish: 'coloured',
+    frontShade: '#5B7FA6',
+    carcassFinish: 'coloured',
+    carcassShade: '#2A2B2E',
+  });
+
+  expect(['door1', 'leftSide'].map((key) => getPartColor(base, findPart(base, key)))).toEqual([
+    '#5B7FA6',
+    '#2A2B2E',
+  ]);
+});
+
+test('a new rail clearance keeps the stored parts', () => {
+  const rack = buildTestModule('spiceRack');
+
+  expect(changeOptions(rack, { railClearanceMm: 0 }).parts).toBe(rack.parts);
+});
+
+describe('listChangedModules', () => {
+  const modules = ['base', 'wall', 'tower', 'wall'].map((kind) => buildTestModule(kind));
+  const values = { ...modules[0].constructionOptions, frontFinish: 'woodgrain', shelfCount: 3 };
+
+  test.each([
+    ['module', ['base']],
+    ['lower', ['base', 'tower']],
+    ['all', ['base', 'wall', 'tower', 'wall']],
+  ])('with the scope %s changes %j', (scope, expectedKinds) => {
+    const changedModules = listChangedModules({ module: modules[0], modules, values, scope });
+
+    expect(changedModules.map((module) => module.kind)).toEqual(expectedKinds);
+  });
+
+  test('gives the other modules the materials but not the layout', () => {
+    const [, wall] = listChangedModules({ module: modules[0], modules, values, scope: 'all' });
+
+    expect(wall.constructionOptions).toEqual({
+      ...modules[1].constructionOptions,
+      frontFinish: 'woodgrain',
+    });
+  });
+});
