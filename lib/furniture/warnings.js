@@ -53,7 +53,7 @@ function hasEditedThickness(module, part) {
   return [part.key, boardKey].some((key) => module.partOverrides[key]?.thicknessMm !== undefined);
 }
 
-function listThicknessWarnings(module, settings) {
+export function listThicknessWarnings(module, settings) {
   return module.parts
     .filter((part) => hasNonStandardThickness(part, settings) && hasEditedThickness(module, part))
     .map((part) =>

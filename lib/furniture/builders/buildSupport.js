@@ -11,7 +11,6 @@ function buildFeet(module) {
   const rightXMm = widthMm - FOOT_INSET_MM - FOOT_SIZE_MM;
   const frontZMm = depthMm - FRONT_SETBACK_MM - FOOT_SIZE_MM;
   requireSpace(rightXMm - FOOT_INSET_MM, FOOT_SIZE_MM);
-  requireSpace(frontZMm - FOOT_INSET_MM, FOOT_SIZE_MM);
   const columnsMm = [FOOT_INSET_MM, rightXMm];
   if (widthMm > MAX_WIDTH_ON_FOUR_FEET_MM) columnsMm.push(Math.floor((widthMm - FOOT_SIZE_MM) / 2));
 
@@ -19,13 +18,15 @@ function buildFeet(module) {
     .flatMap((minX) => [frontZMm, FOOT_INSET_MM].map((minZ) => ({ minX, minZ })))
     .map(({ minX, minZ }, index) => {
       const key = `foot${index + 1}`;
+      const thicknessMm = getThicknessMm(module, key, FOOT_SIZE_MM);
+      requireSpace(frontZMm - FOOT_INSET_MM, thicknessMm);
       const box = {
         minX,
         maxX: minX + FOOT_SIZE_MM,
         minY: -constructionOptions.supportHeightMm,
         maxY: 0,
         minZ,
-        maxZ: minZ + getThicknessMm(module, key, FOOT_SIZE_MM),
+        maxZ: minZ + thicknessMm,
       };
       return { key, role: 'foot', plane: 'front', material: 'metal', box };
     });
@@ -54,6 +55,10 @@ function buildPlinth(module, jointsMm) {
     };
     return { ...board, key, plane: 'side', box: { ...inner, ...centerSpan(span, thicknessMm) } };
   });
+  crossMembers
+    .slice(1)
+    .forEach(({ box }, index) => requireSpace(box.minX - crossMembers[index].box.maxX, 0));
+
   const frontMaxZ = inner.maxZ + getFrontThicknessMm(module, 'frontPlinth');
   return [
     {

@@ -1,12 +1,12 @@
 import times from 'lodash/times';
 import { buildBack } from '../builders/buildBack';
 import { buildBlindCorner } from '../builders/buildBlindCorner';
-import { buildCarcass } from '../builders/buildCarcass';
+import { buildCarcass, MIN_OPENING_MM } from '../builders/buildCarcass';
 import { buildCovers } from '../builders/buildCovers';
 import { buildDoors } from '../builders/buildDoors';
 import { buildShelves, getShelfCount } from '../builders/buildShelves';
 import { divideByDoors, listHingeEdgesByBay } from '../builders/divideByDoors';
-import { getThicknessMm, STRIP_WIDTH_MM } from '../builders/drafts';
+import { getThicknessMm, requireSpace, STRIP_WIDTH_MM } from '../builders/drafts';
 
 /** One rail runs behind a grooved back. An applied back leaves no room, so each bay has one inside. */
 function buildHangingRails(module, carcass) {
@@ -16,6 +16,7 @@ function buildHangingRails(module, carcass) {
     const key = `${keyPrefix}hangingRail`;
     const minZ = isInside ? opening.minZ : 0;
     const maxZ = minZ + getThicknessMm(module, key);
+    if (isInside) requireSpace(opening.maxZ - maxZ, MIN_OPENING_MM);
     const box = { ...opening, minY: opening.maxY - STRIP_WIDTH_MM, minZ, maxZ };
     const bandedEdges = isInside ? ['bottom'] : [];
     return { key, role: 'stretcher', plane: 'front', grainAxis: 'width', box, bandedEdges };
