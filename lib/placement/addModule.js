@@ -1,15 +1,136 @@
-import { getModuleBox } from './moduleBox';
+import maxBy from 'lodash/maxBy';
+import { MAX_MODULE_COUNT } from '../../constants/limits';
+import { UserError } from '../../utils/UserError';
+import { getCenter, translateBox } from './boxes';
+import { findModule, setModules } from './designModules';
+import { findNearestFreeBox, moveIntoRoom } from './freeSpace';
+import { getSideGapMm } from './neighbours';
+import { getAllowedPushMm, listPushedModules } from './pushing';
+import {
+  findSlotBeside,
+  fitIntoSlot,
+  getOuterWidthMm,
+  getSlotStartBox,
+  listSlots,
+  removeHiddenCovers,
+} from './slots';
+import {
+  getModuleWall,
+  getRunDirection,
+  getSide,
+  getWallBox,
+  getWallSpace,
+  SIDE_DIRECTIONS,
+  translateOnWall,
+  WALL_ROTATIONS,
+} from './walls';
 
-/** Returns design with module on the back wall, to the right of the modules at its height. */
-export function addModule(design, module) {
-  const box = getModuleBox(module);
-  const rightEdgesMm = design.modules
-    .map(getModuleBox)
-    .filter((other) => other.minY < box.maxY && other.maxY > box.minY)
-    .map((other) => other.maxX);
-  const number = Math.max(0, ...design.modules.map((other) => other.number)) + 1;
-  return {
-    ...design,
-    modules: [...design.modules, { ...module, number, xMm: Math.max(0, ...rightEdgesMm) }],
+// The functions that place a module return it followed by the modules that it pushed.
+
+/** Returns module facing away from the wall, with its back at backZ, and below the ceiling. */
+function orientModule({ wall, roomBox }, module, backZ) {
+  const turnedModule = { ...module, rotationDeg: WALL_ROTATIONS[wall] };
+  const box = getWallBox(turnedModule);
+  return translateOnWall(turnedModule, {
+    y: moveIntoRoom(box, roomBox, ['y']).minY - box.minY,
+    z: backZ - box.minZ,
+  });
+}
+
+function placeInFirstSlot(space, newModule, options) {
+  if (!Number.isFinite(space.roomBox.minZ)) throw new UserError('design.errors.noWall');
+  const module = orientModule(space, newModule, space.roomBox.minZ);
+  const slots = listSlots(space, module);
+  const isWideEnough = (slot) =>
+    slot.widthMm >= module.widthMm &&
+    slot.widthMm >= getOuterWidthMm(removeHiddenCovers(space, module, slot));
+  const slot = slots.find(isWideEnough) ?? maxBy(slots, 'widthMm');
+  if (!slot) throw new UserError('design.errors.wallFull');
+  return [fitIntoSlot(removeHiddenCovers(space, module, slot), slot, options)];
+}
+
+/** Inserts a module by pushing the run ahead of it and, once that is blocked, the run behind it. */
+function insertAtSlot(space, coveredModule, slot, options) {
+  const { start, direction } = slot;
+  const startBox = getSlotStartBox(coveredModule, slot);
+  const limitPush = (pushDirection, distanceMm) => {
+    const push = { axis: 'x', direction: pushDirection, distanceMm };
+    return { ...push, distanceMm: getAllowedPushMm(space, startBox, push) };
   };
+
+  const module = removeHiddenCovers(space, coveredModule, slot);
+  const pushAhead = limitPush(direction, getOuterWidthMm(module));
+  const pushBehind = limitPush(-direction, getOuterWidthMm(module) - pushAhead.distanceMm);
+  const widthMm = pushAhead.distanceMm + pushBehind.distanceMm;
+  return [
+    fitIntoSlot(
+      module,
+      { start: start - direction * pushBehind.distanceMm, direction, widthMm },
+      options,
+    ),
+    ...listPushedModules(space, startBox, pushAhead),
+    ...listPushedModules(space, startBox, pushBehind),
+  ];
+}
+
+function placeBeside(space, newModule, { neighbour, side, ...options }) {
+  const module = orientModule(space, newModule, getWallBox(neighbour).minZ);
+  const slot = findSlotBeside(space, module, neighbour, SIDE_DIRECTIONS[side]);
+  return module.kind === 'fridge'
+    ? [fitIntoSlot(module, slot, options)]
+    : insertAtSlot(space, module, slot, options);
+}
+
+function placeInFront(space, newModule, { neighbour }) {
+  const neighbourBox = getWallBox(neighbour);
+  const module = orientModule(space, newModule, neighbourBox.maxZ);
+  const box = getWallBox(module);
+  const centeredBox = translateBox(box, {
+    x: Math.round(getCenter(neighbourBox, 'x') - getCenter(box, 'x')),
+  });
+  const freeBox = findNearestFreeBox(space, centeredBox, ['x']);
+  if (!freeBox || box.maxZ > space.roomBox.maxZ) throw new UserError('design.errors.noRoomInFront');
+  return [translateOnWall(module, { x: freeBox.minX - box.minX })];
+}
+
+const PLACERS_BY_SIDE = { left: placeBeside, right: placeBeside, front: placeInFront };
+
+/**
+ * Returns design with module as its last one, or throws a UserError. With side ('left', 'right' or
+ * 'front') it goes next to the module neighbourId; without, to the first free position on wall.
+ * Where it is too wide it is narrowed, unless canNarrow is false.
+ */
+export function addModule(
+  design,
+  module,
+  { wall = 'back', side, neighbourId, canNarrow = true } = {},
+) {
+  if (design.modules.length >= MAX_MODULE_COUNT) {
+    throw new UserError('design.errors.moduleLimit', { maxCount: MAX_MODULE_COUNT });
+  }
+  const number = Math.max(0, ...design.modules.map((other) => other.number)) + 1;
+  const neighbour = side && findModule(design, neighbourId);
+  const space = getWallSpace(design, side ? getModuleWall(neighbour) : wall);
+  const placeModule = side ? PLACERS_BY_SIDE[side] : placeInFirstSlot;
+  const [placedModule, ...pushedModules] = placeModule(
+    space,
+    { ...module, number },
+    { neighbour, side, canNarrow },
+  );
+  return { ...design, modules: [...setModules(design, pushedModules).modules, placedModule] };
+}
+
+/** Returns design with an exact copy of a module beside it, on a side that has room if possible. */
+export function duplicateModule(design, moduleId, copyId) {
+  const module = findModule(design, moduleId);
+  const space = getWallSpace(design, getModuleWall(module), moduleId);
+  const hasRoom = (direction) =>
+    getSideGapMm(space, getWallBox(module), direction) >= getOuterWidthMm(module);
+  const runDirection = getRunDirection(space.wall);
+  const side = getSide([runDirection, -runDirection].find(hasRoom) ?? runDirection);
+  return addModule(
+    design,
+    { ...module, id: copyId },
+    { side, neighbourId: moduleId, canNarrow: false },
+  );
 }

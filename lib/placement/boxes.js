@@ -1,10 +1,10 @@
 // A box is { minX, maxX, minY, maxY, minZ, maxZ } in mm. Boxes that only touch do not overlap.
 
-/** The keys of a box along each axis, and the other two axes. */
+/** The keys of a box along each axis. */
 export const AXES = {
-  x: { min: 'minX', max: 'maxX', crossAxes: ['y', 'z'] },
-  y: { min: 'minY', max: 'maxY', crossAxes: ['x', 'z'] },
-  z: { min: 'minZ', max: 'maxZ', crossAxes: ['x', 'y'] },
+  x: { min: 'minX', max: 'maxX' },
+  y: { min: 'minY', max: 'maxY' },
+  z: { min: 'minZ', max: 'maxZ' },
 };
 
 export function getRange(box, axis) {
@@ -58,8 +58,11 @@ export function isOverlappingOnAxis(a, b, axis) {
 
 /** Returns whether a would meet b if it travelled along axis. */
 export function isInPath(a, b, axis) {
-  const { crossAxes } = AXES[axis];
-  return isOverlappingOnAxis(a, b, crossAxes[0]) && isOverlappingOnAxis(a, b, crossAxes[1]);
+  return (
+    (axis === 'x' || (a.minX < b.maxX && b.minX < a.maxX)) &&
+    (axis === 'y' || (a.minY < b.maxY && b.minY < a.maxY)) &&
+    (axis === 'z' || (a.minZ < b.maxZ && b.minZ < a.maxZ))
+  );
 }
 
 export function isOverlapping(a, b) {

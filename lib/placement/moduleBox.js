@@ -1,6 +1,7 @@
 // Room coordinates: x runs right from the left wall, y up from the floor, z forward from the back
 // wall. A module's xMm, yMm and zMm locate its origin, and rotationDeg turns it about +y there: its
 // back faces the back wall at 0, the left wall at 90, the front wall at 180, the right wall at 270.
+import { listDrawnParts } from '../furniture/drawnParts';
 import { getPartBox } from '../furniture/partGeometry';
 import { translateBox } from './boxes';
 
@@ -53,7 +54,7 @@ export function getCarcassBox({ widthMm, heightMm, depthMm }) {
 
 function getLocalBox(module) {
   if (!localBoxesByParts.has(module.parts)) {
-    const box = module.parts.map(getPartBox).reduce(mergeBoxes, getCarcassBox(module));
+    const box = listDrawnParts(module).map(getPartBox).reduce(mergeBoxes, getCarcassBox(module));
     localBoxesByParts.set(module.parts, box);
   }
   return localBoxesByParts.get(module.parts);

@@ -1,6 +1,13 @@
 // Wall coordinates are room coordinates turned to face one wall: x runs right along it, y up and
 // z out into the room. The placement rules use them, so each is written once for all four walls.
-import { getModuleBox, rotateBox, rotateVector, translateModule } from './moduleBox';
+import {
+  convertToRoomBox,
+  getCarcassBox,
+  getModuleBox,
+  rotateBox,
+  rotateVector,
+  translateModule,
+} from './moduleBox';
 
 /** The rotationDeg of a module whose back faces each wall. The walls are in clockwise order. */
 export const WALL_ROTATIONS = { back: 0, right: 270, front: 180, left: 90 };
@@ -44,6 +51,10 @@ export function getWallBox(module) {
   return rotateBox(getModuleBox(module), -module.rotationDeg);
 }
 
+export function getWallCarcassBox(module) {
+  return rotateBox(convertToRoomBox(module, getCarcassBox(module)), -module.rotationDeg);
+}
+
 /** Returns module moved by an offset in the coordinates of its own wall. */
 export function translateOnWall(module, offset) {
   return translateModule(module, rotateVector(offset, module.rotationDeg));
@@ -54,14 +65,20 @@ export function listRoomWalls(room) {
 }
 
 /**
- * Returns what limits a module, in the coordinates of wall: { roomBox, obstacles }. obstacles is
- * [{ module, box }] for each module of design other than excludedId.
+ * Returns what limits a module, in the coordinates of wall: { wall, roomBox, obstacles }.
+ * obstacles is [{ module, box }] for each module of design other than excludedId.
  */
 export function getWallSpace(design, wall, excludedId) {
   return {
+    wall,
     roomBox: convertToWallBox(getRoomBox(design.room), wall),
     obstacles: design.modules
       .filter((module) => module.id !== excludedId)
       .map((module) => ({ module, box: convertToWallBox(getModuleBox(module), wall) })),
   };
+}
+
+/** getWallSpace in room coordinates, which are those of the back wall. */
+export function getRoomSpace(design, excludedId) {
+  return getWallSpace(design, 'back', excludedId);
 }

@@ -1,0 +1,70 @@
+// Drags (see moveDrag.js) that edit one part of a module.
+import clamp from 'lodash/clamp';
+import findKey from 'lodash/findKey';
+import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
+import { listDrawnParts } from '../furniture/drawnParts';
+import { editPart } from '../furniture/partEdits';
+import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
+import { extendBox, translateBox } from './boxes';
+import { findModule } from './designModules';
+import { findNearestFreeBox } from './freeSpace';
+import { convertToRoomBox, getCarcassBox, rotateVector } from './moduleBox';
+import { replaceModule } from './replaceModule';
+import { findSnapShift } from './snapping';
+
+export function findDrawnPart(module, partKey) {
+  return listDrawnParts(module).find((part) => part.key === partKey);
+}
+
+/** Returns design with changes (widthMm, heightMm or yMm) applied to a part. */
+export function changePart(design, { moduleId, partKey }, changes) {
+  return replaceModule(design, editPart(findModule(design, moduleId), partKey, changes));
+}
+
+/** Returns the drag of the far edge of a part along axis, in module coordinates. */
+export function createPartResizeDrag(design, { moduleId, partKey }, axis) {
+  const module = findModule(design, moduleId);
+  const part = findDrawnPart(module, partKey);
+  const field = `${findKey(PLANE_AXES[part.plane], (sizeAxis) => sizeAxis === axis)}Mm`;
+
+  function getStep(offset) {
+    const travelMm = rotateVector(offset, -module.rotationDeg)[axis];
+    const sizeMm = clamp(part[field] + travelMm, MIN_LENGTH_MM, MAX_LENGTH_MM);
+    const box = extendBox(getPartBox(part), axis, 1, sizeMm - part[field]);
+    return { box: convertToRoomBox(module, box), values: { [field]: sizeMm }, snapKey: null };
+  }
+
+  return { getStep, applyStep: (step) => changePart(design, { moduleId, partKey }, step.values) };
+}
+
+/** Returns the drag of a shelf or hanger. It avoids the other parts and lines up with its like. */
+export function createShelfDrag(design, { moduleId, partKey }) {
+  const module = findModule(design, moduleId);
+  const part = findDrawnPart(module, partKey);
+  const otherParts = listDrawnParts(module).filter((other) => other.key !== partKey);
+  const space = {
+    roomBox: getCarcassBox(module),
+    obstacles: otherParts.map((other) => ({ box: getPartBox(other) })),
+  };
+  const snapHeightsMm = otherParts
+    .filter((other) => other.role === part.role)
+    .map((other) => other.yMm);
+
+  function getStep({ y }, snapDistanceMm) {
+    const snapShiftMm = findSnapShift([part.yMm + y], snapHeightsMm, snapDistanceMm);
+    const box = findNearestFreeBox(
+      space,
+      translateBox(getPartBox(part), { y: y + (snapShiftMm ?? 0) }),
+      ['y'],
+    );
+    return (
+      box && {
+        box: convertToRoomBox(module, box),
+        values: { yMm: box.minY },
+        snapKey: snapShiftMm === null ? null : box.minY,
+      }
+    );
+  }
+
+  return { getStep, applyStep: (step) => changePart(design, { moduleId, partKey }, step.values) };
+}

@@ -1,0 +1,89 @@
+import { createMoveDrag } from '../../../lib/placement/moveDrag';
+import { positionModule, rotateModule } from '../../../lib/placement/moveModule';
+import { getModuleWall } from '../../../lib/placement/walls';
+import {
+  buildTestDesign,
+  getPosition,
+  matchUserError,
+  OPEN_ROOM,
+  SQUARE_ROOM,
+} from '../../support/buildDesigns';
+
+const SNAP_DISTANCE_MM = 50;
+const TWO_BASES = buildTestDesign(SQUARE_ROOM, [{}, { position: { alongWallMm: 1500 } }]);
+
+function dragFirstModule(design, offset, options) {
+  const drag = createMoveDrag(design, 'm1', options);
+  return drag.applyStep(drag.getStep({ x: 0, y: 0, z: 0, ...offset }, SNAP_DISTANCE_MM));
+}
+
+describe('a drag along the wall', () => {
+  test.each([
+    ['moves in whole millimetres', 437, 437],
+    ['snaps to a neighbour', 860, 900],
+    ['stops at a neighbour that it would overlap', 1200, 900],
+    ['passes a neighbour once it is nearer to the other side', 1700, 2100],
+    ['stops in the corner', 4000, 2400],
+  ])('%s', (_, x, expectedMm) => {
+    expect(getPosition(dragFirstModule(TWO_BASES, { x }), 'm1')).toEqual({
+      alongWallMm: expectedMm,
+      aboveFloorMm: 0,
+      fromWallMm: 0,
+    });
+  });
+
+  test('ignores a slight drift away from the wall', () => {
+    expect(getPosition(dragFirstModule(TWO_BASES, { x: 400, z: 90 }), 'm1').fromWallMm).toBe(0);
+  });
+
+  test('returns the same design when it ends where it started', () => {
+    expect(dragFirstModule(TWO_BASES, { x: 20 })).toBe(TWO_BASES);
+  });
+});
+
+describe('a drag across the floor', () => {
+  test.each([
+    ['left', { x: -100, z: 1200 }],
+    ['right', { x: 2500, z: 1200 }],
+    ['front', { x: 1200, z: 2500 }],
+  ])('turns the module to face away from the %s wall', (expectedWall, offset) => {
+    const design = dragFirstModule(TWO_BASES, offset);
+
+    expect(getModuleWall(design.modules[0])).toBe(expectedWall);
+    expect(getPosition(design, 'm1').fromWallMm).toBe(0);
+  });
+
+  test('meets no right wall in a room without a width', () => {
+    const design = dragFirstModule(buildTestDesign(OPEN_ROOM, [{}]), { x: 5000, z: 1200 });
+
+    expect(design.modules[0]).toMatchObject({ xMm: 5000, zMm: 1200, rotationDeg: 0 });
+  });
+});
+
+test('a drag up the wall lines a wall module up with the top of a tower', () => {
+  const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'wall', yMm: 1200 }, { kind: 'tower' }]);
+
+  expect(
+    getPosition(dragFirstModule(design, { y: 270 }, { isOnWall: true }), 'm1').aboveFloorMm,
+  ).toBe(1500);
+});
+
+describe('a typed position', () => {
+  test('is refused where another module stands', () => {
+    expect(() => positionModule(TWO_BASES, 'm1', { alongWallMm: 901 })).toThrow(
+      matchUserError('design.errors.overlap', { number: 2 }),
+    );
+  });
+
+  test('is refused outside the room', () => {
+    expect(() => positionModule(TWO_BASES, 'm1', { alongWallMm: 2401 })).toThrow(
+      matchUserError('design.errors.outsideRoom'),
+    );
+  });
+});
+
+test('rotating turns a module clockwise and keeps it inside the room', () => {
+  const design = rotateModule(buildTestDesign(SQUARE_ROOM, [{ widthMm: 1200 }]), 'm1');
+
+  expect(design.modules[0]).toMatchObject({ rotationDeg: 270, zMm: 0 });
+});

@@ -1,0 +1,55 @@
+import { addFiller, listPlacementWarnings } from '../../../lib/placement/warnings';
+import { buildTestDesign, SQUARE_ROOM } from '../../support/buildDesigns';
+
+const MID_WALL = { position: { alongWallMm: 1000 } };
+
+function buildTallCarcass(heightMm) {
+  const constructionOptions = { support: 'none' };
+  return buildTestDesign(SQUARE_ROOM, [
+    { kind: 'wardrobe', heightMm, depthMm: 600, yMm: 0, constructionOptions, ...MID_WALL },
+  ]);
+}
+
+test('warns that a 2650 × 600 carcass cannot be stood up under a 2700 ceiling', () => {
+  expect(listPlacementWarnings(buildTallCarcass(2650))).toMatchObject([
+    { messageKey: 'design.warnings.tooTall', messageValues: { diagonalMm: 2717 } },
+  ]);
+});
+
+test('does not warn about a 2600 × 600 carcass under a 2700 ceiling', () => {
+  expect(listPlacementWarnings(buildTallCarcass(2600))).toEqual([]);
+});
+
+test('warns about a module that a smaller room leaves outside', () => {
+  const design = {
+    ...buildTestDesign(SQUARE_ROOM, [MID_WALL]),
+    room: { ...SQUARE_ROOM, widthMm: 1599 },
+  };
+
+  expect(listPlacementWarnings(design)).toMatchObject([
+    { messageKey: 'design.warnings.outsideRoom' },
+  ]);
+});
+
+test('suggests a filler for a drawer bank against a side wall, and moves nothing', () => {
+  const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'drawerBank' }]);
+
+  expect(listPlacementWarnings(design)).toMatchObject([{ fillerSide: 'left', module: { xMm: 0 } }]);
+});
+
+test('stops warning once the suggested filler is added', () => {
+  const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'drawerBank' }]);
+
+  expect(listPlacementWarnings(addFiller(design, 'm1', 'left'))).toEqual([]);
+});
+
+test('suggests a filler for the run that meets a blind corner, and none for the corner', () => {
+  const design = buildTestDesign(SQUARE_ROOM, [
+    { constructionOptions: { variant: 'blindCorner', blindSide: 'left' } },
+    { kind: 'drawerBank', wall: 'left' },
+  ]);
+
+  expect(listPlacementWarnings(design)).toMatchObject([
+    { fillerSide: 'right', module: { id: 'm2' } },
+  ]);
+});
