@@ -9,7 +9,10 @@ export const DRAWING_COLORS = {
   appliance: '#DDE4EE',
   applianceGlass: '#526071',
   interiorShade: 'rgba(51, 65, 85, 0.14)',
-  raisedModule: 'rgba(226, 232, 240, 0.65)',
+  footprint: '#E8EDF4',
+  raisedFootprint: 'rgba(148, 163, 184, 0.35)',
+  joint: '#D97706',
   selectionFill: 'rgba(37, 99, 235, 0.16)',
+  pushedFill: 'rgba(255, 255, 255, 0.7)',
   outsideFill: 'rgba(185, 28, 28, 0.18)',
 };

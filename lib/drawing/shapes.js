@@ -41,3 +41,25 @@ export function mergeRects(a, b) {
 export function expandRect({ minX, minY, maxX, maxY }, margin) {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
+
+export function getRectCenter({ minX, minY, maxX, maxY }) {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+/** Returns the middle of the edge of rect that the unit vector direction points to. */
+export function getEdgeCenter(rect, direction) {
+  const { x, y } = getRectCenter(rect);
+  return {
+    x: x + (direction.x * (rect.maxX - rect.minX)) / 2,
+    y: y + (direction.y * (rect.maxY - rect.minY)) / 2,
+  };
+}
+
+export function containsPoint({ minX, minY, maxX, maxY }, { x, y }) {
+  'worklet';
+  return x >= minX && x <= maxX && y >= minY && y <= maxY;
+}
+
+export function containsRect(outer, { minX, minY, maxX, maxY }) {
+  return minX >= outer.minX && maxX <= outer.maxX && minY >= outer.minY && maxY <= outer.maxY;
+}

@@ -64,3 +64,15 @@ export function clampViewport({ scale, offsetX, offsetY }, bounds, { width, heig
     ),
   };
 }
+
+export function convertToScreenRect(viewport, { minX, minY, maxX, maxY }) {
+  'worklet';
+  const min = convertToScreenPoint(viewport, { x: minX, y: minY });
+  const max = convertToScreenPoint(viewport, { x: maxX, y: maxY });
+  return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
+}
+
+export function isOnScreen({ minX, minY, maxX, maxY }, { width, height }) {
+  'worklet';
+  return maxX > 0 && minX < width && maxY > 0 && minY < height;
+}

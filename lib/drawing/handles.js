@@ -1,0 +1,65 @@
+// selected is { module, part }, in which part is undefined when the whole module is selected.
+import { TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
+import { convertToRoomBox, getModuleBox, rotateVector } from '../placement/moduleBox';
+import { expandRect, getEdgeCenter } from './shapes';
+import { convertToScreenPoint } from './viewport';
+
+export const HANDLE_RADIUS = 8;
+
+// A handle's touch target reaches at most this share into its rect, so the middle stays draggable.
+const MAX_INWARD_RATIO = 0.25;
+
+export function getSelectedRect({ projectBox }, { module, part }) {
+  return projectBox(part ? convertToRoomBox(module, getPartBox(part)) : getModuleBox(module));
+}
+
+function listStretchableFaces({ module, part }) {
+  if (module.damagedColumns) return [];
+  if (part) {
+    const { width, height } = PLANE_AXES[part.plane];
+    return [width, height].map((axis) => ({ axis, direction: 1 }));
+  }
+  return [
+    { axis: 'x', direction: -1 },
+    { axis: 'x', direction: 1 },
+    { axis: 'y', direction: 1 },
+    getModuleBox(module).minY > 0 && { axis: 'y', direction: -1 },
+    module.kind !== 'panel' && { axis: 'z', direction: 1 },
+  ].filter(Boolean);
+}
+
+function getSquare({ x, y }, radius) {
+  return expandRect({ minX: x, maxX: x, minY: y, maxY: y }, radius);
+}
+
+function getTouchRect(rect, point, outward, scale) {
+  const radius = TOUCH_TARGET_SIZE / 2 / scale;
+  const length = outward.x === 0 ? rect.maxY - rect.minY : rect.maxX - rect.minX;
+  const outwardShift = Math.max(0, radius - length * MAX_INWARD_RATIO);
+  return getSquare(
+    { x: point.x + outward.x * outwardShift, y: point.y + outward.y * outwardShift },
+    radius,
+  );
+}
+
+/** Returns [{ face, point, touchRect }], in content units, for each face that view can stretch. */
+export function listHandles({ view: { projection }, selected, scale }) {
+  if (!selected) return [];
+  const rect = getSelectedRect(projection, selected);
+  return listStretchableFaces(selected).flatMap((face) => {
+    const outward = projection.projectVector(
+      rotateVector({ [face.axis]: face.direction }, selected.module.rotationDeg),
+    );
+    if (outward.x === 0 && outward.y === 0) return [];
+    const point = getEdgeCenter(rect, outward);
+    return [{ face, point, touchRect: getTouchRect(rect, point, outward, scale) }];
+  });
+}
+
+/** Returns the screen rects that the drawn handles cover. */
+export function listHandleRects(canvas, viewport) {
+  return listHandles(canvas).map(({ point }) =>
+    getSquare(convertToScreenPoint(viewport, point), HANDLE_RADIUS),
+  );
+}

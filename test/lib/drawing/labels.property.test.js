@@ -1,0 +1,78 @@
+import * as fc from 'fast-check';
+import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
+import { getLabelRect, isLabelVisible, layOutLabels } from '../../../lib/drawing/labels';
+import { containsRect } from '../../../lib/drawing/shapes';
+import {
+  clampViewport,
+  fitViewport,
+  panViewport,
+  zoomViewport,
+} from '../../../lib/drawing/viewport';
+import { buildTestDesign } from '../../support/buildDesigns';
+
+const SIZE = { width: 320, height: 250 };
+const SCREEN_RECT = { minX: 0, minY: 0, maxX: SIZE.width, maxY: SIZE.height };
+const RUN_KINDS = ['base', 'spiceRack', 'spiceRack', 'drawerBank', 'base', 'wall', 'wall', 'wall'];
+
+const kitchen = buildTestDesign(
+  { widthMm: 3400, depthMm: 3000, heightMm: 2600 },
+  ['back', 'left', 'right'].flatMap((wall) => RUN_KINDS.map((kind) => ({ kind, wall }))),
+);
+
+const viewArbitrary = fc.constantFrom(
+  buildPlanView(kitchen, 'back'),
+  buildWallView(kitchen, 'left'),
+);
+const gestureArbitrary = fc.record({
+  zoomPercent: fc.oneof(fc.integer({ min: 50, max: 200 }), fc.integer({ min: 200, max: 1400 })),
+  deltaX: fc.integer({ min: -600, max: 600 }),
+  deltaY: fc.integer({ min: -600, max: 600 }),
+});
+
+function getViewportAfter({ bounds }, { zoomPercent, deltaX, deltaY }) {
+  const fitted = fitViewport(bounds, SIZE, 20);
+  const zoomed = zoomViewport(fitted, (fitted.scale * zoomPercent) / 100, { x: 60, y: 60 });
+  return clampViewport(panViewport(zoomed, deltaX, deltaY), bounds, SIZE);
+}
+
+/** Calls assertLayout({ view, viewport, labels }, nextGesture) for random pans and zooms. */
+function checkLayouts(assertLayout) {
+  fc.assert(
+    fc.property(viewArbitrary, gestureArbitrary, gestureArbitrary, (view, gesture, nextGesture) => {
+      const viewport = getViewportAfter(view, gesture);
+      assertLayout(
+        { view, viewport, labels: layOutLabels(view.labels, { viewport, size: SIZE }) },
+        nextGesture,
+      );
+    }),
+    { numRuns: 300 },
+  );
+}
+
+test('every module of a 24-module kitchen keeps its label at any pan and zoom', () => {
+  checkLayouts(({ view, labels }) => {
+    expect(labels.map(({ key }) => key)).toEqual(view.labels.map(({ key }) => key));
+  });
+});
+
+test('visible labels never cover each other', () => {
+  checkLayouts(({ viewport, labels }) => {
+    const rects = labels
+      .filter((label) => isLabelVisible(label, viewport, SIZE))
+      .map((label) => getLabelRect(label, viewport, SIZE));
+    const isCovering = (a, b) =>
+      a !== b && a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;
+
+    expect(rects.filter((rect) => rects.some((other) => isCovering(rect, other)))).toEqual([]);
+  });
+});
+
+test('labels are wholly on screen at rest and throughout the next gesture', () => {
+  checkLayouts(({ view, viewport, labels }, nextGesture) => {
+    const rects = [viewport, getViewportAfter(view, nextGesture)].flatMap((liveViewport) =>
+      labels.map((label) => getLabelRect(label, liveViewport, SIZE)),
+    );
+
+    expect(rects.filter((rect) => !containsRect(SCREEN_RECT, rect))).toEqual([]);
+  });
+});
