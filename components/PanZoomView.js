@@ -2,8 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { SPACING } from '../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../constants/theme';
 import CanvasButton from './CanvasButton';
+
+/** Returns the corner of a view of this size that the Fit to screen button covers. */
+export function getFitButtonRect({ width, height }) {
+  const extent = TOUCH_TARGET_SIZE + SPACING.sm;
+  return { minX: width - extent, minY: height - extent, maxX: width, maxY: height };
+}
 
 /**
  * Fills its parent with a canvas that pans and zooms. panZoom is the result of usePanZoom, and

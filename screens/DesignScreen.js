@@ -1,52 +1,78 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionBar from '../components/common/ActionBar';
-import Button from '../components/common/Button';
-import MenuSheet from '../components/common/MenuSheet';
 import QueryResult from '../components/common/QueryResult';
-import ScrollBody from '../components/common/ScrollBody';
 import ProjectFrame from '../components/ProjectFrame';
-import AddModuleSheet from '../features/design/components/AddModuleSheet';
-import PlanView from '../features/design/components/PlanView';
-import useStoredDesign from '../hooks/useStoredDesign';
-import { MODULE_PRESETS } from '../lib/furniture/presets';
+import EditorLayout from '../features/design/components/EditorLayout';
+import PaletteSheet from '../features/design/components/PaletteSheet';
+import RoomSheet from '../features/design/components/RoomSheet';
+import SaveFailure from '../features/design/components/SaveFailure';
+import UndoButtons from '../features/design/components/UndoButtons';
+import WarningsSheet from '../features/design/components/WarningsSheet';
+import useDesignEditor from '../features/design/hooks/useDesignEditor';
+import useDesignStore from '../features/design/hooks/useDesignStore';
+import EditPartSheet from '../features/furniture/components/EditPartSheet';
+import ModuleOptionsSheet from '../features/furniture/components/ModuleOptionsSheet';
+import PartListSheet from '../features/furniture/components/PartListSheet';
+import SceneView from '../features/scene/components/SceneView';
+import { changePart } from '../lib/placement/partDrags';
+import { replaceModules } from '../lib/placement/replaceModule';
+
+function FurnitureSheet({ editor }) {
+  const { design, selected, sheetName, closeSheet } = editor;
+  const { module } = selected;
+  const { partKey } = editor.selection;
+  const sheetProps = { module, onSave: (modules) => editor.editDesign(replaceModules, modules) };
+
+  function selectPart(key) {
+    closeSheet();
+    editor.setSelection({ moduleId: module.id, partKey: key });
+  }
+
+  if (sheetName === 'options')
+    return <ModuleOptionsSheet {...sheetProps} modules={design.modules} onClose={closeSheet} />;
+  if (sheetName === 'parts')
+    return <PartListSheet {...sheetProps} onSelectPart={selectPart} onClose={closeSheet} />;
+  return (
+    partKey && <EditPartSheet {...sheetProps} partKey={partKey} onClose={() => selectPart(null)} />
+  );
+}
+
+function Editor({ projectId, store }) {
+  const editor = useDesignEditor(store);
+  const { design, selection, sheetName } = editor;
+  const sceneView = (
+    <SceneView
+      design={design}
+      selection={selection}
+      onSelect={editor.setSelection}
+      onResizePart={(size) => editor.tryEdit(changePart, selection, size)}
+    />
+  );
+
+  return (
+    <>
+      <SaveFailure store={store} />
+      <EditorLayout editor={editor} sceneView={sceneView} />
+      {sheetName === 'palette' && <PaletteSheet editor={editor} />}
+      {sheetName === 'room' && <RoomSheet projectId={projectId} editor={editor} />}
+      {sheetName === 'warnings' && <WarningsSheet editor={editor} />}
+      {selection && <FurnitureSheet editor={editor} />}
+    </>
+  );
+}
 
 export default function DesignScreen({ route }) {
   const { t } = useTranslation();
   const { projectId } = route.params;
-  const result = useStoredDesign(projectId);
-  const [isPaletteOpen, setIsPaletteOpen] = useState(false);
-  const [preset, setPreset] = useState(null);
-  const paletteItems = MODULE_PRESETS.map((item) => ({
-    label: t(`furniture.presets.${item.key}`),
-    onPress: () => setPreset(item),
-  }));
-
+  const result = useDesignStore(projectId);
   return (
-    <ProjectFrame projectId={projectId} title={t('design.title')}>
+    <ProjectFrame
+      projectId={projectId}
+      title={t('design.title')}
+      actions={result.data && <UndoButtons store={result.data} />}
+    >
       <QueryResult result={result}>
-        {({ modules }) => (
-          <ScrollBody>{modules.length > 0 && <PlanView modules={modules} />}</ScrollBody>
-        )}
+        {(store) => <Editor projectId={projectId} store={store} />}
       </QueryResult>
-      <ActionBar>
-        <Button icon="add" label={t('design.addModule')} onPress={() => setIsPaletteOpen(true)} />
-      </ActionBar>
-      {isPaletteOpen && (
-        <MenuSheet
-          title={t('design.addModule')}
-          items={paletteItems}
-          onClose={() => setIsPaletteOpen(false)}
-        />
-      )}
-      {preset && (
-        <AddModuleSheet
-          projectId={projectId}
-          design={result.data}
-          preset={preset}
-          onClose={() => setPreset(null)}
-        />
-      )}
     </ProjectFrame>
   );
 }

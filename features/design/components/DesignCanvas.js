@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
+import usePanZoom from '../../../hooks/usePanZoom';
+import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
+import { listHandleRects } from '../../../lib/drawing/handles';
+import { findLabelAt, layOutLabels } from '../../../lib/drawing/labels';
+import { expandRect } from '../../../lib/drawing/shapes';
+import { findTappedSelection } from '../../../lib/drawing/touchTargets';
+import { findJoint, getJointBox } from '../../../lib/placement/joint';
+import { getModuleBox } from '../../../lib/placement/moduleBox';
+import useCanvasDrag from '../hooks/useCanvasDrag';
+import CanvasOverlay from './CanvasOverlay';
+import RoomDrawing from './RoomDrawing';
+import SelectionLayer from './SelectionLayer';
+
+const CLOSE_UP_MARGIN_MM = 120;
+// The closest zoom shows about this much, so a finger can move by single millimetres.
+const MIN_VISIBLE_MM = 250;
+
+/** The plan or the front view. With isCloseUp it fits the selected module instead of the room. */
+export default function DesignCanvas({ editor, isCloseUp }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { design, wall, viewName, selected, setSelection, jointSuggestion } = editor;
+  const { joint, previewDesign } = jointSuggestion;
+  const isPlan = viewName === 'plan';
+
+  const view = useMemo(
+    () => (isPlan ? buildPlanView(design, wall) : buildWallView(design, wall)),
+    [isPlan, design, wall],
+  );
+  const { projectBox } = view.projection;
+  const bounds =
+    isCloseUp && selected
+      ? expandRect(projectBox(getModuleBox(selected.module)), CLOSE_UP_MARGIN_MM)
+      : view.bounds;
+  const maxZoom =
+    Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY, MIN_VISIBLE_MM) / MIN_VISIBLE_MM;
+  const panZoom = usePanZoom({ bounds, padding: 20, maxZoom, onTap: (point) => selectAt(point) });
+  const { viewport, size } = panZoom;
+
+  const canvas = {
+    view,
+    selected,
+    showsInteriors: !isPlan && editor.showsInteriors,
+    scale: viewport.scale,
+  };
+  const reservedRects = [
+    ...listHandleRects(canvas, viewport),
+    ...(panZoom.isFitted ? [] : [getFitButtonRect(size)]),
+  ];
+  const labels = layOutLabels(view.labels, { viewport, size, fontScale, reservedRects });
+
+  function selectAt(point) {
+    Keyboard.dismiss();
+    const labelledModule = findLabelAt(labels, point, { viewport, size })?.module;
+    setSelection(findTappedSelection(canvas, point, labelledModule));
+  }
+
+  function applyDrag(drag, step) {
+    const nextDesign = editor.tryEdit(() => drag.applyStep(step));
+    if (drag.moduleId !== selected?.module.id) setSelection({ moduleId: drag.moduleId });
+    if (step.module && nextDesign && !findJoint(design, drag.moduleId))
+      jointSuggestion.suggestFor(drag.moduleId);
+  }
+
+  const { gesture, dragStore } = useCanvasDrag({
+    design,
+    canvas,
+    panZoom,
+    isEnabled: !previewDesign,
+    onDrop: applyDrag,
+  });
+  const layerProps = { canvas, panZoom, dragStore };
+
+  return (
+    <PanZoomView
+      panZoom={panZoom}
+      label={t(`design.canvases.${viewName}`)}
+      gesture={gesture}
+      overlay={<CanvasOverlay labels={labels} onSelect={setSelection} {...layerProps} />}
+    >
+      <RoomDrawing
+        room={design.room}
+        jointRect={joint && !previewDesign && projectBox(getJointBox(joint))}
+        {...layerProps}
+      />
+      <SelectionLayer {...layerProps} />
+    </PanZoomView>
+  );
+}

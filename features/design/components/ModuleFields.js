@@ -1,0 +1,73 @@
+import { useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import Columns from '../../../components/common/Columns';
+import CommitField from '../../../components/common/CommitField';
+import { MIN_LENGTH_MM } from '../../../constants/limits';
+import { findModule } from '../../../lib/placement/designModules';
+import { getModulePosition, positionModule } from '../../../lib/placement/moveModule';
+import { resizeModule, SIZE_FIELDS } from '../../../lib/placement/resizeModule';
+import { createLengthSchema } from '../../../utils/fieldSchemas';
+import { getFieldLabel } from '../services/getFieldLabel';
+
+function listSizeFields(module) {
+  return Object.entries(SIZE_FIELDS).map(([axis, name]) => ({
+    name,
+    valueMm: module[name],
+    minMm: MIN_LENGTH_MM,
+    edit: (design, sizeMm) => resizeModule(design, module.id, { axis, sizeMm }),
+  }));
+}
+
+function listPositionFields(module, room) {
+  return Object.entries(getModulePosition(room, module))
+    .filter(([, valueMm]) => Number.isFinite(valueMm))
+    .map(([name, valueMm]) => ({
+      name,
+      valueMm,
+      minMm: 0,
+      edit: (design, distanceMm) => positionModule(design, module.id, { [name]: distanceMm }),
+    }));
+}
+
+/** The size or the position of module, typed. ref.current.commitDrafts() stores the typed text. */
+export default function ModuleFields({ editor, module, showsPosition, onFocus, ref }) {
+  const { t } = useTranslation();
+  const committersByName = useRef({});
+  const fields = showsPosition
+    ? listPositionFields(module, editor.design.room)
+    : listSizeFields(module);
+
+  useImperativeHandle(ref, () => ({
+    commitDrafts: () =>
+      Promise.all(
+        Object.values(committersByName.current).map((committer) => committer?.commitDraft()),
+      ),
+  }));
+
+  // A field also commits when it unmounts, which an undo that removes its module causes.
+  function commitField(field, valueMm) {
+    editor.editDesign((design) =>
+      findModule(design, module.id) ? field.edit(design, valueMm) : design,
+    );
+  }
+
+  return (
+    <Columns>
+      {fields.map((field) => (
+        <CommitField
+          key={`${module.id} ${field.name}`}
+          commitRef={(committer) => {
+            committersByName.current[field.name] = committer;
+          }}
+          label={getFieldLabel(t, field.name, module)}
+          unit="mm"
+          isNumeric
+          storedText={String(field.valueMm)}
+          schema={createLengthSchema(t, { minMm: field.minMm })}
+          onFocus={onFocus}
+          onCommit={(valueMm) => commitField(field, valueMm)}
+        />
+      ))}
+    </Columns>
+  );
+}

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import Choice from '../../../components/common/Choice';
+import Icon from '../../../components/common/Icon';
+import IconButton from '../../../components/common/IconButton';
+import Touchable from '../../../components/common/Touchable';
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { getFreeWidthMm } from '../../../lib/placement/freeSpace';
+
+function WarningsButton({ count, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('design.warningCount', { count })}
+      style={styles.warnings}
+      onPress={onPress}
+    >
+      <Icon name="warning-outline" size={18} color={COLORS.statusAmber} />
+      <AppText variant="caption" weight="medium" color={COLORS.statusAmber}>
+        {count}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The current wall with its free width, the warnings, and the front view's interior toggle. */
+export default function WallBar({ editor }) {
+  const { t } = useTranslation();
+  const { design, wall, selected, warnings, showsInteriors, turnToWall, openSheet } = editor;
+  const freeMm = getFreeWidthMm(design, wall, selected?.module);
+  const isMeasured = Number.isFinite(freeMm);
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.wall}>
+        <IconButton
+          icon="chevron-back"
+          label={t('design.previousWall')}
+          color={COLORS.sectionText}
+          onPress={() => turnToWall(-1)}
+        />
+        <Touchable
+          accessibilityHint={t('design.room.title')}
+          style={styles.titles}
+          onPress={() => openSheet('room')}
+        >
+          <AppText variant="section" numberOfLines={1} adjustsFontSizeToFit>
+            {t(`design.walls.${wall}`)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={isMeasured ? undefined : COLORS.statusBlue}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {isMeasured ? t('design.freeWidth', { freeMm }) : t('design.room.setSize')}
+          </AppText>
+        </Touchable>
+        <IconButton
+          icon="chevron-forward"
+          label={t('design.nextWall')}
+          color={COLORS.sectionText}
+          onPress={() => turnToWall(1)}
+        />
+      </View>
+      {warnings.length > 0 && (
+        <WarningsButton count={warnings.length} onPress={() => openSheet('warnings')} />
+      )}
+      {editor.viewName === 'front' && (
+        <Choice
+          role="checkbox"
+          label={t('design.interiors')}
+          isSelected={showsInteriors}
+          style={styles.toggle}
+          onPress={() => editor.setShowsInteriors(!showsInteriors)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: SPACING.xs, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
+  wall: { flex: 1, flexDirection: 'row' },
+  titles: { flexBasis: 132, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  warnings: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: COLORS.warningBorder,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.warningSurface,
+  },
+  toggle: { flexGrow: 0 },
+});

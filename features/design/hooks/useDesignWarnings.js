@@ -1,0 +1,31 @@
+import sortBy from 'lodash/sortBy';
+import { useMemo } from 'react';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { listModuleWarnings } from '../../../lib/furniture/warnings';
+import { listPlacementWarnings } from '../../../lib/placement/warnings';
+
+/** Returns listModuleWarnings for settings, computed again only for a module that was rebuilt. */
+function createWarningLister(settings) {
+  const warningsByParts = new WeakMap();
+  return (module) => {
+    if (module.damagedColumns) return [{ module, messageKey: 'design.warnings.damaged' }];
+    if (!warningsByParts.has(module.parts)) {
+      warningsByParts.set(module.parts, listModuleWarnings(module, settings));
+    }
+    return warningsByParts.get(module.parts).map((warning) => ({ ...warning, module }));
+  };
+}
+
+/** Returns the placement and construction warnings of design, in the order of its modules. */
+export default function useDesignWarnings(design) {
+  const settings = useSettings();
+  const listConstructionWarnings = useMemo(() => createWarningLister(settings), [settings]);
+  return useMemo(
+    () =>
+      sortBy(
+        [...listPlacementWarnings(design), ...design.modules.flatMap(listConstructionWarnings)],
+        'module.number',
+      ),
+    [design, listConstructionWarnings],
+  );
+}

@@ -1,0 +1,244 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { changePart } from '../../lib/placement/partDrags';
+import {
+  buildTestDesign,
+  listWallDistances,
+  OPEN_ROOM,
+  SQUARE_ROOM,
+} from '../support/buildDesigns';
+import { layOutCanvas } from '../support/canvasActions';
+import { openDesignEditor, selectModule } from '../support/designActions';
+import { seedNote } from '../support/seedNote';
+import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
+
+const EMPTY_ROOM = { room: OPEN_ROOM, modules: [] };
+const TWO_BASES = buildTestDesign(SQUARE_ROOM, [{}, {}]);
+
+async function openWithFirstBaseSelected(design = TWO_BASES, prepare) {
+  const editor = await openDesignEditor(design, prepare);
+  await selectModule('1 Base');
+  return editor;
+}
+
+describe('adding', () => {
+  test('takes two taps a module', async () => {
+    const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM);
+
+    for (const name of ['Add module', 'Sink base', 'Add', 'Drawer bank', 'Add', 'Wall'])
+      await pressButton(name);
+
+    expect(listWallDistances(await readStoredDesign())).toEqual([0, 1200, 0]);
+  });
+
+  test('uses the wall that is in view', async () => {
+    const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM);
+
+    for (const name of ['Wall to the left', 'Add module', 'Base']) await pressButton(name);
+
+    expect((await readStoredDesign()).modules[0].rotationDeg).toBe(90);
+  });
+
+  test('says why a fridge housing does not fit', async () => {
+    await openDesignEditor(buildTestDesign(SQUARE_ROOM, [{ widthMm: 2200 }]));
+
+    await pressButton('Add module');
+    await pressButton('Fridge housing');
+
+    expect(screen.getByText('The fridge needs 900 mm and this gap has 800 mm.')).toBeOnTheScreen();
+  });
+
+  test('previews a joint without storing it', async () => {
+    const { readStoredDesign } = await openDesignEditor(
+      buildTestDesign(OPEN_ROOM, [{ kind: 'tower' }]),
+    );
+
+    for (const name of ['Add module', 'Pantry tower', 'Preview']) await pressButton(name);
+
+    expect(screen.getByText(/^Preview: modules 1 and 2 joined/)).toBeOnTheScreen();
+    expect((await readStoredDesign()).modules[0].rightCover).toBe(true);
+  });
+});
+
+describe('the selection panel', () => {
+  test('updates the free width after a typed width', async () => {
+    await openWithFirstBaseSelected();
+
+    await fillField('Width', '80 cm');
+
+    expect(screen.getByText('1600 mm free')).toBeOnTheScreen();
+  });
+
+  test('keeps a refused position in its field, with the reason', async () => {
+    await openWithFirstBaseSelected();
+    await pressButton('Position');
+
+    await fillField('From left', '100');
+
+    expect(screen.getByLabelText('From left')).toHaveDisplayValue('100');
+    expect(screen.getByText('Module 2 is in the way.')).toBeOnTheScreen();
+  });
+
+  test('duplicates a module at the width that is still being typed', async () => {
+    const { readStoredDesign } = await openWithFirstBaseSelected();
+    fireEvent.changeText(screen.getByLabelText('Width'), '450');
+
+    await pressButton('Duplicate');
+
+    expect((await readStoredDesign()).modules.map(({ widthMm }) => widthMm)).toEqual([
+      450, 600, 450,
+    ]);
+  });
+
+  test('deletes the module', async () => {
+    const { readStoredDesign } = await openWithFirstBaseSelected();
+
+    await pressButton('Delete');
+
+    expect((await readStoredDesign()).modules).toEqual([TWO_BASES.modules[1]]);
+  });
+
+  test('gives the bars up to the canvas while the keyboard is open', async () => {
+    await openWithFirstBaseSelected();
+    const selectOpenKeyboard = (selector) => selector({ isVisible: true, height: 260 });
+
+    useKeyboardState.withImplementation(selectOpenKeyboard, () =>
+      fireEvent(screen.getByLabelText('Width'), 'focus'),
+    );
+
+    expect(screen.getByLabelText('Width')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Plan' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Duplicate' })).toBeNull();
+  });
+
+  test('says that a damaged module can only be moved or deleted', async () => {
+    const damageModules = ({ database }) =>
+      database.runTransaction((connection) =>
+        connection.runAsync("UPDATE modules SET constructionOptionsJson = '{'"),
+      );
+
+    await openWithFirstBaseSelected(TWO_BASES, damageModules);
+
+    expect(screen.getByText(/It can only be moved or deleted/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('From left')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Width')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Options' })).toBeDisabled();
+  });
+});
+
+describe('the room sheet', () => {
+  test('takes a measured dimension', async () => {
+    const seedDimension = ({ database, project }) =>
+      seedNote(database, { projectId: project.id, dimensions: [{ valueMm: 2694 }] });
+    const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM, seedDimension);
+
+    for (const name of ['Room size', 'Width (back wall): use a measurement', /2694 mm/, 'Save'])
+      await pressButton(name);
+
+    expect((await readStoredDesign()).room).toEqual({ ...OPEN_ROOM, widthMm: 2694 });
+  });
+
+  test('flags the modules outside a smaller room, and moves nothing', async () => {
+    const { readStoredDesign } = await openDesignEditor(TWO_BASES);
+    await pressButton('Room size');
+
+    await fillField('Width (back wall)', '1000');
+    await pressButton('Save');
+    await pressButton('2 warnings');
+
+    expect(screen.getByText(/It reaches outside the room/)).toBeOnTheScreen();
+    expect((await readStoredDesign()).modules).toEqual(TWO_BASES.modules);
+  });
+});
+
+describe('after a failed write', () => {
+  async function failWidthEdit() {
+    const editor = await openWithFirstBaseSelected();
+    jest
+      .spyOn(editor.services.database, 'runTransaction')
+      .mockRejectedValueOnce(new Error('database or disk is full'));
+    await fillField('Width', '700');
+    return editor;
+  }
+
+  test('Try again stores the edit', async () => {
+    const { readStoredDesign } = await failWidthEdit();
+    expect(
+      screen.getByText(/Your last change is not saved. The phone’s storage is full/),
+    ).toBeOnTheScreen();
+
+    await pressButton('Try again');
+
+    expect((await readStoredDesign()).modules[0].widthMm).toBe(700);
+  });
+
+  test('leaving asks first', async () => {
+    await failWidthEdit();
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Open the design' })).toBeOnTheScreen();
+  });
+});
+
+test('a saved Edit part sheet is one undo step', async () => {
+  const { readStoredDesign } = await openWithFirstBaseSelected();
+  await pressButton('Parts');
+  await pressButton(/Left side/);
+  await fillField('Thickness', '25');
+  await pressControl('radio', 'Woodgrain');
+  await pressButton('Save');
+  expect(await readStoredDesign()).not.toEqual(TWO_BASES);
+
+  await pressButton('Undo');
+
+  expect(await readStoredDesign()).toEqual(TWO_BASES);
+});
+
+test('a change that removes an edited part says so', async () => {
+  const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'wardrobe' }]);
+  await openDesignEditor(
+    changePart(design, { moduleId: 'm1', partKey: 'rightCover' }, { thicknessMm: 25 }),
+  );
+  await selectModule('1 Wardrobe');
+
+  await pressButton('Fill gap');
+
+  expect(
+    screen.getByText(/This removed a part that you had edited: Cover panel/),
+  ).toBeOnTheScreen();
+});
+
+test('changing the view, the wall and the selection writes nothing', async () => {
+  const { services } = await openDesignEditor(TWO_BASES);
+  const handleCommit = jest.fn();
+  services.database.subscribe(handleCommit);
+
+  await pressControl('checkbox', 'Inside');
+  await pressButton('Wall to the right');
+  await pressTab('Plan');
+  await layOutCanvas('Plan of the room');
+  await selectModule('2 Base');
+
+  expect(screen.getByRole('heading', { name: '2 Base' })).toBeOnTheScreen();
+  expect(handleCommit).not.toHaveBeenCalled();
+});
+
+describe('the project screen', () => {
+  test('invites the joiner to start an empty design', async () => {
+    await openDesignEditor(EMPTY_ROOM);
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/No furniture yet/)).toBeOnTheScreen();
+  });
+
+  test('shows the wall with the most modules', async () => {
+    await openDesignEditor(buildTestDesign(SQUARE_ROOM, [{}, { wall: 'left' }, { wall: 'left' }]));
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('img', { name: 'Left wall' })).toBeOnTheScreen();
+  });
+});
