@@ -45,6 +45,11 @@ export function formatBandedEdges({ bandEdges, widthMm, heightMm }) {
     .join(' + ');
 }
 
+export function formatBanding(t, part) {
+  const edges = formatBandedEdges(part);
+  return edges ? `${t('cutting.part.banding')} ${edges}` : t('cutting.part.noBanding');
+}
+
 /** Returns the instructions for part that its size and banding do not give: grain and groove. */
 export function formatPartNotes(t, { widthMm, heightMm, grainLocked, grainAxis, grooveEdge }) {
   const notes = [];
@@ -73,13 +78,13 @@ export function formatPartNumbers(placedParts) {
   return placedParts.map(({ row }) => row.number).join(', ');
 }
 
-/** Returns the part table as [{ key, title, rows }]. The titles of a cut plan count its sheets. */
+/** Returns the part table as [{ key, title, rows, oversizeRows? }], for a cut list or a cut plan. */
 export function listPartSections(t, { materials, metalRows }) {
   const boardSections = materials.map((material) => {
-    const { key, rows, sheets } = material;
+    const { key, rows, oversizeRows, sheets } = material;
     const name = getMaterialTitle(t, material);
     const title = sheets ? `${name} · ${t('cutting.sheetCount', { count: sheets.length })}` : name;
-    return { key, title, rows };
+    return { key, title, rows, oversizeRows };
   });
   if (metalRows.length === 0) return boardSections;
   return [...boardSections, { key: 'metal', title: t('cutting.metalParts'), rows: metalRows }];

@@ -5,7 +5,8 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { BOARD_FINISHES } from '../../constants/materials';
 import { foldText } from '../../utils/text';
-import { countBandedEdges } from './partOrientation';
+import { getPartType } from '../furniture/partKeys';
+import { countBandedEdges, listBandedEdges } from './partOrientation';
 
 const FINISH_ORDER = [...BOARD_FINISHES, 'metal'];
 
@@ -16,19 +17,6 @@ const ROLE_ORDER = [
   ['door', 'drawerFront'],
   ['cover', 'filler', 'plinth', 'batten', 'slat', 'foot', 'custom'],
 ].flat();
-
-// Parts of one material are identical when these fields and their bandEdges are equal.
-const IDENTITY_FIELDS = [
-  'role',
-  'name',
-  'widthMm',
-  'heightMm',
-  'thicknessMm',
-  'finish',
-  'grainLocked',
-  'grainAxis',
-  'grooveEdge',
-];
 
 function getBandingMm({ part: { bandEdges, widthMm, heightMm }, qty }) {
   const { widthEdgeCount, heightEdgeCount } = countBandedEdges(bandEdges);
@@ -44,9 +32,12 @@ function getMaterialKey({ part }) {
   return `${part.thicknessMm}|${part.finish}|${getDecorKey(part)}`;
 }
 
+/** Parts of one material that have the same row key are interchangeable. */
 function getRowKey({ part }) {
-  const { top, right, bottom, left } = part.bandEdges;
-  return `${IDENTITY_FIELDS.map((field) => part[field])}|${top}${right}${bottom}${left}`;
+  const { name, widthMm, heightMm, thicknessMm, grainLocked, grainAxis, grooveEdge } = part;
+  const bandedEdges = listBandedEdges(part.bandEdges);
+  const size = `${widthMm}x${heightMm}x${thicknessMm}`;
+  return [getPartType(part), name, size, grainLocked, grainAxis, grooveEdge, bandedEdges].join('|');
 }
 
 /** entries is the [{ module, part }] of identical parts. */

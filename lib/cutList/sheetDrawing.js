@@ -2,34 +2,50 @@ import { formatPieceSize } from './labels';
 import { listBandedEdges } from './partOrientation';
 import { fitLabel } from './pieceLabels';
 
-const BAND_THICKNESS_PT = 2;
+const BAND_THICKNESS_PT = 1.6;
 // Limits the band of a narrow part, so that the banded side stays recognisable.
-const MAX_BAND_SHARE = 0.16;
+const MAX_BAND_SHARE = 0.08;
+// The gap between a band and the outline, as a share of the band's thickness.
+const BAND_GAP_SHARE = 0.75;
+const ALL_EDGES = { top: true, right: true, bottom: true, left: true };
 const GRAIN_LINE_SPACING_MM = 60;
 // A part number that stands alone may shrink to this share of the font size.
-const MIN_NUMBER_FONT_SHARE = 0.6;
+const MIN_NUMBER_FONT_SHARE = 0.55;
 
 export function buildPiecePath({ xMm, yMm, lengthMm, widthMm }) {
   return `M${xMm} ${yMm}h${lengthMm}v${widthMm}h${-lengthMm}z`;
 }
 
-// Each band is inset by half its thickness, so it cannot be read as the neighbouring part's.
-function buildBandingPath(part, pointsPerMm) {
+/** Returns piece with each edge that the second argument marks moved inwards by insetMm. */
+function insetPiece({ xMm, yMm, lengthMm, widthMm }, { top, right, bottom, left }, insetMm) {
+  const getInsetMm = (isMarked) => (isMarked ? insetMm : 0);
+  return {
+    xMm: xMm + getInsetMm(left),
+    yMm: yMm + getInsetMm(top),
+    lengthMm: lengthMm - getInsetMm(left) - getInsetMm(right),
+    widthMm: widthMm - getInsetMm(top) - getInsetMm(bottom),
+  };
+}
+
+/**
+ * Returns { bands, innerArea }: a piece for each banded edge of part, and the area between them.
+ * Bands stand off the outline, so that they cannot be read as the neighbouring part's.
+ */
+function layoutBands(part, pointsPerMm) {
   const maxThicknessMm = Math.min(part.lengthMm, part.widthMm) * MAX_BAND_SHARE;
   const thicknessMm = Math.ceil(Math.min(BAND_THICKNESS_PT / pointsPerMm, maxThicknessMm));
-  const xMm = part.xMm + thicknessMm / 2;
-  const yMm = part.yMm + thicknessMm / 2;
-  const lengthMm = part.lengthMm - thicknessMm;
-  const widthMm = part.widthMm - thicknessMm;
+  const gapMm = thicknessMm * BAND_GAP_SHARE;
+  const { xMm, yMm, lengthMm, widthMm } = insetPiece(part, ALL_EDGES, gapMm);
   const bandsByEdge = {
     top: { xMm, yMm, lengthMm, widthMm: thicknessMm },
     right: { xMm: xMm + lengthMm - thicknessMm, yMm, lengthMm: thicknessMm, widthMm },
     bottom: { xMm, yMm: yMm + widthMm - thicknessMm, lengthMm, widthMm: thicknessMm },
     left: { xMm, yMm, lengthMm: thicknessMm, widthMm },
   };
-  return listBandedEdges(part.bandEdges)
-    .map((edge) => buildPiecePath(bandsByEdge[edge]))
-    .join('');
+  return {
+    bands: listBandedEdges(part.bandEdges).map((edge) => bandsByEdge[edge]),
+    innerArea: insetPiece(part, part.bandEdges, gapMm + thicknessMm),
+  };
 }
 
 function buildGrainPath({ row, xMm, yMm, lengthMm, widthMm }) {
@@ -53,9 +69,8 @@ function clipPiece(piece, { minX, minY, maxX, maxY }) {
   };
 }
 
-/** Returns the label of a title and the size of piece, on two lines or one, or null. */
-function fitSizeLabel(piece, titleLine, { visibleArea, fontSize }) {
-  const region = clipPiece(piece, visibleArea);
+/** Returns the label of a title and the size of piece, on two lines or one in region, or null. */
+function fitSizeLabel(piece, titleLine, { region, fontSize }) {
   const size = formatPieceSize(piece);
   return (
     fitLabel(region, [titleLine, { text: size }], { fontSize }) ??
@@ -79,23 +94,29 @@ export function buildSheetDrawing(
   const { parts, offcuts } = diagram;
   const fontSize = fontSizePt / pointsPerMm;
   const minFontSize = fontSize * MIN_NUMBER_FONT_SHARE;
+  const bandLayouts = parts.map((part) => layoutBands(part, pointsPerMm));
   const legendParts = [];
 
-  const partLabels = parts.map((part) => {
+  const partLabels = parts.map((part, partIndex) => {
+    const region = clipPiece(bandLayouts[partIndex].innerArea, visibleArea);
     const numberLine = { text: String(part.row.number), isBold: true };
-    const sizeLabel = fitSizeLabel(part, numberLine, { visibleArea, fontSize });
+    const sizeLabel = fitSizeLabel(part, numberLine, { region, fontSize });
     if (sizeLabel) return sizeLabel;
     legendParts.push(part);
     return fitLabel(clipPiece(part, visibleArea), [numberLine], { fontSize, minFontSize });
   });
   const offcutLabels = offcuts.map((offcut) =>
-    fitSizeLabel(offcut, { text: offcutTitle }, { visibleArea, fontSize }),
+    fitSizeLabel(
+      offcut,
+      { text: offcutTitle },
+      { region: clipPiece(offcut, visibleArea), fontSize },
+    ),
   );
 
   return {
     partsPath: parts.map(buildPiecePath).join(''),
     grainPath: parts.map(buildGrainPath).join(''),
-    bandingPath: parts.map((part) => buildBandingPath(part, pointsPerMm)).join(''),
+    bandingPath: bandLayouts.flatMap(({ bands }) => bands.map(buildPiecePath)).join(''),
     offcutsPath: offcuts.map(buildPiecePath).join(''),
     labels: [...partLabels, ...offcutLabels].filter(Boolean),
     legendParts,

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../../constants/theme';
-import { formatBandedEdges } from '../../../lib/cutList/labels';
+import { formatBanding } from '../../../lib/cutList/labels';
 import { listBandedEdges } from '../../../lib/cutList/partOrientation';
 
 /** A square whose thick sides are the banded edges of part. */
 export default function BandingMark({ part }) {
   const { t } = useTranslation();
-  const edges = formatBandedEdges(part);
   return (
     <View
       role="img"
-      aria-label={edges ? t('cutting.part.banding', { edges }) : t('cutting.part.noBanding')}
+      aria-label={formatBanding(t, part)}
       style={[styles.mark, listBandedEdges(part.bandEdges).map((edge) => styles[edge])]}
     />
   );

@@ -12,7 +12,7 @@ export default function PartList({ cutList, warnings }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sections = useMemo(
-    () => listPartSections(t, cutList).map(({ key, title, rows }) => ({ key, title, data: rows })),
+    () => listPartSections(t, cutList).map((section) => ({ ...section, data: section.rows })),
     [t, cutList],
   );
   return (
@@ -28,7 +28,9 @@ export default function PartList({ cutList, warnings }) {
           {section.title}
         </AppText>
       )}
-      renderItem={({ item, index }) => <PartRow row={item} rowIndex={index} />}
+      renderItem={({ item, index, section }) => (
+        <PartRow row={item} rowIndex={index} isOversize={section.oversizeRows?.includes(item)} />
+      )}
     />
   );
 }

@@ -8,11 +8,11 @@ import { getPartName } from '../../../lib/furniture/labels';
 import BandingMark from './BandingMark';
 import TableRow from './TableRow';
 
-function PartRow({ row: { number, part, qty, modules }, rowIndex, style }) {
+function PartRow({ row: { number, part, qty, modules }, rowIndex, isOversize, style }) {
   const { t } = useTranslation();
   const notes = formatPartNotes(t, part);
   return (
-    <TableRow rowIndex={rowIndex} style={style}>
+    <TableRow rowIndex={rowIndex} style={[styles.row, style]}>
       <AppText variant="secondary" style={styles.number}>
         {number}
       </AppText>
@@ -31,6 +31,11 @@ function PartRow({ row: { number, part, qty, modules }, rowIndex, style }) {
             {notes}
           </AppText>
         )}
+        {isOversize && (
+          <AppText variant="caption" weight="medium" color={COLORS.statusAmber}>
+            {t('cutting.part.oversize')}
+          </AppText>
+        )}
       </View>
       <AppText variant="secondary" color={COLORS.text} style={styles.quantity}>
         ×{qty}
@@ -43,7 +48,8 @@ function PartRow({ row: { number, part, qty, modules }, rowIndex, style }) {
 export default memo(PartRow);
 
 const styles = StyleSheet.create({
-  number: { minWidth: 18 },
+  row: { alignItems: 'flex-start' },
+  number: { minWidth: 18, lineHeight: 20 },
   description: { flex: 1 },
   // The size moves under a name that leaves it no room.
   firstLine: {
@@ -54,5 +60,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   name: { flexShrink: 1 },
-  quantity: { minWidth: 26, textAlign: 'right' },
+  quantity: { minWidth: 26, lineHeight: 20, textAlign: 'right' },
 });

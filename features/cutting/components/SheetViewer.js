@@ -25,6 +25,7 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
   const cutCount = diagram.cuts.length;
   const cut = diagram.cuts[cutNumber - 1];
   const selectedRow = rows.find(({ number }) => number === selectedNumber);
+  const highlightedCut = selectedRow ? null : cut;
 
   function togglePart(number) {
     setSelectedNumber(number === selectedNumber ? null : number);
@@ -57,11 +58,14 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
       <PartPicker rows={rows} selectedNumber={selectedNumber} onSelectNumber={togglePart} />
       <ZoomableDiagram
         diagram={diagram}
-        cut={cut}
+        cut={highlightedCut}
         selectedNumber={selectedNumber}
         onSelectNumber={togglePart}
       />
-      <DiagramKey marks={cut ? ['fence', 'blade'] : ['banding', 'grain']} style={styles.key} />
+      <DiagramKey
+        marks={highlightedCut ? ['fence', 'blade'] : ['banding', 'grain']}
+        style={styles.key}
+      />
       <View aria-live="polite" style={styles.details}>
         {renderDetails()}
       </View>

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { getMaterialName, getPartName } from '../../furniture/labels';
 import { formatModuleNames, formatPartNotes } from '../labels';
+import { memoizeTranslations } from '../memoizeTranslations';
 import { countBandedEdges } from '../partOrientation';
 
 // Without the byte order mark, Excel reads the file as Windows-1252.
@@ -43,7 +44,8 @@ function buildCells(t, { number, part, modules, qty }, materialName) {
 }
 
 /** Returns the whole part table as CSV with semicolons, the list separator of Excel in Brazil. */
-export function buildSpreadsheetCsv({ materials, metalRows }, { t }) {
+export function buildSpreadsheetCsv({ materials, metalRows }, options) {
+  const t = memoizeTranslations(options.t);
   const records = [
     COLUMNS.map((column) => t(`cutting.columns.${column}`)),
     ...materials.flatMap((material) => {

@@ -1,6 +1,7 @@
 // The formats that board suppliers import: finished sizes of the board parts, length along the grain.
-import { getPartName } from '../../furniture/labels';
+import { getPartName, getSurfaceName } from '../../furniture/labels';
 import { formatModuleNames } from '../labels';
+import { memoizeTranslations } from '../memoizeTranslations';
 import { orientPart } from '../partOrientation';
 import { FORMULA_PATTERN } from './spreadsheet';
 
@@ -48,7 +49,7 @@ const CUTLIST_OPTIMIZER_COLUMNS = {
 
 function buildRecord(material, { number, part, qty, modules }, { t, projectName }) {
   const { lengthMm, widthMm, bandEdges } = orientPart(part, part.grainAxis);
-  const surfaceName = material.decorName ?? t(`common.finishes.${material.finish}`);
+  const surfaceName = getSurfaceName(t, material);
   const getBandName = (edge) => (bandEdges[edge] ? surfaceName : '');
   return {
     qty,
@@ -80,7 +81,8 @@ function createTextBuilder(columns, delimiter) {
   const formatRecord = (record) =>
     Object.values(columns).map((getValue) => formatCell(getValue(record), delimiter));
 
-  return ({ materials }, context) => {
+  return ({ materials }, { t, projectName }) => {
+    const context = { t: memoizeTranslations(t), projectName };
     const records = materials.flatMap((material) =>
       material.rows.map((row) => buildRecord(material, row, context)),
     );

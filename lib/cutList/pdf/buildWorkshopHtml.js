@@ -1,5 +1,6 @@
 import { html } from '../../../utils/html';
 import { listPartSections } from '../labels';
+import { memoizeTranslations } from '../memoizeTranslations';
 import { listSheets } from '../sheetDiagram';
 import { listLabelPages, renderLabelPage } from './labelPages';
 import { renderPartTable } from './renderPartTable';
@@ -15,7 +16,7 @@ export async function buildWorkshopHtml(
   cutPlan,
   { t, formatters, project, date, warnings, hasLabels, yieldControl },
 ) {
-  const context = { t, formatters, project, trimMm: cutPlan.trimMm };
+  const context = { t: memoizeTranslations(t), formatters, project, trimMm: cutPlan.trimMm };
   async function renderItems(items, renderItem) {
     const fragments = [];
     for (const item of items) {

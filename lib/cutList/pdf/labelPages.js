@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import { html } from '../../../utils/html';
 import { getMaterialName, getModuleName, getPartName } from '../../furniture/labels';
-import { formatBandedEdges, formatPartNotes, formatPartSize } from '../labels';
+import { formatBanding, formatPartNotes, formatPartSize } from '../labels';
 import { renderBandingMark } from './renderBandingMark';
 
 // These match the size of .label in workshopStyle.js.
@@ -17,8 +17,6 @@ export function listLabelPages({ materials }) {
 }
 
 function renderLabel({ material, row: { number, part }, module }, { t, project }) {
-  const edges = formatBandedEdges(part);
-  const banding = edges && t('cutting.part.banding', { edges });
   return html`<div class="label">
     <div class="split">
       <span class="line"><b>${number}</b> ${getPartName(t, part)}</span>
@@ -26,9 +24,8 @@ function renderLabel({ material, row: { number, part }, module }, { t, project }
     </div>
     <b>${formatPartSize(part)}</b>
     <div class="line">${getModuleName(t, module)}</div>
-    <div class="line detail">
-      ${[getMaterialName(t, material), banding].filter(Boolean).join(' · ')}
-    </div>
+    <div class="line detail">${getMaterialName(t, material)}</div>
+    <div class="line detail">${formatBanding(t, part)}</div>
     <div class="line detail">${formatPartNotes(t, part)}</div>
     <div class="line detail">${project.name} · ${project.clientName}</div>
   </div>`;

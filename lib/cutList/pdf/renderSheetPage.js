@@ -1,22 +1,13 @@
-import chunk from 'lodash/chunk';
 import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../../utils/html';
 import { getPartName } from '../../furniture/labels';
-import {
-  formatFaceSize,
-  formatOffcuts,
-  formatPartNumbers,
-  formatPieceSize,
-  formatSawSetup,
-  getSheetTitle,
-} from '../labels';
+import { formatFaceSize, formatOffcuts, formatSawSetup, getSheetTitle } from '../labels';
 import { buildSheetDiagram, listPlacedRows } from '../sheetDiagram';
 import { buildSheetDrawing } from '../sheetDrawing';
-import { renderTable } from './renderTable';
+import { renderCutTables } from './renderCutTables';
 
 const MAX_DIAGRAM_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
 const MAX_DIAGRAM_HEIGHT_PT = 360;
 const LABEL_FONT_SIZE_PT = 8;
-const CUT_TABLE_COUNT = 2;
 
 function renderLabel({ x, y, rotationDeg, fontSize, lines }) {
   const renderLine = ({ text, isBold, baselineY }) =>
@@ -59,48 +50,17 @@ function renderDiagram(diagram, t) {
 }
 
 function renderLegendEntry({ number, part, qty }, t) {
-  return html`<span class="legend"
-    ><b>${number}</b> ${getPartName(t, part)}, ${formatFaceSize(part)} (×${qty})</span
-  >`;
-}
-
-function renderCutTables(cuts, t) {
-  const columns = [
-    {
-      title: t('cutting.columns.cut'),
-      widthPct: 34,
-      renderCell: (cut) => `${cut.number}. ${t(`cutting.cut.directions.${cut.direction}`)}`,
-    },
-    {
-      title: t('cutting.columns.piece'),
-      widthPct: 28,
-      renderCell: (cut) => formatPieceSize(cut.piece),
-    },
-    {
-      title: t('cutting.columns.fence'),
-      widthPct: 15,
-      isNumeric: true,
-      renderCell: (cut) => html`<b>${cut.fenceMm}</b>`,
-    },
-    {
-      title: t('cutting.columns.finishedPart'),
-      widthPct: 23,
-      isNumeric: true,
-      renderCell: (cut) => formatPartNumbers(cut.finishedParts),
-    },
-  ];
-  const numberedCuts = cuts.map((cut, cutIndex) => ({ ...cut, number: cutIndex + 1 }));
-  return chunk(numberedCuts, Math.ceil(cuts.length / CUT_TABLE_COUNT)).map((items) =>
-    renderTable({ columns, items }),
-  );
+  const description = `${getPartName(t, part)}, ${formatFaceSize(part)} (×${qty})`;
+  return html`<span class="legend"><b>${number}</b> ${description}</span>`;
 }
 
 /** Returns the page of an entry of listSheets: its diagram, its parts and its cuts in order. */
 export function renderSheetPage(sheet, { t, project, trimMm }) {
   const diagram = buildSheetDiagram(sheet);
+  const sheetTitle = getSheetTitle(t, sheet);
   return html`<section class="page">
     <h2 class="split">
-      <span>${getSheetTitle(t, sheet)}</span>
+      <span>${sheetTitle}</span>
       <span>${t('cutting.sheet.used', { percent: diagram.usedPercent })}</span>
     </h2>
     <p>${project.name} · ${formatSawSetup(t, sheet.material.job, trimMm)}</p>
@@ -108,6 +68,6 @@ export function renderSheetPage(sheet, { t, project, trimMm }) {
     <p><small>${t('cutting.pdf.diagramKey')}</small></p>
     <p>${listPlacedRows(diagram.parts).map((row) => renderLegendEntry(row, t))}</p>
     <p>${formatOffcuts(t, diagram.offcuts)}</p>
-    <div class="columns">${renderCutTables(diagram.cuts, t)}</div>
+    ${renderCutTables(diagram.cuts, { t, sheetTitle })}
   </section>`;
 }

@@ -24,6 +24,10 @@ export const WORKSHOP_STYLE = html`<style>
     font-size: 12pt;
     break-after: avoid;
   }
+  h3 {
+    margin: 6pt 0 2pt;
+    font-size: 9pt;
+  }
   p {
     margin: 3pt 0;
   }
@@ -86,14 +90,21 @@ export const WORKSHOP_STYLE = html`<style>
     margin: 4pt 0;
     overflow: visible;
   }
+  .cuts {
+    break-inside: avoid;
+  }
   .columns {
     display: flex;
     align-items: flex-start;
-    gap: 14pt;
+    gap: 2%;
   }
+  .columns table {
+    width: 32%;
+  }
+  .columns th,
   .columns td {
-    padding: 1.5pt 4pt;
-    font-size: 8pt;
+    padding: 1.5pt 1pt;
+    font-size: 7.5pt;
   }
   .legend {
     display: inline-block;
