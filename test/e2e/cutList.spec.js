@@ -1,0 +1,58 @@
+import { expect, test } from '@playwright/test';
+import { buildModuleWithParts } from '../support/cutListFixtures';
+import { seedProject } from '../support/seedRecords';
+import { connectPreviewDatabase } from './support/connectPreviewDatabase';
+import { dragTouches, findControl, findText, tapButton, tapTab } from './support/previewActions';
+import { printLastDocument } from './support/printLastDocument';
+
+async function openCutList(page, partFields) {
+  await page.goto('/');
+  await seedProject(await connectPreviewDatabase(page), {
+    modules: [buildModuleWithParts(partFields)],
+  });
+  await tapTab(page, 'Projects');
+  await findText(page, 'Kitchen').tap();
+  await tapButton(page, 'Cut list');
+  await expect(page.getByRole('heading', { name: /White 15 mm · \d+ sheet/ })).toBeVisible();
+}
+
+test('prints each of 120 table rows whole and once', async ({ page }, testInfo) => {
+  const parts = Array.from({ length: 120 }, (_, index) => ({
+    widthMm: 900 - index,
+    grainLocked: true,
+  }));
+  await openCutList(page, parts);
+
+  await tapButton(page, 'Export');
+  await findText(page, 'Workshop PDF').tap();
+  await page.waitForFunction(() => globalThis.previewServices.sharing.sharedFiles.length > 0);
+  const { pageTexts } = await printLastDocument(page, testInfo.outputPath('cut-list.pdf'));
+
+  // Each row has two lines; one that a page break divides does not match.
+  const rowPattern = /\d+\s+Shelf\s+Grain along \d+\s+1 Base\s+\d+ × 300 × 15\s+1/g;
+  const printedRows = pageTexts.flatMap((text) => text.match(rowPattern) ?? []);
+  expect(printedRows.map((row) => row.replace(/\s+/g, ' '))).toEqual(
+    parts.map(
+      ({ widthMm }, index) =>
+        `${index + 1} Shelf Grain along ${widthMm} 1 Base ${widthMm} × 300 × 15 1`,
+    ),
+  );
+});
+
+test('shows the size of a narrow rail on the diagram after a pinch', async ({ page }) => {
+  await openCutList(page, [{ widthMm: 470, heightMm: 40, grainLocked: true, qty: 200 }]);
+  await tapTab(page, 'Sheets');
+  await tapButton(page, 'White 15 mm · 1 of 1');
+  const diagram = findControl(page, 'group', 'Sheet diagram');
+  await diagram.tap({ trial: true });
+  await expect(diagram).not.toContainText('470 × 40');
+  const box = await diagram.boundingBox();
+  const y = box.y + box.height / 2;
+
+  await dragTouches(page, [
+    { from: { x: 175, y }, to: { x: 10, y } },
+    { from: { x: 185, y }, to: { x: 350, y } },
+  ]);
+
+  await expect(diagram).toContainText('1 · 470 × 40');
+});

@@ -1,0 +1,94 @@
+import { buildCutPlan } from '../../../lib/cutList/buildCutPlan';
+import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
+import {
+  buildModuleWithParts,
+  buildPlanOfParts,
+  CUTTING_SETTINGS,
+  t,
+} from '../../support/cutListFixtures';
+
+const FULL_LENGTH_SHELF = { widthMm: 2750, heightMm: 400 };
+const SIDE = { role: 'side', widthMm: 550, heightMm: 720 };
+
+function buildModuleWithEditedSide(thicknessMm) {
+  return buildModuleWithParts(
+    [
+      { ...SIDE, key: 'leftSide' },
+      { ...SIDE, key: 'rightSide', thicknessMm },
+    ],
+    { partOverrides: { rightSide: { thicknessMm } } },
+  );
+}
+
+async function listModuleCutWarnings(module, settingChanges) {
+  const settings = { ...CUTTING_SETTINGS, ...settingChanges };
+  const cutPlan = await buildCutPlan([module], settings);
+  return listCutWarnings(t, { design: { modules: [module] }, cutPlan }, settings);
+}
+
+test('places a part as long as the sheet when trimMm is 0', async () => {
+  const cutPlan = await buildPlanOfParts([FULL_LENGTH_SHELF]);
+
+  expect(cutPlan).toMatchObject({ sheetCount: 1, materials: [{ oversizeRows: [] }] });
+});
+
+test('leaves out a part that is longer than the trimmed sheet', async () => {
+  const cutPlan = await buildPlanOfParts([FULL_LENGTH_SHELF], { trimMm: 10 });
+
+  expect(cutPlan).toMatchObject({ sheetCount: 0, materials: [{ oversizeRows: [{ number: 1 }] }] });
+});
+
+test('names the part and the usable size in an oversize warning', async () => {
+  const module = buildModuleWithParts([FULL_LENGTH_SHELF]);
+
+  expect(await listModuleCutWarnings(module, { trimMm: 10 })).toEqual([
+    'Part 1, Shelf 2750 × 400 (1 Base), does not fit the usable 2730 × 1820 of White 15 mm. It is left out of the sheets.',
+  ]);
+});
+
+test('flags a grain-locked part that fits only when rotated', async () => {
+  const module = buildModuleWithParts([{ widthMm: 400, heightMm: 2000, grainLocked: true }]);
+
+  expect(await listModuleCutWarnings(module)).toEqual([expect.stringContaining('with its grain')]);
+});
+
+test('uses the sheet size stored for the material', async () => {
+  const sheetPrices = [{ thicknessMm: 15, finish: 'white', sheetWidthMm: 600, sheetHeightMm: 400 }];
+
+  expect((await buildPlanOfParts([{ qty: 3 }], { sheetPrices })).sheetCount).toBe(3);
+});
+
+test('gives a side mistyped as 16 mm its own material and sheet', async () => {
+  const cutPlan = await buildCutPlan([buildModuleWithEditedSide(16)], CUTTING_SETTINGS);
+
+  expect(cutPlan).toMatchObject({
+    sheetCount: 2,
+    materials: [{ thicknessMm: 16 }, { thicknessMm: 15 }],
+  });
+});
+
+test('names a side mistyped as 16 mm in a warning', async () => {
+  expect(await listModuleCutWarnings(buildModuleWithEditedSide(16))).toEqual([
+    'Side (1 Base) is 16 mm, which is not a standard thickness (15, 18).',
+  ]);
+});
+
+test('needs one sheet once the mistyped side is corrected', async () => {
+  const cutPlan = await buildCutPlan([buildModuleWithEditedSide(15)], CUTTING_SETTINGS);
+
+  expect(cutPlan.sheetCount).toBe(1);
+});
+
+test('does not warn about an unedited 6 mm back', async () => {
+  const module = buildModuleWithParts([{ role: 'back', thicknessMm: 6 }]);
+
+  expect(await listModuleCutWarnings(module)).toEqual([]);
+});
+
+test('names a module whose stored data is damaged', async () => {
+  const module = { ...buildModuleWithParts([{}]), damagedColumns: { partOverridesJson: '{' } };
+
+  expect(await listModuleCutWarnings(module)).toEqual([
+    expect.stringContaining('1 Base cannot be read'),
+  ]);
+});

@@ -1,0 +1,123 @@
+import Papa from 'papaparse';
+import { buildCutList } from '../../../lib/cutList/buildCutPlan';
+import { buildSpreadsheetCsv } from '../../../lib/cutList/exports/spreadsheet';
+import {
+  buildCortecloudText,
+  buildCutListOptimizerCsv,
+  buildLeoMadeirasCsv,
+} from '../../../lib/cutList/exports/suppliers';
+import { createI18n } from '../../../locales';
+import { buildModuleWithParts, CUTTING_SETTINGS } from '../../support/cutListFixtures';
+
+const { t } = createI18n('pt-BR');
+const SIDES = {
+  role: 'side',
+  grainAxis: 'height',
+  widthMm: 550,
+  heightMm: 720,
+  qty: 2,
+  bandedEdges: ['left'],
+};
+const FOOT = { role: 'foot', finish: 'metal' };
+
+function exportParts(buildText, partFields) {
+  const cutList = buildCutList([buildModuleWithParts(partFields)], CUTTING_SETTINGS);
+  return buildText(cutList, { t, projectName: 'Cozinha' });
+}
+
+function parseRecords(text, delimiter) {
+  return Papa.parse(text, { delimiter, header: true }).data;
+}
+
+describe('spreadsheet', () => {
+  test('has a byte order mark, semicolons and CRLF', () => {
+    expect(exportParts(buildSpreadsheetCsv, [SIDES]).split('\r\n')).toEqual([
+      '\uFEFFNº;Peça;Módulos;Largura (mm);Altura (mm);Espessura (mm);Quantidade;Material;Acabamento;Fitas na largura;Fitas na altura;Observações',
+      '1;Lateral;1 Balcão;550;720;15;2;Branco 15 mm;Branco;0;1;',
+    ]);
+  });
+
+  test('includes metal parts', () => {
+    const records = parseRecords(exportParts(buildSpreadsheetCsv, [SIDES, FOOT]), ';');
+
+    expect(records.map((record) => record.Acabamento)).toEqual(['Branco', 'Metal']);
+  });
+
+  test.each(['Nicho; TV', 'Nicho\nTV', 'TV 55"'])('keeps the name %j in one cell', (name) => {
+    const records = parseRecords(exportParts(buildSpreadsheetCsv, [{ name }]), ';');
+
+    expect(records).toMatchObject([{ Peça: name, Quantidade: '1' }]);
+  });
+
+  test.each(['=2+2', '+ nicho', '- nicho', '@nicho', '=2\n+2'])(
+    'marks the name %j as text',
+    (name) => {
+      const records = parseRecords(exportParts(buildSpreadsheetCsv, [{ name }]), ';');
+
+      expect(records[0].Peça).toBe(`'${name}`);
+    },
+  );
+});
+
+test('writes the Cortecloud columns', () => {
+  expect(exportParts(buildCortecloudText, [SIDES]).split('\r\n')).toEqual([
+    'Quantidade\tComprimento\tLargura\tFunção\tFita C1\tFita C2\tFita L1\tFita L2\tMaterial\tComplemento\tGirar',
+    '2\t720\t550\tLateral (1)\tBranco\t\t\t\tBranco 15\t1 Balcão\tS',
+  ]);
+});
+
+test('writes the Leo Madeiras columns', () => {
+  expect(exportParts(buildLeoMadeirasCsv, [SIDES]).split('\r\n')).toEqual([
+    'QUANTIDADE;COMPRIMENTO;LARGURA;DESCRICAO_PECA;MATERIAL;FITA_COMPRIMENTO_CIMA;FITA_COMPRIMENTO_BAIXO;FITA_LARGURA_ESQUERDA;FITA_LARGURA_DIREITA;NOME_AMBIENTE',
+    '2;720;550;Lateral (1);Branco 15;Branco;;;;Cozinha',
+  ]);
+});
+
+test('writes the CutList Optimizer columns', () => {
+  expect(exportParts(buildCutListOptimizerCsv, [SIDES]).split('\r\n')).toEqual([
+    'Length,Width,Qty,Material,Label,Enabled,Grain direction,Top band,Left band,Bottom band,Right band',
+    '720,550,2,Branco 15,Lateral (1),true,,Branco,,,',
+  ]);
+});
+
+test('gives a grain-locked part its length along the grain, even on the shorter side', () => {
+  const front = {
+    widthMm: 800,
+    heightMm: 200,
+    grainAxis: 'height',
+    grainLocked: true,
+    bandedEdges: ['top'],
+  };
+
+  expect(parseRecords(exportParts(buildCortecloudText, [front]), '\t')).toMatchObject([
+    { Comprimento: '200', Largura: '800', 'Fita C1': '', 'Fita L2': 'Branco', Girar: '' },
+  ]);
+});
+
+describe.each([
+  { format: 'Cortecloud', buildText: buildCortecloudText, delimiter: '\t' },
+  { format: 'Leo Madeiras', buildText: buildLeoMadeirasCsv, delimiter: ';' },
+  { format: 'CutList Optimizer', buildText: buildCutListOptimizerCsv, delimiter: ',' },
+])('$format', ({ buildText, delimiter }) => {
+  function exportCells(partFields) {
+    return exportParts(buildText, partFields)
+      .split(/\r?\n/)
+      .map((line) => line.split(delimiter));
+  }
+
+  test('omits metal parts', () => {
+    expect(exportCells([SIDES, FOOT])).toEqual(exportCells([SIDES]));
+  });
+
+  test('keeps a name with the delimiter, a quote and a line break in one unquoted cell', () => {
+    const [, cells] = exportCells([{ name: `Nicho${delimiter}TV\n55"` }]);
+
+    expect(cells).toContain('Nicho TV 55 (1)');
+  });
+
+  test('marks a decor name with a leading = as text', () => {
+    const [, cells] = exportCells([{ decorName: '=Freijó' }]);
+
+    expect(cells).toContain("'=Freijó 15");
+  });
+});

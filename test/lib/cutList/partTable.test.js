@@ -1,0 +1,89 @@
+import { countHardware } from '../../../lib/cutList/countHardware';
+import { buildPartTable } from '../../../lib/cutList/partTable';
+import { buildModuleWithParts } from '../../support/cutListFixtures';
+
+const FOOT = { role: 'foot', finish: 'metal', hardwareItems: [{ type: 'foot', qty: 1 }] };
+
+function buildTableOfParts(partFields) {
+  return buildPartTable([buildModuleWithParts(partFields)]);
+}
+
+test('merges equal shelves across modules and keeps apart one with an extra banded edge', () => {
+  const { materials } = buildPartTable([
+    buildModuleWithParts([{ bandedEdges: ['top'] }], { number: 1 }),
+    buildModuleWithParts([{ bandedEdges: ['top', 'left'] }], { number: 2 }),
+    buildModuleWithParts([{ bandedEdges: ['top'] }], { number: 3 }),
+  ]);
+
+  expect(materials[0].rows).toMatchObject([
+    { qty: 2, modules: [{ number: 1 }, { number: 3 }] },
+    { qty: 1, modules: [{ number: 2 }] },
+  ]);
+});
+
+test.each([
+  { role: 'bottom' },
+  { name: 'Niche' },
+  { widthMm: 501 },
+  { heightMm: 301 },
+  { grainLocked: true },
+  { grooveEdge: 'top' },
+])('gives a part that differs by %j its own row', (difference) => {
+  expect(buildTableOfParts([{}, difference]).materials[0].rows).toHaveLength(2);
+});
+
+test('treats decor names that differ in case, accents and outer spaces as one material', () => {
+  const { materials } = buildTableOfParts([
+    { finish: 'woodgrain', decorName: ' freijo ' },
+    { finish: 'woodgrain', decorName: 'Freijó' },
+  ]);
+
+  expect(materials).toMatchObject([{ decorName: 'Freijó', rows: [{ qty: 2 }] }]);
+});
+
+test('gives each decor its own material', () => {
+  const { materials } = buildTableOfParts([
+    { finish: 'woodgrain', decorName: 'Nogueira' },
+    { finish: 'woodgrain', decorName: 'Freijó' },
+  ]);
+
+  expect(materials.map(({ decorName }) => decorName)).toEqual(['Freijó', 'Nogueira']);
+});
+
+test('numbers rows through the materials and then the metal parts', () => {
+  const table = buildTableOfParts([FOOT, { finish: 'woodgrain' }, { thicknessMm: 6 }, {}]);
+
+  expect(table).toMatchObject({
+    materials: [
+      { finish: 'white', thicknessMm: 15, rows: [{ number: 1 }] },
+      { finish: 'white', thicknessMm: 6, rows: [{ number: 2 }] },
+      { finish: 'woodgrain', thicknessMm: 15, rows: [{ number: 3 }] },
+    ],
+    metalRows: [{ number: 4 }],
+  });
+});
+
+test('lists metal parts without making a material of them', () => {
+  expect(buildTableOfParts([FOOT, FOOT])).toMatchObject({ materials: [], metalRows: [{ qty: 2 }] });
+});
+
+test('sums the banded edges of every part of a material', () => {
+  const { materials } = buildTableOfParts([{ qty: 2, bandedEdges: ['top', 'bottom', 'left'] }]);
+
+  expect(materials[0].bandingMm).toBe(2 * (500 + 500 + 300));
+});
+
+test('counts hardware by type and length', () => {
+  const module = buildModuleWithParts([
+    { hardwareItems: [{ type: 'slide', lengthMm: 500, qty: 1 }] },
+    { hardwareItems: [{ type: 'slide', lengthMm: 300, qty: 1 }] },
+    { hardwareItems: [{ type: 'slide', lengthMm: 500, qty: 1 }] },
+    { hardwareItems: [{ type: 'hinge', qty: 2 }] },
+  ]);
+
+  expect(countHardware([module])).toEqual([
+    { type: 'hinge', qty: 2 },
+    { type: 'slide', lengthMm: 300, qty: 1 },
+    { type: 'slide', lengthMm: 500, qty: 2 },
+  ]);
+});

@@ -1,0 +1,280 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
+import { decodeUriBytes } from '../../dev/fakes/dataUris';
+import { layOutCanvas, tapCanvas } from '../support/canvasActions';
+import { createTestServices } from '../support/createTestServices';
+import { buildModuleWithParts } from '../support/cutListFixtures';
+import { openProject, renderApp } from '../support/renderApp';
+import { seedProject } from '../support/seedRecords';
+import { pressButton, pressControl, pressTab } from '../support/userActions';
+
+const SHELVES = {
+  widthMm: 2000,
+  heightMm: 900,
+  qty: 2,
+  bandedEdges: ['top'],
+  hardwareItems: [{ type: 'shelfPin', qty: 8 }],
+};
+const RAIL = { name: 'Rail', widthMm: 470, heightMm: 40 };
+const FIRST_SHEET = 'White 15 mm · 1 of 1';
+
+async function openCutList(partFields, serviceOverrides) {
+  const services = await createTestServices(serviceOverrides);
+  const modules = partFields.length > 0 ? [buildModuleWithParts(partFields)] : [];
+  await seedProject(services.database, { modules });
+  await renderApp(services);
+  await openProject();
+  await pressButton('Cut list');
+  return services;
+}
+
+async function openSheet(partFields, title = FIRST_SHEET) {
+  await openCutList(partFields);
+  await pressTab('Sheets');
+  await pressButton(title);
+  await layOutCanvas('Sheet diagram');
+}
+
+async function selectExport(label) {
+  await pressButton('Export');
+  await pressButton(label);
+}
+
+describe('Parts and Hardware', () => {
+  test('offers the design when there are no parts', async () => {
+    await openCutList([]);
+
+    await pressButton('Open the design');
+
+    expect(screen.getByRole('heading', { name: 'Design' })).toBeVisible();
+  });
+
+  test('shows the totals', async () => {
+    await openCutList([SHELVES]);
+
+    expect(await screen.findByLabelText('1 sheet')).toBeVisible();
+    expect(screen.getByLabelText('4.00 m banding')).toBeVisible();
+    expect(screen.getByLabelText('2 parts')).toBeVisible();
+  });
+
+  test('shows a row with its material, size, modules, quantity and banding', async () => {
+    await openCutList([SHELVES]);
+
+    expect(await screen.findByRole('heading', { name: 'White 15 mm · 1 sheet' })).toBeVisible();
+    expect(screen.getByRole('row')).toHaveTextContent(/Shelf.*2000 × 900 × 15.*1 Base.*×2/);
+    expect(screen.getByLabelText('Banding 1 × 2000')).toBeVisible();
+  });
+
+  test('lists metal parts in their own section', async () => {
+    await openCutList([{ role: 'foot', finish: 'metal' }]);
+
+    expect(
+      await screen.findByRole('heading', { name: 'Metal · counted as hardware' }),
+    ).toBeVisible();
+  });
+
+  test('flags an oversize part', async () => {
+    await openCutList([{ widthMm: 2800 }]);
+
+    expect(await screen.findByText(/Shelf 2800 × 300 .* usable 2750 × 1840/)).toBeVisible();
+  });
+
+  test('shows warnings beyond the second on request', async () => {
+    await openCutList([{ widthMm: 3000 }, { widthMm: 2900 }, { widthMm: 2800 }]);
+
+    await pressButton('Show all 3 warnings');
+
+    expect(screen.getAllByRole('alert')).toHaveLength(3);
+  });
+
+  test('counts hardware by item', async () => {
+    await openCutList([SHELVES]);
+
+    await pressTab('Hardware');
+
+    expect(screen.getByRole('row')).toHaveTextContent(/Shelf pin.*×8/);
+  });
+});
+
+describe('Sheets', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  test('shows the share used and the offcuts of a sheet', async () => {
+    await openCutList([SHELVES]);
+
+    await pressTab('Sheets');
+
+    expect(screen.getByRole('button', { name: FIRST_SHEET })).toHaveTextContent(
+      /71% used.*Offcut: 747 × 1840/,
+    );
+  });
+
+  test('gives the number and size of a 470 × 40 rail in a legend on a 320-point screen', async () => {
+    Dimensions.set({ window: { ...initialWindow, width: 320, height: 568 } });
+    await openCutList([RAIL]);
+
+    await pressTab('Sheets');
+
+    expect(screen.getByText('1 · 470 × 40')).toBeVisible();
+  });
+
+  test('identifies a tapped part', async () => {
+    await openSheet([SHELVES]);
+
+    await tapCanvas({ x: 100, y: 100 });
+
+    expect(screen.getByRole('row')).toHaveTextContent(/Shelf.*2000 × 900 × 15.*1 Base/);
+  });
+
+  test('identifies a part chosen from the legend', async () => {
+    await openSheet([SHELVES, RAIL]);
+
+    await pressControl('radio', '2 · 470 × 40');
+
+    expect(screen.getByRole('row')).toHaveTextContent(/Rail.*470 × 40 × 15/);
+  });
+
+  test('steps forward through the cuts with their fence measurements', async () => {
+    await openSheet([SHELVES]);
+
+    await pressButton('Step through the cuts');
+    await pressButton('Next cut');
+
+    expect(screen.getByText('Cut 2 of 3 · Rip')).toBeVisible();
+    expect(screen.getByText('Fence at 900 mm')).toBeVisible();
+    expect(screen.getByText('Piece 2000 × 1840 · gives part 1')).toBeVisible();
+  });
+
+  test('steps back to the previous cut', async () => {
+    await openSheet([SHELVES]);
+    await pressButton('Step through the cuts');
+    await pressButton('Next cut');
+
+    await pressButton('Previous cut');
+
+    expect(screen.getByText('Fence at 2000 mm')).toBeVisible();
+  });
+
+  test('opens the next sheet after the last cut', async () => {
+    await openSheet([{ widthMm: 2750, heightMm: 1500, qty: 2 }], 'White 15 mm · 1 of 2');
+    await pressButton('Step through the cuts');
+
+    await pressButton('Sheet done');
+
+    expect(screen.getByRole('heading', { name: 'Sheet 2 of 2' })).toBeVisible();
+  });
+});
+
+describe('Export', () => {
+  test('shares the workshop PDF', async () => {
+    const { sharing } = await openCutList([SHELVES]);
+
+    await selectExport('Workshop PDF');
+
+    expect(sharing.sharedFiles).toMatchObject([
+      { fileName: 'Cut-list-Kitchen-Casa-Ipê.pdf', mimeType: 'application/pdf' },
+    ]);
+  });
+
+  test('adds labels to the PDF on request', async () => {
+    const { printing } = await openCutList([SHELVES]);
+
+    await selectExport('Workshop PDF with labels');
+
+    expect(printing.printedDocuments).toEqual([expect.stringContaining('class="label"')]);
+  });
+
+  test.each([
+    ['Spreadsheet', 'Parts-Kitchen-Casa-Ipê.csv', '1;Shelf;1 Base;2000;900;15;2;'],
+    ['Cortecloud file', 'Cortecloud-Kitchen-Casa-Ipê.txt', '2\t2000\t900\tShelf (1)'],
+    ['Leo Madeiras file', 'Leo-Madeiras-Kitchen-Casa-Ipê.csv', 'White 15;White;;;;Kitchen'],
+    ['CutList Optimizer file', 'CutList-Optimizer-Kitchen-Casa-Ipê.csv', '2000,900,2,White 15'],
+  ])('shares the part list for "%s" as %s', async (label, expectedName, expectedText) => {
+    const { sharing } = await openCutList([SHELVES]);
+
+    await selectExport(label);
+
+    const [{ fileName, uri }] = sharing.sharedFiles;
+    expect(fileName).toBe(expectedName);
+    expect(Buffer.from(decodeUriBytes(uri)).toString()).toContain(expectedText);
+  });
+
+  test('copies the Cortecloud list to the clipboard', async () => {
+    const { clipboard } = await openCutList([SHELVES]);
+
+    await selectExport('Copy for Cortecloud');
+
+    expect(clipboard.copyText).toHaveBeenCalledWith(expect.stringContaining('2\t2000\t900\t'));
+    expect(screen.getByText(/Part list copied/)).toBeVisible();
+  });
+
+  test('names the cause when the PDF cannot be written', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
+    const printing = { printPdf: jest.fn().mockRejectedValue(new Error('ENOSPC')) };
+    await openCutList([SHELVES], { printing });
+
+    await selectExport('Workshop PDF');
+
+    expect(screen.getByText(/storage is full/)).toBeVisible();
+  });
+});
+
+describe('without a subscription', () => {
+  function openUnsubscribedCutList() {
+    return openCutList([SHELVES], { billing: createFakeBilling({ active: false }) });
+  }
+
+  test('shows the part table and the sheet count', async () => {
+    await openUnsubscribedCutList();
+
+    expect(await screen.findByRole('heading', { name: 'White 15 mm · 1 sheet' })).toBeVisible();
+  });
+
+  test('exports the part list', async () => {
+    const { sharing } = await openUnsubscribedCutList();
+
+    await selectExport('Spreadsheet');
+
+    expect(sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('shows no diagram after the paywall is dismissed', async () => {
+    await openUnsubscribedCutList();
+    await pressTab('Sheets');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Sheet diagrams need a subscription')).toBeVisible();
+    expect(screen.queryByRole('button', { name: FIRST_SHEET })).toBeNull();
+  });
+
+  test('shows the diagrams after a purchase', async () => {
+    await openUnsubscribedCutList();
+    await pressTab('Sheets');
+
+    await pressButton('Start free trial');
+
+    expect(await screen.findByRole('button', { name: FIRST_SHEET })).toBeVisible();
+  });
+
+  test('creates no PDF after the paywall is dismissed', async () => {
+    const { printing } = await openUnsubscribedCutList();
+    await selectExport('Workshop PDF');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Export', disabled: false })).toBeVisible();
+    expect(printing.printedDocuments).toEqual([]);
+  });
+
+  test('creates the PDF after a purchase', async () => {
+    const { printing } = await openUnsubscribedCutList();
+    await selectExport('Workshop PDF');
+
+    await pressButton('Start free trial');
+
+    expect(printing.printedDocuments).toHaveLength(1);
+  });
+});

@@ -1,0 +1,71 @@
+import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
+import { buildWorkshopHtml } from '../../lib/cutList/pdf/buildWorkshopHtml';
+import { createModule } from '../../lib/furniture/createModule';
+import { createI18n } from '../../locales';
+import { createFormatters } from '../../utils/formatters';
+
+export const { t } = createI18n('en');
+
+export const CUTTING_SETTINGS = {
+  kerfMm: 3,
+  trimMm: 0,
+  sheetPrices: [],
+  standardThicknesses: [15, 18],
+};
+
+const SHELF = {
+  role: 'shelf',
+  name: null,
+  plane: 'horizontal',
+  xMm: 0,
+  yMm: 0,
+  zMm: 0,
+  widthMm: 500,
+  heightMm: 300,
+  thicknessMm: 15,
+  finish: 'white',
+  decorName: null,
+  grainLocked: false,
+  grainAxis: 'width',
+  grooveEdge: null,
+  qty: 1,
+  hardwareItems: [],
+};
+
+function buildPart({ bandedEdges = [], ...fields }, partIndex) {
+  const edgeEntries = ['top', 'right', 'bottom', 'left'].map((edge) => [
+    edge,
+    bandedEdges.includes(edge),
+  ]);
+  return {
+    ...SHELF,
+    key: `shelf${partIndex + 1}`,
+    bandEdges: Object.fromEntries(edgeEntries),
+    ...fields,
+  };
+}
+
+/** Returns a base module with one part for each of partFields, which override a white shelf. */
+export function buildModuleWithParts(partFields, { number = 1, ...properties } = {}) {
+  return {
+    ...createModule('base', { id: `module-${number}`, number, ...properties }),
+    parts: partFields.map(buildPart),
+  };
+}
+
+export function buildPlanOfParts(partFields, settings) {
+  return buildCutPlan([buildModuleWithParts(partFields)], { ...CUTTING_SETTINGS, ...settings });
+}
+
+export function buildTestWorkshopHtml(cutPlan, options) {
+  return buildWorkshopHtml(cutPlan, {
+    t,
+    formatters: createFormatters({ locale: 'en-GB', currency: 'BRL' }),
+    project: { name: 'Kitchen', clientName: 'Casa Ipê' },
+    date: '2027-01-11T12:00:00Z',
+    warnings: [],
+    hasLabels: false,
+    yieldControl: () => Promise.resolve(),
+    ...options,
+  });
+}
