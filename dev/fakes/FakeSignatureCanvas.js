@@ -18,6 +18,7 @@ export default function FakeSignatureCanvas({
   style,
   onBegin,
   onEnd,
+  onClear,
   onGetData,
 }) {
   const groupsRef = useRef([]);
@@ -29,6 +30,7 @@ export default function FakeSignatureCanvas({
     clearSignature() {
       groupsRef.current = [];
       setPath('');
+      onClear();
     },
   }));
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
+import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
 import { parseStroke } from '../../lib/measuring/strokes';
 import { fireGesture, tapCanvas } from '../support/canvasActions';
 import { openNote, runDeviceEvent } from '../support/noteActions';
@@ -86,6 +87,32 @@ test('moves an end of the active line and keeps its value', async () => {
   expect((await getStoredNote()).dimensions).toMatchObject([
     { valueMm: 900, line: { start: LINE.start, end: { x: 1000, y: -1000 } } },
   ]);
+});
+
+test('zooms out when the next dimension is out of view', async () => {
+  await openNote({ dimensions: [{ line: LINE }] });
+  const pinchEvent = { focalX: 0, focalY: 0 };
+  await fireGesture('pinch', [
+    { ...pinchEvent, state: State.BEGAN, scale: 1 },
+    { ...pinchEvent, state: State.ACTIVE, scale: 1 },
+    { ...pinchEvent, scale: 5 },
+  ]);
+  expect(screen.queryByText('? mm')).toBeNull();
+
+  await pressButton('Next dimension');
+
+  expect(screen.getByText('? mm')).toBeOnTheScreen();
+});
+
+test('sketches when camera permission is denied', async () => {
+  const { getStoredNote } = await openNote({}, { camera: createFakeCamera({ isGranted: false }) });
+  await pressButton('Photo');
+  await pressButton('Close');
+
+  await pressButton('Sketch');
+  await runDeviceEvent(() => drawStroke([200, 150], [210, 160]));
+
+  expect((await getStoredNote()).strokes).toHaveLength(1);
 });
 
 test('stores each of two quick strokes once', async () => {

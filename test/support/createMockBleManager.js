@@ -1,7 +1,7 @@
 import { BleErrorCode } from 'react-native-ble-plx';
 import { createEmitter } from '../../utils/createEmitter';
 
-export const createBleError = (errorCode) =>
+const createBleError = (errorCode) =>
   Object.assign(new Error(`BleError ${errorCode}`), { errorCode });
 const convertHexToBase64 = (hex) => Buffer.from(hex, 'hex').toString('base64');
 

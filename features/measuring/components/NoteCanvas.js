@@ -1,5 +1,5 @@
 import difference from 'lodash/difference';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -36,6 +36,12 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool, acti
     [note.dimensions, viewport, size, fontScale],
   );
   const activeLayout = layouts.find(({ dimension }) => dimension === activeDimension);
+
+  // "Next dimension" and Undo can activate a line that a zoomed view does not show.
+  const revealActiveLine = useEffectEvent(() => {
+    if (activeDimension && !activeLayout) panZoom.fitToView();
+  });
+  useEffect(() => revealActiveLine(), [activeDimension?.id]);
 
   const lineDrag = useLineDrag({
     isEnabled: tool === 'dimension' && !note.isSketchDamaged,

@@ -39,6 +39,11 @@ export default function NoteEditor({ store }) {
   const nextDimension = findNextEmptyDimension(note, activeId);
   const activateNextDimension = () => actions.activateDimension(nextDimension);
 
+  function selectTool(selectedTool) {
+    if (['sketch', 'erase'].includes(selectedTool)) actions.activateDimension(null);
+    setTool(selectedTool);
+  }
+
   function addDimension() {
     if (tool !== 'list') setTool('dimension');
     actions.addDimension();
@@ -98,7 +103,7 @@ export default function NoteEditor({ store }) {
         <NoteToolbar
           tool={tool}
           canSketch={!note.isSketchDamaged}
-          onSelectTool={setTool}
+          onSelectTool={selectTool}
           onOpenPhoto={() => setSheetName('photo')}
         />
       )}

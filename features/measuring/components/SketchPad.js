@@ -34,7 +34,6 @@ export default function SketchPad({ panZoom, strokeCount, onStroke }) {
 
   const clearPad = useCallback(() => {
     if (groupsRef.current.startedCount > 0) padRef.current.clearSignature();
-    groupsRef.current = { startedCount: 0, endedIndexes: [] };
   }, []);
 
   useEffect(clearPad, [clearPad, viewport.scale, viewport.offsetX, viewport.offsetY]);
@@ -43,6 +42,11 @@ export default function SketchPad({ panZoom, strokeCount, onStroke }) {
     if (strokeCount < strokeCountRef.current) clearPad();
     strokeCountRef.current = strokeCount;
   }, [clearPad, strokeCount]);
+
+  // The pad is also empty after it loads again, as it does when iOS has ended its process.
+  function resetGroups() {
+    groupsRef.current = { startedCount: 0, endedIndexes: [] };
+  }
 
   function handleBegin() {
     groupsRef.current.startedCount += 1;
@@ -76,6 +80,8 @@ export default function SketchPad({ panZoom, strokeCount, onStroke }) {
       onBegin={handleBegin}
       onEnd={handleEnd}
       onGetData={handleData}
+      onClear={resetGroups}
+      onLoadEnd={resetGroups}
       onError={showError}
     />
   );

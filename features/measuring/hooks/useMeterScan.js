@@ -19,13 +19,18 @@ export default function useMeterScan() {
 
   useEffect(() => {
     if (!isScanning) return undefined;
+    let isCancelled = false;
+    let timeoutId;
     const addDevice = (device) =>
       setScan((scan) => ({ ...scan, devicesById: { ...scan.devicesById, [device.id]: device } }));
 
     setIsScanning(true);
-    meter.startScan({ onDevice: addDevice, onError: stopScan });
-    const timeoutId = setTimeout(() => stopScan(), SCAN_DURATION_MS);
+    // The duration excludes the permission prompt, which startScan awaits.
+    meter.startScan({ onDevice: addDevice, onError: stopScan }).then(() => {
+      if (!isCancelled) timeoutId = setTimeout(() => stopScan(), SCAN_DURATION_MS);
+    });
     return () => {
+      isCancelled = true;
       clearTimeout(timeoutId);
       meter.stopScan();
       setIsScanning(false);

@@ -1,0 +1,63 @@
+import { expect, test } from '@playwright/test';
+import {
+  dragTouches,
+  fillField,
+  findControl,
+  findText,
+  selectDevMenuItem,
+  tapButton,
+} from './support/previewActions';
+
+/** Each of fingers is [fromX, fromY, toX, toY], as fractions of the canvas. */
+async function dragOnCanvas(page, ...fingers) {
+  const box = await findControl(page, 'group', 'Drawing area').boundingBox();
+  const getPoint = (x, y) => ({ x: box.x + x * box.width, y: box.y + y * box.height });
+  await dragTouches(
+    page,
+    fingers.map(([fromX, fromY, toX, toY]) => ({
+      from: getPoint(fromX, fromY),
+      to: getPoint(toX, toY),
+    })),
+  );
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await tapButton(page, 'Add client');
+  await fillField(page, 'Name', 'Casa Ipê');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Add project');
+  await fillField(page, 'Project name', 'Kitchen');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Measure');
+});
+
+test('focuses the value of a dragged line when no meter is connected', async ({ page }) => {
+  await dragOnCanvas(page, [0.1, 0.3, 0.9, 0.3]);
+
+  await expect(findControl(page, 'textbox', 'Value')).toBeFocused();
+});
+
+test('fills a line on a photo from the meter', async ({ page }) => {
+  await tapButton(page, 'Photo');
+  await tapButton(page, 'Take photo');
+  await tapButton(page, 'No meter');
+  await findText(page, 'DISTO D2').tap();
+  await findControl(page, 'button', 'Connected').waitFor();
+
+  await dragOnCanvas(page, [0.1, 0.3, 0.9, 0.3]);
+  await selectDevMenuItem(page, 'Meter: send 1234.6 mm');
+
+  await expect(findText(page, '1235 mm')).toBeVisible();
+});
+
+for (const toolName of ['Dimension', 'Sketch']) {
+  test(`zooms without drawing on a pinch with the ${toolName} tool`, async ({ page }) => {
+    await tapButton(page, toolName);
+
+    await dragOnCanvas(page, [0.4, 0.5, 0.2, 0.5], [0.6, 0.5, 0.8, 0.5]);
+    await tapButton(page, 'Fit to screen');
+
+    await expect(findControl(page, 'button', 'Undo')).toBeDisabled();
+  });
+}
