@@ -1,28 +1,70 @@
-import { quoteSnapshotSchema } from '../lib/pricing/schemas';
-import { insertRow, parseJsonColumn, updateRow } from './sql';
+import { quoteSnapshotSchema, termsSchema } from '../lib/pricing/schemas';
+import { getClient } from './clients';
+import { getProject } from './projects';
+import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';
+
+function buildColumns({ terms, snapshot, ...columns }) {
+  return {
+    ...columns,
+    ...(terms && { termsJson: JSON.stringify(terms) }),
+    ...(snapshot && { snapshotJson: JSON.stringify(snapshot) }),
+  };
+}
 
 export function insertQuote(connection, quote) {
-  return insertRow(connection, 'quotes', { ...quote, createdAt: new Date().toISOString() });
+  const createdAt = new Date().toISOString();
+  return insertRow(connection, 'quotes', { ...buildColumns(quote), createdAt });
 }
 
-export function updateQuote(connection, quoteId, { snapshot, ...changes }) {
-  return updateRow(connection, 'quotes', quoteId, {
-    ...changes,
-    ...(snapshot && { snapshotJson: JSON.stringify(snapshot) }),
-  });
+export function updateQuote(connection, quoteId, changes) {
+  return updateRow(connection, 'quotes', quoteId, buildColumns(changes));
 }
 
-export async function getQuote(connection, quoteId) {
-  const { snapshotJson, ...quote } = await connection.getFirstAsync(
-    'SELECT * FROM quotes WHERE id = ?',
+/** Writes changes unless the quote is frozen. */
+export async function updateDraft(connection, quoteId, changes) {
+  const draft = await connection.getFirstAsync(
+    'SELECT id FROM quotes WHERE id = ? AND frozenAt IS NULL',
     [quoteId],
   );
-  return { ...quote, snapshot: snapshotJson && parseJsonColumn(quoteSnapshotSchema, snapshotJson) };
+  if (draft) await updateQuote(connection, quoteId, changes);
 }
 
-export function getLatestQuote(connection, projectId) {
-  return connection.getFirstAsync(
-    'SELECT id, number FROM quotes WHERE projectId = ? ORDER BY number DESC',
+export function deleteQuote(connection, quoteId) {
+  return deleteRow(connection, 'quotes', quoteId);
+}
+
+/**
+ * Returns the quote, or null. Invalid terms read as blank ones and set hasDamagedTerms. snapshot is
+ * null for a draft, and for a frozen quote whose snapshotJson is invalid.
+ */
+export async function getQuote(connection, quoteId) {
+  const row = await connection.getFirstAsync('SELECT * FROM quotes WHERE id = ?', [quoteId]);
+  if (!row) return null;
+  const { termsJson, snapshotJson, ...columns } = row;
+  const terms = parseJsonColumn(termsSchema, termsJson);
+  return {
+    ...columns,
+    terms: terms ?? termsSchema.parse({}),
+    hasDamagedTerms: !terms,
+    snapshot: parseJsonColumn(quoteSnapshotSchema, snapshotJson) ?? null,
+  };
+}
+
+/** Returns { quote, project, client }, or null if the quote does not exist. */
+export async function getQuoteDetails(connection, quoteId) {
+  const quote = await getQuote(connection, quoteId);
+  if (!quote) return null;
+  const project = await getProject(connection, quote.projectId);
+  return { quote, project, client: await getClient(connection, project.clientId) };
+}
+
+/** Returns the project's quotes without their JSON columns, newest first. */
+export function listProjectQuotes(connection, projectId) {
+  return connection.getAllAsync(
+    `SELECT id, number, status, createdAt, frozenAt,
+       labourCents, hardwareOverrideCents, marginPct, totalCents,
+       iif(json_valid(snapshotJson), snapshotJson ->> 'currency', NULL) AS frozenCurrency
+     FROM quotes WHERE projectId = ? ORDER BY number DESC`,
     [projectId],
   );
 }

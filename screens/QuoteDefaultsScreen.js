@@ -31,7 +31,7 @@ export default function QuoteDefaultsScreen() {
       <FormField
         isNumeric
         name="defaultMarginPct"
-        label={t('quotes.margin')}
+        label={t('quotes.fields.marginPct')}
         hint={t('settings.quoteDefaults.marginHint')}
         unit="%"
       />

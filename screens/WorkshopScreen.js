@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import ChoiceField from '../components/common/ChoiceField';
 import FormField from '../components/common/FormField';
 import FormScreen from '../components/common/FormScreen';
 import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../constants/settings';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
-import ChoiceField from '../features/settings/components/ChoiceField';
 import LogoField from '../features/settings/components/LogoField';
 import { saveWorkshop } from '../features/settings/services/saveWorkshop';
 import useSchemaForm from '../hooks/useSchemaForm';

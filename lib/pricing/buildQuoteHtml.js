@@ -1,48 +1,195 @@
-import { html } from '../../utils/html';
+import { DRAWING_COLORS } from '../../constants/drawing';
+import { COLORS } from '../../constants/theme';
+import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../utils/html';
+import { getDocumentName } from './labels';
+import { QUOTE_STYLES } from './quoteStyles';
+import { fitWallDrawing } from './wallDrawing';
 
-export function buildQuoteHtml(snapshot, { t, formatMoney, logoBase64 }) {
-  const lines = [...snapshot.sellingLines, { type: 'total', amountCents: snapshot.totalCents }];
+// At this height, two drawings fit below the summary on the first page.
+const DRAWING_FRAME_PT = {
+  width: PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT,
+  maxHeight: 235,
+  fontSize: 7.5,
+};
+
+function renderParty({ name, contacts }) {
+  return html`<strong>${name}</strong>
+    ${contacts.map((contact) => html`<p class="muted">${contact}</p>`)}`;
+}
+
+function renderHeader({ workshop }, logoBase64) {
+  return html`<header class="row">
+    ${logoBase64 && html`<img alt="" src="data:image/png;base64,${logoBase64}" />`}
+    <div>${renderParty(workshop)}</div>
+  </header>`;
+}
+
+function renderSummary({ labels, title, projectName, dates, client, total }) {
+  return html`<div class="row title">
+      <div>
+        <h1>${title}</h1>
+        <p class="project">${projectName}</p>
+      </div>
+      <div class="figures">${dates.map((date) => html`<p class="muted">${date}</p>`)}</div>
+    </div>
+    <div class="row summary">
+      <div>
+        <p class="label">${labels.client}</p>
+        ${renderParty(client)}
+      </div>
+      <div class="figures">
+        <p class="label">${labels.total}</p>
+        <strong>${total}</strong>
+      </div>
+    </div>`;
+}
+
+function renderShape({ x, y, width, height, fill, radius = 0 }) {
+  return html`<rect
+    x="${x}"
+    y="${y}"
+    width="${width}"
+    height="${height}"
+    rx="${radius}"
+    fill="${fill}"
+  />`;
+}
+
+function renderDrawing(drawing, note) {
+  const { viewBox, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(
+    drawing,
+    DRAWING_FRAME_PT,
+  );
+  return html`<figure>
+    <svg viewBox="${viewBox}">
+      <g stroke="${DRAWING_COLORS.outline}" stroke-width="${strokeWidthMm}">
+        ${shapes.map(renderShape)}
+      </g>
+      <g fill="${COLORS.sectionText}" font-size="${fontSizeMm}" text-anchor="middle">
+        ${labels.map(({ text, transform }) => html`<text transform="${transform}">${text}</text>`)}
+      </g>
+    </svg>
+    <strong>${drawing.title}</strong>
+    <span class="muted">· ${note}</span>
+  </figure>`;
+}
+
+function renderDrawings({ labels, drawings }) {
+  return html`<section>
+    <h2>${labels.drawings}</h2>
+    ${drawings.map((drawing) => renderDrawing(drawing, labels.drawingNote))}
+  </section>`;
+}
+
+function renderFurnitureRow({ number, name, contents, finishes, size }) {
+  return html`<tr>
+    <td class="number figures muted">${number}</td>
+    <td class="item">
+      <strong>${name}</strong>
+      <p class="muted">${contents}</p>
+    </td>
+    <td>${finishes.map((finish) => html`<p>${finish}</p>`)}</td>
+    <td class="figures">${size}</td>
+  </tr>`;
+}
+
+function renderFurniture({ labels, furniture }) {
+  return html`<section>
+    <h2>${labels.furniture}</h2>
+    <table>
+      <thead>
+        <tr>
+          <th colspan="2">${labels.item}</th>
+          <th>${labels.finishes}</th>
+          <th class="figures">${labels.size}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${furniture.map(renderFurnitureRow)}
+      </tbody>
+    </table>
+  </section>`;
+}
+
+function renderPriceLine({ label, detail, amount }) {
+  return html`<tr>
+    <td>
+      <strong>${label}</strong>
+      <p class="muted">${detail}</p>
+    </td>
+    <td class="figures">${amount}</td>
+  </tr>`;
+}
+
+function renderPrice({ labels, priceLines, total }) {
+  return html`<section class="unbroken">
+    <h2>${labels.price}</h2>
+    <table>
+      ${priceLines.map(renderPriceLine)}
+      <tr class="total">
+        <td>${labels.total}</td>
+        <td class="figures">${total}</td>
+      </tr>
+    </table>
+  </section>`;
+}
+
+function renderTerm({ label, text }) {
+  return html`<div class="term">
+    <strong>${label}</strong>
+    <p>${text}</p>
+  </div>`;
+}
+
+function renderSignature(name, role) {
+  return html`<div class="signature">
+    <strong>${name}</strong>
+    <p class="muted">${role}</p>
+  </div>`;
+}
+
+/** The signatures stay on the page of the terms that they approve. */
+function renderAgreement({ labels, terms, workshop, client }) {
+  return html`<div class="unbroken">
+    <section>
+      <h2>${labels.terms}</h2>
+      ${terms.map(renderTerm)}
+    </section>
+    <section class="unbroken">
+      <h2>${labels.acceptance}</h2>
+      <div class="row acceptance">
+        <p>${labels.acceptanceText}</p>
+        <p class="figures">${labels.signedOn}</p>
+      </div>
+      <div class="row">
+        ${renderSignature(workshop.name, labels.workshop)}
+        ${renderSignature(client.name, labels.client)}
+      </div>
+    </section>
+  </div>`;
+}
+
+/** Returns the HTML source of a result of buildClientDocument. logoBase64 is a PNG, or null. */
+export function buildQuoteHtml(clientDocument, logoBase64) {
+  const hasFurniture = clientDocument.furniture.length > 0;
+  const sections = [
+    renderHeader(clientDocument, logoBase64),
+    renderSummary(clientDocument),
+    hasFurniture && renderDrawings(clientDocument),
+    hasFurniture && renderFurniture(clientDocument),
+    renderPrice(clientDocument),
+    renderAgreement(clientDocument),
+  ];
   return String(
     html`<!DOCTYPE html>
-      <html>
+      <html lang="${clientDocument.locale}">
         <head>
           <meta charset="utf-8" />
-          <style>
-            body {
-              font-family: sans-serif;
-            }
-            header {
-              display: flex;
-              gap: 16px;
-              border-bottom: 2px solid;
-            }
-            img {
-              max-height: 64px;
-            }
-            table {
-              width: 100%;
-            }
-            td + td {
-              text-align: right;
-            }
-          </style>
+          <title>${getDocumentName(clientDocument)}</title>
+          ${QUOTE_STYLES}
         </head>
         <body>
-          <header>
-            ${logoBase64 && html`<img src="data:image/png;base64,${logoBase64}" />`}
-            <h1>${snapshot.workshopName}</h1>
-          </header>
-          <h2>${t('quotes.title', { number: snapshot.number })}</h2>
-          <p>${snapshot.clientName}</p>
-          <table>
-            ${lines.map(
-              (line) =>
-                html`<tr>
-                  <td>${t(`quotes.${line.type}`)}</td>
-                  <td>${formatMoney(line.amountCents)}</td>
-                </tr>`,
-            )}
-          </table>
+          ${sections}
         </body>
       </html>`,
   );

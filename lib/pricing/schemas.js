@@ -1,6 +1,13 @@
 import { z } from 'zod';
+import { BOARD_FINISHES } from '../../constants/materials';
+import { CURRENCY_SYMBOLS } from '../../constants/settings';
+import { frontViewSchema } from '../drawing/frontView';
+import { rectSchema } from '../drawing/shapes';
 
-export const hardwarePricesSchema = z.record(z.string(), z.int().nonnegative());
+const centsSchema = z.int().nonnegative();
+const textsSchema = z.array(z.string());
+
+export const hardwarePricesSchema = z.record(z.string(), centsSchema);
 
 export const defaultTermsSchema = z.object({
   paymentTerms: z.string().nullable().default(null),
@@ -8,13 +15,61 @@ export const defaultTermsSchema = z.object({
   notes: z.string().nullable().default(null),
 });
 
+// The dates are calendar days (YYYY-MM-DD), so they do not move with the phone's time zone.
+export const termsSchema = defaultTermsSchema.extend({
+  startDate: z.iso.date().nullable().default(null),
+  deliveryDate: z.iso.date().nullable().default(null),
+});
+
+const costLineSchema = z.object({
+  priceCents: centsSchema.nullable(),
+  costCents: centsSchema.nullable(),
+});
+
+const materialLineSchema = z.discriminatedUnion('priceType', [
+  costLineSchema.extend({
+    priceType: z.literal('sheet'),
+    thicknessMm: z.int(),
+    finish: z.enum(BOARD_FINISHES),
+    decorName: z.string().nullable(),
+    fallbackThicknessMm: z.int().nullable(),
+    sheetCount: z.int(),
+  }),
+  costLineSchema.extend({ priceType: z.literal('banding'), lengthMm: z.int() }),
+]);
+
+const partySchema = z.object({ name: z.string(), contacts: textsSchema });
+
+const clientDocumentSchema = z.object({
+  locale: z.string(),
+  labels: z.record(z.string(), z.string()),
+  title: z.string(),
+  dates: textsSchema,
+  workshop: partySchema,
+  client: partySchema,
+  projectName: z.string(),
+  drawings: z.array(
+    frontViewSchema.extend({
+      title: z.string(),
+      moduleRects: z.array(rectSchema.extend({ number: z.int() })).min(1),
+    }),
+  ),
+  furniture: z.array(
+    z.object({
+      number: z.int(),
+      name: z.string(),
+      contents: z.string(),
+      size: z.string(),
+      finishes: textsSchema,
+    }),
+  ),
+  priceLines: z.array(z.object({ label: z.string(), detail: z.string(), amount: z.string() })),
+  total: z.string(),
+  terms: z.array(z.object({ label: z.string(), text: z.string() })),
+});
+
 export const quoteSnapshotSchema = z.object({
-  number: z.int(),
-  workshopName: z.string(),
-  clientName: z.string(),
-  materialLines: z.array(z.looseObject({ sheetCount: z.int(), costCents: z.int().nullable() })),
-  materialCents: z.int(),
-  hardwareCents: z.int(),
-  totalCents: z.int(),
-  sellingLines: z.array(z.object({ type: z.string(), amountCents: z.int() })),
+  currency: z.enum(Object.keys(CURRENCY_SYMBOLS)),
+  materialLines: z.array(materialLineSchema),
+  clientDocument: clientDocumentSchema,
 });

@@ -2,11 +2,15 @@ import CuttingSettingsScreen from '../../screens/CuttingSettingsScreen';
 import HardwarePricesScreen from '../../screens/HardwarePricesScreen';
 import QuoteDefaultsScreen from '../../screens/QuoteDefaultsScreen';
 import QuoteScreen from '../../screens/QuoteScreen';
+import QuoteTermsScreen from '../../screens/QuoteTermsScreen';
+import SavedQuotesScreen from '../../screens/SavedQuotesScreen';
 import SheetPricesScreen from '../../screens/SheetPricesScreen';
 import WorkshopScreen from '../../screens/WorkshopScreen';
 
 export default [
   { name: 'Quote', component: QuoteScreen },
+  { name: 'QuoteTerms', component: QuoteTermsScreen },
+  { name: 'SavedQuotes', component: SavedQuotesScreen },
   { name: 'Workshop', component: WorkshopScreen },
   { name: 'SheetPrices', component: SheetPricesScreen },
   { name: 'HardwarePrices', component: HardwarePricesScreen },

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import { COLORS, FINISH_COLORS, SPACING } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import AmountRow from './AmountRow';
+import PreviewHeading from './PreviewHeading';
+import WallDrawing from './WallDrawing';
+
+function Party({ party: { name, contacts }, style, textStyle }) {
+  return (
+    <View style={style}>
+      <AppText weight="semibold" style={textStyle}>
+        {name}
+      </AppText>
+      <AppText variant="caption" style={textStyle}>
+        {contacts.join('\n')}
+      </AppText>
+    </View>
+  );
+}
+
+/** The part of the client document above the furniture rows. */
+export default function PreviewHeader({ clientDocument, logoPath }) {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const { labels, workshop, title, projectName, dates, client, total, drawings } = clientDocument;
+
+  return (
+    <View style={styles.sections}>
+      <View style={styles.letterhead}>
+        {logoPath && (
+          <Image
+            alt={t('settings.workshop.logo')}
+            source={{ uri: files.getUri(logoPath) }}
+            resizeMode="contain"
+            style={styles.logo}
+          />
+        )}
+        <Party
+          party={workshop}
+          style={styles.workshop}
+          textStyle={logoPath && styles.rightAligned}
+        />
+      </View>
+      <View>
+        <AppText variant="total" color={COLORS.navigation}>
+          {title}
+        </AppText>
+        <AppText>{projectName}</AppText>
+        <AppText variant="caption">{dates.join('\n')}</AppText>
+      </View>
+      <View style={styles.summary}>
+        <AppText variant="caption">{labels.client}</AppText>
+        <Party party={client} />
+        <AmountRow label={labels.total} amount={total} variant="title" weight="semibold" />
+      </View>
+      {drawings.length > 0 && (
+        <>
+          <PreviewHeading title={labels.drawings} />
+          {drawings.map((drawing) => (
+            <View key={drawing.wall} style={styles.figure}>
+              <WallDrawing drawing={drawing} />
+              <AppText variant="caption" style={styles.centred}>
+                {drawing.title} · {labels.drawingNote}
+              </AppText>
+            </View>
+          ))}
+          <PreviewHeading title={labels.furniture} detail={labels.size} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md },
+  letterhead: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: 2,
+    borderColor: COLORS.navigation,
+  },
+  logo: { width: 88, height: 64 },
+  workshop: { flex: 1 },
+  summary: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderLeftWidth: 3,
+    borderColor: FINISH_COLORS.woodgrain,
+    backgroundColor: COLORS.subtle,
+  },
+  figure: { gap: SPACING.xs },
+  rightAligned: { textAlign: 'right' },
+  centred: { textAlign: 'center' },
+});

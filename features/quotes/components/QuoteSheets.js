@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import MenuSheet from '../../../components/common/MenuSheet';
+import { QUOTE_STATUS_COLORS, QUOTE_STATUSES } from '../../../constants/quoteStatuses';
+import { useServices } from '../../../contexts/ServicesContext';
+import { getQuoteStatusName } from '../../../lib/pricing/labels';
+import { removeQuote } from '../services/removeQuote';
+import ExportButton from './ExportButton';
+import MissingPricesSheet from './MissingPricesSheet';
+import PreviewSheet from './PreviewSheet';
+
+/** Renders the sheet that actions, the result of useQuoteActions, has open. */
+export default function QuoteSheets({ quote, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { sheet, closeSheet } = actions;
+
+  async function deleteAndGoBack() {
+    await removeQuote(services, quote);
+    navigation.goBack();
+  }
+
+  function buildStatusItem(status) {
+    return {
+      label: getQuoteStatusName(t, { status, frozenAt: quote.frozenAt }),
+      subtitle: !quote.frozenAt && status !== 'draft' && t('quotes.locksQuote'),
+      color: QUOTE_STATUS_COLORS[status],
+      isSelected: status === quote.status,
+      onPress: () => actions.changeStatus(status),
+    };
+  }
+
+  switch (sheet?.name) {
+    case 'missingPrices':
+      return <MissingPricesSheet lines={sheet.lines} onClose={closeSheet} />;
+    case 'preview':
+      return (
+        <PreviewSheet
+          clientDocument={sheet.snapshot.clientDocument}
+          logoPath={sheet.logoPath}
+          action={<ExportButton actions={actions} />}
+          onClose={closeSheet}
+        />
+      );
+    case 'confirmExport':
+      return (
+        <ConfirmSheet
+          title={t('quotes.warnings.confirmTitle')}
+          message={actions.warnings
+            .map(({ type, messageValues }) => t(`quotes.warnings.${type}`, messageValues))
+            .join('\n\n')}
+          confirmLabel={t('quotes.warnings.confirm')}
+          confirmVariant="primary"
+          onConfirm={() => actions.exportPdf({ isConfirmed: true })}
+          onClose={closeSheet}
+        />
+      );
+    case 'markSent':
+      return (
+        <ConfirmSheet
+          title={t('quotes.markSent.title')}
+          message={t('quotes.markSent.message', { number: quote.number })}
+          confirmLabel={t('quotes.markSent.confirm')}
+          confirmVariant="save"
+          cancelLabel={t('quotes.markSent.cancel')}
+          onConfirm={() => actions.changeStatus('sent')}
+          onClose={closeSheet}
+        />
+      );
+    case 'status':
+      return (
+        <MenuSheet
+          title={t('quotes.status')}
+          items={QUOTE_STATUSES.map(buildStatusItem)}
+          onClose={closeSheet}
+        />
+      );
+    case 'delete':
+      return (
+        <ConfirmSheet
+          title={t('quotes.delete')}
+          message={t('quotes.deleteMessage', { number: quote.number })}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteAndGoBack}
+          onClose={closeSheet}
+        />
+      );
+    default:
+      return null;
+  }
+}

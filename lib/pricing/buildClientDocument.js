@@ -1,0 +1,72 @@
+// The client document holds translated, formatted text, and no purchase cost or margin. The preview
+// and the PDF both render it. i18n is the translation function t with the result of createFormatters.
+import { addDays } from 'date-fns/addDays';
+import compact from 'lodash/compact';
+import { parseDay } from '../agenda/days';
+import { listFurnishedWalls } from '../drawing/frontView';
+import { describeModule } from './describeModule';
+import { getCostLineName } from './labels';
+import { listSellingLines } from './quoteTotal';
+import { buildWallDrawing } from './wallDrawing';
+
+function listPriceLines({ t, formatMoney }, { costs, amounts }) {
+  const detailsByType = {
+    material: costs.materialLines.map((line) => getCostLineName(t, line)),
+    hardware: costs.hardwareLines.map((line) => `${getCostLineName(t, line)} (${line.qty})`),
+    labour: [],
+  };
+  return listSellingLines(amounts).map(({ type, amountCents }) => ({
+    label: t(`quotes.lines.${type}`),
+    detail: detailsByType[type].join(', '),
+    amount: formatMoney(amountCents),
+  }));
+}
+
+function listTerms({ t, formatDate }, terms, expiryDate) {
+  const formatDay = (day) => (day ? formatDate(parseDay(day)) : t('quotes.terms.noDate'));
+  const textsByTerm = {
+    paymentTerms: terms.paymentTerms,
+    startDate: formatDay(terms.startDate),
+    deliveryDate: formatDay(terms.deliveryDate),
+    validity: t('quotes.document.validity', { count: terms.validityDays, date: expiryDate }),
+    notes: terms.notes,
+  };
+  return Object.entries(textsByTerm)
+    .filter(([, text]) => text)
+    .map(([term, text]) => ({ label: t(`quotes.terms.${term}`), text }));
+}
+
+export function buildClientDocument(
+  i18n,
+  { quote, project, client, settings, design, costs, amounts, issuedAt },
+) {
+  const { t, locale, formatDate, formatMoney } = i18n;
+  const { workshopName, address, phone, taxId } = settings;
+  const expiryDate = formatDate(addDays(issuedAt, quote.terms.validityDays));
+  return {
+    locale,
+    labels: t('quotes.document.labels', { returnObjects: true }),
+    title: t('quotes.title', { number: quote.number }),
+    dates: [
+      t('quotes.document.issuedOn', { date: formatDate(issuedAt) }),
+      t('quotes.document.validUntil', { date: expiryDate }),
+    ],
+    workshop: {
+      name: workshopName,
+      contacts: compact([address, phone, taxId && t('quotes.document.taxId', { taxId })]),
+    },
+    client: {
+      name: client.name,
+      contacts: compact([compact([client.address, client.city]).join(', '), client.phone]),
+    },
+    projectName: project.name,
+    drawings: listFurnishedWalls(design).map((wall) => ({
+      ...buildWallDrawing(design, wall),
+      title: t(`design.walls.${wall}`),
+    })),
+    furniture: design.modules.map((module) => describeModule(t, module)),
+    priceLines: listPriceLines(i18n, { costs, amounts }),
+    total: formatMoney(amounts.totalCents),
+    terms: listTerms(i18n, quote.terms, expiryDate),
+  };
+}

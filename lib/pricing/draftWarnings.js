@@ -1,0 +1,37 @@
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
+import { getModuleName } from '../furniture/labels';
+import { getPriceName } from './labels';
+
+/** Returns one cost line for each blank entry of the price list that the total depends on. */
+export function listUnpricedLines({ materialLines, hardwareLines }, { hardwareOverrideCents }) {
+  const lines =
+    hardwareOverrideCents === null ? [...materialLines, ...hardwareLines] : materialLines;
+  return uniqBy(
+    lines.filter((line) => line.priceCents === null),
+    ({ priceType, thicknessMm, finish, type }) => [priceType, thicknessMm, finish, type].join(),
+  );
+}
+
+/** Returns [{ type, messageValues? }]: the reasons why a draft's document would be incomplete. */
+export function listDraftWarnings(t, { quote, design, cutPlan, unpricedLines }) {
+  const priceNames = unpricedLines.map((line) => getPriceName(t, line));
+  const oversizeCount = sumBy(cutPlan.materials, ({ oversizeRows }) => sumBy(oversizeRows, 'qty'));
+  const damagedNames = design.modules
+    .filter((module) => module.damagedColumns)
+    .map((module) => getModuleName(t, module));
+
+  return [
+    design.modules.length === 0 && { type: 'emptyDesign' },
+    priceNames.length > 0 && {
+      type: 'missingPrices',
+      messageValues: { count: priceNames.length, names: priceNames.join(', ') },
+    },
+    oversizeCount > 0 && { type: 'oversizeParts', messageValues: { count: oversizeCount } },
+    damagedNames.length > 0 && {
+      type: 'damagedModules',
+      messageValues: { names: damagedNames.join(', ') },
+    },
+    quote.hasDamagedTerms && { type: 'damagedTerms' },
+  ].filter(Boolean);
+}

@@ -1,0 +1,169 @@
+import { COLORS, FINISH_COLORS } from '../../constants/theme';
+import { html } from '../../utils/html';
+
+// iOS may omit backgrounds, so all text is dark. The app's fonts are unavailable to the printer.
+export const QUOTE_STYLES = html`<style>
+  * {
+    box-sizing: border-box;
+    margin: 0;
+  }
+  body {
+    color: ${COLORS.text};
+    font:
+      9.5pt/1.4 -apple-system,
+      Roboto,
+      'Helvetica Neue',
+      Arial,
+      sans-serif;
+    overflow-wrap: anywhere;
+    -webkit-print-color-adjust: exact;
+    -webkit-text-size-adjust: none;
+  }
+  strong {
+    font-weight: 600;
+  }
+  .muted {
+    color: ${COLORS.secondaryText};
+    font-size: 8.5pt;
+  }
+  .label,
+  th,
+  h2 {
+    font-size: 7.5pt;
+    font-weight: 600;
+    letter-spacing: 0.04em;
+    text-transform: uppercase;
+    color: ${COLORS.secondaryText};
+  }
+  .figures {
+    text-align: right;
+    white-space: nowrap;
+    font-variant-numeric: tabular-nums;
+  }
+  .row {
+    display: flex;
+    justify-content: space-between;
+    gap: 20pt;
+  }
+  .unbroken,
+  figure,
+  tr {
+    break-inside: avoid;
+  }
+
+  header {
+    align-items: center;
+    padding-bottom: 12pt;
+    border-bottom: 2pt solid ${COLORS.navigation};
+  }
+  header img {
+    flex: none;
+    max-width: 45%;
+    max-height: 60pt;
+    object-fit: contain;
+    object-position: left;
+  }
+  header img + div {
+    text-align: right;
+  }
+  header strong {
+    font-size: 13pt;
+  }
+
+  .title {
+    align-items: flex-end;
+    margin-top: 16pt;
+  }
+  h1 {
+    font-size: 22pt;
+    font-weight: 600;
+    line-height: 1.2;
+    color: ${COLORS.navigation};
+  }
+  .project {
+    font-size: 12pt;
+    color: ${COLORS.sectionText};
+  }
+  .summary {
+    margin-top: 12pt;
+    padding: 10pt 12pt;
+    border-left: 3pt solid ${FINISH_COLORS.woodgrain};
+    background: ${COLORS.screen};
+  }
+  .summary strong {
+    font-size: 11pt;
+  }
+  .summary .figures strong {
+    font-size: 18pt;
+  }
+
+  section {
+    margin-top: 18pt;
+  }
+  h2 {
+    padding-bottom: 4pt;
+    border-bottom: 0.75pt solid ${COLORS.navigation};
+    font-size: 9pt;
+    color: ${COLORS.navigation};
+    break-after: avoid;
+  }
+  figure {
+    padding-top: 10pt;
+    text-align: center;
+  }
+  svg {
+    display: block;
+    width: 100%;
+    margin-bottom: 4pt;
+  }
+
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  th {
+    text-align: left;
+    background: ${COLORS.tableHeader};
+  }
+  th,
+  td {
+    padding: 4pt 6pt;
+    vertical-align: baseline;
+    border-bottom: 0.5pt solid ${COLORS.border};
+  }
+  .number {
+    width: 1%;
+  }
+  .item {
+    width: 36%;
+  }
+  .total td {
+    padding: 8pt 6pt;
+    border: 0;
+    font-size: 13pt;
+    font-weight: 600;
+    background: ${COLORS.tableHeader};
+  }
+
+  .term {
+    display: flex;
+    padding: 4pt 6pt;
+    border-bottom: 0.5pt solid ${COLORS.border};
+  }
+  .term strong {
+    flex: 0 0 22%;
+  }
+  .term p {
+    white-space: pre-wrap;
+  }
+
+  .acceptance {
+    padding: 6pt 6pt 44pt;
+  }
+  .signature {
+    flex: 1;
+    padding-top: 4pt;
+    border-top: 0.75pt solid;
+    text-align: center;
+  }
+</style>`;

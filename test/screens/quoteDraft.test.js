@@ -1,0 +1,236 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import * as solver from '../../lib/cutting/layoutSheets';
+import { updateQuote } from '../../repositories/quotes';
+import { findAmount, renderQuote } from '../support/renderQuote';
+import { buildOnePartModule, FULL_PRICE_LIST } from '../support/seedQuoteRecords';
+import { fillField, pressButton } from '../support/userActions';
+
+const FOUR_HINGES = { hardwareItems: [{ type: 'hinge', qty: 4 }] };
+
+async function typeWithoutBlur(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function pickDay(label, day) {
+  await pressButton(label);
+  await fillField('YYYY-MM-DD', day);
+  await pressButton('OK');
+}
+
+async function openPreview() {
+  await pressButton('Preview');
+  return within(screen.getAllByLabelText('Preview').at(-1));
+}
+
+describe('amounts', () => {
+  test('shows the profit in money', async () => {
+    await renderQuote();
+
+    await fillField('Labour', '800');
+    await fillField('Margin', '30');
+
+    expect(await findAmount('Your profit', '300.00')).toBeOnTheScreen();
+  });
+
+  test('starts with the default margin', async () => {
+    await renderQuote({ settings: { ...FULL_PRICE_LIST, defaultMarginPct: 12.5 } });
+
+    expect(await findAmount('Total', '225.00')).toBeOnTheScreen();
+  });
+
+  test('starts hardware as counts times unit prices', async () => {
+    await renderQuote({ modules: [buildOnePartModule(FOUR_HINGES)] });
+
+    expect(await findAmount('Total', '220.00')).toBeOnTheScreen();
+  });
+
+  test('replaces the calculated hardware with a typed amount', async () => {
+    await renderQuote({ modules: [buildOnePartModule(FOUR_HINGES)] });
+
+    await fillField('Hardware', '35');
+
+    expect(await findAmount('Total', '235.00')).toBeOnTheScreen();
+  });
+
+  test('returns to the calculated hardware when the typed amount is cleared', async () => {
+    await renderQuote({ modules: [buildOnePartModule(FOUR_HINGES)] });
+    await fillField('Hardware', '35');
+
+    await fillField('Hardware', '');
+
+    expect(await findAmount('Total', '220.00')).toBeOnTheScreen();
+  });
+
+  test('says that a line uses the 15 mm price', async () => {
+    await renderQuote({ modules: [buildOnePartModule({ thicknessMm: 18 })] });
+
+    expect(await screen.findByText('R$200.00 per sheet, the 15 mm price')).toBeOnTheScreen();
+  });
+
+  test('shows and exports no total while the layout is unfinished', async () => {
+    jest.spyOn(solver, 'layoutSheets').mockReturnValueOnce(new Promise(() => {}));
+
+    await renderQuote();
+
+    expect(await screen.findByText('Counting the sheets…')).toBeOnTheScreen();
+    expect(screen.queryByText('Total')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+  });
+});
+
+describe('a field that still has focus', () => {
+  test('counts in the export', async () => {
+    const { printing } = await renderQuote();
+    await typeWithoutBlur('Labour', '1.034,56');
+
+    await pressButton('Export PDF');
+
+    expect(printing.printedDocuments[0]).toContain('R$1,234.56');
+  });
+
+  test('counts in the preview', async () => {
+    await renderQuote();
+    await typeWithoutBlur('Labour', '1.034,56');
+
+    const preview = await openPreview();
+
+    expect(preview.getByLabelText('Labour: R$1,034.56')).toBeOnTheScreen();
+  });
+
+  test('is saved on leaving the screen', async () => {
+    await renderQuote();
+    await typeWithoutBlur('Labour', '300');
+
+    await pressButton('Back');
+    await pressButton('Quote');
+
+    expect(await findAmount('Total', '500.00')).toBeOnTheScreen();
+  });
+
+  test('stops the export if it is invalid', async () => {
+    const { printing } = await renderQuote();
+    await typeWithoutBlur('Labour', '12,3,4');
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByText('Correct “Labour” first.')).toBeOnTheScreen();
+    expect(printing.printedDocuments).toEqual([]);
+  });
+
+  test('hides the total if it is invalid', async () => {
+    await renderQuote();
+
+    await typeWithoutBlur('Margin', '5000');
+
+    expect(await screen.findByLabelText('Total: —')).toBeOnTheScreen();
+  });
+});
+
+describe('warnings', () => {
+  test('marks a sheet without a price and leaves it out of the total', async () => {
+    await renderQuote({ settings: {} });
+
+    expect(await screen.findByLabelText('White 15 mm × 1: no price')).toBeOnTheScreen();
+    expect(await findAmount('Total', '0.00')).toBeOnTheScreen();
+  });
+
+  test('sets the missing sheet, banding and hardware prices from the warning', async () => {
+    const bandEdges = { top: false, right: true, bottom: false, left: false };
+    const part = { ...FOUR_HINGES, thicknessMm: 25, heightMm: 500, bandEdges };
+    await renderQuote({ modules: [buildOnePartModule(part)], settings: {} });
+
+    await pressButton('Set price');
+    await fillField('White 25 mm, per sheet', '400');
+    await fillField('Edge banding, per metre', '2');
+    await fillField('Hinge, each', '5');
+    await pressButton('Save');
+
+    expect(await findAmount('Total', '421.00')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('exports with a missing price only after a confirmation', async () => {
+    const { sharing } = await renderQuote({ settings: {} });
+
+    await pressButton('Export PDF');
+    expect(sharing.sharedFiles).toHaveLength(0);
+    await pressButton('Export anyway');
+
+    expect(sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('warns of a part that is larger than the trimmed sheet', async () => {
+    await renderQuote({
+      modules: [buildOnePartModule({ widthMm: 400, heightMm: 2750 })],
+      settings: { ...FULL_PRICE_LIST, trimMm: 10 },
+    });
+
+    expect(await screen.findByText(/^1 part is larger than its sheet/)).toBeOnTheScreen();
+  });
+
+  test('exports without a logo whose file is missing, after a confirmation', async () => {
+    const settings = { ...FULL_PRICE_LIST, logoPath: 'logos/missing.png' };
+    const { printing } = await renderQuote({ settings });
+
+    await pressButton('Export PDF');
+    await pressButton('Export anyway');
+
+    expect(printing.printedDocuments).toEqual([expect.not.stringContaining('<img')]);
+  });
+
+  test('reports invalid stored terms and does not overwrite them', async () => {
+    const { database } = await renderQuote();
+    const getRow = (connection) => connection.getFirstAsync('SELECT id, termsJson FROM quotes');
+    const { id } = await database.runQuery(getRow);
+    await act(() => database.runTransaction(updateQuote, id, { termsJson: '{"notes' }));
+
+    await fillField('Labour', '300');
+
+    expect(screen.getByText(/terms could not be read/)).toBeOnTheScreen();
+    expect(await database.runQuery(getRow)).toMatchObject({ termsJson: '{"notes' });
+  });
+});
+
+describe('terms', () => {
+  test('start from the defaults in Settings', async () => {
+    const defaultTerms = { paymentTerms: '50% deposit', validityDays: 15 };
+
+    await renderQuote({ settings: { ...FULL_PRICE_LIST, defaultTerms } });
+
+    expect(screen.getByText('Valid for 15 days · 50% deposit')).toBeOnTheScreen();
+  });
+
+  test('appear in the preview as edited', async () => {
+    await renderQuote();
+    await pressButton('Terms');
+    await fillField('Validity', '30');
+    await fillField('Notes', 'Installation included');
+    await pressButton('Save');
+
+    const preview = await openPreview();
+
+    expect(preview.getByText('30 days, until 02/10/2027')).toBeOnTheScreen();
+    expect(preview.getByText('Installation included')).toBeOnTheScreen();
+  });
+
+  test('hold a picked delivery date', async () => {
+    await renderQuote();
+    await pressButton('Terms');
+
+    await pickDay('Delivery date', '2027-03-01');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Delivery on 03\/01\/2027/)).toBeOnTheScreen();
+  });
+
+  test('refuse a delivery before the start', async () => {
+    await renderQuote();
+    await pressButton('Terms');
+
+    await pickDay('Start date', '2027-03-02');
+    await pickDay('Delivery date', '2027-03-01');
+    await pressButton('Save');
+
+    expect(screen.getByText('Delivery cannot be before the start.')).toBeOnTheScreen();
+  });
+});

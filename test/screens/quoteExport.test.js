@@ -1,0 +1,233 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
+import { createFakeKeyValueStore } from '../../dev/fakes/createFakeKeyValueStore';
+import { saveWorkshop } from '../../features/settings/services/saveWorkshop';
+import { updateClient } from '../../repositories/clients';
+import { getProject } from '../../repositories/projects';
+import { UserError } from '../../utils/UserError';
+import { PICKED_IMAGE_URI } from '../support/createTestServices';
+import { openProject, restartApp } from '../support/renderApp';
+import { exportWithoutSending, findAmount, renderQuote } from '../support/renderQuote';
+import { seedSettings } from '../support/seedQuoteRecords';
+import { fillField, pressButton } from '../support/userActions';
+
+const DISK_FULL_ERROR = new UserError('common.errors.diskFull');
+const RAISED_PRICES = { sheetPrices: [{ thicknessMm: 15, finish: 'white', priceCents: 30000 }] };
+
+function listPaths(files) {
+  return [...files.urisByPath.keys()];
+}
+
+function runSql(database, sql) {
+  return act(() => database.runTransaction((connection) => connection.execAsync(sql)));
+}
+
+async function selectStatus(name) {
+  await pressButton('Status');
+  await pressButton(name);
+}
+
+describe('export', () => {
+  test('moves the project to quoted', async () => {
+    const { database, project } = await renderQuote();
+
+    await pressButton('Export PDF');
+
+    expect(await database.runQuery(getProject, project.id)).toMatchObject({ status: 'quoted' });
+  });
+
+  test('offers to mark the quote as sent', async () => {
+    await renderQuote();
+
+    await pressButton('Export PDF');
+    await pressButton('Mark as sent');
+
+    expect(await screen.findByText('Kitchen · Sent')).toBeOnTheScreen();
+  });
+
+  test('runs once on a double tap', async () => {
+    const { printing, sharing } = await renderQuote();
+    const button = await screen.findByRole('button', { name: 'Export PDF', disabled: false });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await screen.findByText('Did you send it?');
+
+    expect(printing.printedDocuments).toHaveLength(1);
+    expect(sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test.each([
+    ['printing', 'printPdf'],
+    ['files', 'importFile'],
+    ['database', 'runTransaction'],
+  ])('leaves the draft as it was when %s.%s fails', async (serviceName, methodName) => {
+    const services = await renderQuote();
+    const expectedPaths = listPaths(services.files);
+    jest.spyOn(services[serviceName], methodName).mockRejectedValueOnce(DISK_FULL_ERROR);
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByText('Kitchen · Draft')).toBeOnTheScreen();
+    expect(listPaths(services.files)).toEqual(expectedPaths);
+  });
+});
+
+describe('without a subscription', () => {
+  test('opens the paywall instead of creating a PDF', async () => {
+    const { printing } = await renderQuote({ billing: createFakeBilling({ active: false }) });
+
+    await pressButton('Export PDF');
+
+    expect(await screen.findByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
+    expect(printing.printedDocuments).toEqual([]);
+  });
+
+  test('resumes the export after a purchase', async () => {
+    const { sharing } = await renderQuote({ billing: createFakeBilling({ active: false }) });
+    await pressButton('Export PDF');
+
+    await pressButton('Start free trial');
+    await screen.findByText('Did you send it?');
+
+    expect(sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('shares a PDF that already exists', async () => {
+    const services = await renderQuote();
+    await exportWithoutSending();
+    await restartApp({
+      ...services,
+      billing: createFakeBilling({ active: false }),
+      secureStore: createFakeKeyValueStore(),
+    });
+    await openProject();
+    await pressButton('Quote');
+
+    await pressButton('Share PDF');
+
+    expect(services.sharing.sharedFiles).toHaveLength(2);
+    expect(services.printing.printedDocuments).toHaveLength(1);
+  });
+});
+
+describe('a frozen quote', () => {
+  test('keeps its total and currency after the prices change', async () => {
+    const { database } = await renderQuote();
+    await selectStatus('Sent');
+
+    await act(() => seedSettings(database, { ...RAISED_PRICES, currency: 'USD' }));
+
+    expect(await findAmount('Total', '200.00')).toBeOnTheScreen();
+  });
+
+  test('prints the same document after the prices, design, client and logo change', async () => {
+    const services = await renderQuote();
+    const { database, files, printing, project } = services;
+    await exportWithoutSending();
+    await files.deleteFile(listPaths(files).find((path) => path.endsWith('.pdf')));
+
+    await act(() => seedSettings(database, RAISED_PRICES));
+    await runSql(database, 'DELETE FROM modules');
+    await act(() => database.runTransaction(updateClient, { id: project.clientId, name: 'Other' }));
+    await act(() => saveWorkshop(services, { logo: null, workshopName: 'Other' }));
+    await pressButton('Export PDF');
+
+    const [firstHtml, secondHtml] = printing.printedDocuments;
+    expect(secondHtml).toBe(firstHtml);
+    expect(secondHtml).toContain(PICKED_IMAGE_URI);
+  });
+
+  test('moves the project to approved when it is accepted', async () => {
+    const { database, project } = await renderQuote();
+    await exportWithoutSending();
+
+    await selectStatus('Accepted');
+
+    expect(await database.runQuery(getProject, project.id)).toMatchObject({ status: 'approved' });
+  });
+
+  test('is revised as a new draft with its labour and the current prices', async () => {
+    const { database } = await renderQuote();
+    await fillField('Labour', '50');
+    await exportWithoutSending();
+    await act(() => seedSettings(database, RAISED_PRICES));
+
+    await pressButton('Revise');
+
+    expect(await screen.findByRole('heading', { name: 'Quote 2' })).toBeOnTheScreen();
+    expect(await findAmount('Total', '350.00')).toBeOnTheScreen();
+  });
+
+  test('still shows its total and shares its PDF when its snapshot is invalid', async () => {
+    const { database, sharing } = await renderQuote();
+    await exportWithoutSending();
+
+    await runSql(database, `UPDATE quotes SET snapshotJson = '{"currency'`);
+    await screen.findByText(/details of this quote could not be read/);
+    expect(await findAmount('Total', '200.00')).toBeOnTheScreen();
+    await pressButton('Share PDF');
+
+    expect(sharing.sharedFiles).toHaveLength(2);
+  });
+
+  test('is deleted with its PDF and its copy of the logo', async () => {
+    const { files } = await renderQuote();
+    const expectedPaths = listPaths(files);
+    await exportWithoutSending();
+
+    await pressButton('Delete quote');
+    await pressButton('Delete');
+
+    expect(listPaths(files)).toEqual(expectedPaths);
+  });
+});
+
+describe('saved quotes', () => {
+  async function renderSentQuoteAndRevision() {
+    await renderQuote();
+    await selectStatus('Sent');
+    await pressButton('Revise');
+    await fillField('Labour', '50');
+    await pressButton('Saved quotes');
+  }
+
+  test('lists the number, date, status and total of each quote, newest first', async () => {
+    await renderSentQuoteAndRevision();
+
+    const [draftRow, sentRow] = await screen.findAllByRole('button', { name: /^Quote \d/ });
+
+    expect(draftRow).toHaveTextContent(/Quote 2.*01\/11\/2027.*Draft.*R\$250\.00/);
+    expect(sentRow).toHaveTextContent(/Quote 1.*01\/11\/2027.*Sent.*R\$200\.00/);
+  });
+
+  test('opens an earlier quote', async () => {
+    await renderSentQuoteAndRevision();
+
+    await pressButton('Quote 1');
+
+    expect(await screen.findByText('Kitchen · Sent')).toBeOnTheScreen();
+  });
+
+  test('never reuses the number of a deleted quote', async () => {
+    await renderQuote();
+    await pressButton('Delete quote');
+    await pressButton('Delete');
+
+    await pressButton('Quote');
+
+    expect(await screen.findByRole('heading', { name: 'Quote 2' })).toBeOnTheScreen();
+  });
+
+  test('shows the newest quote on the project screen', async () => {
+    await renderQuote();
+    await selectStatus('Sent');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('No. 1 · Sent')).toBeOnTheScreen();
+  });
+});

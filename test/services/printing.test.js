@@ -1,0 +1,39 @@
+import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+import { printPdf } from '../../services/printing';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+
+const HTML = '<!DOCTYPE html><html><head></head><body>Quote</body></html>';
+
+beforeEach(() => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 });
+});
+
+test('resolves to the URI of the PDF', async () => {
+  expect(await printPdf(HTML)).toBe('file:///cache/Print/1.pdf');
+});
+
+test('prints on A4 instead of the default US Letter', async () => {
+  await printPdf(HTML);
+
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
+});
+
+test('sets the margins only through the mechanism of the platform', async () => {
+  const expectedMargins = Platform.select({
+    ios: { margins: { top: 36, right: 36, bottom: 36, left: 36 }, hasPageRule: false },
+    android: { margins: undefined, hasPageRule: true },
+  });
+
+  await printPdf(HTML);
+
+  const [{ html, margins }] = printToFileAsync.mock.lastCall;
+  expect({ margins, hasPageRule: /@page {.*margin: 36pt/.test(html) }).toEqual(expectedMargins);
+});
+
+test('rejects when the PDF cannot be written', async () => {
+  printToFileAsync.mockRejectedValue(new Error('Could not write the PDF'));
+
+  await expect(printPdf(HTML)).rejects.toThrow('Could not write the PDF');
+});

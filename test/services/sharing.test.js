@@ -1,0 +1,58 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { shareFile } from '../../services/sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const PDF_OPTIONS = { fileName: 'Quote-1.pdf', mimeType: 'application/pdf' };
+
+function writeStoredFile(content) {
+  const file = new File(Paths.document, `${content}.pdf`);
+  file.write(content);
+  return file;
+}
+
+function getSharedFile() {
+  return new File(shareAsync.mock.lastCall[0]);
+}
+
+beforeEach(() => {
+  shareAsync.mockResolvedValue();
+});
+
+test('shares a copy under the name that the recipient sees', async () => {
+  await shareFile({ uri: writeStoredFile('first').uri, ...PDF_OPTIONS });
+
+  expect(getSharedFile().uri).toMatch(/^file:\/\/.*\/Quote-1\.pdf$/);
+  expect(await getSharedFile().text()).toBe('first');
+});
+
+test('passes the MIME type to the share sheet', async () => {
+  await shareFile({ uri: writeStoredFile('first').uri, ...PDF_OPTIONS });
+
+  expect(shareAsync.mock.lastCall[1]).toMatchObject({ mimeType: 'application/pdf' });
+});
+
+test('keeps the stored file', async () => {
+  const storedFile = writeStoredFile('first');
+
+  await shareFile({ uri: storedFile.uri, ...PDF_OPTIONS });
+
+  expect(storedFile.exists).toBe(true);
+});
+
+test('replaces an earlier copy of the same name', async () => {
+  await shareFile({ uri: writeStoredFile('first').uri, ...PDF_OPTIONS });
+
+  await shareFile({ uri: writeStoredFile('second').uri, ...PDF_OPTIONS });
+
+  expect(await getSharedFile().text()).toBe('second');
+});
+
+test('rejects when the share sheet cannot open', async () => {
+  shareAsync.mockRejectedValue(new Error('Another share request is being processed now'));
+
+  const sharing = shareFile({ uri: writeStoredFile('first').uri, ...PDF_OPTIONS });
+
+  await expect(sharing).rejects.toThrow('Another share request');
+});
