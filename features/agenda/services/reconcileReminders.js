@@ -29,9 +29,11 @@ function getState(notifications) {
 
 // A due reminder is kept until its appointment starts: Android delivers an inexact alarm late.
 async function cancelObsoleteReminders({ database, notifications }, appointments, cutoff) {
+  const scheduledIds = await notifications.listScheduledIds();
+  const extraIds = difference(scheduledIds, appointments.map(buildNotificationId));
+  if (extraIds.length === 0) return;
   const dueAppointments = await database.runQuery(listAppointmentsWithDueReminder, cutoff);
-  const validIds = [...appointments, ...dueAppointments].map(buildNotificationId);
-  for (const notificationId of difference(await notifications.listScheduledIds(), validIds)) {
+  for (const notificationId of difference(extraIds, dueAppointments.map(buildNotificationId))) {
     await notifications.cancelReminder(notificationId);
   }
 }
