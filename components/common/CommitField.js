@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
+import useReportedValue from '../../hooks/useReportedValue';
 import { getErrorMessage, UserError } from '../../utils/UserError';
 import TextField from './TextField';
 
@@ -10,9 +11,17 @@ import TextField from './TextField';
  * text stays, with the message. Set its key to the id of the record that it edits.
  *
  * A tap on a button does not end editing, so a button that needs the value first awaits
- * commitRef.current.commitDraft(), which resolves to false if the text was refused.
+ * commitRef.current.commitDraft(), which resolves to false if the text was refused. With
+ * onErrorChange, the parent shows the message instead of the field.
  */
-export default function CommitField({ storedText, schema, commitRef, onCommit, ...props }) {
+export default function CommitField({
+  storedText,
+  schema,
+  commitRef,
+  onCommit,
+  onErrorChange,
+  ...props
+}) {
   const { t } = useTranslation();
   const { showError } = useToast();
   const [draft, setDraft] = useState(null);
@@ -39,6 +48,7 @@ export default function CommitField({ storedText, schema, commitRef, onCommit, .
     }
   }
 
+  useReportedValue(draft?.error, onErrorChange);
   useImperativeHandle(commitRef, () => ({ commitDraft }));
 
   // A focused TextInput sends no blur event when it unmounts.
@@ -65,6 +75,7 @@ export default function CommitField({ storedText, schema, commitRef, onCommit, .
     <TextField
       value={draft?.text ?? storedText}
       error={draft?.error}
+      isErrorHidden={Boolean(onErrorChange)}
       onChangeText={(text) => setDraft({ storedText, text, isUnsubmitted: true })}
       onBlur={commitDraft}
       {...props}

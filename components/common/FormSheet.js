@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import useReportedValue from '../../hooks/useReportedValue';
 import BottomSheet from './BottomSheet';
 import DiscardSheet from './DiscardSheet';
 import FormBody from './FormBody';
@@ -10,11 +11,13 @@ export default function FormSheet({
   submitLabel,
   onSubmit,
   onClose,
+  onDirtyChange,
   children,
   ...sheetProps
 }) {
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useReportedValue(isDirty, onDirtyChange);
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
 
   if (isConfirmingDiscard)

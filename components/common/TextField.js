@@ -23,6 +23,7 @@ export default function TextField({
   trailing,
   hint,
   error,
+  isErrorHidden = false,
   style,
   inputStyle,
   onFocus,
@@ -67,7 +68,7 @@ export default function TextField({
         )}
         {trailing}
       </View>
-      {Boolean(error) && (
+      {Boolean(error) && !isErrorHidden && (
         <AppText role="alert" variant="caption" color={COLORS.danger}>
           {error}
         </AppText>

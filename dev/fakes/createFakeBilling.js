@@ -1,11 +1,12 @@
 import { addMonths } from 'date-fns/addMonths';
+import { createEmitter } from '../../utils/createEmitter';
 
 const PURCHASE_OUTCOMES = ['purchased', 'cancelled', 'pending', 'failed'];
 const HANG_DURATION_MS = 60000;
 
 /** An in-memory store. purchase() waits purchaseDelayMs and then ends with purchaseOutcome. */
 export function createFakeBilling({ active = true, ...initialState } = {}) {
-  const listeners = new Set();
+  const updates = createEmitter();
   const state = {
     active,
     trialUsed: active,
@@ -18,7 +19,7 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
 
   function setState(changes, { isSilent = false } = {}) {
     Object.assign(state, changes);
-    if (!isSilent) listeners.forEach((listener) => listener());
+    if (!isSilent) updates.emit();
   }
 
   async function sendAnswer(answer) {
@@ -58,10 +59,7 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
     purchase,
     getPriceText: () => sendAnswer('R$ 49,90'),
     isTrialEligible: () => sendAnswer(!state.trialUsed),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: updates.subscribe,
     setState,
     menuItems: [
       createMenuItem('subscription active', { active: true, trialUsed: true, isRevoked: false }),

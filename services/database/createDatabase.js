@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { createEmitter } from '../../utils/createEmitter';
 import { migrateDatabase } from './migrateDatabase';
 import { runInTransaction } from './runInTransaction';
 
@@ -8,7 +9,7 @@ import { runInTransaction } from './runInTransaction';
  */
 export function createDatabase(createConnection) {
   const mutex = new Mutex();
-  const commitListeners = new Set();
+  const commits = createEmitter();
   let connection = null;
 
   return {
@@ -38,14 +39,11 @@ export function createDatabase(createConnection) {
       const result = await mutex.runExclusive(() =>
         runInTransaction(connection, () => task(connection, ...parameters)),
       );
-      commitListeners.forEach((listener) => listener());
+      commits.emit();
       return result;
     },
 
     /** Calls listener after each commit. Returns the function that unsubscribes it. */
-    subscribe(listener) {
-      commitListeners.add(listener);
-      return () => commitListeners.delete(listener);
-    },
+    subscribe: commits.subscribe,
   };
 }
