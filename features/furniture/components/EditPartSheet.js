@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/common/Banner';
+import BottomSheet from '../../../components/common/BottomSheet';
+import ScrollBody from '../../../components/common/ScrollBody';
 import { getModuleName, getPartTitle } from '../../../lib/furniture/labels';
-import DamagedModuleSheet from './DamagedModuleSheet';
 import EditPartForm from './EditPartForm';
 
 /** Docked, so that the view above stays usable. onSave receives [module], and may throw a UserError. */
@@ -16,7 +18,15 @@ export default function EditPartSheet({ module, partKey, onSave, onClose }) {
     subtitle: getModuleName(t, module),
     onClose,
   };
-  if (module.damagedColumns) return <DamagedModuleSheet {...sheetProps} />;
+  if (module.damagedColumns) {
+    return (
+      <BottomSheet {...sheetProps}>
+        <ScrollBody>
+          <Banner tone="error" message={t('furniture.errors.damaged')} />
+        </ScrollBody>
+      </BottomSheet>
+    );
+  }
   return (
     <EditPartForm
       key={`${module.id}/${partKey}`}

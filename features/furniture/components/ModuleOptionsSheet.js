@@ -9,7 +9,6 @@ import { getModuleName } from '../../../lib/furniture/labels';
 import useOptionsForm from '../hooks/useOptionsForm';
 import AppearanceFields from './AppearanceFields';
 import CarcassFields from './CarcassFields';
-import DamagedModuleSheet from './DamagedModuleSheet';
 import LayoutFields from './LayoutFields';
 
 /** modules is the whole design. onSave receives the changed modules, and may throw a UserError. */
@@ -19,11 +18,6 @@ export default function ModuleOptionsSheet({ module, modules, onSave, onClose })
   const [tab, setTab] = useState('layout');
   const tabNames =
     module.kind === 'panel' ? ['layout', 'materials'] : ['layout', 'carcass', 'materials'];
-  const sheetProps = {
-    title: t('furniture.optionsTitle'),
-    subtitle: getModuleName(t, module),
-    onClose,
-  };
 
   // A field's error must stay in view, so a tab with an invalid field cannot be left.
   async function changeTab(nextTab) {
@@ -36,9 +30,15 @@ export default function ModuleOptionsSheet({ module, modules, onSave, onClose })
     onClose();
   }
 
-  if (module.damagedColumns) return <DamagedModuleSheet {...sheetProps} />;
   return (
-    <FormSheet isTall form={form} onSubmit={saveOptions} {...sheetProps}>
+    <FormSheet
+      isTall
+      title={t('furniture.optionsTitle')}
+      subtitle={getModuleName(t, module)}
+      form={form}
+      onSubmit={saveOptions}
+      onClose={onClose}
+    >
       <View style={styles.tabs}>
         <TextTabs
           tabs={tabNames.map((value) => ({ value, label: t(`furniture.tabs.${value}`) }))}

@@ -52,7 +52,7 @@ export default function PartListSheet({ module, onSelectPart, onSave, onClose })
         <Button
           icon="add"
           label={t('furniture.part.add')}
-          disabled={Boolean(module.damagedColumns)}
+
           onPress={() => setIsAddingPart(true)}
         />
       </ActionBar>

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { findPart, listRoleParts } from '../lib/furniture/support/inspectParts';
+import { openModuleTool } from '../support/furnitureActions';
+import { buildTestModule } from '../support/seedRecords';
+import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
+
+function openOptions(moduleName, modules, room) {
+  return openModuleTool({ modules, room, moduleName, toolLabel: 'Options' });
+}
+
+test.each([
+  ['This module', ['Freijó', null, null]],
+  ['Lower and tall', ['Freijó', 'Freijó', null]],
+  ['All modules', ['Freijó', 'Freijó', 'Freijó']],
+])('a decor applied to "%s" gives two bases and a wall %j', async (scopeLabel, expectedDecors) => {
+  const { readStoredModules } = await openOptions('1 Base', [
+    buildTestModule('base'),
+    buildTestModule('base', { number: 2, xMm: 600 }),
+    buildTestModule('wall', { number: 3 }),
+  ]);
+
+  await pressTab('Materials');
+  await pressControl('radio', scopeLabel);
+  await fillField('Front decor', ' Freijó ');
+  await pressButton('Save');
+
+  const modules = await readStoredModules();
+  expect(modules.map((module) => findPart(module, 'door1').decorName)).toEqual(expectedDecors);
+});
+
+test('a wardrobe bay is edited on its own', async () => {
+  const { readStoredModules } = await openOptions('1 Wardrobe', [
+    buildTestModule('wardrobe', { xMm: 18 }),
+  ]);
+
+  await pressControl('radio', 'Bay 2');
+  await pressButton('Shoe shelves: one more');
+  await pressButton('Save');
+
+  const [wardrobe] = await readStoredModules();
+  expect(listRoleParts(wardrobe, 'shoeShelf')).toMatchObject([{ key: 'bay2.shoeShelf1' }]);
+});
+
+test('options that need a wider module name the minimum and keep the sheet open', async () => {
+  await openOptions('1 Base', [buildTestModule('base')]);
+
+  await pressControl('radio', 'Blind corner');
+  await pressButton('Save');
+
+  expect(screen.getByText('With these options the minimum width is 753 mm.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Blind corner' })).toBeChecked();
+});
+
+test('a cover that the room has no space for is not stored', async () => {
+  const room = { widthMm: 600, depthMm: 2000, heightMm: 2600 };
+  const { readStoredModules } = await openOptions('1 Base', [buildTestModule('base')], room);
+
+  await pressTab('Carcass');
+  await pressControl('checkbox', 'Left cover');
+  await pressButton('Save');
+
+  expect(screen.getByRole('checkbox', { name: 'Left cover' })).toBeChecked();
+  expect(await readStoredModules()).toMatchObject([{ leftCover: false }]);
+});
+
+test('a tab with an invalid field cannot be left', async () => {
+  await openOptions('1 Spice rack', [buildTestModule('spiceRack')]);
+
+  await fillField('Rail clearance', '101');
+  await pressTab('Materials');
+
+  expect(screen.getByText('The maximum is 100 mm.')).toBeOnTheScreen();
+});
+
+test('a stored null rail clearance shows as 0', async () => {
+  await openOptions('1 Spice rack', [buildTestModule('spiceRack', { railClearanceMm: null })]);
+
+  expect(screen.getByLabelText('Rail clearance')).toHaveDisplayValue('0');
+});

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { getSettings } from '../../repositories/settings';
+import { findPart } from '../lib/furniture/support/inspectParts';
+import { openModuleTool } from '../support/furnitureActions';
+import { buildTestModule } from '../support/seedRecords';
+import { fillField, pressButton, pressControl } from '../support/userActions';
+
+async function openBaseParts(partOverrides = {}) {
+  const { services, readStoredModules } = await openModuleTool({
+    modules: [buildTestModule('base', { partOverrides })],
+    moduleName: '1 Base',
+    toolLabel: 'Parts',
+  });
+  return { services, readStoredPart: async (key) => findPart((await readStoredModules())[0], key) };
+}
+
+test("stores a shelf's height, finish, decor and banding", async () => {
+  const { readStoredPart } = await openBaseParts();
+
+  await pressButton(/^Shelf 1/);
+  await fillField('Mounting height', '25 cm');
+  await pressControl('radio', 'Woodgrain');
+  await fillField('Decor name', 'Freijó');
+  await pressControl('checkbox', 'Back');
+  await pressButton('Save');
+
+  expect(await readStoredPart('shelf1')).toMatchObject({
+    yMm: 250,
+    finish: 'woodgrain',
+    decorName: 'Freijó',
+    grainLocked: true,
+    bandEdges: { top: true, right: false, bottom: true, left: false },
+  });
+});
+
+test('warns about a collision while a size is typed', async () => {
+  await openBaseParts();
+
+  await pressButton(/^Shelf 1/);
+  await fillField('Width', '580');
+
+  expect(screen.getByText('This part runs into another: Right side.')).toBeOnTheScreen();
+});
+
+test('adds a typed thickness to the standard list', async () => {
+  const { services } = await openBaseParts();
+
+  await pressButton(/^Left side/);
+  await fillField('Thickness', '9');
+  await pressButton('Make standard');
+
+  expect((await services.database.runQuery(getSettings)).standardThicknesses).toEqual([9, 15, 18]);
+});
+
+test('an undo updates the open sheet and keeps the typed text', async () => {
+  await openBaseParts();
+  await pressButton(/^Shelf 1/);
+  await fillField('Width', '500');
+  await pressButton('Save');
+  await pressButton('Parts');
+  await pressButton(/^Shelf 1/);
+  await fillField('Thickness', '18');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('569');
+  expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('18');
+});
+
+test('marks an edited part in the list', async () => {
+  await openBaseParts({ shelf1: { heightMm: 300 } });
+
+  expect(screen.getByRole('button', { name: /Edited/ })).toHaveTextContent(/^Shelf 1/);
+});
+
+test('resets an edited part', async () => {
+  const { readStoredPart } = await openBaseParts({ shelf1: { heightMm: 300 } });
+
+  await pressButton(/^Shelf 1/);
+  await pressButton('Reset part');
+
+  expect(await readStoredPart('shelf1')).toMatchObject({ heightMm: 509 });
+});
+
+test('removes a part', async () => {
+  const { readStoredPart } = await openBaseParts();
+
+  await pressButton(/^Foot 1/);
+  await pressButton('Remove part');
+
+  expect(await readStoredPart('foot1')).toBeUndefined();
+});
+
+test('restores a removed part', async () => {
+  const { readStoredPart } = await openBaseParts({ back: { isRemoved: true } });
+
+  await pressButton(/Restore/);
+
+  expect(await readStoredPart('back')).toMatchObject({ widthMm: 584 });
+});
+
+test('adds a named custom part', async () => {
+  await openBaseParts();
+
+  await pressButton('Add part');
+  await fillField('Name', 'Worktop');
+  await fillField('Width', '2 m');
+  await fillField('Height', '600');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: /^Worktop/ })).toHaveTextContent(/2000 × 600 × 15/);
+});
