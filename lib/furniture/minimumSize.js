@@ -6,7 +6,7 @@ export const SIZE_FIELDS = ['widthMm', 'heightMm', 'depthMm'];
 const LARGEST_SIZE = { widthMm: MAX_LENGTH_MM, heightMm: MAX_LENGTH_MM, depthMm: MAX_LENGTH_MM };
 
 /** Returns the smallest value of field at which module, which must be buildable, still builds. */
-function findMinimumMm(module, field) {
+export function findMinimumMm(module, field) {
   let refusedMm = 0;
   let acceptedMm = module[field];
   while (acceptedMm - refusedMm > 1) {

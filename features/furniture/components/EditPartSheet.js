@@ -6,7 +6,7 @@ import { getModuleName, getPartTitle } from '../../../lib/furniture/labels';
 import EditPartForm from './EditPartForm';
 
 /** Docked, so that the view above stays usable. onSave receives [module], and may throw a UserError. */
-export default function EditPartSheet({ module, partKey, onSave, onClose }) {
+export default function EditPartSheet({ module, partKey, onSave, onDirtyChange, onClose }) {
   const { t } = useTranslation();
   const part = module.parts.find(({ key }) => key === partKey);
   // An undo can remove the part while its sheet is open.
@@ -33,6 +33,7 @@ export default function EditPartSheet({ module, partKey, onSave, onClose }) {
       module={module}
       part={part}
       onSave={onSave}
+      onDirtyChange={onDirtyChange}
       {...sheetProps}
     />
   );

@@ -12,13 +12,23 @@ export function listSlidingDoorCounts(bayCount) {
   return bayCount === 1 ? [2] : range(2, bayCount + 1).filter((count) => bayCount % count === 0);
 }
 
-/** Returns front-mounted doors that alternate between two lanes. Each opens over its neighbour. */
+/** A door opens over its neighbour, or until it meets the next door of its own lane. */
+function getTravelMm(positionsMm, index, doorWidthMm) {
+  const direction = index === positionsMm.length - 1 ? -1 : 1;
+  const getDistanceMm = (stepCount) =>
+    Math.abs((positionsMm[index + direction * stepCount] ?? Infinity) - positionsMm[index]);
+  return direction * Math.min(getDistanceMm(1), getDistanceMm(2) - doorWidthMm);
+}
+
+/** Returns front-mounted doors that alternate between two lanes. */
 export function buildSlidingDoors(module, bayCount) {
   const { widthMm, depthMm, constructionOptions: options } = module;
   const doorCounts = listSlidingDoorCounts(bayCount);
   const doorCount = doorCounts.includes(options.doorCount) ? options.doorCount : doorCounts.at(-1);
   const doorWidthMm = Math.ceil((widthMm + (doorCount - 1) * OVERLAP_MM) / doorCount);
-  const getMinX = (index) => Math.round((index * (widthMm - doorWidthMm)) / (doorCount - 1));
+  const positionsMm = range(doorCount).map((index) =>
+    Math.round((index * (widthMm - doorWidthMm)) / (doorCount - 1)),
+  );
   const { minY, maxY } = subtractDoorGap(module, getWholeFace(module));
 
   const keys = range(doorCount).map((index) => `slidingDoor${index + 1}`);
@@ -27,7 +37,7 @@ export function buildSlidingDoors(module, bayCount) {
 
   return keys.map((key, index) => {
     const isLast = index === doorCount - 1;
-    const minX = getMinX(index);
+    const minX = positionsMm[index];
     const minZ = depthMm + CARCASS_CLEARANCE_MM + (index % 2) * (innerLaneMm + LANE_CLEARANCE_MM);
     const handle = getHandleFields(options.handleStyle, isLast ? 'right' : 'left');
     const tracks = index === 0 ? [{ type: 'slidingTrack', lengthMm: widthMm, qty: 2 }] : [];
@@ -39,11 +49,7 @@ export function buildSlidingDoors(module, bayCount) {
       box: { minX, maxX: minX + doorWidthMm, minY, maxY, minZ, maxZ: minZ + thicknessesMm[index] },
       bandedEdges: EDGES,
       groupKey: key,
-      motion: {
-        type: 'slide',
-        axis: 'x',
-        travelMm: getMinX(isLast ? index - 1 : index + 1) - minX,
-      },
+      motion: { type: 'slide', axis: 'x', travelMm: getTravelMm(positionsMm, index, doorWidthMm) },
       grooveEdge: handle.grooveEdge,
       hardwareItems: [{ type: 'slidingKit', qty: 1 }, ...tracks, ...handle.hardwareItems],
     };

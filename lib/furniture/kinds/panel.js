@@ -10,19 +10,22 @@ import {
 import { EDGES } from '../partGeometry';
 
 const MAX_BATTEN_PITCH_MM = 600;
+const BATTEN_INSET_MM = 30;
 const MIN_PANEL_MM = 50;
 const BOARD = { plane: 'front', material: 'front' };
 
-/** The battens lie behind the board, at negative z. */
+/** The battens lie behind the board, at negative z, and are set in so that their bare edges do not show. */
 function buildBattens(module, boardBox) {
-  const topMinY = module.heightMm - STRIP_WIDTH_MM;
-  requireSpace(topMinY, STRIP_WIDTH_MM);
-  const gapCount = Math.ceil(topMinY / MAX_BATTEN_PITCH_MM);
+  const lengthMm = module.widthMm - 2 * BATTEN_INSET_MM;
+  const totalPitchMm = module.heightMm - 2 * BATTEN_INSET_MM - STRIP_WIDTH_MM;
+  requireSpace(Math.min(lengthMm, totalPitchMm), STRIP_WIDTH_MM);
+  const span = centerSpan(boardBox, lengthMm);
+  const gapCount = Math.ceil(totalPitchMm / MAX_BATTEN_PITCH_MM);
   return range(gapCount + 1).map((index) => {
     const key = `batten${index + 1}`;
-    const minY = topMinY - Math.round((index * topMinY) / gapCount);
+    const minY = BATTEN_INSET_MM + Math.round(((gapCount - index) * totalPitchMm) / gapCount);
     const minZ = -getThicknessMm(module, key);
-    const box = { ...boardBox, minY, maxY: minY + STRIP_WIDTH_MM, minZ, maxZ: 0 };
+    const box = { ...span, minY, maxY: minY + STRIP_WIDTH_MM, minZ, maxZ: 0 };
     return { key, role: 'batten', plane: 'front', grainAxis: 'width', box };
   });
 }

@@ -45,10 +45,11 @@ function buildSlidingFronts(module, bays) {
   const doors = buildSlidingDoors(module, bays.length);
   const openDoorsByBay = bays.map((_, bayIndex) => {
     const doorIndex = Math.floor((bayIndex * doors.length) / bays.length);
-    return {
-      left: doors[doorIndex - 1]?.box.maxX ?? 0,
-      right: doors[doorIndex + 1]?.box.minX ?? module.widthMm,
-    };
+    const { box, motion } = doors[doorIndex];
+    const previousMaxX = doors[doorIndex - 1]?.box.maxX ?? 0;
+    return motion.travelMm > 0
+      ? { left: previousMaxX, right: box.minX + motion.travelMm }
+      : { left: box.maxX + motion.travelMm, right: module.widthMm };
   });
   return { doors, openDoorsByBay };
 }

@@ -22,7 +22,7 @@ test.each([
 
 test('battens are at most 600 mm apart', () => {
   expect(listRoleParts(buildTestModule('panel'), 'batten').map((batten) => batten.yMm)).toEqual([
-    1320, 880, 440, 0,
+    1290, 870, 450, 30,
   ]);
 });
 

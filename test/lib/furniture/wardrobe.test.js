@@ -44,6 +44,12 @@ describe('a 2694 mm sliding wardrobe', () => {
     ]);
   });
 
+  test('stops each outer door where it meets the other door of its lane', () => {
+    expect(listRoleParts(wardrobe, 'door').map((door) => door.motion.travelMm)).toEqual([
+      858, 888, -858,
+    ]);
+  });
+
   test('has one back for each bay, joined behind the dividers', () => {
     expect(listSizes(wardrobe, 'back')).toEqual([
       [893, 2384],
