@@ -14,9 +14,7 @@ export default function Tile({ icon, title, subtitle, onPress }) {
     >
       <Icon name={icon} size={22} color={COLORS.selection} />
       <View style={styles.titles}>
-        <AppText weight="medium" numberOfLines={1} adjustsFontSizeToFit>
-          {title}
-        </AppText>
+        <AppText weight="medium">{title}</AppText>
         <AppText variant="secondary">{subtitle}</AppText>
       </View>
     </Touchable>

@@ -42,6 +42,8 @@ export async function dragTouches(page, paths, { stepCount = 12 } = {}) {
       touchPoints,
     });
   }
+  // Lifting a moving finger starts a fling, and Chromium drops the tap that interrupts one.
+  await page.waitForTimeout(150);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
