@@ -1,57 +1,69 @@
-import sortBy from 'lodash/sortBy';
+import { packFirstFitDecreasing } from './firstFitDecreasing';
+import { listPlacedPieces } from './patterns';
+import { buildProblem } from './problem';
+import { createRandom } from './random';
+import { getInsertionBudget, runRuinAndRecreate } from './ruinAndRecreate';
+import { createScheduler } from './scheduler';
+import { validateJob } from './validateJob';
+import { getPassCount, runValueCorrection } from './valueCorrection';
 
-function listOrientations({ lengthMm, widthMm, grainLocked }, sheet) {
-  const orientations = [{ lengthMm, widthMm }];
-  if (!grainLocked) orientations.push({ lengthMm: widthMm, widthMm: lengthMm });
-  return sortBy(orientations, 'widthMm').filter(
-    (size) => size.lengthMm <= sheet.lengthMm && size.widthMm <= sheet.widthMm,
-  );
+export { MAX_PART_COUNT } from './validateJob';
+
+const DEFAULT_SEED = 1;
+
+/** Resolves to the patterns of the layout with the fewest sheets that the search finds. */
+async function searchPatterns(problem, random, scheduler) {
+  const patterns = await scheduler.runTask(runValueCorrection(problem, random), {
+    totalWork: getPassCount(problem) * problem.partCount,
+    endProgress: 0.7,
+  });
+  return scheduler.runTask(runRuinAndRecreate(problem, patterns, random), {
+    totalWork: getInsertionBudget(problem),
+    endProgress: 0.98,
+  });
 }
 
-/** Puts the piece in the first strip of layout that has room, or in a new strip. */
-function insertPiece(layout, { partIndex, orientations }, { sheet, kerfMm }) {
-  for (const size of orientations) {
-    let strip = layout.strips.find(
-      ({ widthMm, nextXMm }) =>
-        size.widthMm <= widthMm && nextXMm + size.lengthMm <= sheet.lengthMm,
-    );
-    if (!strip && layout.nextYMm + size.widthMm <= sheet.widthMm) {
-      strip = { yMm: layout.nextYMm, widthMm: size.widthMm, nextXMm: 0 };
-      layout.strips.push(strip);
-      layout.nextYMm += size.widthMm + kerfMm;
-    }
-    if (strip) {
-      layout.placements.push({ partIndex, xMm: strip.nextXMm, yMm: strip.yMm, ...size });
-      strip.nextXMm += size.lengthMm + kerfMm;
-      return true;
-    }
+/** Converts placed pieces to placements: assigns each a partIndex and subtracts the kerf. */
+function* buildSheets(placedPiecesBySheet, kerfMm) {
+  const placedCounts = new Map();
+  const sheets = [];
+  for (const placedPieces of placedPiecesBySheet) {
+    const placements = placedPieces.map(({ type, xMm, yMm, lengthMm, widthMm }) => {
+      const placedCount = placedCounts.get(type) ?? 0;
+      placedCounts.set(type, placedCount + 1);
+      const partIndex = type.partIndexes[placedCount];
+      return { partIndex, xMm, yMm, lengthMm: lengthMm - kerfMm, widthMm: widthMm - kerfMm };
+    });
+    sheets.push({ placements });
+    yield 1;
   }
-  return false;
+  return sheets;
 }
 
-/** Lays job.parts out on sheets by guillotine first-fit decreasing. */
-export async function layoutSheets(job) {
-  const types = job.parts.map((part, partIndex) => ({
-    partIndex,
-    qty: part.qty,
-    orientations: listOrientations(part, job.sheet),
-  }));
-  const pieces = types
-    .filter((type) => type.orientations.length > 0)
-    .flatMap((type) => Array(type.qty).fill(type));
-  const layouts = [];
-  for (const piece of sortBy(pieces, [
-    ({ orientations }) => -orientations[0].widthMm,
-    ({ orientations }) => -orientations[0].lengthMm,
-  ])) {
-    if (layouts.some((layout) => insertPiece(layout, piece, job))) continue;
-    layouts.push({ strips: [], placements: [], nextYMm: 0 });
-    insertPiece(layouts.at(-1), piece, job);
+/**
+ * Lays job.parts out on as few sheets as it can, in at most three guillotine stages.
+ * docs/sheet-layout.md describes the job, the options, the errors and the method.
+ *
+ * Resolves to { sheets: [{ placements }], oversizePartIndexes }.
+ */
+export async function layoutSheets(job, { seed = DEFAULT_SEED, ...schedulerOptions } = {}) {
+  validateJob(job);
+  const scheduler = createScheduler(schedulerOptions);
+  const problem = await scheduler.runTask(buildProblem(job), {
+    totalWork: job.parts.length,
+    endProgress: 0.02,
+  });
+  let layout = await scheduler.runTask(packFirstFitDecreasing(problem), {
+    totalWork: problem.partCount,
+    endProgress: 0.1,
+  });
+  if (layout.length > problem.minSheetCount) {
+    const patterns = await searchPatterns(problem, createRandom(seed), scheduler);
+    if (patterns.length < layout.length) layout = patterns.map(listPlacedPieces);
   }
-  return {
-    sheets: layouts.map(({ placements }) => ({ placements })),
-    oversizePartIndexes: types
-      .filter((type) => type.orientations.length === 0)
-      .map((type) => type.partIndex),
-  };
+  const sheets = await scheduler.runTask(buildSheets(layout, job.kerfMm), {
+    totalWork: layout.length,
+    endProgress: 1,
+  });
+  return { sheets, oversizePartIndexes: problem.oversizePartIndexes };
 }
