@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { updateRow } from '../../repositories/sql';
+import { UserError } from '../../utils/UserError';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
 import { openNote } from '../support/noteActions';
 import { fillField, pressButton } from '../support/userActions';
@@ -204,6 +205,18 @@ describe('a failed write', () => {
 
     expect(screen.getByRole('alert', { name: /not saved.*storage is full/ })).toBeOnTheScreen();
     expect(screen.getByText('2450 mm')).toBeOnTheScreen();
+  });
+
+  test('is reported when it happens as the screen closes', async () => {
+    const { database } = await openEmptyDimension();
+    jest
+      .spyOn(database, 'runTransaction')
+      .mockRejectedValueOnce(new UserError('common.errors.diskFull'));
+    fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('alert', { name: /storage is full/ })).toBeOnTheScreen();
   });
 
   test('can be retried', async () => {

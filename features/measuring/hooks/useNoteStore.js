@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useToast } from '../../../contexts/ToastContext';
 import { createNote } from '../../../lib/measuring/notes';
 import { getNote } from '../../../repositories/notes';
 import { createNoteStore } from '../services/createNoteStore';
@@ -10,6 +11,7 @@ import { createNoteStore } from '../services/createNoteStore';
  */
 export default function useNoteStore({ projectId, noteId, newTitle }) {
   const services = useServices();
+  const { showError } = useToast();
   const [result, setResult] = useState({});
 
   const reloadData = useCallback(() => {
@@ -23,6 +25,15 @@ export default function useNoteStore({ projectId, noteId, newTitle }) {
   }, [services, projectId, noteId, newTitle]);
 
   useEffect(reloadData, [reloadData]);
+
+  // Text that is still being typed is written after the screen has closed, where no banner can show.
+  const store = result.data;
+  useEffect(
+    () => () => {
+      store?.subscribe(({ saveError }) => saveError && showError(saveError));
+    },
+    [store, showError],
+  );
 
   return { ...result, reloadData };
 }
