@@ -1,3 +1,5 @@
+// Unlike layOutLabels, this moves a label only along its own line: beside a crossing line, a value
+// could be read as belonging to that one.
 // Everything here is in screen points. A box is { left, top, width, height }.
 import minBy from 'lodash/minBy';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
