@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { getMaxYMm, PLANE_AXES } from './partGeometry';
+import { getMaxYMm, getResizeDirection, PLANE_AXES } from './partGeometry';
 
 // A custom part has no position in the module, and its override gives its size.
 export const CUSTOM_DRAFT = {
@@ -61,11 +61,8 @@ export function applyOverride(module, part) {
     ...(hasOtherFinish && { decorName: null, grainLocked: fields.finish === 'woodgrain' }),
     ...fields,
   };
-  if (fields.yMm !== undefined) {
-    editedPart.yMm = clamp(fields.yMm, 0, getMaxYMm(module, editedPart));
-  } else if (part.role === 'foot' || part.role === 'plinth') {
-    // These stay attached to the underside of the carcass when their height is edited.
-    editedPart.yMm = -editedPart.heightMm;
-  }
+  if (getResizeDirection(part, 'x') < 0) editedPart.xMm += part.widthMm - editedPart.widthMm;
+  if (getResizeDirection(part, 'y') < 0) editedPart.yMm += part.heightMm - editedPart.heightMm;
+  if ('yMm' in fields) editedPart.yMm = clamp(fields.yMm, 0, getMaxYMm(module, editedPart));
   return editedPart;
 }

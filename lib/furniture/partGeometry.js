@@ -34,3 +34,13 @@ export function getMaxYMm(module, part) {
   const { minY, maxY } = getPartBox(part);
   return Math.max(0, module.heightMm - (maxY - minY));
 }
+
+/**
+ * Returns 1 if editing the size of part along axis moves its maximum edge, or -1 for its minimum
+ * edge. A door stays on its hinges, and feet and plinths stay attached to the carcass.
+ */
+export function getResizeDirection({ role, motion }, axis) {
+  if (axis === 'x') return motion?.edge === 'right' ? -1 : 1;
+  const isFixedAtTop = motion?.edge === 'top' || role === 'foot' || role === 'plinth';
+  return axis === 'y' && isFixedAtTop ? -1 : 1;
+}

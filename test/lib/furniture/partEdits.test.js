@@ -68,6 +68,16 @@ test('a door edited to be taller gets another hinge', () => {
   expect(countHardwareType(editPart(base, 'door1', { heightMm: 950 }), 'hinge')).toBe(5);
 });
 
+test('a narrowed door keeps its hinged edge in position', () => {
+  const door = findPart(editPart(base, 'door2', { widthMm: 300 }), 'door2');
+
+  expect(door.xMm + door.widthMm).toBe(798);
+});
+
+test('a shortened foot stays attached to the carcass', () => {
+  expect(findPart(editPart(base, 'foot1', { heightMm: 100 }), 'foot1').yMm).toBe(-100);
+});
+
 test('a foot edited to a board is no longer hardware', () => {
   expect(countHardwareType(editPart(base, 'foot1', { finish: 'white' }), 'foot')).toBe(3);
 });
