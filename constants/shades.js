@@ -9,8 +9,6 @@ export const SHADES = {
   sand: '#D9CBB4',
   taupe: '#A39282',
   terracotta: '#B8694D',
-  rose: '#D6A9A3',
-  mustard: '#D1A545',
   lightGrey: '#C5C8CC',
   graphite: '#5A5E64',
   black: '#2A2B2E',

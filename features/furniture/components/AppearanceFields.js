@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import Card from '../../../components/common/Card';
 import { getModuleLevel } from '../../../lib/furniture/changeOptions';
 import MaterialFields from './MaterialFields';
@@ -5,13 +6,14 @@ import OptionField from './OptionField';
 
 /** The materials and handle style of module, and which of modules take them too. */
 export default function AppearanceFields({ module, modules }) {
-  const hasCarcass = module.kind !== 'panel';
+  const scope = useWatch({ name: 'scope' });
+  const affectsHandles = module.kind !== 'panel' || scope !== 'module';
   return (
     <>
       {modules.length > 1 && (
         <OptionField name="scope" choices={['module', getModuleLevel(module), 'all']} />
       )}
-      {hasCarcass && <OptionField name="handleStyle" />}
+      {affectsHandles && <OptionField name="handleStyle" />}
       <Card>
         <MaterialFields material="front" modules={modules} />
       </Card>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/common/Card';
 import ChoiceGroup from '../../../components/common/ChoiceGroup';
+import { SPACING } from '../../../constants/theme';
 import { MAX_BAY_COUNT } from '../../../lib/furniture/schemas';
 import Stepper from './Stepper';
 
@@ -19,7 +21,7 @@ export default function BayListField({ name, bays, renderBay }) {
     onChange(bays.map((bay, index) => (index === bayIndex ? changedBay : bay)));
 
   return (
-    <>
+    <View style={styles.field}>
       <Stepper
         label={t('furniture.options.bays')}
         value={bays.length}
@@ -39,6 +41,8 @@ export default function BayListField({ name, bays, renderBay }) {
         />
         {renderBay(bays[bayIndex], changeBay)}
       </Card>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

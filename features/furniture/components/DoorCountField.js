@@ -9,6 +9,8 @@ export default function DoorCountField({ name, module }) {
     field: { value, onChange },
   } = useController({ name });
   const doorCounts = listDoorCounts(module);
+  if (doorCounts.length === 1) return null;
+
   const isPerBay = module.kind === 'wardrobe' && module.constructionOptions.variant === 'hinged';
   return (
     <ChoiceGroup

@@ -38,8 +38,7 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   options: { flexDirection: 'row', flexWrap: 'wrap' },
   option: {
-    flexGrow: 1,
-    flexBasis: '16%',
+    flexBasis: '20%',
     padding: 2,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -1,5 +1,8 @@
+import attempt from 'lodash/attempt';
 import { changeOptions, listChangedModules } from '../../../lib/furniture/changeOptions';
 import { getPartColor } from '../../../lib/furniture/partColor';
+import { createI18n } from '../../../locales';
+import { getErrorMessage } from '../../../utils/UserError';
 import { buildTestModule } from '../../support/seedRecords';
 import { buildWithOptions, findPart } from './support/inspectParts';
 
@@ -41,6 +44,20 @@ describe('listChangedModules', () => {
     const changedModules = listChangedModules({ module: modules[0], modules, values, scope });
 
     expect(changedModules.map((module) => module.kind)).toEqual(expectedKinds);
+  });
+
+  test('names the module that is too small for the shared materials', () => {
+    const narrowBank = buildTestModule('drawerBank', { number: 7, widthMm: 150 });
+    const error = attempt(listChangedModules, {
+      module: modules[0],
+      modules: [narrowBank],
+      values: { carcassThicknessMm: 25 },
+      scope: 'all',
+    });
+
+    expect(getErrorMessage(createI18n('en').t, error)).toBe(
+      'Module 7: With these options the minimum width is 176 mm.',
+    );
   });
 
   test('gives the other modules the materials but not the layout', () => {
