@@ -14,7 +14,8 @@ const MIN_ELEVATION_RAD = -0.35;
 const MAX_ELEVATION_RAD = 1.5;
 const MIN_DISTANCE_MM = 300;
 const MAX_DISTANCE_MM = 1000000;
-const FIT_FILL_FRACTION = 0.9;
+const FIT_WIDTH_FRACTION = 0.92;
+const FIT_HEIGHT_FRACTION = 0.8;
 const MIN_NEAR_FRACTION = 0.1;
 
 /** Returns the unit vectors of the camera; backward points from the target to the camera. */
@@ -112,8 +113,8 @@ function fitAxis(offsets, axis, slope) {
 /** Returns the nearest camera at the given angles that shows all of points, with a margin. */
 export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
   const basis = getBasis({ azimuthRad, elevationRad });
-  const slopeY = TAN_HALF_FOV * FIT_FILL_FRACTION;
-  const slopeX = (slopeY * viewport.width) / viewport.height;
+  const slopeY = TAN_HALF_FOV * FIT_HEIGHT_FRACTION;
+  const slopeX = (TAN_HALF_FOV * FIT_WIDTH_FRACTION * viewport.width) / viewport.height;
   const center = getCenter(enclosePoints(points));
   const offsets = points.map((point) => convertToBasis(basis, subtractVectors(point, center)));
   const horizontal = fitAxis(offsets, X, slopeX);

@@ -6,7 +6,7 @@ import { buildBoxQuads, buildCylinderQuads, createSurface, UVS_WITHOUT_EDGES } f
 import { AXES, X, Y, Z } from './vectors';
 
 const STEEL = createSurface(SCENE_COLORS.applianceSteel, 0.45);
-const CHROME = createSurface(SCENE_COLORS.hardware, 1);
+const CHROME = createSurface(SCENE_COLORS.chrome, 1);
 const BASIN = createSurface(SCENE_COLORS.sinkBasin, 0.45);
 const TRIM = createSurface(SCENE_COLORS.applianceTrim, 0.45);
 const GLASS = createSurface(SCENE_COLORS.applianceGlass, 1);

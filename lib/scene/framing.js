@@ -3,7 +3,7 @@ import { encloseBounds, enclosePoints, getModuleBounds, listCorners } from './bo
 import { convertToRoomPoint, getOpenBounds, listFronts } from './motion';
 import { X, Y, Z } from './vectors';
 
-const INITIAL_ELEVATION_RAD = 0.26;
+const INITIAL_ELEVATION_RAD = 0.32;
 const THREE_QUARTER_TURN_RAD = 0.42;
 // A side of the room that has no size ends this far beyond the furniture.
 const ROOM_MARGIN_MM = 500;

@@ -5,7 +5,7 @@ import { getCenter, getPartBounds, getSize, replaceExtent } from './bounds';
 import { buildBoxQuads, buildCylinderQuads, createSurface } from './quads';
 import { AXES, movePoint, X, Y, Z } from './vectors';
 
-const HANDLE_SURFACE = createSurface(SCENE_COLORS.hardware, 1);
+const HANDLE_SURFACE = createSurface(SCENE_COLORS.handle, 1);
 const HANDLE_POST_FRACTIONS = [0.15, 0.85];
 const FOOT_PAD_HEIGHT_FRACTION = 0.12;
 const FOOT_STEM_INSET_FRACTION = 0.12;

@@ -12,9 +12,11 @@ const WALL_SURFACE = createSurface(SCENE_COLORS.wall);
 const FLOOR_TILE_MM = 600;
 
 const SHADOW_COLOR = parseColor(SCENE_COLORS.shadow);
-const SHADOW_OPACITY = 0.3;
+const SHADOW_OPACITY = 0.24;
 const SHADOW_BLUR_MM = 90;
-const MAX_SHADOW_GAP_MM = 400;
+// A shadow fades out as its module moves this far away.
+const FLOOR_SHADOW_RANGE_MM = 700;
+const WALL_SHADOW_RANGE_MM = 150;
 
 /** The back and left walls always exist; the other two need the room's size. */
 function listWallFaces({ widthMm, depthMm }) {
@@ -43,7 +45,9 @@ function listShadowVertices(moduleBounds, roomBounds, face) {
   const { axis, sign } = face;
   const side = sign > 0 ? 'max' : 'min';
   const level = roomBounds[side][axis];
-  if (Math.abs(moduleBounds[side][axis] - level) > MAX_SHADOW_GAP_MM) return [];
+  const gapMm = Math.abs(moduleBounds[side][axis] - level);
+  const strength = 1 - gapMm / (face === FLOOR_FACE ? FLOOR_SHADOW_RANGE_MM : WALL_SHADOW_RANGE_MM);
+  if (strength <= 0) return [];
 
   const { min, max } = replaceExtent(moduleBounds, axis, level, level);
   const diagonal = replaceCoordinate([1, 1, 1], axis, 0);
@@ -56,7 +60,7 @@ function listShadowVertices(moduleBounds, roomBounds, face) {
     return createInnerQuad(rectangle, face).corners.map((point) => ({ point, opacity }));
   }
 
-  const inner = listRingVertices(0, SHADOW_OPACITY);
+  const inner = listRingVertices(0, SHADOW_OPACITY * strength);
   const outer = listRingVertices(SHADOW_BLUR_MM, 0);
   const borders = inner.flatMap((vertex, index) => {
     const nextIndex = (index + 1) % inner.length;

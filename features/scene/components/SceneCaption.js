@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 import AppText from '../../../components/common/AppText';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 
-/** The live size during a resize drag, at the top of the view where no finger covers it, or a hint. */
+/** Shows the live size during a resize drag, or a hint until a front has been opened. */
 export default function SceneCaption({ store, hasHint }) {
   const { t } = useTranslation();
   const resizeDrag = useStore(store, (state) => state.resizeDrag);
+  const hasOpenedFront = useStore(store, (state) => state.hasOpenedFront);
   return (
     <View style={styles.frame}>
       {resizeDrag && (
@@ -15,7 +16,7 @@ export default function SceneCaption({ store, hasHint }) {
           {t(`common.sizes.${resizeDrag.field}`)} {resizeDrag.sizeMm} mm
         </AppText>
       )}
-      {hasHint && (
+      {hasHint && !hasOpenedFront && (
         <AppText variant="caption" color={COLORS.sectionText} style={[styles.label, styles.hint]}>
           {t('scene.hint')}
         </AppText>

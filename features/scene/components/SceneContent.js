@@ -1,6 +1,5 @@
 import { useThree } from '@react-three/fiber/native';
 import { useImperativeHandle, useMemo, useRef } from 'react';
-import { useStore } from 'zustand';
 import { getSceneBounds } from '../../../lib/scene/framing';
 import { findPartKey } from '../../../lib/scene/moduleMeshes';
 import useRenderLoop from '../hooks/useRenderLoop';
@@ -8,9 +7,9 @@ import FurnitureMeshes from './FurnitureMeshes';
 import RoomMeshes from './RoomMeshes';
 import SelectionHighlight from './SelectionHighlight';
 
-function pickPart({ raycaster, camera, size }, furniture, { x, y }) {
+function pickPart({ raycaster, camera, size }, objects, { x, y }) {
   raycaster.setFromCamera({ x: (2 * x) / size.width - 1, y: 1 - (2 * y) / size.height }, camera);
-  const hit = raycaster.intersectObject(furniture).find(({ distance }) => distance > camera.near);
+  const hit = raycaster.intersectObjects(objects).find(({ distance }) => distance > camera.near);
   if (!hit) return null;
   const { module, mesh } = hit.object.userData;
   const partKey = findPartKey(mesh, hit.faceIndex);
@@ -24,21 +23,26 @@ function pickPart({ raycaster, camera, size }, furniture, { x, y }) {
 export default function SceneContent({ store, design, selected, pickerRef, onError }) {
   const getThreeState = useThree((state) => state.get);
   const furnitureRef = useRef(null);
-  const areFixturesVisible = useStore(store, (state) => state.areFixturesVisible);
+  const focusModule = selected.part && selected.module;
   const sceneBounds = useMemo(() => getSceneBounds(design), [design]);
   useRenderLoop(store, sceneBounds, onError);
   useImperativeHandle(pickerRef, () => ({
-    pickPart: (screenPoint) => pickPart(getThreeState(), furnitureRef.current, screenPoint),
+    pickPart(screenPoint) {
+      const solidObjects = furnitureRef.current.children.filter(
+        ({ visible, userData }) => visible && (!focusModule || userData.module === focusModule),
+      );
+      return pickPart(getThreeState(), solidObjects, screenPoint);
+    },
   }));
 
   return (
     <>
-      <RoomMeshes design={design} />
+      <RoomMeshes design={design} hasShadows={!focusModule} />
       <FurnitureMeshes
         ref={furnitureRef}
         store={store}
         modules={design.modules}
-        hasFixtures={areFixturesVisible && !selected.part}
+        focusModule={focusModule}
       />
       {selected.module && <SelectionHighlight store={store} {...selected} />}
     </>

@@ -58,6 +58,7 @@ export function createSceneStore(initialAngles, initialFramedPoints) {
       framedPoints: initialFramedPoints,
       isAutoFitted: true,
       frontStates: {},
+      hasOpenedFront: false,
       areFixturesVisible: true,
       // { field, sizeMm, step, startX, startY } while a resize handle is dragged.
       resizeDrag: null,
@@ -89,10 +90,11 @@ export function createSceneStore(initialAngles, initialFramedPoints) {
         set({ camera, transition: null, isAutoFitted: false });
       },
       toggleFront(module, groupKey) {
-        set({ frontStates: toggleFront(get().frontStates, module, groupKey) });
+        const frontStates = toggleFront(get().frontStates, module, groupKey);
+        set({ frontStates, hasOpenedFront: true });
       },
       toggleAllFronts(modules) {
-        set({ frontStates: toggleAllFronts(get().frontStates, modules) });
+        set({ frontStates: toggleAllFronts(get().frontStates, modules), hasOpenedFront: true });
       },
       reconcileFronts(modules) {
         set({ frontStates: reconcileFronts(get().frontStates, modules) });

@@ -84,8 +84,8 @@ export const SURFACE_SHADERS = {
   `,
 };
 
-/** Draws a box as a translucent fill with an opaque outline. */
-export const HIGHLIGHT_SHADERS = {
+/** Draws each face as a translucent fill with an outline. */
+export const OUTLINE_SHADERS = {
   vertexShader: /* glsl */ `
     varying vec2 edgeCoordinates;
 
@@ -95,8 +95,9 @@ export const HIGHLIGHT_SHADERS = {
     }
   `,
   fragmentShader: /* glsl */ `
-    uniform vec3 highlightColor;
+    uniform vec3 outlineColor;
     uniform float edgeWidthPx;
+    uniform float edgeOpacity;
     uniform float fillOpacity;
     varying vec2 edgeCoordinates;
 
@@ -104,7 +105,7 @@ export const HIGHLIGHT_SHADERS = {
 
     void main() {
       float edgeCoverage = getEdgeCoverage(edgeCoordinates, edgeWidthPx);
-      gl_FragColor = vec4(highlightColor, max(fillOpacity, edgeCoverage));
+      gl_FragColor = vec4(outlineColor, mix(fillOpacity, edgeOpacity, edgeCoverage));
     }
   `,
 };
