@@ -1,0 +1,117 @@
+import { act } from 'react';
+import SceneContent from '../../../features/scene/components/SceneContent';
+import { createSceneStore } from '../../../features/scene/services/createSceneStore';
+import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
+import { FIXTURE_GROUP_KEY } from '../../../lib/scene/moduleMeshes';
+import { findPart } from '../../lib/furniture/support/inspectParts';
+import { OPEN_ROOM } from '../../support/buildDesigns';
+import { buildTestModule } from '../../support/seedRecords';
+import { createThreeRenderer } from './support/createThreeRenderer';
+
+const base = buildTestModule('base');
+const drawerBank = buildTestModule('drawerBank', { xMm: 1000 });
+const SELECTED_SIDE = { module: base, part: findPart(base, 'leftSide') };
+
+let renderer;
+let store;
+
+function createContent({ modules = [base, drawerBank], selected = {} } = {}) {
+  return <SceneContent store={store} design={{ room: OPEN_ROOM, modules }} selected={selected} />;
+}
+
+function findMesh(module, groupKey) {
+  return renderer.scene
+    .findAllByType('Mesh')
+    .map((node) => node.instance)
+    .find(
+      ({ userData }) => userData.module?.id === module.id && userData.mesh.groupKey === groupKey,
+    );
+}
+
+function getHighlightSize() {
+  return renderer.scene.findByProps({ name: 'selection' }).instance.scale.toArray();
+}
+
+function getTranslation(mesh) {
+  return mesh.matrix.elements.slice(12, 15);
+}
+
+beforeEach(() => {
+  const modules = [base, drawerBank];
+  store = createSceneStore(getInitialAngles(modules), listFramedPoints({ modules }));
+  store.getState().setViewport({ width: 360, height: 480 });
+});
+
+afterEach(() => renderer.unmount());
+
+test('slides an opened drawer out by its travel', async () => {
+  renderer = await createThreeRenderer(createContent());
+
+  store.getState().toggleFront(drawerBank, 'drawer1');
+  await renderer.advanceFrames(30, 1 / 60);
+
+  expect(getTranslation(findMesh(drawerBank, 'drawer1'))).toEqual([1000, 150, 500]);
+});
+
+test('does not skip the animation after a long idle period', async () => {
+  renderer = await createThreeRenderer(createContent());
+
+  store.getState().toggleFront(drawerBank, 'drawer1');
+  await renderer.advanceFrames(1, 60);
+
+  expect(getTranslation(findMesh(drawerBank, 'drawer1'))[2]).toBeLessThan(50);
+});
+
+test('moves a module without replacing its geometry', async () => {
+  renderer = await createThreeRenderer(createContent());
+  const { geometry } = findMesh(drawerBank, null);
+
+  await renderer.update(createContent({ modules: [base, { ...drawerBank, xMm: 1200 }] }));
+
+  expect(getTranslation(findMesh(drawerBank, null))).toEqual([1200, 150, 0]);
+  expect(findMesh(drawerBank, null).geometry).toBe(geometry);
+});
+
+test('replaces the geometry of a resized module', async () => {
+  renderer = await createThreeRenderer(createContent());
+
+  await renderer.update(createContent({ modules: [rebuildModule(base, { widthMm: 800 })] }));
+
+  const { geometry } = findMesh(base, null);
+  geometry.computeBoundingBox();
+  expect(geometry.boundingBox.max.x).toBe(800);
+});
+
+test('highlights the selected part', async () => {
+  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+
+  expect(getHighlightSize()).toEqual([15, 720, 550]);
+});
+
+test('highlights the whole module if no part is selected', async () => {
+  renderer = await createThreeRenderer(createContent({ selected: { module: base } }));
+
+  expect(getHighlightSize()).toEqual([600, 870, 568]);
+});
+
+test('stretches the highlight during a resize drag', async () => {
+  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+
+  await act(async () => store.getState().setResizeDrag({ field: 'heightMm', sizeMm: 900 }));
+
+  expect(getHighlightSize()).toEqual([15, 900, 550]);
+});
+
+test('makes only the other modules transparent while a part is selected', async () => {
+  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+
+  expect(findMesh(base, null).material.transparent).toBe(false);
+  expect(findMesh(drawerBank, null).material.transparent).toBe(true);
+});
+
+test('hides the worktop while a part is selected', async () => {
+  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+
+  expect(findMesh(base, FIXTURE_GROUP_KEY).visible).toBe(false);
+});

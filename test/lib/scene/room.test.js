@@ -1,0 +1,79 @@
+import chunk from 'lodash/chunk';
+import { enclosePoints } from '../../../lib/scene/bounds';
+import {
+  getInitialAngles,
+  getRoomBounds,
+  getSceneBounds,
+  listFramedPoints,
+} from '../../../lib/scene/framing';
+import { buildRoomVertexArrays, buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
+import { X, Z } from '../../../lib/scene/vectors';
+import { OPEN_ROOM, SQUARE_ROOM } from '../../support/buildDesigns';
+import { buildTestModule } from '../../support/seedRecords';
+
+const base = buildTestModule('base');
+const distantBase = buildTestModule('base', { xMm: 4000 });
+
+function listRoomNormals(room) {
+  const { normal } = buildRoomVertexArrays({ room, modules: [] }).attributes;
+  return chunk(chunk(normal.array, 3), 4).map(([firstNormal]) => firstNormal);
+}
+
+test('draws the floor, the back wall and the left wall of a room with no size', () => {
+  expect(listRoomNormals(OPEN_ROOM)).toEqual([
+    [0, 1, 0],
+    [0, 0, 1],
+    [1, 0, 0],
+  ]);
+});
+
+test('adds the right and front walls, facing inwards, once the room has a size', () => {
+  expect(listRoomNormals(SQUARE_ROOM).slice(3)).toEqual([
+    [-1, 0, 0],
+    [0, 0, -1],
+  ]);
+});
+
+test('extends a room with no width beyond the furniture', () => {
+  expect(getRoomBounds({ room: OPEN_ROOM, modules: [distantBase] }).max[X]).toBe(5100);
+});
+
+test('includes a module that is outside the room in the scene bounds', () => {
+  expect(getSceneBounds({ room: SQUARE_ROOM, modules: [distantBase] }).max[X]).toBe(4600);
+});
+
+test('casts the shadow of a wall module only on its wall', () => {
+  const modules = [buildTestModule('wall', { xMm: 1000 })];
+
+  const { position } = buildShadowVertexArrays({ room: SQUARE_ROOM, modules }).attributes;
+
+  expect(enclosePoints(chunk(position.array, 3)).max[Z]).toBe(0);
+});
+
+describe('listFramedPoints', () => {
+  const design = { room: OPEN_ROOM, modules: [base, distantBase] };
+
+  test('allows for the open door', () => {
+    expect(enclosePoints(listFramedPoints(design)).max[Z]).toBe(550 + 597);
+  });
+
+  test('frames only the module with focusModuleId', () => {
+    expect(enclosePoints(listFramedPoints(design, distantBase.id)).min[X]).toBe(4000);
+  });
+
+  test('frames the room of an empty design', () => {
+    expect(enclosePoints(listFramedPoints({ room: SQUARE_ROOM, modules: [] })).max).toEqual([
+      3000, 2700, 3000,
+    ]);
+  });
+});
+
+test.each([
+  ['an L on the left wall', [0, 90], Math.PI / 4],
+  ['an L on the right wall', [0, 270], -Math.PI / 4],
+  ['a U', [90, 0, 270], 0],
+])('starts with the camera facing into %s', (_, rotationsDeg, expectedAzimuthRad) => {
+  const modules = rotationsDeg.map((rotationDeg) => ({ ...base, rotationDeg }));
+
+  expect(getInitialAngles(modules).azimuthRad).toBeCloseTo(expectedAzimuthRad);
+});

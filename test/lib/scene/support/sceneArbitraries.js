@@ -1,0 +1,19 @@
+import * as fc from 'fast-check';
+import { VARIANTS_BY_KIND } from '../../../../lib/furniture/schemas';
+import { createModuleArbitrary } from '../../furniture/support/moduleArbitraries';
+
+export const moduleArbitrary = fc.oneof(
+  ...Object.keys(VARIANTS_BY_KIND).map((kind) => createModuleArbitrary(kind)),
+);
+
+export const bandEdgesArbitrary = fc.record({
+  top: fc.boolean(),
+  right: fc.boolean(),
+  bottom: fc.boolean(),
+  left: fc.boolean(),
+});
+
+export const pointArbitrary = fc.array(fc.integer({ min: 0, max: 8000 }), {
+  minLength: 3,
+  maxLength: 3,
+});
