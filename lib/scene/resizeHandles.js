@@ -9,7 +9,7 @@ import { replaceCoordinate } from './vectors';
 
 const DIMENSIONS_BY_FIELD = { widthMm: 'width', heightMm: 'height' };
 // An axis that is foreshortened below this fraction points too nearly at the camera to drag along.
-const MIN_FORESHORTENING = 0.15;
+const MIN_FORESHORTENING = 0.25;
 
 export const RESIZE_FIELDS = Object.keys(DIMENSIONS_BY_FIELD);
 

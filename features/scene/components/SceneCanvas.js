@@ -37,7 +37,15 @@ export default function SceneCanvas(props) {
   if (error) throw error;
   // flat, linear and legacy turn off three's colour conversions, because the shaders work in sRGB.
   return (
-    <Canvas testID="sceneCanvas" flat linear legacy frameloop="demand" style={styles.canvas} onCreated={handleCreated}>
+    <Canvas
+      testID="sceneCanvas"
+      flat
+      linear
+      legacy
+      frameloop="demand"
+      style={styles.canvas}
+      onCreated={handleCreated}
+    >
       <color attach="background" args={[COLORS.screen]} />
       <SceneContent {...props} onError={setError} />
     </Canvas>

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     textAlign: 'center',
   },
-  size: { backgroundColor: COLORS.selection },
+  size: { alignSelf: 'flex-start', backgroundColor: COLORS.selection },
   hint: { backgroundColor: COLORS.screen },
 });
