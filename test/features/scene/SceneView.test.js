@@ -12,7 +12,12 @@ import { CANVAS_SIZE, fireGesture } from '../../support/canvasActions';
 import { returnToForeground } from '../../support/returnToForeground';
 import { buildTestModule } from '../../support/seedRecords';
 import { pressButton } from '../../support/userActions';
-import { advanceTime, layOutScene, mockGlContext, renderSceneView } from './support/renderSceneView';
+import {
+  advanceTime,
+  layOutScene,
+  mockGlContext,
+  renderSceneView,
+} from './support/renderSceneView';
 
 jest.mock('expo-gl', () => ({ GLView: jest.fn() }));
 

@@ -1,0 +1,52 @@
+import { expect, test } from '@playwright/test';
+import { addModule, getCenter } from './support/designActions';
+import { fillField, findControl, tapButton, tapTab } from './support/previewActions';
+
+const IDLE_FRAME_COUNT = 30;
+
+/** Runs in the page. three clears the drawing buffer once in each frame that it renders. */
+function installRenderCounter() {
+  const { prototype } = globalThis.WebGL2RenderingContext;
+  const { clear } = prototype;
+  globalThis.renderCount = 0;
+  prototype.clear = function countAndClear(mask) {
+    globalThis.renderCount += 1;
+    clear.call(this, mask);
+  };
+}
+
+/** Returns how many of the browser's next IDLE_FRAME_COUNT frames render the scene. */
+function countRenders(page) {
+  return page.evaluate(async (frameCount) => {
+    const initialCount = globalThis.renderCount;
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+    }
+    return globalThis.renderCount - initialCount;
+  }, IDLE_FRAME_COUNT);
+}
+
+test('a tap opens a door, and the idle view then renders no frames', async ({ page }) => {
+  await page.addInitScript(installRenderCounter);
+  await page.goto('/');
+  await tapButton(page, 'Add client');
+  await fillField(page, 'Name', 'Casa Ipê');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Add project');
+  await findControl(page, 'radio', 'Kitchen').tap();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Design');
+  await addModule(page, 'Base');
+  await tapTab(page, '3D');
+  const view = findControl(page, 'group', '3D view');
+  await page.waitForFunction(() => globalThis.renderCount > 0);
+  const { x, y } = await getCenter(view);
+  const captureCenter = () => page.screenshot({ clip: { x, y, width: 20, height: 20 } });
+  const closedImage = await captureCenter();
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(findControl(page, 'button', 'Close all')).toBeVisible();
+  await expect.poll(() => countRenders(page)).toBe(0);
+  expect(await captureCenter()).not.toEqual(closedImage);
+});
