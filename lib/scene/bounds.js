@@ -1,4 +1,5 @@
-// Bounds are { min, max }: the extreme corners of an axis-aligned box, indexable by axis.
+// Bounds are { min, max }: the extreme corners of an axis-aligned box. Unlike the fields of a box
+// (minX and so on), they are points, which can be transformed and used as vertices.
 import { listDrawnParts } from '../furniture/drawnParts';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
 import { movePoint, replaceCoordinate, subtractVectors, X, Y, Z } from './vectors';

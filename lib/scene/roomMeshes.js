@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import { SCENE_COLORS } from '../../constants/sceneColors';
+import { listRoomWalls } from '../placement/walls';
 import { replaceExtent } from './bounds';
 import { getModuleExtents, getRoomBounds } from './framing';
 import { createInnerQuad, createSurface, getBoxFace, parseColor } from './quads';
@@ -7,6 +8,12 @@ import { AXES, movePoint, replaceCoordinate, X, Y, Z } from './vectors';
 import { buildQuadIndices, buildVertexArrays } from './vertexArrays';
 
 const FLOOR_FACE = getBoxFace(Y, -1);
+const FACES_BY_WALL = {
+  back: getBoxFace(Z, -1),
+  right: getBoxFace(X, 1),
+  front: getBoxFace(Z, 1),
+  left: getBoxFace(X, -1),
+};
 const FLOOR_SURFACE = createSurface(SCENE_COLORS.floor);
 const WALL_SURFACE = createSurface(SCENE_COLORS.wall);
 const FLOOR_TILE_MM = 600;
@@ -18,12 +25,8 @@ const SHADOW_BLUR_MM = 90;
 const FLOOR_SHADOW_RANGE_MM = 700;
 const WALL_SHADOW_RANGE_MM = 150;
 
-/** The back and left walls always exist; the other two need the room's size. */
-function listWallFaces({ widthMm, depthMm }) {
-  const faces = [getBoxFace(Z, -1), getBoxFace(X, -1)];
-  if (widthMm !== null) faces.push(getBoxFace(X, 1));
-  if (depthMm !== null) faces.push(getBoxFace(Z, 1));
-  return faces;
+function listWallFaces(room) {
+  return listRoomWalls(room).map((wall) => FACES_BY_WALL[wall]);
 }
 
 /**

@@ -28,7 +28,7 @@ test('draws the floor, the back wall and the left wall of a room with no size', 
 });
 
 test('adds the right and front walls, facing inwards, once the room has a size', () => {
-  expect(listRoomNormals(SQUARE_ROOM).slice(3)).toEqual([
+  expect(listRoomNormals(SQUARE_ROOM).slice(2, 4)).toEqual([
     [-1, 0, 0],
     [0, 0, -1],
   ]);
