@@ -55,5 +55,6 @@ module.exports = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    './plugins/withAndroidBackupRules',
   ],
 };
