@@ -3,19 +3,38 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { loadAsync } from 'expo-font';
+import difference from 'lodash/difference';
 import { useCallback, useEffect, useState } from 'react';
+import { FILE_TYPES } from '../constants/storage';
 import { useServices } from '../contexts/ServicesContext';
+import { listFilePaths } from '../repositories/filePaths';
 import { getSettings } from '../repositories/settings';
+import { discardFiles } from '../utils/discardFiles';
 
-async function startApp({ database }) {
+// This is safe only before the first screen opens: later, a new file may be awaiting its record.
+async function deleteUnusedFiles({ database, files }) {
+  const referencedPaths = await database.runQuery(listFilePaths);
+  const storedPaths = Object.values(FILE_TYPES).flatMap(({ directory }) =>
+    files.listPaths(directory),
+  );
+  await discardFiles(files, difference(storedPaths, referencedPaths));
+  await files.deleteTemporaryFiles();
+}
+
+async function startApp({ database, files }) {
   await Promise.all([
     loadAsync({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Ionicons.font }),
     database.openConnection(),
   ]);
-  return database.runQuery(getSettings);
+  const settings = await database.runQuery(getSettings);
+  // A failure here only wastes storage until the next start, so the app still opens.
+  await deleteUnusedFiles({ database, files }).catch((error) =>
+    console.warn('Cannot delete unused files', error),
+  );
+  return settings;
 }
 
-/** Loads the fonts and opens the database. settings is set once the app is ready. */
+/** Loads the fonts, opens the database and deletes unused files. settings is set once it is ready. */
 export default function useStartup() {
   const services = useServices();
   const [result, setResult] = useState({});

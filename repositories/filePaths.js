@@ -1,14 +1,27 @@
+export const FILE_COLUMNS = [
+  { table: 'measurementNotes', column: 'photoPath' },
+  { table: 'quotes', column: 'logoPath' },
+  { table: 'quotes', column: 'pdfPath' },
+  { table: 'settings', column: 'logoPath' },
+];
+
 /** Returns the path of every file that a record names. */
 export async function listFilePaths(connection) {
-  const rows = await connection.getAllAsync(
-    `SELECT path FROM (
-       SELECT photoPath AS path FROM measurementNotes
-       UNION SELECT pdfPath FROM quotes
-       UNION SELECT logoPath FROM quotes
-       UNION SELECT logoPath FROM settings)
-     WHERE path IS NOT NULL`,
+  const queries = FILE_COLUMNS.map(
+    ({ table, column }) => `SELECT ${column} AS path FROM ${table} WHERE ${column} IS NOT NULL`,
   );
+  const rows = await connection.getAllAsync(queries.join(' UNION '));
   return rows.map((row) => row.path);
+}
+
+/** Makes every record that names oldPath name newPath. */
+export async function replaceFilePath(connection, oldPath, newPath) {
+  for (const { table, column } of FILE_COLUMNS) {
+    await connection.runAsync(`UPDATE ${table} SET ${column} = ? WHERE ${column} = ?`, [
+      newPath,
+      oldPath,
+    ]);
+  }
 }
 
 /** Returns the paths of the files that belong to the project, or to every project of the client. */

@@ -1,1 +1,3 @@
-export default [];
+import BackupScreen from '../../screens/BackupScreen';
+
+export default [{ name: 'Backup', component: BackupScreen }];

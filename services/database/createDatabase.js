@@ -1,23 +1,28 @@
 import { Mutex } from 'async-mutex';
 import { createEmitter } from '../../utils/createEmitter';
-import { migrateDatabase } from './migrateDatabase';
+import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
 import { runInTransaction } from './runInTransaction';
 
 /**
  * Wraps one connection with expo-sqlite's interface. Every task runs under one mutex, so a query
  * never joins another task's transaction. A task must not call runQuery or runTransaction itself.
  */
-export function createDatabase(createConnection) {
+export function createDatabase(createConnection, migrations = MIGRATIONS) {
   const mutex = new Mutex();
   const commits = createEmitter();
   let connection = null;
 
   return {
+    schemaVersion: migrations.length,
+
+    /** Brings the database of another connection, such as a backup, to schemaVersion. */
+    migrateConnection: (otherConnection) => migrateDatabase(otherConnection, migrations),
+
     openConnection() {
       return mutex.runExclusive(async () => {
         connection ??= await createConnection();
         await connection.execAsync('PRAGMA foreign_keys = ON');
-        await migrateDatabase(connection);
+        await migrateDatabase(connection, migrations);
         await connection.execAsync('PRAGMA journal_mode = WAL');
       });
     },

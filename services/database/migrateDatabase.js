@@ -6,7 +6,7 @@ import { runInTransaction } from './runInTransaction';
 export const MIGRATIONS = [initialSchema];
 
 /** Applies the pending migrations in one transaction. A newer database is left untouched. */
-export async function migrateDatabase(connection, migrations = MIGRATIONS) {
+export async function migrateDatabase(connection, migrations) {
   const { user_version: storedVersion } = await connection.getFirstAsync('PRAGMA user_version');
   if (storedVersion > migrations.length) {
     throw new UserError('common.errors.newerDatabase', {
