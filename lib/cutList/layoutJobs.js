@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { layoutSheets } from '../cutting/layoutSheets';
+import { validateJob } from '../cutting/validateJob';
 
 function countParts(job) {
   return sumBy(job.parts, 'qty');
@@ -13,6 +14,8 @@ export async function layoutJobs(
   jobs,
   { yieldControl, signal, onProgress, layoutCache = new Map() } = {},
 ) {
+  // A job over the part limit is refused before any other job is searched.
+  jobs.forEach(validateJob);
   const totalPartCount = sumBy(jobs, countParts);
   const layouts = [];
   let finishedPartCount = 0;

@@ -1,4 +1,5 @@
 import { getMaterialName, getModuleName, getPartName } from '../furniture/labels';
+import { listThicknessWarnings } from '../furniture/warnings';
 import { formatFaceSize, formatModuleNames, formatPieceSize } from './labels';
 
 function listOversizeWarnings(t, material) {
@@ -14,26 +15,18 @@ function listOversizeWarnings(t, material) {
   );
 }
 
-// Only edited thicknesses count: a default 6 mm back is outside the standard list too.
-function listThicknessWarnings(t, module, standardThicknesses) {
-  return module.parts
-    .filter(({ key }) => module.partOverrides[key]?.thicknessMm !== undefined)
-    .filter((part) => part.finish !== 'metal' && !standardThicknesses.includes(part.thicknessMm))
-    .map((part) =>
-      t('cutting.warnings.thickness', {
-        name: getPartName(t, part),
-        module: getModuleName(t, module),
-        thicknessMm: part.thicknessMm,
-        standardThicknesses: standardThicknesses.join(', '),
-      }),
-    );
+function formatThicknessWarnings(t, module, settings) {
+  return listThicknessWarnings(module, settings).map(
+    ({ messageKey, messageValues }) =>
+      `${getModuleName(t, module)} · ${t(messageKey, messageValues)}`,
+  );
 }
 
 /** Returns the messages to read before cutting, with oversize parts first. */
-export function listCutWarnings(t, { design: { modules }, cutPlan }, { standardThicknesses }) {
+export function listCutWarnings(t, { design: { modules }, cutPlan }, settings) {
   const warnings = [
     ...cutPlan.materials.flatMap((material) => listOversizeWarnings(t, material)),
-    ...modules.flatMap((module) => listThicknessWarnings(t, module, standardThicknesses)),
+    ...modules.flatMap((module) => formatThicknessWarnings(t, module, settings)),
     ...modules
       .filter((module) => module.damagedColumns)
       .map((module) => t('cutting.warnings.damaged', { module: getModuleName(t, module) })),

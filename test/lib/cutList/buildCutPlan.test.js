@@ -1,11 +1,14 @@
 import { buildCutPlan } from '../../../lib/cutList/buildCutPlan';
 import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
+import { listSheetPrices } from '../../../repositories/sheetPrices';
+import { createTestDatabase } from '../../support/createTestDatabase';
 import {
   buildModuleWithParts,
   buildPlanOfParts,
   CUTTING_SETTINGS,
   t,
 } from '../../support/cutListFixtures';
+import { seedProject } from '../../support/seedRecords';
 
 const FULL_LENGTH_SHELF = { widthMm: 2750, heightMm: 400 };
 const SIDE = { role: 'side', widthMm: 550, heightMm: 720 };
@@ -69,8 +72,17 @@ test('gives a side mistyped as 16 mm its own material and sheet', async () => {
 
 test('names a side mistyped as 16 mm in a warning', async () => {
   expect(await listModuleCutWarnings(buildModuleWithEditedSide(16))).toEqual([
-    'Side (1 Base) is 16 mm, which is not a standard thickness (15, 18).',
+    '1 Base · Side: 16 mm is not a standard thickness (15, 18).',
   ]);
+});
+
+test('gives a side mistyped as 16 mm a blank sheet price', async () => {
+  const database = await createTestDatabase();
+  await seedProject(database, { modules: [buildModuleWithEditedSide(16)] });
+
+  expect(await database.runQuery(listSheetPrices)).toContainEqual(
+    expect.objectContaining({ thicknessMm: 16, finish: 'white', priceCents: null }),
+  );
 });
 
 test('needs one sheet once the mistyped side is corrected', async () => {
@@ -91,4 +103,14 @@ test('names a module whose stored data is damaged', async () => {
   expect(await listModuleCutWarnings(module)).toEqual([
     expect.stringContaining('1 Base cannot be read'),
   ]);
+});
+
+test('refuses a material of more than 20000 parts before it searches any other', async () => {
+  const module = buildModuleWithParts([{}, { thicknessMm: 6, qty: 20001 }]);
+  const onProgress = jest.fn();
+
+  await expect(buildCutPlan([module], CUTTING_SETTINGS, { onProgress })).rejects.toThrow(
+    'cutting.errors.tooManyParts',
+  );
+  expect(onProgress).not.toHaveBeenCalled();
 });
