@@ -20,6 +20,7 @@ export const SURFACE_SHADERS = {
     attribute float gloss;
     attribute float occlusion;
     varying vec3 litColor;
+    varying float edgeBrightness;
     varying vec2 edgeCoordinates;
     varying vec2 grainPositionMm;
     varying float grainStrength;
@@ -31,13 +32,17 @@ export const SURFACE_SHADERS = {
       vec3 roomNormal = mat3(modelMatrix) * normal;
       vec3 viewDirection = normalize(cameraPosition - roomPosition.xyz);
 
-      float keyLight = dot(roomNormal, KEY_LIGHT_DIRECTION);
+      // The light is mirrored in x and z, so that the runs on opposite walls are equally bright.
+      vec3 mirroredNormal = vec3(abs(roomNormal.x), roomNormal.y, abs(roomNormal.z));
+      float keyLight = dot(mirroredNormal, KEY_LIGHT_DIRECTION);
       float cameraLight = max(dot(roomNormal, viewDirection), 0.0);
       float diffuse = (0.76 + 0.24 * keyLight + 0.1 * cameraLight) * (1.0 - 0.26 * occlusion);
       vec3 reflection = reflect(-viewDirection, roomNormal);
       float sheen = 0.82 + 0.26 * cos(4.0 * (reflection.x + reflection.y));
       litColor = baseColor * diffuse * mix(1.0, sheen, gloss);
 
+      // Edge lines are black, except on a colour too dark to show them.
+      edgeBrightness = length(baseColor) < 0.4 ? 0.55 : 0.0;
       edgeCoordinates = uv;
       grainPositionMm = vec2(dot(position, grainDirection), dot(position, 1.0 - grainDirection));
       grainStrength = length(grainDirection);
@@ -48,6 +53,7 @@ export const SURFACE_SHADERS = {
     uniform float edgeWidthPx;
     uniform float edgeOpacity;
     varying vec3 litColor;
+    varying float edgeBrightness;
     varying vec2 edgeCoordinates;
     varying vec2 grainPositionMm;
     varying float grainStrength;
@@ -78,7 +84,8 @@ export const SURFACE_SHADERS = {
         // Dark streaks are also warmer.
         color *= 1.0 + grain * vec3(0.8, 1.0, 1.25);
       }
-      color *= 1.0 - edgeOpacity * getEdgeCoverage(edgeCoordinates, edgeWidthPx);
+      vec3 edgeColor = vec3(edgeBrightness);
+      color = mix(color, edgeColor, edgeOpacity * getEdgeCoverage(edgeCoordinates, edgeWidthPx));
       gl_FragColor = vec4(color, 1.0);
     }
   `,
