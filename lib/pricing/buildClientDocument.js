@@ -4,8 +4,8 @@ import { addDays } from 'date-fns/addDays';
 import compact from 'lodash/compact';
 import { parseDay } from '../agenda/days';
 import { listFurnishedWalls } from '../drawing/frontView';
-import { describeModule } from './describeModule';
 import { getCostLineName } from './labels';
+import { listFurnitureRows } from './listFurnitureRows';
 import { listSellingLines } from './quoteTotal';
 import { buildWallDrawing } from './wallDrawing';
 
@@ -43,9 +43,10 @@ export function buildClientDocument(
   const { t, locale, formatDate, formatMoney } = i18n;
   const { workshopName, address, phone, taxId } = settings;
   const expiryDate = formatDate(addDays(issuedAt, quote.terms.validityDays));
+  const total = formatMoney(amounts.totalCents);
   return {
     locale,
-    labels: t('quotes.document.labels', { returnObjects: true }),
+    labels: t('quotes.document.labels', { returnObjects: true, number: quote.number, total }),
     title: t('quotes.title', { number: quote.number }),
     dates: [
       t('quotes.document.issuedOn', { date: formatDate(issuedAt) }),
@@ -64,9 +65,9 @@ export function buildClientDocument(
       ...buildWallDrawing(design, wall),
       title: t(`design.walls.${wall}`),
     })),
-    furniture: design.modules.map((module) => describeModule(t, module)),
+    furniture: listFurnitureRows(t, design.modules),
     priceLines: listPriceLines(i18n, { costs, amounts }),
-    total: formatMoney(amounts.totalCents),
+    total,
     terms: listTerms(i18n, quote.terms, expiryDate),
   };
 }

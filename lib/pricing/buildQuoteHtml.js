@@ -8,7 +8,7 @@ import { fitWallDrawing } from './wallDrawing';
 // At this height, two drawings fit below the summary on the first page.
 const DRAWING_FRAME_PT = {
   width: PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT,
-  maxHeight: 235,
+  maxHeight: 205,
   fontSize: 7.5,
 };
 
@@ -55,7 +55,7 @@ function renderShape({ x, y, width, height, fill, radius = 0 }) {
   />`;
 }
 
-function renderDrawing(drawing, note) {
+function renderDrawing(drawing) {
   const { viewBox, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(
     drawing,
     DRAWING_FRAME_PT,
@@ -70,14 +70,14 @@ function renderDrawing(drawing, note) {
       </g>
     </svg>
     <strong>${drawing.title}</strong>
-    <span class="muted">· ${note}</span>
   </figure>`;
 }
 
 function renderDrawings({ labels, drawings }) {
   return html`<section>
     <h2>${labels.drawings}</h2>
-    ${drawings.map((drawing) => renderDrawing(drawing, labels.drawingNote))}
+    <p class="muted note">${labels.drawingNote}</p>
+    ${drawings.map(renderDrawing)}
   </section>`;
 }
 

@@ -22,12 +22,12 @@ export const QUOTE_STYLES = html`<style>
   strong {
     font-weight: 600;
   }
-  .muted {
+  .muted,
+  th {
     color: ${COLORS.secondaryText};
     font-size: 8.5pt;
   }
   .label,
-  th,
   h2 {
     font-size: 7.5pt;
     font-weight: 600;
@@ -107,8 +107,12 @@ export const QUOTE_STYLES = html`<style>
     color: ${COLORS.navigation};
     break-after: avoid;
   }
+  .note {
+    padding-top: 3pt;
+    break-after: avoid;
+  }
   figure {
-    padding-top: 10pt;
+    padding-top: 8pt;
     text-align: center;
   }
   svg {

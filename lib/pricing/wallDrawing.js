@@ -1,9 +1,9 @@
 // A wall drawing is a front view with the rect of each module, which places its number.
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { COLORS } from '../../constants/theme';
-import { buildFrontView } from '../drawing/frontView';
+import { buildFrontView, listWallModules } from '../drawing/frontView';
 import { createShape, expandRect, mergeRects } from '../drawing/shapes';
-import { getModuleWall, getWallBox } from '../placement/walls';
+import { getWallBox } from '../placement/walls';
 
 // Lengths as multiples of the font size.
 const GUTTER_EM = 2.8;
@@ -15,12 +15,10 @@ const DIGIT_HEIGHT_EM = 0.72;
 const OUTLINE_EM = 0.055;
 
 export function buildWallDrawing(design, wall) {
-  const moduleRects = design.modules
-    .filter((module) => getModuleWall(module) === wall)
-    .map((module) => {
-      const { minX, maxX, minY, maxY } = getWallBox(module);
-      return { number: module.number, minX, maxX, minY: -maxY, maxY: -minY };
-    });
+  const moduleRects = listWallModules(design, wall).map((module) => {
+    const { minX, maxX, minY, maxY } = getWallBox(module);
+    return { number: module.number, minX, maxX, minY: -maxY, maxY: -minY };
+  });
   return { ...buildFrontView(design, wall), moduleRects };
 }
 

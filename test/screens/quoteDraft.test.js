@@ -42,6 +42,7 @@ describe('amounts', () => {
     await renderQuote({ modules: [buildOnePartModule(FOUR_HINGES)] });
 
     expect(await findAmount('Total', '220.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Hardware')).toHaveDisplayValue('20.00');
   });
 
   test('replaces the calculated hardware with a typed amount', async () => {

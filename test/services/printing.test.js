@@ -20,6 +20,12 @@ test('prints on A4 instead of the default US Letter', async () => {
   expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
 });
 
+test("ignores the phone's font size setting", async () => {
+  await printPdf(HTML);
+
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ textZoom: 100 });
+});
+
 test('sets the margins only through the mechanism of the platform', async () => {
   const expectedMargins = Platform.select({
     ios: { margins: { top: 36, right: 36, bottom: 36, left: 36 }, hasPageRule: false },

@@ -75,10 +75,9 @@ export default function DraftBody({ quote, draft, warnings, onSetPrices }) {
       <Card>
         <AmountField {...getFieldProps('labourCents')} leading={<CurrencySymbol />} />
         <AmountField
-          {...getFieldProps('hardwareOverrideCents')}
+          {...getFieldProps('hardwareOverrideCents', costs && formatAmount(costs.hardwareCents))}
           leading={<CurrencySymbol />}
           detail={t(isHardwareTyped ? 'quotes.hardwareTyped' : 'quotes.hardwareCalculated')}
-          placeholder={costs && formatAmount(costs.hardwareCents)}
         />
         <AmountField {...getFieldProps('marginPct')} unit="%" />
       </Card>

@@ -58,11 +58,12 @@ export default function PreviewHeader({ clientDocument, logoPath }) {
       {drawings.length > 0 && (
         <>
           <PreviewHeading title={labels.drawings} />
+          <AppText variant="caption">{labels.drawingNote}</AppText>
           {drawings.map((drawing) => (
             <View key={drawing.wall} style={styles.figure}>
               <WallDrawing drawing={drawing} />
-              <AppText variant="caption" style={styles.centred}>
-                {drawing.title} · {labels.drawingNote}
+              <AppText variant="section" style={styles.centred}>
+                {drawing.title}
               </AppText>
             </View>
           ))}
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: COLORS.navigation,
   },
-  logo: { width: 88, height: 64 },
+  logo: { width: 80, height: 64 },
   workshop: { flex: 1 },
   summary: {
     gap: SPACING.xs,

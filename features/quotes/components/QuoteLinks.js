@@ -19,7 +19,7 @@ export default function QuoteLinks({ quote, canChangeStatus, onChangeStatus }) {
   const termSummaries = [
     t('quotes.terms.validFor', { count: validityDays }),
     deliveryDate && t('quotes.terms.deliveryOn', { date: formatDate(parseDay(deliveryDate)) }),
-    paymentTerms,
+    paymentTerms?.split('\n')[0],
   ];
 
   return (

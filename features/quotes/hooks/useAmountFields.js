@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import { useToast } from '../../../contexts/ToastContext';
-import useOptionalPrice from '../../../hooks/useOptionalPrice';
 import { updateDraft } from '../../../repositories/quotes';
-import { createPercentSchema } from '../../../utils/fieldSchemas';
+import { createMoneySchema, createPercentSchema } from '../../../utils/fieldSchemas';
 
 function defaultToZero(schema) {
   return schema.transform((value) => value ?? 0);
@@ -23,18 +22,19 @@ export default function useAmountFields(quote) {
   const { t } = useTranslation();
   const { database } = useServices();
   const { showError } = useToast();
-  const { formatNumber } = useFormatters();
-  const { priceSchema, formatPrice } = useOptionalPrice();
+  const { formatAmount, formatNumber } = useFormatters();
+  const moneySchema = createMoneySchema(t, { isOptional: true });
   const percentSchema = createPercentSchema(t, { isOptional: true });
   const fields = {
-    labourCents: { schema: defaultToZero(priceSchema), formatValue: formatPrice },
-    hardwareOverrideCents: { schema: priceSchema, formatValue: formatPrice },
+    labourCents: { schema: defaultToZero(moneySchema), formatValue: formatAmount },
+    hardwareOverrideCents: { schema: moneySchema, formatValue: formatAmount },
     marginPct: { schema: defaultToZero(percentSchema), formatValue: formatNumber },
   };
+  const formatField = (name, value) => (value === null ? null : fields[name].formatValue(value));
   const [texts, setTexts] = useState(() =>
-    mapValues(fields, ({ formatValue }, name) => formatValue(quote[name])),
+    mapValues(fields, (_, name) => formatField(name, quote[name])),
   );
-  const results = mapValues(fields, ({ schema }, name) => schema.safeParse(texts[name]));
+  const results = mapValues(fields, ({ schema }, name) => schema.safeParse(texts[name] ?? ''));
   const typedValues = mapValues(results, (result, name) =>
     result.success ? result.data : quote[name],
   );
@@ -54,14 +54,16 @@ export default function useAmountFields(quote) {
 
   function finishEditing(name) {
     if (!results[name].success) return;
-    setText(name, fields[name].formatValue(typedValues[name]));
+    setText(name, formatField(name, typedValues[name]));
     saveTypedValues();
   }
 
-  function getFieldProps(name) {
+  /** The field shows calculatedText while its value is null. */
+  function getFieldProps(name, calculatedText = '') {
     return {
       label: t(`quotes.fields.${name}`),
-      value: texts[name],
+      value: texts[name] ?? calculatedText,
+      placeholder: calculatedText,
       error: results[name].error?.issues[0].message,
       onChangeText: (text) => setText(name, text),
       onBlur: () => finishEditing(name),

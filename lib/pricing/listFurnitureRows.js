@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import { getKindName, getMaterialName } from '../furniture/labels';
 
 const COUNTED_ROLES = ['door', 'drawerFront', 'shelf', 'hanger', 'shoeShelf'];
@@ -22,15 +22,12 @@ function describeContents(t, partsByRole) {
 }
 
 function describeBoards(t, parts) {
-  const boards = uniqBy(
-    parts.filter((part) => part.finish !== 'metal'),
-    ({ thicknessMm, finish, decorName }) => [thicknessMm, finish, decorName].join(),
-  );
+  const boards = parts.filter((part) => part.finish !== 'metal');
   return uniq(boards.map((board) => getMaterialName(t, board))).join(', ');
 }
 
 function listFinishes(t, module, partsByRole) {
-  // A module without sides, such as a panel or a filler, has no carcass to tell from its front.
+  // A module without sides, such as a panel, has no carcass to tell from its front.
   if (!partsByRole.side) return [describeBoards(t, module.parts)];
   return Object.entries(ROLES_BY_SURFACE).flatMap(([surface, roles]) => {
     const parts = roles.flatMap((role) => partsByRole[role] ?? []);
@@ -39,8 +36,7 @@ function listFinishes(t, module, partsByRole) {
   });
 }
 
-/** Returns the row of module in the furniture table of the client's document. */
-export function describeModule(t, module) {
+function describeModule(t, module) {
   const partsByRole = groupBy(module.parts, 'role');
   return {
     number: module.number,
@@ -49,4 +45,11 @@ export function describeModule(t, module) {
     size: [module.widthMm, module.heightMm, module.depthMm].join(' × '),
     finishes: listFinishes(t, module, partsByRole),
   };
+}
+
+/** Returns the rows of the furniture table of the client document. */
+export function listFurnitureRows(t, modules) {
+  // Translation dominates the run time, and the rows repeat a few keys whose only value is count.
+  const translateOnce = memoize(t, (key, values) => `${key} ${values?.count}`);
+  return modules.map((module) => describeModule(translateOnce, module));
 }

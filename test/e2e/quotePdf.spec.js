@@ -1,0 +1,85 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import times from 'lodash/times';
+import { getDocumentProxy } from 'unpdf';
+import { buildQuoteHtml } from '../../lib/pricing/buildQuoteHtml';
+import { PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../utils/html';
+import { buildTestDocument } from '../support/buildTestDocument';
+import { buildOnePartModule } from '../support/seedQuoteRecords';
+import { buildTestModule } from '../support/seedRecords';
+import { printHtml } from './support/printLastDocument';
+
+const LOGO_BASE64 = readFileSync('assets/icon.png', 'base64');
+const CONTENT_WIDTH_PX = Math.floor(((PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT) * 96) / 72);
+
+async function printQuote(page, documentOptions, logoBase64 = null) {
+  const html = buildQuoteHtml(await buildTestDocument(documentOptions), logoBase64);
+  const { pdf, pageTexts } = await printHtml(page, html, test.info().outputPath('quote.pdf'));
+  return { pdf, pageTexts, text: pageTexts.join('\n') };
+}
+
+test('prints the logo and the total on A4', async ({ page }) => {
+  const { pdf, text } = await printQuote(page, { modules: [buildOnePartModule()] }, LOGO_BASE64);
+
+  const parsedPdf = await getDocumentProxy(new Uint8Array(pdf));
+  const [, , widthPt, heightPt] = (await parsedPdf.getPage(1)).view;
+  expect([widthPt, heightPt].map((sizePt) => Math.round((sizePt * 25.4) / 72))).toEqual([210, 297]);
+  expect(pdf.includes('/Subtype /Image')).toBe(true);
+  expect(text).toContain('R$3,380.00');
+});
+
+test('prints no image without a logo', async ({ page }) => {
+  const { pdf } = await printQuote(page);
+
+  expect(pdf.includes('/Subtype /Image')).toBe(false);
+});
+
+test('prints selling prices, and no cost or margin', async ({ page }) => {
+  // Costs of 200.00, 20.00 and 2,400.00, with a margin of 30%.
+  const modules = [buildOnePartModule({ hardwareItems: [{ type: 'hinge', qty: 4 }] })];
+
+  const { text } = await printQuote(page, { modules });
+
+  const expectedAmounts = ['R$260.00', 'R$26.00', 'R$3,120.00', 'R$3,406.00'];
+  expect(new Set(text.match(/R\$[\d,.]+/g))).toEqual(new Set(expectedAmounts));
+  expect(text).not.toMatch(/margin|cost|profit|%/i);
+});
+
+test('prints markup in a name as typed', async ({ page }) => {
+  const { text } = await printQuote(page, { client: { name: '<b>Silva & Filhos</b>' } });
+
+  expect(text).toContain('<b>Silva & Filhos</b>');
+});
+
+test('prints each of 120 modules once, and whole on one page', async ({ page }) => {
+  const modules = times(120, (index) =>
+    buildTestModule('base', { number: index + 1, widthMm: 700 + index, xMm: index * 850 }),
+  );
+
+  const { pageTexts } = await printQuote(page, { modules });
+
+  const rowPattern = /(\d+)\s+Base\s+2 doors, 1 shelf\s+Fronts.+\s+Carcass.+\s+(\d+) × 720 × 550/g;
+  const printedRows = pageTexts
+    .flatMap((pageText) => [...pageText.matchAll(rowPattern)])
+    .map(([, number, widthMm]) => [Number(number), Number(widthMm)]);
+  expect(printedRows).toEqual(modules.map(({ number, widthMm }) => [number, widthMm]));
+});
+
+test('keeps a very wide logo and 200-character names within the page width', async ({ page }) => {
+  const name = 'W'.repeat(200);
+  const clientDocument = await buildTestDocument({
+    client: { name, address: name },
+    projectName: name,
+    workshop: { workshopName: name, address: name },
+    terms: { notes: name },
+  });
+  const wideLogoBase64 = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 60 });
+    return canvas.toDataURL().split(',')[1];
+  });
+
+  await page.setContent(buildQuoteHtml(clientDocument, wideLogoBase64));
+  await page.addStyleTag({ content: `body { width: ${CONTENT_WIDTH_PX}px; }` });
+
+  expect(await page.evaluate(() => document.body.scrollWidth)).toBe(CONTENT_WIDTH_PX);
+});
