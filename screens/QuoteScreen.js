@@ -9,8 +9,9 @@ export default function QuoteScreen({ route }) {
   const { t } = useTranslation();
   const { projectId, quoteId } = route.params;
   const result = useQuery(getQuoteDetails, quoteId);
+  const { quote, project } = result.data ?? {};
 
-  if (result.data) return <QuoteDetail key={result.data.quote.id} {...result.data} />;
+  if (quote) return <QuoteDetail key={quote.id} quote={quote} project={project} />;
   return (
     <ProjectFrame projectId={projectId} title={t('quotes.tile')}>
       <QueryResult result={result} />

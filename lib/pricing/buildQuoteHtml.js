@@ -88,7 +88,7 @@ function renderFurnitureRow({ number, name, contents, finishes, size }) {
       <strong>${name}</strong>
       <p class="muted">${contents}</p>
     </td>
-    <td>${finishes.map((finish) => html`<p>${finish}</p>`)}</td>
+    <td class="finishes">${finishes.map((finish) => html`<p>${finish}</p>`)}</td>
     <td class="figures">${size}</td>
   </tr>`;
 }
@@ -108,6 +108,7 @@ function renderFurniture({ labels, furniture }) {
         ${furniture.map(renderFurnitureRow)}
       </tbody>
     </table>
+    <p class="muted note">${labels.sizeNote}</p>
   </section>`;
 }
 

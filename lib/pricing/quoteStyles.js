@@ -98,7 +98,7 @@ export const QUOTE_STYLES = html`<style>
   }
 
   section {
-    margin-top: 18pt;
+    margin-top: 16pt;
   }
   h2 {
     padding-bottom: 4pt;
@@ -109,6 +109,8 @@ export const QUOTE_STYLES = html`<style>
   }
   .note {
     padding-top: 3pt;
+  }
+  h2 + .note {
     break-after: avoid;
   }
   figure {
@@ -131,7 +133,7 @@ export const QUOTE_STYLES = html`<style>
   }
   th,
   td {
-    padding: 4pt 6pt;
+    padding: 3pt 6pt;
     vertical-align: baseline;
     border-bottom: 0.5pt solid ${COLORS.border};
   }
@@ -140,6 +142,9 @@ export const QUOTE_STYLES = html`<style>
   }
   .item {
     width: 36%;
+  }
+  .finishes {
+    font-size: 8.5pt;
   }
   .total td {
     padding: 8pt 6pt;
@@ -151,7 +156,7 @@ export const QUOTE_STYLES = html`<style>
 
   .term {
     display: flex;
-    padding: 4pt 6pt;
+    padding: 3pt 6pt;
     border-bottom: 0.5pt solid ${COLORS.border};
   }
   .term strong {
@@ -162,7 +167,7 @@ export const QUOTE_STYLES = html`<style>
   }
 
   .acceptance {
-    padding: 6pt 6pt 44pt;
+    padding: 6pt 6pt 38pt;
   }
   .signature {
     flex: 1;

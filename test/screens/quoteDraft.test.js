@@ -214,6 +214,18 @@ describe('terms', () => {
     expect(preview.getByText('Installation included')).toBeOnTheScreen();
   });
 
+  test('are exported as stored, even before the screen has reloaded them', async () => {
+    const { database, printing } = await renderQuote();
+    // Unlike runTransaction, runQuery does not notify the screen.
+    await database.runQuery((connection) =>
+      connection.execAsync(`UPDATE quotes SET termsJson = '{"notes":"Installation included"}'`),
+    );
+
+    await pressButton('Export PDF');
+
+    expect(printing.printedDocuments[0]).toContain('Installation included');
+  });
+
   test('hold a picked delivery date', async () => {
     await renderQuote();
     await pressButton('Terms');

@@ -20,9 +20,10 @@ function Signature({ name, caption }) {
 
 /** The part of the client document below the furniture rows. */
 export default function PreviewFooter({ clientDocument }) {
-  const { labels, priceLines, total, terms, workshop, client } = clientDocument;
+  const { labels, furniture, priceLines, total, terms, workshop, client } = clientDocument;
   return (
     <View style={styles.sections}>
+      {furniture.length > 0 && <AppText variant="caption">{labels.sizeNote}</AppText>}
       <PreviewHeading title={labels.price} />
       {priceLines.map((line) => (
         <AmountRow key={line.label} {...line} />
@@ -49,7 +50,7 @@ export default function PreviewFooter({ clientDocument }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.sm },
+  sections: { gap: SPACING.sm, paddingTop: SPACING.sm },
   total: { padding: SPACING.sm, backgroundColor: COLORS.tableHeader },
   signature: {
     marginTop: SPACING.xxl,

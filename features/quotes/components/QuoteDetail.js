@@ -13,9 +13,9 @@ import FrozenBody from './FrozenBody';
 import QuoteLinks from './QuoteLinks';
 import QuoteSheets from './QuoteSheets';
 
-export default function QuoteDetail({ quote, project, client }) {
+export default function QuoteDetail({ quote, project }) {
   const { t } = useTranslation();
-  const draft = useDraft({ quote, project, client });
+  const draft = useDraft(quote);
   const actions = useQuoteActions(quote, draft);
   const hasTotal = Boolean(quote.frozenAt || draft.amounts);
   const hasDocument = Boolean(quote.frozenAt ? quote.snapshot : draft.amounts);

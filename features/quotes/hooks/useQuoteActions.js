@@ -37,16 +37,16 @@ export default function useQuoteActions(quote, draft) {
     setSheet(null);
   }
 
-  function buildContent() {
+  async function buildContent() {
     return {
       amounts: quote.frozenAt ? undefined : draft.amounts,
-      snapshot: quote.frozenAt ? quote.snapshot : draft.buildSnapshot(),
+      snapshot: quote.frozenAt ? quote.snapshot : await draft.buildSnapshot(),
       logoPath: isLogoMissing ? null : logoPath,
     };
   }
 
   const [exportPdf, isExporting] = useAction(async ({ isConfirmed }) => {
-    const content = buildContent();
+    const content = await buildContent();
     if (warnings.length > 0 && !isConfirmed) {
       openSheet('confirmExport');
       return;
@@ -67,11 +67,11 @@ export default function useQuoteActions(quote, draft) {
     if (quote.status === 'draft') openSheet('markSent');
   });
 
-  const [openPreview] = useAction(() => openSheet('preview', buildContent()));
+  const [openPreview] = useAction(async () => openSheet('preview', await buildContent()));
 
   const [changeStatus] = useAction(async (status) => {
     if (status === quote.status) return;
-    await changeQuoteStatus(services, { quote, content: buildContent(), status });
+    await changeQuoteStatus(services, { quote, content: await buildContent(), status });
     closeSheet();
   });
 
