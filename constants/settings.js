@@ -5,7 +5,6 @@ export const LANGUAGE_NAMES = { 'pt-BR': 'Português', en: 'English' };
 
 export const MAX_LOGO_SIZE_PX = 800;
 export const MAX_KERF_MM = 20;
-export const MAX_STANDARD_THICKNESS_MM = 100;
 export const MAX_VALIDITY_DAYS = 365;
 
 // MIN_SHEET_SIZE_MM exceeds twice MAX_TRIM_MM, so every sheet keeps a usable area.

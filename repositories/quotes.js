@@ -6,11 +6,12 @@ import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';
 function buildColumns({ terms, snapshot, ...columns }) {
   return {
     ...columns,
-    ...(terms && { termsJson: JSON.stringify(terms) }),
+    ...(terms !== undefined && { termsJson: JSON.stringify(terms) }),
     ...(snapshot && { snapshotJson: JSON.stringify(snapshot) }),
   };
 }
 
+/** Null terms read back as hasDamagedTerms. */
 export function insertQuote(connection, quote) {
   const createdAt = new Date().toISOString();
   return insertRow(connection, 'quotes', { ...buildColumns(quote), createdAt });

@@ -7,10 +7,11 @@ import ChoiceField from '../components/common/ChoiceField';
 import FormField from '../components/common/FormField';
 import FormScreen from '../components/common/FormScreen';
 import DamagedSettingBanner from '../components/DamagedSettingBanner';
-import { MAX_KERF_MM, MAX_STANDARD_THICKNESS_MM, MAX_TRIM_MM } from '../constants/settings';
+import { MAX_KERF_MM, MAX_TRIM_MM } from '../constants/settings';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import useSchemaForm from '../hooks/useSchemaForm';
+import { MAX_THICKNESS_MM } from '../lib/furniture/schemas';
 import { updateSettings } from '../repositories/settings';
 import { createLengthSchema } from '../utils/fieldSchemas';
 import { UserError } from '../utils/UserError';
@@ -28,7 +29,7 @@ export default function CuttingSettingsScreen() {
       selectedThicknesses: z.array(z.int()),
       otherThicknessMm: createLengthSchema(t, {
         isOptional: true,
-        maxMm: MAX_STANDARD_THICKNESS_MM,
+        maxMm: MAX_THICKNESS_MM,
       }),
     },
     {

@@ -179,6 +179,12 @@ describe('warnings', () => {
     expect(printing.printedDocuments).toEqual([expect.not.stringContaining('<img')]);
   });
 
+  test('reports that it started from invalid default terms', async () => {
+    await renderQuote({ settings: { ...FULL_PRICE_LIST, defaultTermsJson: '{"notes' } });
+
+    expect(await screen.findByText(/quote’s terms could not be read/)).toBeOnTheScreen();
+  });
+
   test('reports invalid stored terms and does not overwrite them', async () => {
     const { database } = await renderQuote();
     const getRow = (connection) => connection.getFirstAsync('SELECT id, termsJson FROM quotes');

@@ -41,6 +41,15 @@ test('keeps the stored file', async () => {
   expect(storedFile.exists).toBe(true);
 });
 
+test('moves the file when shouldMove is true', async () => {
+  const { uri } = writeStoredFile('large');
+
+  await shareFile({ uri, ...PDF_OPTIONS, shouldMove: true });
+
+  expect(new File(uri).exists).toBe(false);
+  expect(await getSharedFile().text()).toBe('large');
+});
+
 test('replaces an earlier copy of the same name', async () => {
   await shareFile({ uri: writeStoredFile('first').uri, ...PDF_OPTIONS });
 

@@ -4,11 +4,12 @@ import { getSettings, updateSettings } from '../../../repositories/settings';
 
 /** Inserts a draft under the next unused number. fields override the defaults from Settings. */
 async function insertDraft(connection, fields) {
-  const { nextQuoteNumber, defaultMarginPct, defaultTerms } = await getSettings(connection);
+  const { nextQuoteNumber, defaultMarginPct, defaultTerms, damagedFields } =
+    await getSettings(connection);
   await insertQuote(connection, {
     number: nextQuoteNumber,
     marginPct: defaultMarginPct,
-    terms: defaultTerms,
+    terms: damagedFields.includes('defaultTerms') ? null : defaultTerms,
     ...fields,
   });
   await updateSettings(connection, { nextQuoteNumber: nextQuoteNumber + 1 });
@@ -27,6 +28,7 @@ export function findOrCreateQuote({ createId, database }, projectId) {
 export function reviseQuote({ createId, database }, quote) {
   return database.runTransaction(insertDraft, {
     id: createId(),
-    ...pick(quote, ['projectId', 'labourCents', 'hardwareOverrideCents', 'marginPct', 'terms']),
+    ...pick(quote, ['projectId', 'labourCents', 'hardwareOverrideCents', 'marginPct']),
+    terms: quote.hasDamagedTerms ? null : quote.terms,
   });
 }
