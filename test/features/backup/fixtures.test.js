@@ -1,0 +1,107 @@
+// A failure here means that data which a released version stored no longer opens. Add a migration.
+import { readFileSync } from 'node:fs';
+import { describeSchema } from '../../../repositories/backups';
+import { getDesign } from '../../../repositories/designs';
+import { listFilePaths } from '../../../repositories/filePaths';
+import { getNote, listNotes } from '../../../repositories/notes';
+import { listProjects } from '../../../repositories/projects';
+import { getQuote, listProjectQuotes } from '../../../repositories/quotes';
+import { getSettings } from '../../../repositories/settings';
+import { createDatabase } from '../../../services/database/createDatabase';
+import { MIGRATIONS } from '../../../services/database/migrateDatabase';
+import { readStoredState, restoreBackupFile } from '../../support/backupActions';
+import { createStorageServices } from '../../support/createStorageServices';
+import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
+import { createTestDatabase } from '../../support/createTestDatabase';
+import { openSqliteConnection } from '../../support/openSqliteConnection';
+
+const BACKUP_PATH = 'test/fixtures/version-1.esquadro';
+
+async function openDatabaseFixture() {
+  const connection = openSqliteConnection();
+  await connection.execAsync(readFileSync('test/fixtures/version-1.sql', 'utf8'));
+  const database = createDatabase(async () => connection);
+  await database.openConnection();
+  return { database };
+}
+
+async function restoreBackupFixture(serviceOverrides) {
+  const services = {
+    ...(await createStorageServices(createTemporaryDirectory())),
+    ...serviceOverrides,
+  };
+  await restoreBackupFile(services, BACKUP_PATH);
+  return services;
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['backup', restoreBackupFixture],
+])('the version 1 %s', (_, openFixture) => {
+  let database;
+  let project;
+
+  beforeEach(async () => {
+    ({ database } = await openFixture());
+    [project] = await database.runQuery(listProjects);
+  });
+
+  test('gets the schema of a new install', async () => {
+    const newDatabase = await createTestDatabase();
+
+    expect(await database.runQuery(describeSchema)).toEqual(
+      await newDatabase.runQuery(describeSchema),
+    );
+  });
+
+  test('has readable settings', async () => {
+    expect(await database.runQuery(getSettings)).toMatchObject({
+      workshopName: 'Marcenaria Cedro',
+      nextQuoteNumber: 3,
+      damagedFields: [],
+    });
+  });
+
+  test('has a readable note', async () => {
+    const [{ id }] = await database.runQuery(listNotes, project.id);
+
+    expect(await database.runQuery(getNote, id)).toMatchObject({
+      isSketchDamaged: false,
+      dimensions: [{ valueMm: 2450, source: 'laser' }],
+    });
+  });
+
+  test('has eight readable modules', async () => {
+    const { modules } = await database.runQuery(getDesign, project.id);
+
+    expect(modules.filter((module) => !module.damagedColumns)).toHaveLength(8);
+  });
+
+  test('has a readable frozen quote', async () => {
+    const [, { id }] = await database.runQuery(listProjectQuotes, project.id);
+
+    expect(await database.runQuery(getQuote, id)).toMatchObject({
+      labourCents: 5000000001,
+      marginPct: 33.33,
+      hasDamagedTerms: false,
+      snapshot: { currency: 'BRL' },
+    });
+  });
+});
+
+test('the version 1 backup holds every file that its records name', async () => {
+  const { database, files } = await restoreBackupFixture();
+
+  expect((await database.runQuery(listFilePaths)).filter(files.hasFile)).toHaveLength(4);
+});
+
+test('a later version migrates the backup before it restores it', async () => {
+  const migration =
+    'ALTER TABLE clients ADD COLUMN initial TEXT; UPDATE clients SET initial = substr(name, 1, 1)';
+  const database = createDatabase(async () => openSqliteConnection(), [...MIGRATIONS, migration]);
+  await database.openConnection();
+
+  const { rowsByTable } = await readStoredState(await restoreBackupFixture({ database }));
+
+  expect(rowsByTable.clients).toMatchObject([{ name: 'Casa Ipê', initial: 'C' }]);
+});

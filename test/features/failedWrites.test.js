@@ -1,0 +1,161 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+import { act, renderHook } from '@testing-library/react-native';
+import { ServicesContext } from '../../contexts/ServicesContext';
+import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
+import { removeClient } from '../../features/clients/services/removeClient';
+import { createDesignStore } from '../../features/design/services/createDesignStore';
+import { createNoteStore } from '../../features/measuring/services/createNoteStore';
+import { createQuotePdf } from '../../features/quotes/services/issueQuote';
+import useStartup from '../../hooks/useStartup';
+import { rebuildModule } from '../../lib/furniture/buildModuleParts';
+import { getDesign, saveDesign } from '../../repositories/designs';
+import { FILE_COLUMNS } from '../../repositories/filePaths';
+import { createDatabase } from '../../services/database/createDatabase';
+import { readStoredState, restoreBackupFile } from '../support/backupActions';
+import { createStorageServices } from '../support/createStorageServices';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { createTestDatabase } from '../support/createTestDatabase';
+import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
+import { openSqliteConnection } from '../support/openSqliteConnection';
+import { buildTestModule } from '../support/seedRecords';
+import { priceDraft, seedWorkshop } from '../support/seedWorkshop';
+
+const WRITE_ERROR = new Error('database or disk is full');
+
+let seededServices;
+let seededDatabasePath;
+let records;
+
+beforeEach(async () => {
+  // discardFiles logs a failed delete.
+  jest.spyOn(console, 'warn').mockImplementation();
+  const directory = createTemporaryDirectory();
+  seededDatabasePath = path.join(directory, 'esquadro.db');
+  seededServices = await createTestServices({
+    ...(await createStorageServices(directory)),
+    database: await createTestDatabase(seededDatabasePath),
+  });
+  records = await seedWorkshop(seededServices);
+  await seededServices.database.closeConnection();
+});
+
+function throwSaveError(store) {
+  const { saveError } = store.getState();
+  if (saveError) throw saveError;
+}
+
+async function editDesign({ database }) {
+  const projectId = records.project.id;
+  const design = await database.runQuery(getDesign, projectId);
+  const store = createDesignStore(design, (change) =>
+    database.runTransaction(saveDesign, projectId, change),
+  );
+  const resizedModule = rebuildModule(design.modules[0], { widthMm: 950 });
+  const addedModule = buildTestModule('base', { number: 2, xMm: 950 });
+  store.getState().commitDesign({ ...design, modules: [resizedModule, addedModule] });
+  // The store's next change is the result of the write.
+  await new Promise((resolve) => store.subscribe(resolve));
+  throwSaveError(store);
+}
+
+async function replacePhoto(services) {
+  const store = createNoteStore(services, { initialNote: records.note, isStored: true });
+  await store.getState().actions.replacePhoto(PICKED_IMAGE_URI);
+  throwSaveError(store);
+}
+
+async function exportQuote(services) {
+  await createQuotePdf(services, await priceDraft(services, records.draftId));
+}
+
+function interceptMethods(target, methodNames, beforeCall) {
+  const methods = methodNames.map((name) => [
+    name,
+    async (...parameters) => {
+      beforeCall();
+      return target[name](...parameters);
+    },
+  ]);
+  return { ...target, ...Object.fromEntries(methods) };
+}
+
+/** Removes what is random in each run: part ids, and file names, which give way to their content. */
+function normalizeState({ rowsByTable, contentsByPath }) {
+  for (const part of rowsByTable.parts) delete part.id;
+  for (const { table, column } of FILE_COLUMNS) {
+    for (const row of rowsByTable[table]) row[column] &&= contentsByPath[row[column]] ?? 'missing';
+  }
+  return { rowsByTable, contents: Object.values(contentsByPath).sort() };
+}
+
+async function readStateAfterRestart(databasePath, files) {
+  const services = {
+    database: createDatabase(async () => openSqliteConnection(databasePath)),
+    files,
+  };
+  const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
+  const { result } = renderHook(useStartup, { wrapper });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  expect(result.current.settings).toBeDefined();
+  const state = await readStoredState(services);
+  await services.database.closeConnection();
+  return normalizeState(state);
+}
+
+/** Runs operation on a copy of the seeded install, failing each write for which shouldFail(index). */
+async function runOperation(operation, shouldFail = () => false) {
+  const databasePath = path.join(createTemporaryDirectory(), 'esquadro.db');
+  copyFileSync(seededDatabasePath, databasePath);
+  const files = createFakeFiles({ entries: seededServices.files.urisByPath });
+  const connection = openSqliteConnection(databasePath);
+  const database = createDatabase(async () => connection);
+  await database.openConnection();
+
+  let writeCount = 0;
+  function beforeWrite() {
+    writeCount += 1;
+    if (shouldFail(writeCount - 1)) throw WRITE_ERROR;
+  }
+  Object.assign(
+    connection,
+    interceptMethods({ ...connection }, ['execAsync', 'runAsync'], beforeWrite),
+  );
+  const [{ reason: error }] = await Promise.allSettled([
+    operation({
+      ...seededServices,
+      database,
+      files: interceptMethods(files, ['importFile', 'writeBytes', 'deleteFile'], beforeWrite),
+      printing: interceptMethods(seededServices.printing, ['printPdf'], beforeWrite),
+    }),
+  ]);
+  await database.closeConnection();
+  return { error, writeCount, state: await readStateAfterRestart(databasePath, files) };
+}
+
+describe.each([
+  ['a design edit', editDesign],
+  ['a photo replacement', replacePhoto],
+  ['a quote export', exportQuote],
+  ['a client delete', (services) => removeClient(services, records.client.id)],
+  ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
+])('%s', (_, operation) => {
+  test.each([
+    ['one write fails', (index, failedIndex) => index === failedIndex],
+    // No rollback or clean-up succeeds, as when the process is killed.
+    ['all writes fail from one onwards', (index, failedIndex) => index >= failedIndex],
+  ])('gives an error and the old state, or the new state, when %s', async (_, shouldFail) => {
+    const { state: oldState } = await runOperation(() => Promise.resolve());
+    const { state: newState, writeCount } = await runOperation(operation);
+    expect(newState).not.toEqual(oldState);
+
+    for (let failedIndex = 0; failedIndex < writeCount; failedIndex += 1) {
+      const { error, state } = await runOperation(operation, (index) =>
+        shouldFail(index, failedIndex),
+      );
+
+      const expectedResult = error ? { error: WRITE_ERROR, state: oldState } : { state: newState };
+      expect({ failedIndex, error, state }).toEqual({ failedIndex, ...expectedResult });
+    }
+  });
+});

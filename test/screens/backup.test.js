@@ -1,0 +1,207 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
+import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
+import { listClients } from '../../repositories/clients';
+import { buildPickedDocument, writeBackupFile } from '../support/backupActions';
+import { createStorageServices } from '../support/createStorageServices';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { createTestServices } from '../support/createTestServices';
+import { renderApp } from '../support/renderApp';
+import { seedAppointment } from '../support/seedAppointment';
+import { seedClient } from '../support/seedRecords';
+import { seedWorkshop } from '../support/seedWorkshop';
+import { pressButton, pressTab } from '../support/userActions';
+
+let services;
+
+// No test has a subscription, since backup and restore are never gated.
+beforeEach(async () => {
+  services = await createTestServices({
+    ...(await createStorageServices(createTemporaryDirectory())),
+    billing: createFakeBilling({ active: false }),
+    documentPicker: { pickDocument: jest.fn() },
+    notifications: createFakeNotifications({ status: 'granted' }),
+  });
+});
+
+async function openBackupScreen() {
+  await renderApp(services);
+  await pressTab('Settings');
+  await pressButton('Backup');
+}
+
+/** Suspends the second call of files[methodName]. Returns the function that resumes it. */
+function suspendSecondCall(methodName) {
+  const method = services.files[methodName];
+  let resumeCall;
+  const resumed = new Promise((resolve) => {
+    resumeCall = resolve;
+  });
+  jest
+    .spyOn(services.files, methodName)
+    .mockImplementationOnce(method)
+    .mockImplementationOnce((...parameters) => resumed.then(() => method(...parameters)));
+  return () =>
+    act(async () => {
+      resumeCall();
+      await jest.advanceTimersByTimeAsync(0);
+    });
+}
+
+describe('backing up', () => {
+  let note;
+
+  beforeEach(async () => {
+    ({ note } = await seedWorkshop(services));
+    await openBackupScreen();
+  });
+
+  test('opens the share sheet on a dated file', async () => {
+    await pressButton('Back up now');
+
+    expect(services.sharing.sharedFiles).toMatchObject([
+      { fileName: 'Esquadro-2027-01-11.esquadro' },
+    ]);
+  });
+
+  test.each([
+    ['Yes, saved', 'Last backup on 01/11/2027'],
+    ['No', 'No backup yet'],
+  ])('after the answer "%s", Settings shows "%s"', async (answer, expectedText) => {
+    for (const name of ['Back up now', answer, 'Back']) await pressButton(name);
+
+    expect(await screen.findByRole('button', { name: expectedText })).toBeOnTheScreen();
+  });
+
+  test('says that a missing photo is not in the backup', async () => {
+    await services.files.deleteFile(note.photoPath);
+
+    await pressButton('Back up now');
+
+    expect(await screen.findByText(/^1 photo, logo or PDF is missing/)).toBeOnTheScreen();
+  });
+
+  test('shows the share of files copied', async () => {
+    suspendSecondCall('readBytes');
+
+    await pressButton('Back up now');
+
+    expect(
+      screen.getByRole('progressbar', { name: 'Copying photos and PDFs…' }),
+    ).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  test('shares nothing after Cancel', async () => {
+    const resumeBackup = suspendSecondCall('readBytes');
+    await pressButton('Back up now');
+
+    await pressButton('Cancel');
+    await resumeBackup();
+
+    expect(await screen.findByText('Cancelled. Nothing was changed.')).toBeOnTheScreen();
+    expect(services.sharing.sharedFiles).toEqual([]);
+  });
+
+  test('says how much space to free', async () => {
+    services.files.getFreeBytes = () => 10e6;
+
+    await pressButton('Back up now');
+
+    expect(await screen.findByText(/Free 41 MB/)).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  beforeEach(async () => {
+    await seedAppointment(services.database, {
+      clientName: 'Padaria Central',
+      startsAt: '2027-01-20T15:00',
+    });
+    const source = await createStorageServices(createTemporaryDirectory());
+    await seedWorkshop(source);
+    services.documentPicker.pickDocument.mockResolvedValue(
+      buildPickedDocument(await writeBackupFile(source)),
+    );
+    await openBackupScreen();
+  });
+
+  async function expectUnchangedClients() {
+    expect(await services.database.runQuery(listClients)).toMatchObject([
+      { name: 'Padaria Central' },
+    ]);
+  }
+
+  test("shows the backup's date, and its counts beside the phone's", async () => {
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/^The backup of 01\/11\/2027 at 08:00/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Quotes: Phone 0, Backup 2')).toBeOnTheScreen();
+    expect(screen.queryByText(/newer than the backup/)).not.toBeOnTheScreen();
+  });
+
+  test('warns when the phone has newer work', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await act(() => seedClient(services.database));
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/newer than the backup/)).toBeOnTheScreen();
+  });
+
+  test('lists only the restored clients afterwards', async () => {
+    for (const name of ['Restore', 'Replace all', 'Back']) await pressButton(name);
+    await pressTab('Clients');
+
+    expect(await screen.findByText('Casa Ipê')).toBeOnTheScreen();
+    expect(screen.queryByText('Padaria Central')).not.toBeOnTheScreen();
+  });
+
+  test("replaces the phone's reminders with the backup's", async () => {
+    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+
+    expect(services.notifications.listPendingReminders()).toMatchObject([
+      { date: new Date('2027-01-12T09:00') },
+    ]);
+  });
+
+  test('changes nothing when the question is cancelled', async () => {
+    for (const name of ['Restore', 'Cancel']) await pressButton(name);
+
+    await expectUnchangedClients();
+  });
+
+  test('changes nothing when a tapped reminder opens another screen meanwhile', async () => {
+    const { notifications } = services;
+    const resumeRestore = suspendSecondCall('writeBytes');
+    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+
+    await act(async () => notifications.tapReminder(notifications.listPendingReminders()[0]));
+    await resumeRestore();
+
+    await expectUnchangedClients();
+  });
+
+  test('shows no error when the picker is cancelled', async () => {
+    services.documentPicker.pickDocument.mockResolvedValue(null);
+
+    await pressButton('Restore');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('names the cause of a refusal', async () => {
+    services.documentPicker.pickDocument.mockResolvedValue(buildPickedDocument('assets/icon.png'));
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/not an Esquadro backup/)).toBeOnTheScreen();
+  });
+
+  test('names a disk that fills meanwhile', async () => {
+    jest.spyOn(services.files, 'writeBytes').mockRejectedValue(new Error('write failed: ENOSPC'));
+
+    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  });
+});

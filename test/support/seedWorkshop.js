@@ -1,0 +1,73 @@
+import { FILE_TYPES } from '../../constants/storage';
+import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/createQuote';
+import { createQuotePdf } from '../../features/quotes/services/issueQuote';
+import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
+import { parseStroke } from '../../lib/measuring/strokes';
+import { buildClientDocument } from '../../lib/pricing/buildClientDocument';
+import { calculateCosts } from '../../lib/pricing/calculateCosts';
+import { calculateAmounts } from '../../lib/pricing/quoteTotal';
+import { createI18n } from '../../locales';
+import { getDesign } from '../../repositories/designs';
+import { getQuote, getQuoteDetails, updateDraft } from '../../repositories/quotes';
+import { getSettings } from '../../repositories/settings';
+import { createFormatters } from '../../utils/formatters';
+import { seedAppointment } from './seedAppointment';
+import { seedNote } from './seedNote';
+import { FULL_PRICE_LIST, seedSettings } from './seedQuoteRecords';
+import { buildTestModule, seedClient, seedProject } from './seedRecords';
+
+const CLIENT = {
+  name: 'Casa Ipê',
+  city: "Santa Bárbara d'Oeste",
+  phone: '01999990000',
+  notes: 'Gate "B" \\ 🔑\n{"floor": 2}',
+};
+const LINE = { start: { x: -900, y: 0 }, end: { x: 900, y: 0 } };
+
+/** Prices a draft from the stored records. Resolves to { quote, cutPlan, content }. */
+export async function priceDraft({ database }, quoteId) {
+  const details = await database.runQuery(getQuoteDetails, quoteId);
+  const settings = await database.runQuery(getSettings);
+  const design = await database.runQuery(getDesign, details.project.id);
+  const { currency, logoPath } = settings;
+  const cutPlan = await buildCutPlan(design.modules, settings);
+  const costs = calculateCosts(cutPlan, settings);
+  const amounts = calculateAmounts(costs, details.quote);
+  const clientDocument = buildClientDocument(
+    { t: createI18n('en').t, ...createFormatters({ locale: 'en', currency }) },
+    { ...details, settings, design, costs, amounts, issuedAt: new Date() },
+  );
+  const snapshot = { currency, materialLines: costs.materialLines, clientDocument };
+  return { quote: details.quote, cutPlan, content: { amounts, snapshot, logoPath } };
+}
+
+async function seedQuotes(services, projectId) {
+  const { database } = services;
+  const quoteId = await findOrCreateQuote(services, projectId);
+  // labourCents exceeds 32 bits, and marginPct has no exact binary form.
+  await database.runTransaction(updateDraft, quoteId, {
+    labourCents: 5000000001,
+    marginPct: 33.33,
+  });
+  await createQuotePdf(services, await priceDraft(services, quoteId));
+  const frozenQuote = await database.runQuery(getQuote, quoteId);
+  return { frozenQuote, draftId: await reviseQuote(services, frozenQuote) };
+}
+
+/** Fills every table, and stores four files: a photo, two logos and the PDF of quote 1 of 2. */
+export async function seedWorkshop(services, modules = [buildTestModule('base')]) {
+  const { database, files } = services;
+  const logoPath = await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.logo);
+  await seedSettings(database, { ...FULL_PRICE_LIST, workshopName: 'Marcenaria Cedro', logoPath });
+  const client = await seedClient(database, CLIENT);
+  const project = await seedProject(database, { clientId: client.id, modules });
+  const note = await seedNote(database, {
+    projectId: project.id,
+    photoPath: await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.photo),
+    strokes: [parseStroke('M0 0L10 5 20 5')],
+    dimensions: [{ valueMm: 2450, source: 'laser', line: LINE }],
+  });
+  await seedAppointment(database, { clientId: client.id, projectId: project.id });
+  return { client, project, note, ...(await seedQuotes(services, project.id)) };
+}
