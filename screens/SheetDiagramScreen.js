@@ -15,16 +15,17 @@ export default function SheetDiagramScreen({ navigation, route }) {
   const result = useCutPlan(projectId);
   const cutPlan = result.data?.cutPlan;
   const sheets = useMemo(() => cutPlan && listSheets(cutPlan), [cutPlan]);
+  const sheet = sheets?.[sheetIndex];
 
-  if (!sheets) {
+  if (!sheet) {
+    // A finished plan without this sheet means that a design edit has removed it.
     return (
       <Screen title={t('cutting.title')}>
-        <QueryResult result={result} />
+        <QueryResult result={sheets ? { data: null } : result} />
       </Screen>
     );
   }
 
-  const sheet = sheets[sheetIndex];
   const isLastSheet = sheetIndex === sheets.length - 1;
   const showPreviousSheet = () => navigation.setParams({ sheetIndex: sheetIndex - 1 });
   const showNextSheet = () => navigation.setParams({ sheetIndex: sheetIndex + 1 });

@@ -12,7 +12,7 @@ import { pressButton } from '../support/userActions';
 jest.mock('../../lib/cutting/layoutSheets');
 
 // Both fit on one sheet with a kerf of 3 mm, but not of 5 mm.
-const PANELS = { widthMm: 2700, heightMm: 918, qty: 2 };
+const PANELS = { widthMm: 2750, heightMm: 918, qty: 2 };
 
 beforeEach(() => {
   layoutSheets.mockReset();
@@ -103,7 +103,7 @@ test('shows progress above the part table while the search runs', async () => {
   await openCutList();
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
-  expect(screen.getByText('2700 × 918 × 15')).toBeVisible();
+  expect(screen.getByText('2750 × 918 × 15')).toBeVisible();
 });
 
 test('aborts the search on Cancel', async () => {
@@ -134,4 +134,14 @@ test('explains that the PDF needs a finished layout', async () => {
   await pressButton('Workshop PDF');
 
   expect(screen.getByText(/The PDF needs the sheet layout/)).toBeVisible();
+});
+
+test('warns on the quote when a new trim makes a part oversize', async () => {
+  const { database } = await openCutList();
+  await commitChange(database, updateSettings, { trimMm: 10 });
+
+  await pressButton('Back');
+  await pressButton('Quote');
+
+  expect(await screen.findByText(/2 parts are larger than/)).toBeVisible();
 });

@@ -77,6 +77,6 @@ export default function SheetCard({ sheet, width, onPress }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  leadingText: { flex: 1 },
+  leadingText: { flex: 1, marginRight: SPACING.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
 });
