@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import pick from 'lodash/pick';
 import { hardwareItemsSchema, motionSchema } from '../lib/furniture/schemas';
 import { insertRows, parseJsonColumn } from './sql';
 
@@ -52,13 +53,15 @@ export async function replaceModuleParts(connection, moduleId, parts) {
     grainLocked: part.grainLocked,
     motionJson: part.motion ? JSON.stringify(part.motion) : null,
     hardwareItemsJson: part.hardwareItems.length > 0 ? JSON.stringify(part.hardwareItems) : null,
+    ...part.damagedColumns,
   }));
   await insertRows(connection, 'parts', rows);
 }
 
 /**
  * Returns the project's parts as { partsByModuleId, damagedModuleIds }. A module is damaged when a
- * JSON column of one of its parts fails validation; that field then reads as empty.
+ * JSON column of one of its parts fails validation. That field then reads as empty, and the part
+ * gets damagedColumns: the stored text, which is written back unchanged.
  */
 export async function listProjectParts(connection, projectId) {
   const rows = await connection.getAllAsync(
@@ -79,7 +82,8 @@ export async function listProjectParts(connection, projectId) {
   for (const row of rows) {
     const motion = parseMotion(row.motionJson);
     const hardwareItems = parseHardwareItems(row.hardwareItemsJson);
-    if (motion === undefined || hardwareItems === undefined) damagedModuleIds.add(row.moduleId);
+    const isDamaged = motion === undefined || hardwareItems === undefined;
+    if (isDamaged) damagedModuleIds.add(row.moduleId);
     partsByModuleId[row.moduleId] ??= [];
     partsByModuleId[row.moduleId].push({
       ...pickPlainFields(row),
@@ -92,6 +96,7 @@ export async function listProjectParts(connection, projectId) {
       grainLocked: row.grainLocked === 1,
       motion: motion ?? null,
       hardwareItems: hardwareItems ?? [],
+      ...(isDamaged && { damagedColumns: pick(row, ['motionJson', 'hardwareItemsJson']) }),
     });
   }
   return { partsByModuleId, damagedModuleIds };
