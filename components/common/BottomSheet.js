@@ -20,6 +20,7 @@ export default function BottomSheet({
   subtitle,
   isTall = false,
   isDocked = false,
+  closesOnBackdrop = true,
   onClose,
   children,
 }) {
@@ -58,7 +59,12 @@ export default function BottomSheet({
   if (isDocked) return frame;
   return (
     <View aria-modal style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}>
-      <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Pressable
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        disabled={!closesOnBackdrop}
+        onPress={onClose}
+      />
       {frame}
     </View>
   );
