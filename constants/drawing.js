@@ -12,7 +12,7 @@ export const DRAWING_COLORS = {
   footprint: '#E8EDF4',
   raisedFootprint: 'rgba(148, 163, 184, 0.35)',
   joint: '#D97706',
-  selectionFill: 'rgba(37, 99, 235, 0.16)',
+  selectionFill: 'rgba(37, 99, 235, 0.12)',
   pushedFill: 'rgba(255, 255, 255, 0.7)',
   outsideFill: 'rgba(185, 28, 28, 0.18)',
 };

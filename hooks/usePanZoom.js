@@ -54,13 +54,16 @@ export default function usePanZoom({
   );
   const viewport = movedViewport ?? fittedViewport;
   const liveViewport = useSharedValue(viewport);
+  // A viewport that a gesture produced is not written back: the next gesture may have begun.
+  const isFromGesture = lastGesture?.size === size;
   useLayoutEffect(() => {
-    liveViewport.set(viewport);
-  }, [liveViewport, viewport]);
+    if (!isFromGesture) liveViewport.set(viewport);
+  }, [isFromGesture, liveViewport, viewport]);
 
   const minScale = fittedViewport.scale * MIN_ZOOM;
   const maxScale = fittedViewport.scale * maxZoom;
 
+  const storeViewport = (nextViewport) => setLastGesture({ viewport: nextViewport, size });
   const moveViewport = (nextViewport) => {
     'worklet';
     liveViewport.set(clampViewport(nextViewport, { minX, minY, maxX, maxY }, size));
@@ -75,7 +78,7 @@ export default function usePanZoom({
     activeGestureCount.set(activeGestureCount.get() - 1);
     if (activeGestureCount.get() > 0 || !hasMoved.get()) return;
     hasMoved.set(false);
-    scheduleOnRN(setLastGesture, { viewport: liveViewport.get(), size });
+    scheduleOnRN(storeViewport, liveViewport.get());
   };
 
   const pan = Gesture.Pan()

@@ -1,10 +1,12 @@
 import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
 import { MAX_MODULE_COUNT } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
+import { rebuildModule } from '../furniture/buildModuleParts';
 import { getCenter, translateBox } from './boxes';
 import { findModule, setModules } from './designModules';
 import { findNearestFreeBox, moveIntoRoom } from './freeSpace';
-import { getSideGapMm } from './neighbours';
+import { getSideGapMm, getWallGapMm } from './neighbours';
 import { getAllowedPushMm, listPushedModules } from './pushing';
 import {
   findSlotBeside,
@@ -93,17 +95,24 @@ function placeInFront(space, newModule, { neighbour }) {
   return [translateOnWall(module, { x: freeBox.minX - box.minX })];
 }
 
+/** Returns a blind corner with its blind end towards the nearer side wall. */
+function orientBlindCorner(space, module) {
+  if (module.constructionOptions.variant !== 'blindCorner') return module;
+  const direction = minBy([-1, 1], (side) => getWallGapMm(space, getWallBox(module), side));
+  return rebuildModule(module, { constructionOptions: { blindSide: getSide(direction) } });
+}
+
 const PLACERS_BY_SIDE = { left: placeBeside, right: placeBeside, front: placeInFront };
 
 /**
  * Returns design with module as its last one, or throws a UserError. With side ('left', 'right' or
  * 'front') it goes next to the module neighbourId; without, to the first free position on wall.
- * Where it is too wide it is narrowed, unless canNarrow is false.
+ * Unless canAdapt is false, it is narrowed where it is too wide, and a blind corner is mirrored.
  */
 export function addModule(
   design,
   module,
-  { wall = 'back', side, neighbourId, canNarrow = true } = {},
+  { wall = 'back', side, neighbourId, canAdapt = true } = {},
 ) {
   if (design.modules.length >= MAX_MODULE_COUNT) {
     throw new UserError('design.errors.moduleLimit', { maxCount: MAX_MODULE_COUNT });
@@ -115,9 +124,10 @@ export function addModule(
   const [placedModule, ...pushedModules] = placeModule(
     space,
     { ...module, number },
-    { neighbour, side, canNarrow },
+    { neighbour, side, canAdapt },
   );
-  return { ...design, modules: [...setModules(design, pushedModules).modules, placedModule] };
+  const addedModule = canAdapt ? orientBlindCorner(space, placedModule) : placedModule;
+  return { ...design, modules: [...setModules(design, pushedModules).modules, addedModule] };
 }
 
 /** Returns design with an exact copy of a module beside it, on a side that has room if possible. */
@@ -131,6 +141,6 @@ export function duplicateModule(design, moduleId, copyId) {
   return addModule(
     design,
     { ...module, id: copyId },
-    { side, neighbourId: moduleId, canNarrow: false },
+    { side, neighbourId: moduleId, canAdapt: false },
   );
 }

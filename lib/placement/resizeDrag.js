@@ -5,7 +5,7 @@ import { extendBox, getFace, getGap, isInPath } from './boxes';
 import { findModule } from './designModules';
 import { rotateBox, rotateVector } from './moduleBox';
 import { getAllowedPushMm, listPushedBoxes } from './pushing';
-import { resizeModule, SIZE_FIELDS } from './resizeModule';
+import { resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
 import { findSnapShift, listFaces } from './snapping';
 import { getModuleWall, getWallBox, getWallSpace } from './walls';
 
@@ -26,7 +26,7 @@ function listSnapGrowths({ roomBox, obstacles }, box, { axis, direction }) {
 /** Returns the drag (see moveDrag.js) of the face { axis, direction } of a module. */
 export function createResizeDrag(design, moduleId, { axis, direction }) {
   const module = findModule(design, moduleId);
-  const field = SIZE_FIELDS[axis];
+  const field = SIZE_FIELDS_BY_AXIS[axis];
   const minSizeMm = getMinimumSize(module)[field];
   const space = getWallSpace(design, getModuleWall(module), moduleId);
   const box = getWallBox(module);

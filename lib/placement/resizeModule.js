@@ -5,7 +5,7 @@ import { replaceModule } from './replaceModule';
 import { getModuleWall, getRunDirection, getWallBox, getWallSpace, translateOnWall } from './walls';
 
 /** The size of a module along each axis of wall coordinates. */
-export const SIZE_FIELDS = { x: 'widthMm', y: 'heightMm', z: 'depthMm' };
+export const SIZE_FIELDS_BY_AXIS = { x: 'widthMm', y: 'heightMm', z: 'depthMm' };
 
 // A typed width keeps the side that touches something, and keeps a centred fridge housing centred.
 function chooseWidthDirection(design, module) {
@@ -24,11 +24,11 @@ function chooseWidthDirection(design, module) {
  */
 export function resizeModule(design, moduleId, { axis, sizeMm, direction }) {
   const module = findModule(design, moduleId);
-  const growthMm = sizeMm - module[SIZE_FIELDS[axis]];
+  const growthMm = sizeMm - module[SIZE_FIELDS_BY_AXIS[axis]];
   if (growthMm === 0) return design;
 
   const growthDirection = direction ?? (axis === 'x' ? chooseWidthDirection(design, module) : 1);
   const originShiftMm = Math.round((growthMm * (growthDirection - 1)) / 2);
-  const resizedModule = rebuildModule(module, { [SIZE_FIELDS[axis]]: sizeMm });
+  const resizedModule = rebuildModule(module, { [SIZE_FIELDS_BY_AXIS[axis]]: sizeMm });
   return replaceModule(design, translateOnWall(resizedModule, { [axis]: originShiftMm }));
 }

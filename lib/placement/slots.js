@@ -66,8 +66,8 @@ export function removeHiddenCovers(space, module, slot) {
   return isEndFree ? startModule : removeCover(startModule, direction);
 }
 
-/** Returns module at most freeMm wide, narrowed if canNarrow allows it. Otherwise throws a UserError. */
-function fitWidth(module, freeMm, { canNarrow }) {
+/** Returns module at most freeMm wide, narrowed if canAdapt allows it. Otherwise throws a UserError. */
+function fitWidth(module, freeMm, { canAdapt }) {
   const neededMm = getOuterWidthMm(module);
   if (neededMm <= freeMm) return module;
   if (module.kind === 'fridge')
@@ -75,7 +75,7 @@ function fitWidth(module, freeMm, { canNarrow }) {
 
   const widthMm = module.widthMm - (neededMm - freeMm);
   const isUsable =
-    canNarrow &&
+    canAdapt &&
     widthMm >= module.widthMm * MIN_NARROWING_RATIO &&
     widthMm >= getMinimumSize(module).widthMm;
   if (!isUsable) throw createNoRoomError(module, 'x', freeMm);

@@ -18,7 +18,9 @@ function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelec
       transform: [{ translateX: minX }, { translateY: minY }],
     };
   });
-  // Touches pass through to the canvas, so a screen reader selects the module with an action.
+
+  // Touches pass through to the canvas, so TalkBack selects with an action and VoiceOver with a tap.
+  const selectModule = () => onSelect({ moduleId: module.id });
   const accessibilityProps = module && {
     accessible: true,
     role: 'button',
@@ -28,7 +30,8 @@ function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelec
     }),
     'aria-selected': isSelected,
     accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: () => onSelect({ moduleId: module.id }),
+    onAccessibilityAction: selectModule,
+    onAccessibilityTap: selectModule,
   };
 
   return (

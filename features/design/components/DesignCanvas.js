@@ -4,22 +4,31 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
 import usePanZoom from '../../../hooks/usePanZoom';
 import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
-import { listHandleRects } from '../../../lib/drawing/handles';
+import { getSelectedRect, listHandleRects } from '../../../lib/drawing/handles';
 import { findLabelAt, layOutLabels } from '../../../lib/drawing/labels';
 import { expandRect } from '../../../lib/drawing/shapes';
 import { findTappedSelection } from '../../../lib/drawing/touchTargets';
 import { findJoint, getJointBox } from '../../../lib/placement/joint';
-import { getModuleBox } from '../../../lib/placement/moduleBox';
 import useCanvasDrag from '../hooks/useCanvasDrag';
 import CanvasOverlay from './CanvasOverlay';
 import RoomDrawing from './RoomDrawing';
 import SelectionLayer from './SelectionLayer';
 
-const CLOSE_UP_MARGIN_MM = 120;
+const PADDING = 20;
+const CLOSE_UP_MARGIN_MM = 250;
 // The closest zoom shows about this much, so a finger can move by single millimetres.
 const MIN_VISIBLE_MM = 250;
 
-/** The plan or the front view. With isCloseUp it fits the selected module instead of the room. */
+/** Returns the options of usePanZoom that fit focus, a selection, or else the whole view. */
+function getFraming(view, focus) {
+  const bounds = focus
+    ? expandRect(getSelectedRect(view.projection, focus), CLOSE_UP_MARGIN_MM)
+    : view.bounds;
+  const spanMm = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY, MIN_VISIBLE_MM);
+  return { bounds, padding: PADDING, maxZoom: spanMm / MIN_VISIBLE_MM };
+}
+
+/** The plan or the front view. With isCloseUp it fits the selection instead of the room. */
 export default function DesignCanvas({ editor, isCloseUp }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -31,14 +40,7 @@ export default function DesignCanvas({ editor, isCloseUp }) {
     () => (isPlan ? buildPlanView(design, wall) : buildWallView(design, wall)),
     [isPlan, design, wall],
   );
-  const { projectBox } = view.projection;
-  const bounds =
-    isCloseUp && selected
-      ? expandRect(projectBox(getModuleBox(selected.module)), CLOSE_UP_MARGIN_MM)
-      : view.bounds;
-  const maxZoom =
-    Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY, MIN_VISIBLE_MM) / MIN_VISIBLE_MM;
-  const panZoom = usePanZoom({ bounds, padding: 20, maxZoom, onTap: (point) => selectAt(point) });
+  const panZoom = usePanZoom({ ...getFraming(view, isCloseUp && selected), onTap: selectAt });
   const { viewport, size } = panZoom;
 
   const canvas = {
@@ -54,16 +56,19 @@ export default function DesignCanvas({ editor, isCloseUp }) {
   const labels = layOutLabels(view.labels, { viewport, size, fontScale, reservedRects });
 
   function selectAt(point) {
-    Keyboard.dismiss();
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+      return;
+    }
     const labelledModule = findLabelAt(labels, point, { viewport, size })?.module;
     setSelection(findTappedSelection(canvas, point, labelledModule));
   }
 
   function applyDrag(drag, step) {
-    const nextDesign = editor.tryEdit(() => drag.applyStep(step));
+    editor.tryEdit(() => drag.applyStep(step));
     if (drag.moduleId !== selected?.module.id) setSelection({ moduleId: drag.moduleId });
-    if (step.module && nextDesign && !findJoint(design, drag.moduleId))
-      jointSuggestion.suggestFor(drag.moduleId);
+    // A joint that existed before the drag has been suggested already.
+    if (!findJoint(design, drag.moduleId)) jointSuggestion.suggestFor(drag.moduleId);
   }
 
   const { gesture, dragStore } = useCanvasDrag({
@@ -84,7 +89,7 @@ export default function DesignCanvas({ editor, isCloseUp }) {
     >
       <RoomDrawing
         room={design.room}
-        jointRect={joint && !previewDesign && projectBox(getJointBox(joint))}
+        jointRect={joint && !previewDesign && view.projection.projectBox(getJointBox(joint))}
         {...layerProps}
       />
       <SelectionLayer {...layerProps} />

@@ -5,12 +5,12 @@ import CommitField from '../../../components/common/CommitField';
 import { MIN_LENGTH_MM } from '../../../constants/limits';
 import { findModule } from '../../../lib/placement/designModules';
 import { getModulePosition, positionModule } from '../../../lib/placement/moveModule';
-import { resizeModule, SIZE_FIELDS } from '../../../lib/placement/resizeModule';
+import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeModule';
 import { createLengthSchema } from '../../../utils/fieldSchemas';
 import { getFieldLabel } from '../services/getFieldLabel';
 
 function listSizeFields(module) {
-  return Object.entries(SIZE_FIELDS).map(([axis, name]) => ({
+  return Object.entries(SIZE_FIELDS_BY_AXIS).map(([axis, name]) => ({
     name,
     valueMm: module[name],
     minMm: MIN_LENGTH_MM,

@@ -15,7 +15,6 @@ import { useSettings } from '../../../contexts/SettingsContext';
 import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
 import { buildModuleDrawing } from '../../../lib/drawing/frontView';
-import { getModuleName } from '../../../lib/furniture/labels';
 import { createPresetModule, MODULE_PRESETS } from '../../../lib/furniture/presets';
 import { addModule } from '../../../lib/placement/addModule';
 import { buildPresetModule } from '../services/buildPresetModule';
@@ -64,7 +63,7 @@ export default function PaletteSheet({ editor }) {
 
   return (
     <BottomSheet
-      title={t('design.addModule')}
+      title={t('design.tools.add')}
       subtitle={t(`design.walls.${wall}`)}
       isTall
       onClose={closeSheet}
@@ -72,7 +71,7 @@ export default function PaletteSheet({ editor }) {
       {selected && (
         <View style={styles.sides}>
           <ChoiceGroup
-            label={t('design.palette.position', { name: getModuleName(t, selected.module) })}
+            label={t('design.palette.position', { number: selected.module.number })}
             options={SIDES.map((value) => ({
               value,
               label: t(`design.palette.sides.${value ?? 'free'}`),

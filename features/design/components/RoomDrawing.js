@@ -10,7 +10,8 @@ import { getRoomBox } from '../../../lib/placement/walls';
 import ModuleShapes from './ModuleShapes';
 import OutlinedSvg from './OutlinedSvg';
 
-const MARK_WIDTH = 2;
+const OUTSIDE_MARK_WIDTH = 2;
+const JOINT_MARK_WIDTH = 6;
 
 /** The room and its modules, except the one being dragged. jointRect marks a cover to remove. */
 export default function RoomDrawing({ room, canvas, panZoom, dragStore, jointRect }) {
@@ -31,13 +32,13 @@ export default function RoomDrawing({ room, canvas, panZoom, dragStore, jointRec
           showsInteriors={showsInteriors}
         />
       ))}
-      <G stroke={COLORS.danger} strokeWidth={MARK_WIDTH / scale}>
+      <G stroke={COLORS.danger} strokeWidth={OUTSIDE_MARK_WIDTH / scale}>
         <Shapes
           shapes={outsideItems.map(({ rect }) => createShape(rect, DRAWING_COLORS.outsideFill))}
         />
       </G>
       {jointRect && (
-        <G stroke={DRAWING_COLORS.joint} strokeWidth={MARK_WIDTH / scale}>
+        <G stroke={DRAWING_COLORS.joint} strokeWidth={JOINT_MARK_WIDTH / scale}>
           <Shapes shapes={[createShape(jointRect, DRAWING_COLORS.joint)]} />
         </G>
       )}

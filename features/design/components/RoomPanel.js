@@ -10,6 +10,7 @@ export default function RoomPanel({ editor: { design, viewName, openSheet } }) {
   const { t } = useTranslation();
   const { widthMm, depthMm, heightMm } = design.room;
   const sizesMm = [widthMm, depthMm, heightMm];
+  const viewHint = viewName === 'scene' ? 'scene' : 'drawing';
   const sizeText = `${sizesMm.map((sizeMm) => sizeMm ?? '–').join(' × ')} mm`;
 
   return (
@@ -22,7 +23,7 @@ export default function RoomPanel({ editor: { design, viewName, openSheet } }) {
       />
       <View style={styles.body}>
         <AppText variant="secondary" style={styles.hint}>
-          {t(`design.hints.${design.modules.length === 0 ? 'empty' : viewName}`)}
+          {t(`design.hints.${design.modules.length === 0 ? 'empty' : viewHint}`)}
         </AppText>
         <Button icon="add" label={t('design.addModule')} onPress={() => openSheet('palette')} />
       </View>

@@ -1,7 +1,10 @@
 import { fillField, findControl, tapButton } from './previewActions';
 
+/** Returns the centre of a label or handle, once it has stopped moving. */
 export async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
+  const element = await locator.elementHandle();
+  await element.waitForElementState('stable');
+  const { x, y, width, height } = await element.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
 

@@ -211,6 +211,17 @@ describe('duplicateModule', () => {
   });
 });
 
+test.each([
+  ['back', 'left'],
+  ['left', 'right'],
+])('a corner base that starts the %s wall is blind on the %s', (wall, expectedSide) => {
+  const design = buildTestDesign(SQUARE_ROOM, [
+    { wall, constructionOptions: { variant: 'blindCorner' } },
+  ]);
+
+  expect(design.modules[0].constructionOptions.blindSide).toBe(expectedSide);
+});
+
 test('refuses the module after the 300th', () => {
   const [base] = buildTestDesign(OPEN_ROOM, [{}]).modules;
   const design = addTestModule({
