@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import DiscardSheet from '../components/common/DiscardSheet';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
 import EditorLayout from '../features/design/components/EditorLayout';
@@ -32,18 +33,25 @@ function FurnitureSheet({ editor }) {
   if (sheetName === 'parts')
     return <PartListSheet {...sheetProps} onSelectPart={selectPart} onClose={closeSheet} />;
   return (
-    partKey && <EditPartSheet {...sheetProps} partKey={partKey} onClose={() => selectPart(null)} />
+    partKey && (
+      <EditPartSheet
+        {...sheetProps}
+        partKey={partKey}
+        onDirtyChange={editor.selectionGuard.setIsDirty}
+        onClose={() => selectPart(null)}
+      />
+    )
   );
 }
 
 function Editor({ projectId, store }) {
   const editor = useDesignEditor(store);
-  const { design, selection, sheetName } = editor;
+  const { design, selection, selectionGuard, sheetName } = editor;
   const sceneView = (
     <SceneView
       design={design}
       selection={selection}
-      onSelect={editor.setSelection}
+      onSelect={selectionGuard.requestSelection}
       onResizePart={(size) => editor.tryEdit(changePart, selection, size)}
     />
   );
@@ -56,6 +64,12 @@ function Editor({ projectId, store }) {
       {sheetName === 'room' && <RoomSheet projectId={projectId} editor={editor} />}
       {sheetName === 'warnings' && <WarningsSheet editor={editor} />}
       {selection && <FurnitureSheet editor={editor} />}
+      {selectionGuard.isConfirming && (
+        <DiscardSheet
+          onDiscard={selectionGuard.confirmDiscard}
+          onClose={selectionGuard.cancelDiscard}
+        />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { translateOnWall, WALL_ROTATIONS } from './walls';
  * reach is where its leading face ends up, on a scale that grows in the direction of push.
  */
 function listDisplacements({ obstacles }, box, { axis, direction, distanceMm }) {
+  if (distanceMm <= 0) return [];
   const { min, max } = AXES[axis];
   const [trailing, leading] = direction > 0 ? [min, max] : [max, min];
   const start = direction * box[leading];

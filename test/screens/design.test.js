@@ -7,7 +7,7 @@ import {
   OPEN_ROOM,
   SQUARE_ROOM,
 } from '../support/buildDesigns';
-import { layOutCanvas } from '../support/canvasActions';
+import { layOutCanvas, tapCanvas } from '../support/canvasActions';
 import { openDesignEditor, selectModule } from '../support/designActions';
 import { seedNote } from '../support/seedNote';
 import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
@@ -194,6 +194,18 @@ test('a saved Edit part sheet is one undo step', async () => {
   await pressButton('Undo');
 
   expect(await readStoredDesign()).toEqual(TWO_BASES);
+});
+
+test('a tap on the canvas asks before it discards a typed part size', async () => {
+  await openWithFirstBaseSelected();
+  await pressButton('Parts');
+  await pressButton(/Left side/);
+  await fillField('Thickness', '25');
+
+  await tapCanvas({ x: 250, y: 100 });
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('25');
 });
 
 test('a change that removes an edited part says so', async () => {

@@ -20,7 +20,7 @@ function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelec
   });
 
   // Touches pass through to the canvas, so TalkBack selects with an action and VoiceOver with a tap.
-  const selectModule = () => onSelect({ moduleId: module.id });
+  const selectModule = () => onSelect?.({ moduleId: module.id });
   const accessibilityProps = module && {
     accessible: true,
     role: 'button',
@@ -62,6 +62,7 @@ export default memo(
   (previous, next) =>
     previous.isSelected === next.isSelected &&
     previous.size === next.size &&
+    previous.onSelect === next.onSelect &&
     isEqual(previous.label, next.label),
 );
 

@@ -35,7 +35,10 @@ function DragReadout({ dragStore }) {
   );
 }
 
-/** What a canvas shows at a constant size: width labels, handles and the values of a drag. */
+/**
+ * What a canvas shows at a constant size: width labels, handles and the values of a drag. onSelect
+ * serves screen readers, and is null while the Edit part sheet is open.
+ */
 export default function CanvasOverlay({
   canvas,
   labels,

@@ -32,28 +32,30 @@ function getFraming(view, focus) {
 export default function DesignCanvas({ editor, isCloseUp }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { design, wall, viewName, selected, setSelection, jointSuggestion } = editor;
+  const { design, wall, viewName, selected, jointSuggestion } = editor;
+  const { requestSelection } = editor.selectionGuard;
   const { joint, previewDesign } = jointSuggestion;
   const isPlan = viewName === 'plan';
+  const showsInteriors = !isPlan && editor.showsInteriors;
 
   const view = useMemo(
     () => (isPlan ? buildPlanView(design, wall) : buildWallView(design, wall)),
     [isPlan, design, wall],
   );
   const panZoom = usePanZoom({ ...getFraming(view, isCloseUp && selected), onTap: selectAt });
-  const { viewport, size } = panZoom;
+  const { viewport, size, isFitted } = panZoom;
 
-  const canvas = {
-    view,
-    selected,
-    showsInteriors: !isPlan && editor.showsInteriors,
-    scale: viewport.scale,
-  };
-  const reservedRects = [
-    ...listHandleRects(canvas, viewport),
-    ...(panZoom.isFitted ? [] : [getFitButtonRect(size)]),
-  ];
-  const labels = layOutLabels(view.labels, { viewport, size, fontScale, reservedRects });
+  const canvas = useMemo(
+    () => ({ view, selected, showsInteriors, scale: viewport.scale }),
+    [view, selected, showsInteriors, viewport],
+  );
+  const labels = useMemo(() => {
+    const reservedRects = [
+      ...listHandleRects(canvas, viewport),
+      ...(isFitted ? [] : [getFitButtonRect(size)]),
+    ];
+    return layOutLabels(canvas.view.labels, { viewport, size, fontScale, reservedRects });
+  }, [canvas, viewport, size, isFitted, fontScale]);
 
   function selectAt(point) {
     if (Keyboard.isVisible()) {
@@ -61,12 +63,12 @@ export default function DesignCanvas({ editor, isCloseUp }) {
       return;
     }
     const labelledModule = findLabelAt(labels, point, { viewport, size })?.module;
-    setSelection(findTappedSelection(canvas, point, labelledModule));
+    requestSelection(findTappedSelection(canvas, point, labelledModule));
   }
 
   function applyDrag(drag, step) {
     editor.tryEdit(() => drag.applyStep(step));
-    if (drag.moduleId !== selected?.module.id) setSelection({ moduleId: drag.moduleId });
+    if (drag.moduleId !== selected?.module.id) requestSelection({ moduleId: drag.moduleId });
     // A joint that existed before the drag has been suggested already.
     if (!findJoint(design, drag.moduleId)) jointSuggestion.suggestFor(drag.moduleId);
   }
@@ -85,7 +87,13 @@ export default function DesignCanvas({ editor, isCloseUp }) {
       panZoom={panZoom}
       label={t(`design.canvases.${viewName}`)}
       gesture={gesture}
-      overlay={<CanvasOverlay labels={labels} onSelect={setSelection} {...layerProps} />}
+      overlay={
+        <CanvasOverlay
+          labels={labels}
+          onSelect={editor.selection?.partKey ? null : editor.setSelection}
+          {...layerProps}
+        />
+      }
     >
       <RoomDrawing
         room={design.room}

@@ -1,8 +1,10 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/common/AppText';
 import Columns from '../../../components/common/Columns';
 import CommitField from '../../../components/common/CommitField';
 import { MIN_LENGTH_MM } from '../../../constants/limits';
+import { COLORS } from '../../../constants/theme';
 import { findModule } from '../../../lib/placement/designModules';
 import { getModulePosition, positionModule } from '../../../lib/placement/moveModule';
 import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeModule';
@@ -33,6 +35,7 @@ function listPositionFields(module, room) {
 export default function ModuleFields({ editor, module, showsPosition, onFocus, ref }) {
   const { t } = useTranslation();
   const committersByName = useRef({});
+  const [errorsByName, setErrorsByName] = useState({});
   const fields = showsPosition
     ? listPositionFields(module, editor.design.room)
     : listSizeFields(module);
@@ -52,22 +55,34 @@ export default function ModuleFields({ editor, module, showsPosition, onFocus, r
   }
 
   return (
-    <Columns>
-      {fields.map((field) => (
-        <CommitField
-          key={`${module.id} ${field.name}`}
-          commitRef={(committer) => {
-            committersByName.current[field.name] = committer;
-          }}
-          label={getFieldLabel(t, field.name, module)}
-          unit="mm"
-          isNumeric
-          storedText={String(field.valueMm)}
-          schema={createLengthSchema(t, { minMm: field.minMm })}
-          onFocus={onFocus}
-          onCommit={(valueMm) => commitField(field, valueMm)}
-        />
-      ))}
-    </Columns>
+    <>
+      <Columns>
+        {fields.map((field) => (
+          <CommitField
+            key={`${module.id} ${field.name}`}
+            commitRef={(committer) => {
+              committersByName.current[field.name] = committer;
+            }}
+            label={getFieldLabel(t, field.name, module)}
+            unit="mm"
+            isNumeric
+            storedText={String(field.valueMm)}
+            schema={createLengthSchema(t, { minMm: field.minMm })}
+            onFocus={onFocus}
+            onErrorChange={(error) =>
+              setErrorsByName((errors) => ({ ...errors, [field.name]: error }))
+            }
+            onCommit={(valueMm) => commitField(field, valueMm)}
+          />
+        ))}
+      </Columns>
+      {fields
+        .filter(({ name }) => errorsByName[name])
+        .map(({ name }) => (
+          <AppText key={name} role="alert" variant="caption" color={COLORS.danger}>
+            {errorsByName[name]}
+          </AppText>
+        ))}
+    </>
   );
 }

@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   name: { flex: 1, paddingVertical: SPACING.md },
-  fields: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  fields: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   typing: { paddingVertical: SPACING.sm },
 });

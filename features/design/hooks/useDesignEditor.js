@@ -8,6 +8,7 @@ import { listLostPartEdits } from '../services/listLostPartEdits';
 import useDesignWarnings from './useDesignWarnings';
 import useJointSuggestion from './useJointSuggestion';
 import useSelection from './useSelection';
+import useSelectionGuard from './useSelectionGuard';
 
 /**
  * The state of the Design screen, which its components receive as `editor`. design is the one on
@@ -47,6 +48,8 @@ export default function useDesignEditor(store) {
   const jointSuggestion = useJointSuggestion(committedDesign, tryEdit);
   const design = jointSuggestion.previewDesign ?? committedDesign;
   const selectionState = useSelection(design);
+  const selectionGuard = useSelectionGuard(selectionState);
+  const warnings = useDesignWarnings(design);
 
   /** tryEdit for an edit that appends a module. Selects that module and returns it, or null. */
   function insertModule(edit, ...parameters) {
@@ -61,7 +64,8 @@ export default function useDesignEditor(store) {
     ...selectionState,
     store,
     design,
-    warnings: useDesignWarnings(design),
+    selectionGuard,
+    warnings,
     jointSuggestion,
     viewName,
     setViewName,

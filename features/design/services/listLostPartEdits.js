@@ -1,11 +1,11 @@
-import keyBy from 'lodash/keyBy';
 import { listRemovedEditedParts } from '../../../lib/furniture/partEdits';
+import { indexModules } from '../../../lib/placement/designModules';
 
 /** Returns the edited parts of design that nextDesign no longer has, deleted modules included. */
 export function listLostPartEdits(design, nextDesign) {
-  const nextModulesById = keyBy(nextDesign.modules, 'id');
+  const nextModulesById = indexModules(nextDesign.modules);
   return design.modules.flatMap((module) => {
-    const nextModule = nextModulesById[module.id] ?? { parts: [], partOverrides: {} };
+    const nextModule = nextModulesById.get(module.id) ?? { parts: [], partOverrides: {} };
     return nextModule.parts === module.parts ? [] : listRemovedEditedParts(module, nextModule);
   });
 }
