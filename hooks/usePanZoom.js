@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -60,6 +60,7 @@ export default function usePanZoom({
     if (!isFromGesture) liveViewport.set(viewport);
   }, [isFromGesture, liveViewport, viewport]);
 
+  const fitToView = useCallback(() => setLastGesture(null), []);
   const minScale = fittedViewport.scale * MIN_ZOOM;
   const maxScale = fittedViewport.scale * maxZoom;
 
@@ -116,7 +117,7 @@ export default function usePanZoom({
     isPanSuspended,
     isFitted: !lastGesture,
     gestures: [pan, pinch, tap],
-    fitToView: () => setLastGesture(null),
+    fitToView,
     handleLayout: ({ nativeEvent: { layout } }) =>
       setSize({ width: layout.width, height: layout.height }),
   };

@@ -28,16 +28,18 @@ function FurnitureSheet({ editor }) {
     editor.setSelection({ moduleId: module.id, partKey: key });
   }
 
-  if (sheetName === 'options')
+  if (sheetName === 'options') {
     return <ModuleOptionsSheet {...sheetProps} modules={design.modules} onClose={closeSheet} />;
-  if (sheetName === 'parts')
+  }
+  if (sheetName === 'parts') {
     return <PartListSheet {...sheetProps} onSelectPart={selectPart} onClose={closeSheet} />;
+  }
   return (
     partKey && (
       <EditPartSheet
         {...sheetProps}
         partKey={partKey}
-        onDirtyChange={editor.selectionGuard.setIsDirty}
+        onDirtyChange={editor.partEditGuard.setIsDirty}
         onClose={() => selectPart(null)}
       />
     )
@@ -46,12 +48,12 @@ function FurnitureSheet({ editor }) {
 
 function Editor({ projectId, store }) {
   const editor = useDesignEditor(store);
-  const { design, selection, selectionGuard, sheetName } = editor;
+  const { design, selection, partEditGuard, sheetName } = editor;
   const sceneView = (
     <SceneView
       design={design}
       selection={selection}
-      onSelect={selectionGuard.requestSelection}
+      onSelect={partEditGuard.requestSelection}
       onResizePart={(size) => editor.tryEdit(changePart, selection, size)}
     />
   );
@@ -64,10 +66,10 @@ function Editor({ projectId, store }) {
       {sheetName === 'room' && <RoomSheet projectId={projectId} editor={editor} />}
       {sheetName === 'warnings' && <WarningsSheet editor={editor} />}
       {selection && <FurnitureSheet editor={editor} />}
-      {selectionGuard.isConfirming && (
+      {partEditGuard.isConfirming && (
         <DiscardSheet
-          onDiscard={selectionGuard.confirmDiscard}
-          onClose={selectionGuard.cancelDiscard}
+          onDiscard={partEditGuard.confirmDiscard}
+          onClose={partEditGuard.cancelDiscard}
         />
       )}
     </>

@@ -1,5 +1,6 @@
-// An editor view is what a 2D canvas shows: { wall, projection, bounds, roomShapes, items, labels }.
-// wall is null for the plan. items is [{ module, rect }] in painting order; labels.js describes labels.
+// An editor view is what a 2D canvas shows: { wall, projection, bounds, roomShapes, items, labels
+// }. wall is null for the plan. items is [{ module, rect }] in painting order; labels.js describes
+// labels.
 import sortBy from 'lodash/sortBy';
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { getModuleBox, mergeBoxes, rotateBox, rotateVector } from '../placement/moduleBox';
@@ -19,7 +20,8 @@ import { createShape, expandRect, getEdgeCenter, getRectCenter, mergeRects } fro
 const WALL_THICKNESS_MM = 80;
 const DIMENSION_OFFSET_MM = 140;
 const DIMENSION_TICK_MM = 40;
-// A module of another wall that stands this near is drawn from its side, since it takes up the wall.
+// A module of another wall that stands this near is drawn from its side, since it takes up the
+// wall.
 const SIDE_VIEW_DISTANCE_MM = 100;
 
 // A room size that is not set is drawn past the furniture, in steps, so few edits rescale the view.
@@ -62,7 +64,7 @@ function createPlanLabel(item) {
 
 function createFrontLabel(item) {
   const center = getRectCenter(item.rect);
-  return isRaised(item.module)
+  return isRaised(item.module) || item.module.kind === 'panel'
     ? createWidthLabel(item, center, CENTERED)
     : createWidthLabel(item, { x: center.x, y: 0 }, BELOW);
 }

@@ -1,6 +1,6 @@
 // selected is { module, part }, in which part is undefined when the whole module is selected.
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
-import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
+import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
 import { convertToRoomBox, getModuleBox, rotateVector } from '../placement/moduleBox';
 import { expandRect, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';
@@ -18,7 +18,7 @@ function listStretchableFaces({ module, part }) {
   if (module.damagedColumns) return [];
   if (part) {
     const { width, height } = PLANE_AXES[part.plane];
-    return [width, height].map((axis) => ({ axis, direction: 1 }));
+    return [width, height].map((axis) => ({ axis, direction: getResizeDirection(part, axis) }));
   }
   return [
     { axis: 'x', direction: -1 },

@@ -13,7 +13,8 @@ const PADDING = { x: 4, y: 2 };
 const ANCHOR_DISTANCE = 9;
 const SCREEN_MARGIN = 2;
 
-// Where a label tries to stand when others are in its way: sideways in label widths, then vertically.
+// Where a label tries to stand when others are in its way: sideways in label widths, then
+// vertically.
 const COLUMN_OFFSETS = [0, 0.25, -0.25, 0.5, -0.5, 1.25, -1.25, 2.5, -2.5];
 const MAX_VERTICAL_SHIFT = 100;
 

@@ -29,14 +29,15 @@ import {
 
 // The functions that place a module return it followed by the modules that it pushed.
 
-/** Returns module facing away from the wall, with its back at backZ, and below the ceiling. */
+/** Returns module facing away from the wall, with its back at backZ if the room allows it. */
 function orientModule({ wall, roomBox }, module, backZ) {
   const turnedModule = { ...module, rotationDeg: WALL_ROTATIONS[wall] };
   const box = getWallBox(turnedModule);
-  return translateOnWall(turnedModule, {
-    y: moveIntoRoom(box, roomBox, ['y']).minY - box.minY,
-    z: backZ - box.minZ,
-  });
+  const { minY, minZ } = moveIntoRoom(translateBox(box, { z: backZ - box.minZ }), roomBox, [
+    'y',
+    'z',
+  ]);
+  return translateOnWall(turnedModule, { y: minY - box.minY, z: minZ - box.minZ });
 }
 
 function placeInFirstSlot(space, newModule, options) {
@@ -91,7 +92,7 @@ function placeInFront(space, newModule, { neighbour }) {
     x: Math.round(getCenter(neighbourBox, 'x') - getCenter(box, 'x')),
   });
   const freeBox = findNearestFreeBox(space, centeredBox, ['x']);
-  if (!freeBox || box.maxZ > space.roomBox.maxZ) throw new UserError('design.errors.noRoomInFront');
+  if (!freeBox || box.minZ < neighbourBox.maxZ) throw new UserError('design.errors.noRoomInFront');
   return [translateOnWall(module, { x: freeBox.minX - box.minX })];
 }
 

@@ -24,7 +24,9 @@ export function canFillGap(design, module) {
   return Number.isFinite(gapMm) && gapMm > getOuterWidthMm(module);
 }
 
-/** Returns design with a module widened to fill its gap. A cover that would face a wall is removed. */
+/**
+ * Returns design with a module widened to fill its gap. A cover that would face a wall is removed.
+ */
 export function fillGap(design, moduleId) {
   const module = findModule(design, moduleId);
   if (!canFillGap(design, module)) return design;

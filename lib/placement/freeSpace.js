@@ -1,12 +1,13 @@
 // space is the result of getWallSpace, and every box is in its coordinates.
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
-import { getRange, isInPath, translateBox } from './boxes';
+import { getRange, isInPath, isInside, translateBox } from './boxes';
 import { getModuleBox } from './moduleBox';
 import { findSmallestShift, getRangeLength, subtractRanges } from './ranges';
 import { getWallSpace } from './walls';
 
-// The space beside a wall in which free width is measured: up to the worktop, as deep as a wall module.
+// The space beside a wall in which free width is measured: up to the worktop, as deep as a wall
+// module.
 const WORKTOP_HEIGHTS = { minY: 0, maxY: 870 };
 const WALL_STRIP_DEPTH_MM = 350;
 
@@ -16,6 +17,11 @@ export function listFreeRanges({ roomBox, obstacles }, box, axis) {
     .filter((obstacle) => isInPath(box, obstacle.box, axis))
     .map((obstacle) => getRange(obstacle.box, axis));
   return subtractRanges(getRange(roomBox, axis), occupiedRanges);
+}
+
+/** Returns whether box is inside roomBox, whatever the ceiling. */
+export function isBetweenWalls(box, roomBox) {
+  return isInside(box, { ...roomBox, maxY: Infinity });
 }
 
 /** Returns box moved inside roomBox along axes. A box that is too large starts at the minimum. */

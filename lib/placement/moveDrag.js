@@ -1,15 +1,16 @@
 // A drag is { getStep, applyStep }. getStep(offset, snapDistanceMm) takes the whole travel of the
-// finger, in whole mm of room coordinates, and changes nothing. It returns a step, or null where the
-// drag is not possible. applyStep(step) returns the design in which the drag ends at that step.
+// finger, in whole mm of room coordinates, and changes nothing. It returns a step, or null where
+// the drag is not possible. applyStep(step) returns the design in which the drag ends at that step.
 //
-// A step is { box, values, snapKey }: the dragged bounds in room coordinates, the sizes or distances
-// to show, and a key that differs for each snap and is null without one. A step that drags a whole
-// module also has that module, to be drawn stretched to box, and may have pushedBoxes.
+// A step is { box, values, snapKey }: the dragged bounds in room coordinates, the sizes or
+// distances to show, and a key that differs for each snap and is null without one. A step that
+// drags a whole module also has that module, to be drawn stretched to box, and may have
+// pushedBoxes.
 import minBy from 'lodash/minBy';
 import pick from 'lodash/pick';
 import { getRange, isOverlapping, translateBox } from './boxes';
 import { findModule, setModules } from './designModules';
-import { findNearestFreeBox, listFreeRanges, moveIntoRoom } from './freeSpace';
+import { findNearestFreeBox, isBetweenWalls, listFreeRanges, moveIntoRoom } from './freeSpace';
 import { getModuleBox, translateModule } from './moduleBox';
 import { FLOOR_AXES, getModulePosition, moveToBox, turnModule } from './moveModule';
 import { findSnapShift, listFaces } from './snapping';
@@ -50,7 +51,9 @@ function attachToWall(module, roomBox, snapDistanceMm) {
   return translateOnWall(turnedModule, { z: -measureGap(turnedModule, wall) });
 }
 
-/** Snaps a free box along axis: to contact with a wall or neighbour, or else in line with a face. */
+/**
+ * Snaps a free box along axis: to contact with a wall or neighbour, or else in line with a face.
+ */
 function findFreeSnapShift(space, box, axis, { alignmentFaces, snapDistanceMm }) {
   const { min, max } = getRange(box, axis);
   const free = listFreeRanges(space, box, axis).find(
@@ -104,7 +107,7 @@ export function createMoveDrag(design, moduleId, { isOnWall = false } = {}) {
       alignmentFaces,
       snapDistanceMm,
     });
-    if (!resolved) return null;
+    if (!resolved || !isBetweenWalls(resolved.box, space.roomBox)) return null;
 
     modulesByRotation[target.rotationDeg] ??= turnModule(module, target.rotationDeg);
     const position = getModulePosition(design.room, moveToBox(target, resolved.box));

@@ -1,7 +1,7 @@
 import { UserError } from '../../utils/UserError';
 import { getCenter, getFace, isInside, isOverlapping } from './boxes';
 import { findModule, setModules } from './designModules';
-import { findNearestFreeBox, moveIntoRoom } from './freeSpace';
+import { findNearestFreeBox, isBetweenWalls, moveIntoRoom } from './freeSpace';
 import { getModuleBox, mergeBoxes, translateModule } from './moduleBox';
 import {
   convertToWallBox,
@@ -36,7 +36,7 @@ export function rotateModule(design, moduleId) {
   const space = getRoomSpace(design, moduleId);
   const box = moveIntoRoom(getModuleBox(turnedModule), space.roomBox, FLOOR_AXES);
   const freeBox = findNearestFreeBox(space, box, FLOOR_AXES);
-  if (!freeBox || !isInside(freeBox, { ...space.roomBox, maxY: Infinity })) {
+  if (!freeBox || !isBetweenWalls(freeBox, space.roomBox)) {
     throw new UserError('design.errors.noRoomToRotate');
   }
   return setModules(design, [moveToBox(turnedModule, freeBox)]);

@@ -4,7 +4,7 @@ import findKey from 'lodash/findKey';
 import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
 import { listDrawnParts } from '../furniture/drawnParts';
 import { editPart } from '../furniture/partEdits';
-import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
+import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
 import { extendBox, translateBox } from './boxes';
 import { findModule } from './designModules';
 import { findNearestFreeBox } from './freeSpace';
@@ -21,16 +21,17 @@ export function changePart(design, { moduleId, partKey }, changes) {
   return replaceModule(design, editPart(findModule(design, moduleId), partKey, changes));
 }
 
-/** Returns the drag of the far edge of a part along axis, in module coordinates. */
+/** Returns the drag of the free edge of a part along axis, in module coordinates. */
 export function createPartResizeDrag(design, { moduleId, partKey }, axis) {
   const module = findModule(design, moduleId);
   const part = findDrawnPart(module, partKey);
   const field = `${findKey(PLANE_AXES[part.plane], (sizeAxis) => sizeAxis === axis)}Mm`;
+  const direction = getResizeDirection(part, axis);
 
   function getStep(offset) {
-    const travelMm = rotateVector(offset, -module.rotationDeg)[axis];
+    const travelMm = direction * rotateVector(offset, -module.rotationDeg)[axis];
     const sizeMm = clamp(part[field] + travelMm, MIN_LENGTH_MM, MAX_LENGTH_MM);
-    const box = extendBox(getPartBox(part), axis, 1, sizeMm - part[field]);
+    const box = extendBox(getPartBox(part), axis, direction, sizeMm - part[field]);
     return { box: convertToRoomBox(module, box), values: { [field]: sizeMm }, snapKey: null };
   }
 

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { MAX_LENGTH_MM } from '../../constants/limits';
-import { getMinimumSize } from '../furniture/minimumSize';
+import { findMinimumMm } from '../furniture/minimumSize';
 import { extendBox, getFace, getGap, isInPath } from './boxes';
 import { findModule } from './designModules';
 import { rotateBox, rotateVector } from './moduleBox';
@@ -27,7 +27,7 @@ function listSnapGrowths({ roomBox, obstacles }, box, { axis, direction }) {
 export function createResizeDrag(design, moduleId, { axis, direction }) {
   const module = findModule(design, moduleId);
   const field = SIZE_FIELDS_BY_AXIS[axis];
-  const minSizeMm = getMinimumSize(module)[field];
+  const minSizeMm = findMinimumMm(module, field);
   const space = getWallSpace(design, getModuleWall(module), moduleId);
   const box = getWallBox(module);
   const snapGrowthsMm = listSnapGrowths(space, box, { axis, direction });

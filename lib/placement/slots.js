@@ -2,7 +2,7 @@
 // direction, widthMm }. It runs from the x coordinate start, and widthMm is Infinity if it is open.
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from '../furniture/buildModuleParts';
-import { getMinimumSize } from '../furniture/minimumSize';
+import { findMinimumMm } from '../furniture/minimumSize';
 import { extendBox, getFace, getLength, isInPath, setRange } from './boxes';
 import { COVERED_KINDS, isSideFree, removeCover } from './covers';
 import { listFreeRanges } from './freeSpace';
@@ -66,7 +66,9 @@ export function removeHiddenCovers(space, module, slot) {
   return isEndFree ? startModule : removeCover(startModule, direction);
 }
 
-/** Returns module at most freeMm wide, narrowed if canAdapt allows it. Otherwise throws a UserError. */
+/**
+ * Returns module at most freeMm wide, narrowed if canAdapt allows it. Otherwise throws a UserError.
+ */
 function fitWidth(module, freeMm, { canAdapt }) {
   const neededMm = getOuterWidthMm(module);
   if (neededMm <= freeMm) return module;
@@ -77,7 +79,7 @@ function fitWidth(module, freeMm, { canAdapt }) {
   const isUsable =
     canAdapt &&
     widthMm >= module.widthMm * MIN_NARROWING_RATIO &&
-    widthMm >= getMinimumSize(module).widthMm;
+    widthMm >= findMinimumMm(module, 'widthMm');
   if (!isUsable) throw createNoRoomError(module, 'x', freeMm);
   return rebuildModule(module, { widthMm });
 }

@@ -182,30 +182,37 @@ describe('after a failed write', () => {
   });
 });
 
-test('a saved Edit part sheet is one undo step', async () => {
-  const { readStoredDesign } = await openWithFirstBaseSelected();
-  await pressButton('Parts');
-  await pressButton(/Left side/);
-  await fillField('Thickness', '25');
-  await pressControl('radio', 'Woodgrain');
-  await pressButton('Save');
-  expect(await readStoredDesign()).not.toEqual(TWO_BASES);
+describe('with a thickness typed in the Edit part sheet', () => {
+  async function typeSideThickness() {
+    const editor = await openWithFirstBaseSelected();
+    await pressButton('Parts');
+    await pressButton(/Left side/);
+    await fillField('Thickness', '25');
+    return editor;
+  }
 
-  await pressButton('Undo');
+  test('saving it with another change is one undo step', async () => {
+    const { readStoredDesign } = await typeSideThickness();
+    await pressControl('radio', 'Woodgrain');
+    await pressButton('Save');
+    expect(await readStoredDesign()).not.toEqual(TWO_BASES);
 
-  expect(await readStoredDesign()).toEqual(TWO_BASES);
-});
+    await pressButton('Undo');
 
-test('a tap on the canvas asks before it discards a typed part size', async () => {
-  await openWithFirstBaseSelected();
-  await pressButton('Parts');
-  await pressButton(/Left side/);
-  await fillField('Thickness', '25');
+    expect(await readStoredDesign()).toEqual(TWO_BASES);
+  });
 
-  await tapCanvas({ x: 250, y: 100 });
-  await pressButton('Keep editing');
+  test.each([
+    ['a tap on the canvas', () => tapCanvas({ x: 250, y: 100 })],
+    ['leaving the screen', () => pressButton('Back')],
+  ])('%s asks before discarding it', async (_, interruptEdit) => {
+    await typeSideThickness();
 
-  expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('25');
+    await interruptEdit();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('25');
+  });
 });
 
 test('a change that removes an edited part says so', async () => {

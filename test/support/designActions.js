@@ -9,9 +9,9 @@ import { openProject, renderApp } from './renderApp';
 import { seedProject } from './seedRecords';
 import { pressButton } from './userActions';
 
-export const FRONT_CANVAS = 'Front view of the wall';
-
-/** Opens the editor on a stored design. prepare({ database, project }) runs before the app starts. */
+/**
+ * Opens the editor on a stored design. prepare({ database, project }) runs before the app starts.
+ */
 export async function openDesignEditor(design, prepare) {
   const services = await createTestServices();
   const { database } = services;
@@ -20,7 +20,7 @@ export async function openDesignEditor(design, prepare) {
   await renderApp(services);
   await openProject();
   await pressButton('Design');
-  await layOutCanvas(FRONT_CANVAS);
+  await layOutCanvas('Front view of the wall');
   return { services, readStoredDesign: () => database.runQuery(getDesign, project.id) };
 }
 

@@ -19,7 +19,8 @@ function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelec
     };
   });
 
-  // Touches pass through to the canvas, so TalkBack selects with an action and VoiceOver with a tap.
+  // Touches pass through to the canvas, so TalkBack selects with an action and VoiceOver with a
+  // tap.
   const selectModule = () => onSelect?.({ moduleId: module.id });
   const accessibilityProps = module && {
     accessible: true,

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
@@ -33,7 +33,7 @@ export default function DesignCanvas({ editor, isCloseUp }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { design, wall, viewName, selected, jointSuggestion } = editor;
-  const { requestSelection } = editor.selectionGuard;
+  const { requestSelection } = editor.partEditGuard;
   const { joint, previewDesign } = jointSuggestion;
   const isPlan = viewName === 'plan';
   const showsInteriors = !isPlan && editor.showsInteriors;
@@ -43,7 +43,12 @@ export default function DesignCanvas({ editor, isCloseUp }) {
     [isPlan, design, wall],
   );
   const panZoom = usePanZoom({ ...getFraming(view, isCloseUp && selected), onTap: selectAt });
-  const { viewport, size, isFitted } = panZoom;
+  const { viewport, size, isFitted, fitToView } = panZoom;
+
+  // An earlier pan or zoom could leave the selection outside the smaller canvas.
+  useEffect(() => {
+    if (isCloseUp) fitToView();
+  }, [isCloseUp, fitToView]);
 
   const canvas = useMemo(
     () => ({ view, selected, showsInteriors, scale: viewport.scale }),

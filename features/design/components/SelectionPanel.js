@@ -64,7 +64,9 @@ function ModuleToolbar({ editor, module, onAction }) {
   );
 }
 
-/** The name, typed values and tools of the selected module. While isTyping, only the fields show. */
+/**
+ * The name, typed values and tools of the selected module. While isTyping, only the fields show.
+ */
 export default function SelectionPanel({ editor, isTyping, onFieldFocus }) {
   const { t } = useTranslation();
   const { module } = editor.selected;

@@ -7,8 +7,8 @@ import { getPartName } from '../../../lib/furniture/labels';
 import { listLostPartEdits } from '../services/listLostPartEdits';
 import useDesignWarnings from './useDesignWarnings';
 import useJointSuggestion from './useJointSuggestion';
+import usePartEditGuard from './usePartEditGuard';
 import useSelection from './useSelection';
-import useSelectionGuard from './useSelectionGuard';
 
 /**
  * The state of the Design screen, which its components receive as `editor`. design is the one on
@@ -48,7 +48,7 @@ export default function useDesignEditor(store) {
   const jointSuggestion = useJointSuggestion(committedDesign, tryEdit);
   const design = jointSuggestion.previewDesign ?? committedDesign;
   const selectionState = useSelection(design);
-  const selectionGuard = useSelectionGuard(selectionState);
+  const partEditGuard = usePartEditGuard(selectionState);
   const warnings = useDesignWarnings(design);
 
   /** tryEdit for an edit that appends a module. Selects that module and returns it, or null. */
@@ -64,7 +64,7 @@ export default function useDesignEditor(store) {
     ...selectionState,
     store,
     design,
-    selectionGuard,
+    partEditGuard,
     warnings,
     jointSuggestion,
     viewName,

@@ -53,6 +53,14 @@ describe('a drag across the floor', () => {
     expect(getPosition(design, 'm1').fromWallMm).toBe(0);
   });
 
+  test('has no step at a wall that is shorter than the module', () => {
+    const design = buildTestDesign({ ...SQUARE_ROOM, depthMm: 1500 }, [{ widthMm: 1600 }]);
+
+    expect(
+      createMoveDrag(design, 'm1').getStep({ x: -200, y: 0, z: 500 }, SNAP_DISTANCE_MM),
+    ).toBeNull();
+  });
+
   test('meets no right wall in a room without a width', () => {
     const design = dragFirstModule(buildTestDesign(OPEN_ROOM, [{}]), { x: 5000, z: 1200 });
 

@@ -1,3 +1,5 @@
+import { isHeightAdjustable } from '../../../lib/furniture/partEdits';
+import { MODULE_PRESETS } from '../../../lib/furniture/presets';
 import {
   createPartResizeDrag,
   createShelfDrag,
@@ -25,4 +27,26 @@ test('shortens a part along the axis of its turned module', () => {
   const drag = createPartResizeDrag(design, selection, 'z');
 
   expect(getDraggedShelf(drag, { x: -100 }).heightMm).toBe(shelf.heightMm - 100);
+});
+
+test('narrows a right-hinged door from its left edge', () => {
+  const doorDesign = buildTestDesign(SQUARE_ROOM, [{ widthMm: 800 }]);
+  const door = doorDesign.modules[0].parts.find(({ motion }) => motion?.edge === 'right');
+  const drag = createPartResizeDrag(doorDesign, { moduleId: 'm1', partKey: door.key }, 'x');
+
+  const { modules } = drag.applyStep(drag.getStep({ x: 100 }));
+
+  expect(findDrawnPart(modules[0], door.key)).toMatchObject({ xMm: door.xMm + 100, widthMm: 297 });
+});
+
+test('every shelf and hanger of every preset follows a small drag', () => {
+  const travelsMm = MODULE_PRESETS.flatMap(({ kind, variant }) => {
+    const presetDesign = buildTestDesign(SQUARE_ROOM, [{ kind, constructionOptions: { variant } }]);
+    return presetDesign.modules[0].parts.filter(isHeightAdjustable).map(({ key, yMm }) => {
+      const drag = createShelfDrag(presetDesign, { moduleId: 'm1', partKey: key });
+      return drag.getStep({ y: -7 }, 0).values.yMm - yMm;
+    });
+  });
+
+  expect(new Set(travelsMm)).toEqual(new Set([-7]));
 });

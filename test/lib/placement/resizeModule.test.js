@@ -1,5 +1,5 @@
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
-import { getMinimumSize } from '../../../lib/furniture/minimumSize';
+import { findMinimumMm } from '../../../lib/furniture/minimumSize';
 import { replaceModule } from '../../../lib/placement/replaceModule';
 import { createResizeDrag } from '../../../lib/placement/resizeDrag';
 import { resizeModule } from '../../../lib/placement/resizeModule';
@@ -125,6 +125,6 @@ describe('a dragged handle', () => {
   });
 
   test('stops at the minimum width', () => {
-    expect(dragSide(1, -5000).widthMm).toBe(getMinimumSize(design.modules[0]).widthMm);
+    expect(dragSide(1, -5000).widthMm).toBe(findMinimumMm(design.modules[0], 'widthMm'));
   });
 });
