@@ -1,4 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { seedProject } from '../support/seedRecords';
+import { connectPreviewDatabase } from './support/connectPreviewDatabase';
 import {
   addModule,
   findModuleLabel,
@@ -6,14 +8,7 @@ import {
   selectModule,
   setRoomSize,
 } from './support/designActions';
-import {
-  dragTouches,
-  fillField,
-  findControl,
-  findText,
-  tapButton,
-  tapTab,
-} from './support/previewActions';
+import { dragTouches, findControl, findText, tapButton, tapTab } from './support/previewActions';
 
 /** Returns the side handles of the selected module and the point between them. */
 async function locateSelection(page) {
@@ -24,12 +19,9 @@ async function locateSelection(page) {
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await tapButton(page, 'Add client');
-  await fillField(page, 'Name', 'Casa Ipê');
-  await tapButton(page, 'Save');
-  await tapButton(page, 'Add project');
-  await findControl(page, 'radio', 'Kitchen').tap();
-  await tapButton(page, 'Save');
+  await seedProject(await connectPreviewDatabase(page));
+  await tapTab(page, 'Projects');
+  await tapButton(page, /Kitchen/);
   await tapButton(page, 'Design');
   await setRoomSize(page, { widthMm: 2400, depthMm: 2400, heightMm: 2600 });
   await addModule(page, 'Base');
