@@ -5,7 +5,10 @@ import { buildDrafts } from './kinds';
 export const SIZE_FIELDS = ['widthMm', 'heightMm', 'depthMm'];
 const LARGEST_SIZE = { widthMm: MAX_LENGTH_MM, heightMm: MAX_LENGTH_MM, depthMm: MAX_LENGTH_MM };
 
-/** Returns the smallest value of field at which module, which must be buildable, still builds. */
+/**
+ * Returns the smallest value of field at which module, which must be buildable, still builds. It
+ * searches with the builders, so that no construction rule is stated twice.
+ */
 export function findMinimumMm(module, field) {
   let refusedMm = 0;
   let acceptedMm = module[field];
@@ -15,19 +18,6 @@ export function findMinimumMm(module, field) {
     else refusedMm = middleMm;
   }
   return acceptedMm;
-}
-
-/**
- * Returns the smallest { widthMm, heightMm, depthMm } of a built module, each with the other two
- * unchanged. It searches with the builders, so that no construction rule is stated twice.
- */
-export function getMinimumSize(module) {
-  return Object.fromEntries(
-    SIZE_FIELDS.map((field) => [
-      field,
-      module.damagedColumns ? module[field] : findMinimumMm(module, field),
-    ]),
-  );
 }
 
 /** Returns the UserError that names the minimum which an unbuildable module is under. */

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
 import { isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getPartName, getPartTitle } from '../../../lib/furniture/labels';
-import { getMinimumSize } from '../../../lib/furniture/minimumSize';
+import { findMinimumMm, SIZE_FIELDS } from '../../../lib/furniture/minimumSize';
 import { getPartBox } from '../../../lib/furniture/partGeometry';
 import { VARIANTS_BY_KIND } from '../../../lib/furniture/schemas';
 import { createI18n } from '../../../locales';
@@ -63,14 +63,12 @@ function listInvalidParts({ parts }) {
 
 describe.each(Object.keys(VARIANTS_BY_KIND))('any %s', (kind) => {
   const modules = sampleModules(kind);
-  const smallestModules = modules
-    .slice(0, MINIMUM_SIZE_SAMPLE_COUNT)
-    .flatMap((module) =>
-      Object.entries(getMinimumSize(module)).map(([field, minimumMm]) => ({
-        field,
-        module: rebuildModule(module, { [field]: minimumMm }),
-      })),
-    );
+  const smallestModules = modules.slice(0, MINIMUM_SIZE_SAMPLE_COUNT).flatMap((module) =>
+    SIZE_FIELDS.map((field) => ({
+      field,
+      module: rebuildModule(module, { [field]: findMinimumMm(module, field) }),
+    })),
+  );
 
   test('has parts of whole positive millimetres', () => {
     modules.forEach((module) => expect(listInvalidParts(module)).toEqual([]));
