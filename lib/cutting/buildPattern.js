@@ -4,7 +4,7 @@ import { canReservePieces, releasePieces, reservePieces } from './inventory';
 import { compareByDecreasingDensity, solveKnapsack } from './knapsack';
 import { createPattern, listStripPieces } from './patterns';
 
-const MAX_CANDIDATE_COUNT = 30;
+const MAX_CANDIDATE_COUNT = 45;
 
 /** A candidate is a strip in the form of a knapsack item. Its first type limits its repeats. */
 function createCandidate(firstPiece, inventory) {

@@ -2,7 +2,7 @@ import { releasePieces, reservePieces } from './inventory';
 import { solveKnapsack } from './knapsack';
 import { createStack, createStrip } from './patterns';
 
-const MAX_BLOCK_COUNT = 40;
+const MAX_BLOCK_COUNT = 20;
 
 /** Returns the first MAX_BLOCK_COUNT available blocks that fit lengthMm by widthMm. */
 function listFittingBlocks(blocks, lengthMm, widthMm) {

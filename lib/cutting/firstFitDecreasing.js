@@ -6,34 +6,31 @@ function createSheet({ lengthMm, widthMm }) {
   return {
     placedPieces: [],
     freeRectangles: [{ stage: 1, xMm: 0, yMm: 0, lengthMm, widthMm }],
-    maxFreeAreaMm2: lengthMm * widthMm,
+    // The largest area and short side among freeRectangles, which reject most parts without a scan.
+    maxAreaMm2: Infinity,
+    maxShortSideMm: Infinity,
   };
+}
+
+function removeLength(rectangle, cutMm) {
+  return { ...rectangle, xMm: rectangle.xMm + cutMm, lengthMm: rectangle.lengthMm - cutMm };
+}
+
+function removeWidth(rectangle, cutMm) {
+  return { ...rectangle, yMm: rectangle.yMm + cutMm, widthMm: rectangle.widthMm - cutMm };
 }
 
 /** Returns what remains of rectangle with piece in its corner, highest stage first. */
 function splitRectangle(rectangle, piece) {
-  const { stage, xMm, yMm, lengthMm, widthMm } = rectangle;
-  if (stage === 2) {
-    const stack = { stage: 3, xMm, yMm, lengthMm: piece.lengthMm, widthMm };
-    const remainder = {
-      stage,
-      xMm: xMm + piece.lengthMm,
-      yMm,
-      lengthMm: lengthMm - piece.lengthMm,
-      widthMm,
-    };
-    return [...splitRectangle(stack, piece), remainder];
+  if (rectangle.stage === 1) {
+    const strip = { ...rectangle, stage: 2, widthMm: piece.widthMm };
+    return [...splitRectangle(strip, piece), removeWidth(rectangle, piece.widthMm)];
   }
-  const remainder = {
-    stage,
-    xMm,
-    yMm: yMm + piece.widthMm,
-    lengthMm,
-    widthMm: widthMm - piece.widthMm,
-  };
-  if (stage === 3) return [remainder];
-  const strip = { stage: 2, xMm, yMm, lengthMm, widthMm: piece.widthMm };
-  return [...splitRectangle(strip, piece), remainder];
+  if (rectangle.stage === 2) {
+    const stack = { ...rectangle, stage: 3, lengthMm: piece.lengthMm };
+    return [...splitRectangle(stack, piece), removeLength(rectangle, piece.lengthMm)];
+  }
+  return [removeWidth(rectangle, piece.widthMm)];
 }
 
 function findFittingPiece(pieces, lengthMm, widthMm) {
@@ -42,18 +39,32 @@ function findFittingPiece(pieces, lengthMm, widthMm) {
 
 /** Returns { sheetIndex, rectangleIndex, piece } for the first room for type, or null. */
 function findFirstFit(sheets, type, startSheetIndex) {
+  const { shortSideMm, areaMm2 } = type;
   const pieces = type.piecesByFrame[0];
   for (let sheetIndex = startSheetIndex; sheetIndex < sheets.length; sheetIndex += 1) {
-    if (sheets[sheetIndex].maxFreeAreaMm2 < type.areaMm2) continue;
-    const { freeRectangles } = sheets[sheetIndex];
+    const sheet = sheets[sheetIndex];
+    if (sheet.maxShortSideMm < shortSideMm || sheet.maxAreaMm2 < areaMm2) continue;
+    const { freeRectangles } = sheet;
     for (let rectangleIndex = 0; rectangleIndex < freeRectangles.length; rectangleIndex += 1) {
       const { lengthMm, widthMm } = freeRectangles[rectangleIndex];
-      if (widthMm < type.shortSideMm || lengthMm < type.shortSideMm) continue;
+      if (widthMm < shortSideMm || lengthMm < shortSideMm) continue;
       const piece = findFittingPiece(pieces, lengthMm, widthMm);
       if (piece) return { sheetIndex, rectangleIndex, piece };
     }
   }
   return null;
+}
+
+function updateSizeLimits(sheet) {
+  const { freeRectangles } = sheet;
+  let maxAreaMm2 = 0;
+  let maxShortSideMm = 0;
+  for (let index = 0; index < freeRectangles.length; index += 1) {
+    const { lengthMm, widthMm } = freeRectangles[index];
+    maxAreaMm2 = Math.max(maxAreaMm2, lengthMm * widthMm);
+    maxShortSideMm = Math.max(maxShortSideMm, Math.min(lengthMm, widthMm));
+  }
+  Object.assign(sheet, { maxAreaMm2, maxShortSideMm });
 }
 
 function placePiece(sheet, { rectangleIndex, piece }, minSideMm) {
@@ -63,10 +74,7 @@ function placePiece(sheet, { rectangleIndex, piece }, minSideMm) {
   );
   sheet.placedPieces.push({ xMm: rectangle.xMm, yMm: rectangle.yMm, ...piece });
   sheet.freeRectangles.splice(rectangleIndex, 1, ...remainders);
-  sheet.maxFreeAreaMm2 = sheet.freeRectangles.reduce(
-    (maxAreaMm2, { lengthMm, widthMm }) => Math.max(maxAreaMm2, lengthMm * widthMm),
-    0,
-  );
+  updateSizeLimits(sheet);
 }
 
 /**

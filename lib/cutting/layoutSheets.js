@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { packFirstFitDecreasing } from './firstFitDecreasing';
 import { listPlacedPieces } from './patterns';
 import { buildProblem } from './problem';
@@ -11,23 +12,37 @@ export { MAX_PART_COUNT } from './validateJob';
 
 const DEFAULT_SEED = 1;
 
-/** Resolves to the patterns of the layout with the fewest sheets that the search finds. */
-async function searchPatterns(problem, random, scheduler) {
-  const patterns = await scheduler.runTask(runValueCorrection(problem, random), {
+/** Task that returns the placed pieces of each pattern. The sheet with most offcut comes last. */
+function* placePatterns(patterns) {
+  const layout = [];
+  for (const pattern of sortBy(patterns, 'freeAreaMm2')) {
+    layout.push(listPlacedPieces(pattern));
+    yield 1;
+  }
+  return layout;
+}
+
+/** Resolves to the placed pieces of each sheet of the best layout that the search finds. */
+async function searchLayout(problem, random, scheduler) {
+  const initialPatterns = await scheduler.runTask(runValueCorrection(problem, random), {
     totalWork: getPassCount(problem) * problem.partCount,
     endProgress: 0.7,
   });
-  return scheduler.runTask(runRuinAndRecreate(problem, patterns, random), {
+  const patterns = await scheduler.runTask(runRuinAndRecreate(problem, initialPatterns, random), {
     totalWork: getInsertionBudget(problem),
     endProgress: 0.98,
   });
+  return scheduler.runTask(placePatterns(patterns), {
+    totalWork: patterns.length,
+    endProgress: 0.99,
+  });
 }
 
-/** Converts placed pieces to placements: assigns each a partIndex and subtracts the kerf. */
-function* buildSheets(placedPiecesBySheet, kerfMm) {
+/** Task that turns placed pieces into placements: assigns a partIndex and subtracts the kerf. */
+function* buildSheets(layout, kerfMm) {
   const placedCounts = new Map();
   const sheets = [];
-  for (const placedPieces of placedPiecesBySheet) {
+  for (const placedPieces of layout) {
     const placements = placedPieces.map(({ type, xMm, yMm, lengthMm, widthMm }) => {
       const placedCount = placedCounts.get(type) ?? 0;
       placedCounts.set(type, placedCount + 1);
@@ -58,8 +73,8 @@ export async function layoutSheets(job, { seed = DEFAULT_SEED, ...schedulerOptio
     endProgress: 0.1,
   });
   if (layout.length > problem.minSheetCount) {
-    const patterns = await searchPatterns(problem, createRandom(seed), scheduler);
-    if (patterns.length < layout.length) layout = patterns.map(listPlacedPieces);
+    const searchedLayout = await searchLayout(problem, createRandom(seed), scheduler);
+    if (searchedLayout.length < layout.length) layout = searchedLayout;
   }
   const sheets = await scheduler.runTask(buildSheets(layout, job.kerfMm), {
     totalWork: layout.length,

@@ -7,7 +7,7 @@ import { listPatternPieces } from './patterns';
 // The time per sheet grows with the number of types, so batches keep a large job's time linear.
 const MAX_BATCH_TYPE_COUNT = 500;
 
-/** Task that places the remaining copies of types, taking the more valuable frame for each sheet. */
+/** Task that places the remaining copies of types. Each sheet takes the more valuable frame. */
 function* packBatch(types, frames) {
   const inventories = [];
   for (const frame of frames) {

@@ -68,13 +68,22 @@ function transposePlacedPiece({ type, xMm, yMm, lengthMm, widthMm }) {
   return { type, xMm: yMm, yMm: xMm, lengthMm: widthMm, widthMm: lengthMm };
 }
 
-/** Returns [{ type, xMm, yMm, lengthMm, widthMm }] in the coordinates of the sheet. */
+function sortByDecreasingSize(nodes) {
+  return [...nodes].sort(
+    (first, second) => second.widthMm - first.widthMm || second.lengthMm - first.lengthMm,
+  );
+}
+
+/**
+ * Returns [{ type, xMm, yMm, lengthMm, widthMm }] in the coordinates of the sheet. Strips and
+ * stacks are sorted by size, so that cuts with the same fence setting follow each other.
+ */
 export function listPlacedPieces({ frame, strips }) {
   const placedPieces = [];
   let stripYMm = 0;
-  for (const strip of strips) {
+  for (const strip of sortByDecreasingSize(strips)) {
     let xMm = 0;
-    for (const stack of strip.stacks) {
+    for (const stack of sortByDecreasingSize(strip.stacks)) {
       let yMm = stripYMm;
       for (const { type, lengthMm, widthMm } of stack.pieces) {
         placedPieces.push({ type, xMm, yMm, lengthMm, widthMm });

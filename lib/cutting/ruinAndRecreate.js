@@ -1,11 +1,12 @@
 // A solution is { patterns, unplacedTypes }, with one entry in unplacedTypes for each missing copy.
-import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 import { insertBestFit } from './bestFit';
 import { createPattern, createStrip, listPatternPieces, listStripPieces } from './patterns';
 
-const MAX_INSERTION_COUNT = 14000;
+const MAX_INSERTION_COUNT = 10000;
 const MAX_INSERTIONS_PER_PART = 500;
+// Each insertion scans every pattern of the solution, so this bounds its time in a large job.
+const MAX_PATTERN_COUNT = 30;
 const MAX_REMOVAL_COUNT = 4;
 const TOURNAMENT_SIZE = 3;
 const SHEET_REMOVAL_PROBABILITY = 0.1;
@@ -15,12 +16,16 @@ export function getInsertionBudget({ partCount }) {
   return Math.min(MAX_INSERTION_COUNT, MAX_INSERTIONS_PER_PART * partCount);
 }
 
+/** Returns a solution with one sheet fewer, and the fullest patterns, which stay out of it. */
 function removeEmptiestPattern(patterns) {
-  const emptiestPattern = maxBy(patterns, 'freeAreaMm2');
-  return {
-    patterns: patterns.filter((pattern) => pattern !== emptiestPattern),
+  const [emptiestPattern, ...otherPatterns] = [...patterns].sort(
+    (first, second) => second.freeAreaMm2 - first.freeAreaMm2,
+  );
+  const initialSolution = {
+    patterns: otherPatterns.slice(0, MAX_PATTERN_COUNT),
     unplacedTypes: listPatternPieces(emptiestPattern).map((piece) => piece.type),
   };
+  return { initialSolution, fixedPatterns: otherPatterns.slice(MAX_PATTERN_COUNT) };
 }
 
 /** Returns the index of the emptiest of TOURNAMENT_SIZE random patterns. */
@@ -96,17 +101,18 @@ function* runIteration(solution, frames, random) {
  * the insertion budget allows. Returns the patterns of the last complete layout.
  */
 export function* runRuinAndRecreate(problem, initialPatterns, random) {
-  let bestPatterns = initialPatterns;
-  let solution = removeEmptiestPattern(bestPatterns);
+  let patterns = initialPatterns;
   let remainingBudget = getInsertionBudget(problem);
-  while (remainingBudget > 0 && bestPatterns.length > problem.minSheetCount) {
-    const result = yield* runIteration(solution, problem.frames, random);
-    remainingBudget -= result.insertionCount;
-    solution = result.solution;
-    if (solution.unplacedTypes.length === 0) {
-      bestPatterns = solution.patterns.filter((pattern) => pattern.strips.length > 0);
-      solution = removeEmptiestPattern(bestPatterns);
+  while (patterns.length > problem.minSheetCount) {
+    const { initialSolution, fixedPatterns } = removeEmptiestPattern(patterns);
+    let solution = initialSolution;
+    while (solution.unplacedTypes.length > 0) {
+      if (remainingBudget <= 0) return patterns;
+      const result = yield* runIteration(solution, problem.frames, random);
+      solution = result.solution;
+      remainingBudget -= result.insertionCount;
     }
+    patterns = [...fixedPatterns, ...solution.patterns.filter(({ strips }) => strips.length > 0)];
   }
-  return bestPatterns;
+  return patterns;
 }

@@ -5,9 +5,9 @@ import { packSequentially } from './packSequentially';
 import { listPatternPieces } from './patterns';
 
 // All passes together place about this many parts.
-const PLACEMENT_BUDGET = 1800;
+const PLACEMENT_BUDGET = 1400;
 const MAX_PASS_COUNT = 40;
-const CORRECTION_RATE = 0.1;
+const CORRECTION_RATE = 0.2;
 const NOISE_RANGE = 0.02;
 
 export function getPassCount({ partCount }) {
@@ -22,7 +22,7 @@ function getInitialValue({ areaMm2 }) {
   return areaMm2 * Math.sqrt(Math.sqrt(Math.sqrt(Math.sqrt(areaMm2))));
 }
 
-/** Raises the values of the types on sheets with more waste than the mean, and lowers the others. */
+/** Raises the values of the types on sheets with above-average waste, and lowers the others. */
 function correctValues({ types, sheetAreaMm2 }, patterns, random) {
   const meanFreeAreaMm2 = meanBy(patterns, 'freeAreaMm2');
   for (const pattern of patterns) {
