@@ -9,7 +9,7 @@ const EDGE_DIRECTIONS = {
   horizontal: { top: 'front', bottom: 'back' },
 };
 
-/** Returns the name of the module's palette entry: "Sink base" rather than "Base". */
+/** Returns the name of the module's palette entry: "Sink base" rather than "Base cabinet". */
 export function getKindName(t, { kind, constructionOptions }) {
   const preset = MODULE_PRESETS.find(
     (entry) => entry.kind === kind && entry.variant === constructionOptions?.variant,

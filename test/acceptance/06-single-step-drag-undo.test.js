@@ -7,7 +7,7 @@ test('one undo reverts the whole drag of a base from 600 to 800', async () => {
   const { readStoredDesign } = await openDesignEditor(
     buildTestDesign(OPEN_ROOM, [{ widthMm: 600 }]),
   );
-  await selectModule('1 Base');
+  await selectModule('1 Base cabinet');
 
   await dragWidth({ fromMm: 600, toMm: 800 });
   expect(screen.getByLabelText('Width')).toHaveDisplayValue('800');

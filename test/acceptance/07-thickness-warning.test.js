@@ -6,7 +6,7 @@ import { fillField, pressButton } from '../support/userActions';
 async function typeSideThickness(text) {
   const editor = await openModuleTool({
     modules: [buildTestModule('base')],
-    moduleName: '1 Base',
+    moduleName: '1 Base cabinet',
     toolLabel: 'Parts',
   });
   await pressButton(/^Right side/);

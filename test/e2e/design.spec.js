@@ -24,8 +24,8 @@ test.beforeEach(async ({ page }) => {
   await tapButton(page, /Kitchen/);
   await tapButton(page, 'Design');
   await setRoomSize(page, { widthMm: 2400, depthMm: 2400, heightMm: 2600 });
-  await addModule(page, 'Base');
-  await addModule(page, 'Wall');
+  await addModule(page, 'Base cabinet');
+  await addModule(page, 'Wall cabinet');
   await selectModule(page, 1);
 });
 
@@ -46,7 +46,7 @@ test('a base dragged from under a wall module to the left wall turns to it', asy
   await dragTouches(page, [{ from: center, to: { x: center.x - 10, y: center.y + 140 } }]);
 
   await expect(findText(page, 'Left wall')).toBeVisible();
-  await expect(findControl(page, 'heading', '1 Base')).toBeVisible();
+  await expect(findControl(page, 'heading', '1 Base cabinet')).toBeVisible();
 });
 
 test('a pinch that starts on a module zooms and moves nothing', async ({ page }) => {

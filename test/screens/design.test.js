@@ -17,7 +17,7 @@ const TWO_BASES = buildTestDesign(SQUARE_ROOM, [{}, {}]);
 
 async function openWithFirstBaseSelected(design = TWO_BASES, prepare) {
   const editor = await openDesignEditor(design, prepare);
-  await selectModule('1 Base');
+  await selectModule('1 Base cabinet');
   return editor;
 }
 
@@ -25,7 +25,7 @@ describe('adding', () => {
   test('takes two taps a module', async () => {
     const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM);
 
-    for (const name of ['Add module', 'Sink base', 'Add', 'Drawer bank', 'Add', 'Wall'])
+    for (const name of ['Add module', 'Sink base', 'Add', 'Drawer bank', 'Add', 'Wall cabinet'])
       await pressButton(name);
 
     expect(listWallDistances(await readStoredDesign())).toEqual([0, 1200, 0]);
@@ -34,7 +34,7 @@ describe('adding', () => {
   test('uses the wall that is in view', async () => {
     const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM);
 
-    for (const name of ['Wall to the left', 'Add module', 'Base']) await pressButton(name);
+    for (const name of ['Wall to the left', 'Add module', 'Base cabinet']) await pressButton(name);
 
     expect((await readStoredDesign()).modules[0].rotationDeg).toBe(90);
   });
@@ -238,9 +238,9 @@ test('changing the view, the wall and the selection writes nothing', async () =>
   await pressButton('Wall to the right');
   await pressTab('Plan');
   await layOutCanvas('Plan of the room');
-  await selectModule('2 Base');
+  await selectModule('2 Base cabinet');
 
-  expect(screen.getByRole('heading', { name: '2 Base' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: '2 Base cabinet' })).toBeOnTheScreen();
   expect(handleCommit).not.toHaveBeenCalled();
 });
 

@@ -20,7 +20,7 @@ const TWO_BASES = buildTestDesign(SQUARE_ROOM, [{}, { position: { alongWallMm: 1
 
 async function openWithFirstBaseSelected() {
   const editor = await openDesignEditor(TWO_BASES);
-  await selectModule('1 Base');
+  await selectModule('1 Base cabinet');
   return editor;
 }
 

@@ -13,7 +13,7 @@ test.each([
   ['Lower and tall', ['Freijó', 'Freijó', null]],
   ['All modules', ['Freijó', 'Freijó', 'Freijó']],
 ])('a decor applied to "%s" gives two bases and a wall %j', async (scopeLabel, expectedDecors) => {
-  const { readStoredModules } = await openOptions('1 Base', [
+  const { readStoredModules } = await openOptions('1 Base cabinet', [
     buildTestModule('base'),
     buildTestModule('base', { number: 2, xMm: 600 }),
     buildTestModule('wall', { number: 3 }),
@@ -42,7 +42,7 @@ test('a wardrobe bay is edited on its own', async () => {
 });
 
 test('options that need a wider module name the minimum and keep the sheet open', async () => {
-  await openOptions('1 Base', [buildTestModule('base')]);
+  await openOptions('1 Base cabinet', [buildTestModule('base')]);
 
   await pressControl('radio', 'Blind corner');
   await pressButton('Save');
@@ -53,7 +53,11 @@ test('options that need a wider module name the minimum and keep the sheet open'
 
 test('a cover that the room has no space for is not stored', async () => {
   const room = { widthMm: 600, depthMm: 2000, heightMm: 2600 };
-  const { readStoredModules } = await openOptions('1 Base', [buildTestModule('base')], room);
+  const { readStoredModules } = await openOptions(
+    '1 Base cabinet',
+    [buildTestModule('base')],
+    room,
+  );
 
   await pressTab('Carcass');
   await pressControl('checkbox', 'Left cover');

@@ -8,7 +8,7 @@ import { fillField, pressButton, pressControl } from '../support/userActions';
 async function openBaseParts(partOverrides = {}) {
   const { services, readStoredModules } = await openModuleTool({
     modules: [buildTestModule('base', { partOverrides })],
-    moduleName: '1 Base',
+    moduleName: '1 Base cabinet',
     toolLabel: 'Parts',
   });
   return { services, readStoredPart: async (key) => findPart((await readStoredModules())[0], key) };

@@ -33,7 +33,7 @@ export async function findCanvasPoint(label) {
   return { x: translateX + width / 2, y: translateY + height / 2 };
 }
 
-/** Taps the width label of the module named name, such as "1 Base". */
+/** Taps the width label of the module named name, such as "1 Base cabinet". */
 export async function selectModule(name) {
   await tapCanvas(await findCanvasPoint(new RegExp(`^${name},`)));
 }
