@@ -16,7 +16,10 @@ export function getInsertionBudget({ partCount }) {
   return Math.min(MAX_INSERTION_COUNT, MAX_INSERTIONS_PER_PART * partCount);
 }
 
-/** Returns a solution with one sheet fewer, and the fullest patterns, which stay out of it. */
+/**
+ * Returns an initialSolution in which the parts of the emptiest pattern are unplaced. It holds the
+ * next MAX_PATTERN_COUNT emptiest patterns; the others are the fixedPatterns.
+ */
 function removeEmptiestPattern(patterns) {
   const [emptiestPattern, ...otherPatterns] = [...patterns].sort(
     (first, second) => second.freeAreaMm2 - first.freeAreaMm2,
