@@ -3,7 +3,6 @@ import { getUriBase64 } from '../../dev/fakes/dataUris';
 import { restoreBackup } from '../../features/backup/services/restoreBackup';
 import { shareBackup } from '../../features/backup/services/shareBackup';
 import { listRecordTables } from '../../repositories/backups';
-import { openSqliteConnection } from './openSqliteConnection';
 
 /** Makes a backup and resolves to its path. */
 export async function writeBackupFile(services, options) {
@@ -20,12 +19,6 @@ export function buildPickedDocument(filePath) {
 export function restoreBackupFile(services, filePath, options) {
   const confirmRestore = async () => true;
   return restoreBackup(services, buildPickedDocument(filePath), { confirmRestore, ...options });
-}
-
-export async function executeSqlInFile(filePath, sql) {
-  const connection = openSqliteConnection(filePath);
-  await connection.execAsync(sql);
-  await connection.closeAsync();
 }
 
 async function readAllRows(connection) {

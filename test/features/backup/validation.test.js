@@ -3,13 +3,13 @@ import { assert, asyncProperty, integer } from 'fast-check';
 import { restoreBackup } from '../../../features/backup/services/restoreBackup';
 import {
   buildPickedDocument,
-  executeSqlInFile,
   readStoredState,
   restoreBackupFile,
   writeBackupFile,
 } from '../../support/backupActions';
 import { createStorageServices } from '../../support/createStorageServices';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
+import { executeSqlInFile } from '../../support/executeSqlInFile';
 import { seedSettings } from '../../support/seedQuoteRecords';
 import { seedWorkshop } from '../../support/seedWorkshop';
 
