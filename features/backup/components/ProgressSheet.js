@@ -12,7 +12,7 @@ export default function ProgressSheet({ title, status, isCancelling, onCancel })
   const { t } = useTranslation();
   const stepLabel = t(`backup.steps.${status.step}`);
   return (
-    <BottomSheet title={title} onClose={onCancel}>
+    <BottomSheet title={title} closesOnBackdrop={false} onClose={onCancel}>
       <ScrollBody>
         <View style={styles.step}>
           <ActivityIndicator aria-hidden color={COLORS.selection} />

@@ -23,7 +23,7 @@ import { startStep } from './startStep';
 // expo-sqlite reports SQLite's errors as text only.
 const FOREIGN_FILE_ERROR = /not a database/;
 const DAMAGED_FILE_ERROR =
-  /malformed|unsupported file format|no such (table|column)|already exists|foreign key mismatch/;
+  /malformed|unsupported file format|no such|unknown function|already exists|foreign key mismatch/;
 
 function assertUndamaged(isValid, failedCheck) {
   if (!isValid) throw new UserError('backup.errors.damaged', { failedCheck });
