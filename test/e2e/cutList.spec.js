@@ -29,12 +29,12 @@ test('prints each of 120 table rows whole and once', async ({ page }, testInfo) 
   const { pageTexts } = await printLastDocument(page, testInfo.outputPath('cut-list.pdf'));
 
   // Each row has two lines; one that a page break divides does not match.
-  const rowPattern = /\d+\s+Shelf\s+Grain along \d+\s+1 Base\s+\d+ × 300 × 15\s+1/g;
+  const rowPattern = /\d+\s+Shelf\s+Grain along \d+\s+1 Base cabinet\s+\d+ × 300 × 15\s+1/g;
   const printedRows = pageTexts.flatMap((text) => text.match(rowPattern) ?? []);
   expect(printedRows.map((row) => row.replace(/\s+/g, ' '))).toEqual(
     parts.map(
       ({ widthMm }, index) =>
-        `${index + 1} Shelf Grain along ${widthMm} 1 Base ${widthMm} × 300 × 15 1`,
+        `${index + 1} Shelf Grain along ${widthMm} 1 Base cabinet ${widthMm} × 300 × 15 1`,
     ),
   );
 });

@@ -58,7 +58,8 @@ test('prints each of 120 modules once, and whole on one page', async ({ page }) 
 
   const { pageTexts } = await printQuote(page, { modules });
 
-  const rowPattern = /(\d+)\s+Base\s+2 doors, 1 shelf\s+Fronts.+\s+Carcass.+\s+(\d+) × 720 × 550/g;
+  const rowPattern =
+    /(\d+)\s+Base cabinet\s+2 doors, 1 shelf\s+Fronts.+\s+Carcass.+\s+(\d+) × 720 × 550/g;
   const printedRows = pageTexts
     .flatMap((pageText) => [...pageText.matchAll(rowPattern)])
     .map(([, number, widthMm]) => [Number(number), Number(widthMm)]);

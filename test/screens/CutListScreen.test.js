@@ -62,7 +62,7 @@ describe('Parts and Hardware', () => {
     await openCutList([SHELVES]);
 
     expect(await screen.findByRole('heading', { name: 'White 15 mm · 1 sheet' })).toBeVisible();
-    expect(screen.getByRole('row')).toHaveTextContent(/Shelf.*2000 × 900 × 15.*1 Base.*×2/);
+    expect(screen.getByRole('row')).toHaveTextContent(/Shelf.*2000 × 900 × 15.*1 Base cabinet.*×2/);
     expect(screen.getByLabelText('Banding 1 × 2000')).toBeVisible();
   });
 
@@ -125,7 +125,7 @@ describe('Sheets', () => {
 
     await tapCanvas({ x: 100, y: 100 });
 
-    expect(screen.getByRole('row')).toHaveTextContent(/Shelf.*2000 × 900 × 15.*1 Base/);
+    expect(screen.getByRole('row')).toHaveTextContent(/Shelf.*2000 × 900 × 15.*1 Base cabinet/);
   });
 
   test('identifies a part chosen from the legend', async () => {
@@ -187,7 +187,7 @@ describe('Export', () => {
   });
 
   test.each([
-    ['Spreadsheet', 'Parts-Kitchen-Casa-Ipê.csv', '1;Shelf;1 Base;2000;900;15;2;'],
+    ['Spreadsheet', 'Parts-Kitchen-Casa-Ipê.csv', '1;Shelf;1 Base cabinet;2000;900;15;2;'],
     ['Cortecloud file', 'Cortecloud-Kitchen-Casa-Ipê.txt', '2\t2000\t900\tShelf (1)'],
     ['Leo Madeiras file', 'Leo-Madeiras-Kitchen-Casa-Ipê.csv', 'White 15;White;;;;Kitchen'],
     ['CutList Optimizer file', 'CutList-Optimizer-Kitchen-Casa-Ipê.csv', '2000,900,2,White 15'],

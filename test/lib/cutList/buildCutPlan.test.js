@@ -45,7 +45,7 @@ test('names the part and the usable size in an oversize warning', async () => {
   const module = buildModuleWithParts([FULL_LENGTH_SHELF]);
 
   expect(await listModuleCutWarnings(module, { trimMm: 10 })).toEqual([
-    'Part 1, Shelf 2750 × 400 (1 Base), does not fit the usable 2730 × 1820 of White 15 mm. It is left out of the sheets.',
+    'Part 1, Shelf 2750 × 400 (1 Base cabinet), does not fit the usable 2730 × 1820 of White 15 mm. It is left out of the sheets.',
   ]);
 });
 
@@ -72,7 +72,7 @@ test('gives a side mistyped as 16 mm its own material and sheet', async () => {
 
 test('names a side mistyped as 16 mm in a warning', async () => {
   expect(await listModuleCutWarnings(buildModuleWithEditedSide(16))).toEqual([
-    '1 Base · Side: 16 mm is not a standard thickness (15, 18).',
+    '1 Base cabinet · Side: 16 mm is not a standard thickness (15, 18).',
   ]);
 });
 
@@ -101,7 +101,7 @@ test('names a module whose stored data is damaged', async () => {
   const module = { ...buildModuleWithParts([{}]), damagedColumns: { partOverridesJson: '{' } };
 
   expect(await listModuleCutWarnings(module)).toEqual([
-    expect.stringContaining('1 Base cannot be read'),
+    expect.stringContaining('1 Base cabinet cannot be read'),
   ]);
 });
 

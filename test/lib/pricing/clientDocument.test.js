@@ -18,7 +18,7 @@ test('lists a module with its size, contents and finishes', async () => {
   expect(furniture).toEqual([
     {
       number: 3,
-      name: 'Base',
+      name: 'Base cabinet',
       contents: '2 doors, 1 shelf',
       size: '800 × 720 × 550',
       finishes: ['Fronts: White 18 mm', 'Carcass: White 15 mm'],
