@@ -10,7 +10,14 @@ import useOptionalPrice from '../hooks/useOptionalPrice';
 import useSchemaForm from '../hooks/useSchemaForm';
 import { getHardwareName } from '../lib/furniture/labels';
 import { HARDWARE_TYPES } from '../lib/furniture/schemas';
+import { isPricedPerMetre } from '../lib/pricing/hardwarePrices';
+import { getPriceFieldLabel } from '../lib/pricing/labels';
 import { updateSettings } from '../repositories/settings';
+
+function getFieldLabel(t, type) {
+  const line = { priceType: 'hardware', type };
+  return isPricedPerMetre(type) ? getPriceFieldLabel(t, line) : getHardwareName(t, line);
+}
 
 export default function HardwarePricesScreen() {
   const { t } = useTranslation();
@@ -33,7 +40,7 @@ export default function HardwarePricesScreen() {
       <DamagedSettingBanner field="hardwarePrices" />
       <AppText variant="secondary">{t('settings.hardware.hint')}</AppText>
       {HARDWARE_TYPES.map((type) => (
-        <PriceField key={type} name={type} label={getHardwareName(t, { type })} />
+        <PriceField key={type} name={type} label={getFieldLabel(t, type)} />
       ))}
     </FormScreen>
   );

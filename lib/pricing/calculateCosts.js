@@ -1,10 +1,23 @@
 // A cost line has a priceType, its unit priceCents and its costCents. Both are null without a price.
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
+import { isPricedPerMetre } from './hardwarePrices';
 import { scaleHalfUp } from './quoteTotal';
 import { findFallbackPrice, getEffectiveSheetPrice } from './sheetPrices';
 
 const MM_PER_METRE = 1000;
+
+function calculateUnitCost(priceCents, unitCount) {
+  return priceCents === null ? null : priceCents * unitCount;
+}
+
+function calculateLengthCost(priceCentsPerM, lengthMm) {
+  return priceCentsPerM === null ? null : scaleHalfUp(priceCentsPerM, lengthMm, MM_PER_METRE);
+}
+
+function sumLengthsMm(hardwareItems) {
+  return sumBy(hardwareItems, ({ lengthMm, qty }) => lengthMm * qty);
+}
 
 function buildSheetLine(material, sheetPrices) {
   const priceCents = getEffectiveSheetPrice(sheetPrices, material);
@@ -17,22 +30,27 @@ function buildSheetLine(material, sheetPrices) {
     fallbackThicknessMm: findFallbackPrice(sheetPrices, material)?.thicknessMm ?? null,
     sheetCount,
     priceCents,
-    costCents: priceCents === null ? null : priceCents * sheetCount,
+    costCents: calculateUnitCost(priceCents, sheetCount),
   };
 }
 
 function buildBandingLine(lengthMm, priceCents) {
-  const costCents = priceCents === null ? null : scaleHalfUp(priceCents, lengthMm, MM_PER_METRE);
+  const costCents = calculateLengthCost(priceCents, lengthMm);
   return { priceType: 'banding', lengthMm, priceCents, costCents };
 }
 
+function buildHardwareLine(type, items, priceCents = null) {
+  const qty = sumBy(items, 'qty');
+  const costCents = isPricedPerMetre(type)
+    ? calculateLengthCost(priceCents, sumLengthsMm(items))
+    : calculateUnitCost(priceCents, qty);
+  return { priceType: 'hardware', type, qty, priceCents, costCents };
+}
+
 function listHardwareLines(hardwareItems, hardwarePrices) {
-  return Object.entries(groupBy(hardwareItems, 'type')).map(([type, items]) => {
-    const priceCents = hardwarePrices[type] ?? null;
-    const qty = sumBy(items, 'qty');
-    const costCents = priceCents === null ? null : priceCents * qty;
-    return { priceType: 'hardware', type, qty, priceCents, costCents };
-  });
+  return Object.entries(groupBy(hardwareItems, 'type')).map(([type, items]) =>
+    buildHardwareLine(type, items, hardwarePrices[type]),
+  );
 }
 
 function sumCosts(lines) {

@@ -1,5 +1,6 @@
 // Names that the user sees. t is the i18next translation function.
 import { getHardwareName, getMaterialName } from '../furniture/labels';
+import { isPricedPerMetre } from './hardwarePrices';
 
 export function getCostLineName(t, line) {
   if (line.priceType === 'sheet') return getMaterialName(t, line);
@@ -10,6 +11,16 @@ export function getCostLineName(t, line) {
 /** Returns the name of the price list entry of line. All decors of a finish share one entry. */
 export function getPriceName(t, line) {
   return getCostLineName(t, { ...line, decorName: null });
+}
+
+export function getPriceUnitName(t, { priceType, type }) {
+  if (priceType === 'sheet') return t('quotes.priceUnits.sheet');
+  if (priceType === 'banding' || isPricedPerMetre(type)) return t('quotes.priceUnits.metre');
+  return t('quotes.priceUnits.unit');
+}
+
+export function getPriceFieldLabel(t, line) {
+  return `${getPriceName(t, line)}, ${getPriceUnitName(t, line)}`;
 }
 
 /** An exported quote keeps the status 'draft' until it is marked as sent, and reads "Not sent". */

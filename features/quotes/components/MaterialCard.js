@@ -4,7 +4,7 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
-import { getCostLineName } from '../../../lib/pricing/labels';
+import { getCostLineName, getPriceUnitName } from '../../../lib/pricing/labels';
 import AmountRow from './AmountRow';
 
 /** The joiner's purchase costs. lines are the materialLines of calculateCosts. */
@@ -12,8 +12,9 @@ export default function MaterialCard({ lines, materialCents, formatMoney }) {
   const { t } = useTranslation();
   const { formatMetres } = useFormatters();
 
-  function describeUnitPrice({ priceType, priceCents, fallbackThicknessMm }) {
-    const price = `${formatMoney(priceCents)} ${t(`quotes.priceUnits.${priceType}`)}`;
+  function describeUnitPrice(line) {
+    const { priceCents, fallbackThicknessMm } = line;
+    const price = `${formatMoney(priceCents)} ${getPriceUnitName(t, line)}`;
     if (!fallbackThicknessMm) return price;
     return t('quotes.fallbackPrice', { price, thicknessMm: fallbackThicknessMm });
   }

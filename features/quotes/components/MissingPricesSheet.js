@@ -7,7 +7,7 @@ import PriceField from '../../../components/PriceField';
 import { useServices } from '../../../contexts/ServicesContext';
 import useOptionalPrice from '../../../hooks/useOptionalPrice';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { getPriceName } from '../../../lib/pricing/labels';
+import { getPriceFieldLabel } from '../../../lib/pricing/labels';
 import { savePrices } from '../services/savePrices';
 
 /** Fills the blank entries of the price list without leaving the quote. lines are cost lines. */
@@ -38,7 +38,7 @@ export default function MissingPricesSheet({ lines, onClose }) {
         <PriceField
           key={index}
           name={`prices.${index}`}
-          label={`${getPriceName(t, line)}, ${t(`quotes.priceUnits.${line.priceType}`)}`}
+          label={getPriceFieldLabel(t, line)}
           autoFocus={index === 0}
         />
       ))}

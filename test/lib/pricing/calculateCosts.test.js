@@ -50,7 +50,7 @@ describe('calculateCosts', () => {
     expect(costs.materialCents).toBe(3 * 38000 + 251);
   });
 
-  test('prices every length of a hardware type at its unit price', () => {
+  test('prices slides of every length at one unit price', () => {
     const hardwareItems = [
       { type: 'slide', lengthMm: 400, qty: 2 },
       { type: 'slide', lengthMm: 500, qty: 4 },
@@ -60,6 +60,20 @@ describe('calculateCosts', () => {
 
     expect(costs.hardwareCents).toBe(21000);
   });
+
+  test.each(['rod', 'slidingTrack'])(
+    'prices the total length of %s per metre, rounded half-up',
+    (type) => {
+      const hardwareItems = [
+        { type, lengthMm: 873, qty: 2 },
+        { type, lengthMm: 564, qty: 1 },
+      ];
+
+      const costs = getCosts({ hardwareItems }, { hardwarePrices: { [type]: 2550 } });
+
+      expect(costs.hardwareCents).toBe(5891);
+    },
+  );
 
   test('has no line for a material whose parts are all oversize', () => {
     const costs = getCosts({ materials: [buildMaterial({ sheetCount: 0 })] });
