@@ -13,7 +13,7 @@ const LAYOUT_OPTIONS = {
     sink: DOORS,
     cooktop: [...DOORS, 'shelfCount', 'hasTopDrawer'],
     blindCorner: [...CORNER, 'shelfCount'],
-    low: ['bayFronts'],
+    low: ['bayFronts', 'shelfCount'],
   },
   wall: {
     hinged: [...DOORS, ...WALL_SHELVES],

@@ -9,7 +9,7 @@ const MAX_SHELF_SPAN_MM = 900;
 const MIN_SLIDING_DOOR_WIDTH_MM = 500;
 const SHELF_ROLES = ['shelf', 'shoeShelf', 'dishShelf'];
 
-const WIDTH_RULES = [
+const DOOR_WIDTH_RULES = [
   {
     name: 'wideDoor',
     limitMm: MAX_DOOR_WIDTH_MM,
@@ -21,25 +21,34 @@ const WIDTH_RULES = [
     limitMm: MIN_SLIDING_DOOR_WIDTH_MM,
     isViolatedBy: (part) => part.widthMm < MIN_SLIDING_DOOR_WIDTH_MM && part.motion?.axis === 'x',
   },
-  {
-    name: 'longShelf',
-    limitMm: MAX_SHELF_SPAN_MM,
-    isViolatedBy: (part) =>
-      part.widthMm > MAX_SHELF_SPAN_MM &&
-      SHELF_ROLES.includes(part.role) &&
-      part.finish !== 'metal',
-  },
 ];
 
 function createWarning(name, messageValues) {
   return { messageKey: `furniture.warnings.${name}`, messageValues };
 }
 
-function listWidthWarnings({ parts }) {
-  return WIDTH_RULES.flatMap(({ name, limitMm, isViolatedBy }) => {
+function listDoorWarnings({ parts }) {
+  return DOOR_WIDTH_RULES.flatMap(({ name, limitMm, isViolatedBy }) => {
     const part = maxBy(parts.filter(isViolatedBy), 'widthMm');
     return part ? [createWarning(name, { widthMm: part.widthMm, limitMm })] : [];
   });
+}
+
+/** Returns the longest unsupported length of shelf. upright is that of a blind corner, if any. */
+function getShelfSpanMm(shelf, upright) {
+  if (!upright) return shelf.widthMm;
+  const leftSpanMm = upright.xMm + Math.floor(upright.widthMm / 2) - shelf.xMm;
+  return Math.min(shelf.widthMm, Math.max(leftSpanMm, shelf.widthMm - leftSpanMm));
+}
+
+function listShelfWarnings({ parts }) {
+  const upright = parts.find(({ key }) => key === 'upright');
+  const spansMm = parts
+    .filter((part) => SHELF_ROLES.includes(part.role) && part.finish !== 'metal')
+    .map((shelf) => getShelfSpanMm(shelf, upright));
+  const widthMm = Math.max(0, ...spansMm);
+  if (widthMm <= MAX_SHELF_SPAN_MM) return [];
+  return [createWarning('longShelf', { widthMm, limitMm: MAX_SHELF_SPAN_MM })];
 }
 
 /** Metal parts have no standard thickness. */
@@ -89,7 +98,8 @@ export function listModuleWarnings(module, settings) {
     [
       ...listCollisionWarnings(module),
       ...listThicknessWarnings(module, settings),
-      ...listWidthWarnings(module),
+      ...listDoorWarnings(module),
+      ...listShelfWarnings(module),
     ],
     (warning) => JSON.stringify(warning),
   );

@@ -5,6 +5,7 @@ import { UserError } from '../../utils/UserError';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { getCenter, translateBox } from './boxes';
 import { findModule, setModules } from './designModules';
+import { addCornerFiller, removeFillers } from './fillers';
 import { findNearestFreeBox, moveIntoRoom } from './freeSpace';
 import { getSideGapMm, getWallGapMm } from './neighbours';
 import { getAllowedPushMm, listPushedModules } from './pushing';
@@ -44,12 +45,13 @@ function placeInFirstSlot(space, newModule, options) {
   if (!Number.isFinite(space.roomBox.minZ)) throw new UserError('design.errors.noWall');
   const module = orientModule(space, newModule, space.roomBox.minZ);
   const slots = listSlots(space, module);
+  const adaptSides = (slot) =>
+    addCornerFiller(space, removeHiddenCovers(space, module, slot), slot);
   const isWideEnough = (slot) =>
-    slot.widthMm >= module.widthMm &&
-    slot.widthMm >= getOuterWidthMm(removeHiddenCovers(space, module, slot));
+    slot.widthMm >= module.widthMm && slot.widthMm >= getOuterWidthMm(adaptSides(slot));
   const slot = slots.find(isWideEnough) ?? maxBy(slots, 'widthMm');
   if (!slot) throw new UserError('design.errors.wallFull');
-  return [fitIntoSlot(removeHiddenCovers(space, module, slot), slot, options)];
+  return [fitIntoSlot(adaptSides(slot), slot, options)];
 }
 
 /** Inserts a module by pushing the run ahead of it and, once that is blocked, the run behind it. */
@@ -131,17 +133,17 @@ export function addModule(
   return { ...design, modules: [...setModules(design, pushedModules).modules, addedModule] };
 }
 
-/** Returns design with an exact copy of a module beside it, on a side that has room if possible. */
+/**
+ * Returns design with a copy of a module beside it, on a side that has room if possible. The copy
+ * has no fillers, because they belong to the end of a run.
+ */
 export function duplicateModule(design, moduleId, copyId) {
   const module = findModule(design, moduleId);
   const space = getWallSpace(design, getModuleWall(module), moduleId);
+  const copy = { ...removeFillers(module), id: copyId };
   const hasRoom = (direction) =>
-    getSideGapMm(space, getWallBox(module), direction) >= getOuterWidthMm(module);
+    getSideGapMm(space, getWallBox(module), direction) >= getOuterWidthMm(copy);
   const runDirection = getRunDirection(space.wall);
   const side = getSide([runDirection, -runDirection].find(hasRoom) ?? runDirection);
-  return addModule(
-    design,
-    { ...module, id: copyId },
-    { side, neighbourId: moduleId, canAdapt: false },
-  );
+  return addModule(design, copy, { side, neighbourId: moduleId, canAdapt: false });
 }

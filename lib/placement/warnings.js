@@ -1,10 +1,8 @@
 // Warnings never move or change a module. Each is { module, messageKey, messageValues }; one that
 // suggests a filler also has fillerSide.
-import { rebuildModule } from '../furniture/buildModuleParts';
 import { getGap, isInside, isOverlappingOnAxis } from './boxes';
-import { findModule } from './designModules';
+import { FILLER_MM, hasOutwardFront } from './fillers';
 import { getWallGapMm } from './neighbours';
-import { replaceModule } from './replaceModule';
 import {
   getWallBox,
   getWallCarcassBox,
@@ -16,7 +14,6 @@ import {
 
 // A door or drawer needs this much beside its carcass to clear a wall and its trim.
 const MIN_SIDE_CLEARANCE_MM = 30;
-const SUGGESTED_FILLER_MM = 50;
 
 function listRoomWarnings({ roomBox }, module) {
   const diagonalMm = Math.hypot(module.heightMm, module.depthMm);
@@ -25,10 +22,6 @@ function listRoomWarnings({ roomBox }, module) {
     !isInside(getWallBox(module), roomBox) && { module, messageKey: 'design.warnings.outsideRoom' },
     diagonalMm >= roomBox.maxY && { module, messageKey: 'design.warnings.tooTall', messageValues },
   ].filter(Boolean);
-}
-
-function hasOutwardFront(module) {
-  return module.parts.some(({ motion }) => motion && motion.axis !== 'x');
 }
 
 // A module of the adjoining run blocks a front as a wall does, if it reaches past that front.
@@ -59,7 +52,7 @@ function listFillerWarnings(space, module) {
     .map((side) => ({
       module,
       messageKey: `design.warnings.filler.${side}`,
-      messageValues: { fillerMm: SUGGESTED_FILLER_MM },
+      messageValues: { fillerMm: FILLER_MM },
       fillerSide: side,
     }));
 }
@@ -82,13 +75,4 @@ function listWallWarnings(design, wall) {
 
 export function listPlacementWarnings(design) {
   return WALLS.flatMap((wall) => listWallWarnings(design, wall));
-}
-
-/** Returns design with the suggested filler on side ('left' or 'right') of a module. */
-export function addFiller(design, moduleId, side) {
-  const constructionOptions = { [`${side}FillerMm`]: SUGGESTED_FILLER_MM };
-  return replaceModule(
-    design,
-    rebuildModule(findModule(design, moduleId), { constructionOptions }),
-  );
 }

@@ -58,7 +58,7 @@ export default function PaletteSheet({ editor }) {
     if (!addedModule) return;
     closeSheet();
     if (addedModule.widthMm < module.widthMm)
-      showMessage(t('design.palette.narrowed', { widthMm: addedModule.widthMm }));
+      showMessage(t('design.narrowed', { widthMm: addedModule.widthMm }));
   });
 
   return (

@@ -5,15 +5,25 @@ import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import BottomSheet from '../../../components/common/BottomSheet';
 import { SPACING } from '../../../constants/theme';
+import { useToast } from '../../../contexts/ToastContext';
 import { getModuleName } from '../../../lib/furniture/labels';
-import { addFiller } from '../../../lib/placement/warnings';
+import { findModule } from '../../../lib/placement/designModules';
+import { addFiller } from '../../../lib/placement/fillers';
 
 export default function WarningsSheet({ editor }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { showMessage } = useToast();
+
+  function fitFiller(module, side) {
+    const design = editor.tryEdit(addFiller, module.id, side);
+    if (!design) return;
+    const { widthMm } = findModule(design, module.id);
+    if (widthMm < module.widthMm) showMessage(t('design.narrowed', { widthMm }));
+  }
 
   function resolveWarning({ module, fillerSide }) {
-    if (fillerSide) editor.tryEdit(addFiller, module.id, fillerSide);
+    if (fillerSide) fitFiller(module, fillerSide);
     editor.setSelection({ moduleId: module.id });
     editor.closeSheet();
   }

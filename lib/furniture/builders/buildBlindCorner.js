@@ -15,6 +15,12 @@ import {
 // Lets the door open past the handles of the adjoining run.
 const CORNER_CLEARANCE_MM = 50;
 
+/** A corner's shelf also rests on a pin in the upright, which shortens its span. */
+function addUprightPin(shelf) {
+  const hardwareItems = shelf.hardwareItems?.map((pins) => ({ ...pins, qty: pins.qty + 1 }));
+  return { ...shelf, hardwareItems };
+}
+
 /** Returns the fixed panel, the upright behind its edge, the doors and the shelves of a corner. */
 export function buildBlindCorner(module, { opening, grooveEdge, shelfStyle }) {
   const { widthMm, depthMm } = module;
@@ -54,7 +60,7 @@ export function buildBlindCorner(module, { opening, grooveEdge, shelfStyle }) {
       opening: { ...opening, maxZ: Math.min(depthMm, uprightBox.minZ + SHELF_SETBACK_MM) },
       count: getShelfCount(module),
       style: shelfStyle,
-    }),
+    }).map(addUprightPin),
     {
       key: 'blindPanel',
       role: 'filler',

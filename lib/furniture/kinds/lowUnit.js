@@ -3,16 +3,18 @@ import { buildCarcass } from '../builders/buildCarcass';
 import { buildCovers } from '../builders/buildCovers';
 import { buildDoors } from '../builders/buildDoors';
 import { buildDrawers } from '../builders/buildDrawers';
+import { buildShelves, getShelfCount } from '../builders/buildShelves';
 import { buildSupport } from '../builders/buildSupport';
 import { divideCarcassEvenly } from '../builders/divideCarcass';
 import { divideFace, getWholeFace } from '../builders/drafts';
 
-function buildBayFront(module, { front, keyPrefix, opening, face }) {
-  if (front === 'open') return [];
+function buildBay(module, { front, keyPrefix, opening, face }) {
   if (front === 'drawer') return buildDrawers(module, { keyPrefix, opening, face, count: 1 });
+  const shelves = buildShelves(module, { keyPrefix, opening, count: getShelfCount(module) });
+  if (front === 'open') return shelves;
   const nearerEnd = face.minX + face.maxX <= module.widthMm ? 'left' : 'right';
   const hingeEdges = [front === 'flap' ? 'bottom' : nearerEnd];
-  return buildDoors(module, { keyPrefix, face, hingeEdges, grooveEdge: 'top' });
+  return [...shelves, ...buildDoors(module, { keyPrefix, face, hingeEdges, grooveEdge: 'top' })];
 }
 
 /** The living-room variant of the base. */
@@ -25,7 +27,7 @@ export function buildLowUnit(module) {
     ...carcass.drafts,
     buildBack(module, carcass),
     ...bayFronts.flatMap((front, index) =>
-      buildBayFront(module, {
+      buildBay(module, {
         front,
         keyPrefix: `bay${index + 1}.`,
         opening: carcass.bays[index],

@@ -177,6 +177,12 @@ describe('a blind corner', () => {
     ]);
   });
 
+  test('has a fifth shelf pin, for the upright', () => {
+    expect(
+      countHardwareType(buildWithOptions('base', { variant: 'blindCorner' }), 'shelfPin'),
+    ).toBe(5);
+  });
+
   test('is refused when it leaves no room for the door', () => {
     expect(() => buildWithOptions('base', { variant: 'blindCorner' }, { widthMm: 600 })).toThrow(
       matchMinimum('widthMm', 753),
@@ -193,6 +199,15 @@ describe('a low unit', () => {
   test('has its top over the sides', () => {
     expect(getSize(lowUnit, 'top')).toEqual([1800, 400]);
     expect(getSize(lowUnit, 'leftSide')).toEqual([400, 335]);
+  });
+
+  test('has the chosen shelves in each bay without a drawer', () => {
+    const shelved = buildWithOptions('base', { ...lowUnit.constructionOptions, shelfCount: 1 });
+
+    expect(shelved.parts.filter((part) => part.role === 'shelf')).toMatchObject([
+      { key: 'bay1.shelf1', widthMm: 579, heightMm: 359 },
+      { key: 'bay2.shelf1', widthMm: 579, heightMm: 359 },
+    ]);
   });
 
   test('has the chosen front on each bay', () => {

@@ -1,4 +1,5 @@
 import { addCustomPart, editPart } from '../../../lib/furniture/partEdits';
+import { MODULE_PRESETS } from '../../../lib/furniture/presets';
 import { listModuleWarnings } from '../../../lib/furniture/warnings';
 import { createI18n } from '../../../locales';
 import { buildTestModule } from '../../support/seedRecords';
@@ -11,6 +12,10 @@ function listMessages(module) {
   const warnings = listModuleWarnings(module, { standardThicknesses: [15, 18] });
   return warnings.map(({ messageKey, messageValues }) => t(messageKey, messageValues));
 }
+
+test.each(MODULE_PRESETS)('the preset $key raises no warning', ({ kind, variant }) => {
+  expect(listMessages(buildWithOptions(kind, { variant }))).toEqual([]);
+});
 
 test('a 6 mm back raises no warning, even with another field edited', () => {
   expect(listMessages(editPart(base, 'back', { finish: 'woodgrain' }))).toEqual([]);
@@ -72,4 +77,10 @@ test.each([
   [932, ['A shelf spans 901 mm. Over 900 mm it may sag.']],
 ])('the shelf in a base of %i mm gives %j', (widthMm, expectedMessages) => {
   expect(listMessages(buildTestModule('base', { widthMm }))).toEqual(expectedMessages);
+});
+
+test("the span of a blind corner's shelf ends at the upright", () => {
+  const corner = buildWithOptions('base', { variant: 'blindCorner' }, { widthMm: 1600 });
+
+  expect(listMessages(corner)).toEqual(['A shelf spans 966 mm. Over 900 mm it may sag.']);
 });

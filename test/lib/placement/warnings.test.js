@@ -1,4 +1,5 @@
-import { addFiller, listPlacementWarnings } from '../../../lib/placement/warnings';
+import { addFiller } from '../../../lib/placement/fillers';
+import { listPlacementWarnings } from '../../../lib/placement/warnings';
 import { buildTestDesign, SQUARE_ROOM } from '../../support/buildDesigns';
 
 const MID_WALL = { position: { alongWallMm: 1000 } };
@@ -45,11 +46,11 @@ test('stops warning once the suggested filler is added', () => {
 
 test('suggests a filler for the run that meets a blind corner, and none for the corner', () => {
   const design = buildTestDesign(SQUARE_ROOM, [
+    { kind: 'drawerBank', wall: 'left', position: { alongWallMm: 568 } },
     { constructionOptions: { variant: 'blindCorner', blindSide: 'left' } },
-    { kind: 'drawerBank', wall: 'left' },
   ]);
 
   expect(listPlacementWarnings(design)).toMatchObject([
-    { fillerSide: 'right', module: { id: 'm2' } },
+    { fillerSide: 'right', module: { id: 'm1' } },
   ]);
 });
