@@ -10,8 +10,9 @@ import { getModuleWall, getSide, getWallBox, getWallSpace } from './walls';
 /** The width of a filler that lets a door or drawer open beside a wall or a corner. */
 export const FILLER_MM = 50;
 
-export function hasOutwardFront(module) {
-  return module.parts.some(({ motion }) => motion && motion.axis !== 'x');
+/** Sliding doors, and drawers inside the carcass, need no room beside it. */
+export function hasOutwardFront({ parts, depthMm }) {
+  return parts.some(({ motion, zMm }) => motion && motion.axis !== 'x' && zMm >= depthMm);
 }
 
 function attachFiller(module, side) {

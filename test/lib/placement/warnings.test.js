@@ -38,6 +38,14 @@ test('suggests a filler for a drawer bank against a side wall, and moves nothing
   expect(listPlacementWarnings(design)).toMatchObject([{ fillerSide: 'left', module: { xMm: 0 } }]);
 });
 
+test('suggests no filler for a sliding wardrobe with inner drawers against a side wall', () => {
+  const design = buildTestDesign(SQUARE_ROOM, [
+    { kind: 'wardrobe', constructionOptions: { variant: 'sliding' } },
+  ]);
+
+  expect(listPlacementWarnings(design)).toEqual([]);
+});
+
 test('stops warning once the suggested filler is added', () => {
   const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'drawerBank' }]);
 
