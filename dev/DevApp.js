@@ -6,6 +6,8 @@ import { COLORS } from '../constants/theme';
 import { EMPTY_ENTITLEMENT } from '../lib/subscription/entitlement';
 import { writeCachedEntitlement } from '../repositories/entitlementCache';
 import DevMenu from './DevMenu';
+import { loadSampleImages } from './sample/loadSampleImages';
+import { loadSampleWorkshop } from './sample/loadSampleWorkshop';
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -16,6 +18,12 @@ export default function DevApp({ servicesPromise }) {
 
   const restartApp = () => setLaunchCount(launchCount + 1);
 
+  async function loadSample() {
+    await loadSampleWorkshop(services, await loadSampleImages());
+    await services.notifications.requestPermission();
+    restartApp();
+  }
+
   async function resetSubscription() {
     services.billing.setState({ active: false, trialUsed: false }, { isSilent: true });
     await writeCachedEntitlement(services.secureStore, EMPTY_ENTITLEMENT);
@@ -24,6 +32,7 @@ export default function DevApp({ servicesPromise }) {
 
   // A fake adds its own entries to the menu through its menuItems property.
   const menuItems = [
+    { label: 'Load the sample workshop', onPress: loadSample },
     { label: 'Restart the app', onPress: restartApp },
     { label: 'Store: never subscribed', onPress: resetSubscription },
     ...Object.values(services).flatMap((service) => service.menuItems ?? []),

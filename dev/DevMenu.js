@@ -7,10 +7,16 @@ import { COLORS, FONT_SIZES, SPACING } from '../constants/theme';
 export default function DevMenu({ items }) {
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
+  const [pendingLabel, setPendingLabel] = useState(null);
 
   async function selectItem(item) {
-    await item.onPress();
-    setIsOpen(false);
+    setPendingLabel(item.label);
+    try {
+      await item.onPress();
+      setIsOpen(false);
+    } finally {
+      setPendingLabel(null);
+    }
   }
 
   return (
@@ -21,8 +27,16 @@ export default function DevMenu({ items }) {
       {isOpen && (
         <ScrollView>
           {items.map((item) => (
-            <Pressable key={item.label} role="button" onPress={() => selectItem(item)}>
-              <Text style={styles.item}>{item.label}</Text>
+            <Pressable
+              key={item.label}
+              role="button"
+              aria-label={item.label}
+              disabled={pendingLabel !== null}
+              onPress={() => selectItem(item)}
+            >
+              <Text style={styles.item}>
+                {item.label === pendingLabel ? 'Working…' : item.label}
+              </Text>
             </Pressable>
           ))}
         </ScrollView>

@@ -1,0 +1,42 @@
+import { buildPresetModule } from '../../features/design/services/buildPresetModule';
+import { changeOptions } from '../../lib/furniture/changeOptions';
+import { MODULE_PRESETS } from '../../lib/furniture/presets';
+import { addModule } from '../../lib/placement/addModule';
+import { fillGap } from '../../lib/placement/fillGap';
+import { positionModule } from '../../lib/placement/moveModule';
+import { replaceModule } from '../../lib/placement/replaceModule';
+import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeModule';
+
+export function changeLastModule(design, options) {
+  return replaceModule(design, changeOptions(design.modules.at(-1), options));
+}
+
+function setModuleSize(design, moduleId, size) {
+  return Object.entries(SIZE_FIELDS_BY_AXIS)
+    .filter(([, field]) => field in size)
+    .reduce(
+      (resized, [axis, field]) => resizeModule(resized, moduleId, { axis, sizeMm: size[field] }),
+      design,
+    );
+}
+
+/** Makes the edits that a joiner would make in the editor. side is relative to the last module. */
+function addSampleModule(previousDesign, description, { id, settings }) {
+  const { presetKey, wall, side, fillsGap, size = {}, options = {}, position = {} } = description;
+  const preset = MODULE_PRESETS.find(({ key }) => key === presetKey);
+  const module = { ...buildPresetModule(previousDesign, preset, settings), id };
+  const neighbourId = previousDesign.modules.at(-1)?.id;
+
+  let design = addModule(previousDesign, module, { wall, side, neighbourId });
+  if (fillsGap) design = fillGap(design, id);
+  design = setModuleSize(design, id, size);
+  design = changeLastModule(design, options);
+  return positionModule(design, id, position);
+}
+
+export function buildSampleDesign({ room, modules }, { createId, settings }) {
+  return modules.reduce(
+    (design, description) => addSampleModule(design, description, { id: createId(), settings }),
+    { room, modules: [] },
+  );
+}

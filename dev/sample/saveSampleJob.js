@@ -1,0 +1,94 @@
+// job is the result of describeKitchen, describeWardrobe or describeTvPanel.
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfToday } from 'date-fns/startOfToday';
+import { FILE_TYPES } from '../../constants/storage';
+import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/createQuote';
+import { changeQuoteStatus, createQuotePdf } from '../../features/quotes/services/issueQuote';
+import { toDay } from '../../lib/agenda/days';
+import { addDimension, createNote, fillDimension } from '../../lib/measuring/notes';
+import { parseStroke } from '../../lib/measuring/strokes';
+import { saveAppointment } from '../../repositories/appointments';
+import { insertClient } from '../../repositories/clients';
+import { EMPTY_DESIGN, getDesign, saveDesign } from '../../repositories/designs';
+import { saveNote } from '../../repositories/notes';
+import { insertProject } from '../../repositories/projects';
+import { getQuote, updateDraft } from '../../repositories/quotes';
+import { getSettings } from '../../repositories/settings';
+import { buildSampleDesign, changeLastModule } from './buildSampleDesign';
+import { priceDraft } from './priceDraft';
+
+async function saveSampleNote({ createId, database, files }, description) {
+  const { projectId, title, photoUri, strokePaths = [], dimensions } = description;
+  let note = {
+    ...createNote({ id: createId(), projectId, title }),
+    photoPath: photoUri ? await files.importFile(photoUri, FILE_TYPES.photo) : null,
+    strokes: strokePaths.map(parseStroke),
+  };
+  for (const { line, ...value } of dimensions) {
+    const id = createId();
+    const [startX, startY, endX, endY] = line;
+    const points = { start: { x: startX, y: startY }, end: { x: endX, y: endY } };
+    const reading = { ...value, source: 'laser', capturedAt: new Date().toISOString() };
+    note = fillDimension(addDimension(note, { id, line: points }), id, reading);
+  }
+  await database.runTransaction(saveNote, { storedNote: null, note });
+}
+
+async function changeStoredDesign(connection, projectId, options) {
+  const storedDesign = await getDesign(connection, projectId);
+  const design = changeLastModule(storedDesign, options);
+  await saveDesign(connection, projectId, { storedDesign, design });
+}
+
+/** Each quote after the first is a revision of the one before. */
+async function saveSampleQuotes(services, { projectId, quotes, schedule }, language) {
+  const { database } = services;
+  const { defaultTerms } = await database.runQuery(getSettings);
+  const terms = {
+    ...defaultTerms,
+    startDate: toDay(addDays(new Date(), schedule.startInDays)),
+    deliveryDate: toDay(addDays(new Date(), schedule.deliveryInDays)),
+  };
+  let quote = null;
+  for (const { labourCents, status, changedOptions } of quotes) {
+    if (changedOptions)
+      await database.runTransaction(changeStoredDesign, projectId, changedOptions);
+    const quoteId = quote
+      ? await reviseQuote(services, quote)
+      : await findOrCreateQuote(services, projectId);
+    await database.runTransaction(updateDraft, quoteId, { labourCents, terms });
+    if (status === 'draft') return;
+
+    const draft = await priceDraft(services, quoteId, language);
+    await createQuotePdf(services, draft);
+    quote = await database.runQuery(getQuote, quoteId);
+    await changeQuoteStatus(services, { quote, content: draft.content, status });
+  }
+}
+
+/** An appointment on a past day is stored as done. */
+export function saveSampleAppointment({ createId, database }, { inDays, hour, ...fields }) {
+  const startsAt = setHours(addDays(startOfToday(), inDays), hour).toISOString();
+  const appointment = { id: createId(), startsAt, done: Number(inDays < 0), ...fields };
+  return database.runTransaction(saveAppointment, appointment);
+}
+
+export async function saveSampleJob(services, job, { imageUris, language }) {
+  const { createId, database } = services;
+  const clientId = job.client.id;
+  const projectId = createId();
+  await database.runTransaction(insertClient, job.client);
+  await database.runTransaction(insertProject, { id: projectId, clientId, name: job.projectName });
+
+  for (const { imageName, ...note } of job.notes) {
+    await saveSampleNote(services, { ...note, projectId, photoUri: imageUris[imageName] });
+  }
+  const settings = await database.runQuery(getSettings);
+  const design = buildSampleDesign(job, { createId, settings });
+  await database.runTransaction(saveDesign, projectId, { storedDesign: EMPTY_DESIGN, design });
+  await saveSampleQuotes(services, { ...job, projectId }, language);
+  for (const appointment of job.appointments) {
+    await saveSampleAppointment(services, { ...appointment, clientId, projectId });
+  }
+}

@@ -1,0 +1,59 @@
+// What the joiner would have typed, in each of the app's languages.
+export const SAMPLE_TEXTS = {
+  en: {
+    terms: {
+      paymentTerms: '50% on approval and 50% on delivery, by Pix or card',
+      notes:
+        'Delivery and installation included, with a 2-year warranty. Stone, appliances, plumbing and wiring are not included.',
+    },
+    labels: {
+      width: 'Width',
+      depth: 'Depth',
+      ceiling: 'Ceiling',
+      waterOffset: 'Corner to water',
+      waterHeight: 'Water height',
+      socketHeight: 'Socket height',
+      doorway: 'Doorway',
+    },
+    kitchen: {
+      name: 'Kitchen',
+      clientNotes: 'Side gate. The stone is fitted the week after us.',
+      wallNote: 'Sink wall',
+      planNote: 'Floor plan',
+    },
+    wardrobe: {
+      name: 'Main bedroom',
+      clientNotes: 'Book the service lift. Work is allowed from 8:00 to 17:00.',
+      wallNote: 'Recess',
+    },
+    tvPanel: { name: 'TV lounge', wallNote: 'TV wall' },
+  },
+  'pt-BR': {
+    terms: {
+      paymentTerms: '50% na aprovação e 50% na entrega, por Pix ou cartão',
+      notes:
+        'Frete e montagem inclusos, com 2 anos de garantia. Não inclui pedra, eletrodomésticos, hidráulica e elétrica.',
+    },
+    labels: {
+      width: 'Largura',
+      depth: 'Profundidade',
+      ceiling: 'Pé-direito',
+      waterOffset: 'Do canto à água',
+      waterHeight: 'Altura da água',
+      socketHeight: 'Altura da tomada',
+      doorway: 'Vão da porta',
+    },
+    kitchen: {
+      name: 'Cozinha',
+      clientNotes: 'Portão lateral. A pedra entra na semana seguinte à montagem.',
+      wallNote: 'Parede da pia',
+      planNote: 'Planta',
+    },
+    wardrobe: {
+      name: 'Quarto do casal',
+      clientNotes: 'Reservar o elevador de serviço. Obra permitida das 8h às 17h.',
+      wallNote: 'Vão do armário',
+    },
+    tvPanel: { name: 'Sala de TV', wallNote: 'Parede da TV' },
+  },
+};

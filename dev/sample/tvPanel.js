@@ -1,0 +1,51 @@
+import { SHADES } from '../../constants/shades';
+
+const LOW_UNIT_OPTIONS = {
+  bayFronts: ['drawer', 'open', 'drawer'],
+  shelfCount: 1,
+  handleStyle: 'groove',
+  frontFinish: 'coloured',
+  frontDecorName: 'Grafite',
+  frontShade: SHADES.graphite,
+  carcassFinish: 'coloured',
+  carcassDecorName: 'Grafite',
+  carcassShade: SHADES.graphite,
+  carcassThicknessMm: 18,
+};
+
+export function describeTvPanel({ tvPanel: texts, labels }) {
+  return {
+    client: {
+      id: '5a3c1e00-0000-4000-8000-000000000003',
+      name: 'Pousada Jatobá',
+      phone: '(15) 90000-0103',
+      address: 'Estrada do Jatobá, km 4',
+      city: 'Sorocaba',
+    },
+    projectName: texts.name,
+    notes: [
+      {
+        title: texts.wallNote,
+        imageName: 'tvWall',
+        dimensions: [
+          { label: labels.width, valueMm: 3200, line: [-1460, -900, 1460, -900] },
+          { label: labels.ceiling, valueMm: 2600, line: [1000, -1220, 1000, 1150] },
+          { label: labels.socketHeight, valueMm: 1200, line: [-200, 55, -200, 1150] },
+        ],
+      },
+    ],
+    room: { widthMm: 3200, depthMm: null, heightMm: 2600 },
+    modules: [
+      {
+        presetKey: 'slattedPanel',
+        size: { heightMm: 2400 },
+        options: { frontFinish: 'woodgrain', frontDecorName: 'Freijó' },
+        position: { alongWallMm: 700, aboveFloorMm: 0 },
+      },
+      { presetKey: 'lowUnit', side: 'front', options: LOW_UNIT_OPTIONS },
+    ],
+    quotes: [{ labourCents: 180000, status: 'sent' }],
+    schedule: { startInDays: 7, deliveryInDays: 21 },
+    appointments: [{ type: 'visit', inDays: 2, hour: 15, leadMin: 120 }],
+  };
+}

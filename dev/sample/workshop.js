@@ -1,0 +1,40 @@
+const SHEET_PRICES = [
+  { thicknessMm: 6, finish: 'white', priceCents: 16900 },
+  { thicknessMm: 15, finish: 'white', priceCents: 24900 },
+  { thicknessMm: 18, finish: 'white', priceCents: 29900 },
+  { thicknessMm: 6, finish: 'coloured', priceCents: 27900 },
+  { thicknessMm: 15, finish: 'coloured', priceCents: 39900 },
+  { thicknessMm: 18, finish: 'coloured', priceCents: 46900 },
+  { thicknessMm: 15, finish: 'woodgrain', priceCents: 42900 },
+  { thicknessMm: 18, finish: 'woodgrain', priceCents: 49900 },
+];
+
+const HARDWARE_PRICES = {
+  hinge: 890,
+  slide: 3490,
+  handle: 1800,
+  foot: 650,
+  shelfPin: 40,
+  flapStay: 1490,
+  rod: 2900,
+  rodSupport: 350,
+  slidingKit: 11900,
+  slidingTrack: 8900,
+  straightener: 7900,
+  dishRack: 18900,
+};
+
+export function describeWorkshop({ terms }) {
+  return {
+    sheetPrices: SHEET_PRICES,
+    settings: {
+      workshopName: 'Marcenaria Cedro',
+      phone: '(19) 90000-0100',
+      address: 'Rua das Oficinas, 120 · Campinas, SP',
+      bandPriceCentsPerM: 220,
+      hardwarePrices: HARDWARE_PRICES,
+      defaultMarginPct: 35,
+      defaultTerms: { ...terms, validityDays: 15 },
+    },
+  };
+}
