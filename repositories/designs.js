@@ -22,6 +22,8 @@ const PLAIN_FIELDS = [
 
 export const EMPTY_DESIGN = { room: { widthMm: null, depthMm: null, heightMm: null }, modules: [] };
 
+const lastReadByConnection = new WeakMap();
+
 /**
  * A module with an invalid JSON column gets damagedColumns: the stored text, which is written back
  * unchanged. Its stored parts stay usable, but it must not be rebuilt.
@@ -76,8 +78,23 @@ export async function getDesign(connection, projectId) {
   };
 }
 
+/**
+ * getDesign that returns the same object until the design is written. The key has updatedAt because
+ * a restored backup replaces the rows without saveDesign.
+ */
+export async function getCachedDesign(connection, projectId) {
+  const project = await getProject(connection, projectId);
+  const cacheKey = `${projectId} ${project?.updatedAt}`;
+  if (lastReadByConnection.get(connection)?.cacheKey !== cacheKey) {
+    const design = await getDesign(connection, projectId);
+    lastReadByConnection.set(connection, { cacheKey, design });
+  }
+  return lastReadByConnection.get(connection).design;
+}
+
 /** Writes what differs, by object identity, between storedDesign and design. */
 export async function saveDesign(connection, projectId, { storedDesign, design }) {
+  lastReadByConnection.delete(connection);
   const storedModulesById = keyBy(storedDesign.modules, 'id');
   const modulesById = keyBy(design.modules, 'id');
 

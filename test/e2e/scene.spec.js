@@ -36,7 +36,7 @@ test('a tap opens a door, and the idle view then renders no frames', async ({ pa
   await findControl(page, 'radio', 'Kitchen').tap();
   await tapButton(page, 'Save');
   await tapButton(page, 'Design');
-  await addModule(page, 'Base');
+  await addModule(page, 'Base cabinet');
   await tapTab(page, '3D');
   const view = findControl(page, 'group', '3D view');
   await page.waitForFunction(() => globalThis.renderCount > 0);

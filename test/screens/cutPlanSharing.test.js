@@ -6,7 +6,7 @@ import { saveSheetPrice } from '../../repositories/sheetPrices';
 import { createTestServices } from '../support/createTestServices';
 import { buildModuleWithParts } from '../support/cutListFixtures';
 import { openProject, renderApp } from '../support/renderApp';
-import { seedProject } from '../support/seedRecords';
+import { buildTestModule, seedProject } from '../support/seedRecords';
 import { pressButton } from '../support/userActions';
 
 jest.mock('../../lib/cutting/layoutSheets');
@@ -40,10 +40,8 @@ async function openCutList() {
   return { ...services, project };
 }
 
-// Time advances first, since a design is read again only when its project's updatedAt changes.
 function commitChange(database, ...transactionArguments) {
   return act(async () => {
-    await jest.advanceTimersByTimeAsync(1);
     await database.runTransaction(...transactionArguments);
     await jest.advanceTimersByTimeAsync(0);
   });
@@ -59,10 +57,49 @@ test('searches once for the Project, Cut list and Quote screens', async () => {
   expect(layoutSheets).toHaveBeenCalledTimes(1);
 });
 
-test('yields through the scheduler service', async () => {
-  const { scheduler } = await openCutList();
+describe('scheduling', () => {
+  /** Opens the Project screen with a search that never finishes. */
+  async function openProjectDuringSearch(serviceOverrides) {
+    suspendNextSearch();
+    const services = await createTestServices(serviceOverrides);
+    await seedProject(services.database, { modules: [buildTestModule('base')] });
+    await renderApp(services);
+    await openProject();
+  }
 
-  expect(layoutSheets.mock.calls[0][1].yieldControl).toBe(scheduler.yieldControl);
+  /** Ends a time slice of the search. The returned mock is called when the next one may start. */
+  async function endTimeSlice() {
+    const onResume = jest.fn();
+    layoutSheets.mock.calls[0][1].yieldControl().then(onResume);
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    return onResume;
+  }
+
+  test('yields through the scheduler service', async () => {
+    const scheduler = { yieldControl: jest.fn() };
+    await openProjectDuringSearch({ scheduler });
+
+    await endTimeSlice();
+
+    expect(scheduler.yieldControl).toHaveBeenCalledTimes(1);
+  });
+
+  test('pauses the search while the editor covers the Project screen', async () => {
+    await openProjectDuringSearch();
+    await pressButton('Design');
+
+    expect(await endTimeSlice()).not.toHaveBeenCalled();
+  });
+
+  test('resumes the search when the Project screen regains focus', async () => {
+    await openProjectDuringSearch();
+    await pressButton('Design');
+    const onResume = await endTimeSlice();
+
+    await pressButton('Back');
+
+    expect(onResume).toHaveBeenCalled();
+  });
 });
 
 test('does not search again after a price change', async () => {

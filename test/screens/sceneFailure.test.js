@@ -18,7 +18,7 @@ test('edits the design in the front view after the 3D view has failed', async ()
 
   await pressTab('Front');
   await layOutCanvas(FRONT_CANVAS);
-  await selectModule('1 Base');
+  await selectModule('1 Base cabinet');
   await dragWidth({ fromMm: 600, toMm: 800 });
 
   expect((await readStoredDesign()).modules[0].widthMm).toBe(800);
