@@ -74,8 +74,10 @@ async function copyAllRows({ source, target }, table, onBatch) {
   const columns = await listQuotedColumns(source, table);
   const values = columns.map((_, index) => `value ->> ${index}`);
   await visitRowBatches(source, table, async ({ rowsJson, rowCount }) => {
+    // Without MATERIALIZED, SQLite would print and parse each row again for each of its columns.
     await target.runAsync(
-      `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+      `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+       INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM batch`,
       [rowsJson],
     );
     onBatch(rowCount);
