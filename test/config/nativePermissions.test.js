@@ -25,6 +25,10 @@ test('Android requests no microphone', () => {
   expect(listAndroidPermissions(/RECORD_AUDIO/)).toEqual([]);
 });
 
+test('Android requests neither shared storage nor overlays', () => {
+  expect(listAndroidPermissions(/EXTERNAL_STORAGE|SYSTEM_ALERT_WINDOW/)).toEqual([]);
+});
+
 test('Android requests location only before Android 12', () => {
   expect(listAndroidPermissions(/LOCATION/)).toEqual([
     { 'android:name': 'android.permission.ACCESS_COARSE_LOCATION', 'android:maxSdkVersion': '30' },
