@@ -3,6 +3,7 @@ import path from 'node:path';
 import { act, renderHook } from '@testing-library/react-native';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
+import { priceDraft } from '../../dev/sample/priceDraft';
 import { removeClient } from '../../features/clients/services/removeClient';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
@@ -19,7 +20,7 @@ import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import { buildTestModule } from '../support/seedRecords';
-import { priceDraft, seedWorkshop } from '../support/seedWorkshop';
+import { seedWorkshop } from '../support/seedWorkshop';
 
 const WRITE_ERROR = new Error('database or disk is full');
 

@@ -1,17 +1,10 @@
 import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { priceDraft } from '../../dev/sample/priceDraft';
 import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/createQuote';
 import { createQuotePdf } from '../../features/quotes/services/issueQuote';
-import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
 import { parseStroke } from '../../lib/measuring/strokes';
-import { buildClientDocument } from '../../lib/pricing/buildClientDocument';
-import { calculateCosts } from '../../lib/pricing/calculateCosts';
-import { calculateAmounts } from '../../lib/pricing/quoteTotal';
-import { createI18n } from '../../locales';
-import { getDesign } from '../../repositories/designs';
-import { getQuote, getQuoteDetails, updateDraft } from '../../repositories/quotes';
-import { getSettings } from '../../repositories/settings';
-import { createFormatters } from '../../utils/formatters';
+import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
 import { FULL_PRICE_LIST, seedSettings } from './seedQuoteRecords';
@@ -24,23 +17,6 @@ const CLIENT = {
   notes: 'Gate "B" \\ 🔑\n{"floor": 2}',
 };
 const LINE = { start: { x: -900, y: 0 }, end: { x: 900, y: 0 } };
-
-/** Prices a draft from the stored records. Resolves to { quote, cutPlan, content }. */
-export async function priceDraft({ database }, quoteId) {
-  const details = await database.runQuery(getQuoteDetails, quoteId);
-  const settings = await database.runQuery(getSettings);
-  const design = await database.runQuery(getDesign, details.project.id);
-  const { currency, logoPath } = settings;
-  const cutPlan = await buildCutPlan(design.modules, settings);
-  const costs = calculateCosts(cutPlan, settings);
-  const amounts = calculateAmounts(costs, details.quote);
-  const clientDocument = buildClientDocument(
-    { t: createI18n('en').t, ...createFormatters({ locale: 'en', currency }) },
-    { ...details, settings, design, costs, amounts, issuedAt: new Date() },
-  );
-  const snapshot = { currency, materialLines: costs.materialLines, clientDocument };
-  return { quote: details.quote, cutPlan, content: { amounts, snapshot, logoPath } };
-}
 
 async function seedQuotes(services, projectId) {
   const { database } = services;

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { encodeTextUri } from '../../../dev/fakes/dataUris';
+import { priceDraft } from '../../../dev/sample/priceDraft';
 import { removeClient } from '../../../features/clients/services/removeClient';
 import { reviseQuote } from '../../../features/quotes/services/createQuote';
 import { getNote } from '../../../repositories/notes';
@@ -9,7 +10,7 @@ import { createStorageServices } from '../../support/createStorageServices';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { seedSettings } from '../../support/seedQuoteRecords';
 import { seedClient } from '../../support/seedRecords';
-import { priceDraft, seedWorkshop } from '../../support/seedWorkshop';
+import { seedWorkshop } from '../../support/seedWorkshop';
 
 let sourceCacheDirectory;
 let targetCacheDirectory;
