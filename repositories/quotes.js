@@ -21,13 +21,14 @@ export function updateQuote(connection, quoteId, changes) {
   return updateRow(connection, 'quotes', quoteId, buildColumns(changes));
 }
 
-/** Writes changes unless the quote is frozen. */
+/** Writes changes unless the quote is frozen or deleted. Returns whether it wrote them. */
 export async function updateDraft(connection, quoteId, changes) {
   const draft = await connection.getFirstAsync(
     'SELECT id FROM quotes WHERE id = ? AND frozenAt IS NULL',
     [quoteId],
   );
   if (draft) await updateQuote(connection, quoteId, changes);
+  return draft !== null;
 }
 
 export function deleteQuote(connection, quoteId) {

@@ -5,16 +5,21 @@ import QuoteDetail from '../features/quotes/components/QuoteDetail';
 import useQuery from '../hooks/useQuery';
 import { getQuoteDetails } from '../repositories/quotes';
 
-export default function QuoteScreen({ route }) {
+function StoredQuote({ projectId, quoteId }) {
   const { t } = useTranslation();
-  const { projectId, quoteId } = route.params;
   const result = useQuery(getQuoteDetails, quoteId);
   const { quote, project } = result.data ?? {};
 
-  if (quote) return <QuoteDetail key={quote.id} quote={quote} project={project} />;
+  if (quote) return <QuoteDetail quote={quote} project={project} />;
   return (
     <ProjectFrame projectId={projectId} title={t('quotes.tile')}>
       <QueryResult result={result} />
     </ProjectFrame>
   );
+}
+
+/** Revising replaces quoteId. The key removes the previous quote before the next one has loaded. */
+export default function QuoteScreen({ route }) {
+  const { projectId, quoteId } = route.params;
+  return <StoredQuote key={quoteId} projectId={projectId} quoteId={quoteId} />;
 }

@@ -1,7 +1,10 @@
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { getModuleName } from '../furniture/labels';
 import { getPriceName } from './labels';
+
+const MAX_NAMED_HARDWARE_COUNT = 2;
 
 /** Returns one cost line for each blank entry of the price list that the total depends on. */
 export function listUnpricedLines({ materialLines, hardwareLines }, { hardwareOverrideCents }) {
@@ -13,9 +16,19 @@ export function listUnpricedLines({ materialLines, hardwareLines }, { hardwareOv
   );
 }
 
+function listPriceNames(t, lines) {
+  const getName = (line) => getPriceName(t, line);
+  const [hardwareLines, materialLines] = partition(lines, { priceType: 'hardware' });
+  if (hardwareLines.length <= MAX_NAMED_HARDWARE_COUNT) return lines.map(getName);
+  return [
+    ...materialLines.map(getName),
+    t('quotes.warnings.hardwareTypes', { count: hardwareLines.length }),
+  ];
+}
+
 /** Returns [{ type, messageValues? }]: the reasons why a draft's document would be incomplete. */
 export function listDraftWarnings(t, { quote, design, cutPlan, unpricedLines }) {
-  const priceNames = unpricedLines.map((line) => getPriceName(t, line));
+  const priceNames = listPriceNames(t, unpricedLines);
   const oversizeCount = sumBy(cutPlan.materials, ({ oversizeRows }) => sumBy(oversizeRows, 'qty'));
   const damagedNames = design.modules
     .filter((module) => module.damagedColumns)
@@ -25,7 +38,7 @@ export function listDraftWarnings(t, { quote, design, cutPlan, unpricedLines }) 
     design.modules.length === 0 && { type: 'emptyDesign' },
     priceNames.length > 0 && {
       type: 'missingPrices',
-      messageValues: { count: priceNames.length, names: priceNames.join(', ') },
+      messageValues: { count: unpricedLines.length, names: priceNames.join(', ') },
     },
     oversizeCount > 0 && { type: 'oversizeParts', messageValues: { count: oversizeCount } },
     damagedNames.length > 0 && {

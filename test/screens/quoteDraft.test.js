@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as solver from '../../lib/cutting/layoutSheets';
 import { updateQuote } from '../../repositories/quotes';
-import { findAmount, renderQuote } from '../support/renderQuote';
-import { buildOnePartModule, FULL_PRICE_LIST } from '../support/seedQuoteRecords';
+import { findAmount, renderQuote, selectStatus } from '../support/renderQuote';
+import { runSql } from '../support/runSql';
+import { buildOnePartModule, FULL_PRICE_LIST, seedSettings } from '../support/seedQuoteRecords';
 import { fillField, pressButton } from '../support/userActions';
 
 const FOUR_HINGES = { hardwareItems: [{ type: 'hinge', qty: 4 }] };
@@ -62,6 +63,24 @@ describe('amounts', () => {
     expect(await findAmount('Total', '220.00')).toBeOnTheScreen();
   });
 
+  test('shows a labour amount that another screen has stored', async () => {
+    const { database } = await renderQuote();
+    await fillField('Labour', '300');
+
+    await runSql(database, 'UPDATE quotes SET labourCents = 45000');
+
+    expect(await findAmount('Total', '650.00')).toBeOnTheScreen();
+  });
+
+  test('shows a typed amount in the format of a new language', async () => {
+    const { database } = await renderQuote();
+    await fillField('Labour', '1234.56');
+
+    await act(() => seedSettings(database, { language: 'pt-BR' }));
+
+    expect(await screen.findByLabelText('Mão de obra')).toHaveDisplayValue('1.234,56');
+  });
+
   test('says that a line uses the 15 mm price', async () => {
     await renderQuote({ modules: [buildOnePartModule({ thicknessMm: 18 })] });
 
@@ -118,6 +137,15 @@ describe('a field that still has focus', () => {
     expect(printing.printedDocuments).toEqual([]);
   });
 
+  test('is reported on leaving the screen if it is invalid', async () => {
+    await renderQuote();
+    await typeWithoutBlur('Labour', '12,3,4');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/Labour: “12,3,4” was not saved/)).toBeOnTheScreen();
+  });
+
   test('hides the total if it is invalid', async () => {
     await renderQuote();
 
@@ -158,6 +186,23 @@ describe('warnings', () => {
     await pressButton('Export anyway');
 
     expect(sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('leaves draft with a missing price only after a confirmation', async () => {
+    await renderQuote({ settings: {} });
+
+    await selectStatus('Accepted');
+    await pressButton('Lock anyway');
+
+    expect(await screen.findByText('Kitchen · Accepted')).toBeOnTheScreen();
+  });
+
+  test('counts the unpriced hardware types when there are more than two', async () => {
+    const hardwareItems = ['hinge', 'handle', 'foot'].map((type) => ({ type, qty: 1 }));
+
+    await renderQuote({ modules: [buildOnePartModule({ hardwareItems })], settings: {} });
+
+    expect(await screen.findByText(/: White 15 mm, 3 kinds of hardware\.$/)).toBeOnTheScreen();
   });
 
   test('warns of a part that is larger than the trimmed sheet', async () => {

@@ -7,7 +7,13 @@ import { getProject } from '../../repositories/projects';
 import { UserError } from '../../utils/UserError';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
 import { openProject, restartApp } from '../support/renderApp';
-import { exportWithoutSending, findAmount, renderQuote } from '../support/renderQuote';
+import {
+  exportWithoutSending,
+  findAmount,
+  renderQuote,
+  selectStatus,
+} from '../support/renderQuote';
+import { runSql } from '../support/runSql';
 import { seedSettings } from '../support/seedQuoteRecords';
 import { fillField, pressButton } from '../support/userActions';
 
@@ -16,15 +22,6 @@ const RAISED_PRICES = { sheetPrices: [{ thicknessMm: 15, finish: 'white', priceC
 
 function listPaths(files) {
   return [...files.urisByPath.keys()];
-}
-
-function runSql(database, sql) {
-  return act(() => database.runTransaction((connection) => connection.execAsync(sql)));
-}
-
-async function selectStatus(name) {
-  await pressButton('Status');
-  await pressButton(name);
 }
 
 describe('export', () => {
@@ -57,6 +54,24 @@ describe('export', () => {
 
     expect(printing.printedDocuments).toHaveLength(1);
     expect(sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('shares no PDF of a draft that was frozen at another total while it printed', async () => {
+    const { printing, sharing } = await renderQuote();
+    let finishPrinting;
+    jest
+      .spyOn(printing, 'printPdf')
+      .mockReturnValueOnce(new Promise((resolve) => (finishPrinting = resolve)));
+    await pressButton('Export PDF');
+    await pressButton('Back');
+    await pressButton('Quote');
+    await fillField('Labour', '50');
+    await selectStatus('Sent');
+
+    await act(async () => finishPrinting(PICKED_IMAGE_URI));
+
+    expect(await screen.findByText(/locked or deleted in the meantime/)).toBeOnTheScreen();
+    expect(sharing.sharedFiles).toEqual([]);
   });
 
   test.each([
@@ -148,6 +163,24 @@ describe('a frozen quote', () => {
     await selectStatus('Accepted');
 
     expect(await database.runQuery(getProject, project.id)).toMatchObject({ status: 'approved' });
+  });
+
+  test('leaves the project status as it was when it is rejected', async () => {
+    const { database, project } = await renderQuote();
+
+    await selectStatus('Rejected');
+
+    expect(await database.runQuery(getProject, project.id)).toMatchObject({ status: 'designed' });
+  });
+
+  test('cannot be revised again while its revision loads', async () => {
+    const { database } = await renderQuote();
+    await selectStatus('Sent');
+    jest.spyOn(database, 'runQuery').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Revise');
+
+    expect(screen.queryByRole('button', { name: 'Revise' })).toBeNull();
   });
 
   test('is revised as a new draft with its labour and the current prices', async () => {

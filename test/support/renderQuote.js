@@ -32,3 +32,8 @@ export async function exportWithoutSending() {
   await pressButton('Export PDF');
   await pressButton('Not yet');
 }
+
+export async function selectStatus(name) {
+  await pressButton('Status');
+  await pressButton(name);
+}

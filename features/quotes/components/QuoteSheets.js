@@ -28,8 +28,24 @@ export default function QuoteSheets({ quote, actions }) {
       subtitle: !quote.frozenAt && status !== 'draft' && t('quotes.locksQuote'),
       color: QUOTE_STATUS_COLORS[status],
       isSelected: status === quote.status,
-      onPress: () => actions.changeStatus(status),
+      onPress: () => actions.changeStatus({ status }),
     };
+  }
+
+  function renderWarnings(onConfirm) {
+    const messages = actions.warnings.map(({ type, messageValues }) =>
+      t(`quotes.warnings.${type}`, messageValues),
+    );
+    return (
+      <ConfirmSheet
+        title={t(`quotes.${sheet.name}.title`)}
+        message={messages.join('\n\n')}
+        confirmLabel={t(`quotes.${sheet.name}.confirm`)}
+        confirmVariant="primary"
+        onConfirm={onConfirm}
+        onClose={closeSheet}
+      />
+    );
   }
 
   switch (sheet?.name) {
@@ -45,17 +61,10 @@ export default function QuoteSheets({ quote, actions }) {
         />
       );
     case 'confirmExport':
-      return (
-        <ConfirmSheet
-          title={t('quotes.warnings.confirmTitle')}
-          message={actions.warnings
-            .map(({ type, messageValues }) => t(`quotes.warnings.${type}`, messageValues))
-            .join('\n\n')}
-          confirmLabel={t('quotes.warnings.confirm')}
-          confirmVariant="primary"
-          onConfirm={() => actions.exportPdf({ isConfirmed: true })}
-          onClose={closeSheet}
-        />
+      return renderWarnings(() => actions.exportPdf({ isConfirmed: true }));
+    case 'confirmFreeze':
+      return renderWarnings(() =>
+        actions.changeStatus({ status: sheet.status, isConfirmed: true }),
       );
     case 'markSent':
       return (
@@ -65,7 +74,7 @@ export default function QuoteSheets({ quote, actions }) {
           confirmLabel={t('quotes.markSent.confirm')}
           confirmVariant="save"
           cancelLabel={t('quotes.markSent.cancel')}
-          onConfirm={() => actions.changeStatus('sent')}
+          onConfirm={() => actions.changeStatus({ status: 'sent' })}
           onClose={closeSheet}
         />
       );

@@ -69,9 +69,14 @@ export default function useQuoteActions(quote, draft) {
 
   const [openPreview] = useAction(async () => openSheet('preview', await buildContent()));
 
-  const [changeStatus] = useAction(async (status) => {
+  const [changeStatus] = useAction(async ({ status, isConfirmed }) => {
     if (status === quote.status) return;
-    await changeQuoteStatus(services, { quote, content: await buildContent(), status });
+    const content = await buildContent();
+    if (!quote.frozenAt && warnings.length > 0 && !isConfirmed) {
+      openSheet('confirmFreeze', { status });
+      return;
+    }
+    await changeQuoteStatus(services, { quote, content, status });
     closeSheet();
   });
 
