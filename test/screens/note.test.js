@@ -4,7 +4,9 @@ import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { updateRow } from '../../repositories/sql';
 import { UserError } from '../../utils/UserError';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
-import { openNote } from '../support/noteActions';
+import { openNote, runDeviceEvent } from '../support/noteActions';
+import { runSql } from '../support/runSql';
+import { seedAppointment } from '../support/seedAppointment';
 import { fillField, pressButton } from '../support/userActions';
 
 async function openEmptyDimension() {
@@ -132,6 +134,30 @@ describe('the photo', () => {
     expect([...files.urisByPath]).toEqual([[photoPath, PICKED_IMAGE_URI]]);
   });
 
+  test('is the only file again when its replacement is undone', async () => {
+    const { files, getStoredNote } = await openNoteWithPhoto();
+    const { photoPath } = await getStoredNote();
+    const expectedBase64 = await files.readBase64(photoPath);
+    await pressButton('Photo');
+    await pressButton('Library');
+
+    await pressButton('Undo');
+
+    expect(await files.readBase64((await getStoredNote()).photoPath)).toBe(expectedBase64);
+    expect([...files.urisByPath.keys()]).toEqual([photoPath]);
+  });
+
+  test('is shown again when its deletion is undone', async () => {
+    await openNoteWithPhoto();
+    await pressButton('Note menu');
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('Photo of the room')).toBeOnTheScreen();
+  });
+
   test('keeps its file when the replacement cannot be saved', async () => {
     const { database, files, getStoredNote } = await openNoteWithPhoto();
     jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('ENOSPC'));
@@ -169,15 +195,52 @@ test('links to the system settings when camera permission is denied', async () =
   expect(linking.openedUrls).toEqual(['app-settings:']);
 });
 
-test('renames the note', async () => {
-  const { getStoredNote } = await openNote();
+describe('the title', () => {
+  async function renameNote(title) {
+    await pressButton('Note menu');
+    await pressButton('Rename note');
+    await fillField('Title', title);
+    await pressButton('Save');
+  }
 
-  await pressButton('Note menu');
-  await pressButton('Rename note');
-  await fillField('Title', 'Window wall');
-  await pressButton('Save');
+  test('is stored when it is changed', async () => {
+    const { getStoredNote } = await openNote();
 
-  expect((await getStoredNote()).title).toBe('Window wall');
+    await renameNote('Window wall');
+
+    expect((await getStoredNote()).title).toBe('Window wall');
+  });
+
+  test('is restored by Undo', async () => {
+    const { getStoredNote } = await openNote();
+    await renameNote('Window wall');
+
+    await pressButton('Undo');
+
+    expect((await getStoredNote()).title).toBe('Sink wall');
+  });
+});
+
+describe('a note under a tapped reminder', () => {
+  async function returnToNoteAfter(sql) {
+    const { database, notifications } = await openNote({ dimensions: [{ valueMm: 2450 }] });
+    const { id: appointmentId } = await act(() => seedAppointment(database));
+    await runDeviceEvent(() => notifications.tapReminder({ appointmentId }));
+    await runSql(database, sql);
+    await pressButton('Back');
+  }
+
+  test('shows a value that was changed meanwhile', async () => {
+    await returnToNoteAfter('UPDATE dimensions SET valueMm = 2600');
+
+    expect(await screen.findByText('2600 mm')).toBeOnTheScreen();
+  });
+
+  test('says so if its project was deleted meanwhile', async () => {
+    await returnToNoteAfter('DELETE FROM projects');
+
+    expect(await screen.findByText('This was deleted')).toBeOnTheScreen();
+  });
 });
 
 test('shows the values of a note whose sketch is damaged', async () => {

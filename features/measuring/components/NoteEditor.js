@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import DiscardSheet from '../../../components/common/DiscardSheet';
 import IconButton from '../../../components/common/IconButton';
 import ProjectFrame from '../../../components/ProjectFrame';
+import { useToast } from '../../../contexts/ToastContext';
 import { findDimension, findNextEmptyDimension } from '../../../lib/measuring/notes';
 import useMeterReconnection from '../hooks/useMeterReconnection';
 import usePhotoUri from '../hooks/usePhotoUri';
@@ -23,6 +24,7 @@ import NoteToolbar from './NoteToolbar';
 export default function NoteEditor({ store }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { showError } = useToast();
   const { note, activeId, undoSteps, saveError, actions } = useStore(store);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [tool, setTool] = useState(note.isSketchDamaged ? 'list' : 'dimension');
@@ -62,7 +64,7 @@ export default function NoteEditor({ store }) {
         icon="arrow-undo-outline"
         label={t('common.undo')}
         disabled={undoSteps.length === 0}
-        onPress={actions.undoEdit}
+        onPress={() => actions.undoEdit().catch(showError)}
       />
       <IconButton
         icon="ellipsis-horizontal"

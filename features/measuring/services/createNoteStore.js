@@ -37,26 +37,41 @@ export function createNoteStore({ createId, database, files, images }, { initial
       }
     }
 
-    // The title and the photo are outside the undo history: a replaced photo's file is deleted.
-    function changeNote(changes) {
-      set({ note: { ...get().note, ...changes } });
-      return saveChanges();
+    /** Replaces the note as one undo step. photoBytes is the content of a photo that it drops. */
+    async function commitNote(editedNote, photoBytes = null) {
+      const { note, activeId, undoSteps } = get();
+      if (editedNote === note) return;
+      const undoStep = { note, activeId, photoBytes };
+      set({ note: editedNote, undoSteps: [...undoSteps, undoStep].slice(-MAX_UNDO_STEP_COUNT) });
+      await saveChanges();
     }
 
-    /** Applies editNote(note, ...parameters) as one undo step. */
     function applyEdit(editNote, ...parameters) {
-      const { note, activeId, undoSteps } = get();
-      const editedNote = editNote(note, ...parameters);
-      if (editedNote === note) return;
-      const undoStep = { strokes: note.strokes, dimensions: note.dimensions, activeId };
-      set({ note: editedNote, undoSteps: [...undoSteps, undoStep].slice(-MAX_UNDO_STEP_COUNT) });
-      saveChanges();
+      commitNote(editNote(get().note, ...parameters));
+    }
+
+    // Saving deletes the previous photo's file, so the undo step keeps its bytes.
+    async function changePhoto(changes) {
+      const { photoPath } = get().note;
+      const hasPhoto = photoPath !== null && files.hasFile(photoPath);
+      const photoBytes = hasPhoto ? await files.readBytes(photoPath) : null;
+      await commitNote({ ...get().note, ...changes }, photoBytes);
+    }
+
+    async function revertLastStep() {
+      const { undoSteps } = get();
+      if (undoSteps.length === 0) return;
+      const { note, activeId, photoBytes } = undoSteps.at(-1);
+      if (photoBytes && !files.hasFile(note.photoPath)) {
+        await files.writeBytes(note.photoPath, photoBytes);
+      }
+      set({ note, activeId, undoSteps: undoSteps.slice(0, -1) });
     }
 
     const actions = {
       saveChanges,
-      renameNote: (title) => changeNote({ title }),
-      removePhoto: () => changeNote({ photoPath: null }),
+      renameNote: (title) => commitNote({ ...get().note, title }),
+      removePhoto: () => changePhoto({ photoPath: null }),
       activateDimension: (dimension) => set({ activeId: dimension?.id ?? null }),
       changeDimension: (id, changes) => applyEdit(notes.changeDimension, id, changes),
       addStroke: (stroke) => applyEdit(notes.addStroke, stroke),
@@ -78,18 +93,16 @@ export function createNoteStore({ createId, database, files, images }, { initial
         set({ activeId: null });
       },
 
-      undoEdit() {
-        const { undoSteps } = get();
-        if (undoSteps.length === 0) return;
-        const { activeId, ...drawing } = undoSteps.at(-1);
-        set({ activeId, undoSteps: undoSteps.slice(0, -1) });
-        changeNote(drawing);
+      async undoEdit() {
+        // The mutex orders this after a save that is still deleting the photo.
+        await saveMutex.runExclusive(revertLastStep);
+        await saveChanges();
       },
 
       async replacePhoto(sourceUri) {
         const image = await images.normalizeImage(sourceUri, PHOTO_OPTIONS);
         const photoPath = await files.importFile(image.uri, FILE_TYPES.photo);
-        await changeNote({ photoPath, page: getPhotoPage(image) });
+        await changePhoto({ photoPath, page: getPhotoPage(image) });
       },
 
       async removeNote() {
