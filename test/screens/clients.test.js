@@ -5,6 +5,8 @@ import { countProjects } from '../../repositories/projects';
 import { insertRow } from '../../repositories/sql';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
+import { returnToForeground } from '../support/returnToForeground';
+import { seedAppointment } from '../support/seedAppointment';
 import { seedClient, seedProject } from '../support/seedRecords';
 import { fillField, pressButton } from '../support/userActions';
 
@@ -26,13 +28,7 @@ async function renderWithClient(options) {
     pdfPath,
     createdAt: new Date().toISOString(),
   });
-  await database.runTransaction(insertRow, 'appointments', {
-    id: 'visit',
-    clientId,
-    type: 'visit',
-    startsAt: '2027-01-12T13:00:00.000Z',
-    leadMin: 60,
-  });
+  await seedAppointment(database, { clientId, startsAt: '2027-01-12T10:00' });
   return renderApp(services);
 }
 
@@ -49,6 +45,16 @@ test("lists the city and next appointment in the phone's language", async () => 
   expect(await screen.findByRole('button', { name: 'Casa Ipê' })).toHaveTextContent(
     /CampinasVisitaAmanhã 10:00/,
   );
+});
+
+test('lists a visit as today when the app returns to the foreground on its day', async () => {
+  await renderWithClient();
+  await screen.findByText(/^Tomorrow 10:00/);
+  jest.setSystemTime(new Date('2027-01-12T08:00'));
+
+  await returnToForeground();
+
+  expect(await screen.findByText(/^Today 10:00/)).toBeOnTheScreen();
 });
 
 test('says so when the search finds nobody', async () => {

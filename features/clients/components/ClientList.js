@@ -6,6 +6,7 @@ import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
 import SearchField from '../../../components/common/SearchField';
 import { useFormatters } from '../../../contexts/SettingsContext';
+import useForeground from '../../../hooks/useForeground';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { listClients } from '../../../repositories/clients';
 import { formatRelativeDate } from '../../../utils/relativeDate';
@@ -15,6 +16,8 @@ export default function ClientList({ onSelect }) {
   const formatters = useFormatters();
   const [query, setQuery] = useState('');
   const result = usePagedQuery(listClients, { query });
+  // The next appointment, and whether it is today or tomorrow, depend on the clock.
+  useForeground(result.reloadData);
 
   function renderRow({ id, name, city, nextAppointmentType, nextAppointmentAt }) {
     return (
