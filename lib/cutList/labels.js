@@ -2,6 +2,8 @@
 import { getMaterialName, getModuleName } from '../furniture/labels';
 import { countBandedEdges } from './partOrientation';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function formatPieceSize({ lengthMm, widthMm }) {
   return `${lengthMm} × ${widthMm}`;
 }
@@ -70,7 +72,9 @@ export function formatSawSetup(t, { sheet, kerfMm }, trimMm) {
 }
 
 export function formatOffcuts(t, offcuts) {
-  const sizes = offcuts.map(formatPieceSize).join(', ');
+  const sizes = offcuts
+    .map((offcut) => formatPieceSize(offcut).replaceAll(' ', NO_BREAK_SPACE))
+    .join(', ');
   return t('cutting.sheet.offcuts', { count: offcuts.length, sizes });
 }
 

@@ -19,13 +19,15 @@ function getFittingFontSize(lines, width, height) {
 }
 
 /**
- * Returns the label that centres lines in piece, or null if they do not fit. The label is rotated
- * only if that makes it larger, and shrinks from fontSize to no less than minFontSize.
+ * Returns the label that centres lines in piece, or null if they do not fit. The label shrinks
+ * from fontSize to no less than minFontSize. It is rotated only in a tall piece, if that makes it
+ * larger. So a single digit never is: a rotated 6 could be read as 9.
  */
 export function fitLabel(piece, lines, { fontSize, minFontSize = fontSize }) {
   const { xMm, yMm, lengthMm, widthMm } = piece;
   const horizontalSize = Math.min(fontSize, getFittingFontSize(lines, lengthMm, widthMm));
-  const verticalSize = Math.min(fontSize, getFittingFontSize(lines, widthMm, lengthMm));
+  const verticalSize =
+    widthMm > lengthMm ? Math.min(fontSize, getFittingFontSize(lines, widthMm, lengthMm)) : 0;
   const fittedSize = Math.max(horizontalSize, verticalSize);
   if (fittedSize < minFontSize) return null;
 

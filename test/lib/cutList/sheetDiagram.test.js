@@ -86,6 +86,12 @@ test('moves a part that is too narrow for its size to the legend', async () => {
   expect((await buildFirstDrawing([RAIL])).legendParts).toMatchObject([{ row: { number: 1 } }]);
 });
 
+test('keeps the single digit of a narrow part upright', async () => {
+  const { labels } = await buildFirstDrawing([{ widthMm: 1800, heightMm: 100, grainLocked: true }]);
+
+  expect(labels[0]).toMatchObject({ lines: [{ text: '1' }], rotationDeg: 0 });
+});
+
 test('labels a narrow part in full when zoomed in', async () => {
   const drawing = await buildFirstDrawing([RAIL], { pointsPerMm: 0.5 });
 
