@@ -27,6 +27,19 @@ test("formats follow the phone's region of the app language", () => {
   expect(resolveFormatLocale(['pt-BR', 'en-GB'], 'en')).toBe('en-GB');
 });
 
+test.each(['$t(common.save)', '{{reason}}', '$& <b>&amp;</b>'])(
+  'inserts the typed text %s as it is',
+  (text) => {
+    const message = createI18n('en').t('common.errors.textNotSaved', {
+      label: 'Name',
+      text,
+      reason: 'Too long.',
+    });
+
+    expect(message).toBe(`Name: “${text}” was not saved. Too long.`);
+  },
+);
+
 test('a count of zero is plural in Portuguese', () => {
   expect(createI18n('pt-BR').t('common.counts.moduleCount', { count: 0 })).toBe('0 módulos');
 });
