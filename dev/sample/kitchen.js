@@ -4,15 +4,14 @@ const LOWER_MATERIALS = {
   handleStyle: 'groove',
 };
 const UPPER_MATERIALS = { frontFinish: 'woodgrain', frontDecorName: 'Freijó' };
-const ON_PLINTH = { support: 'plinth' };
 
 const MODULES = [
-  { presetKey: 'cornerBase', options: { ...LOWER_MATERIALS, ...ON_PLINTH } },
-  { presetKey: 'sinkBase', options: ON_PLINTH },
-  { presetKey: 'drawerBank', size: { widthMm: 482 }, options: ON_PLINTH },
-  { presetKey: 'tower', size: { widthMm: 650 }, options: { ...ON_PLINTH, rightFillerMm: 50 } },
-  { presetKey: 'spiceRack', wall: 'left', options: ON_PLINTH },
-  { presetKey: 'cooktopBase', wall: 'left', options: { ...ON_PLINTH, hasTopDrawer: true } },
+  { presetKey: 'cornerBase', options: { ...LOWER_MATERIALS, support: 'plinth' } },
+  { presetKey: 'sinkBase' },
+  { presetKey: 'drawerBank', size: { widthMm: 482 } },
+  { presetKey: 'tower', size: { widthMm: 650 }, options: { rightFillerMm: 50 } },
+  { presetKey: 'spiceRack', wall: 'left' },
+  { presetKey: 'cooktopBase', wall: 'left', options: { hasTopDrawer: true } },
   {
     presetKey: 'fridge',
     wall: 'left',

@@ -16,10 +16,10 @@ const HARDWARE_PRICES = {
   foot: 650,
   shelfPin: 40,
   flapStay: 1490,
-  rod: 2900,
+  rod: 2500,
   rodSupport: 350,
   slidingKit: 11900,
-  slidingTrack: 8900,
+  slidingTrack: 4500,
   straightener: 7900,
   dishRack: 18900,
 };

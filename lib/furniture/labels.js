@@ -1,6 +1,6 @@
 // Names that the user sees. t is the i18next translation function.
 import { getPartType, parsePartKey } from './partKeys';
-import { MODULE_PRESETS } from './presets';
+import { findPreset } from './presets';
 
 // Where the edges of a part face in the assembled module, if their own names do not say it.
 const EDGE_DIRECTIONS = {
@@ -10,11 +10,8 @@ const EDGE_DIRECTIONS = {
 };
 
 /** Returns the name of the module's palette entry: "Sink base" rather than "Base cabinet". */
-export function getKindName(t, { kind, constructionOptions }) {
-  const preset = MODULE_PRESETS.find(
-    (entry) => entry.kind === kind && entry.variant === constructionOptions?.variant,
-  );
-  return t(`furniture.presets.${preset?.key ?? kind}`);
+export function getKindName(t, module) {
+  return t(`furniture.presets.${findPreset(module)?.key ?? module.kind}`);
 }
 
 export function getModuleName(t, module) {

@@ -26,6 +26,13 @@ export const MODULE_PRESETS = [
   { key: 'lowUnit', group: 'livingRoom', kind: 'base', variant: 'low' },
 ];
 
+/** Returns the palette entry of a module's kind and variant, or undefined. */
+export function findPreset({ kind, constructionOptions }) {
+  return MODULE_PRESETS.find(
+    (preset) => preset.kind === kind && preset.variant === constructionOptions?.variant,
+  );
+}
+
 /** Returns the usable size that the sheets of all three materials in options provide. */
 function getCommonSheetSize(settings, options) {
   const sizes = [
