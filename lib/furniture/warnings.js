@@ -1,12 +1,14 @@
 import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { MAX_DOOR_WIDTH_MM } from './builders/buildDoors';
+import { listOvenOpenings } from './builders/buildOvenOpenings';
 import { findCollidingPart } from './partCollisions';
 import { isPartEdited } from './partEdits';
 import { getBoardKey, getPartType } from './partKeys';
 
 const MAX_SHELF_SPAN_MM = 900;
 const MIN_SLIDING_DOOR_WIDTH_MM = 500;
+const USUAL_OVEN_OPENING_MM = 560;
 const SHELF_ROLES = ['shelf', 'shoeShelf', 'dishShelf'];
 
 const DOOR_WIDTH_RULES = [
@@ -49,6 +51,16 @@ function listShelfWarnings({ parts }) {
   const widthMm = Math.max(0, ...spansMm);
   if (widthMm <= MAX_SHELF_SPAN_MM) return [];
   return [createWarning('longShelf', { widthMm, limitMm: MAX_SHELF_SPAN_MM })];
+}
+
+/** A typed oven width comes from the oven's manual, so only an automatic one is checked. */
+function listOvenWarnings(module) {
+  const { variant, ovenWidthMm } = module.constructionOptions;
+  if (variant !== 'oven' || ovenWidthMm !== null) return [];
+  const [{ face }] = listOvenOpenings(module);
+  const widthMm = face.maxX - face.minX;
+  if (widthMm >= USUAL_OVEN_OPENING_MM) return [];
+  return [createWarning('narrowOven', { widthMm, limitMm: USUAL_OVEN_OPENING_MM })];
 }
 
 /** Metal parts have no standard thickness. */
@@ -100,6 +112,7 @@ export function listModuleWarnings(module, settings) {
       ...listThicknessWarnings(module, settings),
       ...listDoorWarnings(module),
       ...listShelfWarnings(module),
+      ...listOvenWarnings(module),
     ],
     (warning) => JSON.stringify(warning),
   );

@@ -49,12 +49,7 @@ export default function PartListSheet({ module, onSelectPart, onSave, onClose })
         ListHeaderComponent={<>{removedRows}</>}
       />
       <ActionBar>
-        <Button
-          icon="add"
-          label={t('furniture.part.add')}
-
-          onPress={() => setIsAddingPart(true)}
-        />
+        <Button icon="add" label={t('furniture.part.add')} onPress={() => setIsAddingPart(true)} />
       </ActionBar>
     </BottomSheet>
   );

@@ -84,3 +84,13 @@ test("the span of a blind corner's shelf ends at the upright", () => {
 
   expect(listMessages(corner)).toEqual(['A shelf spans 966 mm. Over 900 mm it may sag.']);
 });
+
+test.each([
+  [590, null, []],
+  [589, null, [expect.stringContaining('The oven opening is 559 mm wide')]],
+  [589, 540, []],
+])('a tower of %i mm with the oven width %j gives %j', (widthMm, ovenWidthMm, expectedMessages) => {
+  expect(listMessages(buildWithOptions('tower', { ovenWidthMm }, { widthMm }))).toEqual(
+    expectedMessages,
+  );
+});
