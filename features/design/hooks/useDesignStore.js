@@ -1,24 +1,28 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { getDesign, saveDesign } from '../../../repositories/designs';
 import { createDesignStore } from '../services/createDesignStore';
 
 /**
- * Reads a project's design once and returns its store as the data of a useQuery result. The editor
- * is the only writer while it is open, so it does not read again after a commit.
+ * Returns the store of a project's design as the data of a useQuery result. The editor is the only
+ * writer while it has the focus, so it reads on gaining the focus and not after a commit.
  */
 export default function useDesignStore(projectId) {
   const { database } = useServices();
+  const storeRef = useRef(null);
   const [result, setResult] = useState({});
 
   const reloadData = useCallback(() => {
     const writeDesign = (designs) => database.runTransaction(saveDesign, projectId, designs);
-    database.runQuery(getDesign, projectId).then(
-      (design) => setResult({ data: createDesignStore(design, writeDesign) }),
-      (error) => setResult({ error }),
-    );
+    function showDesign(design) {
+      storeRef.current ??= createDesignStore(design, writeDesign);
+      storeRef.current.getState().adoptStoredDesign(design);
+      setResult({ data: storeRef.current });
+    }
+    database.runQuery(getDesign, projectId).then(showDesign, (error) => setResult({ error }));
   }, [database, projectId]);
-  useEffect(reloadData, [reloadData]);
+  useFocusEffect(reloadData);
 
   return { ...result, reloadData };
 }

@@ -40,6 +40,13 @@ export function createDesignStore(initialDesign, writeDesign) {
       saveError: null,
       saveChanges,
 
+      /** Restarts from design if another editor of the same project has changed the stored one. */
+      adoptStoredDesign(design) {
+        if (isEqual(design, storedDesign)) return;
+        storedDesign = design;
+        set({ design, undoSteps: [], redoSteps: [], saveError: null });
+      },
+
       /** Makes nextDesign one undo step, unless it equals the current design. */
       commitDesign(nextDesign) {
         const { design, undoSteps } = get();
