@@ -5,20 +5,26 @@ import Button from '../../../components/common/Button';
 import ListRow from '../../../components/common/ListRow';
 import { SPACING } from '../../../constants/theme';
 
+function formatRoomSize(t, room) {
+  const { widthMm, depthMm, heightMm } = room;
+  if (widthMm && depthMm && heightMm) return `${widthMm} × ${depthMm} × ${heightMm} mm`;
+  const sizeTexts = Object.entries(room)
+    .filter(([, sizeMm]) => sizeMm !== null)
+    .map(([field, sizeMm]) => t(`design.room.sizes.${field}`, { sizeMm }));
+  return sizeTexts.join(' · ') || t('design.room.notSet');
+}
+
 /** Stands in for the SelectionPanel while nothing is selected. */
 export default function RoomPanel({ editor: { design, viewName, openSheet } }) {
   const { t } = useTranslation();
-  const { widthMm, depthMm, heightMm } = design.room;
-  const sizesMm = [widthMm, depthMm, heightMm];
   const viewHint = viewName === 'scene' ? 'scene' : 'drawing';
-  const sizeText = `${sizesMm.map((sizeMm) => sizeMm ?? '–').join(' × ')} mm`;
 
   return (
     <>
       <ListRow
         aria-label={t('design.room.title')}
         title={t('design.room.title')}
-        subtitle={sizesMm.some(Boolean) ? sizeText : t('design.room.notSet')}
+        subtitle={formatRoomSize(t, design.room)}
         onPress={() => openSheet('room')}
       />
       <View style={styles.body}>
