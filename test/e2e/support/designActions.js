@@ -1,4 +1,4 @@
-import { fillField, findControl, tapButton } from './previewActions';
+import { fillField, findControl, tapButton, tapRadio, tapTab } from './previewActions';
 
 /** Returns the centre of a label or handle, once it has stopped moving. */
 export async function getCenter(locator) {
@@ -23,7 +23,7 @@ export async function selectModule(page, number) {
 /** Adds a preset from the palette. side is the label of a position, such as "In front". */
 export async function addModule(page, presetName, side) {
   await tapButton(page, /^Add( module)?$/);
-  if (side) await findControl(page, 'radio', side).tap();
+  if (side) await tapRadio(page, side);
   await tapButton(page, presetName);
 }
 
@@ -34,4 +34,38 @@ export async function setRoomSize(page, { widthMm, depthMm, heightMm }) {
   await fillField(page, 'Depth (side walls)', String(depthMm ?? ''));
   await fillField(page, 'Ceiling height', String(heightMm));
   await tapButton(page, 'Save');
+}
+
+/** Fills each field of Room size, by label, with the project's measured dimension of that length. */
+export async function pickRoomSize(page, sizesMmByLabel) {
+  await tapButton(page, 'Room size');
+  for (const [label, sizeMm] of Object.entries(sizesMmByLabel)) {
+    await tapButton(page, `${label}: use a measurement`);
+    await tapButton(page, new RegExp(`^${sizeMm} mm`));
+  }
+  await tapButton(page, 'Save');
+}
+
+/** Sets the fronts of the selected module. handles and finish are the labels of their choices. */
+export async function setFronts(page, { handles, finish, decorName }) {
+  await tapButton(page, 'Options');
+  await tapTab(page, 'Materials');
+  if (handles) await tapRadio(page, handles);
+  await tapRadio(findControl(page, 'radiogroup', 'Front finish'), finish);
+  await fillField(page, 'Front decor', decorName);
+  await tapButton(page, 'Save');
+}
+
+/** In the open Options sheet, changes each count of a bay, by label, by that many steps. */
+export async function stepBayCounts(page, bayName, stepCountsByLabel) {
+  await tapRadio(page, bayName);
+  for (const [label, stepCount] of Object.entries(stepCountsByLabel)) {
+    for (let stepIndex = 0; stepIndex < Math.abs(stepCount); stepIndex += 1) {
+      await tapButton(page, `${label}: one ${stepCount > 0 ? 'more' : 'fewer'}`);
+    }
+  }
+}
+
+export function findWarningsButton(page) {
+  return findControl(page, 'button', /^\d+ warnings?$/);
 }

@@ -16,10 +16,21 @@ export function tapTab(page, name) {
   return findControl(page, 'tab', name).tap();
 }
 
+export function tapRadio(page, name) {
+  return findControl(page, 'radio', name).tap();
+}
+
 export async function fillField(page, label, text) {
   const field = findControl(page, 'textbox', label);
   await field.fill(text);
   await field.blur();
+}
+
+/** Leaves the top screen, and waits until it has gone. */
+export async function goBack(page) {
+  const backButton = await findControl(page, 'button', 'Back').elementHandle();
+  await backButton.tap();
+  await backButton.waitForElementState('hidden');
 }
 
 export async function selectDevMenuItem(page, label) {
