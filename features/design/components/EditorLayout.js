@@ -32,12 +32,13 @@ export default function EditorLayout({ editor, sceneView }) {
   const isTyping = isPanelKeyboard && keyboardHeight > 0;
 
   const isCompact = isTyping || isEditingPart;
+  const showsTabs = !isCompact || keyboardHeight === 0;
   const hasJointBanner = Boolean(jointSuggestion.joint) || jointSuggestion.isApplied;
   const tabs = VIEW_NAMES.map((value) => ({ value, label: t(`design.views.${value}`) }));
 
   return (
     <>
-      {!isTyping && <TextTabs tabs={tabs} value={viewName} onChange={editor.setViewName} />}
+      {showsTabs && <TextTabs tabs={tabs} value={viewName} onChange={editor.setViewName} />}
       {!isCompact && hasJointBanner && <JointBanner editor={editor} />}
       {!isCompact && !hasJointBanner && viewName !== 'scene' && <WallBar editor={editor} />}
       <View style={styles.view}>
