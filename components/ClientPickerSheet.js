@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServices } from '../contexts/ServicesContext';
 import useAction from '../hooks/useAction';
 import usePagedQuery from '../hooks/usePagedQuery';
@@ -20,6 +21,9 @@ export default function ClientPickerSheet({ onSelect, onClose }) {
   const [query, setQuery] = useState('');
   const result = usePagedQuery(listClients, { query });
   const name = query.trim();
+  // Above the keyboard, a small screen has room for either the matches or the button.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const showsAddButton = !isKeyboardVisible || result.data?.length === 0;
 
   const [addClient, isPending] = useAction(async () => {
     const client = { id: createId(), name };
@@ -40,20 +44,22 @@ export default function ClientPickerSheet({ onSelect, onClose }) {
         emptyState={
           <EmptyState
             icon="person-add-outline"
-            title={t('clients.noMatchTitle')}
+            title={t(name === '' ? 'clients.emptyTitle' : 'clients.noMatchTitle')}
             message={t('clients.picker.emptyMessage')}
           />
         }
       />
-      <ActionBar>
-        <Button
-          icon="add"
-          label={t('clients.picker.add')}
-          disabled={name === ''}
-          isPending={isPending}
-          onPress={addClient}
-        />
-      </ActionBar>
+      {showsAddButton && (
+        <ActionBar>
+          <Button
+            icon="add"
+            label={t('clients.picker.add')}
+            disabled={name === ''}
+            isPending={isPending}
+            onPress={addClient}
+          />
+        </ActionBar>
+      )}
     </BottomSheet>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SPACING, TOUCH_TARGET_SIZE } from '../constants/theme';
+import { useAccessibilityImportance } from '../contexts/ScreenCoverContext';
 import CanvasButton from './CanvasButton';
 
 /** Returns the corner of a view of this size that the Fit to screen button covers. */
@@ -21,6 +22,7 @@ export function getFitButtonRect({ width, height }) {
  */
 export default function PanZoomView({ panZoom, label, gesture, overlay, style, children }) {
   const { t } = useTranslation();
+  const importance = useAccessibilityImportance();
   const { size, viewport, liveViewport, gestures } = panZoom;
 
   // The inner transform inverts the outer one at rest. It changes in the same commit as children,
@@ -39,7 +41,7 @@ export default function PanZoomView({ panZoom, label, gesture, overlay, style, c
   const hasLayout = size.width > 0;
 
   return (
-    <View style={[styles.frame, style]}>
+    <View importantForAccessibility={importance} style={[styles.frame, style]}>
       <GestureDetector gesture={Gesture.Simultaneous(...gestures, ...(gesture ? [gesture] : []))}>
         <View
           role="group"

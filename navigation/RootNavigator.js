@@ -10,6 +10,7 @@ import furnitureRoutes from './routes/furnitureRoutes';
 import measuringRoutes from './routes/measuringRoutes';
 import quoteRoutes from './routes/quoteRoutes';
 import subscriptionRoutes from './routes/subscriptionRoutes';
+import StackScreenLayout from './StackScreenLayout';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -32,7 +33,10 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 export default function RootNavigator() {
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={(props) => <StackScreenLayout {...props} />}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {ROUTES.map((route) => (
           <Stack.Screen key={route.name} {...route} />

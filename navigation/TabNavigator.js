@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { ScreenCoverProvider } from '../contexts/ScreenCoverContext';
 import useReminders from '../features/agenda/hooks/useReminders';
 import AgendaScreen from '../screens/AgendaScreen';
 import ClientsScreen from '../screens/ClientsScreen';
@@ -15,6 +16,7 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <ScreenCoverProvider>{children}</ScreenCoverProvider>}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >
       <Tab.Screen

@@ -1,10 +1,13 @@
 import { StyleSheet, Text } from 'react-native';
 import { COLORS, FONT_SIZES, FONTS } from '../../constants/theme';
+import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 
 /** variant is a key of styles, and weight a key of FONTS. */
 export default function AppText({ variant = 'body', weight, color, style, ...props }) {
+  const importance = useAccessibilityImportance();
   return (
     <Text
+      importantForAccessibility={importance}
       style={[
         styles.base,
         styles[variant],

@@ -4,9 +4,12 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { BottomSheetContext } from '../../contexts/BottomSheetContext';
+import { ScreenCover } from '../../contexts/ScreenCoverContext';
 import useBackButton from '../../hooks/useBackButton';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import KeyboardSpacer from './KeyboardSpacer';
 
 /**
  * The one frame of every sheet and dialog. children are usually a ScrollBody and an ActionBar.
@@ -35,37 +38,50 @@ export default function BottomSheet({
   }, []);
 
   const frame = (
-    <View
-      role="dialog"
-      aria-label={title}
-      style={[
-        styles.frame,
-        isTall && styles.tall,
-        isDocked && styles.docked,
-        isDocked && !isKeyboardVisible && styles.limitedHeight,
-      ]}
-    >
-      <View style={styles.header}>
-        <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
-          {title}
-          {Boolean(subtitle) && <AppText variant="secondary"> · {subtitle}</AppText>}
-        </AppText>
-        <IconButton icon="close" label={t('common.close')} color={COLORS.text} onPress={onClose} />
+    <BottomSheetContext value={true}>
+      <View
+        role="dialog"
+        aria-label={title}
+        style={[styles.frame, isTall && styles.tall, isDocked && styles.docked]}
+      >
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={isKeyboardVisible ? 1 : 2}
+            style={styles.title}
+          >
+            {title}
+            {Boolean(subtitle) && <AppText variant="secondary"> · {subtitle}</AppText>}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color={COLORS.text}
+            onPress={onClose}
+          />
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+      <KeyboardSpacer />
+    </BottomSheetContext>
   );
 
   if (isDocked) return frame;
+  const paddingTop = insets.top + (isKeyboardVisible ? 0 : SPACING.lg);
   return (
-    <View aria-modal style={[styles.overlay, { paddingTop: insets.top + SPACING.lg }]}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, { paddingTop }]}
+    >
       <Pressable
         aria-hidden
         style={StyleSheet.absoluteFill}
         disabled={!closesOnBackdrop}
         onPress={onClose}
       />
-      {frame}
+      <ScreenCover>{frame}</ScreenCover>
     </View>
   );
 }
@@ -86,8 +102,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   tall: { flexGrow: 1 },
-  limitedHeight: { maxHeight: '58%' },
-  docked: { boxShadow: '0 -2px 12px rgba(15, 23, 42, 0.15)' },
+  docked: { maxHeight: '58%', boxShadow: '0 -2px 12px rgba(15, 23, 42, 0.15)' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

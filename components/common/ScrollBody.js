@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
+import { useIsInBottomSheet } from '../../contexts/BottomSheetContext';
+import BottomSheetScrollView from './BottomSheetScrollView';
 
 // Room between the focused field and the keyboard, for its error message and the ActionBar.
 const KEYBOARD_CLEARANCE = 128;
@@ -9,16 +11,19 @@ const KEYBOARD_CLEARANCE = 128;
 /** The padded, scrolling content of a screen or sheet. It keeps the focused field visible. */
 export default function ScrollBody({ children, contentStyle }) {
   const insets = useSafeAreaInsets();
-  // In layout mode the content grows by the keyboard's height, which lifts a bottom sheet.
+  const isInBottomSheet = useIsInBottomSheet();
+  const content = (
+    <View style={[styles.content, { marginBottom: insets.bottom }, contentStyle]}>{children}</View>
+  );
+
+  if (isInBottomSheet) return <BottomSheetScrollView>{content}</BottomSheetScrollView>;
   return (
     <KeyboardAwareScrollView
       mode="layout"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
     >
-      <View style={[styles.content, { marginBottom: insets.bottom }, contentStyle]}>
-        {children}
-      </View>
+      {content}
     </KeyboardAwareScrollView>
   );
 }

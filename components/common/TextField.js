@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   COLORS,
@@ -8,9 +9,10 @@ import {
   SPACING,
   TOUCH_TARGET_SIZE,
 } from '../../constants/theme';
+import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
+import { TrackFieldContext } from './BottomSheetScrollView';
 
-// On iOS, returnKeyType adds a Done button above the decimal pad, which has no return key.
 const NUMERIC_PROPS = { inputMode: 'decimal', selectTextOnFocus: true, returnKeyType: 'done' };
 
 /** A labelled TextInput. leading, unit and trailing stand inside the border; hint or error below. */
@@ -30,7 +32,13 @@ export default function TextField({
   onBlur,
   ...inputProps
 }) {
+  const { t } = useTranslation();
+  const importance = useAccessibilityImportance();
+  const trackField = use(TrackFieldContext);
+  const fieldRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => (isFocused ? trackField(fieldRef.current) : undefined), [isFocused, trackField]);
 
   function handleFocus() {
     setIsFocused(true);
@@ -43,12 +51,15 @@ export default function TextField({
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="secondary">{label}</AppText>}
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
+          importantForAccessibility={importance}
+          // iOS number pads have no return key, and the default label of this button is English.
+          inputAccessoryViewButtonLabel={t('common.ok')}
           placeholderTextColor={COLORS.secondaryText}
           style={[
             styles.input,
@@ -62,7 +73,7 @@ export default function TextField({
           {...inputProps}
         />
         {unit && (
-          <AppText variant="caption" style={styles.unit}>
+          <AppText variant="caption" allowFontScaling={false} style={styles.unit}>
             {unit}
           </AppText>
         )}
@@ -103,7 +114,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  inputWithUnit: { paddingRight: 0 },
+  inputWithUnit: { paddingLeft: SPACING.sm, paddingRight: 0 },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
-  unit: { paddingLeft: 2, paddingRight: SPACING.sm },
+  unit: { paddingLeft: 2, paddingRight: 6 },
 });

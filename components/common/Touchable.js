@@ -1,11 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 
 /** The base of every control: a full-size touch target that dims when pressed or disabled. */
 export default function Touchable({ role = 'button', disabled, style, ...props }) {
+  const importance = useAccessibilityImportance();
   return (
     <Pressable
       role={role}
+      importantForAccessibility={importance}
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
