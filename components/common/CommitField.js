@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useToast } from '../../contexts/ToastContext';
 import useReportedValue from '../../hooks/useReportedValue';
 import { getErrorMessage, UserError } from '../../utils/UserError';
@@ -50,6 +51,17 @@ export default function CommitField({
 
   useReportedValue(draft?.error, onErrorChange);
   useImperativeHandle(commitRef, () => ({ commitDraft }));
+
+  // Android's back button hides the keyboard, but leaves the TextInput focused.
+  const commitOnKeyboardHide = useEffectEvent(() => {
+    if (draft?.isUnsubmitted) commitDraft();
+  });
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidHide', () =>
+      commitOnKeyboardHide(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   // A focused TextInput sends no blur event when it unmounts.
   const commitOnUnmount = useEffectEvent(async () => {
