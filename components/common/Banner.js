@@ -10,17 +10,41 @@ const TONES = {
   info: { icon: 'information-circle-outline', color: COLORS.statusBlue },
 };
 
-/** tone is a key of TONES. */
-export default function Banner({ tone = 'warning', message, actionLabel, onAction, style }) {
+// A longer message takes the full width, with the action below it.
+const MAX_INLINE_MESSAGE_LENGTH = 80;
+
+/** tone is a key of TONES. With isTouchTransparent, only the action takes touches. */
+export default function Banner({
+  tone = 'warning',
+  message,
+  actionLabel,
+  onAction,
+  isTouchTransparent = false,
+  style,
+}) {
   const { icon, color } = TONES[tone];
+  const isStacked = Boolean(onAction) && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const layout = isStacked ? stackedStyles : inlineStyles;
   return (
-    <View style={[styles.banner, styles[tone], style]}>
-      <Icon name={icon} size={18} color={color} />
-      <AppText role="alert" variant="secondary" color={color} style={styles.message}>
-        {message}
-      </AppText>
+    <View
+      style={[
+        styles.banner,
+        layout.banner,
+        styles[tone],
+        isTouchTransparent && styles.transparentBanner,
+        style,
+      ]}
+    >
+      <View
+        style={[styles.content, layout.content, isTouchTransparent && styles.transparentContent]}
+      >
+        <Icon name={icon} size={18} color={color} />
+        <AppText role="alert" variant="secondary" color={color} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {onAction && (
-        <Touchable style={styles.action} onPress={onAction}>
+        <Touchable style={layout.action} onPress={onAction}>
           <AppText variant="secondary" weight="medium" color={color} style={styles.actionLabel}>
             {actionLabel}
           </AppText>
@@ -31,18 +55,23 @@ export default function Banner({ tone = 'warning', message, actionLabel, onActio
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    borderWidth: 1,
-    borderRadius: RADII.control,
-  },
+  banner: { paddingHorizontal: SPACING.sm, borderWidth: 1, borderRadius: RADII.control },
   warning: { backgroundColor: COLORS.warningSurface, borderColor: COLORS.warningBorder },
   error: { backgroundColor: COLORS.dangerSurface, borderColor: COLORS.dangerBorder },
   info: { backgroundColor: COLORS.selectionSurface, borderColor: COLORS.selectionBorder },
-  message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { maxWidth: '35%', justifyContent: 'center' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
+  transparentBanner: { pointerEvents: 'box-none' },
+  transparentContent: { pointerEvents: 'none' },
+  message: { flex: 1 },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
+});
+
+const inlineStyles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  content: { flex: 1, paddingBottom: SPACING.sm },
+  action: { maxWidth: '35%', justifyContent: 'center' },
+});
+
+const stackedStyles = StyleSheet.create({
+  action: { alignSelf: 'flex-end', justifyContent: 'center' },
 });

@@ -8,9 +8,13 @@ import Banner from './Banner';
 
 const MESSAGE_DURATION_MS = 4000;
 const ERROR_DURATION_MS = 12000;
-const HEADER_CLEARANCE = 64;
+// The height of the header and two rows of controls, such as the Design screen's tabs and wall bar.
+const TOP_CLEARANCE = 156;
 
-/** toast is { message } or { error }. It shows below the header, where no keyboard covers it. */
+/**
+ * toast is { message } or { error }. It shows where no keyboard covers it. Touches pass through it,
+ * except on the button that dismisses an error.
+ */
 export default function Toast({ toast, onDismiss }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -28,8 +32,9 @@ export default function Toast({ toast, onDismiss }) {
       tone={toast.error ? 'error' : 'info'}
       message={message}
       actionLabel={t('common.ok')}
-      onAction={onDismiss}
-      style={[styles.toast, { top: insets.top + HEADER_CLEARANCE }]}
+      onAction={toast.error ? onDismiss : undefined}
+      isTouchTransparent
+      style={[styles.toast, { top: insets.top + TOP_CLEARANCE }]}
     />
   );
 }
