@@ -116,7 +116,8 @@ export default function usePanZoom({
     liveViewport,
     isPanSuspended,
     isFitted: !lastGesture,
-    gestures: [pan, pinch, tap],
+    // A tap tracks the centroid of its touches, so a quick symmetric pinch would also be a tap.
+    gestures: [pan, Gesture.Race(pinch, tap)],
     fitToView,
     handleLayout: ({ nativeEvent: { layout } }) =>
       setSize({ width: layout.width, height: layout.height }),
