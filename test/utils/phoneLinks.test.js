@@ -22,3 +22,15 @@ test('a number without an area code has no WhatsApp link', () => {
 test('the call link keeps only digits and the plus sign', () => {
   expect(buildCallUrl('+55 (19) 99999-0000')).toBe('tel:+5519999990000');
 });
+
+test.each([
+  ['(19) 99999-0000 / 3333-4444', 'tel:19999990000'],
+  ['3333-4444 ramal 12', 'tel:33334444'],
+  ['Casa 2, 3333-4444', 'tel:33334444'],
+])('the call link for "%s" has only the first number', (phone, expectedUrl) => {
+  expect(buildCallUrl(phone)).toBe(expectedUrl);
+});
+
+test('the WhatsApp link has only the first of two numbers', () => {
+  expect(buildWhatsAppUrl('(19) 99999-0000 ou 3333-4444')).toBe('https://wa.me/5519999990000');
+});
