@@ -7,6 +7,7 @@ const LENGTH_UNIT = / ?(mm|cm|m)\.?$/;
 const CURRENCY_SYMBOL =
   /^(r\$|us\$|[$€£]|brl|usd|eur|gbp) ?| ?(r\$|us\$|[$€£]|brl|usd|eur|gbp|reais)$/;
 const DECIMAL_PLACES_BY_UNIT = { mm: 0, cm: 1, m: 3 };
+const MM_PER_METRE = 1000;
 
 function normalizeText(text) {
   return text.replace(/\s+/g, ' ').trim().toLowerCase();
@@ -45,7 +46,9 @@ export function parseLengthMm(text, { minMm = MIN_LENGTH_MM, maxMm = MAX_LENGTH_
   // "1.000" is one metre or a thousand millimetres, but in centimetres both readings are plausible.
   if (unit === 'cm' && decimal && grouped) return { errorCode: 'ambiguousSeparator' };
   const digits = unit === 'm' ? (decimal ?? grouped) : (grouped ?? decimal);
-  if (!unit && digits.fraction !== '') return { errorCode: 'missingUnit' };
+  if (!unit && digits.fraction !== '') {
+    return { errorCode: maxMm < MM_PER_METRE ? 'fractionalMm' : 'missingUnit' };
+  }
 
   const lengthMm = scaleToInteger(digits, DECIMAL_PLACES_BY_UNIT[unit ?? 'mm']);
   if (lengthMm === null) return { errorCode: 'fractionalMm' };

@@ -49,6 +49,10 @@ describe('parseLengthMm', () => {
     expect(parseLengthMm(text)).toEqual({ errorCode });
   });
 
+  test('rejects a fraction with fractionalMm when maxMm is under a metre', () => {
+    expect(parseLengthMm('3,2', { maxMm: 10 })).toEqual({ errorCode: 'fractionalMm' });
+  });
+
   test('accepts 0 when minMm is 0', () => {
     expect(parseLengthMm('0', { minMm: 0 })).toEqual({ lengthMm: 0 });
   });
