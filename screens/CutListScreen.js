@@ -28,6 +28,7 @@ export default function CutListScreen({ navigation, route }) {
     cutList,
     cutPlan: data?.cutPlan,
     warnings,
+    assertIsCurrent: result.assertIsCurrent,
   });
   const hasParts = cutList && cutList.materials.length + cutList.metalRows.length > 0;
 

@@ -8,13 +8,22 @@ import { UserError } from '../../../utils/UserError';
 import { copyCortecloudText, sharePartList, shareWorkshopPdf } from '../services/exportCutList';
 
 /** Returns { menuItems, isExporting }. cutPlan is undefined until the layout has finished. */
-export default function useCutListExports({ projectId, cutList, cutPlan, warnings }) {
+export default function useCutListExports({
+  projectId,
+  cutList,
+  cutPlan,
+  warnings,
+  assertIsCurrent,
+}) {
   const { t } = useTranslation();
   const services = useServices();
   const formatters = useFormatters();
   const { showMessage } = useToast();
   const { requireEntitlement } = useEntitlement();
-  const [runExport, isExporting] = useAction((exportData) => exportData());
+  const [runExport, isExporting] = useAction(async (exportData) => {
+    await assertIsCurrent();
+    await exportData();
+  });
 
   async function exportPdf({ hasLabels }) {
     if (!cutPlan) throw new UserError('cutting.errors.layoutUnfinished');

@@ -36,6 +36,7 @@ export default function useDraft(quote) {
         label: t(`quotes.fields.${invalidField}`),
       });
     }
+    await layout.assertIsCurrent();
     // quote lags behind the database for a moment after the Terms screen closes.
     const details = await database.runQuery(getQuoteDetails, quote.id);
     const clientDocument = buildClientDocument(
