@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-export function getReminderDate({ startsAt, leadMin }) {
+function getReminderDate({ startsAt, leadMin }) {
   return subMinutes(startsAt, leadMin);
 }
 

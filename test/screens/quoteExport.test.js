@@ -195,16 +195,28 @@ describe('a frozen quote', () => {
     expect(await findAmount('Total', '350.00')).toBeOnTheScreen();
   });
 
-  test('still shows its total and shares its PDF when its snapshot is invalid', async () => {
-    const { database, sharing } = await renderQuote();
-    await exportWithoutSending();
+  describe('with an invalid snapshot', () => {
+    async function renderDamagedQuote() {
+      const services = await renderQuote();
+      await exportWithoutSending();
+      await runSql(services.database, `UPDATE quotes SET snapshotJson = '{"currency'`);
+      await screen.findByText(/details of this quote could not be read/);
+      return services;
+    }
 
-    await runSql(database, `UPDATE quotes SET snapshotJson = '{"currency'`);
-    await screen.findByText(/details of this quote could not be read/);
-    expect(await findAmount('Total', '200.00')).toBeOnTheScreen();
-    await pressButton('Share PDF');
+    test('still shows its total', async () => {
+      await renderDamagedQuote();
 
-    expect(sharing.sharedFiles).toHaveLength(2);
+      expect(await findAmount('Total', '200.00')).toBeOnTheScreen();
+    });
+
+    test('still shares its PDF', async () => {
+      const { sharing } = await renderDamagedQuote();
+
+      await pressButton('Share PDF');
+
+      expect(sharing.sharedFiles).toHaveLength(2);
+    });
   });
 
   test('is deleted with its PDF and its copy of the logo', async () => {

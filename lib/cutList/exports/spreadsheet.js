@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
+import { memoizeTranslations } from '../../../utils/memoizeTranslations';
 import { getMaterialName, getPartName } from '../../furniture/labels';
 import { formatModuleNames, formatPartNotes } from '../labels';
-import { memoizeTranslations } from '../memoizeTranslations';
 import { countBandedEdges } from '../partOrientation';
 
 // Without the byte order mark, Excel reads the file as Windows-1252.

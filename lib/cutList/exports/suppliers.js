@@ -1,7 +1,7 @@
 // The formats that board suppliers import: finished sizes of the board parts, length along the grain.
+import { memoizeTranslations } from '../../../utils/memoizeTranslations';
 import { getPartName, getSurfaceName } from '../../furniture/labels';
 import { formatModuleNames } from '../labels';
-import { memoizeTranslations } from '../memoizeTranslations';
 import { orientPart } from '../partOrientation';
 import { FORMULA_PATTERN } from './spreadsheet';
 

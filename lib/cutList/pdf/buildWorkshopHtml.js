@@ -1,6 +1,6 @@
 import { html } from '../../../utils/html';
+import { memoizeTranslations } from '../../../utils/memoizeTranslations';
 import { listPartSections } from '../labels';
-import { memoizeTranslations } from '../memoizeTranslations';
 import { listSheets } from '../sheetDiagram';
 import { listLabelPages, renderLabelPage } from './labelPages';
 import { renderPartTable } from './renderPartTable';
