@@ -90,7 +90,7 @@ describe('dimensions', () => {
     await pressButton('Next dimension');
 
     expect(screen.getByLabelText('Value')).toHaveDisplayValue('2,45');
-    expect(screen.getByRole('alert', { name: /add the unit/ })).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: /whole millimetres/ })).toBeOnTheScreen();
   });
 
   test('can be deleted', async () => {
