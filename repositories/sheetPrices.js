@@ -2,15 +2,20 @@ import sortBy from 'lodash/sortBy';
 import { BOARD_FINISHES, DEFAULT_SHEET_SIZE } from '../constants/materials';
 import { upsertRow } from './sql';
 
-/** Returns the stored rows, and a blank row for each other board that a part uses. */
-export async function listSheetPrices(connection) {
+/** Returns the stored rows, and a blank row for each other board of a part or of extraBoards. */
+export async function listSheetPrices(connection, extraBoards = []) {
   const sheetPrices = await connection.getAllAsync(
     `SELECT thicknessMm, finish, priceCents,
        coalesce(sheetWidthMm, ?) AS sheetWidthMm, coalesce(sheetHeightMm, ?) AS sheetHeightMm
      FROM (SELECT thicknessMm, finish FROM sheetPrices
-       UNION SELECT thicknessMm, finish FROM parts WHERE finish != 'metal' GROUP BY 1, 2)
+       UNION SELECT thicknessMm, finish FROM parts WHERE finish != 'metal' GROUP BY 1, 2
+       UNION SELECT value ->> 'thicknessMm', value ->> 'finish' FROM json_each(?))
      LEFT JOIN sheetPrices USING (thicknessMm, finish)`,
-    [DEFAULT_SHEET_SIZE.sheetWidthMm, DEFAULT_SHEET_SIZE.sheetHeightMm],
+    [
+      DEFAULT_SHEET_SIZE.sheetWidthMm,
+      DEFAULT_SHEET_SIZE.sheetHeightMm,
+      JSON.stringify(extraBoards),
+    ],
   );
   return sortBy(sheetPrices, ['thicknessMm', ({ finish }) => BOARD_FINISHES.indexOf(finish)]);
 }

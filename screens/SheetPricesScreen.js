@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import SheetPricesForm from '../features/settings/components/SheetPricesForm';
+import { listPriceRows } from '../features/settings/services/listPriceRows';
 import useQuery from '../hooks/useQuery';
-import { listSheetPrices } from '../repositories/sheetPrices';
 
 export default function SheetPricesScreen() {
   const { t } = useTranslation();
-  const result = useQuery(listSheetPrices);
+  const result = useQuery(listPriceRows);
 
   if (result.data) return <SheetPricesForm sheetPrices={result.data} />;
   return (

@@ -114,6 +114,14 @@ describe('Sheets and banding', () => {
     expect(await screen.findByLabelText('White 25 mm')).toHaveDisplayValue('');
   });
 
+  test('takes a price for the 6 mm back board before any project exists', async () => {
+    const services = await openSetting('Sheets and banding');
+
+    await fillField('White 6 mm', '120');
+
+    expect(findWhiteSheet(await saveAndGetSettings(services), 6).priceCents).toBe(12000);
+  });
+
   test('saves a sheet size', async () => {
     const services = await openSetting('Sheets and banding');
 
@@ -151,6 +159,14 @@ describe('Hardware prices', () => {
     await fillField('Hinge', '7,90');
 
     expect((await saveAndGetSettings(services)).hardwarePrices).toEqual({ hinge: 790 });
+  });
+
+  test('asks for the price of a rod per metre', async () => {
+    const services = await openSetting('Hardware prices');
+
+    await fillField('Hanger rod, per metre', '25');
+
+    expect((await saveAndGetSettings(services)).hardwarePrices).toEqual({ rod: 2500 });
   });
 
   test('reports stored prices that are invalid', async () => {
