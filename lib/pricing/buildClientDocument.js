@@ -2,12 +2,40 @@
 // and the PDF both render it. i18n is the translation function t with the result of createFormatters.
 import { addDays } from 'date-fns/addDays';
 import compact from 'lodash/compact';
+import reject from 'lodash/reject';
 import { parseDay } from '../agenda/days';
 import { listFurnishedWalls } from '../drawing/frontView';
 import { getCostLineName } from './labels';
 import { listFurnitureRows } from './listFurnitureRows';
 import { listSellingLines } from './quoteTotal';
 import { buildWallDrawing } from './wallDrawing';
+
+function isDoor(part) {
+  return part.role === 'door';
+}
+
+/** Returns design with only its closed wardrobes, each without its doors. */
+function getWardrobeInteriors(design) {
+  const modules = design.modules
+    .filter(({ kind, parts }) => kind === 'wardrobe' && parts.some(isDoor))
+    .map((module) => ({ ...module, parts: reject(module.parts, isDoor) }));
+  return { ...design, modules };
+}
+
+function listWallDrawings(t, design) {
+  return listFurnishedWalls(design).map((wall) => ({
+    ...buildWallDrawing(design, wall),
+    title: t(`design.walls.${wall}`),
+  }));
+}
+
+function listDrawings(t, design) {
+  const interiors = listWallDrawings(t, getWardrobeInteriors(design)).map((drawing) => ({
+    ...drawing,
+    title: t('quotes.document.interior', { wall: drawing.title }),
+  }));
+  return [...listWallDrawings(t, design), ...interiors];
+}
 
 function listPriceLines({ t, formatMoney }, { costs, amounts }) {
   const detailsByType = {
@@ -61,10 +89,7 @@ export function buildClientDocument(
       contacts: compact([compact([client.address, client.city]).join(', '), client.phone]),
     },
     projectName: project.name,
-    drawings: listFurnishedWalls(design).map((wall) => ({
-      ...buildWallDrawing(design, wall),
-      title: t(`design.walls.${wall}`),
-    })),
+    drawings: listDrawings(t, design),
     furniture: listFurnitureRows(t, design.modules),
     priceLines: listPriceLines(i18n, { costs, amounts }),
     total,

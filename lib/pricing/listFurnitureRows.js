@@ -1,10 +1,23 @@
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+import { memoizeTranslations } from '../../utils/memoizeTranslations';
 import { getKindName, getMaterialName } from '../furniture/labels';
+import { getBoardKey, getPartType } from '../furniture/partKeys';
 
-const COUNTED_ROLES = ['door', 'drawerFront', 'shelf', 'hanger', 'shoeShelf'];
+// The results of getPartType that a client counts.
+const COUNTED_TYPES = [
+  'door',
+  'flapDoor',
+  'slidingDoor',
+  'drawerFront',
+  'tray',
+  'shelf',
+  'dishShelf',
+  'hanger',
+  'shoeShelf',
+];
 
 // The surfaces whose finish a client chooses.
 const ROLES_BY_SURFACE = {
@@ -13,12 +26,16 @@ const ROLES_BY_SURFACE = {
   carcass: ['side', 'top', 'bottom', 'divider', 'shelf'],
 };
 
-function describeContents(t, partsByRole) {
-  return COUNTED_ROLES.filter((role) => partsByRole[role])
-    .map((role) =>
-      t(`quotes.document.partCounts.${role}`, { count: sumBy(partsByRole[role], 'qty') }),
-    )
-    .join(', ');
+function describeContents(t, { kind, parts }) {
+  const wholeParts = uniqBy(parts, (part) => getBoardKey(part.key));
+  const partsByType = groupBy(wholeParts, getPartType);
+  // The front of a spice rack pulls out its trays, not a drawer.
+  if (kind === 'spiceRack') delete partsByType.drawerFront;
+  const texts = COUNTED_TYPES.filter((type) => partsByType[type]).map((type) =>
+    t(`quotes.document.partCounts.${type}`, { count: sumBy(partsByType[type], 'qty') }),
+  );
+  if (parts.some((part) => part.grooveEdge)) texts.push(t('quotes.document.handleGroove'));
+  return texts.join(', ');
 }
 
 function describeBoards(t, parts) {
@@ -26,7 +43,8 @@ function describeBoards(t, parts) {
   return uniq(boards.map((board) => getMaterialName(t, board))).join(', ');
 }
 
-function listFinishes(t, module, partsByRole) {
+function listFinishes(t, module) {
+  const partsByRole = groupBy(module.parts, 'role');
   // A module without sides, such as a panel, has no carcass to tell from its front.
   if (!partsByRole.side) return [describeBoards(t, module.parts)];
   return Object.entries(ROLES_BY_SURFACE).flatMap(([surface, roles]) => {
@@ -37,19 +55,17 @@ function listFinishes(t, module, partsByRole) {
 }
 
 function describeModule(t, module) {
-  const partsByRole = groupBy(module.parts, 'role');
   return {
     number: module.number,
     name: getKindName(t, module),
-    contents: describeContents(t, partsByRole),
+    contents: describeContents(t, module),
     size: [module.widthMm, module.heightMm, module.depthMm].join(' × '),
-    finishes: listFinishes(t, module, partsByRole),
+    finishes: listFinishes(t, module),
   };
 }
 
 /** Returns the rows of the furniture table of the client document. */
 export function listFurnitureRows(t, modules) {
-  // Translation dominates the run time, and the rows repeat a few keys whose only value is count.
-  const translateOnce = memoize(t, (key, values) => `${key} ${values?.count}`);
+  const translateOnce = memoizeTranslations(t);
   return modules.map((module) => describeModule(translateOnce, module));
 }

@@ -12,7 +12,7 @@ const LABEL_OFFSET_EM = 0.5;
 const TICK_RADIUS_EM = 0.35;
 const MARKER_RADIUS_EM = 0.95;
 const DIGIT_HEIGHT_EM = 0.72;
-const OUTLINE_EM = 0.055;
+const OUTLINE_EM = 0.04;
 
 export function buildWallDrawing(design, wall) {
   const moduleRects = listWallModules(design, wall).map((module) => {

@@ -60,7 +60,7 @@ export default function PreviewHeader({ clientDocument, logoPath }) {
           <PreviewHeading title={labels.drawings} />
           <AppText variant="caption">{labels.drawingNote}</AppText>
           {drawings.map((drawing) => (
-            <View key={drawing.wall} style={styles.figure}>
+            <View key={drawing.title} style={styles.figure}>
               <WallDrawing drawing={drawing} />
               <AppText variant="section" style={styles.centred}>
                 {drawing.title}

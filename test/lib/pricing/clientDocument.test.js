@@ -26,6 +26,32 @@ test('lists a module with its size, contents and finishes', async () => {
   ]);
 });
 
+test.each([
+  ['spiceRack', { trayCount: 3 }, '3 trays'],
+  ['wall', { shelfStyle: 'steelDishRack', shelfCount: 1 }, '2 doors, 1 dish rack'],
+  ['drawerBank', { handleStyle: 'groove' }, '4 drawers, handle groove'],
+  ['fridge', { shelfCount: 0 }, '2 doors'],
+])('describes a %s with %j as "%s"', async (kind, constructionOptions, expectedContents) => {
+  const modules = [buildTestModule(kind, { constructionOptions })];
+
+  const { furniture } = await buildTestDocument({ modules });
+
+  expect(furniture[0].contents).toBe(expectedContents);
+});
+
+test('draws a wardrobe a second time, without its doors', async () => {
+  const wardrobe = buildTestModule('wardrobe');
+  const door = wardrobe.parts.find((part) => part.role === 'door');
+  const isDoorShape = ({ width, height }) => width === door.widthMm && height === door.heightMm;
+
+  const { drawings } = await buildTestDocument({ modules: [wardrobe] });
+
+  expect(drawings.map(({ title, shapes }) => [title, shapes.some(isDoorShape)])).toEqual([
+    ['Back wall', true],
+    ['Back wall, without doors', false],
+  ]);
+});
+
 test('draws each furnished wall', async () => {
   const modules = [
     buildTestModule('base', { number: 1 }),
