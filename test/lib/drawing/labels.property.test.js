@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import differenceBy from 'lodash/differenceBy';
 import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
 import { getLabelRect, isLabelVisible, layOutLabels } from '../../../lib/drawing/labels';
 import { containsRect } from '../../../lib/drawing/shapes';
@@ -8,7 +9,7 @@ import {
   panViewport,
   zoomViewport,
 } from '../../../lib/drawing/viewport';
-import { buildTestDesign } from '../../support/buildDesigns';
+import { buildTestDesign, OPEN_ROOM } from '../../support/buildDesigns';
 
 const SIZE = { width: 320, height: 250 };
 const SCREEN_RECT = { minX: 0, minY: 0, maxX: SIZE.width, maxY: SIZE.height };
@@ -49,9 +50,30 @@ function checkLayouts(assertLayout) {
   );
 }
 
-test('every module of a 24-module kitchen keeps its label at any pan and zoom', () => {
-  checkLayouts(({ view, labels }) => {
-    expect(labels.map(({ key }) => key)).toEqual(view.labels.map(({ key }) => key));
+test('every visible module of a 24-module kitchen keeps its label at any pan and zoom', () => {
+  checkLayouts(({ view, viewport, labels }) => {
+    const visibleLabels = view.labels.filter((label) => isLabelVisible(label, viewport, SIZE));
+
+    expect(differenceBy(visibleLabels, labels, 'key')).toEqual([]);
+  });
+});
+
+describe('a wall of 60 base modules', () => {
+  const view = buildWallView(buildTestDesign(OPEN_ROOM, Array(60).fill({ kind: 'base' })), 'back');
+  const fittedViewport = fitViewport(view.bounds, SIZE, 20);
+
+  test('shows one row of labels when it is fitted', () => {
+    const labels = layOutLabels(view.labels, { viewport: fittedViewport, size: SIZE });
+
+    expect(new Set(labels.map(({ shift }) => shift.y))).toEqual(new Set([0]));
+  });
+
+  test('leaves out the labels that are far off screen', () => {
+    const viewport = { scale: 0.2, offsetX: 0, offsetY: SIZE.height };
+
+    const labels = layOutLabels(view.labels, { viewport, size: SIZE });
+
+    expect(labels.map(({ key }) => key)).toEqual(['m1', 'm2', 'm3', 'm4']);
   });
 });
 
