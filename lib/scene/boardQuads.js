@@ -1,6 +1,12 @@
 import { SCENE_COLORS } from '../../constants/sceneColors';
-import { encloseBounds, getOverlap, getPartAxis, getPartBounds, replaceExtent } from './bounds';
-import { BOX_FACES, createRectangleQuad, createSurface, getFaceRectangle } from './quads';
+import { getOverlap, getPartAxis, getPartBounds, replaceExtent } from './bounds';
+import {
+  BOX_FACES,
+  buildPieceQuads,
+  createRectangleQuad,
+  createSurface,
+  getFaceRectangle,
+} from './quads';
 import { CROSS_AXES, replaceCoordinate, UNIT_VECTORS } from './vectors';
 
 const CORE_SURFACE = createSurface(SCENE_COLORS.boardCore);
@@ -57,8 +63,7 @@ function buildFaceQuads(rectangle, face, surface, obstacles) {
   for (const { bounds } of coveringObstacles) {
     pieces = pieces.flatMap((piece) => subtractBounds(piece, face.axis, bounds));
   }
-  const outline = encloseBounds(pieces);
-  return pieces.map((piece) => createRectangleQuad(piece, face, surface, outline));
+  return buildPieceQuads(pieces, face, surface);
 }
 
 /** Cuts the 45° handle groove: the outer face keeps its size, and the edge slopes to the rear. */

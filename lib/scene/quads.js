@@ -1,10 +1,18 @@
 // Everything in the scene is made of quads: { corners, normals, uvs, surface }. The corners run
 // counter-clockwise seen from outside. An edge line is drawn where a uv coordinate is an integer.
 import range from 'lodash/range';
-import { getCenter, getSize, replaceExtent } from './bounds';
+import { encloseBounds, getCenter, getSize, replaceExtent } from './bounds';
 import { AXES, CROSS_AXES, replaceCoordinate, rotateVector, UNIT_VECTORS } from './vectors';
 
 const ZERO_VECTOR = [0, 0, 0];
+// The uvs of a whole face, in the corner order of a positive and of a negative face.
+const POSITIVE_FACE_UVS = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+];
+const NEGATIVE_FACE_UVS = POSITIVE_FACE_UVS.map(([u, v]) => [v, u]);
 
 export const UVS_WITHOUT_EDGES = Array(4).fill([0.5, 0.5]);
 
@@ -26,9 +34,9 @@ export function parseColor(hexColor) {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16) / 255);
 }
 
-/** gloss runs from 0 (matt) to 1 (polished metal). A zero grainDirection means no grain. */
+/** gloss runs from 0 (matt) to 1 (polished metal). A null grainDirection means no grain. */
 export function createSurface(hexColor, gloss = 0) {
-  return { color: parseColor(hexColor), gloss, grainDirection: ZERO_VECTOR };
+  return { color: parseColor(hexColor), gloss, grainDirection: null };
 }
 
 /** Returns one face of bounds, as bounds with no extent along face.axis. */
@@ -37,19 +45,28 @@ export function getFaceRectangle(bounds, { axis, sign }) {
   return replaceExtent(bounds, axis, level, level);
 }
 
-/** The edge lines follow outline, which is larger than rectangle when a face is drawn in pieces. */
-export function createRectangleQuad(rectangle, face, surface, outline = rectangle) {
-  const { min, max } = rectangle;
-  const [uAxis, vAxis] = CROSS_AXES[face.axis];
+export function createRectangleQuad({ min, max }, { axis, sign, normals }, surface) {
+  const [uAxis, vAxis] = CROSS_AXES[axis];
   const uCorner = replaceCoordinate(min, uAxis, max[uAxis]);
   const vCorner = replaceCoordinate(min, vAxis, max[vAxis]);
-  const corners = face.sign > 0 ? [min, uCorner, max, vCorner] : [min, vCorner, max, uCorner];
+  return sign > 0
+    ? { corners: [min, uCorner, max, vCorner], normals, uvs: POSITIVE_FACE_UVS, surface }
+    : { corners: [min, vCorner, max, uCorner], normals, uvs: NEGATIVE_FACE_UVS, surface };
+}
+
+/** Returns the quads of a face that is drawn in pieces. The edge lines follow their common outline. */
+export function buildPieceQuads(pieces, face, surface) {
+  const [uAxis, vAxis] = CROSS_AXES[face.axis];
+  const outline = encloseBounds(pieces);
   const size = getSize(outline);
-  const uvs = corners.map((corner) => [
+  const getUv = (corner) => [
     (corner[uAxis] - outline.min[uAxis]) / size[uAxis],
     (corner[vAxis] - outline.min[vAxis]) / size[vAxis],
-  ]);
-  return { corners, normals: face.normals, uvs, surface };
+  ];
+  return pieces.map((piece) => {
+    const { corners, normals } = createRectangleQuad(piece, face, surface);
+    return { corners, normals, uvs: corners.map(getUv), surface };
+  });
 }
 
 /** Returns the face of bounds, turned to be seen from inside them. */

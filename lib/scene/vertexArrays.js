@@ -1,16 +1,31 @@
 const VERTICES_PER_QUAD = 4;
-const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 
+export const INDICES_PER_QUAD = 6;
 export const TRIANGLES_PER_QUAD = 2;
 
 /** Returns the triangle indices of quadCount quads whose corners are stored consecutively. */
 export function buildQuadIndices(quadCount) {
-  const indices = new Uint32Array(quadCount * QUAD_INDICES.length);
-  for (let index = 0; index < indices.length; index += 1) {
-    const quadIndex = Math.floor(index / QUAD_INDICES.length);
-    indices[index] = quadIndex * VERTICES_PER_QUAD + QUAD_INDICES[index % QUAD_INDICES.length];
+  const indices = new Uint32Array(quadCount * INDICES_PER_QUAD);
+  for (let quadIndex = 0; quadIndex < quadCount; quadIndex += 1) {
+    const offset = quadIndex * INDICES_PER_QUAD;
+    const firstVertex = quadIndex * VERTICES_PER_QUAD;
+    indices[offset] = firstVertex;
+    indices[offset + 1] = firstVertex + 1;
+    indices[offset + 2] = firstVertex + 2;
+    indices[offset + 3] = firstVertex;
+    indices[offset + 4] = firstVertex + 2;
+    indices[offset + 5] = firstVertex + 3;
   }
   return indices;
+}
+
+/** values has a number or a vector for each corner. concat is much faster than flat. */
+function writeCorners({ array, itemSize }, quadIndex, values) {
+  array.set([].concat(...values), quadIndex * VERTICES_PER_QUAD * itemSize);
+}
+
+function repeatForCorners(value) {
+  return [value, value, value, value];
 }
 
 /**
@@ -28,21 +43,23 @@ export function buildVertexArrays(quads) {
   const grainDirection = createAttribute(3);
   const gloss = createAttribute(1);
   const occlusion = createAttribute(1);
+  const frontGapMm = createAttribute(1);
 
-  quads.forEach(({ corners, normals, uvs, surface, occlusions }, quadIndex) => {
-    for (let cornerIndex = 0; cornerIndex < VERTICES_PER_QUAD; cornerIndex += 1) {
-      const vertexIndex = quadIndex * VERTICES_PER_QUAD + cornerIndex;
-      position.array.set(corners[cornerIndex], vertexIndex * 3);
-      normal.array.set(normals[cornerIndex], vertexIndex * 3);
-      uv.array.set(uvs[cornerIndex], vertexIndex * 2);
-      baseColor.array.set(surface.color, vertexIndex * 3);
-      grainDirection.array.set(surface.grainDirection, vertexIndex * 3);
-      gloss.array[vertexIndex] = surface.gloss;
-      occlusion.array[vertexIndex] = occlusions ? occlusions[cornerIndex] : 0;
+  quads.forEach(({ corners, normals, uvs, surface, occlusions, gapMm }, quadIndex) => {
+    writeCorners(position, quadIndex, corners);
+    writeCorners(normal, quadIndex, normals);
+    writeCorners(uv, quadIndex, uvs);
+    writeCorners(baseColor, quadIndex, repeatForCorners(surface.color));
+    // Most quads leave the other attributes at zero.
+    if (occlusions) writeCorners(occlusion, quadIndex, occlusions);
+    if (gapMm) writeCorners(frontGapMm, quadIndex, repeatForCorners(gapMm));
+    if (surface.gloss) writeCorners(gloss, quadIndex, repeatForCorners(surface.gloss));
+    if (surface.grainDirection) {
+      writeCorners(grainDirection, quadIndex, repeatForCorners(surface.grainDirection));
     }
   });
   return {
     indices: buildQuadIndices(quads.length),
-    attributes: { position, normal, uv, baseColor, grainDirection, gloss, occlusion },
+    attributes: { position, normal, uv, baseColor, grainDirection, gloss, occlusion, frontGapMm },
   };
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildTestDesign, OPEN_ROOM } from '../support/buildDesigns';
 import { layOutCanvas } from '../support/canvasActions';
-import { dragWidth, FRONT_CANVAS, openDesignEditor, selectModule } from '../support/designActions';
+import { dragWidth, openDesignEditor, selectModule } from '../support/designActions';
 import { pressTab } from '../support/userActions';
 
 // React logs each error that a boundary catches.
@@ -17,7 +17,7 @@ test('edits the design in the front view after the 3D view has failed', async ()
   expect(screen.getByText('The 3D view could not open')).toBeOnTheScreen();
 
   await pressTab('Front');
-  await layOutCanvas(FRONT_CANVAS);
+  await layOutCanvas('Front view of the wall');
   await selectModule('1 Base cabinet');
   await dragWidth({ fromMm: 600, toMm: 800 });
 

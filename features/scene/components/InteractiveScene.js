@@ -34,6 +34,7 @@ export default function InteractiveScene({ design, selection, onSelect, onResize
   const hasLayout = useStore(store, (state) => state.viewport !== null);
   const pickerRef = useRef(null);
   const hasFronts = modules.some((module) => listFronts(module).length > 0);
+  const hasDoors = modules.some((module) => listFronts(module).some(({ role }) => role === 'door'));
 
   function selectHit(hit) {
     onSelect(hit ? { moduleId: hit.module.id, partKey: hit.part?.key ?? null } : null);
@@ -73,6 +74,7 @@ export default function InteractiveScene({ design, selection, onSelect, onResize
         store={store}
         modules={modules}
         hasFronts={hasFronts}
+        hasDoors={hasDoors}
         hasFixtures={!selected.part && modules.some(hasFixtures)}
       />
       {hasLayout &&
@@ -86,7 +88,11 @@ export default function InteractiveScene({ design, selection, onSelect, onResize
             onResize={onResizePart}
           />
         ))}
-      <SceneCaption store={store} hasHint={hasFronts && !selected.part} />
+      <SceneCaption
+        store={store}
+        moduleCount={modules.length}
+        hasHint={hasFronts && !selected.part}
+      />
     </View>
   );
 }

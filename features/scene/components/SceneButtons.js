@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import CanvasButton from '../../../components/CanvasButton';
 import Button from '../../../components/common/Button';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { hasOpenFront } from '../../../lib/scene/frontStates';
 
-export default function SceneButtons({ store, modules, hasFronts, hasFixtures }) {
+export default function SceneButtons({ store, modules, hasFronts, hasDoors, hasFixtures }) {
   const { t } = useTranslation();
   const isAnyOpen = useStore(store, (state) => hasOpenFront(state.frontStates));
   const areFixturesVisible = useStore(store, (state) => state.areFixturesVisible);
-  const { toggleAllFronts, toggleFixtures, fitView } = store.getState();
+  const areDoorsVisible = useStore(store, (state) => state.areDoorsVisible);
+  const { toggleAllFronts, toggleDoors, toggleFixtures, fitView } = store.getState();
   return (
     <>
       {hasFronts && (
@@ -21,20 +22,23 @@ export default function SceneButtons({ store, modules, hasFronts, hasFixtures })
           onPress={() => toggleAllFronts(modules)}
         />
       )}
-      {hasFixtures && (
-        <CanvasButton
-          icon={areFixturesVisible ? 'eye-off-outline' : 'eye-outline'}
-          label={t(areFixturesVisible ? 'scene.hideFixtures' : 'scene.showFixtures')}
-          style={styles.fixturesButton}
-          onPress={toggleFixtures}
-        />
-      )}
-      <CanvasButton
-        icon="scan-outline"
-        label={t('design.fitToView')}
-        style={styles.fitButton}
-        onPress={fitView}
-      />
+      <View style={styles.iconButtons}>
+        {hasDoors && (
+          <CanvasButton
+            icon={areDoorsVisible ? 'file-tray-stacked-outline' : 'file-tray-stacked'}
+            label={t(areDoorsVisible ? 'scene.hideDoors' : 'scene.showDoors')}
+            onPress={toggleDoors}
+          />
+        )}
+        {hasFixtures && (
+          <CanvasButton
+            icon={areFixturesVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={t(areFixturesVisible ? 'scene.hideFixtures' : 'scene.showFixtures')}
+            onPress={toggleFixtures}
+          />
+        )}
+        <CanvasButton icon="scan-outline" label={t('design.fitToView')} onPress={fitView} />
+      </View>
     </>
   );
 }
@@ -47,10 +51,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
   },
-  fixturesButton: {
+  iconButtons: {
     position: 'absolute',
-    right: TOUCH_TARGET_SIZE + SPACING.lg,
+    right: SPACING.sm,
     bottom: SPACING.sm,
+    flexDirection: 'row',
+    gap: SPACING.sm,
   },
-  fitButton: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
 });

@@ -2,21 +2,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../../components/common/AppText';
+import ProgressBar from '../../../components/common/ProgressBar';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 
-/** Shows the live size during a resize drag, or a hint until a front has been opened. */
-export default function SceneCaption({ store, hasHint }) {
+/**
+ * Shows the progress of the first build, the live size during a resize drag, or a hint until a
+ * front has been opened.
+ */
+export default function SceneCaption({ store, moduleCount, hasHint }) {
   const { t } = useTranslation();
   const resizeDrag = useStore(store, (state) => state.resizeDrag);
   const hasOpenedFront = useStore(store, (state) => state.hasOpenedFront);
+  const moduleLimit = useStore(store, (state) => state.moduleLimit);
+  const isBuilding = moduleLimit < moduleCount;
   return (
     <View style={styles.frame}>
+      {isBuilding && (
+        <ProgressBar label={t('scene.building')} progress={moduleLimit / moduleCount} />
+      )}
       {resizeDrag && (
         <AppText weight="medium" color={COLORS.onPrimary} style={[styles.label, styles.size]}>
           {t(`common.sizes.${resizeDrag.field}`)} {resizeDrag.sizeMm} mm
         </AppText>
       )}
-      {hasHint && !hasOpenedFront && (
+      {hasHint && !isBuilding && !hasOpenedFront && (
         <AppText variant="caption" color={COLORS.sectionText} style={[styles.label, styles.hint]}>
           {t('scene.hint')}
         </AppText>

@@ -1,7 +1,8 @@
 import { useThree } from '@react-three/fiber/native';
 import { useImperativeHandle, useMemo, useRef } from 'react';
+import { containsFace } from '../../../lib/scene/drawRanges';
 import { getSceneBounds } from '../../../lib/scene/framing';
-import { findPartKey } from '../../../lib/scene/moduleMeshes';
+import { findPartKey, getModuleMesh } from '../../../lib/scene/moduleMeshes';
 import useRenderLoop from '../hooks/useRenderLoop';
 import FurnitureMeshes from './FurnitureMeshes';
 import RoomMeshes from './RoomMeshes';
@@ -9,10 +10,14 @@ import SelectionHighlight from './SelectionHighlight';
 
 function pickPart({ raycaster, camera, size }, objects, { x, y }) {
   raycaster.setFromCamera({ x: (2 * x) / size.width - 1, y: 1 - (2 * y) / size.height }, camera);
-  const hit = raycaster.intersectObjects(objects).find(({ distance }) => distance > camera.near);
+  // A ray meets all of a module's geometry in each of its objects, also the faces that one omits.
+  const hit = raycaster
+    .intersectObjects(objects)
+    .filter(({ object, faceIndex }) => containsFace(object.userData.range, faceIndex))
+    .find(({ distance }) => distance > camera.near);
   if (!hit) return null;
-  const { module, mesh } = hit.object.userData;
-  const partKey = findPartKey(mesh, hit.faceIndex);
+  const { module } = hit.object.parent.userData;
+  const partKey = findPartKey(getModuleMesh(module), hit.faceIndex);
   return { module, part: module.parts.find((part) => part.key === partKey) };
 }
 
@@ -29,7 +34,7 @@ export default function SceneContent({ store, design, selected, pickerRef, onErr
   useImperativeHandle(pickerRef, () => ({
     pickPart(screenPoint) {
       const solidObjects = furnitureRef.current.children.filter(
-        ({ visible, userData }) => visible && (!focusModule || userData.module === focusModule),
+        ({ userData }) => !focusModule || userData.module === focusModule,
       );
       return pickPart(getThreeState(), solidObjects, screenPoint);
     },

@@ -1,3 +1,4 @@
+import { useThree } from '@react-three/fiber/native';
 import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 import { SURFACE_SHADERS } from '../services/shaders';
@@ -6,12 +7,14 @@ import { SURFACE_SHADERS } from '../services/shaders';
 const EDGE_WIDTH = 0.5;
 
 export default function SurfaceMaterial({ edgeOpacity, ...props }) {
+  const viewportHeight = useThree((state) => state.size.height);
   const uniforms = useMemo(
     () => ({
       edgeWidthPx: { value: EDGE_WIDTH * PixelRatio.get() },
       edgeOpacity: { value: edgeOpacity },
+      viewportHeight: { value: viewportHeight },
     }),
-    [edgeOpacity],
+    [edgeOpacity, viewportHeight],
   );
   return <shaderMaterial {...SURFACE_SHADERS} uniforms={uniforms} {...props} />;
 }

@@ -1,5 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
-import { useLayoutEffect, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 
 const keysByVertexArrays = new WeakMap();
 
@@ -8,8 +8,9 @@ function getKey(vertexArrays) {
   return keysByVertexArrays.get(vertexArrays);
 }
 
-function DisposableGeometry({ indices, attributes }) {
+function DisposableGeometry({ ref, indices, attributes, children }) {
   const geometryRef = useRef(null);
+  useImperativeHandle(ref, () => geometryRef.current, []);
 
   // Fiber detaches the attributes before it disposes of a geometry, so three never deletes their
   // buffers, and expo-gl does not garbage-collect them. This cleanup runs while they are attached.
@@ -24,11 +25,12 @@ function DisposableGeometry({ indices, attributes }) {
       {Object.entries(attributes).map(([name, { array, itemSize }]) => (
         <bufferAttribute key={name} attach={`attributes-${name}`} args={[array, itemSize]} />
       ))}
+      {children}
     </bufferGeometry>
   );
 }
 
 /** The geometry of a mesh. New vertexArrays replace it, along with its cached bounding sphere. */
-export default function VertexGeometry({ vertexArrays }) {
-  return <DisposableGeometry key={getKey(vertexArrays)} {...vertexArrays} />;
+export default function VertexGeometry({ vertexArrays, ...props }) {
+  return <DisposableGeometry key={getKey(vertexArrays)} {...vertexArrays} {...props} />;
 }

@@ -18,6 +18,7 @@ import { easeProgress } from '../../../lib/scene/motion';
 const ANIMATION_DURATION_S = 0.4;
 // The first frame after an idle period reports that whole period as its duration.
 const MAX_FRAME_DURATION_S = 0.05;
+const MODULES_BUILT_PER_FRAME = 6;
 
 function advanceTransition({ from, to, progress }, progressStep) {
   const nextProgress = progress + progressStep;
@@ -60,6 +61,9 @@ export function createSceneStore(initialAngles, initialFramedPoints) {
       frontStates: {},
       hasOpenedFront: false,
       areFixturesVisible: true,
+      areDoorsVisible: true,
+      // Only this many modules are drawn, so the first build is spread over several frames.
+      moduleLimit: MODULES_BUILT_PER_FRAME,
       // { field, sizeMm, step, startX, startY } while a resize handle is dragged.
       resizeDrag: null,
 
@@ -101,6 +105,14 @@ export function createSceneStore(initialAngles, initialFramedPoints) {
       },
       toggleFixtures() {
         set({ areFixturesVisible: !get().areFixturesVisible });
+      },
+      toggleDoors() {
+        set({ areDoorsVisible: !get().areDoorsVisible });
+      },
+      raiseModuleLimit(moduleCount) {
+        if (get().moduleLimit === Infinity) return;
+        const moduleLimit = get().moduleLimit + MODULES_BUILT_PER_FRAME;
+        set({ moduleLimit: moduleLimit < moduleCount ? moduleLimit : Infinity });
       },
       setResizeDrag(resizeDrag) {
         set({ resizeDrag });

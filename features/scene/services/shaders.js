@@ -15,10 +15,12 @@ const EDGE_COVERAGE_FUNCTION = /* glsl */ `
 /** Draws the attributes of buildVertexArrays. Colours are sRGB throughout. */
 export const SURFACE_SHADERS = {
   vertexShader: /* glsl */ `
+    uniform float viewportHeight;
     attribute vec3 baseColor;
     attribute vec3 grainDirection;
     attribute float gloss;
     attribute float occlusion;
+    attribute float frontGapMm;
     varying vec3 litColor;
     varying float edgeBrightness;
     varying vec2 edgeCoordinates;
@@ -27,8 +29,16 @@ export const SURFACE_SHADERS = {
 
     const vec3 KEY_LIGHT_DIRECTION = vec3(0.3, 0.72, 0.62);
 
+    // Without multisampling, a gap narrower than a pixel shows the carcass as dashes. Below one
+    // point, the outer faces of the fronts grow to overlap, and their edge lines draw the joint.
+    vec3 getGapClosingOffset() {
+      float mmPerPoint = -2.0 * modelViewMatrix[3].z / (projectionMatrix[1].y * viewportHeight);
+      float growthMm = frontGapMm < mmPerPoint ? 0.7 * frontGapMm : 0.0;
+      return vec3((2.0 * uv - 1.0) * growthMm, 0.0);
+    }
+
     void main() {
-      vec4 roomPosition = modelMatrix * vec4(position, 1.0);
+      vec4 roomPosition = modelMatrix * vec4(position + getGapClosingOffset(), 1.0);
       vec3 roomNormal = mat3(modelMatrix) * normal;
       vec3 viewDirection = normalize(cameraPosition - roomPosition.xyz);
 

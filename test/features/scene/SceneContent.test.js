@@ -1,9 +1,10 @@
+import times from 'lodash/times';
 import { act } from 'react';
 import SceneContent from '../../../features/scene/components/SceneContent';
 import { createSceneStore } from '../../../features/scene/services/createSceneStore';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
-import { FIXTURE_GROUP_KEY } from '../../../lib/scene/moduleMeshes';
+import { getModuleMesh } from '../../../lib/scene/moduleMeshes';
 import { findPart } from '../../lib/furniture/support/inspectParts';
 import { OPEN_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
@@ -25,7 +26,8 @@ function findMesh(module, groupKey) {
     .findAllByType('Mesh')
     .map((node) => node.instance)
     .find(
-      ({ userData }) => userData.module?.id === module.id && userData.mesh.groupKey === groupKey,
+      ({ parent, userData }) =>
+        parent.userData.module?.id === module.id && userData.range.groupKey === groupKey,
     );
 }
 
@@ -35,6 +37,17 @@ function getHighlightSize() {
 
 function getTranslation(mesh) {
   return mesh.matrix.elements.slice(12, 15);
+}
+
+/** Returns the keys of the parts that are drawn for module. A fixture's key is null. */
+function listDrawnPartKeys(module) {
+  return findMesh(module, null).parent.children.flatMap(({ userData: { range } }) =>
+    getModuleMesh(module).quadPartKeys.slice(range.start, range.end),
+  );
+}
+
+function advanceFrames(frameCount, frameDurationS = 1 / 60) {
+  return act(() => renderer.advanceFrames(frameCount, frameDurationS));
 }
 
 beforeEach(() => {
@@ -49,7 +62,7 @@ test('slides an opened drawer out by its travel', async () => {
   renderer = await createThreeRenderer(createContent());
 
   store.getState().toggleFront(drawerBank, 'drawer1');
-  await renderer.advanceFrames(30, 1 / 60);
+  await advanceFrames(30);
 
   expect(getTranslation(findMesh(drawerBank, 'drawer1'))).toEqual([1000, 150, 500]);
 });
@@ -58,7 +71,7 @@ test('does not skip the animation after a long idle period', async () => {
   renderer = await createThreeRenderer(createContent());
 
   store.getState().toggleFront(drawerBank, 'drawer1');
-  await renderer.advanceFrames(1, 60);
+  await advanceFrames(1, 60);
 
   expect(getTranslation(findMesh(drawerBank, 'drawer1'))[2]).toBeLessThan(50);
 });
@@ -113,5 +126,23 @@ test('makes only the other modules transparent while a part is selected', async 
 test('hides the worktop while a part is selected', async () => {
   renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
 
-  expect(findMesh(base, FIXTURE_GROUP_KEY).visible).toBe(false);
+  expect(listDrawnPartKeys(base)).not.toContain(null);
+});
+
+describe('a design of 20 modules', () => {
+  const modules = times(20, (index) => ({ ...base, id: `base${index}`, xMm: index * 600 }));
+
+  test('is not built in one frame', async () => {
+    renderer = await createThreeRenderer(createContent({ modules }));
+
+    expect(findMesh(modules.at(-1), null)).toBeUndefined();
+  });
+
+  test('is complete after three more frames', async () => {
+    renderer = await createThreeRenderer(createContent({ modules }));
+
+    await advanceFrames(3);
+
+    expect(findMesh(modules.at(-1), null)).toBeDefined();
+  });
 });

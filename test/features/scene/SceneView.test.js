@@ -136,6 +136,15 @@ describe('touches', () => {
     expect(onSelect).toHaveBeenCalledWith({ moduleId: base.id, partKey: expect.any(String) });
   });
 
+  test('a tap passes through a hidden door', async () => {
+    const { onSelect } = await renderSceneView({ design });
+    await pressButton('Hide doors');
+
+    await touchScene(ON_BOTTOM);
+
+    expect(onSelect).toHaveBeenCalledWith({ moduleId: base.id, partKey: 'bottom' });
+  });
+
   test('an open door stays open when a part behind it is edited', async () => {
     const { onSelect, updateProps } = await renderSceneView({ design });
     await pressButton('Open all');
@@ -246,16 +255,19 @@ describe('rendering', () => {
     expect(context.endFrameEXP).toHaveBeenCalled();
   });
 
-  test('draws a 30-module kitchen in at most 400 calls a frame', async () => {
+  test('draws each closed module, the room and the shadows with one call a frame', async () => {
     const kinds = ['base', 'wall', 'drawerBank', 'wall', 'spiceRack', 'tower'];
     const descriptions = range(30).map((index) => ({ kind: kinds[index % kinds.length] }));
-
     await renderSceneView({ design: buildTestDesign(OPEN_ROOM, descriptions) });
+    context.drawElements.mockClear();
+    context.endFrameEXP.mockClear();
+
+    await pressButton('Fit to screen');
+    await advanceTime();
 
     const drawCallCount =
       context.drawElements.mock.calls.length / context.endFrameEXP.mock.calls.length;
-    expect(drawCallCount).toBeGreaterThan(30);
-    expect(drawCallCount).toBeLessThanOrEqual(400);
+    expect(drawCallCount).toBe(32);
   });
 
   test('deletes as many GL buffers as an edit creates', async () => {

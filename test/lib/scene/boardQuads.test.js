@@ -124,6 +124,6 @@ describe('grain', () => {
   });
 
   test('is absent from a coloured board', () => {
-    expect(findQuad(buildQuads({}), [0, 0, 1]).surface.grainDirection).toEqual([0, 0, 0]);
+    expect(findQuad(buildQuads({}), [0, 0, 1]).surface.grainDirection).toBeNull();
   });
 });

@@ -11,10 +11,10 @@ import {
 } from '../../../lib/scene/bounds';
 import {
   buildGroupQuads,
-  buildModuleMeshes,
+  buildModuleMesh,
   findPartKey,
   FIXTURE_GROUP_KEY,
-  getModuleMeshes,
+  getModuleMesh,
 } from '../../../lib/scene/moduleMeshes';
 import { AXES, CROSS_AXES, getDotProduct, subtractVectors, Y, Z } from '../../../lib/scene/vectors';
 import { buildTestModule } from '../../support/seedRecords';
@@ -33,14 +33,13 @@ function readTriangle({ vertexArrays: { indices, attributes } }, faceIndex, name
 
 /** Returns { partKey, corners, normal, color } for each triangle that is drawn for module. */
 function listTriangles(module) {
-  return buildModuleMeshes(module).flatMap((mesh) =>
-    range(mesh.vertexArrays.indices.length / 3).map((faceIndex) => ({
-      partKey: findPartKey(mesh, faceIndex),
-      corners: readTriangle(mesh, faceIndex),
-      normal: readTriangle(mesh, faceIndex, 'normal')[0],
-      color: readTriangle(mesh, faceIndex, 'baseColor')[0],
-    })),
-  );
+  const mesh = buildModuleMesh(module);
+  return range(mesh.vertexArrays.indices.length / 3).map((faceIndex) => ({
+    partKey: findPartKey(mesh, faceIndex),
+    corners: readTriangle(mesh, faceIndex),
+    normal: readTriangle(mesh, faceIndex, 'normal')[0],
+    color: readTriangle(mesh, faceIndex, 'baseColor')[0],
+  }));
 }
 
 function getDrawnBounds(triangles, partKey) {
@@ -74,10 +73,10 @@ function isWoundClockwise({ corners, normal }) {
 }
 
 function listGroupKeys(module) {
-  return buildModuleMeshes(module).map((mesh) => mesh.groupKey);
+  return buildModuleMesh(module).ranges.map(({ groupKey }) => groupKey);
 }
 
-test('returns one mesh for the carcass and one for each door', () => {
+test('returns one range for the carcass and one for each door', () => {
   expect(listGroupKeys(buildTestModule('wall'))).toEqual([null, 'door1', 'door2']);
 });
 
@@ -148,6 +147,24 @@ test('winds each triangle counter-clockwise about its normal', () => {
   );
 });
 
+test('encloses every vertex in the bounding sphere', () => {
+  fc.assert(
+    fc.property(moduleArbitrary, (module) => {
+      const { center, radius } = buildModuleMesh(module).boundingSphere;
+
+      const outsideCorners = listTriangles(module)
+        .flatMap(({ corners }) => corners)
+        .filter(
+          (corner) =>
+            Math.hypot(...subtractVectors(corner, center)) > radius + FLOAT32_TOLERANCE_MM,
+        );
+
+      expect(outsideCorners).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 test('draws a coloured front in the chosen shade', () => {
   const module = buildWithOptions('wall', { frontFinish: 'coloured', frontShade: '#0000FF' });
 
@@ -170,6 +187,14 @@ test.each([
   const quads = buildGroupQuads(module, listRoleParts(module, role));
 
   expect(quads.some(({ normals }) => normals[0] !== normals[1])).toBe(true);
+});
+
+test('gives the door gap to the outer face of a door only', () => {
+  const module = buildWithOptions('base', { doorGapMm: 4 });
+
+  const quads = buildGroupQuads(module, module.parts).filter((quad) => quad.gapMm);
+
+  expect(quads).toMatchObject([{ partKey: 'door1', gapMm: 4, normals: Array(4).fill([0, 0, 1]) }]);
 });
 
 test('does not draw a custom part', () => {
@@ -198,23 +223,23 @@ describe('fixtures', () => {
   });
 });
 
-describe('getModuleMeshes', () => {
-  test('reuses the meshes of a module that only moved', () => {
+describe('getModuleMesh', () => {
+  test('reuses the mesh of a module that only moved', () => {
     const module = buildTestModule('base');
 
-    expect(getModuleMeshes({ ...module, xMm: 500, rotationDeg: 90 })).toBe(getModuleMeshes(module));
+    expect(getModuleMesh({ ...module, xMm: 500, rotationDeg: 90 })).toBe(getModuleMesh(module));
   });
 
-  test('rebuilds the meshes when the shade changes', () => {
+  test('rebuilds the mesh when the shade changes', () => {
     const module = buildWithOptions('base', { frontFinish: 'coloured' });
     const constructionOptions = { ...module.constructionOptions, frontShade: '#0000FF' };
 
-    expect(getModuleMeshes({ ...module, constructionOptions })).not.toBe(getModuleMeshes(module));
+    expect(getModuleMesh({ ...module, constructionOptions })).not.toBe(getModuleMesh(module));
   });
 
-  test('rebuilds the meshes when railClearanceMm changes', () => {
+  test('rebuilds the mesh when railClearanceMm changes', () => {
     const module = buildTestModule('spiceRack');
 
-    expect(getModuleMeshes({ ...module, railClearanceMm: 0 })).not.toBe(getModuleMeshes(module));
+    expect(getModuleMesh({ ...module, railClearanceMm: 0 })).not.toBe(getModuleMesh(module));
   });
 });

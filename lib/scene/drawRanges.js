@@ -1,0 +1,34 @@
+// A range is { groupKey, start, end }: consecutive quads of a module's mesh, drawn with one call.
+import { getOpenFraction } from './frontStates';
+import { FIXTURE_GROUP_KEY, getModuleMesh } from './moduleMeshes';
+import { findFront } from './motion';
+import { TRIANGLES_PER_QUAD } from './vertexArrays';
+
+export function containsFace({ start, end }, faceIndex) {
+  return faceIndex >= start * TRIANGLES_PER_QUAD && faceIndex < end * TRIANGLES_PER_QUAD;
+}
+
+export function isModuleClosed(frontStates, module) {
+  return getModuleMesh(module).ranges.every(
+    ({ groupKey }) => getOpenFraction(frontStates, module, groupKey) === 0,
+  );
+}
+
+function mergeAdjacentRanges(ranges) {
+  const mergedRanges = [];
+  for (const { start, end } of ranges) {
+    const lastRange = mergedRanges.at(-1);
+    if (lastRange?.end === start) lastRange.end = end;
+    else mergedRanges.push({ groupKey: null, start, end });
+  }
+  return mergedRanges;
+}
+
+/** Returns the visible ranges. Those of a closed module all have the carcass's pose, so they merge. */
+export function listDrawRanges(module, { isClosed, areDoorsVisible, areFixturesVisible }) {
+  const ranges = getModuleMesh(module).ranges.filter(({ groupKey }) => {
+    if (groupKey === FIXTURE_GROUP_KEY) return areFixturesVisible;
+    return areDoorsVisible || findFront(module, groupKey)?.role !== 'door';
+  });
+  return isClosed ? mergeAdjacentRanges(ranges) : ranges;
+}
