@@ -8,7 +8,7 @@
 // pushedBoxes.
 import minBy from 'lodash/minBy';
 import pick from 'lodash/pick';
-import { getRange, isOverlapping, translateBox } from './boxes';
+import { getCenter, getRange, isOverlapping, translateBox } from './boxes';
 import { findModule, setModules } from './designModules';
 import { findNearestFreeBox, isBetweenWalls, listFreeRanges, moveIntoRoom } from './freeSpace';
 import { getModuleBox, translateModule } from './moduleBox';
@@ -18,6 +18,7 @@ import {
   convertToWallBox,
   getModuleWall,
   getRoomSpace,
+  getWallBox,
   translateOnWall,
   WALL_ROTATIONS,
   WALLS,
@@ -37,8 +38,21 @@ function removeDrift(offset, axes, snapDistanceMm) {
     : offset;
 }
 
+/** Returns module moved forward onto the panel that covers the wall behind its centre, if any. */
+function restOnPanel(module, obstacles) {
+  const box = getWallBox(module);
+  const centerX = getCenter(box, 'x');
+  const panelBox = obstacles
+    .filter(
+      (other) => other.module.kind === 'panel' && other.module.rotationDeg === module.rotationDeg,
+    )
+    .map((other) => getWallBox(other.module))
+    .find((other) => isOverlapping(box, other) && other.minX <= centerX && centerX <= other.maxX);
+  return panelBox ? translateOnWall(module, { z: panelBox.maxZ - box.minZ }) : module;
+}
+
 /** Returns module against the wall that it has reached, or null. Its own wall takes precedence. */
-function attachToWall(module, roomBox, snapDistanceMm) {
+function attachToWall(module, { roomBox, obstacles }, snapDistanceMm) {
   const measureGap = (measured, wall) =>
     convertToWallBox(getModuleBox(measured), wall).minZ - convertToWallBox(roomBox, wall).minZ;
   const reachedWalls = WALLS.filter((wall) => measureGap(module, wall) <= snapDistanceMm);
@@ -48,7 +62,8 @@ function attachToWall(module, roomBox, snapDistanceMm) {
     : minBy(reachedWalls, (reached) => measureGap(module, reached));
   if (!wall) return null;
   const turnedModule = turnModule(module, WALL_ROTATIONS[wall]);
-  return translateOnWall(turnedModule, { z: -measureGap(turnedModule, wall) });
+  const attachedModule = translateOnWall(turnedModule, { z: -measureGap(turnedModule, wall) });
+  return restOnPanel(attachedModule, obstacles);
 }
 
 /**
@@ -96,9 +111,7 @@ export function createMoveDrag(design, moduleId, { isOnWall = false } = {}) {
   function getStep(fingerOffset, snapDistanceMm) {
     const offset = removeDrift(fingerOffset, axes, snapDistanceMm);
     const draggedModule = translateModule(module, offset);
-    const attachedModule = isOnWall
-      ? null
-      : attachToWall(draggedModule, space.roomBox, snapDistanceMm);
+    const attachedModule = isOnWall ? null : attachToWall(draggedModule, space, snapDistanceMm);
     const target = attachedModule ?? draggedModule;
     const freeAxes = attachedModule
       ? [getAlongWallAxis(target)]

@@ -105,5 +105,6 @@ test(`quotes a straight kitchen of six modules in at most ${MAX_TAP_COUNT} taps`
 
   const tapCount = await page.evaluate(() => globalThis.tapCount);
   console.log(`A straight kitchen of six modules took ${tapCount} taps.`);
+  expect(tapCount).toBeGreaterThan(STRAIGHT_KITCHEN.length);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });

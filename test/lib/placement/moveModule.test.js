@@ -95,3 +95,26 @@ test('rotating turns a module clockwise and keeps it inside the room', () => {
 
   expect(design.modules[0]).toMatchObject({ rotationDeg: 270, zMm: 0 });
 });
+
+describe('a low unit dragged in the plan', () => {
+  const design = buildTestDesign({ ...SQUARE_ROOM, widthMm: 6000 }, [
+    {
+      kind: 'panel',
+      constructionOptions: { variant: 'slatted' },
+      position: { alongWallMm: 700, aboveFloorMm: 0 },
+    },
+    { constructionOptions: { variant: 'low' }, side: 'front', neighbourId: 'm1' },
+  ]);
+
+  test('stays against the slats of the panel behind it', () => {
+    const step = createMoveDrag(design, 'm2').getStep({ x: 300, z: 0 }, 80);
+
+    expect(step.values).toEqual({ alongWallMm: 1000, fromWallMm: 51 });
+  });
+
+  test('goes beside the panel once its centre has left it', () => {
+    const step = createMoveDrag(design, 'm2').getStep({ x: 1500, z: 0 }, 80);
+
+    expect(step.values).toEqual({ alongWallMm: 2500, fromWallMm: 0 });
+  });
+});
