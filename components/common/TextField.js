@@ -1,6 +1,6 @@
 import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 import {
   COLORS,
   FONT_SIZES,
@@ -39,6 +39,11 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   useEffect(() => (isFocused ? trackField(fieldRef.current) : undefined), [isFocused, trackField]);
+
+  // Neither VoiceOver nor TalkBack announces a text for its alert role.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
 
   function handleFocus() {
     setIsFocused(true);

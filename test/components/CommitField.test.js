@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import CommitField from '../../components/common/CommitField';
 import { ToastProvider } from '../../contexts/ToastContext';
@@ -75,6 +76,16 @@ test('keeps invalid text and names the cause', async () => {
 
   expect(screen.getByLabelText('Width')).toHaveDisplayValue('2,45');
   expect(screen.getByRole('alert')).toHaveTextContent(/whole millimetres/);
+});
+
+test('announces an error to screen readers', async () => {
+  renderField();
+
+  await fillField('Width', '0');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Width: The minimum is 1 mm.',
+  );
 });
 
 test('commitDraft resolves to false for invalid text', async () => {
