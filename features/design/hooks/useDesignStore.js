@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
-import { getDesign, saveDesign } from '../../../repositories/designs';
+import { getCachedDesign, saveDesign } from '../../../repositories/designs';
 import { createDesignStore } from '../services/createDesignStore';
 
 /**
@@ -20,7 +20,7 @@ export default function useDesignStore(projectId) {
       storeRef.current.getState().adoptStoredDesign(design);
       setResult({ data: storeRef.current });
     }
-    database.runQuery(getDesign, projectId).then(showDesign, (error) => setResult({ error }));
+    database.runQuery(getCachedDesign, projectId).then(showDesign, (error) => setResult({ error }));
   }, [database, projectId]);
   useFocusEffect(reloadData);
 
