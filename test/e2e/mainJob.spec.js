@@ -1,11 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addModule, findModuleLabel } from './support/designActions';
-import {
-  addClientAndProject,
-  setMissingPrice,
-  setUpWorkshop,
-  tapAndShare,
-} from './support/jobActions';
+import { addClientAndProject, setUpWorkshop, tapAndShare } from './support/jobActions';
 import {
   fillField,
   findControl,
@@ -64,7 +59,6 @@ test('takes a job from a new client to a PDF, and keeps it over a reload', async
 
   const exportedFile = await test.step('quote', async () => {
     await tapButton(page, 'Quote');
-    await setMissingPrice(page);
     await fillField(page, 'Labour', '800');
     await fillField(page, 'Hardware', '150,10');
     await fillField(page, 'Margin', '15');

@@ -17,7 +17,6 @@ import {
   listReminderTimes,
   measureRoom,
   sendQuote,
-  setMissingPrice,
   setUpWorkshop,
 } from './support/jobActions';
 import {
@@ -116,7 +115,6 @@ test('an L-shaped kitchen with one decor below and another above', async ({ page
   });
 
   await tapButton(page, 'Quote');
-  await setMissingPrice(page);
   const file = await sendQuote(page, { Labour: '6.200', Hardware: '900', Margin: '35' });
   const text = await readPdfText(page, file);
   expect(text).toMatch(/3 Drawer bank 4 drawers[^×]*Sálvia[^×]*500 × 720 × 550/);
@@ -175,9 +173,8 @@ test('a sliding wardrobe that fills a recess, revised after its quote is sent', 
   });
 
   await tapButton(page, 'Quote');
-  await setMissingPrice(page);
   const firstFile = await sendQuote(page, { Labour: '2600', Hardware: '1300', Margin: '35' });
-  expect(await readPdfText(page, firstFile)).toContain('3 doors, 3 drawers');
+  expect(await readPdfText(page, firstFile)).toContain('3 sliding doors, 3 drawers');
   await goBack(page);
 
   await test.step('revision with two more drawers', async () => {
@@ -191,7 +188,7 @@ test('a sliding wardrobe that fills a recess, revised after its quote is sent', 
     await tapButton(page, 'Revise');
     const revisedFile = await sendQuote(page, { Labour: '2800' });
     expect(revisedFile.fileName).toBe('Quote-2-Edifício-Aurora-42.pdf');
-    expect(await readPdfText(page, revisedFile)).toContain('3 doors, 5 drawers');
+    expect(await readPdfText(page, revisedFile)).toContain('3 sliding doors, 5 drawers');
   });
 
   await acceptAndBookDelivery(page, 'Bedroom');
@@ -228,7 +225,6 @@ test('a slatted TV panel with a low unit in front of it', async ({ page }) => {
   });
 
   await tapButton(page, 'Quote');
-  await setMissingPrice(page);
   const file = await sendQuote(page, { Labour: '1800', Hardware: '150', Margin: '35' });
   expect(await readPdfText(page, file)).toMatch(/1 Slatted panel[^×]*Freijó[^×]*1800 × 2400/);
 

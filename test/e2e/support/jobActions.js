@@ -14,6 +14,7 @@ import {
 
 const LOGO_PATH = 'dev/sample/images/logo.png';
 const PRICES_BY_LABEL = {
+  'White 6 mm': '120',
   'White 15 mm': '200',
   'Coloured 18 mm': '450',
   'Woodgrain 18 mm': '500',
@@ -97,13 +98,6 @@ export async function listPartRows(page, moduleName) {
       const size = [row['Width (mm)'], row['Height (mm)'], row['Thickness (mm)']].join(' × ');
       return `${row.Quantity} ${row.Part} ${size}`;
     });
-}
-
-/** On a draft quote, prices the board of the backs, which setUpWorkshop leaves blank. */
-export async function setMissingPrice(page) {
-  await tapButton(page, 'Set price');
-  await fillField(page, /^White 6 mm/, '120');
-  await tapButton(page, 'Save');
 }
 
 /** On a draft quote, types amountsByLabel, shares the PDF and marks the quote as sent. */
