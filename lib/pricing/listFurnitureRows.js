@@ -26,7 +26,7 @@ const ROLES_BY_SURFACE = {
   carcass: ['side', 'top', 'bottom', 'divider', 'shelf'],
 };
 
-function describeContents(t, { kind, parts }) {
+function describeContents(t, { kind, parts, constructionOptions }) {
   const wholeParts = uniqBy(parts, (part) => getBoardKey(part.key));
   const partsByType = groupBy(wholeParts, getPartType);
   // The front of a spice rack pulls out its trays, not a drawer.
@@ -34,7 +34,9 @@ function describeContents(t, { kind, parts }) {
   const texts = COUNTED_TYPES.filter((type) => partsByType[type]).map((type) =>
     t(`quotes.document.partCounts.${type}`, { count: sumBy(partsByType[type], 'qty') }),
   );
-  if (parts.some((part) => part.grooveEdge)) texts.push(t('quotes.document.handleGroove'));
+  if (constructionOptions.handleStyle === 'groove' && parts.some((part) => part.grooveEdge)) {
+    texts.push(t('quotes.document.handleGroove'));
+  }
   return texts.join(', ');
 }
 

@@ -39,6 +39,14 @@ test.each([
   expect(furniture[0].contents).toBe(expectedContents);
 });
 
+test('names no handle groove for the inner drawers of a wardrobe with bar handles', async () => {
+  const modules = [buildTestModule('wardrobe', { constructionOptions: { handleStyle: 'bar' } })];
+
+  const { furniture } = await buildTestDocument({ modules });
+
+  expect(furniture[0].contents).not.toContain('groove');
+});
+
 test('draws a wardrobe a second time, without its doors', async () => {
   const wardrobe = buildTestModule('wardrobe');
   const door = wardrobe.parts.find((part) => part.role === 'door');
