@@ -8,7 +8,11 @@ import { pressButton, pressTab } from '../support/userActions';
 
 async function openAppointment(fields) {
   const services = await createAgendaServices();
-  const { id: clientId } = await seedClient(services.database, { phone: '(11) 98765-4321' });
+  const { id: clientId } = await seedClient(services.database, {
+    phone: '(11) 98765-4321',
+    address: 'Rua das Flores, 12',
+    city: 'Campinas',
+  });
   const { id: projectId } = await seedProject(services.database, { clientId, status: 'approved' });
   await seedAppointment(services.database, { clientId, projectId, ...fields });
   await renderApp(services);
@@ -26,6 +30,12 @@ test.each([
   await pressButton(buttonName);
 
   expect(linking.openedUrls).toEqual([expect.stringMatching(expectedUrl)]);
+});
+
+test('shows the address without truncating it', async () => {
+  await openAppointment();
+
+  expect(screen.getByText('Rua das Flores, 12 · Campinas')).not.toHaveProp('numberOfLines');
 });
 
 test('reschedules the reminder when the time is edited', async () => {

@@ -15,11 +15,13 @@ import useAction from '../../../hooks/useAction';
 import { getAppointmentStatus } from '../../../lib/agenda/appointments';
 import { formatLeadTime } from '../../../lib/agenda/leadTimes';
 import useToday from '../hooks/useToday';
+import DoneButton from './DoneButton';
 import NearbyAppointmentsBanner from './NearbyAppointmentsBanner';
 
-function ScheduleCard({ appointment: { startsAt, leadMin }, status }) {
+function ScheduleCard({ appointment: { startsAt, leadMin, address, city }, status }) {
   const { t } = useTranslation();
   const { formatLongDate, formatTime } = useFormatters();
+  const fullAddress = [address, city].filter(Boolean).join(' · ');
   return (
     <Card>
       <View style={styles.timeRow}>
@@ -29,6 +31,7 @@ function ScheduleCard({ appointment: { startsAt, leadMin }, status }) {
         </AppText>
       </View>
       <AppText>{upperFirst(formatLongDate(startsAt))}</AppText>
+      {fullAddress !== '' && <AppText selectable>{fullAddress}</AppText>}
       {status === 'scheduled' && (
         <AppText variant="secondary">
           {t('agenda.fields.reminder')}: {formatLeadTime(t, leadMin)}
@@ -62,6 +65,8 @@ export default function AppointmentDetails({ appointment }) {
   return (
     <ScrollBody>
       <ScheduleCard appointment={appointment} status={status} />
+      {/* Away from the action bar, so that a double tap on "Mark as done" does not undo it. */}
+      {status === 'done' && <DoneButton appointment={appointment} />}
       {status === 'scheduled' && (
         <NearbyAppointmentsBanner appointmentId={appointment.id} startsAt={appointment.startsAt} />
       )}
@@ -69,7 +74,6 @@ export default function AppointmentDetails({ appointment }) {
         <ListRow
           leading={<Icon name="person-outline" />}
           title={appointment.clientName}
-          subtitle={[appointment.address, appointment.city].filter(Boolean).join(' · ')}
           onPress={() => navigation.navigate('Client', { clientId })}
         />
         {projectId && (

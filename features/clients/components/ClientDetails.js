@@ -6,8 +6,7 @@ import ContactButtons from '../../../components/ContactButtons';
 
 export default function ClientDetails({ client }) {
   const { t } = useTranslation();
-  const filledFields = ['phone', 'address', 'notes'].filter((field) => client[field]);
-  if (filledFields.length === 0) return null;
+  const filledFields = ['name', 'phone', 'address', 'notes'].filter((field) => client[field]);
 
   return (
     <Card>
