@@ -4,14 +4,16 @@ import ActionBar from '../components/common/ActionBar';
 import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
+import ConfirmDeleteSheet from '../components/ConfirmDeleteSheet';
+import { useServices } from '../contexts/ServicesContext';
 import AppointmentDetails from '../features/agenda/components/AppointmentDetails';
-import DeleteAppointmentSheet from '../features/agenda/components/DeleteAppointmentSheet';
 import DoneButton from '../features/agenda/components/DoneButton';
 import useQuery from '../hooks/useQuery';
-import { getAppointment } from '../repositories/appointments';
+import { deleteAppointment, getAppointment } from '../repositories/appointments';
 
 export default function AppointmentScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { database } = useServices();
   const { appointmentId } = route.params;
   const result = useQuery(getAppointment, appointmentId);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -41,12 +43,16 @@ export default function AppointmentScreen({ navigation, route }) {
         {() => (
           <>
             <AppointmentDetails appointment={appointment} />
-            <ActionBar>
-              <DoneButton appointment={appointment} />
-            </ActionBar>
+            {!appointment.done && (
+              <ActionBar>
+                <DoneButton appointment={appointment} />
+              </ActionBar>
+            )}
             {isDeleting && (
-              <DeleteAppointmentSheet
-                appointmentId={appointmentId}
+              <ConfirmDeleteSheet
+                title={t('agenda.delete')}
+                message={t('agenda.deleteMessage')}
+                onDelete={() => database.runTransaction(deleteAppointment, appointmentId)}
                 onClose={() => setIsDeleting(false)}
               />
             )}

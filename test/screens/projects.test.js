@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getDesign } from '../../repositories/designs';
 import { listProjects } from '../../repositories/projects';
 import { createTestServices } from '../support/createTestServices';
+import { pauseDatabase } from '../support/pauseDatabase';
 import { openProject, renderApp } from '../support/renderApp';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
@@ -59,6 +60,21 @@ test('a duplicate has the same parts', async () => {
   const [copy] = await database.runQuery(listProjects, { query: 'Kitchen (copy)' });
   const { modules } = await database.runQuery(getDesign, copy.id);
   expect(modules[0].parts).toEqual(buildTestModule('base', { widthMm: 800 }).parts);
+});
+
+test('a duplicate that finishes after the user has gone back appears in the list', async () => {
+  const { database } = await renderWithProjects();
+  await openProject();
+  await pressButton('Project menu');
+  await pressButton('Duplicate project');
+  const resumeDatabase = pauseDatabase(database);
+  await pressButton('Save');
+  await pressButton('Close');
+  await pressButton('Back');
+
+  await resumeDatabase();
+
+  expect(await screen.findByRole('button', { name: /^Kitchen \(copy\)/ })).toBeOnTheScreen();
 });
 
 test('a deleted project leaves the list', async () => {

@@ -6,6 +6,7 @@ import { updateClient } from '../../repositories/clients';
 import { getProject } from '../../repositories/projects';
 import { UserError } from '../../utils/UserError';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
+import { pauseDatabase } from '../support/pauseDatabase';
 import { openProject, restartApp } from '../support/renderApp';
 import {
   exportWithoutSending,
@@ -265,6 +266,19 @@ describe('saved quotes', () => {
     await pressButton('Quote');
 
     expect(await screen.findByRole('heading', { name: 'Quote 2' })).toBeOnTheScreen();
+  });
+
+  test('stays on the project screen when a deletion finishes after the user has gone back', async () => {
+    const { database } = await renderQuote();
+    await pressButton('Delete quote');
+    const resumeDatabase = pauseDatabase(database);
+    await pressButton('Delete');
+    await pressButton('Close');
+    await pressButton('Back');
+
+    await resumeDatabase();
+
+    expect(await screen.findByText('None yet')).toBeOnTheScreen();
   });
 
   test('shows the newest quote on the project screen', async () => {

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
+import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { COLORS } from '../../../constants/theme';
 import MeterSheet from './MeterSheet';
 import NoteTitleSheet from './NoteTitleSheet';
@@ -10,18 +10,12 @@ import PhotoSheet from './PhotoSheet';
 /** Renders sheetName: 'meter', 'photo', 'menu', 'rename', 'removePhoto', 'delete' or null. */
 export default function NoteSheets({ note, actions, sheetName, onChangeSheet, onManualEntry }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   // A slow action can finish after the user has opened another sheet, which stays open.
   const closeSheet = () => onChangeSheet((openName) => (openName === sheetName ? null : openName));
 
   async function removePhoto() {
     await actions.removePhoto();
     closeSheet();
-  }
-
-  async function removeNote() {
-    await actions.removeNote();
-    navigation.goBack();
   }
 
   const menuItems = [
@@ -76,11 +70,10 @@ export default function NoteSheets({ note, actions, sheetName, onChangeSheet, on
       );
     case 'delete':
       return (
-        <ConfirmSheet
+        <ConfirmDeleteSheet
           title={t('measuring.delete')}
           message={t('common.deleteMessage', { name: note.title })}
-          confirmLabel={t('common.delete')}
-          onConfirm={removeNote}
+          onDelete={actions.removeNote}
           onClose={closeSheet}
         />
       );

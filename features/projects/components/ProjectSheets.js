@@ -29,7 +29,9 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
   }
 
   async function openCopy(name) {
-    navigation.replace('Project', { projectId: await duplicateProject(services, project, name) });
+    const projectId = await duplicateProject(services, project, name);
+    // If the user has left meanwhile, replace would remove another screen, even the tabs.
+    if (navigation.isFocused()) navigation.replace('Project', { projectId });
   }
 
   const menuItems = [

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
+import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { QUOTE_STATUS_COLORS, QUOTE_STATUSES } from '../../../constants/quoteStatuses';
 import { useServices } from '../../../contexts/ServicesContext';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
@@ -13,14 +13,8 @@ import PreviewSheet from './PreviewSheet';
 /** Renders the sheet that actions, the result of useQuoteActions, has open. */
 export default function QuoteSheets({ quote, actions }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const services = useServices();
   const { sheet, closeSheet } = actions;
-
-  async function deleteAndGoBack() {
-    await removeQuote(services, quote);
-    navigation.goBack();
-  }
 
   function buildStatusItem(status) {
     return {
@@ -88,11 +82,10 @@ export default function QuoteSheets({ quote, actions }) {
       );
     case 'delete':
       return (
-        <ConfirmSheet
+        <ConfirmDeleteSheet
           title={t('quotes.delete')}
           message={t('quotes.deleteMessage', { number: quote.number })}
-          confirmLabel={t('common.delete')}
-          onConfirm={deleteAndGoBack}
+          onDelete={() => removeQuote(services, quote)}
           onClose={closeSheet}
         />
       );
