@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
@@ -46,7 +47,8 @@ function describeBoards(t, parts) {
 }
 
 function listFinishes(t, module) {
-  const partsByRole = groupBy(module.parts, 'role');
+  const isInnerFront = (part) => part.role === 'drawerFront' && part.zMm < module.depthMm;
+  const partsByRole = groupBy(reject(module.parts, isInnerFront), 'role');
   // A module without sides, such as a panel, has no carcass to tell from its front.
   if (!partsByRole.side) return [describeBoards(t, module.parts)];
   return Object.entries(ROLES_BY_SURFACE).flatMap(([surface, roles]) => {

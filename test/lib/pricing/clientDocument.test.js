@@ -47,6 +47,12 @@ test('names no handle groove for the inner drawers of a wardrobe with bar handle
   expect(furniture[0].contents).not.toContain('groove');
 });
 
+test("leaves a wardrobe's inner drawers out of its front finish", async () => {
+  const { furniture } = await buildTestDocument({ modules: [buildTestModule('wardrobe')] });
+
+  expect(furniture[0].finishes).toContain('Fronts: White 18 mm');
+});
+
 test('draws a wardrobe a second time, without its doors', async () => {
   const wardrobe = buildTestModule('wardrobe');
   const door = wardrobe.parts.find((part) => part.role === 'door');
