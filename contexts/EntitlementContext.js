@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import useForeground from '../hooks/useForeground';
 import { createEntitlementStore } from './createEntitlementStore';
 import { useServices } from './ServicesContext';
@@ -22,6 +23,8 @@ export function EntitlementProvider({ children }) {
   return <EntitlementContext value={store}>{children}</EntitlementContext>;
 }
 
+/** Every gated action sets the state again, so only a changed value renders the caller. */
 export function useEntitlementStore() {
-  return useStore(use(EntitlementContext));
+  const selectState = useShallow((state) => state);
+  return useStore(use(EntitlementContext), selectState);
 }

@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.subtle,
   },
-  title: { flex: 1, paddingVertical: SPACING.md },
+  title: { flex: 1, marginVertical: SPACING.md },
 });

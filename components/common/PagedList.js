@@ -11,6 +11,7 @@ export default function PagedList({ result, renderRow, emptyState }) {
         ) : (
           <FlatList
             data={rows}
+            windowSize={5}
             renderItem={({ item }) => renderRow(item)}
             onEndReached={result.loadNextPage}
             keyboardShouldPersistTaps="handled"

@@ -20,6 +20,7 @@ export default function PartList({ cutList, warnings }) {
       stickySectionHeadersEnabled
       sections={sections}
       initialNumToRender={20}
+      windowSize={5}
       keyExtractor={(row) => String(row.number)}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       ListHeaderComponent={<CutWarnings warnings={warnings} style={styles.warnings} />}
