@@ -1,4 +1,3 @@
-import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
 import { buildClientDocument } from '../../lib/pricing/buildClientDocument';
 import { calculateCosts } from '../../lib/pricing/calculateCosts';
 import { calculateAmounts } from '../../lib/pricing/quoteTotal';
@@ -7,6 +6,7 @@ import { getDesign } from '../../repositories/designs';
 import { getQuoteDetails } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
 import { createFormatters } from '../../utils/formatters';
+import { buildCutPlan } from '../buildCutPlan';
 
 /** Prices a draft from the stored records. Resolves to { quote, cutPlan, content }. */
 export async function priceDraft({ database }, quoteId, language = 'en') {

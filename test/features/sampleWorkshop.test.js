@@ -1,6 +1,6 @@
+import { buildCutPlan } from '../../dev/buildCutPlan';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { loadSampleWorkshop } from '../../dev/sample/loadSampleWorkshop';
-import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
 import { listModuleWarnings } from '../../lib/furniture/warnings';
 import { listPlacementWarnings } from '../../lib/placement/warnings';
 import { calculateCosts } from '../../lib/pricing/calculateCosts';

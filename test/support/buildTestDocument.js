@@ -1,4 +1,4 @@
-import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
+import { buildCutPlan } from '../../dev/buildCutPlan';
 import { buildClientDocument } from '../../lib/pricing/buildClientDocument';
 import { calculateCosts } from '../../lib/pricing/calculateCosts';
 import { calculateAmounts } from '../../lib/pricing/quoteTotal';

@@ -1,4 +1,4 @@
-import { buildCutPlan } from '../../lib/cutList/buildCutPlan';
+import { buildCutPlan } from '../../dev/buildCutPlan';
 import { buildWorkshopHtml } from '../../lib/cutList/pdf/buildWorkshopHtml';
 import { createModule } from '../../lib/furniture/createModule';
 import { createI18n } from '../../locales';

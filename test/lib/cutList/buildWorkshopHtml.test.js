@@ -1,4 +1,4 @@
-import { buildCutPlan } from '../../../lib/cutList/buildCutPlan';
+import { buildCutPlan } from '../../../dev/buildCutPlan';
 import { listLabelPages } from '../../../lib/cutList/pdf/labelPages';
 import {
   buildModuleWithParts,

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { buildCutList } from '../../../lib/cutList/buildCutPlan';
+import { buildCutList } from '../../../lib/cutList/cutPlan';
 import { buildSpreadsheetCsv } from '../../../lib/cutList/exports/spreadsheet';
 import {
   buildCortecloudText,

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import Papa from 'papaparse';
 import { BOARD_FINISHES, DEFAULT_SHEET_SIZE } from '../../../constants/materials';
-import { buildCutPlan } from '../../../lib/cutList/buildCutPlan';
+import { buildCutPlan } from '../../../dev/buildCutPlan';
 import { buildSpreadsheetCsv } from '../../../lib/cutList/exports/spreadsheet';
 import {
   buildCortecloudText,

@@ -1,4 +1,4 @@
-import { buildCutPlan } from '../../../lib/cutList/buildCutPlan';
+import { buildCutPlan } from '../../../dev/buildCutPlan';
 import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
 import { listSheetPrices } from '../../../repositories/sheetPrices';
 import { createTestDatabase } from '../../support/createTestDatabase';

@@ -2,7 +2,6 @@
 import sumBy from 'lodash/sumBy';
 import { getUsableSheetSize } from '../pricing/sheetPrices';
 import { countHardware } from './countHardware';
-import { layoutJobs } from './layoutJobs';
 import { orientPart } from './partOrientation';
 import { buildPartTable } from './partTable';
 
@@ -59,13 +58,4 @@ export function applyLayouts(cutList, layouts) {
     }),
     sheetCount: sumBy(layouts, ({ sheets }) => sheets.length),
   };
-}
-
-/**
- * Resolves to the cut list of modules with a sheetCount, and with sheets and oversizeRows in each
- * material. options are those of layoutJobs.
- */
-export async function buildCutPlan(modules, settings, options) {
-  const cutList = buildCutList(modules, settings);
-  return applyLayouts(cutList, await layoutJobs(listJobs(cutList), options));
 }
