@@ -5,7 +5,7 @@ import en from './en';
 import ptBR from './pt-BR';
 
 export const TRANSLATIONS = { en, 'pt-BR': ptBR };
-export const LANGUAGES = Object.keys(TRANSLATIONS);
+const LANGUAGES = Object.keys(TRANSLATIONS);
 
 function findLanguage(locale) {
   return LANGUAGES.find((language) => language.split('-')[0] === locale.split('-')[0]);

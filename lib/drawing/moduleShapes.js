@@ -28,10 +28,10 @@ export function listFrontViewParts(module, { showsInteriors }) {
 /** Returns the shapes of module in the front view of its wall, in painting order. */
 export function listFrontShapes(module, { showsInteriors = false } = {}) {
   const { projectBox } = WALL_PROJECTIONS[getModuleWall(module)];
-  const project = (box) => projectBox(convertToRoomBox(module, box));
+  const projectModuleBox = (box) => projectBox(convertToRoomBox(module, box));
   const layers = listFrontViewParts(module, { showsInteriors }).map((part) => ({
     part,
-    rect: project(getPartBox(part)),
+    rect: projectModuleBox(getPartBox(part)),
   }));
   const isHidden = ({ rect }, index) =>
     layers.some((other, otherIndex) => otherIndex > index && containsRect(other.rect, rect));
@@ -41,33 +41,35 @@ export function listFrontShapes(module, { showsInteriors = false } = {}) {
     return [
       createShape(rect, getPartColor(module, part)),
       part.role === 'back' && createShape(rect, DRAWING_COLORS.interiorShade),
-      handleBox && createShape(project(handleBox), DRAWING_COLORS.handle),
+      handleBox && createShape(projectModuleBox(handleBox), DRAWING_COLORS.handle),
     ].filter(Boolean);
   }
 
   return [
     ...layers.filter((layer, index) => !isHidden(layer, index)).flatMap(listPartShapes),
     ...listAppliances(module).flatMap(({ type, box }) =>
-      listApplianceFrontShapes(type, project(box)),
+      listApplianceFrontShapes(type, projectModuleBox(box)),
     ),
   ];
 }
 
 /** Returns the shapes of module in the plan: its footprint and whatever lies around it. */
 export function listPlanShapes(module) {
-  const project = (box) => PLAN_PROJECTION.projectBox(convertToRoomBox(module, box));
+  const projectModuleBox = (box) => PLAN_PROJECTION.projectBox(convertToRoomBox(module, box));
   const carcassBox = getCarcassBox(module);
   const outerParts = listDrawnParts(module).filter(
     (part) => !isInPath(getPartBox(part), carcassBox, 'y'),
   );
   return [
     createShape(
-      project(carcassBox),
+      projectModuleBox(carcassBox),
       isRaised(module) ? DRAWING_COLORS.raisedFootprint : DRAWING_COLORS.footprint,
     ),
-    ...outerParts.map((part) => createShape(project(getPartBox(part)), getPartColor(module, part))),
+    ...outerParts.map((part) =>
+      createShape(projectModuleBox(getPartBox(part)), getPartColor(module, part)),
+    ),
     ...listAppliances(module).flatMap(({ type, box }) =>
-      listAppliancePlanShapes(type, project(box)),
+      listAppliancePlanShapes(type, projectModuleBox(box)),
     ),
   ];
 }

@@ -128,12 +128,12 @@ export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
 }
 
 export function interpolateCamera(from, to, fraction) {
-  const interpolate = (field) => from[field] + (to[field] - from[field]) * fraction;
+  const interpolateField = (field) => from[field] + (to[field] - from[field]) * fraction;
   return {
     target: movePoint(from.target, subtractVectors(to.target, from.target), fraction),
-    distanceMm: interpolate('distanceMm'),
-    azimuthRad: interpolate('azimuthRad'),
-    elevationRad: interpolate('elevationRad'),
+    distanceMm: interpolateField('distanceMm'),
+    azimuthRad: interpolateField('azimuthRad'),
+    elevationRad: interpolateField('elevationRad'),
   };
 }
 

@@ -95,8 +95,10 @@ async function readStateAfterRestart(databasePath, files) {
     database: createDatabase(async () => openSqliteConnection(databasePath)),
     files,
   };
-  const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
-  const { result } = renderHook(useStartup, { wrapper });
+  const ServicesProvider = ({ children }) => (
+    <ServicesContext value={services}>{children}</ServicesContext>
+  );
+  const { result } = renderHook(useStartup, { wrapper: ServicesProvider });
   await act(() => jest.advanceTimersByTimeAsync(0));
   expect(result.current.settings).toBeDefined();
   const state = await readStoredState(services);
