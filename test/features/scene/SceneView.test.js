@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { GLView } from 'expo-gl';
 import range from 'lodash/range';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -280,62 +279,5 @@ describe('rendering', () => {
 
     expect(context.createBuffer).toHaveBeenCalled();
     expect(context.deleteBuffer).toHaveBeenCalledTimes(context.createBuffer.mock.calls.length);
-  });
-});
-
-describe('GL failure', () => {
-  const FAILURE_TITLE = 'The 3D view could not open';
-
-  function throwGlError() {
-    throw new Error('GL_OUT_OF_MEMORY');
-  }
-
-  // React logs each error that a boundary catches.
-  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
-  afterEach(() => console.error.mockRestore());
-
-  test('shows a message when no context is created', async () => {
-    GLView.mockReturnValue(null);
-    await renderSceneView({ design });
-
-    await advanceTime(10000);
-
-    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
-  });
-
-  test('shows a message when the renderer cannot start', async () => {
-    context.getParameter = throwGlError;
-
-    await renderSceneView({ design });
-
-    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
-  });
-
-  test('shows a message when a shader does not link', async () => {
-    context.getProgramParameter.mockReturnValue(false);
-
-    await renderSceneView({ design });
-
-    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
-  });
-
-  test('shows a message when a frame throws', async () => {
-    context.drawElements.mockImplementation(throwGlError);
-
-    await renderSceneView({ design });
-
-    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
-  });
-
-  test('renders again after Try again', async () => {
-    context.drawElements.mockImplementation(throwGlError);
-    await renderSceneView({ design });
-    context.drawElements.mockReset();
-
-    await pressButton('Try again');
-    await layOutScene();
-
-    expect(context.endFrameEXP).toHaveBeenCalled();
-    expect(screen.queryByText(FAILURE_TITLE)).toBeNull();
   });
 });

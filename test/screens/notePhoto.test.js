@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
+import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { PICKED_IMAGE_URI } from '../support/createTestServices';
+import { openNote } from '../support/noteActions';
+import { pressButton } from '../support/userActions';
+
+async function openNoteWithPhoto() {
+  const services = await openNote();
+  await pressButton('Photo');
+  await pressButton('Take photo');
+  return services;
+}
+
+describe('the photo', () => {
+  test('is resized and stored under a relative path', async () => {
+    const { images, getStoredNote } = await openNoteWithPhoto();
+
+    expect(images.normalizeImage).toHaveBeenCalledWith(ROOM_PHOTO_URI, {
+      maxSizePx: 2048,
+      format: 'jpeg',
+    });
+    expect((await getStoredNote()).photoPath).toMatch(/^photos\/.+\.jpg$/);
+  });
+
+  test('leaves only the new file when it is replaced', async () => {
+    const { files, getStoredNote } = await openNoteWithPhoto();
+
+    await pressButton('Photo');
+    await pressButton('Library');
+
+    const { photoPath } = await getStoredNote();
+    expect([...files.urisByPath]).toEqual([[photoPath, PICKED_IMAGE_URI]]);
+  });
+
+  test('is the only file again when its replacement is undone', async () => {
+    const { files, getStoredNote } = await openNoteWithPhoto();
+    const { photoPath } = await getStoredNote();
+    const expectedBase64 = await files.readBase64(photoPath);
+    await pressButton('Photo');
+    await pressButton('Library');
+
+    await pressButton('Undo');
+
+    expect(await files.readBase64((await getStoredNote()).photoPath)).toBe(expectedBase64);
+    expect([...files.urisByPath.keys()]).toEqual([photoPath]);
+  });
+
+  test('is shown again when its deletion is undone', async () => {
+    await openNoteWithPhoto();
+    await pressButton('Note menu');
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('Photo of the room')).toBeOnTheScreen();
+  });
+
+  test('keeps its file when the replacement cannot be saved', async () => {
+    const { database, files, getStoredNote } = await openNoteWithPhoto();
+    jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await pressButton('Photo');
+    await pressButton('Library');
+
+    expect(files.getUri((await getStoredNote()).photoPath)).toBe(ROOM_PHOTO_URI);
+  });
+
+  test.each(['Delete photo', 'Delete note'])('loses its file on %s', async (menuLabel) => {
+    const { files } = await openNoteWithPhoto();
+
+    await pressButton('Note menu');
+    await pressButton(menuLabel);
+    await pressButton('Delete');
+
+    expect(files.urisByPath.size).toBe(0);
+  });
+
+  test('is reported when its file is missing', async () => {
+    await openNote({ photoPath: 'photos/missing.jpg' });
+
+    expect(screen.getByRole('alert', { name: /photo is missing/ })).toBeOnTheScreen();
+  });
+});
+
+test('links to the system settings when camera permission is denied', async () => {
+  const { linking } = await openNote({}, { camera: createFakeCamera({ isGranted: false }) });
+  await pressButton('Photo');
+  expect(screen.getByText('No access to the camera')).toBeOnTheScreen();
+
+  await pressButton('Open settings');
+
+  expect(linking.openedUrls).toEqual(['app-settings:']);
+});
