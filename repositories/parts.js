@@ -5,38 +5,23 @@ import { insertRows, parseJsonColumn } from './sql';
 
 // The fields that have the same name and value in a part and in its row.
 function pickPlainFields(source) {
-  const {
-    key,
-    role,
-    widthMm,
-    heightMm,
-    thicknessMm,
-    xMm,
-    yMm,
-    zMm,
-    plane,
-    finish,
-    grainAxis,
-    qty,
-  } = source;
-  const { name = null, decorName = null, groupKey = null, grooveEdge = null } = source;
   return {
-    key,
-    role,
-    name,
-    widthMm,
-    heightMm,
-    thicknessMm,
-    xMm,
-    yMm,
-    zMm,
-    plane,
-    finish,
-    decorName,
-    grainAxis,
-    qty,
-    groupKey,
-    grooveEdge,
+    key: source.key,
+    role: source.role,
+    name: source.name ?? null,
+    widthMm: source.widthMm,
+    heightMm: source.heightMm,
+    thicknessMm: source.thicknessMm,
+    xMm: source.xMm,
+    yMm: source.yMm,
+    zMm: source.zMm,
+    plane: source.plane,
+    finish: source.finish,
+    decorName: source.decorName ?? null,
+    grainAxis: source.grainAxis,
+    qty: source.qty,
+    groupKey: source.groupKey ?? null,
+    grooveEdge: source.grooveEdge ?? null,
   };
 }
 

@@ -1,6 +1,4 @@
 import { expect, test } from '@playwright/test';
-import { seedProject } from '../support/seedRecords';
-import { connectPreviewDatabase } from './support/connectPreviewDatabase';
 import {
   addModule,
   findModuleLabel,
@@ -8,6 +6,7 @@ import {
   selectModule,
   setRoomSize,
 } from './support/designActions';
+import { openEmptyDesign } from './support/openEmptyDesign';
 import { dragTouches, findControl, findText, tapButton, tapTab } from './support/previewActions';
 
 /** Returns the side handles of the selected module and the point between them. */
@@ -18,11 +17,7 @@ async function locateSelection(page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await seedProject(await connectPreviewDatabase(page));
-  await tapTab(page, 'Projects');
-  await tapButton(page, /Kitchen/);
-  await tapButton(page, 'Design');
+  await openEmptyDesign(page);
   await setRoomSize(page, { widthMm: 2400, depthMm: 2400, heightMm: 2600 });
   await addModule(page, 'Base cabinet');
   await addModule(page, 'Wall cabinet');

@@ -1,15 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { seedProject } from '../support/seedRecords';
-import { connectPreviewDatabase } from './support/connectPreviewDatabase';
 import { addModule, setRoomSize } from './support/designActions';
-import { findControl, tapButton, tapTab } from './support/previewActions';
+import { openEmptyDesign } from './support/openEmptyDesign';
+import { findControl } from './support/previewActions';
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await seedProject(await connectPreviewDatabase(page));
-  await tapTab(page, 'Projects');
-  await tapButton(page, /Kitchen/);
-  await tapButton(page, 'Design');
+  await openEmptyDesign(page);
   await setRoomSize(page, { widthMm: 500, heightMm: 2600 });
   // The cabinet is narrowed to fit the room, which a toast reports.
   await addModule(page, 'Base cabinet');
