@@ -95,6 +95,24 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['services/database/migrations/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            {
+              target: 'services/database/migrations',
+              from: [...LAYERS.flat(), 'locales', ...TOOLING],
+              message: 'A migration keeps its own frozen copy of every constant and rule.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   // The rule knows DOM properties, not those of three's elements.
   { files: ['features/scene/**'], rules: { 'react/no-unknown-property': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

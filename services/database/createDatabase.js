@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createEmitter } from '../../utils/createEmitter';
-import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
+import { migrateDatabase } from './migrateDatabase';
+import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './runInTransaction';
 
 /**
@@ -21,7 +22,6 @@ export function createDatabase(createConnection, migrations = MIGRATIONS) {
     openConnection() {
       return mutex.runExclusive(async () => {
         connection ??= await createConnection();
-        await connection.execAsync('PRAGMA foreign_keys = ON');
         await migrateDatabase(connection, migrations);
         await connection.execAsync('PRAGMA journal_mode = WAL');
       });

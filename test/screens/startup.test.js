@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { FILE_TYPES } from '../../constants/storage';
 import { createDatabase } from '../../services/database/createDatabase';
-import { MIGRATIONS } from '../../services/database/migrateDatabase';
+import { MIGRATIONS } from '../../services/database/migrations';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
@@ -27,9 +27,10 @@ beforeEach(async () => {
 });
 
 async function renderFailedStartup(
-  addedMigrations = [],
+  migrationScripts = [],
   connection = openSqliteConnection(databasePath),
 ) {
+  const addedMigrations = migrationScripts.map((sql) => () => connection.execAsync(sql));
   const database = createDatabase(async () => connection, [...MIGRATIONS, ...addedMigrations]);
   render(<App services={{ ...services, database }} />);
   await screen.findByText('Esquadro could not start');

@@ -1,38 +1,18 @@
 // A failure here means that data which a released version stored no longer opens. Add a migration.
-import { readFileSync } from 'node:fs';
-import { describeSchema } from '../../../repositories/backups';
-import { getDesign } from '../../../repositories/designs';
-import { listFilePaths } from '../../../repositories/filePaths';
-import { getNote, listNotes } from '../../../repositories/notes';
-import { listProjects } from '../../../repositories/projects';
-import { getQuote, listProjectQuotes } from '../../../repositories/quotes';
-import { getSettings } from '../../../repositories/settings';
-import { createDatabase } from '../../../services/database/createDatabase';
-import { MIGRATIONS } from '../../../services/database/migrateDatabase';
-import { readStoredState, restoreBackupFile } from '../../support/backupActions';
-import { createStorageServices } from '../../support/createStorageServices';
-import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
-import { createTestDatabase } from '../../support/createTestDatabase';
-import { openSqliteConnection } from '../../support/openSqliteConnection';
-
-const BACKUP_PATH = 'test/fixtures/version-1.esquadro';
-
-async function openDatabaseFixture() {
-  const connection = openSqliteConnection();
-  await connection.execAsync(readFileSync('test/fixtures/version-1.sql', 'utf8'));
-  const database = createDatabase(async () => connection);
-  await database.openConnection();
-  return { database };
-}
-
-async function restoreBackupFixture(serviceOverrides) {
-  const services = {
-    ...(await createStorageServices(createTemporaryDirectory())),
-    ...serviceOverrides,
-  };
-  await restoreBackupFile(services, BACKUP_PATH);
-  return services;
-}
+import { describeSchema } from '../../repositories/backups';
+import { getDesign } from '../../repositories/designs';
+import { listFilePaths } from '../../repositories/filePaths';
+import { getNote, listNotes } from '../../repositories/notes';
+import { listProjects } from '../../repositories/projects';
+import { getQuote, listProjectQuotes } from '../../repositories/quotes';
+import { countAllRows } from '../../repositories/recordTables';
+import { getSettings } from '../../repositories/settings';
+import { createDatabase } from '../../services/database/createDatabase';
+import { MIGRATIONS } from '../../services/database/migrations';
+import { readStoredState } from '../support/backupActions';
+import { createTestDatabase } from '../support/createTestDatabase';
+import { openSqliteConnection } from '../support/openSqliteConnection';
+import { openDatabaseFixture, restoreBackupFixture } from '../support/releasedFixtures';
 
 describe.each([
   ['database', openDatabaseFixture],
@@ -42,7 +22,7 @@ describe.each([
   let project;
 
   beforeEach(async () => {
-    ({ database } = await openFixture());
+    ({ database } = await openFixture('version-1'));
     [project] = await database.runQuery(listProjects);
   });
 
@@ -77,6 +57,10 @@ describe.each([
     expect(modules.filter((module) => !module.damagedColumns)).toHaveLength(8);
   });
 
+  test('has all its parts', async () => {
+    expect(await database.runQuery(countAllRows, ['parts'])).toBe(157);
+  });
+
   test('has a readable frozen quote', async () => {
     const [, { id }] = await database.runQuery(listProjectQuotes, project.id);
 
@@ -90,18 +74,22 @@ describe.each([
 });
 
 test('the version 1 backup holds every file that its records name', async () => {
-  const { database, files } = await restoreBackupFixture();
+  const { database, files } = await restoreBackupFixture('version-1');
 
   expect((await database.runQuery(listFilePaths)).filter(files.hasFile)).toHaveLength(4);
 });
 
 test('a later version migrates the backup before it restores it', async () => {
-  const migration =
-    'ALTER TABLE clients ADD COLUMN initial TEXT; UPDATE clients SET initial = substr(name, 1, 1)';
+  const migration = (connection) =>
+    connection.execAsync(
+      'ALTER TABLE clients ADD COLUMN initial TEXT; UPDATE clients SET initial = substr(name, 1, 1)',
+    );
   const database = createDatabase(async () => openSqliteConnection(), [...MIGRATIONS, migration]);
   await database.openConnection();
 
-  const { rowsByTable } = await readStoredState(await restoreBackupFixture({ database }));
+  const { rowsByTable } = await readStoredState(
+    await restoreBackupFixture('version-1', { database }),
+  );
 
   expect(rowsByTable.clients).toMatchObject([{ name: 'Casa Ipê', initial: 'C' }]);
 });

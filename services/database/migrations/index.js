@@ -1,0 +1,7 @@
+import initialSchemaSql from './001-initial-schema';
+
+/**
+ * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
+ * migration is never edited. docs/storage.md has the rules for a new one.
+ */
+export const MIGRATIONS = [(connection) => connection.execAsync(initialSchemaSql)];

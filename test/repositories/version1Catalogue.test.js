@@ -1,0 +1,163 @@
+// A failure here means that an update changes what a joiner stored. Fix the migration, never the
+// fixture.
+import escape from 'lodash/escape';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import sumBy from 'lodash/sumBy';
+import { buildCutPlan } from '../../dev/buildCutPlan';
+import { priceDraft } from '../../dev/sample/priceDraft';
+import { countHardware } from '../../lib/cutList/countHardware';
+import { rebuildModule } from '../../lib/furniture/buildModuleParts';
+import { getKindName } from '../../lib/furniture/labels';
+import { buildQuoteHtml } from '../../lib/pricing/buildQuoteHtml';
+import { createI18n } from '../../locales';
+import { getDesign } from '../../repositories/designs';
+import { getProject } from '../../repositories/projects';
+import { getQuote } from '../../repositories/quotes';
+import { getSettings } from '../../repositories/settings';
+import { readStoredState } from '../support/backupActions';
+import {
+  CATALOGUE_PROJECTS,
+  describeBoard,
+  describeHardwareItem,
+  describePart,
+  openDatabaseFixture,
+  restoreBackupFixture,
+} from '../support/releasedFixtures';
+
+const { t } = createI18n('en');
+
+// The texts of the project "Damaged" that fail validation.
+const UNREADABLE_TEXTS = [
+  '{"variant": "stan',
+  '["wrong type"]',
+  '{"type": "sli',
+  '[{"type": "han',
+  '{"page": {"wid',
+  '{"currency": "BR',
+  '{"validityDays": "ten"}',
+];
+
+/** Returns { [description]: total } for entries of [description, qty]. */
+function sumQuantities(entries) {
+  return mapValues(groupBy(entries, 0), (group) => sumBy(group, 1));
+}
+
+function describeHardware(hardwareItems) {
+  const groups = Object.values(groupBy(hardwareItems, ({ type, lengthMm }) => [type, lengthMm]));
+  return groups.map((items) => describeHardwareItem({ ...items[0], qty: sumBy(items, 'qty') }));
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['backup', restoreBackupFixture],
+])('the version 1 %s', (_, openFixture) => {
+  let services;
+
+  beforeAll(async () => {
+    services = await openFixture('version-1-catalogue');
+  });
+
+  test('keeps unreadable JSON verbatim', async () => {
+    const { rowsByTable } = await readStoredState(services);
+    const storedValues = Object.values(rowsByTable).flat().flatMap(Object.values);
+
+    expect(UNREADABLE_TEXTS.filter((text) => !storedValues.includes(text))).toEqual([]);
+  });
+
+  describe.each(CATALOGUE_PROJECTS)('project $name', (expected) => {
+    let modules;
+    let cutPlan;
+
+    beforeAll(async () => {
+      ({ modules } = await services.database.runQuery(getDesign, expected.id));
+      cutPlan = await buildCutPlan(modules, await services.database.runQuery(getSettings));
+    });
+
+    test('keeps its name and status', async () => {
+      expect(await services.database.runQuery(getProject, expected.id)).toMatchObject({
+        name: expected.name,
+        status: expected.status,
+      });
+    });
+
+    test('keeps its room size', async () => {
+      expect(await services.database.runQuery(getDesign, expected.id)).toMatchObject({
+        room: expected.room,
+      });
+    });
+
+    test('keeps every module, part and part edit', () => {
+      const descriptions = modules.map((module) => ({
+        ...module,
+        name: getKindName(t, module),
+        isDamaged: Boolean(module.damagedColumns),
+        partEditCount: Object.keys(module.partOverrides).length,
+        parts: module.parts.map(describePart).sort(),
+      }));
+
+      expect(descriptions).toMatchObject(expected.modules);
+    });
+
+    test('rebuilds each readable module to the same parts', () => {
+      const isReadable = (module, index) => !expected.modules[index].isDamaged;
+      const rebuiltModules = modules.filter(isReadable).map((module) => rebuildModule(module));
+
+      expect(rebuiltModules.map(({ parts }) => parts.map(describePart).sort())).toEqual(
+        expected.modules.filter(isReadable).map(({ parts }) => parts),
+      );
+    });
+
+    test('has the same rows in its cut list', () => {
+      const rows = cutPlan.materials.flatMap((material) => material.rows);
+
+      expect(sumQuantities(rows.map(({ part, qty }) => [describeBoard(part), qty]))).toEqual(
+        sumQuantities(
+          expected.cutList.materials.flatMap(({ qtyByRow }) => Object.entries(qtyByRow)),
+        ),
+      );
+    });
+
+    test('needs the same sheets', () => {
+      expect(cutPlan.sheetCount).toBe(sumBy(expected.cutList.materials, 'sheetCount'));
+    });
+
+    test('needs the same banding', () => {
+      expect(cutPlan.bandingMm).toBe(sumBy(expected.cutList.materials, 'bandingMm'));
+    });
+
+    test('needs the same hardware', () => {
+      expect(describeHardware(countHardware(modules))).toEqual(expected.cutList.hardware);
+    });
+  });
+
+  const quotes = CATALOGUE_PROJECTS.flatMap((project) => project.quotes);
+
+  test.each(quotes.filter((quote) => !quote.isFrozen))(
+    'draft $number has the same amounts',
+    async (expected) => {
+      const { amounts } = (await priceDraft(services, expected.id)).content;
+
+      expect(amounts).toMatchObject(expected.amounts);
+    },
+  );
+
+  test.each(quotes.filter((quote) => quote.isFrozen))(
+    'frozen quote $number keeps its status and amounts',
+    async ({ id, number, status, amounts }) => {
+      const quote = await services.database.runQuery(getQuote, id);
+
+      expect(quote).toMatchObject({ number, status, ...amounts });
+    },
+  );
+
+  test.each(quotes.filter((quote) => quote.printedTexts))(
+    'frozen quote $number prints the same texts',
+    async ({ id, printedTexts }) => {
+      const { snapshot } = await services.database.runQuery(getQuote, id);
+      const source = buildQuoteHtml(snapshot.clientDocument, null);
+
+      expect(printedTexts.filter((text) => !source.includes(escape(text)))).toEqual([]);
+    },
+  );
+});
