@@ -13,7 +13,7 @@ export default function useQuery(query, ...parameters) {
   const parametersJson = JSON.stringify(parameters);
 
   const reloadData = useCallback(() => {
-    database.runQuery(query, ...JSON.parse(parametersJson)).then(
+    return database.runQuery(query, ...JSON.parse(parametersJson)).then(
       (data) => setResult({ data }),
       (error) => setResult({ error }),
     );

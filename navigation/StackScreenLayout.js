@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { CommitFieldsProvider } from '../contexts/CommitFieldsContext';
 import { ScreenCoverProvider, useIsCovered } from '../contexts/ScreenCoverContext';
 
 // The iOS back swipe would close a screen together with its open sheet and the text typed there.
@@ -19,7 +20,7 @@ export default function StackScreenLayout({ navigation, options, children }) {
   return (
     <ScreenCoverProvider>
       <BackSwipeGuard navigation={navigation} options={options} />
-      {children}
+      <CommitFieldsProvider>{children}</CommitFieldsProvider>
     </ScreenCoverProvider>
   );
 }

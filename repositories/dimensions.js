@@ -1,9 +1,11 @@
 import differenceBy from 'lodash/differenceBy';
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
+import { dimensionSchema } from '../lib/records/note';
 import { deleteRow, insertRows, updateRow } from './sql';
 
-const COLUMNS = ['id', 'number', 'label', 'valueMm', 'source', 'capturedAt'];
+// The line is stored in the note's sketchJson.
+const COLUMNS = Object.keys(dimensionSchema.omit({ line: true }).shape);
 
 export function listNoteDimensions(connection, noteId) {
   return connection.getAllAsync(

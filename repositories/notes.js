@@ -1,7 +1,7 @@
 import { isFilled } from '../lib/measuring/notes';
 import { BLANK_PAGE } from '../lib/measuring/page';
-import { sketchSchema } from '../lib/measuring/sketchSchema';
 import { parseStroke } from '../lib/measuring/strokes';
+import { sketchSchema } from '../lib/records/note';
 import { insertDimensions, listNoteDimensions, saveDimensions } from './dimensions';
 import { advanceProjectStatus, updateProject } from './projects';
 import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';

@@ -1,4 +1,4 @@
-import { quoteSnapshotSchema, termsSchema } from '../lib/pricing/schemas';
+import { quoteSnapshotSchema, termsSchema } from '../lib/records/quote';
 import { getClient } from './clients';
 import { getProject } from './projects';
 import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';
@@ -35,10 +35,7 @@ export function deleteQuote(connection, quoteId) {
   return deleteRow(connection, 'quotes', quoteId);
 }
 
-/**
- * Returns the quote, or null. Invalid terms read as blank ones and set hasDamagedTerms. snapshot is
- * null for a draft, and for a frozen quote whose snapshotJson is invalid.
- */
+/** Returns the quote, or null. */
 export async function getQuote(connection, quoteId) {
   const row = await connection.getFirstAsync('SELECT * FROM quotes WHERE id = ?', [quoteId]);
   if (!row) return null;

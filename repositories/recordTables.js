@@ -7,10 +7,12 @@ export const RECORD_TABLES = [
   'sheetPrices',
   'clients',
   'projects',
+  'rooms',
   'measurementNotes',
   'dimensions',
   'modules',
   'parts',
+  'sheetLayouts',
   'quotes',
   'appointments',
 ];
@@ -19,19 +21,19 @@ export const RECORD_TABLES = [
 const BATCH_ROW_COUNT = 100;
 
 // Names read from a backup's schema are untrusted.
-function quoteName(name) {
+function escapeIdentifier(name) {
   return `"${name.replaceAll('"', '""')}"`;
 }
 
 // rowid is included because lists use it to order records of the same timestamp.
-async function listQuotedColumns(connection, table) {
+async function listEscapedColumns(connection, table) {
   const columns = await connection.getAllAsync('SELECT name FROM pragma_table_info(?)', [table]);
-  return ['rowid', ...columns.map(({ name }) => quoteName(name))];
+  return ['rowid', ...columns.map(({ name }) => escapeIdentifier(name))];
 }
 
 async function countRows(connection, table) {
   const { rowCount } = await connection.getFirstAsync(
-    `SELECT count(*) AS rowCount FROM ${quoteName(table)}`,
+    `SELECT count(*) AS rowCount FROM ${escapeIdentifier(table)}`,
   );
   return rowCount;
 }
@@ -42,12 +44,12 @@ export async function countAllRows(connection, tables = RECORD_TABLES) {
 
 /** Awaits visitBatch({ rowsJson, rowCount }) in rowid order. rowsJson is an array of value arrays. */
 export async function visitRowBatches(connection, table, visitBatch) {
-  const columns = await listQuotedColumns(connection, table);
+  const columns = await listEscapedColumns(connection, table);
   const readBatch = (previousRowId) =>
     connection.getFirstAsync(
       `SELECT json_group_array(json_array(${columns.join(', ')})) AS rowsJson,
          count(*) AS rowCount, max(rowid) AS lastRowId
-       FROM (SELECT rowid AS rowid, * FROM ${quoteName(table)} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
+       FROM (SELECT rowid AS rowid, * FROM ${escapeIdentifier(table)} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
       [previousRowId, BATCH_ROW_COUNT],
     );
 
@@ -71,7 +73,7 @@ async function deleteAllRows(connection, table, onBatch) {
 }
 
 async function copyAllRows({ source, target }, table, onBatch) {
-  const columns = await listQuotedColumns(source, table);
+  const columns = await listEscapedColumns(source, table);
   const values = columns.map((_, index) => `value ->> ${index}`);
   await visitRowBatches(source, table, async ({ rowsJson, rowCount }) => {
     // Without MATERIALIZED, SQLite would print and parse each row again for each of its columns.

@@ -5,31 +5,22 @@ import IconButton from '../components/common/IconButton';
 import MenuSheet from '../components/common/MenuSheet';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
-import { useSettings } from '../contexts/SettingsContext';
+import { loadCutPlan } from '../features/cutPlan/services/loadCutPlan';
 import CutListTabs from '../features/cutting/components/CutListTabs';
 import ExportStatus from '../features/cutting/components/ExportStatus';
 import useCutListExports from '../features/cutting/hooks/useCutListExports';
-import useCutPlan from '../hooks/useCutPlan';
+import useLoader from '../hooks/useLoader';
 import { listCutWarnings } from '../lib/cutList/listCutWarnings';
 
 export default function CutListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId } = route.params;
-  const settings = useSettings();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const result = useCutPlan(projectId);
-  const { data, cutList } = result;
-  const warnings = useMemo(
-    () => (data ? listCutWarnings(t, data, settings) : []),
-    [t, data, settings],
-  );
-  const { menuItems, isExporting } = useCutListExports({
-    projectId,
-    cutList,
-    cutPlan: data?.cutPlan,
-    warnings,
-    assertIsCurrent: result.assertIsCurrent,
-  });
+  const result = useLoader(loadCutPlan, projectId);
+  const { data } = result;
+  const cutList = data?.cutList;
+  const warnings = useMemo(() => (data?.cutPlan ? listCutWarnings(t, data) : []), [t, data]);
+  const { menuItems, isExporting } = useCutListExports(projectId);
   const hasParts = cutList && cutList.materials.length + cutList.metalRows.length > 0;
 
   function renderContent() {

@@ -1,94 +1,153 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import Banner from '../components/common/Banner';
+import BottomSheet from '../components/common/BottomSheet';
 import DiscardSheet from '../components/common/DiscardSheet';
 import QueryResult from '../components/common/QueryResult';
+import ScrollBody from '../components/common/ScrollBody';
+import { SaveFailure, UndoButtons, UnsavedChangesGuard } from '../components/DocumentControls';
 import ProjectFrame from '../components/ProjectFrame';
+import {
+  DocumentContext,
+  useDocumentState,
+  useDocumentStore,
+  useOpenDocument,
+} from '../contexts/DocumentContext';
 import EditorLayout from '../features/design/components/EditorLayout';
 import PaletteSheet from '../features/design/components/PaletteSheet';
 import RoomSheet from '../features/design/components/RoomSheet';
-import SaveFailure from '../features/design/components/SaveFailure';
-import UndoButtons from '../features/design/components/UndoButtons';
 import WarningsSheet from '../features/design/components/WarningsSheet';
-import useDesignEditor from '../features/design/hooks/useDesignEditor';
-import useDesignStore from '../features/design/hooks/useDesignStore';
+import useDesignEdits from '../features/design/hooks/useDesignEdits';
+import {
+  createDesignStore,
+  readDesignDocument,
+  selectModule,
+  selectPartKey,
+  selectShownDesign,
+} from '../features/design/services/createDesignStore';
 import EditPartSheet from '../features/furniture/components/EditPartSheet';
 import ModuleOptionsSheet from '../features/furniture/components/ModuleOptionsSheet';
 import PartListSheet from '../features/furniture/components/PartListSheet';
 import SceneView from '../features/scene/components/SceneView';
+import { listDamageWarnings } from '../lib/furniture/damage';
+import { getModuleName } from '../lib/furniture/labels';
 import { changePart } from '../lib/placement/partDrags';
 import { replaceModules } from '../lib/placement/replaceModule';
 
-function FurnitureSheet({ editor }) {
-  const { design, selected, sheetName, closeSheet } = editor;
-  const { module } = selected;
-  const { partKey } = editor.selection;
-  const sheetProps = { module, onSave: (modules) => editor.editDesign(replaceModules, modules) };
+const DESIGN_DOCUMENT = { readDocument: readDesignDocument, createStore: createDesignStore };
+
+/** The Options, Parts or Edit part sheet of the selected module, if one is open. */
+function FurnitureSheet() {
+  const { t } = useTranslation();
+  const modules = useDocumentState((state) => state.content.modules);
+  const module = useDocumentState(selectModule);
+  const partKey = useDocumentState(selectPartKey);
+  const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
+  const { closeBottomSheet, setSelection, setHasUnsavedPartEdit } = useDocumentStore().getState();
+  const { editDesign } = useDesignEdits();
+  if (!module || !(partKey || ['options', 'parts'].includes(bottomSheetName))) return null;
 
   function selectPart(key) {
-    closeSheet();
-    editor.setSelection({ moduleId: module.id, partKey: key });
+    closeBottomSheet();
+    setSelection({ moduleId: module.id, partKey: key });
   }
 
-  if (sheetName === 'options') {
-    return <ModuleOptionsSheet {...sheetProps} modules={design.modules} onClose={closeSheet} />;
+  const sharedProps = {
+    module,
+    onSave: (changedModules) => editDesign(replaceModules, changedModules),
+    onClose: () => selectPart(null),
+  };
+  const [damageWarning] = listDamageWarnings(module);
+  if (damageWarning) {
+    return (
+      <BottomSheet title={getModuleName(t, module)} onClose={sharedProps.onClose}>
+        <ScrollBody>
+          <Banner tone="error" message={t(damageWarning.messageKey)} />
+        </ScrollBody>
+      </BottomSheet>
+    );
   }
-  if (sheetName === 'parts') {
-    return <PartListSheet {...sheetProps} onSelectPart={selectPart} onClose={closeSheet} />;
+  if (bottomSheetName === 'options')
+    return <ModuleOptionsSheet {...sharedProps} modules={modules} />;
+  if (bottomSheetName === 'parts')
+    return <PartListSheet {...sharedProps} onSelectPart={selectPart} />;
+  return <EditPartSheet {...sharedProps} partKey={partKey} onDirtyChange={setHasUnsavedPartEdit} />;
+}
+
+/** Asks before another selection, or leaving the screen, closes Edit part on unsaved changes. */
+function PartEditGuard() {
+  const navigation = useNavigation();
+  const hasUnsavedPartEdit = useDocumentState((state) => state.hasUnsavedPartEdit);
+  const blockedAction = useDocumentState((state) => state.blockedAction);
+  const { setBlockedAction } = useDocumentStore().getState();
+  usePreventRemove(hasUnsavedPartEdit, ({ data }) =>
+    setBlockedAction(() => navigation.dispatch(data.action)),
+  );
+
+  function discardEdit() {
+    setBlockedAction(null);
+    blockedAction();
   }
+
   return (
-    partKey && (
-      <EditPartSheet
-        {...sheetProps}
-        partKey={partKey}
-        onDirtyChange={editor.partEditGuard.setIsDirty}
-        onClose={() => selectPart(null)}
-      />
-    )
+    blockedAction && <DiscardSheet onDiscard={discardEdit} onClose={() => setBlockedAction(null)} />
   );
 }
 
-function Editor({ projectId, store }) {
-  const editor = useDesignEditor(store);
-  const { design, selection, partEditGuard, sheetName } = editor;
-  const sceneView = (
-    <SceneView
-      design={design}
-      selection={selection}
-      onSelect={partEditGuard.requestSelection}
-      onResizePart={(size) => editor.tryEdit(changePart, selection, size)}
-    />
-  );
-
+function EditorSheets({ projectId }) {
+  const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
   return (
     <>
-      <SaveFailure store={store} />
-      <EditorLayout editor={editor} sceneView={sceneView} />
-      {sheetName === 'palette' && <PaletteSheet editor={editor} />}
-      {sheetName === 'room' && <RoomSheet projectId={projectId} editor={editor} />}
-      {sheetName === 'warnings' && <WarningsSheet editor={editor} />}
-      {selection && <FurnitureSheet editor={editor} />}
-      {partEditGuard.isConfirming && (
-        <DiscardSheet
-          onDiscard={partEditGuard.confirmDiscard}
-          onClose={partEditGuard.cancelDiscard}
-        />
-      )}
+      {bottomSheetName === 'palette' && <PaletteSheet />}
+      {bottomSheetName === 'room' && <RoomSheet projectId={projectId} />}
+      {bottomSheetName === 'warnings' && <WarningsSheet />}
+      <FurnitureSheet />
+      <PartEditGuard />
     </>
   );
 }
 
+function DesignScene() {
+  const design = useDocumentState(selectShownDesign);
+  const moduleId = useDocumentState((state) => selectModule(state)?.id);
+  const partKey = useDocumentState(selectPartKey);
+  const selection = useMemo(() => (moduleId ? { moduleId, partKey } : null), [moduleId, partKey]);
+  const { requestSelection } = useDocumentStore().getState();
+  const { tryEdit } = useDesignEdits();
+  return (
+    <SceneView
+      design={design}
+      selection={selection}
+      onSelect={requestSelection}
+      onResizePart={(size) => tryEdit(changePart, selection, size)}
+    />
+  );
+}
+
+/** route.params is { projectId, roomId? }. Without roomId it opens the first room. */
 export default function DesignScreen({ route }) {
   const { t } = useTranslation();
   const { projectId } = route.params;
-  const result = useDesignStore(projectId);
+  const result = useOpenDocument(DESIGN_DOCUMENT, route.params);
   return (
-    <ProjectFrame
-      projectId={projectId}
-      title={t('design.title')}
-      actions={result.data && <UndoButtons store={result.data} />}
-    >
-      <QueryResult result={result}>
-        {(store) => <Editor projectId={projectId} store={store} />}
-      </QueryResult>
-    </ProjectFrame>
+    <DocumentContext value={result.data}>
+      <ProjectFrame
+        projectId={projectId}
+        title={t('design.title')}
+        actions={result.data && <UndoButtons />}
+      >
+        <QueryResult result={result}>
+          {() => (
+            <>
+              <SaveFailure />
+              <EditorLayout sceneView={<DesignScene />} />
+              <EditorSheets projectId={projectId} />
+              <UnsavedChangesGuard />
+            </>
+          )}
+        </QueryResult>
+      </ProjectFrame>
+    </DocumentContext>
   );
 }

@@ -9,9 +9,9 @@ import { useSettings } from '../contexts/SettingsContext';
 import useOptionalPrice from '../hooks/useOptionalPrice';
 import useSchemaForm from '../hooks/useSchemaForm';
 import { getHardwareName } from '../lib/furniture/labels';
-import { HARDWARE_TYPES } from '../lib/furniture/schemas';
 import { isPricedPerMetre } from '../lib/pricing/hardwarePrices';
 import { getPriceFieldLabel } from '../lib/pricing/labels';
+import { HARDWARE_TYPES } from '../lib/records/part';
 import { updateSettings } from '../repositories/settings';
 
 function getFieldLabel(t, type) {

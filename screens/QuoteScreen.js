@@ -10,7 +10,7 @@ function StoredQuote({ projectId, quoteId }) {
   const result = useQuery(getQuoteDetails, quoteId);
   const { quote, project } = result.data ?? {};
 
-  if (quote) return <QuoteDetail quote={quote} project={project} />;
+  if (quote) return <QuoteDetail quote={quote} project={project} onReload={result.reloadData} />;
   return (
     <ProjectFrame projectId={projectId} title={t('quotes.tile')}>
       <QueryResult result={result} />

@@ -8,7 +8,7 @@ import DefaultReminderSheet from '../features/settings/components/DefaultReminde
 import SettingsRow from '../features/settings/components/SettingsRow';
 import SubscriptionRow from '../features/subscription/components/SubscriptionRow';
 import { formatLeadTime } from '../lib/agenda/leadTimes';
-import { HARDWARE_TYPES } from '../lib/furniture/schemas';
+import { HARDWARE_TYPES } from '../lib/records/part';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

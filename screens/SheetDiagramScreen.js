@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
+import { loadCutPlan } from '../features/cutPlan/services/loadCutPlan';
 import DiagramGate from '../features/cutting/components/DiagramGate';
 import SheetViewer from '../features/cutting/components/SheetViewer';
-import useCutPlan from '../hooks/useCutPlan';
+import useLoader from '../hooks/useLoader';
 import { listSheets } from '../lib/cutList/sheetDiagram';
 import { getMaterialName } from '../lib/furniture/labels';
 
 export default function SheetDiagramScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId, sheetIndex } = route.params;
-  const result = useCutPlan(projectId);
+  const result = useLoader(loadCutPlan, projectId);
   const cutPlan = result.data?.cutPlan;
   const sheets = useMemo(() => cutPlan && listSheets(cutPlan), [cutPlan]);
   const sheet = sheets?.[sheetIndex];
@@ -21,7 +22,7 @@ export default function SheetDiagramScreen({ navigation, route }) {
     // A finished plan without this sheet means that a design edit has removed it.
     return (
       <Screen title={t('cutting.title')}>
-        <QueryResult result={sheets ? { data: null } : result} />
+        <QueryResult result={sheets ? { data: null } : { ...result, data: undefined }} />
       </Screen>
     );
   }

@@ -1,80 +1,99 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { useRegisteredField } from '../../contexts/CommitFieldsContext';
 import { useToast } from '../../contexts/ToastContext';
 import useReportedValue from '../../hooks/useReportedValue';
 import { getErrorMessage, UserError } from '../../utils/UserError';
 import TextField from './TextField';
 
+/** Returns { value } or { error }, the message for the user. */
+function parseText(schema, text) {
+  const { data, error } = schema.safeParse(text);
+  return error ? { error: error.issues[0].message } : { value: data };
+}
+
 /**
  * A field with no Save button. It shows storedText, and calls onCommit with the value that schema
- * parses when editing ends or the field unmounts. If parsing fails or onCommit throws, the typed
- * text stays, with the message. Set its key to the id of the record that it edits.
+ * parses when editing ends, the field unmounts, the app leaves the foreground or useCommitFields
+ * asks. If parsing fails or onCommit throws, the typed text stays, with the message. Set its key to
+ * the id of the record that it edits.
  *
- * A tap on a button does not end editing, so a button that needs the value first awaits
- * commitRef.current.commitDraft(), which resolves to false if the text was refused. With
- * onErrorChange, the parent shows the message instead of the field.
+ * With onErrorChange, the parent shows the message instead of the field. onTypedTextChange follows
+ * each keystroke, and receives undefined once storedText shows again.
  */
 export default function CommitField({
   storedText,
   schema,
-  commitRef,
   onCommit,
   onErrorChange,
+  onTypedTextChange,
   ...props
 }) {
   const { t } = useTranslation();
   const { showError } = useToast();
-  const [draft, setDraft] = useState(null);
+  // { text, isCommitted?, error? }, or null while the field shows storedText.
+  const [edit, setEdit] = useState(null);
+  const [previousStoredText, setPreviousStoredText] = useState(storedText);
 
   // A value from elsewhere, such as a laser reading or an undo, replaces the typed text.
-  if (draft && draft.storedText !== storedText) setDraft(null);
-
-  async function commitDraft() {
-    if (!draft) return true;
-    const submittedDraft = { storedText, text: draft.text };
-    const { data, error } = schema.safeParse(draft.text);
-    if (error) {
-      setDraft({ ...submittedDraft, error: error.issues[0].message });
-      return false;
-    }
-    setDraft(submittedDraft);
-    try {
-      await onCommit(data);
-      setDraft((current) => (current === submittedDraft ? null : current));
-      return true;
-    } catch (commitError) {
-      setDraft({ ...submittedDraft, error: getErrorMessage(t, commitError) });
-      return false;
-    }
+  if (storedText !== previousStoredText) {
+    setPreviousStoredText(storedText);
+    if (edit && !isEqual(parseText(schema, edit.text), parseText(schema, storedText)))
+      setEdit(null);
   }
 
-  useReportedValue(draft?.error, onErrorChange);
-  useImperativeHandle(commitRef, () => ({ commitDraft }));
+  async function commitText({ isEditingEnded = true } = {}) {
+    if (!edit) return true;
+    const { text } = edit;
+    const { value, error } = parseText(schema, text);
+    const nextEdit = { text, error, isCommitted: !error };
+    setEdit(nextEdit);
+    if (error) return false;
+    try {
+      await onCommit(value);
+    } catch (commitError) {
+      setEdit({ text, error: getErrorMessage(t, commitError) });
+      return false;
+    }
+    if (isEditingEnded) setEdit((current) => (current === nextEdit ? null : current));
+    return true;
+  }
 
-  // Android's back button hides the keyboard, but leaves the TextInput focused.
-  const commitOnKeyboardHide = useEffectEvent(() => {
-    if (draft?.isUnsubmitted) commitDraft();
+  useRegisteredField({ label: props.label, commitText });
+  useReportedValue(edit?.error, onErrorChange);
+  useReportedValue(edit?.text, onTypedTextChange);
+
+  const commitNewText = useEffectEvent((options) => {
+    if (edit && !edit.isCommitted && !edit.error) commitText(options);
   });
   useEffect(() => {
-    const subscription = KeyboardEvents.addListener('keyboardDidHide', () =>
-      commitOnKeyboardHide(),
-    );
-    return () => subscription.remove();
+    const subscriptions = [
+      // Android's back button hides the keyboard, but leaves the TextInput focused.
+      KeyboardEvents.addListener('keyboardDidHide', () => commitNewText()),
+      // The system may end a background app without notice. The text stays, so typing can resume.
+      AppState.addEventListener('change', (appState) => {
+        if (appState !== 'active') commitNewText({ isEditingEnded: false });
+      }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
   // A focused TextInput sends no blur event when it unmounts.
   const commitOnUnmount = useEffectEvent(async () => {
-    if (!draft?.isUnsubmitted && !draft?.error) return;
-    const { data, error } = schema.safeParse(draft.text);
-    const reason = draft.error ?? error?.issues[0].message;
-    if (reason)
+    if (!edit || edit.isCommitted) return;
+    const { value, error } = parseText(schema, edit.text);
+    const reason = edit.error ?? error;
+    if (reason) {
       throw new UserError('common.errors.textNotSaved', {
         label: props.label,
-        text: draft.text,
+        text: edit.text,
         reason,
       });
-    await onCommit(data);
+    }
+    await onCommit(value);
   });
   useEffect(
     () => () => {
@@ -85,11 +104,11 @@ export default function CommitField({
 
   return (
     <TextField
-      value={draft?.text ?? storedText}
-      error={draft?.error}
+      value={edit?.text ?? storedText}
+      error={edit?.error}
       isErrorHidden={Boolean(onErrorChange)}
-      onChangeText={(text) => setDraft({ storedText, text, isUnsubmitted: true })}
-      onBlur={commitDraft}
+      onChangeText={(text) => setEdit({ text })}
+      onBlur={() => commitText()}
       {...props}
     />
   );

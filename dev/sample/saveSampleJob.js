@@ -8,15 +8,16 @@ import { changeQuoteStatus, createQuotePdf } from '../../features/quotes/service
 import { toDay } from '../../lib/agenda/days';
 import { addDimension, createNote, fillDimension } from '../../lib/measuring/notes';
 import { parseStroke } from '../../lib/measuring/strokes';
+import { createI18n } from '../../locales';
 import { saveAppointment } from '../../repositories/appointments';
 import { insertClient } from '../../repositories/clients';
-import { EMPTY_DESIGN, getDesign, saveDesign } from '../../repositories/designs';
+import { getDesign, saveDesign } from '../../repositories/designs';
 import { saveNote } from '../../repositories/notes';
 import { insertProject } from '../../repositories/projects';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
+import { createFormatters } from '../../utils/formatters';
 import { buildSampleDesign, changeLastModule } from './buildSampleDesign';
-import { priceDraft } from './priceDraft';
 
 async function saveSampleNote({ createId, database, files }, description) {
   const { projectId, title, photoUri, strokePaths = [], dimensions } = description;
@@ -38,13 +39,15 @@ async function saveSampleNote({ createId, database, files }, description) {
 async function changeStoredDesign(connection, projectId, options) {
   const storedDesign = await getDesign(connection, projectId);
   const design = changeLastModule(storedDesign, options);
-  await saveDesign(connection, projectId, { storedDesign, design });
+  await saveDesign(connection, { storedDesign, design });
 }
 
 /** Each quote after the first is a revision of the one before. */
 async function saveSampleQuotes(services, { projectId, quotes, schedule }, language) {
   const { database } = services;
-  const { defaultTerms } = await database.runQuery(getSettings);
+  const { currency, defaultTerms } = await database.runQuery(getSettings);
+  const i18n = { t: createI18n(language).t, ...createFormatters({ locale: language, currency }) };
+  const issueOptions = { i18n, confirmWarnings: () => true };
   const terms = {
     ...defaultTerms,
     startDate: toDay(addDays(new Date(), schedule.startInDays)),
@@ -60,10 +63,9 @@ async function saveSampleQuotes(services, { projectId, quotes, schedule }, langu
     await database.runTransaction(updateDraft, quoteId, { labourCents, terms });
     if (status === 'draft') return;
 
-    const draft = await priceDraft(services, quoteId, language);
-    await createQuotePdf(services, draft);
+    await createQuotePdf(services, quoteId, issueOptions);
+    await changeQuoteStatus(services, quoteId, { status, ...issueOptions });
     quote = await database.runQuery(getQuote, quoteId);
-    await changeQuoteStatus(services, { quote, content: draft.content, status });
   }
 }
 
@@ -85,8 +87,9 @@ export async function saveSampleJob(services, job, { imageUris, language }) {
     await saveSampleNote(services, { ...note, projectId, photoUri: imageUris[imageName] });
   }
   const settings = await database.runQuery(getSettings);
-  const design = buildSampleDesign(job, { createId, settings });
-  await database.runTransaction(saveDesign, projectId, { storedDesign: EMPTY_DESIGN, design });
+  const room = { ...job.room, id: createId(), projectId, name: job.projectName };
+  const design = buildSampleDesign({ ...job, room }, { createId, settings });
+  await database.runTransaction(saveDesign, { storedDesign: null, design });
   await saveSampleQuotes(services, { ...job, projectId }, language);
   for (const appointment of job.appointments) {
     await saveSampleAppointment(services, { ...appointment, clientId, projectId });

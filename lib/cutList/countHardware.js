@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { HARDWARE_TYPES } from '../furniture/schemas';
+import { HARDWARE_TYPES } from '../records/part';
 
 /** Returns [{ type, lengthMm?, qty }], summed over all parts, in the order of HARDWARE_TYPES. */
 export function countHardware(modules) {

@@ -5,17 +5,6 @@ import { countHardware } from './countHardware';
 import { orientPart } from './partOrientation';
 import { buildPartTable } from './partTable';
 
-const summariesByModules = new WeakMap();
-
-// This reads every part. Screens share one immutable modules array, so it runs once per design.
-function summarizeParts(modules) {
-  if (!summariesByModules.has(modules)) {
-    const summary = { ...buildPartTable(modules), hardwareItems: countHardware(modules) };
-    summariesByModules.set(modules, summary);
-  }
-  return summariesByModules.get(modules);
-}
-
 function buildJob(material, settings) {
   return {
     sheet: getUsableSheetSize(settings, material),
@@ -32,11 +21,11 @@ function buildJob(material, settings) {
  * of the part table gains its job for layoutSheets, in which parts[i] describes rows[i].
  */
 export function buildCutList(modules, settings) {
-  const { materials, metalRows, hardwareItems } = summarizeParts(modules);
+  const { materials, metalRows } = buildPartTable(modules);
   return {
     materials: materials.map((material) => ({ ...material, job: buildJob(material, settings) })),
     metalRows,
-    hardwareItems,
+    hardwareItems: countHardware(modules),
     bandingMm: sumBy(materials, 'bandingMm'),
     boardPartCount: sumBy(materials, ({ rows }) => sumBy(rows, 'qty')),
     trimMm: settings.trimMm,

@@ -1,3 +1,4 @@
+import { listDamageWarnings } from '../furniture/damage';
 import { getMaterialName, getModuleName, getPartName } from '../furniture/labels';
 import { listThicknessWarnings } from '../furniture/warnings';
 import { formatFaceSize, formatModuleNames, formatPieceSize } from './labels';
@@ -15,21 +16,18 @@ function listOversizeWarnings(t, material) {
   );
 }
 
-function formatThicknessWarnings(t, module, settings) {
-  return listThicknessWarnings(module, settings).map(
+function formatModuleWarnings(t, module, settings) {
+  return [...listDamageWarnings(module), ...listThicknessWarnings(module, settings)].map(
     ({ messageKey, messageValues }) =>
       `${getModuleName(t, module)} · ${t(messageKey, messageValues)}`,
   );
 }
 
 /** Returns the messages to read before cutting, with oversize parts first. */
-export function listCutWarnings(t, { design: { modules }, cutPlan }, settings) {
+export function listCutWarnings(t, { modules, cutPlan, settings }) {
   const warnings = [
     ...cutPlan.materials.flatMap((material) => listOversizeWarnings(t, material)),
-    ...modules.flatMap((module) => formatThicknessWarnings(t, module, settings)),
-    ...modules
-      .filter((module) => module.damagedColumns)
-      .map((module) => t('cutting.warnings.damaged', { module: getModuleName(t, module) })),
+    ...modules.flatMap((module) => formatModuleWarnings(t, module, settings)),
   ];
   return [...new Set(warnings)];
 }

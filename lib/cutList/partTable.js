@@ -6,17 +6,10 @@ import uniq from 'lodash/uniq';
 import { BOARD_FINISHES } from '../../constants/materials';
 import { foldText } from '../../utils/text';
 import { getPartType } from '../furniture/partKeys';
+import { PART_ROLES } from '../records/part';
 import { countBandedEdges, listBandedEdges } from './partOrientation';
 
 const FINISH_ORDER = [...BOARD_FINISHES, 'metal'];
-
-// Carcass, interior, fronts, then outer panels.
-const ROLE_ORDER = [
-  ['side', 'divider', 'bottom', 'top', 'stretcher', 'back'],
-  ['shelf', 'shoeShelf', 'dishShelf', 'hanger', 'drawerBox', 'drawerBottom', 'rail'],
-  ['door', 'drawerFront'],
-  ['cover', 'filler', 'plinth', 'batten', 'slat', 'foot', 'custom'],
-].flat();
 
 function getBandingMm({ part: { bandEdges, widthMm, heightMm }, qty }) {
   const { widthEdgeCount, heightEdgeCount } = countBandedEdges(bandEdges);
@@ -58,7 +51,7 @@ function buildRows(entries) {
     .sort()
     .map((rowKey) => buildRow(entriesByRowKey[rowKey]));
   return sortBy(rows, [
-    ({ part }) => ROLE_ORDER.indexOf(part.role),
+    ({ part }) => PART_ROLES.indexOf(part.role),
     ({ part }) => -part.widthMm * part.heightMm,
   ]);
 }

@@ -3,7 +3,8 @@
 // labels.
 import sortBy from 'lodash/sortBy';
 import { DRAWING_COLORS } from '../../constants/drawing';
-import { getModuleBox, mergeBoxes, rotateBox, rotateVector } from '../placement/moduleBox';
+import { mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
+import { getModuleBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
   getModuleWall,

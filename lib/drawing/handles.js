@@ -1,7 +1,8 @@
 // selected is { module, part }, in which part is undefined when the whole module is selected.
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
-import { convertToRoomBox, getModuleBox, rotateVector } from '../placement/moduleBox';
+import { rotateVector } from '../geometry/boxes';
+import { convertToRoomBox, getModuleBox } from '../placement/moduleBox';
 import { expandRect, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';
 
@@ -15,7 +16,6 @@ export function getSelectedRect({ projectBox }, { module, part }) {
 }
 
 function listStretchableFaces({ module, part }) {
-  if (module.damagedColumns) return [];
   if (part) {
     const { width, height } = PLANE_AXES[part.plane];
     return [width, height].map((axis) => ({ axis, direction: getResizeDirection(part, axis) }));

@@ -4,7 +4,7 @@ import { listAppliances } from '../furniture/appliances';
 import { getHandleBox, isFrontPart, listDrawnParts } from '../furniture/drawnParts';
 import { getPartColor } from '../furniture/partColor';
 import { getPartBox } from '../furniture/partGeometry';
-import { isInPath } from '../placement/boxes';
+import { isInPath } from '../geometry/boxes';
 import { convertToRoomBox, getCarcassBox, getModuleBox } from '../placement/moduleBox';
 import { getModuleWall } from '../placement/walls';
 import { listApplianceFrontShapes, listAppliancePlanShapes } from './applianceShapes';

@@ -1,7 +1,7 @@
 // A projection maps room coordinates to a 2D view. projectBox returns a rect, projectVector a 2D
 // vector, and unprojectVector the vector in the room that a 2D one stands for.
 import mapValues from 'lodash/mapValues';
-import { rotateBox, rotateVector } from '../placement/moduleBox';
+import { rotateBox, rotateVector } from '../geometry/boxes';
 import { WALL_ROTATIONS } from '../placement/walls';
 
 export const PLAN_PROJECTION = {

@@ -21,7 +21,7 @@ function enlargeForTouch({ minX, minY, maxX, maxY }, scale) {
 }
 
 function listPartTargets({ view, showsInteriors, scale }, module) {
-  if (!view.wall || module.damagedColumns) return [];
+  if (!view.wall) return [];
   return listFrontViewParts(module, { showsInteriors }).map((part) => ({
     part,
     rect: enlargeForTouch(getSelectedRect(view.projection, { module, part }), scale),

@@ -37,7 +37,6 @@ function getWorktopApplianceBox(module) {
 
 /** Returns the [{ type, box }] to draw with module. Appliances are never cut, priced or collided. */
 export function listAppliances(module) {
-  if (module.damagedColumns) return [];
   if (module.kind === 'fridge') return [{ type: 'fridge', box: getFridgeBox(module) }];
   const { variant } = module.constructionOptions;
   if (variant === 'sink' || variant === 'cooktop') {

@@ -2,6 +2,7 @@ import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
 import { applyOverride, createPart, CUSTOM_DRAFT } from './createPart';
+import { requireUndamaged } from './damage';
 import { addSizedHardware } from './hardware';
 import { buildDrafts } from './kinds';
 import { createTooSmallError, SIZE_FIELDS } from './minimumSize';
@@ -33,10 +34,6 @@ function buildAllParts(module) {
 /** Returns the parts of module. Throws a UserError that names the minimum if it is too small. */
 export function buildModuleParts(module) {
   return buildAllParts(module).filter((part) => !isRemoved(module, part));
-}
-
-export function requireUndamaged(module) {
-  if (module.damagedColumns) throw new UserError('furniture.errors.damaged');
 }
 
 function requireValidSize(module) {

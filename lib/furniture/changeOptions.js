@@ -3,7 +3,8 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { UserError } from '../../utils/UserError';
-import { rebuildModule, requireUndamaged } from './buildModuleParts';
+import { rebuildModule } from './buildModuleParts';
+import { requireUndamaged } from './damage';
 import { APPEARANCE_OPTIONS } from './schemas';
 
 const MODULE_OPTIONS = ['leftCover', 'rightCover', 'railClearanceMm'];

@@ -112,7 +112,8 @@ export const constructionDefaultsSchema = z.object({
 
 // Every module stores every option; a kind ignores those that do not apply to it.
 export const constructionOptionsSchema = constructionDefaultsSchema.extend({
-  variant: z.enum(Object.values(VARIANTS_BY_KIND).flat()),
+  // null in a damaged module.
+  variant: z.enum(Object.values(VARIANTS_BY_KIND).flat()).nullable(),
   // The usable sheet size when the module was created. It decides where boards are split.
   sheetLengthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetWidthMm),
   sheetWidthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetHeightMm),
@@ -158,52 +159,3 @@ export const constructionOptionsSchema = constructionDefaultsSchema.extend({
   slatWidthMm: defineLength('slatWidthMm').default(30),
   slatGapMm: defineLength('slatGapMm').default(15),
 });
-
-// The override of a custom part holds all its fields, name included.
-export const partOverridesSchema = z.record(
-  z.string(),
-  z
-    .object({
-      name: z.string(),
-      widthMm: z.int().positive(),
-      heightMm: z.int().positive(),
-      thicknessMm: z.int().positive(),
-      yMm: z.int(),
-      finish: z.enum([...BOARD_FINISHES, 'metal']),
-      decorName: z.string().nullable(),
-      grainLocked: z.boolean(),
-      bandEdges: z.object({
-        top: z.boolean(),
-        right: z.boolean(),
-        bottom: z.boolean(),
-        left: z.boolean(),
-      }),
-      isRemoved: z.boolean(),
-    })
-    .partial(),
-);
-
-export const motionSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hinge'), edge: z.enum(['left', 'right', 'top', 'bottom']) }),
-  // travelMm is signed, along the module's axis.
-  z.object({ type: z.literal('slide'), axis: z.enum(['x', 'z']), travelMm: z.int() }),
-]);
-
-export const HARDWARE_TYPES = [
-  'hinge',
-  'slide',
-  'handle',
-  'foot',
-  'shelfPin',
-  'flapStay',
-  'rod',
-  'rodSupport',
-  'slidingKit',
-  'slidingTrack',
-  'straightener',
-  'dishRack',
-];
-
-export const hardwareItemsSchema = z.array(
-  z.object({ type: z.enum(HARDWARE_TYPES), lengthMm: z.int().optional(), qty: z.int().positive() }),
-);

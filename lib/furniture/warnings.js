@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { MAX_DOOR_WIDTH_MM } from './builders/buildDoors';
 import { listOvenOpenings } from './builders/buildOvenOpenings';
+import { listDamageWarnings } from './damage';
 import { findCollidingPart } from './partCollisions';
 import { isPartEdited } from './partEdits';
 import { getBoardKey, getPartType } from './partKeys';
@@ -108,6 +109,7 @@ function listCollisionWarnings(module) {
 export function listModuleWarnings(module, settings) {
   return uniqBy(
     [
+      ...listDamageWarnings(module),
       ...listCollisionWarnings(module),
       ...listThicknessWarnings(module, settings),
       ...listDoorWarnings(module),

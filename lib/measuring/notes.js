@@ -1,8 +1,4 @@
-/*
- * A note is { id, projectId, title, photoPath, page, strokes, dimensions, isSketchDamaged }.
- * A dimension is { id, number, label, valueMm, source, capturedAt, line }; line is null in a note
- * whose sketch is damaged. An edit returns a new note, or the same one if it changes nothing.
- */
+// An edit returns a new note, or the same one if it changes nothing.
 import difference from 'lodash/difference';
 import isMatch from 'lodash/isMatch';
 import { BLANK_PAGE } from './page';

@@ -3,7 +3,7 @@ import minBy from 'lodash/minBy';
 import { MAX_MODULE_COUNT } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from '../furniture/buildModuleParts';
-import { getCenter, translateBox } from './boxes';
+import { getCenter, translateBox } from '../geometry/boxes';
 import { findModule, setModules } from './designModules';
 import { addCornerFiller, removeFillers } from './fillers';
 import { findNearestFreeBox, moveIntoRoom } from './freeSpace';

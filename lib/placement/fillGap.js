@@ -1,5 +1,5 @@
 import { rebuildModule } from '../furniture/buildModuleParts';
-import { extendBox, getLength } from './boxes';
+import { extendBox, getLength } from '../geometry/boxes';
 import { removeCover } from './covers';
 import { findModule } from './designModules';
 import { getSideGapMm, getWallGapMm } from './neighbours';

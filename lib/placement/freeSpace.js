@@ -1,9 +1,9 @@
 // space is the result of getWallSpace, and every box is in its coordinates.
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
-import { getRange, isInPath, isInside, translateBox } from './boxes';
+import { getRange, isInPath, isInside, translateBox } from '../geometry/boxes';
+import { findSmallestShift, getRangeLength, subtractRanges } from '../geometry/ranges';
 import { getModuleBox } from './moduleBox';
-import { findSmallestShift, getRangeLength, subtractRanges } from './ranges';
 import { getWallSpace } from './walls';
 
 // The space beside a wall in which free width is measured: up to the worktop, as deep as a wall

@@ -1,9 +1,8 @@
 // A joint is where two towers or wardrobes touch with a cover between them: { module, neighbour,
 // direction }, with neighbour on the side of module that faces direction.
-import { getFace, setRange } from './boxes';
+import { getFace, mergeBoxes, rotateBox, setRange } from '../geometry/boxes';
 import { COVERED_KINDS, hasCover, removeCover } from './covers';
 import { findModule, setModules } from './designModules';
-import { mergeBoxes, rotateBox } from './moduleBox';
 import { getSideGapMm, listTouchingObstacles } from './neighbours';
 import { getOuterWidthMm } from './slots';
 import {
@@ -15,7 +14,7 @@ import {
 } from './walls';
 
 function isJoinable(module) {
-  return COVERED_KINDS.includes(module.kind) && !module.damagedColumns;
+  return COVERED_KINDS.includes(module.kind);
 }
 
 function listTouchingModules(design, module, direction) {

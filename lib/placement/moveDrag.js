@@ -8,7 +8,7 @@
 // pushedBoxes.
 import minBy from 'lodash/minBy';
 import pick from 'lodash/pick';
-import { getCenter, getRange, isOverlapping, translateBox } from './boxes';
+import { getCenter, getRange, isOverlapping, translateBox } from '../geometry/boxes';
 import { findModule, setModules } from './designModules';
 import { findNearestFreeBox, isBetweenWalls, listFreeRanges, moveIntoRoom } from './freeSpace';
 import { getModuleBox, translateModule } from './moduleBox';

@@ -1,8 +1,8 @@
 import { UserError } from '../../utils/UserError';
-import { getCenter, getFace, isInside, isOverlapping } from './boxes';
+import { getCenter, getFace, isInside, isOverlapping, mergeBoxes } from '../geometry/boxes';
 import { findModule, setModules } from './designModules';
 import { findNearestFreeBox, isBetweenWalls, moveIntoRoom } from './freeSpace';
-import { getModuleBox, mergeBoxes, translateModule } from './moduleBox';
+import { getModuleBox, translateModule } from './moduleBox';
 import {
   convertToWallBox,
   getModuleWall,

@@ -1,5 +1,5 @@
 // space is the result of getWallSpace, box is in its coordinates, and direction is 1 or -1 along x.
-import { getFace, getGap, isInPath } from './boxes';
+import { getFace, getGap, isInPath } from '../geometry/boxes';
 
 export function getWallGapMm({ roomBox }, box, direction) {
   return direction * (getFace(roomBox, 'x', direction) - getFace(box, 'x', direction));

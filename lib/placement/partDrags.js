@@ -5,10 +5,10 @@ import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
 import { listDrawnParts } from '../furniture/drawnParts';
 import { editPart } from '../furniture/partEdits';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
-import { extendBox, translateBox } from './boxes';
+import { extendBox, rotateVector, translateBox } from '../geometry/boxes';
 import { findModule } from './designModules';
 import { findNearestFreeBox } from './freeSpace';
-import { convertToRoomBox, getCarcassBox, rotateVector } from './moduleBox';
+import { convertToRoomBox, getCarcassBox } from './moduleBox';
 import { replaceModule } from './replaceModule';
 import { findSnapShift } from './snapping';
 

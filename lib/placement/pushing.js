@@ -1,7 +1,7 @@
 // A push is { axis, direction, distanceMm }: one face of a box advances, and the modules of the
 // same wall give way. Walls and modules that face another way are fixed, and nothing moves
 // vertically.
-import { AXES, getFace, isInPath, translateBox } from './boxes';
+import { AXES, getFace, isInPath, translateBox } from '../geometry/boxes';
 import { translateOnWall, WALL_ROTATIONS } from './walls';
 
 /**

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import { UserError } from '../../utils/UserError';
-import { getLength, getRange, setRange } from './boxes';
+import { getLength, getRange, setRange } from '../geometry/boxes';
+import { getRangeLength } from '../geometry/ranges';
 import { findModule, setModules } from './designModules';
 import { getAllowedPushMm, listPushedModules } from './pushing';
-import { getRangeLength } from './ranges';
 import { getModuleWall, getWallBox, getWallSpace, translateOnWall } from './walls';
 
 const NO_ROOM_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };

@@ -1,9 +1,8 @@
 import clamp from 'lodash/clamp';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { findMinimumMm } from '../furniture/minimumSize';
-import { extendBox, getFace, getGap, isInPath } from './boxes';
+import { extendBox, getFace, getGap, isInPath, rotateBox, rotateVector } from '../geometry/boxes';
 import { findModule } from './designModules';
-import { rotateBox, rotateVector } from './moduleBox';
 import { getAllowedPushMm, listPushedBoxes } from './pushing';
 import { resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
 import { findSnapShift, listFaces } from './snapping';

@@ -3,11 +3,11 @@
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { findMinimumMm } from '../furniture/minimumSize';
-import { extendBox, getFace, getLength, isInPath, setRange } from './boxes';
+import { extendBox, getFace, getLength, isInPath, setRange } from '../geometry/boxes';
+import { getRangeLength } from '../geometry/ranges';
 import { COVERED_KINDS, isSideFree, removeCover } from './covers';
 import { listFreeRanges } from './freeSpace';
 import { getSideGapMm } from './neighbours';
-import { getRangeLength } from './ranges';
 import { createNoRoomError } from './replaceModule';
 import { getRunDirection, getWallBox, translateOnWall } from './walls';
 

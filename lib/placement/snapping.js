@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { getRange } from './boxes';
+import { getRange } from '../geometry/boxes';
 
 /** Returns the distinct coordinates along axis of the faces of obstacles. */
 export function listFaces(obstacles, axis) {

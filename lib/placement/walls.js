@@ -1,13 +1,7 @@
 // Wall coordinates are room coordinates turned to face one wall: x runs right along it, y up and
 // z out into the room. The placement rules use them, so each is written once for all four walls.
-import {
-  convertToRoomBox,
-  getCarcassBox,
-  getModuleBox,
-  rotateBox,
-  rotateVector,
-  translateModule,
-} from './moduleBox';
+import { rotateBox, rotateVector } from '../geometry/boxes';
+import { convertToRoomBox, getCarcassBox, getModuleBox, translateModule } from './moduleBox';
 
 /** The rotationDeg of a module whose back faces each wall. The walls are in clockwise order. */
 export const WALL_ROTATIONS = { back: 0, right: 270, front: 180, left: 90 };

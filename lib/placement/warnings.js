@@ -1,6 +1,6 @@
 // Warnings never move or change a module. Each is { module, messageKey, messageValues }; one that
 // suggests a filler also has fillerSide.
-import { getGap, isInside, isOverlappingOnAxis } from './boxes';
+import { getGap, isInside, isOverlappingOnAxis } from '../geometry/boxes';
 import { FILLER_MM, hasOutwardFront } from './fillers';
 import { getWallGapMm } from './neighbours';
 import {
@@ -42,7 +42,6 @@ function isSideBlocked(space, module, direction) {
 }
 
 function listFillerWarnings(space, module) {
-  if (module.damagedColumns) return [];
   const { variant, blindSide } = module.constructionOptions;
   return Object.keys(SIDE_DIRECTIONS)
     .filter((side) => variant !== 'blindCorner' || side !== blindSide)

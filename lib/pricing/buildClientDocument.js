@@ -66,7 +66,7 @@ function listTerms({ t, formatDate }, terms, expiryDate) {
 
 export function buildClientDocument(
   i18n,
-  { quote, project, client, settings, design, costs, amounts, issuedAt },
+  { quote, project, client, settings, designs, costs, amounts, issuedAt },
 ) {
   const { t, locale, formatDate, formatMoney } = i18n;
   const { workshopName, address, phone, taxId } = settings;
@@ -89,8 +89,8 @@ export function buildClientDocument(
       contacts: compact([compact([client.address, client.city]).join(', '), client.phone]),
     },
     projectName: project.name,
-    drawings: listDrawings(t, design),
-    furniture: listFurnitureRows(t, design.modules),
+    drawings: designs.flatMap((design) => listDrawings(t, design)),
+    furniture: designs.flatMap((design) => listFurnitureRows(t, design.modules)),
     priceLines: listPriceLines(i18n, { costs, amounts }),
     total,
     terms: listTerms(i18n, quote.terms, expiryDate),

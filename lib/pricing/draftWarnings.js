@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import { isDamaged } from '../furniture/damage';
 import { getModuleName } from '../furniture/labels';
 import { getPriceName } from './labels';
 
@@ -27,15 +28,15 @@ function listPriceNames(t, lines) {
 }
 
 /** Returns [{ type, messageValues? }]: the reasons why a draft's document would be incomplete. */
-export function listDraftWarnings(t, { quote, design, cutPlan, unpricedLines }) {
+export function listDraftWarnings(t, { quote, designs, cutPlan, costs }) {
+  const modules = designs.flatMap((design) => design.modules);
+  const unpricedLines = listUnpricedLines(costs, quote);
   const priceNames = listPriceNames(t, unpricedLines);
   const oversizeCount = sumBy(cutPlan.materials, ({ oversizeRows }) => sumBy(oversizeRows, 'qty'));
-  const damagedNames = design.modules
-    .filter((module) => module.damagedColumns)
-    .map((module) => getModuleName(t, module));
+  const damagedNames = modules.filter(isDamaged).map((module) => getModuleName(t, module));
 
   return [
-    design.modules.length === 0 && { type: 'emptyDesign' },
+    modules.length === 0 && { type: 'emptyDesign' },
     priceNames.length > 0 && {
       type: 'missingPrices',
       messageValues: { count: unpricedLines.length, names: priceNames.join(', ') },

@@ -13,6 +13,12 @@ export function createDatabase(createConnection, migrations = MIGRATIONS) {
   const commits = createEmitter();
   let connection = null;
 
+  function runSilentTransaction(task, ...parameters) {
+    return mutex.runExclusive(() =>
+      runInTransaction(connection, () => task(connection, ...parameters)),
+    );
+  }
+
   return {
     schemaVersion: migrations.length,
 
@@ -41,12 +47,13 @@ export function createDatabase(createConnection, migrations = MIGRATIONS) {
 
     /** Resolves to task(connection, ...parameters) after the commit; rolls back if task rejects. */
     async runTransaction(task, ...parameters) {
-      const result = await mutex.runExclusive(() =>
-        runInTransaction(connection, () => task(connection, ...parameters)),
-      );
+      const result = await runSilentTransaction(task, ...parameters);
       commits.emit();
       return result;
     },
+
+    /** runTransaction for derived data, such as a sheet layout: it notifies no subscriber. */
+    runSilentTransaction,
 
     /** Calls listener after each commit. Returns the function that unsubscribes it. */
     subscribe: commits.subscribe,

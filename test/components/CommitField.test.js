@@ -1,12 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import CommitField from '../../components/common/CommitField';
+import { CommitFieldsProvider, useCommitFields } from '../../contexts/CommitFieldsContext';
 import { ToastProvider } from '../../contexts/ToastContext';
 import { createI18n } from '../../locales';
 import { createLengthSchema } from '../../utils/fieldSchemas';
+import { changeAppState } from '../support/changeAppState';
 import { fillField } from '../support/userActions';
 
 const i18n = createI18n('en');
@@ -14,7 +15,9 @@ const i18n = createI18n('en');
 function Providers({ children }) {
   return (
     <I18nextProvider i18n={i18n}>
-      <ToastProvider>{children}</ToastProvider>
+      <ToastProvider>
+        <CommitFieldsProvider>{children}</CommitFieldsProvider>
+      </ToastProvider>
     </I18nextProvider>
   );
 }
@@ -88,12 +91,36 @@ test('announces an error to screen readers', async () => {
   );
 });
 
-test('commitDraft resolves to false for invalid text', async () => {
-  const commitRef = createRef();
-  renderField({ commitRef });
+test('useCommitFields names the field whose text is refused', async () => {
+  const FieldProviders = ({ children }) => (
+    <Providers>
+      <WidthField />
+      {children}
+    </Providers>
+  );
+  const { result } = renderHook(useCommitFields, { wrapper: FieldProviders });
   typeWithoutBlur('abc');
 
-  expect(await act(() => commitRef.current.commitDraft())).toBe(false);
+  expect(await act(() => result.current())).toEqual(['Width']);
+});
+
+test.each(['inactive', 'background'])('commits when the app state becomes %s', async (appState) => {
+  const onCommit = renderField();
+  typeWithoutBlur('2450');
+
+  await changeAppState(appState);
+
+  expect(onCommit.mock.calls).toEqual([[2450]]);
+});
+
+test('keeps the text as typed after a commit in the background', async () => {
+  renderField();
+  typeWithoutBlur('2.450');
+  await changeAppState('background');
+
+  screen.rerender(<WidthField storedText="2450" />);
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('2.450');
 });
 
 test('commits typed text when it unmounts', async () => {

@@ -3,14 +3,12 @@ import path from 'node:path';
 import { act, renderHook } from '@testing-library/react-native';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
-import { priceDraft } from '../../dev/sample/priceDraft';
 import { removeClient } from '../../features/clients/services/removeClient';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
-import { createQuotePdf } from '../../features/quotes/services/issueQuote';
 import useStartup from '../../hooks/useStartup';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
-import { getDesign, saveDesign } from '../../repositories/designs';
+import { getDesign } from '../../repositories/designs';
 import { FILE_COLUMNS } from '../../repositories/filePaths';
 import { createDatabase } from '../../services/database/createDatabase';
 import { readStoredState, restoreBackupFile } from '../support/backupActions';
@@ -19,6 +17,7 @@ import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { openSqliteConnection } from '../support/openSqliteConnection';
+import { exportTestQuote } from '../support/seedQuoteRecords';
 import { buildTestModule } from '../support/seedRecords';
 import { seedWorkshop } from '../support/seedWorkshop';
 
@@ -49,25 +48,17 @@ function throwSaveError(store) {
 async function editDesign({ database }) {
   const projectId = records.project.id;
   const design = await database.runQuery(getDesign, projectId);
-  const store = createDesignStore(design, (change) =>
-    database.runTransaction(saveDesign, projectId, change),
-  );
+  const store = createDesignStore({ database }, { content: design });
   const resizedModule = rebuildModule(design.modules[0], { widthMm: 950 });
   const addedModule = buildTestModule('base', { number: 2, xMm: 950 });
-  store.getState().commitDesign({ ...design, modules: [resizedModule, addedModule] });
-  // The store's next change is the result of the write.
-  await new Promise((resolve) => store.subscribe(resolve));
+  await store.getState().commitContent({ ...design, modules: [resizedModule, addedModule] });
   throwSaveError(store);
 }
 
 async function replacePhoto(services) {
-  const store = createNoteStore(services, { initialNote: records.note, isStored: true });
-  await store.getState().actions.replacePhoto(PICKED_IMAGE_URI);
+  const store = createNoteStore(services, { content: records.note, isStored: true });
+  await store.getState().replacePhoto(PICKED_IMAGE_URI);
   throwSaveError(store);
-}
-
-async function exportQuote(services) {
-  await createQuotePdf(services, await priceDraft(services, records.draftId));
 }
 
 function interceptMethods(target, methodNames, beforeCall) {
@@ -139,7 +130,7 @@ async function runOperation(operation, shouldFail = () => false) {
 describe.each([
   ['a design edit', editDesign],
   ['a photo replacement', replacePhoto],
-  ['a quote export', exportQuote],
+  ['a quote export', (services) => exportTestQuote(services, records.draftId)],
   ['a client delete', (services) => removeClient(services, records.client.id)],
   ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
 ])('%s', (_, operation) => {

@@ -1,4 +1,3 @@
-import { buildCutPlan } from '../../dev/buildCutPlan';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { loadSampleWorkshop } from '../../dev/sample/loadSampleWorkshop';
 import { listModuleWarnings } from '../../lib/furniture/warnings';
@@ -8,6 +7,7 @@ import { listClients } from '../../repositories/clients';
 import { getDesign } from '../../repositories/designs';
 import { listProjects } from '../../repositories/projects';
 import { getSettings, updateSettings } from '../../repositories/settings';
+import { buildCutPlan } from '../support/buildCutPlan';
 import { createTestServices } from '../support/createTestServices';
 
 const IMAGE_URIS = { logo: ROOM_PHOTO_URI, kitchen: ROOM_PHOTO_URI };

@@ -1,3 +1,4 @@
+import { isDamaged } from '../../lib/furniture/damage';
 import { getDesign, saveDesign } from '../../repositories/designs';
 import { getNote, saveNote } from '../../repositories/notes';
 import { getQuote, listProjectQuotes, updateQuote } from '../../repositories/quotes';
@@ -51,7 +52,7 @@ async function listDamagedRecords(connection) {
   const { damagedFields } = await getSettings(connection);
   return [
     note.isSketchDamaged && 'sketch',
-    ...modules.map((module) => module.damagedColumns && `module ${module.number}`),
+    ...modules.map((module) => isDamaged(module) && `module ${module.number}`),
     quote.hasDamagedTerms && 'terms',
     !quote.snapshot && 'snapshot',
     ...damagedFields,
@@ -63,7 +64,7 @@ async function editEveryRecord(connection) {
   await saveNote(connection, { storedNote, note: { ...storedNote, title: 'Window wall' } });
   const storedDesign = await getDesign(connection, records.project.id);
   const modules = storedDesign.modules.map((module) => ({ ...module, xMm: module.xMm + 100 }));
-  await saveDesign(connection, records.project.id, {
+  await saveDesign(connection, {
     storedDesign,
     design: { ...storedDesign, modules },
   });
@@ -74,8 +75,8 @@ async function editEveryRecord(connection) {
 async function deleteModulesAndUndo(connection) {
   const design = await getDesign(connection, records.project.id);
   const emptyDesign = { ...design, modules: [] };
-  await saveDesign(connection, records.project.id, { storedDesign: design, design: emptyDesign });
-  await saveDesign(connection, records.project.id, { storedDesign: emptyDesign, design });
+  await saveDesign(connection, { storedDesign: design, design: emptyDesign });
+  await saveDesign(connection, { storedDesign: emptyDesign, design });
 }
 
 describe.each(JSON_COLUMNS)('%s.%s', (table, column, expectedRecord) => {

@@ -4,17 +4,17 @@ import escape from 'lodash/escape';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
-import { buildCutPlan } from '../../dev/buildCutPlan';
-import { priceDraft } from '../../dev/sample/priceDraft';
+import { loadCutPlan } from '../../features/cutPlan/services/loadCutPlan';
+import { priceQuote } from '../../features/quotes/services/priceQuote';
 import { countHardware } from '../../lib/cutList/countHardware';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
+import { isDamaged } from '../../lib/furniture/damage';
 import { getKindName } from '../../lib/furniture/labels';
 import { buildQuoteHtml } from '../../lib/pricing/buildQuoteHtml';
 import { createI18n } from '../../locales';
 import { getDesign } from '../../repositories/designs';
 import { getProject } from '../../repositories/projects';
 import { getQuote } from '../../repositories/quotes';
-import { getSettings } from '../../repositories/settings';
 import { readStoredState } from '../support/backupActions';
 import {
   CATALOGUE_PROJECTS,
@@ -70,8 +70,7 @@ describe.each([
     let cutPlan;
 
     beforeAll(async () => {
-      ({ modules } = await services.database.runQuery(getDesign, expected.id));
-      cutPlan = await buildCutPlan(modules, await services.database.runQuery(getSettings));
+      ({ modules, cutPlan } = await loadCutPlan(services, expected.id));
     });
 
     test('keeps its name and status', async () => {
@@ -91,7 +90,7 @@ describe.each([
       const descriptions = modules.map((module) => ({
         ...module,
         name: getKindName(t, module),
-        isDamaged: Boolean(module.damagedColumns),
+        isDamaged: isDamaged(module),
         partEditCount: Object.keys(module.partOverrides).length,
         parts: module.parts.map(describePart).sort(),
       }));
@@ -136,7 +135,7 @@ describe.each([
   test.each(quotes.filter((quote) => !quote.isFrozen))(
     'draft $number has the same amounts',
     async (expected) => {
-      const { amounts } = (await priceDraft(services, expected.id)).content;
+      const { amounts } = await priceQuote(services, expected.id);
 
       expect(amounts).toMatchObject(expected.amounts);
     },

@@ -1,4 +1,5 @@
 // A failure here means that data which a released version stored no longer opens. Add a migration.
+import { isDamaged } from '../../lib/furniture/damage';
 import { describeSchema } from '../../repositories/backups';
 import { getDesign } from '../../repositories/designs';
 import { listFilePaths } from '../../repositories/filePaths';
@@ -54,7 +55,7 @@ describe.each([
   test('has eight readable modules', async () => {
     const { modules } = await database.runQuery(getDesign, project.id);
 
-    expect(modules.filter((module) => !module.damagedColumns)).toHaveLength(8);
+    expect(modules.filter((module) => !isDamaged(module))).toHaveLength(8);
   });
 
   test('has all its parts', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { updateSettings } from '../../repositories/settings';
 import { createAgendaServices } from '../support/agendaActions';
+import { changeAppState } from '../support/changeAppState';
 import { renderApp, restartApp } from '../support/renderApp';
-import { returnToForeground } from '../support/returnToForeground';
 import { seedAppointment } from '../support/seedAppointment';
 import { pressButton, pressTab } from '../support/userActions';
 
@@ -112,7 +112,7 @@ test('selects the new day when the app is reopened the next morning', async () =
   await openView('Day');
 
   jest.setSystemTime(new Date('2027-01-12T07:00'));
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(getSelectedDay()).toHaveAccessibleName('Tuesday, January 12, 2027');
 });

@@ -3,9 +3,9 @@ import { FILE_TYPES } from '../../constants/storage';
 import { listClients } from '../../repositories/clients';
 import { countProjects } from '../../repositories/projects';
 import { insertRow } from '../../repositories/sql';
+import { changeAppState } from '../support/changeAppState';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
-import { returnToForeground } from '../support/returnToForeground';
 import { seedAppointment } from '../support/seedAppointment';
 import { seedClient, seedProject } from '../support/seedRecords';
 import { fillField, pressButton } from '../support/userActions';
@@ -52,7 +52,7 @@ test('lists a visit as today when the app returns to the foreground on its day',
   await screen.findByText(/^Tomorrow 10:00/);
   jest.setSystemTime(new Date('2027-01-12T08:00'));
 
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(await screen.findByText(/^Today 10:00/)).toBeOnTheScreen();
 });

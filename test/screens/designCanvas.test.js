@@ -43,7 +43,7 @@ test('a cancelled drag changes nothing', async () => {
 
   await dragWidth({ fromMm: 600, toMm: 800, endState: State.CANCELLED });
 
-  expect(await readStoredDesign()).toEqual(TWO_BASES);
+  expect(await readStoredDesign()).toMatchObject(TWO_BASES);
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 

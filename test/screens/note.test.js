@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateRow } from '../../repositories/sql';
 import { UserError } from '../../utils/UserError';
+import { changeAppState } from '../support/changeAppState';
 import { openNote, runDeviceEvent } from '../support/noteActions';
 import { runSql } from '../support/runSql';
 import { seedAppointment } from '../support/seedAppointment';
@@ -206,4 +207,14 @@ describe('a failed write', () => {
 
     expect(await screen.findByText('2 dimensions · 2 empty')).toBeOnTheScreen();
   });
+});
+
+test('stores a value that is still being typed when the app goes to the background', async () => {
+  const { getStoredNote } = await openNote();
+  await pressButton('Add dimension');
+  fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+
+  await changeAppState('background');
+
+  expect((await getStoredNote()).dimensions).toMatchObject([{ valueMm: 2450 }]);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
@@ -12,6 +12,12 @@ async function openNoteWithPhoto() {
   return services;
 }
 
+async function closeNote() {
+  await pressButton('Back');
+  // The screen unmounts when its transition ends.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
 describe('the photo', () => {
   test('is resized and stored under a relative path', async () => {
     const { images, getStoredNote } = await openNoteWithPhoto();
@@ -23,11 +29,12 @@ describe('the photo', () => {
     expect((await getStoredNote()).photoPath).toMatch(/^photos\/.+\.jpg$/);
   });
 
-  test('leaves only the new file when it is replaced', async () => {
+  test('leaves only the new file when the note closes', async () => {
     const { files, getStoredNote } = await openNoteWithPhoto();
 
     await pressButton('Photo');
     await pressButton('Library');
+    await closeNote();
 
     const { photoPath } = await getStoredNote();
     expect([...files.urisByPath]).toEqual([[photoPath, PICKED_IMAGE_URI]]);
@@ -41,6 +48,7 @@ describe('the photo', () => {
     await pressButton('Library');
 
     await pressButton('Undo');
+    await closeNote();
 
     expect(await files.readBase64((await getStoredNote()).photoPath)).toBe(expectedBase64);
     expect([...files.urisByPath.keys()]).toEqual([photoPath]);
@@ -67,12 +75,19 @@ describe('the photo', () => {
     expect(files.getUri((await getStoredNote()).photoPath)).toBe(ROOM_PHOTO_URI);
   });
 
-  test.each(['Delete photo', 'Delete note'])('loses its file on %s', async (menuLabel) => {
+  test('loses its file on Delete note', async () => {
     const { files } = await openNoteWithPhoto();
 
-    await pressButton('Note menu');
-    await pressButton(menuLabel);
-    await pressButton('Delete');
+    for (const name of ['Note menu', 'Delete note', 'Delete']) await pressButton(name);
+
+    expect(files.urisByPath.size).toBe(0);
+  });
+
+  test('loses its file when the note closes after Delete photo', async () => {
+    const { files } = await openNoteWithPhoto();
+    for (const name of ['Note menu', 'Delete photo', 'Delete']) await pressButton(name);
+
+    await closeNote();
 
     expect(files.urisByPath.size).toBe(0);
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as solver from '../../lib/cutting/layoutSheets';
-import { updateQuote } from '../../repositories/quotes';
+import { listProjectQuotes, updateQuote } from '../../repositories/quotes';
+import { changeAppState } from '../support/changeAppState';
 import { findAmount, renderQuote, selectStatus } from '../support/renderQuote';
 import { runSql } from '../support/runSql';
 import { buildOnePartModule, FULL_PRICE_LIST, seedSettings } from '../support/seedQuoteRecords';
@@ -88,9 +89,10 @@ describe('amounts', () => {
   });
 
   test('shows and exports no total while the layout is unfinished', async () => {
-    jest.spyOn(solver, 'layoutSheets').mockReturnValueOnce(new Promise(() => {}));
+    const layoutSpy = jest.spyOn(solver, 'layoutSheets').mockReturnValue(new Promise(() => {}));
 
     await renderQuote();
+    layoutSpy.mockRestore();
 
     expect(await screen.findByText('Counting the sheets…')).toBeOnTheScreen();
     expect(screen.queryByText('Total')).toBeNull();
@@ -99,6 +101,17 @@ describe('amounts', () => {
 });
 
 describe('a field that still has focus', () => {
+  test('is stored when the app goes to the background', async () => {
+    const { database, project } = await renderQuote();
+    await typeWithoutBlur('Labour', '2.500,00');
+
+    await changeAppState('background');
+
+    expect(await database.runQuery(listProjectQuotes, project.id)).toMatchObject([
+      { labourCents: 250000 },
+    ]);
+  });
+
   test('counts in the export', async () => {
     const { printing } = await renderQuote();
     await typeWithoutBlur('Labour', '1.034,56');

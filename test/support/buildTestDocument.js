@@ -1,12 +1,12 @@
-import { buildCutPlan } from '../../dev/buildCutPlan';
 import { buildClientDocument } from '../../lib/pricing/buildClientDocument';
 import { calculateCosts } from '../../lib/pricing/calculateCosts';
 import { calculateAmounts } from '../../lib/pricing/quoteTotal';
-import { termsSchema } from '../../lib/pricing/schemas';
+import { termsSchema } from '../../lib/records/quote';
 import { createI18n } from '../../locales';
-import { EMPTY_DESIGN } from '../../repositories/designs';
 import { getSettings } from '../../repositories/settings';
 import { createFormatters } from '../../utils/formatters';
+import { buildCutPlan } from './buildCutPlan';
+import { OPEN_ROOM } from './buildDesigns';
 import { createTestDatabase } from './createTestDatabase';
 import { FULL_PRICE_LIST, seedSettings } from './seedQuoteRecords';
 import { buildTestModule } from './seedRecords';
@@ -36,7 +36,7 @@ export async function buildTestDocument({
       project: { name: projectName },
       client,
       settings,
-      design: { ...EMPTY_DESIGN, modules },
+      designs: [{ room: OPEN_ROOM, modules }],
       costs,
       amounts: calculateAmounts(costs, typedValues),
       issuedAt: new Date(2027, 0, 11),

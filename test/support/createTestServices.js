@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeDeviceServices } from '../../dev/fakes';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
 import { createFakeKeyValueStore } from '../../dev/fakes/createFakeKeyValueStore';
+import { computeChecksum } from './computeChecksum';
 import { createTestDatabase } from './createTestDatabase';
 
 export const PICKED_IMAGE_URI = `data:image/png;base64,${Buffer.from('picked image').toString('base64')}`;
@@ -11,6 +12,7 @@ export async function createTestServices({ locale = 'en-US', ...overrides } = {}
   return {
     ...createFakeDeviceServices(),
     clipboard: { copyText: jest.fn().mockResolvedValue() },
+    computeChecksum,
     createId: randomUUID,
     database: await createTestDatabase(),
     files: createFakeFiles(),

@@ -1,8 +1,8 @@
-import { buildCutPlan } from '../../dev/buildCutPlan';
 import { buildWorkshopHtml } from '../../lib/cutList/pdf/buildWorkshopHtml';
 import { createModule } from '../../lib/furniture/createModule';
 import { createI18n } from '../../locales';
 import { createFormatters } from '../../utils/formatters';
+import { buildCutPlan } from './buildCutPlan';
 
 export const { t } = createI18n('en');
 

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { MODULE_PRESETS } from '../../lib/furniture/presets';
+import { rotateVector } from '../../lib/geometry/boxes';
 import { duplicateModule } from '../../lib/placement/addModule';
 import { deleteModule } from '../../lib/placement/designModules';
 import { fillGap } from '../../lib/placement/fillGap';
 import { findJoint, removeJointCovers } from '../../lib/placement/joint';
-import { rotateVector } from '../../lib/placement/moduleBox';
 import { createMoveDrag } from '../../lib/placement/moveDrag';
 import { positionModule, rotateModule } from '../../lib/placement/moveModule';
 import { changePart } from '../../lib/placement/partDrags';

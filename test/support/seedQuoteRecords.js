@@ -1,7 +1,10 @@
 import { BOARD_FINISHES } from '../../constants/materials';
-import { HARDWARE_TYPES } from '../../lib/furniture/schemas';
+import { createQuotePdf } from '../../features/quotes/services/issueQuote';
+import { HARDWARE_TYPES } from '../../lib/records/part';
+import { createI18n } from '../../locales';
 import { updateSettings } from '../../repositories/settings';
 import { saveSheetPrice } from '../../repositories/sheetPrices';
+import { createFormatters } from '../../utils/formatters';
 import { buildTestModule } from './seedRecords';
 
 const NO_BANDING = { top: false, right: false, bottom: false, left: false };
@@ -28,4 +31,10 @@ export function seedSettings(database, { sheetPrices = [], ...settings }) {
     for (const sheetPrice of sheetPrices) await saveSheetPrice(connection, sheetPrice);
     if (Object.keys(settings).length > 0) await updateSettings(connection, settings);
   });
+}
+
+/** Freezes a draft with a PDF in English, whatever its warnings. */
+export function exportTestQuote(services, quoteId) {
+  const i18n = { t: createI18n('en').t, ...createFormatters({ locale: 'en', currency: 'BRL' }) };
+  return createQuotePdf(services, quoteId, { i18n, confirmWarnings: () => true });
 }

@@ -1,13 +1,11 @@
 import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
-import { priceDraft } from '../../dev/sample/priceDraft';
 import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/createQuote';
-import { createQuotePdf } from '../../features/quotes/services/issueQuote';
 import { parseStroke } from '../../lib/measuring/strokes';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
-import { FULL_PRICE_LIST, seedSettings } from './seedQuoteRecords';
+import { exportTestQuote, FULL_PRICE_LIST, seedSettings } from './seedQuoteRecords';
 import { buildTestModule, seedClient, seedProject } from './seedRecords';
 
 const CLIENT = {
@@ -26,7 +24,7 @@ async function seedQuotes(services, projectId) {
     labourCents: 5000000001,
     marginPct: 33.33,
   });
-  await createQuotePdf(services, await priceDraft(services, quoteId));
+  await exportTestQuote(services, quoteId);
   const frozenQuote = await database.runQuery(getQuote, quoteId);
   return { frozenQuote, draftId: await reviseQuote(services, frozenQuote) };
 }

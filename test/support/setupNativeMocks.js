@@ -14,6 +14,9 @@ jest.mock(
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
 
+// React captures a stack for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // The timeout is in fake time, so a slow machine does not reach it.
 configure({ asyncUtilTimeout: 3000 });
 

@@ -11,12 +11,12 @@ import SheetList from './SheetList';
 
 const TABS = ['parts', 'sheets', 'hardware'];
 
-/** result is that of useCutPlan. Parts and Hardware can be read while the layout runs. */
+/** result is the useLoader result of loadCutPlan. Parts and Hardware can be read while the layout runs. */
 export default function CutListTabs({ result, warnings, onOpenSheet }) {
   const { t } = useTranslation();
   const { requireEntitlement } = useEntitlement();
   const [tab, setTab] = useState('parts');
-  const cutList = result.data?.cutPlan ?? result.cutList;
+  const cutList = result.data.cutPlan ?? result.data.cutList;
 
   function selectTab(nextTab) {
     setTab(nextTab);
@@ -35,7 +35,7 @@ export default function CutListTabs({ result, warnings, onOpenSheet }) {
       {tab === 'parts' && <PartList cutList={cutList} warnings={warnings} />}
       {tab === 'sheets' && (
         <DiagramGate>
-          {result.data && (
+          {result.data.cutPlan && (
             <SheetList
               cutPlan={result.data.cutPlan}
               warnings={warnings}

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Tile from '../../../components/common/Tile';
-import useCutPlan from '../../../hooks/useCutPlan';
+import useLoader from '../../../hooks/useLoader';
+import { loadCutPlan } from '../../cutPlan/services/loadCutPlan';
 
 function getSubtitle(t, { data, error }) {
   if (error) return t('cutting.layout.unavailable');
-  if (!data) return t('cutting.layout.calculating');
-  if (data.design.modules.length === 0) return t('cutting.noParts');
+  if (!data?.cutPlan) return t('cutting.layout.calculating');
+  if (data.modules.length === 0) return t('cutting.noParts');
   return t('cutting.sheetCount', { count: data.cutPlan.sheetCount });
 }
 
 export default function CutListTile({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const result = useCutPlan(projectId);
+  const result = useLoader(loadCutPlan, projectId);
   return (
     <Tile
       icon="grid-outline"

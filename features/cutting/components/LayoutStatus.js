@@ -5,14 +5,14 @@ import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import ProgressBar from '../../../components/common/ProgressBar';
 import { SPACING } from '../../../constants/theme';
-import { getErrorMessage } from '../../../utils/UserError';
+import { getErrorMessage, UserError } from '../../../utils/UserError';
 
-/** The progress or the failure of a useCutPlan result. A finished layout renders nothing. */
+/** The progress or the failure of loadCutPlan. A finished layout renders nothing. */
 export default function LayoutStatus({
-  result: { data, error, progress, reloadData, cancelLayout },
+  result: { data, error, progress, reloadData, cancelLoading },
 }) {
   const { t } = useTranslation();
-  if (data) return null;
+  if (data.cutPlan) return null;
   if (error) {
     return (
       <Banner
@@ -29,7 +29,11 @@ export default function LayoutStatus({
         <AppText variant="secondary">{t('cutting.layout.running')}</AppText>
         <ProgressBar label={t('cutting.layout.running')} progress={progress} />
       </View>
-      <Button variant="secondary" label={t('common.cancel')} onPress={cancelLayout} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={() => cancelLoading(new UserError('cutting.layout.cancelled'))}
+      />
     </View>
   );
 }

@@ -4,35 +4,24 @@ import { useFormatters } from '../../../contexts/SettingsContext';
 import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
 import useEntitlement from '../../../hooks/useEntitlement';
-import { UserError } from '../../../utils/UserError';
 import { copyCortecloudText, sharePartList, shareWorkshopPdf } from '../services/exportCutList';
 
-/** Returns { menuItems, isExporting }. cutPlan is undefined until the layout has finished. */
-export default function useCutListExports({
-  projectId,
-  cutList,
-  cutPlan,
-  warnings,
-  assertIsCurrent,
-}) {
+/** Returns { menuItems, isExporting }. */
+export default function useCutListExports(projectId) {
   const { t } = useTranslation();
   const services = useServices();
   const formatters = useFormatters();
   const { showMessage } = useToast();
   const { requireEntitlement } = useEntitlement();
-  const [runExport, isExporting] = useAction(async (exportData) => {
-    await assertIsCurrent();
-    await exportData();
-  });
+  const [runExport, isExporting] = useAction((exportData) => exportData());
 
   async function exportPdf({ hasLabels }) {
-    if (!cutPlan) throw new UserError('cutting.errors.layoutUnfinished');
     if (!(await requireEntitlement())) return;
-    await shareWorkshopPdf(services, { t, formatters, projectId, cutPlan, warnings, hasLabels });
+    await shareWorkshopPdf(services, { t, formatters, projectId, hasLabels });
   }
 
   async function copyPartList() {
-    await copyCortecloudText(services, { t, cutList });
+    await copyCortecloudText(services, { t, projectId });
     showMessage(t('cutting.export.copied'));
   }
 
@@ -46,9 +35,7 @@ export default function useCutListExports({
   }
 
   function createFileItem(format, icon) {
-    return createItem(format, icon, () =>
-      sharePartList(services, { t, projectId, cutList, format }),
-    );
+    return createItem(format, icon, () => sharePartList(services, { t, projectId, format }));
   }
 
   const menuItems = [

@@ -4,9 +4,10 @@ import {
   buildCutListOptimizerCsv,
   buildLeoMadeirasCsv,
 } from '../../../lib/cutList/exports/suppliers';
+import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
 import { buildWorkshopHtml } from '../../../lib/cutList/pdf/buildWorkshopHtml';
-import { getProject } from '../../../repositories/projects';
 import { buildFileName } from '../../../utils/text';
+import { loadCutPlan, readCutList } from '../../cutPlan/services/loadCutPlan';
 
 const CSV_FILE = { extension: 'csv', mimeType: 'text/csv' };
 
@@ -18,32 +19,28 @@ const PART_LIST_FORMATS = {
 };
 
 /** format is a key of PART_LIST_FORMATS. */
-export async function sharePartList(
-  { database, files, sharing },
-  { t, projectId, cutList, format },
-) {
+export async function sharePartList({ database, files, sharing }, { t, projectId, format }) {
   const { buildText, extension, mimeType } = PART_LIST_FORMATS[format];
-  const project = await database.runQuery(getProject, projectId);
+  const { project, cutList } = await database.runQuery(readCutList, projectId);
   const uri = await files.writeTemporaryFile(buildText(cutList, { t, projectName: project.name }));
   const title = `${t(`cutting.export.${format}.fileName`)} ${project.name} ${project.clientName}`;
   await sharing.shareFile({ uri, fileName: buildFileName(title, extension), mimeType });
 }
 
-export function copyCortecloudText({ clipboard }, { t, cutList }) {
-  return clipboard.copyText(buildCortecloudText(cutList, { t }));
+export async function copyCortecloudText({ clipboard, database }, { t, projectId }) {
+  const { cutList } = await database.runQuery(readCutList, projectId);
+  await clipboard.copyText(buildCortecloudText(cutList, { t }));
 }
 
-export async function shareWorkshopPdf(
-  { database, printing, scheduler, sharing },
-  { t, formatters, projectId, cutPlan, warnings, hasLabels },
-) {
-  const project = await database.runQuery(getProject, projectId);
+export async function shareWorkshopPdf(services, { t, formatters, projectId, hasLabels }) {
+  const { printing, scheduler, sharing } = services;
+  const { project, settings, modules, cutPlan } = await loadCutPlan(services, projectId);
   const source = await buildWorkshopHtml(cutPlan, {
     t,
     formatters,
     project,
     date: new Date(),
-    warnings,
+    warnings: listCutWarnings(t, { modules, cutPlan, settings }),
     hasLabels,
     yieldControl: scheduler.yieldControl,
   });

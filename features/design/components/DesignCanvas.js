@@ -2,14 +2,19 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import usePanZoom from '../../../hooks/usePanZoom';
 import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
 import { getSelectedRect, listHandleRects } from '../../../lib/drawing/handles';
 import { findLabelAt, layOutLabels } from '../../../lib/drawing/labels';
 import { expandRect } from '../../../lib/drawing/shapes';
 import { findTappedSelection } from '../../../lib/drawing/touchTargets';
+import { findModule } from '../../../lib/placement/designModules';
 import { findJoint, getJointBox } from '../../../lib/placement/joint';
+import { findDrawnPart } from '../../../lib/placement/partDrags';
 import useCanvasDrag from '../hooks/useCanvasDrag';
+import useDesignEdits from '../hooks/useDesignEdits';
+import { selectPartKey, selectShownDesign } from '../services/createDesignStore';
 import CanvasOverlay from './CanvasOverlay';
 import RoomDrawing from './RoomDrawing';
 import SelectionLayer from './SelectionLayer';
@@ -29,14 +34,28 @@ function getFraming(view, focus) {
 }
 
 /** The plan or the front view. With isCloseUp it fits the selection instead of the room. */
-export default function DesignCanvas({ editor, isCloseUp }) {
+export default function DesignCanvas({ isCloseUp }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { design, wall, viewName, selected, jointSuggestion } = editor;
-  const { requestSelection } = editor.partEditGuard;
-  const { joint, previewDesign } = jointSuggestion;
+  const design = useDocumentState(selectShownDesign);
+  const isPreviewing = useDocumentState((state) => selectShownDesign(state) !== state.content);
+  const wall = useDocumentState((state) => state.wall);
+  const jointModuleId = useDocumentState((state) => state.jointModuleId);
+  const viewName = useDocumentState((state) => state.viewName);
   const isPlan = viewName === 'plan';
-  const showsInteriors = !isPlan && editor.showsInteriors;
+  const showsInteriors = useDocumentState((state) => state.showsInteriors) && !isPlan;
+  const moduleId = useDocumentState((state) => state.selection?.moduleId);
+  const partKey = useDocumentState(selectPartKey);
+  const { requestSelection, setSelection, suggestJoint } = useDocumentStore().getState();
+  const { tryEdit } = useDesignEdits();
+
+  const module = findModule(design, moduleId);
+  // part is undefined if none is selected or it is not drawn.
+  const selected = useMemo(
+    () => module && { module, part: partKey ? findDrawnPart(module, partKey) : undefined },
+    [module, partKey],
+  );
+  const joint = useMemo(() => findJoint(design, jointModuleId), [design, jointModuleId]);
 
   const view = useMemo(
     () => (isPlan ? buildPlanView(design, wall) : buildWallView(design, wall)),
@@ -72,17 +91,17 @@ export default function DesignCanvas({ editor, isCloseUp }) {
   }
 
   function applyDrag(drag, step) {
-    editor.tryEdit(() => drag.applyStep(step));
-    if (drag.moduleId !== selected?.module.id) requestSelection({ moduleId: drag.moduleId });
+    tryEdit(() => drag.applyStep(step));
+    if (drag.moduleId !== moduleId) requestSelection({ moduleId: drag.moduleId });
     // A joint that existed before the drag has been suggested already.
-    if (!findJoint(design, drag.moduleId)) jointSuggestion.suggestFor(drag.moduleId);
+    if (!findJoint(design, drag.moduleId)) suggestJoint(drag.moduleId);
   }
 
   const { gesture, dragStore } = useCanvasDrag({
     design,
     canvas,
     panZoom,
-    isEnabled: !previewDesign,
+    isEnabled: !isPreviewing,
     onDrop: applyDrag,
   });
   const layerProps = { canvas, panZoom, dragStore };
@@ -93,16 +112,12 @@ export default function DesignCanvas({ editor, isCloseUp }) {
       label={t(`design.canvases.${viewName}`)}
       gesture={gesture}
       overlay={
-        <CanvasOverlay
-          labels={labels}
-          onSelect={editor.selection?.partKey ? null : editor.setSelection}
-          {...layerProps}
-        />
+        <CanvasOverlay labels={labels} onSelect={partKey ? null : setSelection} {...layerProps} />
       }
     >
       <RoomDrawing
         room={design.room}
-        jointRect={joint && !previewDesign && view.projection.projectBox(getJointBox(joint))}
+        jointRect={joint && !isPreviewing && view.projection.projectBox(getJointBox(joint))}
         {...layerProps}
       />
       <SelectionLayer {...layerProps} />

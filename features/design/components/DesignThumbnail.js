@@ -8,12 +8,13 @@ import Icon from '../../../components/common/Icon';
 import Touchable from '../../../components/common/Touchable';
 import ShapeDrawing from '../../../components/ShapeDrawing';
 import { SPACING } from '../../../constants/theme';
-import useStoredDesign from '../../../hooks/useStoredDesign';
+import useQuery from '../../../hooks/useQuery';
 import {
   buildFrontView,
   listFurnishedWalls,
   listWallModules,
 } from '../../../lib/drawing/frontView';
+import { getDesign } from '../../../repositories/designs';
 
 const DRAWING_HEIGHT = 150;
 
@@ -47,7 +48,7 @@ function Placeholder({ message }) {
 export default function DesignThumbnail({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: design, error } = useStoredDesign(projectId);
+  const { data: design, error } = useQuery(getDesign, projectId);
   return (
     <Touchable
       aria-label={t('design.thumbnail.open')}

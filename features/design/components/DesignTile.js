@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Tile from '../../../components/common/Tile';
-import useStoredDesign from '../../../hooks/useStoredDesign';
+import useQuery from '../../../hooks/useQuery';
+import { countProjectRecords } from '../../../repositories/projects';
 
 export default function DesignTile({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: design } = useStoredDesign(projectId);
+  const { data: counts } = useQuery(countProjectRecords, projectId);
   return (
     <Tile
       icon="cube-outline"
       title={t('design.title')}
-      subtitle={design && t('common.counts.moduleCount', { count: design.modules.length })}
+      subtitle={counts && t('common.counts.moduleCount', { count: counts.moduleCount })}
       onPress={() => navigation.navigate('Design', { projectId })}
     />
   );

@@ -5,6 +5,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import TextTabs from '../../../components/common/TextTabs';
 import { COLORS } from '../../../constants/theme';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { selectModule, selectPartKey } from '../services/createDesignStore';
 import DesignCanvas from './DesignCanvas';
 import JointBanner from './JointBanner';
 import RoomPanel from './RoomPanel';
@@ -19,35 +21,37 @@ const PANEL_HEIGHT = 168;
  * The tabs, the current view and the panel below it. sceneView is the element of the 3D tab. The
  * keyboard and the docked Edit part sheet leave little height, so the bars give way to the view.
  */
-export default function EditorLayout({ editor, sceneView }) {
+export default function EditorLayout({ sceneView }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const { viewName, wall, selected, sheetName, jointSuggestion } = editor;
-  const isEditingPart = Boolean(editor.selection?.partKey);
+  const viewName = useDocumentState((state) => state.viewName);
+  const wall = useDocumentState((state) => state.wall);
+  const hasBottomSheet = useDocumentState((state) => state.bottomSheetName !== null);
+  const isEditingPart = useDocumentState((state) => selectPartKey(state) !== null);
+  const module = useDocumentState(selectModule);
+  const { setViewName } = useDocumentStore().getState();
 
   // A sheet makes room for its own keyboard, which is still closing after the sheet has gone.
   const [isPanelKeyboard, setIsPanelKeyboard] = useState(false);
-  if (isPanelKeyboard && (sheetName || isEditingPart || !selected)) setIsPanelKeyboard(false);
+  if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !module)) setIsPanelKeyboard(false);
   const isTyping = isPanelKeyboard && keyboardHeight > 0;
 
   const isCompact = isTyping || isEditingPart;
   const showsTabs = !isCompact || keyboardHeight === 0;
-  const hasJointBanner = Boolean(jointSuggestion.joint) || jointSuggestion.isApplied;
   const tabs = VIEW_NAMES.map((value) => ({ value, label: t(`design.views.${value}`) }));
 
   return (
     <>
-      {showsTabs && <TextTabs tabs={tabs} value={viewName} onChange={editor.setViewName} />}
-      {!isCompact && hasJointBanner && <JointBanner editor={editor} />}
-      {!isCompact && !hasJointBanner && viewName !== 'scene' && <WallBar editor={editor} />}
+      {showsTabs && <TextTabs tabs={tabs} value={viewName} onChange={setViewName} />}
+      {!isCompact && <JointBanner fallback={viewName !== 'scene' && <WallBar />} />}
       <View style={styles.view}>
         {viewName === 'scene' ? (
           sceneView
         ) : (
           <DesignCanvas
             key={viewName === 'plan' ? viewName : wall}
-            editor={editor}
+
             isCloseUp={isCompact}
           />
         )}
@@ -55,14 +59,15 @@ export default function EditorLayout({ editor, sceneView }) {
       {!isEditingPart && (
         <View style={[styles.panel, { paddingBottom: isTyping ? keyboardHeight : insets.bottom }]}>
           <View style={!isTyping && styles.panelContent}>
-            {selected ? (
+            {module ? (
               <SelectionPanel
-                editor={editor}
+                module={module}
+
                 isTyping={isTyping}
                 onFieldFocus={() => setIsPanelKeyboard(true)}
               />
             ) : (
-              <RoomPanel editor={editor} />
+              <RoomPanel />
             )}
           </View>
         </View>

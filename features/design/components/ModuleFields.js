@@ -1,14 +1,16 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
 import Columns from '../../../components/common/Columns';
 import CommitField from '../../../components/common/CommitField';
 import { MIN_LENGTH_MM } from '../../../constants/limits';
 import { COLORS } from '../../../constants/theme';
+import { useDocumentState } from '../../../contexts/DocumentContext';
 import { findModule } from '../../../lib/placement/designModules';
 import { getModulePosition, positionModule } from '../../../lib/placement/moveModule';
 import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeModule';
 import { createLengthSchema } from '../../../utils/fieldSchemas';
+import useDesignEdits from '../hooks/useDesignEdits';
 import { getFieldLabel } from '../services/getFieldLabel';
 
 function listSizeFields(module) {
@@ -31,27 +33,17 @@ function listPositionFields(module, room) {
     }));
 }
 
-/** The size or the position of module, typed. ref.current.commitDrafts() stores the typed text. */
-export default function ModuleFields({ editor, module, showsPosition, onFocus, ref }) {
+/** The size or the position of module, typed. */
+export default function ModuleFields({ module, showsPosition, onFocus }) {
   const { t } = useTranslation();
-  const committersByName = useRef({});
+  const room = useDocumentState((state) => state.content.room);
+  const { editDesign } = useDesignEdits();
   const [errorsByName, setErrorsByName] = useState({});
-  const fields = showsPosition
-    ? listPositionFields(module, editor.design.room)
-    : listSizeFields(module);
-
-  useImperativeHandle(ref, () => ({
-    commitDrafts: () =>
-      Promise.all(
-        Object.values(committersByName.current).map((committer) => committer?.commitDraft()),
-      ),
-  }));
+  const fields = showsPosition ? listPositionFields(module, room) : listSizeFields(module);
 
   // A field also commits when it unmounts, which an undo that removes its module causes.
   function commitField(field, valueMm) {
-    editor.editDesign((design) =>
-      findModule(design, module.id) ? field.edit(design, valueMm) : design,
-    );
+    editDesign((design) => (findModule(design, module.id) ? field.edit(design, valueMm) : design));
   }
 
   return (
@@ -60,9 +52,7 @@ export default function ModuleFields({ editor, module, showsPosition, onFocus, r
         {fields.map((field) => (
           <CommitField
             key={`${module.id} ${field.name}`}
-            commitRef={(committer) => {
-              committersByName.current[field.name] = committer;
-            }}
+
             label={getFieldLabel(t, field.name, module)}
             unit="mm"
             isNumeric

@@ -10,6 +10,7 @@ import Section from '../../../components/common/Section';
 import Touchable from '../../../components/common/Touchable';
 import ShapeDrawing from '../../../components/ShapeDrawing';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useToast } from '../../../contexts/ToastContext';
@@ -17,7 +18,9 @@ import useAction from '../../../hooks/useAction';
 import { buildModuleDrawing } from '../../../lib/drawing/frontView';
 import { createPresetModule, MODULE_PRESETS } from '../../../lib/furniture/presets';
 import { addModule } from '../../../lib/placement/addModule';
+import useDesignEdits from '../hooks/useDesignEdits';
 import { buildPresetModule } from '../services/buildPresetModule';
+import { selectModule } from '../services/createDesignStore';
 
 const PRESETS_BY_GROUP = groupBy(MODULE_PRESETS, 'group');
 const SIDES = [null, 'left', 'right', 'front'];
@@ -40,23 +43,27 @@ function PresetTile({ preset, onPress }) {
 }
 
 /** Adds a module with one tap: to the first free position on the wall, or next to the selection. */
-export default function PaletteSheet({ editor }) {
+export default function PaletteSheet() {
   const { t } = useTranslation();
   const { createId } = useServices();
   const settings = useSettings();
   const { showMessage } = useToast();
-  const { design, wall, selected, closeSheet } = editor;
+  const design = useDocumentState((state) => state.content);
+  const wall = useDocumentState((state) => state.wall);
+  const selectedModule = useDocumentState(selectModule);
+  const { closeBottomSheet } = useDocumentStore().getState();
+  const { insertModule } = useDesignEdits();
   const [side, setSide] = useState(null);
 
   const [addPreset] = useAction((preset) => {
     const module = { ...buildPresetModule(design, preset, settings), id: createId() };
-    const addedModule = editor.insertModule(addModule, module, {
+    const addedModule = insertModule(addModule, module, {
       wall,
       side,
-      neighbourId: selected?.module.id,
+      neighbourId: selectedModule?.id,
     });
     if (!addedModule) return;
-    closeSheet();
+    closeBottomSheet();
     if (addedModule.widthMm < module.widthMm)
       showMessage(t('design.narrowed', { widthMm: addedModule.widthMm }));
   });
@@ -66,12 +73,12 @@ export default function PaletteSheet({ editor }) {
       title={t('design.tools.add')}
       subtitle={t(`design.walls.${wall}`)}
       isTall
-      onClose={closeSheet}
+      onClose={closeBottomSheet}
     >
-      {selected && (
+      {selectedModule && (
         <View style={styles.sides}>
           <ChoiceGroup
-            label={t('design.palette.position', { number: selected.module.number })}
+            label={t('design.palette.position', { number: selectedModule.number })}
             options={SIDES.map((value) => ({
               value,
               label: t(`design.palette.sides.${value ?? 'free'}`),

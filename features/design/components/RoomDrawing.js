@@ -4,7 +4,7 @@ import Shapes from '../../../components/Shapes';
 import { DRAWING_COLORS } from '../../../constants/drawing';
 import { COLORS } from '../../../constants/theme';
 import { createShape } from '../../../lib/drawing/shapes';
-import { isInside } from '../../../lib/placement/boxes';
+import { isInside } from '../../../lib/geometry/boxes';
 import { getModuleBox } from '../../../lib/placement/moduleBox';
 import { getRoomBox } from '../../../lib/placement/walls';
 import ModuleShapes from './ModuleShapes';

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
@@ -8,24 +9,33 @@ import FormSheet from '../../../components/common/FormSheet';
 import IconButton from '../../../components/common/IconButton';
 import MenuSheet from '../../../components/common/MenuSheet';
 import { COLORS } from '../../../constants/theme';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import useQuery from '../../../hooks/useQuery';
 import useSchemaForm from '../../../hooks/useSchemaForm';
+import { ROOM_SIZE_FIELDS } from '../../../lib/records/room';
 import { listProjectDimensions } from '../../../repositories/dimensions';
 import { createLengthSchema } from '../../../utils/fieldSchemas';
+import useDesignEdits from '../hooks/useDesignEdits';
 
 /** The room's width, depth and ceiling: typed, or picked from the project's measured dimensions. */
-export default function RoomSheet({ projectId, editor: { design, editDesign, closeSheet } }) {
+export default function RoomSheet({ projectId }) {
   const { t } = useTranslation();
+  const roomSize = pick(
+    useDocumentState((state) => state.content.room),
+    ROOM_SIZE_FIELDS,
+  );
+  const { closeBottomSheet } = useDocumentStore().getState();
+  const { editDesign } = useDesignEdits();
   const { data: dimensions = [], error, reloadData } = useQuery(listProjectDimensions, projectId);
   const [pickedField, setPickedField] = useState(null);
   const form = useSchemaForm(
-    mapValues(design.room, () => createLengthSchema(t, { isOptional: true })),
-    mapValues(design.room, (sizeMm) => String(sizeMm ?? '')),
+    mapValues(roomSize, () => createLengthSchema(t, { isOptional: true })),
+    mapValues(roomSize, (sizeMm) => String(sizeMm ?? '')),
   );
 
-  function saveRoom(room) {
-    editDesign((current) => ({ ...current, room }));
-    closeSheet();
+  function saveRoom(size) {
+    editDesign((design) => ({ ...design, room: { ...design.room, ...size } }));
+    closeBottomSheet();
   }
 
   if (pickedField) {
@@ -44,7 +54,12 @@ export default function RoomSheet({ projectId, editor: { design, editDesign, clo
     );
   }
   return (
-    <FormSheet title={t('design.room.title')} form={form} onSubmit={saveRoom} onClose={closeSheet}>
+    <FormSheet
+      title={t('design.room.title')}
+      form={form}
+      onSubmit={saveRoom}
+      onClose={closeBottomSheet}
+    >
       {error && (
         <Banner
           tone="error"
@@ -53,7 +68,7 @@ export default function RoomSheet({ projectId, editor: { design, editDesign, clo
           onAction={reloadData}
         />
       )}
-      {Object.keys(design.room).map((field) => {
+      {Object.keys(roomSize).map((field) => {
         const label = t(`design.room.fields.${field}`);
         const pickButton = dimensions.length > 0 && (
           <IconButton

@@ -1,57 +1,57 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
-import Banner from '../../../components/common/Banner';
 import Toolbar from '../../../components/common/Toolbar';
 import { COLORS, SPACING } from '../../../constants/theme';
+import { useCommitFields } from '../../../contexts/CommitFieldsContext';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { getModuleName } from '../../../lib/furniture/labels';
 import { duplicateModule } from '../../../lib/placement/addModule';
 import { deleteModule } from '../../../lib/placement/designModules';
 import { canFillGap, fillGap } from '../../../lib/placement/fillGap';
 import { rotateModule } from '../../../lib/placement/moveModule';
+import useDesignEdits from '../hooks/useDesignEdits';
 import ModuleFields from './ModuleFields';
 import TextButton from './TextButton';
 
-function ModuleToolbar({ editor, module, onAction }) {
+function ModuleToolbar({ module, onAction }) {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const disabled = Boolean(module.damagedColumns);
+  const { openBottomSheet } = useDocumentStore().getState();
+  const { tryEdit, insertModule } = useDesignEdits();
   const tools = [
     {
       icon: 'add-circle-outline',
       label: t('design.tools.add'),
-      action: () => editor.openSheet('palette'),
+      action: () => openBottomSheet('palette'),
     },
     {
       icon: 'options-outline',
       label: t('design.tools.options'),
-      disabled,
-      action: () => editor.openSheet('options'),
+      action: () => openBottomSheet('options'),
     },
     {
       icon: 'layers-outline',
       label: t('design.tools.parts'),
-      disabled,
-      action: () => editor.openSheet('parts'),
+      action: () => openBottomSheet('parts'),
     },
     {
       icon: 'refresh-outline',
       label: t('design.tools.rotate'),
-      action: () => editor.tryEdit(rotateModule, module.id),
+      action: () => tryEdit(rotateModule, module.id),
     },
     {
       icon: 'copy-outline',
       label: t('design.tools.duplicate'),
-      disabled,
-      action: () => editor.insertModule(duplicateModule, module.id, createId()),
+      action: () => insertModule(duplicateModule, module.id, createId()),
     },
     {
       icon: 'trash-outline',
       label: t('common.delete'),
       color: COLORS.danger,
-      action: () => editor.tryEdit(deleteModule, module.id),
+      action: () => tryEdit(deleteModule, module.id),
     },
   ];
   return (
@@ -67,15 +67,14 @@ function ModuleToolbar({ editor, module, onAction }) {
 /**
  * The name, typed values and tools of the selected module. While isTyping, only the fields show.
  */
-export default function SelectionPanel({ editor, isTyping, onFieldFocus }) {
+export default function SelectionPanel({ module, isTyping, onFieldFocus }) {
   const { t } = useTranslation();
-  const { module } = editor.selected;
-  const fieldsRef = useRef(null);
+  const design = useDocumentState((state) => state.content);
+  const { tryEdit } = useDesignEdits();
+  const commitFields = useCommitFields();
   const [showsPosition, setShowsPosition] = useState(false);
-  const isDamaged = Boolean(module.damagedColumns);
 
-  // A tap on a button does not end editing, so the typed text is stored first.
-  const runAfterTyping = (action) => fieldsRef.current.commitDrafts().then(action);
+  const runAfterTyping = (action) => commitFields().then(action);
 
   return (
     <>
@@ -84,31 +83,22 @@ export default function SelectionPanel({ editor, isTyping, onFieldFocus }) {
           <AppText role="heading" weight="medium" numberOfLines={1} style={styles.name}>
             {getModuleName(t, module)}
           </AppText>
-          {!isDamaged && canFillGap(editor.design, module) && (
+          {canFillGap(design, module) && (
             <TextButton
               label={t('design.fillGap')}
-              onPress={() => runAfterTyping(() => editor.tryEdit(fillGap, module.id))}
+              onPress={() => runAfterTyping(() => tryEdit(fillGap, module.id))}
             />
           )}
-          {!isDamaged && (
-            <TextButton
-              label={t(showsPosition ? 'design.size' : 'design.position')}
-              onPress={() => setShowsPosition(!showsPosition)}
-            />
-          )}
+          <TextButton
+            label={t(showsPosition ? 'design.size' : 'design.position')}
+            onPress={() => setShowsPosition(!showsPosition)}
+          />
         </View>
       )}
       <View style={[styles.fields, isTyping && styles.typing]}>
-        {isDamaged && !isTyping && <Banner tone="error" message={t('design.warnings.damaged')} />}
-        <ModuleFields
-          ref={fieldsRef}
-          editor={editor}
-          module={module}
-          showsPosition={showsPosition || isDamaged}
-          onFocus={onFieldFocus}
-        />
+        <ModuleFields module={module} showsPosition={showsPosition} onFocus={onFieldFocus} />
       </View>
-      {!isTyping && <ModuleToolbar editor={editor} module={module} onAction={runAfterTyping} />}
+      {!isTyping && <ModuleToolbar module={module} onAction={runAfterTyping} />}
     </>
   );
 }

@@ -6,7 +6,10 @@ import Icon from '../../../components/common/Icon';
 import IconButton from '../../../components/common/IconButton';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { getFreeWidthMm } from '../../../lib/placement/freeSpace';
+import useDesignWarnings from '../hooks/useDesignWarnings';
+import { selectModule } from '../services/createDesignStore';
 
 function WarningsButton({ count, onPress }) {
   const { t } = useTranslation();
@@ -25,10 +28,16 @@ function WarningsButton({ count, onPress }) {
 }
 
 /** The current wall with its free width, the warnings, and the front view's interior toggle. */
-export default function WallBar({ editor }) {
+export default function WallBar() {
   const { t } = useTranslation();
-  const { design, wall, selected, warnings, showsInteriors, turnToWall, openSheet } = editor;
-  const freeMm = getFreeWidthMm(design, wall, selected?.module);
+  const design = useDocumentState((state) => state.content);
+  const wall = useDocumentState((state) => state.wall);
+  const viewName = useDocumentState((state) => state.viewName);
+  const showsInteriors = useDocumentState((state) => state.showsInteriors);
+  const selectedModule = useDocumentState(selectModule);
+  const warnings = useDesignWarnings();
+  const { openBottomSheet, showAdjacentWall, toggleInteriors } = useDocumentStore().getState();
+  const freeMm = getFreeWidthMm(design, wall, selectedModule);
   const isMeasured = Number.isFinite(freeMm);
 
   return (
@@ -38,12 +47,12 @@ export default function WallBar({ editor }) {
           icon="chevron-back"
           label={t('design.previousWall')}
           color={COLORS.sectionText}
-          onPress={() => turnToWall(-1)}
+          onPress={() => showAdjacentWall(-1)}
         />
         <Touchable
           accessibilityHint={t('design.room.title')}
           style={styles.titles}
-          onPress={() => openSheet('room')}
+          onPress={() => openBottomSheet('room')}
         >
           <AppText variant="section" numberOfLines={1} adjustsFontSizeToFit>
             {t(`design.walls.${wall}`)}
@@ -61,19 +70,19 @@ export default function WallBar({ editor }) {
           icon="chevron-forward"
           label={t('design.nextWall')}
           color={COLORS.sectionText}
-          onPress={() => turnToWall(1)}
+          onPress={() => showAdjacentWall(1)}
         />
       </View>
       {warnings.length > 0 && (
-        <WarningsButton count={warnings.length} onPress={() => openSheet('warnings')} />
+        <WarningsButton count={warnings.length} onPress={() => openBottomSheet('warnings')} />
       )}
-      {editor.viewName === 'front' && (
+      {viewName === 'front' && (
         <Choice
           role="checkbox"
           label={t('design.interiors')}
           isSelected={showsInteriors}
           style={styles.toggle}
-          onPress={() => editor.setShowsInteriors(!showsInteriors)}
+          onPress={toggleInteriors}
         />
       )}
     </View>

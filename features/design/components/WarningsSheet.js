@@ -5,18 +5,24 @@ import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import BottomSheet from '../../../components/common/BottomSheet';
 import { SPACING } from '../../../constants/theme';
+import { useDocumentStore } from '../../../contexts/DocumentContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { getModuleName } from '../../../lib/furniture/labels';
 import { findModule } from '../../../lib/placement/designModules';
 import { addFiller } from '../../../lib/placement/fillers';
+import useDesignEdits from '../hooks/useDesignEdits';
+import useDesignWarnings from '../hooks/useDesignWarnings';
 
-export default function WarningsSheet({ editor }) {
+export default function WarningsSheet() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { showMessage } = useToast();
+  const warnings = useDesignWarnings();
+  const { closeBottomSheet, setSelection } = useDocumentStore().getState();
+  const { tryEdit } = useDesignEdits();
 
   function fitFiller(module, side) {
-    const design = editor.tryEdit(addFiller, module.id, side);
+    const design = tryEdit(addFiller, module.id, side);
     if (!design) return;
     const { widthMm } = findModule(design, module.id);
     if (widthMm < module.widthMm) showMessage(t('design.narrowed', { widthMm }));
@@ -24,8 +30,8 @@ export default function WarningsSheet({ editor }) {
 
   function resolveWarning({ module, fillerSide }) {
     if (fillerSide) fitFiller(module, fillerSide);
-    editor.setSelection({ moduleId: module.id });
-    editor.closeSheet();
+    setSelection({ moduleId: module.id });
+    closeBottomSheet();
   }
 
   const renderWarning = ({ item: warning }) => (
@@ -40,9 +46,9 @@ export default function WarningsSheet({ editor }) {
   );
 
   return (
-    <BottomSheet title={t('design.warnings.title')} onClose={editor.closeSheet}>
+    <BottomSheet title={t('design.warnings.title')} onClose={closeBottomSheet}>
       <FlatList
-        data={editor.warnings}
+        data={warnings}
         renderItem={renderWarning}
         contentContainerStyle={[styles.list, { paddingBottom: SPACING.lg + insets.bottom }]}
       />

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
+import { useDocumentState } from '../../../contexts/DocumentContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { listModuleWarnings } from '../../../lib/furniture/warnings';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';
@@ -8,7 +9,6 @@ import { listPlacementWarnings } from '../../../lib/placement/warnings';
 function createWarningLister(settings) {
   const warningsByParts = new WeakMap();
   return (module) => {
-    if (module.damagedColumns) return [{ module, messageKey: 'design.warnings.damaged' }];
     if (!warningsByParts.has(module.parts)) {
       warningsByParts.set(module.parts, listModuleWarnings(module, settings));
     }
@@ -16,8 +16,9 @@ function createWarningLister(settings) {
   };
 }
 
-/** Returns the placement and construction warnings of design, in the order of its modules. */
-export default function useDesignWarnings(design) {
+/** Returns the placement and construction warnings of the design, in the order of its modules. */
+export default function useDesignWarnings() {
+  const design = useDocumentState((state) => state.content);
   const settings = useSettings();
   const listConstructionWarnings = useMemo(() => createWarningLister(settings), [settings]);
   return useMemo(

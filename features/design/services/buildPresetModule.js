@@ -9,8 +9,7 @@ function findPreviousModule(modules, preset) {
 }
 
 /** Returns the module that preset would add to design, in the materials and sizes used so far. */
-export function buildPresetModule(design, preset, settings) {
-  const modules = design.modules.filter((module) => !module.damagedColumns);
+export function buildPresetModule({ modules }, preset, settings) {
   const previousModule = findPreviousModule(modules, preset);
   return alignWithRun(createPresetModule(preset, { settings, previousModule }), modules);
 }

@@ -1,82 +1,96 @@
-import { Mutex } from 'async-mutex';
+import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
-import { createStore } from 'zustand/vanilla';
-import { MAX_UNDO_STEP_COUNT } from '../../../constants/limits';
+import { createDocumentStore } from '../../../contexts/createDocumentStore';
+import { listFurnishedWalls } from '../../../lib/drawing/frontView';
+import { findModule } from '../../../lib/placement/designModules';
+import { getModuleWall, listRoomWalls, WALLS } from '../../../lib/placement/walls';
+import { getDesign, saveDesign } from '../../../repositories/designs';
 
-/**
- * Returns the zustand store of one design. Designs are immutable and share their unchanged modules,
- * so an undo step is the previous design itself.
- *
- * Every step is passed to writeDesign({ storedDesign, design }) at once. After a failed write,
- * saveError is set and storedDesign stays as it was, so the next write includes the lost changes.
- */
-export function createDesignStore(initialDesign, writeDesign) {
-  const writeMutex = new Mutex();
-  let storedDesign = initialDesign;
+/** Returns the design on screen: the stored one or, during a preview, the suggested one. */
+export function selectShownDesign({ content, preview }) {
+  return preview?.baseDesign === content ? preview.design : content;
+}
 
-  return createStore((set, get) => {
-    function saveChanges() {
-      return writeMutex.runExclusive(async () => {
-        const { design } = get();
-        try {
-          if (design !== storedDesign) await writeDesign({ storedDesign, design });
-          storedDesign = design;
-          set({ saveError: null });
-        } catch (saveError) {
-          set({ saveError });
-        }
-      });
-    }
+export function selectModule({ content, selection }) {
+  return findModule(content, selection?.moduleId);
+}
 
-    function setAndSave(state) {
-      set(state);
-      saveChanges();
-    }
+/** Returns the key of the selected part, or null. An undo can remove the part or its module. */
+export function selectPartKey(state) {
+  const partKey = state.selection?.partKey;
+  return partKey && selectModule(state)?.parts.some(({ key }) => key === partKey) ? partKey : null;
+}
 
-    return {
-      design: initialDesign,
-      undoSteps: [],
-      redoSteps: [],
-      saveError: null,
-      saveChanges,
+function listWalls(design) {
+  return intersection(WALLS, [...listRoomWalls(design.room), ...listFurnishedWalls(design)]);
+}
 
-      /** Restarts from design if another editor of the same project has changed the stored one. */
-      adoptStoredDesign(design) {
-        if (isEqual(design, storedDesign)) return;
-        storedDesign = design;
-        set({ design, undoSteps: [], redoSteps: [], saveError: null });
-      },
+function getCurrentWall(state) {
+  const module = selectModule(state);
+  if (module) return getModuleWall(module);
+  const walls = listWalls(state.content);
+  return walls.includes(state.wall) ? state.wall : walls[0];
+}
 
-      /** Makes nextDesign one undo step, unless it equals the current design. */
-      commitDesign(nextDesign) {
-        const { design, undoSteps } = get();
-        if (isEqual(nextDesign, design)) return;
-        setAndSave({
-          design: nextDesign,
-          undoSteps: [design, ...undoSteps].slice(0, MAX_UNDO_STEP_COUNT),
-          redoSteps: [],
-        });
-      },
+function createEditorState(set, get) {
+  return {
+    viewName: 'front',
+    showsInteriors: false,
+    bottomSheetName: null,
+    // { moduleId, partKey? }
+    selection: null,
+    // The module beside which the removal of a cover is offered.
+    jointModuleId: null,
+    // { baseDesign, design }. It shows while the content is baseDesign, and is never stored.
+    preview: null,
+    hasUnsavedPartEdit: false,
+    // What the joiner asked for while hasUnsavedPartEdit. It runs if they discard that edit.
+    blockedAction: null,
 
-      undoStep() {
-        const { design, undoSteps, redoSteps } = get();
-        if (undoSteps.length === 0) return;
-        setAndSave({
-          design: undoSteps[0],
-          undoSteps: undoSteps.slice(1),
-          redoSteps: [design, ...redoSteps],
-        });
-      },
+    setViewName: (viewName) => set({ viewName }),
+    toggleInteriors: () => set({ showsInteriors: !get().showsInteriors }),
+    openBottomSheet: (bottomSheetName) => set({ bottomSheetName, preview: null }),
+    closeBottomSheet: () => set({ bottomSheetName: null }),
+    setSelection: (selection) => set({ selection }),
+    suggestJoint: (jointModuleId) => set({ jointModuleId, preview: null }),
+    setPreview: (design) => set({ preview: design && { baseDesign: get().content, design } }),
+    setHasUnsavedPartEdit: (isDirty = false) => set({ hasUnsavedPartEdit: isDirty }),
+    setBlockedAction: (blockedAction) => set({ blockedAction }),
 
-      redoStep() {
-        const { design, undoSteps, redoSteps } = get();
-        if (redoSteps.length === 0) return;
-        setAndSave({
-          design: redoSteps[0],
-          undoSteps: [design, ...undoSteps],
-          redoSteps: redoSteps.slice(1),
-        });
-      },
-    };
+    /** setSelection, which first asks if that would close Edit part on unsaved changes. */
+    requestSelection(selection) {
+      const { hasUnsavedPartEdit, setBlockedAction } = get();
+      if (isEqual(selection, get().selection)) return;
+      if (hasUnsavedPartEdit) setBlockedAction(() => set({ selection }));
+      else set({ selection });
+    },
+
+    /** Shows the next wall: clockwise for step 1, anticlockwise for -1. */
+    showAdjacentWall(step) {
+      const walls = listWalls(get().content);
+      set({ selection: null, wall: walls.at((walls.indexOf(get().wall) + step) % walls.length) });
+    },
+  };
+}
+
+export async function readDesignDocument(connection, { projectId, roomId }) {
+  const content = await getDesign(connection, projectId, roomId);
+  return content && { content, isStored: true };
+}
+
+/** Returns the document store of a design, with the state of the Design screen. */
+export function createDesignStore({ database }, { content }) {
+  const store = createDocumentStore({
+    initialContent: content,
+    writeContent: (design, storedDesign) =>
+      database.runTransaction(saveDesign, { storedDesign, design }),
+    createEditorState,
   });
+  store.setState({ wall: getCurrentWall({ content, wall: listFurnishedWalls(content)[0] }) });
+  // The wall follows the selected module, and stays when that is deselected or deleted.
+  store.subscribe((state) => {
+    const wall = getCurrentWall(state);
+    if (wall !== state.wall) store.setState({ wall });
+  });
+  return store;
 }

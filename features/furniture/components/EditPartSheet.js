@@ -1,7 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import Banner from '../../../components/common/Banner';
-import BottomSheet from '../../../components/common/BottomSheet';
-import ScrollBody from '../../../components/common/ScrollBody';
 import { getModuleName, getPartTitle } from '../../../lib/furniture/labels';
 import EditPartForm from './EditPartForm';
 
@@ -12,21 +9,6 @@ export default function EditPartSheet({ module, partKey, onSave, onDirtyChange, 
   // An undo can remove the part while its sheet is open.
   if (!part) return null;
 
-  const sheetProps = {
-    isDocked: true,
-    title: getPartTitle(t, part),
-    subtitle: getModuleName(t, module),
-    onClose,
-  };
-  if (module.damagedColumns) {
-    return (
-      <BottomSheet {...sheetProps}>
-        <ScrollBody>
-          <Banner tone="error" message={t('furniture.errors.damaged')} />
-        </ScrollBody>
-      </BottomSheet>
-    );
-  }
   return (
     <EditPartForm
       key={`${module.id}/${partKey}`}
@@ -34,7 +16,10 @@ export default function EditPartSheet({ module, partKey, onSave, onDirtyChange, 
       part={part}
       onSave={onSave}
       onDirtyChange={onDirtyChange}
-      {...sheetProps}
+      isDocked
+      title={getPartTitle(t, part)}
+      subtitle={getModuleName(t, module)}
+      onClose={onClose}
     />
   );
 }

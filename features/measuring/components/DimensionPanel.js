@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionBar from '../../../components/common/ActionBar';
@@ -6,28 +5,26 @@ import Button from '../../../components/common/Button';
 import CommitField from '../../../components/common/CommitField';
 import IconButton from '../../../components/common/IconButton';
 import { COLORS, RADII } from '../../../constants/theme';
+import { useCommitFields } from '../../../contexts/CommitFieldsContext';
+import { useDocumentStore } from '../../../contexts/DocumentContext';
 import { isFilled } from '../../../lib/measuring/notes';
 import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
 import useMeter from '../hooks/useMeter';
 import NotePanel from './NotePanel';
 
 /** The fields of the active dimension. With the keyboard open they take a single row above it. */
-export default function DimensionPanel({
-  dimension,
-  actions,
-  keyboardHeight,
-  valueInputRef,
-  onNext,
-}) {
+export default function DimensionPanel({ dimension, keyboardHeight, valueInputRef, onNext }) {
   const { t } = useTranslation();
   const { status, lastReadingMm } = useMeter();
-  const valueCommitRef = useRef(null);
+  const { changeDimension, fillDimension, removeDimension } = useDocumentStore().getState();
+  const commitFields = useCommitFields();
   const { id, number, label, valueMm, source } = dimension;
   const isKeyboardOpen = keyboardHeight > 0;
   const mustTypeValue = !isFilled(dimension) && status !== 'connected' && lastReadingMm === null;
 
   async function commitAndAdvance() {
-    if (await valueCommitRef.current.commitDraft()) onNext();
+    const refusedLabels = await commitFields();
+    if (refusedLabels.length === 0) onNext();
   }
 
   return (
@@ -39,11 +36,11 @@ export default function DimensionPanel({
           storedText={label}
           schema={createTextSchema(t, { isOptional: true })}
           style={styles.field}
-          onCommit={(text) => actions.changeDimension(id, { label: text ?? '' })}
+          onCommit={(text) => changeDimension(id, { label: text ?? '' })}
         />
         <CommitField
           ref={valueInputRef}
-          commitRef={valueCommitRef}
+
           isNumeric
           autoFocus={mustTypeValue}
           label={t(isFilled(dimension) ? `measuring.valueFrom.${source}` : 'measuring.value')}
@@ -52,7 +49,7 @@ export default function DimensionPanel({
           storedText={String(valueMm ?? '')}
           schema={createLengthSchema(t, { isOptional: true })}
           style={styles.field}
-          onCommit={(typedMm) => actions.fillDimension(id, { valueMm: typedMm, source: 'manual' })}
+          onCommit={(typedMm) => fillDimension(id, { valueMm: typedMm, source: 'manual' })}
         />
         {isKeyboardOpen && (
           <IconButton
@@ -65,11 +62,7 @@ export default function DimensionPanel({
       </NotePanel>
       {!isKeyboardOpen && (
         <ActionBar>
-          <Button
-            variant="danger"
-            label={t('common.delete')}
-            onPress={() => actions.removeDimension(id)}
-          />
+          <Button variant="danger" label={t('common.delete')} onPress={() => removeDimension(id)} />
           <Button label={t('measuring.next')} onPress={commitAndAdvance} />
         </ActionBar>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import PanZoomView from '../../../components/PanZoomView';
+import { useDocumentStore } from '../../../contexts/DocumentContext';
 import usePanZoom from '../../../hooks/usePanZoom';
 import { convertToScreenPoint } from '../../../lib/drawing/viewport';
 import { findTappedDimension, layoutDimensions } from '../../../lib/measuring/layoutDimensions';
@@ -18,7 +19,9 @@ import NotePhoto from './NotePhoto';
 import SketchPad from './SketchPad';
 
 /** One finger applies tool: 'dimension', 'sketch' or 'erase'. Two fingers pan and pinch. */
-export default function NoteCanvas({ note, photoUri, activeDimension, tool, actions }) {
+export default function NoteCanvas({ note, photoUri, activeDimension, tool }) {
+  const { activateDimension, addDimension, addStroke, changeDimension, removeStrokes } =
+    useDocumentStore().getState();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const bounds = useMemo(() => getNoteBounds(note), [note]);
@@ -53,7 +56,7 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool, acti
     isEnabled: tool === 'erase',
     strokes: note.strokes,
     viewport,
-    onErase: actions.removeStrokes,
+    onErase: removeStrokes,
   });
   const visibleStrokes = useMemo(
     () => difference(note.strokes, eraser.touchedStrokes),
@@ -62,19 +65,19 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool, acti
 
   function handleTap(point) {
     if (tool === 'erase') return eraser.eraseAtPoint(point);
-    actions.activateDimension(findTappedDimension(layouts, convertToScreenPoint(viewport, point)));
+    activateDimension(findTappedDimension(layouts, convertToScreenPoint(viewport, point)));
   }
 
   function handleDragRelease(drag) {
     const line = finishLineDrag(drag, activeDimension?.line, viewport);
     if (!line) return;
-    if (drag.endName) actions.changeDimension(activeDimension.id, { line });
-    else actions.addDimension(line);
+    if (drag.endName) changeDimension(activeDimension.id, { line });
+    else addDimension(line);
   }
 
   const overlay =
     tool === 'sketch' ? (
-      <SketchPad panZoom={panZoom} strokeCount={note.strokes.length} onStroke={actions.addStroke} />
+      <SketchPad panZoom={panZoom} strokeCount={note.strokes.length} onStroke={addStroke} />
     ) : (
       <DraggedLine drag={lineDrag.drag} />
     );

@@ -1,12 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
-import DiscardSheet from '../../../components/common/DiscardSheet';
+import Banner from '../../../components/common/Banner';
 import IconButton from '../../../components/common/IconButton';
+import {
+  SaveFailure,
+  UndoButtons,
+  UnsavedChangesGuard,
+} from '../../../components/DocumentControls';
 import ProjectFrame from '../../../components/ProjectFrame';
-import { useToast } from '../../../contexts/ToastContext';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { findDimension, findNextEmptyDimension } from '../../../lib/measuring/notes';
 import useMeterReconnection from '../hooks/useMeterReconnection';
 import usePhotoUri from '../hooks/usePhotoUri';
@@ -15,57 +19,57 @@ import DimensionList from './DimensionList';
 import DimensionPanel from './DimensionPanel';
 import HintPanel from './HintPanel';
 import MeterBar from './MeterBar';
-import NoteBanners from './NoteBanners';
 import NoteCanvas from './NoteCanvas';
 import NoteSheets from './NoteSheets';
 import NoteToolbar from './NoteToolbar';
 
-/** The screen of one open note. store is the result of createNoteStore. */
-export default function NoteEditor({ store }) {
+/** The screen of one open note. */
+export default function NoteEditor() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showError } = useToast();
-  const { note, activeId, undoSteps, saveError, actions } = useStore(store);
+  const note = useDocumentState((state) => state.content);
+  const activeId = useDocumentState((state) => state.activeId);
+  const { activateDimension, addDimension, discardUnusedPhotos } = useDocumentStore().getState();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [tool, setTool] = useState(note.isSketchDamaged ? 'list' : 'dimension');
   const [sheetName, setSheetName] = useState(null);
-  const [blockedAction, setBlockedAction] = useState(null);
   const valueInputRef = useRef(null);
 
-  const photoUri = usePhotoUri(note.photoPath);
-  const placeLastReading = useReadingPlacement(activeId, actions);
-  useMeterReconnection(sheetName !== 'meter');
-  usePreventRemove(saveError !== null, ({ data }) => setBlockedAction(data.action));
-
   const activeDimension = findDimension(note, activeId);
+  const photoUri = usePhotoUri(note.photoPath);
+  const placeLastReading = useReadingPlacement(activeDimension?.id);
+  useMeterReconnection(sheetName !== 'meter');
+  useEffect(
+    () => () => {
+      // After a failure, the next start deletes them.
+      discardUnusedPhotos().catch(console.warn);
+    },
+    [discardUnusedPhotos],
+  );
+
   const nextDimension = findNextEmptyDimension(note, activeId);
-  const activateNextDimension = () => actions.activateDimension(nextDimension);
+  const activateNextDimension = () => activateDimension(nextDimension);
 
   function selectTool(selectedTool) {
-    if (['sketch', 'erase'].includes(selectedTool)) actions.activateDimension(null);
+    if (['sketch', 'erase'].includes(selectedTool)) activateDimension(null);
     setTool(selectedTool);
   }
 
-  function addDimension() {
+  function addDefaultDimension() {
     if (tool !== 'list') setTool('dimension');
-    actions.addDimension();
+    addDimension();
   }
 
   function startManualEntry() {
     setSheetName(null);
     if (activeDimension) valueInputRef.current.focus();
     else if (nextDimension) activateNextDimension();
-    else if (!note.isSketchDamaged) addDimension();
+    else if (!note.isSketchDamaged) addDefaultDimension();
   }
 
   const headerActions = (
     <>
-      <IconButton
-        icon="arrow-undo-outline"
-        label={t('common.undo')}
-        disabled={undoSteps.length === 0}
-        onPress={() => actions.undoEdit().catch(showError)}
-      />
+      <UndoButtons />
       <IconButton
         icon="ellipsis-horizontal"
         label={t('measuring.menu')}
@@ -80,26 +84,17 @@ export default function NoteEditor({ store }) {
       {keyboardHeight === 0 && (
         <MeterBar onOpenPairing={() => setSheetName('meter')} onPlaceReading={placeLastReading} />
       )}
-      <NoteBanners
-        saveError={saveError}
-        isSketchDamaged={note.isSketchDamaged}
-        isPhotoMissing={note.photoPath !== null && !photoUri}
-        onRetrySave={actions.saveChanges}
-      />
+      <SaveFailure />
+      {note.isSketchDamaged && <Banner message={t('measuring.damagedSketch')} />}
+      {note.photoPath !== null && !photoUri && <Banner message={t('measuring.photo.missing')} />}
       {tool === 'list' ? (
         <DimensionList
           dimensions={note.dimensions}
           activeDimension={activeDimension}
-          onSelect={actions.activateDimension}
+          onSelect={activateDimension}
         />
       ) : (
-        <NoteCanvas
-          note={note}
-          photoUri={photoUri}
-          activeDimension={activeDimension}
-          tool={tool}
-          actions={actions}
-        />
+        <NoteCanvas note={note} photoUri={photoUri} activeDimension={activeDimension} tool={tool} />
       )}
       {keyboardHeight === 0 && (
         <NoteToolbar
@@ -113,7 +108,7 @@ export default function NoteEditor({ store }) {
         <DimensionPanel
           key={activeId}
           dimension={activeDimension}
-          actions={actions}
+
           keyboardHeight={keyboardHeight}
           valueInputRef={valueInputRef}
           onNext={activateNextDimension}
@@ -121,24 +116,18 @@ export default function NoteEditor({ store }) {
       ) : (
         <HintPanel
           tool={tool}
-          onAdd={note.isSketchDamaged ? null : addDimension}
+          onAdd={note.isSketchDamaged ? null : addDefaultDimension}
           onNext={nextDimension ? activateNextDimension : null}
         />
       )}
-      {blockedAction ? (
-        <DiscardSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      ) : (
-        <NoteSheets
-          note={note}
-          actions={actions}
-          sheetName={sheetName}
-          onChangeSheet={setSheetName}
-          onManualEntry={startManualEntry}
-        />
-      )}
+      <NoteSheets
+        note={note}
+
+        sheetName={sheetName}
+        onChangeSheet={setSheetName}
+        onManualEntry={startManualEntry}
+      />
+      <UnsavedChangesGuard />
     </ProjectFrame>
   );
 }

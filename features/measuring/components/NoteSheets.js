@@ -3,18 +3,20 @@ import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { COLORS } from '../../../constants/theme';
+import { useDocumentStore } from '../../../contexts/DocumentContext';
 import MeterSheet from './MeterSheet';
 import NoteTitleSheet from './NoteTitleSheet';
 import PhotoSheet from './PhotoSheet';
 
 /** Renders sheetName: 'meter', 'photo', 'menu', 'rename', 'removePhoto', 'delete' or null. */
-export default function NoteSheets({ note, actions, sheetName, onChangeSheet, onManualEntry }) {
+export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEntry }) {
   const { t } = useTranslation();
+  const { removeNote, removePhoto, renameNote, replacePhoto } = useDocumentStore().getState();
   // A slow action can finish after the user has opened another sheet, which stays open.
   const closeSheet = () => onChangeSheet((openName) => (openName === sheetName ? null : openName));
 
-  async function removePhoto() {
-    await actions.removePhoto();
+  async function removePhotoAndClose() {
+    await removePhoto();
     closeSheet();
   }
 
@@ -44,7 +46,7 @@ export default function NoteSheets({ note, actions, sheetName, onChangeSheet, on
       return (
         <PhotoSheet
           hasPhoto={note.photoPath !== null}
-          onPhoto={actions.replacePhoto}
+          onPhoto={replacePhoto}
           onClose={closeSheet}
         />
       );
@@ -52,11 +54,7 @@ export default function NoteSheets({ note, actions, sheetName, onChangeSheet, on
       return <MenuSheet title={note.title} items={menuItems} onClose={closeSheet} />;
     case 'rename':
       return (
-        <NoteTitleSheet
-          initialTitle={note.title}
-          onRename={actions.renameNote}
-          onClose={closeSheet}
-        />
+        <NoteTitleSheet initialTitle={note.title} onRename={renameNote} onClose={closeSheet} />
       );
     case 'removePhoto':
       return (
@@ -64,7 +62,7 @@ export default function NoteSheets({ note, actions, sheetName, onChangeSheet, on
           title={t('measuring.photo.remove')}
           message={t('measuring.photo.removeMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={removePhoto}
+          onConfirm={removePhotoAndClose}
           onClose={closeSheet}
         />
       );
@@ -73,7 +71,7 @@ export default function NoteSheets({ note, actions, sheetName, onChangeSheet, on
         <ConfirmDeleteSheet
           title={t('measuring.delete')}
           message={t('common.deleteMessage', { name: note.title })}
-          onDelete={actions.removeNote}
+          onDelete={removeNote}
           onClose={closeSheet}
         />
       );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ClientPickerSheet from '../../../components/ClientPickerSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { insertProject } from '../../../repositories/projects';
+import { saveRoom } from '../../../repositories/rooms';
 import ProjectNameSheet from './ProjectNameSheet';
 
 /** Asks for the client unless initialClient is given, then for the name, and opens the project. */
@@ -15,7 +16,10 @@ export default function NewProjectSheet({ initialClient = null, onClose }) {
 
   async function createProject(name) {
     const projectId = createId();
-    await database.runTransaction(insertProject, { id: projectId, clientId: client.id, name });
+    await database.runTransaction(async (connection) => {
+      await insertProject(connection, { id: projectId, clientId: client.id, name });
+      await saveRoom(connection, { id: createId(), projectId, name });
+    });
     onClose();
     navigation.navigate('Project', { projectId });
   }

@@ -1,5 +1,5 @@
 import { FILE_TYPES } from '../../../constants/storage';
-import { EMPTY_DESIGN, getDesign, saveDesign } from '../../../repositories/designs';
+import { listProjectDesigns, saveDesign } from '../../../repositories/designs';
 import { copyNote, listNotes } from '../../../repositories/notes';
 import { insertProject } from '../../../repositories/projects';
 import { discardFiles } from '../../../utils/discardFiles';
@@ -25,12 +25,11 @@ export async function duplicateProject({ createId, database, files }, project, n
       const photoPath = await copyPhoto(note.photoPath);
       await copyNote(connection, note.id, { projectId: copyId, photoPath, createId });
     }
-    const design = await getDesign(connection, project.id);
-    const modules = design.modules.map((module) => ({ ...module, id: createId() }));
-    await saveDesign(connection, copyId, {
-      storedDesign: EMPTY_DESIGN,
-      design: { ...design, modules },
-    });
+    for (const design of await listProjectDesigns(connection, project.id)) {
+      const room = { ...design.room, id: createId(), projectId: copyId };
+      const modules = design.modules.map((module) => ({ ...module, id: createId() }));
+      await saveDesign(connection, { storedDesign: null, design: { room, modules } });
+    }
   }
 
   try {

@@ -4,21 +4,30 @@ import Button from '../../../components/common/Button';
 import IconButton from '../../../components/common/IconButton';
 import Screen from '../../../components/common/Screen';
 import ScrollBody from '../../../components/common/ScrollBody';
+import { useServices } from '../../../contexts/ServicesContext';
+import useLoader from '../../../hooks/useLoader';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
-import useDraft from '../hooks/useDraft';
+import { updateDraft } from '../../../repositories/quotes';
 import useQuoteActions from '../hooks/useQuoteActions';
+import { priceQuote } from '../services/priceQuote';
 import DraftBody from './DraftBody';
 import ExportButton from './ExportButton';
 import FrozenBody from './FrozenBody';
 import QuoteLinks from './QuoteLinks';
 import QuoteSheets from './QuoteSheets';
 
-export default function QuoteDetail({ quote, project }) {
+export default function QuoteDetail({ quote, project, onReload }) {
   const { t } = useTranslation();
-  const draft = useDraft(quote);
-  const actions = useQuoteActions(quote, draft);
-  const hasTotal = Boolean(quote.frozenAt || draft.amounts);
-  const hasDocument = Boolean(quote.frozenAt ? quote.snapshot : draft.amounts);
+  const { database } = useServices();
+  const pricingResult = useLoader(priceQuote, quote.id);
+  const actions = useQuoteActions(quote);
+  const hasTotal = Boolean(quote.frozenAt || pricingResult.data);
+  const hasDocument = Boolean(quote.frozenAt ? quote.snapshot : pricingResult.data);
+
+  async function saveChanges(changes) {
+    await database.runTransaction(updateDraft, quote.id, changes);
+    await onReload();
+  }
 
   return (
     <Screen
@@ -29,7 +38,7 @@ export default function QuoteDetail({ quote, project }) {
           icon="trash-outline"
           label={t('quotes.delete')}
           disabled={actions.isExporting}
-          onPress={() => actions.openSheet('delete')}
+          onPress={() => actions.openBottomSheet('delete')}
         />
       }
     >
@@ -39,15 +48,15 @@ export default function QuoteDetail({ quote, project }) {
         ) : (
           <DraftBody
             quote={quote}
-            draft={draft}
-            warnings={actions.warnings}
-            onSetPrices={() => actions.openSheet('missingPrices', { lines: draft.unpricedLines })}
+            pricingResult={pricingResult}
+            onSave={saveChanges}
+            onSetPrices={(lines) => actions.openBottomSheet('missingPrices', { lines })}
           />
         )}
         <QuoteLinks
           quote={quote}
           canChangeStatus={hasTotal && !actions.isExporting}
-          onChangeStatus={() => actions.openSheet('status')}
+          onChangeStatus={() => actions.openBottomSheet('status')}
         />
       </ScrollBody>
       <ActionBar>

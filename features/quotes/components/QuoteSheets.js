@@ -14,7 +14,7 @@ import PreviewSheet from './PreviewSheet';
 export default function QuoteSheets({ quote, actions }) {
   const { t } = useTranslation();
   const services = useServices();
-  const { sheet, closeSheet } = actions;
+  const { bottomSheet, closeBottomSheet } = actions;
 
   function buildStatusItem(status) {
     return {
@@ -22,44 +22,41 @@ export default function QuoteSheets({ quote, actions }) {
       subtitle: !quote.frozenAt && status !== 'draft' && t('quotes.locksQuote'),
       color: QUOTE_STATUS_COLORS[status],
       isSelected: status === quote.status,
-      onPress: () => actions.changeStatus({ status }),
+      onPress: () => actions.changeStatus(status),
     };
   }
 
-  function renderWarnings(onConfirm) {
-    const messages = actions.warnings.map(({ type, messageValues }) =>
+  function renderWarnings({ name, warnings, onAnswer }) {
+    const messages = warnings.map(({ type, messageValues }) =>
       t(`quotes.warnings.${type}`, messageValues),
     );
     return (
       <ConfirmSheet
-        title={t(`quotes.${sheet.name}.title`)}
+        title={t(`quotes.${name}.title`)}
         message={messages.join('\n\n')}
-        confirmLabel={t(`quotes.${sheet.name}.confirm`)}
+        confirmLabel={t(`quotes.${name}.confirm`)}
         confirmVariant="primary"
-        onConfirm={onConfirm}
-        onClose={closeSheet}
+        onConfirm={() => onAnswer(true)}
+        onClose={() => onAnswer(false)}
       />
     );
   }
 
-  switch (sheet?.name) {
+  switch (bottomSheet?.name) {
     case 'missingPrices':
-      return <MissingPricesSheet lines={sheet.lines} onClose={closeSheet} />;
+      return <MissingPricesSheet lines={bottomSheet.lines} onClose={closeBottomSheet} />;
     case 'preview':
       return (
         <PreviewSheet
-          clientDocument={sheet.snapshot.clientDocument}
-          logoPath={sheet.logoPath}
+          clientDocument={bottomSheet.snapshot.clientDocument}
+          logoPath={bottomSheet.logoPath}
           action={<ExportButton actions={actions} />}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     case 'confirmExport':
-      return renderWarnings(() => actions.exportPdf({ isConfirmed: true }));
     case 'confirmFreeze':
-      return renderWarnings(() =>
-        actions.changeStatus({ status: sheet.status, isConfirmed: true }),
-      );
+      return renderWarnings(bottomSheet);
     case 'markSent':
       return (
         <ConfirmSheet
@@ -68,8 +65,8 @@ export default function QuoteSheets({ quote, actions }) {
           confirmLabel={t('quotes.markSent.confirm')}
           confirmVariant="save"
           cancelLabel={t('quotes.markSent.cancel')}
-          onConfirm={() => actions.changeStatus({ status: 'sent' })}
-          onClose={closeSheet}
+          onConfirm={() => actions.changeStatus('sent')}
+          onClose={closeBottomSheet}
         />
       );
     case 'status':
@@ -77,7 +74,7 @@ export default function QuoteSheets({ quote, actions }) {
         <MenuSheet
           title={t('quotes.status')}
           items={QUOTE_STATUSES.map(buildStatusItem)}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     case 'delete':
@@ -86,7 +83,7 @@ export default function QuoteSheets({ quote, actions }) {
           title={t('quotes.delete')}
           message={t('quotes.deleteMessage', { number: quote.number })}
           onDelete={() => removeQuote(services, quote)}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     default:

@@ -2,23 +2,23 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/common/ListRow';
 import { QUOTE_STATUS_COLORS } from '../../../constants/quoteStatuses';
 import { useFormatters } from '../../../contexts/SettingsContext';
+import useLoader from '../../../hooks/useLoader';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
-import { calculateAmounts } from '../../../lib/pricing/quoteTotal';
 import useMoneyFormatter from '../hooks/useMoneyFormatter';
+import { priceQuote } from '../services/priceQuote';
 
-/** A draft's total comes from currentCosts, which is undefined until the layout has finished. */
-export default function SavedQuoteRow({ quote, currentCosts, onPress }) {
+export default function SavedQuoteRow({ quote, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatMoney = useMoneyFormatter(quote.frozenCurrency);
-  const amounts = quote.frozenAt ? quote : currentCosts && calculateAmounts(currentCosts, quote);
+  const { data: pricing } = useLoader(priceQuote, quote.id);
   return (
     <ListRow
       title={t('quotes.title', { number: quote.number })}
       subtitle={formatDate(quote.frozenAt ?? quote.createdAt)}
       status={getQuoteStatusName(t, quote)}
       statusColor={QUOTE_STATUS_COLORS[quote.status]}
-      detail={amounts && formatMoney(amounts.totalCents)}
+      detail={pricing && formatMoney(pricing.amounts.totalCents)}
       onPress={onPress}
     />
   );

@@ -7,7 +7,7 @@ import FormScreen from '../../../components/common/FormScreen';
 import DateTimeSheet from '../../../components/DateTimeSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { parseDay, toDay } from '../../../lib/agenda/days';
-import { termsSchema } from '../../../lib/pricing/schemas';
+import { termsSchema } from '../../../lib/records/quote';
 import { updateDraft } from '../../../repositories/quotes';
 import { UserError } from '../../../utils/UserError';
 import useTermsForm from '../hooks/useTermsForm';

@@ -2,82 +2,70 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useSettings } from '../../../contexts/SettingsContext';
+import { useFormatters } from '../../../contexts/SettingsContext';
 import useAction from '../../../hooks/useAction';
 import useEntitlement from '../../../hooks/useEntitlement';
-import { getDocumentName } from '../../../lib/pricing/labels';
-import { buildFileName } from '../../../utils/text';
+import { UserError } from '../../../utils/UserError';
 import { reviseQuote } from '../services/createQuote';
-import { changeQuoteStatus, createQuotePdf } from '../services/issueQuote';
+import {
+  changeQuoteStatus,
+  createQuotePdf,
+  hasStoredPdf,
+  shareQuotePdf,
+} from '../services/issueQuote';
+import { loadQuoteDocument } from '../services/priceQuote';
 
-/** The actions of the Quote screen and its open sheet. draft is the result of useDraft. */
-export default function useQuoteActions(quote, draft) {
+/** The actions of the Quote screen, and its open bottom sheet: { name, ...data } or null. */
+export default function useQuoteActions(quote) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const settings = useSettings();
+  const formatters = useFormatters();
+  const commitFields = useCommitFields();
   const { requireEntitlement } = useEntitlement();
-  const [sheet, setSheet] = useState(null);
+  const [bottomSheet, setBottomSheet] = useState(null);
+  const i18n = { t, ...formatters };
+  const hasPdf = hasStoredPdf(services, quote);
 
-  const { files, sharing } = services;
-  const { logoPath } = quote.frozenAt ? quote : settings;
-  const isLogoMissing = logoPath !== null && !files.hasFile(logoPath);
-  const hasPdf = quote.pdfPath !== null && files.hasFile(quote.pdfPath);
-  const warnings = [
-    ...(quote.frozenAt ? [] : (draft.warnings ?? [])),
-    ...(isLogoMissing && !hasPdf ? [{ type: 'missingLogo' }] : []),
-  ];
+  const openBottomSheet = (name, data) => setBottomSheet({ name, ...data });
+  const closeBottomSheet = () => setBottomSheet(null);
 
-  function openSheet(name, sheetData) {
-    setSheet({ name, ...sheetData });
+  async function commitAmounts() {
+    const [label] = await commitFields();
+    if (label) throw new UserError('quotes.errors.invalidAmount', { label });
   }
 
-  function closeSheet() {
-    setSheet(null);
+  /** Returns the options of issueQuote.js that ask in the bottom sheet of that name. */
+  function createIssueOptions(name) {
+    const confirmWarnings = (warnings) =>
+      new Promise((onAnswer) => openBottomSheet(name, { warnings, onAnswer })).finally(
+        closeBottomSheet,
+      );
+    return { i18n, confirmWarnings };
   }
 
-  async function buildContent() {
-    return {
-      amounts: quote.frozenAt ? undefined : draft.amounts,
-      snapshot: quote.frozenAt ? quote.snapshot : await draft.buildSnapshot(),
-      logoPath: isLogoMissing ? null : logoPath,
-    };
-  }
-
-  const [exportPdf, isExporting] = useAction(async ({ isConfirmed }) => {
-    const content = await buildContent();
-    if (warnings.length > 0 && !isConfirmed) {
-      openSheet('confirmExport');
-      return;
-    }
-    closeSheet();
+  const [exportPdf, isExporting] = useAction(async () => {
+    await commitAmounts();
+    closeBottomSheet();
     Keyboard.dismiss();
-    if (!hasPdf && !(await requireEntitlement())) return;
-
-    const pdfPath = hasPdf ? quote.pdfPath : await createQuotePdf(services, { quote, content });
-    const name = content.snapshot
-      ? getDocumentName(content.snapshot.clientDocument)
-      : t('quotes.title', { number: quote.number });
-    await sharing.shareFile({
-      uri: files.getUri(pdfPath),
-      fileName: buildFileName(name, 'pdf'),
-      mimeType: 'application/pdf',
-    });
-    if (quote.status === 'draft') openSheet('markSent');
+    if (!hasPdf && (await requireEntitlement())) {
+      await createQuotePdf(services, quote.id, createIssueOptions('confirmExport'));
+    }
+    const isShared = await shareQuotePdf(services, quote.id, { i18n });
+    if (isShared && quote.status === 'draft') openBottomSheet('markSent');
   });
 
-  const [openPreview] = useAction(async () => openSheet('preview', await buildContent()));
+  const [openPreview] = useAction(async () => {
+    await commitAmounts();
+    openBottomSheet('preview', await loadQuoteDocument(services, quote.id, i18n));
+  });
 
-  const [changeStatus] = useAction(async ({ status, isConfirmed }) => {
-    if (status === quote.status) return;
-    const content = await buildContent();
-    if (!quote.frozenAt && warnings.length > 0 && !isConfirmed) {
-      openSheet('confirmFreeze', { status });
-      return;
-    }
-    await changeQuoteStatus(services, { quote, content, status });
-    closeSheet();
+  const [changeStatus] = useAction(async (status) => {
+    await commitAmounts();
+    await changeQuoteStatus(services, quote.id, { status, ...createIssueOptions('confirmFreeze') });
+    closeBottomSheet();
   });
 
   const [openRevision] = useAction(async () => {
@@ -85,12 +73,11 @@ export default function useQuoteActions(quote, draft) {
   });
 
   return {
-    sheet,
-    warnings,
+    bottomSheet,
     hasPdf,
     isExporting,
-    openSheet,
-    closeSheet,
+    openBottomSheet,
+    closeBottomSheet,
     openPreview,
     exportPdf,
     changeStatus,

@@ -1,35 +1,43 @@
-// content is the { snapshot, logoPath } that the quote shows: stored if it is frozen, and built from
-// the current design and settings if it is a draft. A draft's content also has its amounts.
+// Each use case takes { i18n, confirmWarnings }. It reads the quote itself and, if there are
+// warnings, continues only if confirmWarnings(warnings) resolves to true.
 import { FILE_TYPES } from '../../../constants/storage';
 import { buildQuoteHtml } from '../../../lib/pricing/buildQuoteHtml';
+import { getDocumentName } from '../../../lib/pricing/labels';
 import { advanceProjectStatus } from '../../../repositories/projects';
-import { updateDraft, updateQuote } from '../../../repositories/quotes';
+import { getQuote, updateDraft, updateQuote } from '../../../repositories/quotes';
 import { discardFiles } from '../../../utils/discardFiles';
+import { buildFileName } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
+import { loadQuoteDocument } from './priceQuote';
 
 const PROJECT_STATUS_BY_QUOTE_STATUS = { sent: 'quoted', accepted: 'approved' };
 
-/** An export outlives its screen, so another action may have frozen or deleted the draft since. */
-async function freezeDraft(connection, quoteId, { amounts, snapshot, logoPath }) {
-  const frozenAt = new Date().toISOString();
-  const isWritten = await updateDraft(connection, quoteId, {
-    ...amounts,
-    snapshot,
-    logoPath,
-    frozenAt,
-  });
-  if (!isWritten) throw new UserError('quotes.errors.noLongerDraft');
+/** Resolves to the result of loadQuoteDocument, or to null if its warnings were not confirmed. */
+async function loadConfirmedDocument(services, quoteId, { i18n, confirmWarnings }) {
+  const quoteDocument = await loadQuoteDocument(services, quoteId, i18n);
+  const { warnings } = quoteDocument;
+  return warnings.length === 0 || (await confirmWarnings(warnings)) ? quoteDocument : null;
 }
 
-/** Writes changes to quote and advances its project. The same transaction freezes a draft. */
-async function freezeAndUpdate({ database, files }, { quote, content, changes, projectStatus }) {
-  const needsLogoCopy = !quote.frozenAt && content.logoPath;
+/** An export outlives its screen, so another action may have frozen or deleted the draft since. */
+async function freezeDraft(connection, { quote, amounts, snapshot }, logoPath) {
+  const frozenAt = new Date().toISOString();
+  const changes = { ...amounts, snapshot, logoPath, frozenAt };
+  if (!(await updateDraft(connection, quote.id, changes))) {
+    throw new UserError('quotes.errors.noLongerDraft');
+  }
+}
+
+/** Writes changes to the quote and advances its project. The same transaction freezes a draft. */
+async function freezeAndUpdate({ database, files }, quoteDocument, { changes, projectStatus }) {
+  const { quote } = quoteDocument;
+  const needsLogoCopy = !quote.frozenAt && quoteDocument.logoPath;
   const logoPath = needsLogoCopy
-    ? await files.importFile(files.getUri(content.logoPath), FILE_TYPES.logo)
+    ? await files.importFile(files.getUri(quoteDocument.logoPath), FILE_TYPES.logo)
     : null;
   try {
     await database.runTransaction(async (connection) => {
-      if (!quote.frozenAt) await freezeDraft(connection, quote.id, { ...content, logoPath });
+      if (!quote.frozenAt) await freezeDraft(connection, quoteDocument, logoPath);
       await updateQuote(connection, quote.id, changes);
       if (projectStatus) await advanceProjectStatus(connection, quote.projectId, projectStatus);
     });
@@ -39,21 +47,29 @@ async function freezeAndUpdate({ database, files }, { quote, content, changes, p
   }
 }
 
-export function changeQuoteStatus(services, { quote, content, status }) {
+/** A draft is frozen with the change. */
+export async function changeQuoteStatus(services, quoteId, { status, ...options }) {
+  const quote = await services.database.runQuery(getQuote, quoteId);
+  if (status === quote.status) return;
+  const quoteDocument = quote.frozenAt
+    ? { quote }
+    : await loadConfirmedDocument(services, quoteId, options);
+  if (!quoteDocument) return;
   const projectStatus = PROJECT_STATUS_BY_QUOTE_STATUS[status];
-  return freezeAndUpdate(services, { quote, content, changes: { status }, projectStatus });
+  await freezeAndUpdate(services, quoteDocument, { changes: { status }, projectStatus });
 }
 
-/** Prints and stores the PDF, and resolves to its path. A failure leaves quote unchanged. */
-export async function createQuotePdf(services, { quote, content }) {
+/** Prints and stores the PDF, and freezes a draft. A failure leaves the quote unchanged. */
+export async function createQuotePdf(services, quoteId, options) {
   const { files, printing } = services;
-  const logoBase64 = content.logoPath && (await files.readBase64(content.logoPath));
-  const html = buildQuoteHtml(content.snapshot.clientDocument, logoBase64);
+  const quoteDocument = await loadConfirmedDocument(services, quoteId, options);
+  if (!quoteDocument) return;
+  const { logoPath, snapshot } = quoteDocument;
+  const logoBase64 = logoPath && (await files.readBase64(logoPath));
+  const html = buildQuoteHtml(snapshot.clientDocument, logoBase64);
   const pdfPath = await files.importFile(await printing.printPdf(html), FILE_TYPES.quotePdf);
   try {
-    await freezeAndUpdate(services, {
-      quote,
-      content,
+    await freezeAndUpdate(services, quoteDocument, {
       changes: { pdfPath },
       projectStatus: 'quoted',
     });
@@ -61,5 +77,24 @@ export async function createQuotePdf(services, { quote, content }) {
     await discardFiles(files, [pdfPath]);
     throw error;
   }
-  return pdfPath;
+}
+
+export function hasStoredPdf({ files }, { pdfPath }) {
+  return pdfPath !== null && files.hasFile(pdfPath);
+}
+
+/** Opens the share sheet on the quote's stored PDF. Resolves to false if it has none. */
+export async function shareQuotePdf(services, quoteId, { i18n: { t } }) {
+  const { database, files, sharing } = services;
+  const quote = await database.runQuery(getQuote, quoteId);
+  if (!hasStoredPdf(services, quote)) return false;
+  const title = quote.snapshot
+    ? getDocumentName(quote.snapshot.clientDocument)
+    : t('quotes.title', { number: quote.number });
+  await sharing.shareFile({
+    uri: files.getUri(quote.pdfPath),
+    fileName: buildFileName(title, 'pdf'),
+    mimeType: 'application/pdf',
+  });
+  return true;
 }

@@ -1,7 +1,13 @@
 import initialSchemaSql from './001-initial-schema';
+import addRooms from './002-rooms';
+import addSheetLayouts from './003-sheet-layouts';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
  * migration is never edited. docs/storage.md has the rules for a new one.
  */
-export const MIGRATIONS = [(connection) => connection.execAsync(initialSchemaSql)];
+export const MIGRATIONS = [
+  (connection) => connection.execAsync(initialSchemaSql),
+  addRooms,
+  addSheetLayouts,
+];

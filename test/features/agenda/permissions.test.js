@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { chooseDate, chooseOption, createAgendaServices } from '../../support/agendaActions';
+import { changeAppState } from '../../support/changeAppState';
 import { renderApp, restartApp } from '../../support/renderApp';
-import { returnToForeground } from '../../support/returnToForeground';
 import { seedAppointment } from '../../support/seedAppointment';
 import { seedClient } from '../../support/seedRecords';
 import { pressButton, pressTab } from '../../support/userActions';
@@ -61,7 +61,7 @@ test('resumes reminders after permission is granted in system settings', async (
   const { notifications } = await openAgenda(seedAppointment, { status: 'denied' });
 
   notifications.status = 'granted';
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(screen.queryByText(DENIED_TEXT)).not.toBeOnTheScreen();
   expect(notifications.listPendingReminders()).toHaveLength(1);

@@ -4,8 +4,8 @@ import App from '../../../App';
 import { deleteAppointment, saveAppointment } from '../../../repositories/appointments';
 import { updateSettings } from '../../../repositories/settings';
 import { advanceClockTo, createAgendaServices } from '../../support/agendaActions';
+import { changeAppState } from '../../support/changeAppState';
 import { renderApp } from '../../support/renderApp';
-import { returnToForeground } from '../../support/returnToForeground';
 import { seedAppointment } from '../../support/seedAppointment';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -39,7 +39,7 @@ test('restores a reminder that the system dropped on return to the foreground', 
   const [notificationId] = await notifications.listScheduledIds();
   await notifications.cancelReminder(notificationId);
 
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(listPendingTitles()).toEqual(['Visit · Ana']);
 });

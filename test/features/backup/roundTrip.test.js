@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { encodeTextUri } from '../../../dev/fakes/dataUris';
-import { priceDraft } from '../../../dev/sample/priceDraft';
 import { removeClient } from '../../../features/clients/services/removeClient';
 import { reviseQuote } from '../../../features/quotes/services/createQuote';
+import { priceQuote } from '../../../features/quotes/services/priceQuote';
 import { getNote } from '../../../repositories/notes';
 import { getQuote } from '../../../repositories/quotes';
 import { readStoredState, restoreBackupFile, writeBackupFile } from '../../support/backupActions';
@@ -51,8 +51,8 @@ describe('a restore into an empty install', () => {
   });
 
   test('gives an identical cut plan and quote', async () => {
-    expect(await priceDraft(target, records.draftId)).toEqual(
-      await priceDraft(source, records.draftId),
+    expect(await priceQuote(target, records.draftId)).toEqual(
+      await priceQuote(source, records.draftId),
     );
   });
 

@@ -8,7 +8,7 @@ import { fitCamera, projectPoint } from '../../../lib/scene/camera';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
 import { buildTestDesign, OPEN_ROOM } from '../../support/buildDesigns';
 import { CANVAS_SIZE, fireGesture } from '../../support/canvasActions';
-import { returnToForeground } from '../../support/returnToForeground';
+import { changeAppState } from '../../support/changeAppState';
 import { buildTestModule } from '../../support/seedRecords';
 import { pressButton } from '../../support/userActions';
 import {
@@ -248,7 +248,7 @@ describe('rendering', () => {
     await renderSceneView({ design });
     context.endFrameEXP.mockClear();
 
-    await returnToForeground();
+    await changeAppState('active');
     await advanceTime();
 
     expect(context.endFrameEXP).toHaveBeenCalled();

@@ -1,5 +1,5 @@
-import { buildCutPlan } from '../../../dev/buildCutPlan';
 import { listLabelPages } from '../../../lib/cutList/pdf/labelPages';
+import { buildCutPlan } from '../../support/buildCutPlan';
 import {
   buildModuleWithParts,
   buildPlanOfParts,

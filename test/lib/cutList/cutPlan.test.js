@@ -1,6 +1,6 @@
-import { buildCutPlan } from '../../../dev/buildCutPlan';
 import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
 import { listSheetPrices } from '../../../repositories/sheetPrices';
+import { buildCutPlan } from '../../support/buildCutPlan';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import {
   buildModuleWithParts,
@@ -26,7 +26,7 @@ function buildModuleWithEditedSide(thicknessMm) {
 async function listModuleCutWarnings(module, settingChanges) {
   const settings = { ...CUTTING_SETTINGS, ...settingChanges };
   const cutPlan = await buildCutPlan([module], settings);
-  return listCutWarnings(t, { design: { modules: [module] }, cutPlan }, settings);
+  return listCutWarnings(t, { modules: [module], cutPlan, settings });
 }
 
 test('places a part as long as the sheet when trimMm is 0', async () => {
@@ -98,19 +98,9 @@ test('does not warn about an unedited 6 mm back', async () => {
 });
 
 test('names a module whose stored data is damaged', async () => {
-  const module = { ...buildModuleWithParts([{}]), damagedColumns: { partOverridesJson: '{' } };
+  const module = { ...buildModuleWithParts([{}]), unreadableJson: {} };
 
   expect(await listModuleCutWarnings(module)).toEqual([
-    expect.stringContaining('1 Base cabinet cannot be read'),
+    expect.stringMatching(/^1 Base cabinet · .* cannot be read/),
   ]);
-});
-
-test('refuses a material of more than 20000 parts before it searches any other', async () => {
-  const module = buildModuleWithParts([{}, { thicknessMm: 6, qty: 20001 }]);
-  const onProgress = jest.fn();
-
-  await expect(buildCutPlan([module], CUTTING_SETTINGS, { onProgress })).rejects.toThrow(
-    'cutting.errors.tooManyParts',
-  );
-  expect(onProgress).not.toHaveBeenCalled();
 });

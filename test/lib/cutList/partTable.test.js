@@ -87,3 +87,12 @@ test('counts hardware by type and length', () => {
     { type: 'slide', lengthMm: 500, qty: 2 },
   ]);
 });
+
+test('does not merge grain-locked parts whose grain runs along different sizes', () => {
+  const module = buildModuleWithParts([
+    { grainLocked: true, grainAxis: 'width' },
+    { grainLocked: true, grainAxis: 'height' },
+  ]);
+
+  expect(buildPartTable([module]).materials[0].rows).toHaveLength(2);
+});

@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import Papa from 'papaparse';
 import { BOARD_FINISHES, DEFAULT_SHEET_SIZE } from '../../../constants/materials';
-import { buildCutPlan } from '../../../dev/buildCutPlan';
 import { buildSpreadsheetCsv } from '../../../lib/cutList/exports/spreadsheet';
 import {
   buildCortecloudText,
@@ -12,6 +11,7 @@ import {
 import { buildSheetDiagram, listSheets } from '../../../lib/cutList/sheetDiagram';
 import { MODULE_PRESETS } from '../../../lib/furniture/presets';
 import { calculateCosts } from '../../../lib/pricing/calculateCosts';
+import { buildCutPlan } from '../../support/buildCutPlan';
 import { buildTestWorkshopHtml, CUTTING_SETTINGS, t } from '../../support/cutListFixtures';
 import { buildTestModule } from '../../support/seedRecords';
 

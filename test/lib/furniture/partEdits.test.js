@@ -149,8 +149,8 @@ describe('narrowing a base to one door, after its second door was edited', () =>
   });
 });
 
-test('a module with damagedColumns is not rebuilt', () => {
-  expect(() => rebuildModule({ ...base, damagedColumns: {} }, { widthMm: 900 })).toThrow(
+test('a damaged module is not rebuilt', () => {
+  expect(() => rebuildModule({ ...base, unreadableJson: {} }, { widthMm: 900 })).toThrow(
     'furniture.errors.damaged',
   );
 });

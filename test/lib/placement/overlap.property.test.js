@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { isInside, isOverlapping } from '../../../lib/placement/boxes';
+import countBy from 'lodash/countBy';
+import { isInside, isOverlapping } from '../../../lib/geometry/boxes';
 import { getModuleBox } from '../../../lib/placement/moduleBox';
 import { getRoomBox } from '../../../lib/placement/walls';
 import { applyEdit, designEditArbitrary } from '../../support/designEditArbitrary';
@@ -14,16 +15,24 @@ const editsArbitrary = fc.array(designEditArbitrary, { maxLength: 40, size: 'max
 
 /** Asserts that listFaults(design) is empty after every step of random editing sessions. */
 function assertNoFaults(listFaults) {
+  const acceptedEditNames = [];
   fc.assert(
     fc.property(roomArbitrary, editsArbitrary, (room, edits) => {
       let design = { room, modules: [] };
       for (const edit of edits) {
-        design = applyEdit(design, edit);
+        const editedDesign = applyEdit(design, edit);
+        if (editedDesign !== design && design.modules.length > 0) acceptedEditNames.push(edit.name);
+        design = editedDesign;
         expect(listFaults(design)).toEqual([]);
       }
     }),
     { numRuns: 60 },
   );
+  // Refused edits alone would satisfy every property.
+  const acceptedCounts = countBy(acceptedEditNames);
+  for (const name of ['add', 'addBeside', 'duplicate', 'resize', 'dragOnFloor', 'dragHandle']) {
+    expect(acceptedCounts[name]).toBeGreaterThanOrEqual(10);
+  }
 }
 
 test('no sequence of edits makes two modules overlap', () => {

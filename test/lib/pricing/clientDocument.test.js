@@ -1,6 +1,6 @@
 import { buildQuoteHtml } from '../../../lib/pricing/buildQuoteHtml';
-import { quoteSnapshotSchema } from '../../../lib/pricing/schemas';
 import { fitWallDrawing } from '../../../lib/pricing/wallDrawing';
+import { quoteSnapshotSchema } from '../../../lib/records/quote';
 import { buildTestDocument } from '../../support/buildTestDocument';
 import { buildTestModule } from '../../support/seedRecords';
 

@@ -1,7 +1,11 @@
 import { assert, integer, property, record } from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { MAX_AMOUNT_CENTS, MAX_PERCENT } from '../../../constants/limits';
-import { calculateQuoteTotalCents, listSellingLines } from '../../../lib/pricing/quoteTotal';
+import {
+  calculateProfitCents,
+  calculateQuoteTotalCents,
+  listSellingLines,
+} from '../../../lib/pricing/quoteTotal';
 
 const RUN_OPTIONS = { numRuns: 5000 };
 
@@ -79,4 +83,15 @@ describe('listSellingLines', () => {
       { type: 'labour', amountCents: 550 },
     ]);
   });
+});
+
+test('the profit is the total less material, labour and hardware', () => {
+  const amounts = {
+    materialCents: 100000,
+    labourCents: 20000,
+    hardwareCents: 3000,
+    totalCents: 159900,
+  };
+
+  expect(calculateProfitCents(amounts)).toBe(36900);
 });

@@ -1,0 +1,56 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from './ServicesContext';
+import { useToast } from './ToastContext';
+
+/** Provides a result of createDocumentStore to the components of its editor. */
+export const DocumentContext = createContext(null);
+
+export function useDocumentStore() {
+  return use(DocumentContext);
+}
+
+export function useDocumentState(selectState) {
+  return useStore(useDocumentStore(), selectState);
+}
+
+/**
+ * Returns a document's store as the data of a useQuery result. readDocument(connection, parameters)
+ * returns { content, isStored }, or null if the document is gone; createStore(services, thatResult)
+ * runs once. Both are module-level functions, and parameters is a JSON value. For another document,
+ * change the caller's key.
+ *
+ * The editor is the only writer while it has the focus, so it reads on gaining the focus, and not
+ * after a commit.
+ */
+export function useOpenDocument({ readDocument, createStore }, parameters) {
+  const services = useServices();
+  const { showError } = useToast();
+  const storeRef = useRef(null);
+  const [result, setResult] = useState({});
+  const parametersJson = JSON.stringify(parameters);
+
+  const reloadData = useCallback(() => {
+    function updateStore(opened) {
+      storeRef.current ??= createStore(services, opened);
+      if (opened.isStored) storeRef.current.getState().adoptStoredContent(opened.content);
+      return storeRef.current;
+    }
+    services.database.runQuery(readDocument, JSON.parse(parametersJson)).then(
+      (opened) => setResult({ data: opened && updateStore(opened) }),
+      (error) => setResult({ error }),
+    );
+  }, [services, readDocument, createStore, parametersJson]);
+  useFocusEffect(reloadData);
+
+  // Text that is still being typed is written after the screen has closed, where no banner can show.
+  useEffect(
+    () => () => {
+      storeRef.current?.subscribe(({ saveError }) => saveError && showError(saveError));
+    },
+    [showError],
+  );
+
+  return { ...result, reloadData };
+}

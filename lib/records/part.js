@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { BOARD_FINISHES } from '../../constants/materials';
+import { EDGES, PLANE_AXES } from '../furniture/partGeometry';
+
+export const motionSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('hinge'), edge: z.enum(EDGES) }),
+  // travelMm is signed, along the module's axis.
+  z.object({ type: z.literal('slide'), axis: z.enum(['x', 'z']), travelMm: z.int() }),
+]);
+
+export const HARDWARE_TYPES = [
+  'hinge',
+  'slide',
+  'handle',
+  'foot',
+  'shelfPin',
+  'flapStay',
+  'rod',
+  'rodSupport',
+  'slidingKit',
+  'slidingTrack',
+  'straightener',
+  'dishRack',
+];
+
+export const hardwareItemsSchema = z.array(
+  z.object({ type: z.enum(HARDWARE_TYPES), lengthMm: z.int().optional(), qty: z.int().positive() }),
+);
+
+// In the order of the part table: carcass, interior, fronts, then outer panels.
+export const PART_ROLES = [
+  ['side', 'divider', 'bottom', 'top', 'stretcher', 'back'],
+  ['shelf', 'shoeShelf', 'dishShelf', 'hanger', 'drawerBox', 'drawerBottom', 'rail'],
+  ['door', 'drawerFront'],
+  ['cover', 'filler', 'plinth', 'batten', 'slat', 'foot', 'custom'],
+].flat();
+
+export const partSchema = z.object({
+  // Unique in the module. It ties the part to its override through every rebuild.
+  key: z.string(),
+  role: z.enum(PART_ROLES),
+  // The joiner's name for a custom part.
+  name: z.string().nullable(),
+  // Finished sizes, banding included.
+  widthMm: z.int().positive(),
+  heightMm: z.int().positive(),
+  thicknessMm: z.int().positive(),
+  // The minimum corner of the closed part, in module coordinates.
+  xMm: z.int(),
+  yMm: z.int(),
+  zMm: z.int(),
+  // PLANE_AXES gives the module axis along which each size runs.
+  plane: z.enum(Object.keys(PLANE_AXES)),
+  finish: z.enum([...BOARD_FINISHES, 'metal']),
+  decorName: z.string().nullable(),
+  bandEdges: z.record(z.enum(EDGES), z.boolean()),
+  // A locked part lies with grainAxis along the length of the sheet.
+  grainLocked: z.boolean(),
+  grainAxis: z.enum(['width', 'height']),
+  qty: z.int().positive(),
+  // Parts with the same groupKey open together, by the motion of their front.
+  groupKey: z.string().nullable(),
+  motion: motionSchema.nullable(),
+  // The edge that has a handle groove.
+  grooveEdge: z.enum(EDGES).nullable(),
+  hardwareItems: hardwareItemsSchema,
+});

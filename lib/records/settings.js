@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { BOARD_FINISHES } from '../../constants/materials';
+import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../../constants/settings';
+import { constructionDefaultsSchema } from '../furniture/schemas';
+import { defaultTermsSchema } from './quote';
+
+// null is "no price"; 0 is free.
+const priceSchema = z.int().nonnegative().nullable();
+
+export const sheetPriceSchema = z.object({
+  thicknessMm: z.int().positive(),
+  finish: z.enum(BOARD_FINISHES),
+  priceCents: priceSchema,
+  // Along the grain: the lengthMm of a layout's sheet, before trimming.
+  sheetWidthMm: z.int().positive(),
+  // Across the grain.
+  sheetHeightMm: z.int().positive(),
+});
+
+export const settingsSchema = z.object({
+  id: z.literal(1),
+  workshopName: z.string(),
+  logoPath: z.string().nullable(),
+  phone: z.string().nullable(),
+  address: z.string().nullable(),
+  taxId: z.string().nullable(),
+  currency: z.enum(Object.keys(CURRENCY_SYMBOLS)),
+  // null follows the phone.
+  language: z.enum(Object.keys(LANGUAGE_NAMES)).nullable(),
+
+  sheetPrices: z.array(sheetPriceSchema),
+  bandPriceCentsPerM: priceSchema,
+  // By hardware type. A type without an entry has no price.
+  hardwarePrices: z.record(z.string(), z.int().nonnegative()).default({}),
+
+  kerfMm: z.int().nonnegative(),
+  // Cut off each edge of a sheet.
+  trimMm: z.int().nonnegative(),
+  standardThicknesses: z.array(z.int().positive()).default([15, 18]),
+  // Copied into each new module.
+  constructionDefaults: constructionDefaultsSchema.prefault({}),
+
+  defaultMarginPct: z.number().nonnegative(),
+  defaultTerms: defaultTermsSchema.prefault({}),
+  nextQuoteNumber: z.int().positive(),
+
+  defaultLeadMin: z.int().nonnegative(),
+  lastBackupAt: z.iso.datetime().nullable(),
+
+  // The JSON fields that failed validation, and so hold their defaults.
+  damagedFields: z.array(z.string()),
+});

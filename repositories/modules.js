@@ -1,0 +1,171 @@
+import differenceBy from 'lodash/differenceBy';
+import groupBy from 'lodash/groupBy';
+import isEmpty from 'lodash/isEmpty';
+import keyBy from 'lodash/keyBy';
+import memoize from 'lodash/memoize';
+import pick from 'lodash/pick';
+import { constructionOptionsSchema } from '../lib/furniture/schemas';
+import { partOverridesSchema } from '../lib/records/module';
+import { hardwareItemsSchema, motionSchema } from '../lib/records/part';
+import { deleteRow, insertRows, parseJsonColumn, upsertRow } from './sql';
+
+// The fields that have the same name and value in a module and in its row.
+const PLAIN_MODULE_FIELDS = [
+  'id',
+  'number',
+  'kind',
+  'xMm',
+  'yMm',
+  'zMm',
+  'rotationDeg',
+  'widthMm',
+  'heightMm',
+  'depthMm',
+  'railClearanceMm',
+];
+const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'partOverridesJson'];
+const PART_JSON_COLUMNS = ['motionJson', 'hardwareItemsJson'];
+
+// Likewise for a part. A literal is several times faster than pick over thousands of parts.
+function pickPlainPartFields(source) {
+  return {
+    key: source.key,
+    role: source.role,
+    name: source.name ?? null,
+    widthMm: source.widthMm,
+    heightMm: source.heightMm,
+    thicknessMm: source.thicknessMm,
+    xMm: source.xMm,
+    yMm: source.yMm,
+    zMm: source.zMm,
+    plane: source.plane,
+    finish: source.finish,
+    decorName: source.decorName ?? null,
+    grainAxis: source.grainAxis,
+    qty: source.qty,
+    groupKey: source.groupKey ?? null,
+    grooveEdge: source.grooveEdge ?? null,
+  };
+}
+
+function buildPartRow(module, part, sortIndex) {
+  return {
+    ...pickPlainPartFields(part),
+    moduleId: module.id,
+    sortIndex,
+    bandTop: part.bandEdges.top,
+    bandRight: part.bandEdges.right,
+    bandBottom: part.bandEdges.bottom,
+    bandLeft: part.bandEdges.left,
+    grainLocked: part.grainLocked,
+    motionJson: part.motion ? JSON.stringify(part.motion) : null,
+    hardwareItemsJson: part.hardwareItems.length > 0 ? JSON.stringify(part.hardwareItems) : null,
+    ...module.unreadableJson?.columnsByPartKey[part.key],
+  };
+}
+
+function buildModuleRow(room, module) {
+  return {
+    ...pick(module, PLAIN_MODULE_FIELDS),
+    projectId: room.projectId,
+    roomId: room.id,
+    leftCover: module.leftCover,
+    rightCover: module.rightCover,
+    constructionOptionsJson: JSON.stringify(module.constructionOptions),
+    partOverridesJson: JSON.stringify(module.partOverrides),
+    ...module.unreadableJson?.moduleColumns,
+  };
+}
+
+/** Returns a function from a row to { part, isReadable }, which validates each JSON text once. */
+function createPartRowParser() {
+  const parseMotion = memoize((json) =>
+    json === null ? null : parseJsonColumn(motionSchema, json),
+  );
+  const parseHardwareItems = memoize((json) =>
+    json === null ? [] : parseJsonColumn(hardwareItemsSchema, json),
+  );
+  return (row) => {
+    const motion = parseMotion(row.motionJson);
+    const hardwareItems = parseHardwareItems(row.hardwareItemsJson);
+    const part = {
+      ...pickPlainPartFields(row),
+      bandEdges: {
+        top: row.bandTop === 1,
+        right: row.bandRight === 1,
+        bottom: row.bandBottom === 1,
+        left: row.bandLeft === 1,
+      },
+      grainLocked: row.grainLocked === 1,
+      motion: motion ?? null,
+      hardwareItems: hardwareItems ?? [],
+    };
+    return { part, isReadable: motion !== undefined && hardwareItems !== undefined };
+  };
+}
+
+function parseModuleRow(row, partRows, parsePartRow) {
+  const columnsByPartKey = {};
+  const parts = partRows.map((partRow) => {
+    const { part, isReadable } = parsePartRow(partRow);
+    if (!isReadable) columnsByPartKey[part.key] = pick(partRow, PART_JSON_COLUMNS);
+    return part;
+  });
+  const options = parseJsonColumn(constructionOptionsSchema, row.constructionOptionsJson);
+  const partOverrides = parseJsonColumn(partOverridesSchema, row.partOverridesJson);
+  const module = {
+    ...pick(row, PLAIN_MODULE_FIELDS),
+    leftCover: row.leftCover === 1,
+    rightCover: row.rightCover === 1,
+    constructionOptions: options ?? constructionOptionsSchema.parse({ variant: null }),
+    partOverrides: partOverrides ?? {},
+    parts,
+  };
+  if (options && partOverrides && isEmpty(columnsByPartKey)) return module;
+  const moduleColumns = pick(row, MODULE_JSON_COLUMNS);
+  return { ...module, unreadableJson: { moduleColumns, columnsByPartKey } };
+}
+
+/** Returns the modules whose ownerColumn holds ownerId, by number, with their parts. */
+async function listModules(connection, ownerColumn, ownerId) {
+  const rows = await connection.getAllAsync(
+    `SELECT * FROM modules WHERE ${ownerColumn} = ? ORDER BY number`,
+    [ownerId],
+  );
+  const partRows = await connection.getAllAsync(
+    `SELECT parts.* FROM parts JOIN modules ON modules.id = moduleId
+     WHERE ${ownerColumn} = ? ORDER BY sortIndex`,
+    [ownerId],
+  );
+  const partRowsByModuleId = groupBy(partRows, 'moduleId');
+  const parsePartRow = createPartRowParser();
+  return rows.map((row) => parseModuleRow(row, partRowsByModuleId[row.id] ?? [], parsePartRow));
+}
+
+export function listRoomModules(connection, roomId) {
+  return listModules(connection, 'roomId', roomId);
+}
+
+export function listProjectModules(connection, projectId) {
+  return listModules(connection, 'projectId', projectId);
+}
+
+async function replaceModuleParts(connection, module) {
+  await connection.runAsync('DELETE FROM parts WHERE moduleId = ?', [module.id]);
+  const rows = module.parts.map((part, sortIndex) => buildPartRow(module, part, sortIndex));
+  await insertRows(connection, 'parts', rows);
+}
+
+/** Writes what differs, by object identity, between storedModules and modules. */
+export async function saveRoomModules(connection, room, { storedModules, modules }) {
+  for (const { id } of differenceBy(storedModules, modules, 'id')) {
+    await deleteRow(connection, 'modules', id);
+  }
+  const storedModulesById = keyBy(storedModules, 'id');
+  for (const module of modules) {
+    const storedModule = storedModulesById[module.id];
+    if (module === storedModule) continue;
+    await upsertRow(connection, 'modules', buildModuleRow(room, module));
+    if (module.parts !== storedModule?.parts) await replaceModuleParts(connection, module);
+  }
+}

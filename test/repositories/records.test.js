@@ -1,0 +1,56 @@
+import { appointmentSchema } from '../../lib/records/appointment';
+import { clientSchema } from '../../lib/records/client';
+import { moduleSchema } from '../../lib/records/module';
+import { noteSchema } from '../../lib/records/note';
+import { projectSchema } from '../../lib/records/project';
+import { quoteSchema } from '../../lib/records/quote';
+import { roomSchema } from '../../lib/records/room';
+import { settingsSchema } from '../../lib/records/settings';
+import { listProjectModules } from '../../repositories/modules';
+import { getNote } from '../../repositories/notes';
+import { getQuote } from '../../repositories/quotes';
+import { getSettings } from '../../repositories/settings';
+import { createStorageServices } from '../support/createStorageServices';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { seedWorkshop } from '../support/seedWorkshop';
+
+let database;
+let projectId;
+
+beforeAll(async () => {
+  const services = await createStorageServices(createTemporaryDirectory());
+  ({ database } = services);
+  projectId = (await seedWorkshop(services)).project.id;
+});
+
+function createRowReader(table) {
+  return (connection) => connection.getFirstAsync(`SELECT * FROM ${table}`);
+}
+
+function createRecordReader(table, getRecord) {
+  return async (connection) => getRecord(connection, (await createRowReader(table)(connection)).id);
+}
+
+// Parsing drops an undeclared field and rejects a missing one.
+test.each([
+  ['Client', clientSchema, createRowReader('clients')],
+  ['Project', projectSchema, createRowReader('projects')],
+  ['Room', roomSchema, createRowReader('rooms')],
+  [
+    'Module with its parts',
+    moduleSchema,
+    async (connection) => (await listProjectModules(connection, projectId))[0],
+  ],
+  [
+    'MeasurementNote with its dimensions',
+    noteSchema,
+    createRecordReader('measurementNotes', getNote),
+  ],
+  ['Quote', quoteSchema, createRecordReader('quotes', getQuote)],
+  ['Appointment', appointmentSchema, createRowReader('appointments')],
+  ['Settings', settingsSchema, getSettings],
+])('a stored %s has exactly the declared fields', async (_, schema, readRecord) => {
+  const record = await database.runQuery(readRecord);
+
+  expect(schema.parse(record)).toEqual(record);
+});
