@@ -23,7 +23,7 @@ const layerZones = LAYERS.map((layer, layerIndex) => ({
 const featureZones = readdirSync(`${__dirname}/features`).map((feature) => ({
   target: `features/${feature}`,
   from: 'features',
-  except: [feature, 'cutPlan'],
+  except: [...new Set([feature, 'cutPlan'])],
   message: 'Features import only cutPlan from each other; screens compose the rest.',
 }));
 const entryPointZones = [

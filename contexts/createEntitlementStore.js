@@ -24,10 +24,10 @@ export function createEntitlementStore({ billing, secureStore }) {
       return grantsAccess(getState().status);
     }
 
-    async function applyStoreAnswer(answer) {
+    async function applyStoreResponse(response) {
       await loadCache();
-      setEntitlement(mergeEntitlement(getState().entitlement, answer, Date.now()));
-      // Access already holds in memory, and the next answer writes the cache again.
+      setEntitlement(mergeEntitlement(getState().entitlement, response, Date.now()));
+      // Access already holds in memory, and the next response writes the cache again.
       await writeCachedEntitlement(secureStore, getState().entitlement).catch(console.warn);
     }
 
@@ -35,7 +35,7 @@ export function createEntitlementStore({ billing, secureStore }) {
     async function refreshEntitlement() {
       await checkAccess();
       try {
-        await applyStoreAnswer(await billing.getEntitlement());
+        await applyStoreResponse(await billing.getEntitlement());
         setState({ isStoreUnreachable: false });
       } catch {
         setState({ isStoreUnreachable: true });
@@ -47,7 +47,7 @@ export function createEntitlementStore({ billing, secureStore }) {
       status: 'none',
       isStoreUnreachable: false,
       checkAccess,
-      applyStoreAnswer,
+      applyStoreResponse,
       refreshEntitlement,
     };
   });

@@ -1,9 +1,36 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import ActionBar from '../components/common/ActionBar';
 import Button from '../components/common/Button';
-import Agenda from '../features/agenda/components/Agenda';
+import LoadingState from '../components/common/LoadingState';
+import TextTabs from '../components/common/TextTabs';
+import AgendaCalendar from '../features/agenda/components/AgendaCalendar';
+import AppointmentList from '../features/agenda/components/AppointmentList';
+import ReminderBanner from '../features/agenda/components/ReminderBanner';
+import usePreference from '../features/agenda/hooks/usePreference';
 import useToday from '../features/agenda/hooks/useToday';
+import { AGENDA_VIEWS, getViewRange } from '../lib/agenda/views';
+
+const DEFAULT_VIEW = 'list';
+
+function Agenda({ day, today, onSelectDay }) {
+  const { t } = useTranslation();
+  const [storedView, storeView] = usePreference('agenda.view');
+  if (storedView === undefined) return <LoadingState />;
+
+  const view = AGENDA_VIEWS.includes(storedView) ? storedView : DEFAULT_VIEW;
+  const tabs = AGENDA_VIEWS.map((value) => ({ value, label: t(`agenda.views.${value}`) }));
+  const rangeKey = JSON.stringify(getViewRange(view, day));
+  return (
+    <View style={styles.agenda}>
+      <TextTabs tabs={tabs} value={view} onChange={storeView} />
+      <AgendaCalendar selectedDay={day} today={today} onSelectDay={onSelectDay} />
+      <ReminderBanner />
+      <AppointmentList key={rangeKey} view={view} day={day} today={today} />
+    </View>
+  );
+}
 
 /** route.params.day is the selected day. It returns to today whenever a new day begins. */
 export default function AgendaScreen({ navigation, route }) {
@@ -32,3 +59,5 @@ export default function AgendaScreen({ navigation, route }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ agenda: { flex: 1, overflow: 'hidden' } });

@@ -1,19 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionBar from '../components/common/ActionBar';
+import AppText from '../components/common/AppText';
 import Banner from '../components/common/Banner';
 import Button from '../components/common/Button';
+import Card from '../components/common/Card';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
-import { SPACING } from '../constants/theme';
-import BackupSheets from '../features/backup/components/BackupSheets';
-import BackupStatus from '../features/backup/components/BackupStatus';
-import CountTable from '../features/backup/components/CountTable';
+import { COLORS, SPACING } from '../constants/theme';
+import { useFormatters, useSettings } from '../contexts/SettingsContext';
+import BackupSheets, { CountTable } from '../features/backup/components/BackupSheets';
 import useBackupActions from '../features/backup/hooks/useBackupActions';
 import useQuery from '../hooks/useQuery';
 import { countRecords } from '../repositories/recordTables';
 import { getErrorMessage } from '../utils/UserError';
+
+function BackupStatus() {
+  const { t } = useTranslation();
+  const { lastBackupAt } = useSettings();
+  const { formatDate } = useFormatters();
+  return (
+    <Card>
+      <AppText variant="title" color={lastBackupAt ? COLORS.text : COLORS.statusAmber}>
+        {lastBackupAt
+          ? t('settings.backup.last', { date: formatDate(lastBackupAt) })
+          : t('settings.backup.none')}
+      </AppText>
+      <AppText>{t('backup.explanation')}</AppText>
+      <AppText variant="secondary">{t('backup.noPassword')}</AppText>
+    </Card>
+  );
+}
 
 export default function BackupScreen() {
   const { t } = useTranslation();

@@ -1,17 +1,53 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
+import ContactButtons from '../components/ContactButtons';
+import DeleteRecordSheet from '../components/DeleteRecordSheet';
+import { useServices } from '../contexts/ServicesContext';
 import ClientAppointments from '../features/agenda/components/ClientAppointments';
-import ClientDetails from '../features/clients/components/ClientDetails';
-import DeleteClientSheet from '../features/clients/components/DeleteClientSheet';
+import { removeClient } from '../features/clients/services/removeClient';
 import ClientProjects from '../features/projects/components/ClientProjects';
 import NewProjectSheet from '../features/projects/components/NewProjectSheet';
 import useNewProjectSheet from '../features/projects/hooks/useNewProjectSheet';
 import useQuery from '../hooks/useQuery';
-import { getClient } from '../repositories/clients';
+import { countClientRecords, getClient } from '../repositories/clients';
+
+function DeleteClientSheet({ client, onClose }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  return (
+    <DeleteRecordSheet
+      title={t('clients.delete')}
+      record={client}
+      countRecords={countClientRecords}
+      onDelete={() => removeClient(services, client.id)}
+      onClose={onClose}
+    />
+  );
+}
+
+function ClientDetails({ client }) {
+  const { t } = useTranslation();
+  const filledFields = ['name', 'phone', 'address', 'notes'].filter((field) => client[field]);
+
+  return (
+    <Card>
+      {filledFields.map((field) => (
+        <View key={field}>
+          <AppText variant="secondary">{t(`clients.fields.${field}`)}</AppText>
+          <AppText selectable>{client[field]}</AppText>
+        </View>
+      ))}
+      {client.phone && <ContactButtons phone={client.phone} />}
+    </Card>
+  );
+}
 
 export default function ClientScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,16 +1,32 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import ActionBar from '../components/common/ActionBar';
+import AppText from '../components/common/AppText';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import MenuSheet from '../components/common/MenuSheet';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
+import { COLORS, SPACING } from '../constants/theme';
 import { loadCutPlan } from '../features/cutPlan/services/loadCutPlan';
 import CutListTabs from '../features/cutting/components/CutListTabs';
-import ExportStatus from '../features/cutting/components/ExportStatus';
 import useCutListExports from '../features/cutting/hooks/useCutListExports';
 import useLoader from '../hooks/useLoader';
 import { listCutWarnings } from '../lib/cutList/listCutWarnings';
+
+/** Shows that a file is being made, and leaves the screen above it usable. */
+function ExportStatus() {
+  const { t } = useTranslation();
+  return (
+    <ActionBar>
+      <View aria-live="polite" style={styles.status}>
+        <ActivityIndicator color={COLORS.selection} />
+        <AppText>{t('cutting.export.preparing')}</AppText>
+      </View>
+    </ActionBar>
+  );
+}
 
 export default function CutListScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -67,3 +83,7 @@ export default function CutListScreen({ navigation, route }) {
     </ProjectFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+});

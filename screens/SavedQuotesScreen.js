@@ -1,11 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ListRow from '../components/common/ListRow';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
-import SavedQuoteRow from '../features/quotes/components/SavedQuoteRow';
+import { QUOTE_STATUS_COLORS } from '../constants/quoteStatuses';
+import { useFormatters } from '../contexts/SettingsContext';
+import useMoneyFormatter from '../features/quotes/hooks/useMoneyFormatter';
+import { priceQuote } from '../features/quotes/services/priceQuote';
+import useLoader from '../hooks/useLoader';
 import useQuery from '../hooks/useQuery';
+import { getQuoteStatusName } from '../lib/pricing/labels';
 import { listProjectQuotes } from '../repositories/quotes';
+
+function SavedQuoteRow({ quote, onPress }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const formatMoney = useMoneyFormatter(quote.frozenCurrency);
+  const { data: pricing } = useLoader(priceQuote, quote.id);
+  return (
+    <ListRow
+      title={t('quotes.title', { number: quote.number })}
+      subtitle={formatDate(quote.frozenAt ?? quote.createdAt)}
+      status={getQuoteStatusName(t, quote)}
+      statusColor={QUOTE_STATUS_COLORS[quote.status]}
+      detail={pricing && formatMoney(pricing.amounts.totalCents)}
+      onPress={onPress}
+    />
+  );
+}
 
 /** Opens from a quote, so the list is never empty. */
 export default function SavedQuotesScreen({ navigation, route }) {

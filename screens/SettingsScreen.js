@@ -1,14 +1,37 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../components/common/Card';
+import Icon from '../components/common/Icon';
+import ListRow from '../components/common/ListRow';
+import MenuSheet from '../components/common/MenuSheet';
 import ScrollBody from '../components/common/ScrollBody';
 import Section from '../components/common/Section';
+import { useServices } from '../contexts/ServicesContext';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
-import DefaultReminderSheet from '../features/settings/components/DefaultReminderSheet';
-import SettingsRow from '../features/settings/components/SettingsRow';
 import SubscriptionRow from '../features/subscription/components/SubscriptionRow';
-import { formatLeadTime } from '../lib/agenda/leadTimes';
+import useAction from '../hooks/useAction';
+import { formatLeadTime, listLeadTimeOptions } from '../lib/agenda/leadTimes';
 import { HARDWARE_TYPES } from '../lib/records/part';
+import { updateSettings } from '../repositories/settings';
+
+function DefaultReminderSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { defaultLeadMin } = useSettings();
+  const [saveLeadTime] = useAction((leadMin) =>
+    database.runTransaction(updateSettings, { defaultLeadMin: leadMin }),
+  );
+  const items = listLeadTimeOptions(t, defaultLeadMin).map(({ value, label }) => ({
+    label,
+    isSelected: value === defaultLeadMin,
+    onPress: () => saveLeadTime(value),
+  }));
+  return <MenuSheet title={t('settings.reminder')} items={items} onClose={onClose} />;
+}
+
+function SettingsRow({ icon, ...props }) {
+  return <ListRow leading={<Icon name={icon} />} {...props} />;
+}
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,15 +1,41 @@
-import { useLayoutEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { BottomSheetContext } from '../../contexts/BottomSheetContext';
 import { ScreenCover } from '../../contexts/ScreenCoverContext';
-import useBackButton from '../../hooks/useBackButton';
 import AppText from './AppText';
 import IconButton from './IconButton';
-import KeyboardSpacer from './KeyboardSpacer';
+
+/** Makes Android's back button call onPress while the caller is mounted on the focused screen. */
+function useBackButton(onPress) {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}
+
+/** Lifts the view before it, which has the bottom safe area inset, above the keyboard. */
+function KeyboardSpacer() {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  // The library's height is a translation: it is negative while the keyboard is open.
+  const { height: keyboardOffsetY } = useReanimatedKeyboardAnimation();
+  const heightStyle = useAnimatedStyle(() => ({
+    height: Math.max(-keyboardOffsetY.get() - bottomInset, 0),
+  }));
+  return <Animated.View style={[styles.spacer, heightStyle]} />;
+}
 
 /**
  * The one frame of every sheet and dialog. children are usually a ScrollBody and an ActionBar.
@@ -87,6 +113,7 @@ export default function BottomSheet({
 }
 
 const styles = StyleSheet.create({
+  spacer: { backgroundColor: COLORS.subtle },
   overlay: {
     position: 'absolute',
     inset: 0,

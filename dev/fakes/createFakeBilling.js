@@ -22,14 +22,14 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
     if (!isSilent) updates.emit();
   }
 
-  async function sendAnswer(answer) {
+  async function sendResponse(response) {
     if (!state.isReachable) throw new Error('The store is unreachable');
-    return answer;
+    return response;
   }
 
   function getEntitlement() {
     const expiresAt = state.active ? addMonths(Date.now(), 1).toISOString() : null;
-    return sendAnswer({
+    return sendResponse({
       active: state.active,
       trialUsed: state.trialUsed,
       expiresAt,
@@ -40,7 +40,7 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
   async function purchase() {
     if (state.purchaseDelayMs > 0)
       await new Promise((resolve) => setTimeout(resolve, state.purchaseDelayMs));
-    const outcome = await sendAnswer(state.purchaseOutcome);
+    const outcome = await sendResponse(state.purchaseOutcome);
     if (outcome === 'failed') throw new Error('The store refused the purchase');
     if (outcome === 'purchased')
       Object.assign(state, { active: true, trialUsed: true, isRevoked: false });
@@ -57,8 +57,8 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
     getEntitlement,
     restore: getEntitlement,
     purchase,
-    getPriceText: () => sendAnswer('R$ 49,90'),
-    isTrialEligible: () => sendAnswer(!state.trialUsed),
+    getPriceText: () => sendResponse('R$ 49,90'),
+    isTrialEligible: () => sendResponse(!state.trialUsed),
     subscribe: updates.subscribe,
     setState,
     menuItems: [

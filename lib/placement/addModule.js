@@ -32,13 +32,13 @@ import {
 
 /** Returns module facing away from the wall, with its back at backZ if the room allows it. */
 function orientModule({ wall, roomBox }, module, backZ) {
-  const turnedModule = { ...module, rotationDeg: WALL_ROTATIONS[wall] };
-  const box = getWallBox(turnedModule);
+  const rotatedModule = { ...module, rotationDeg: WALL_ROTATIONS[wall] };
+  const box = getWallBox(rotatedModule);
   const { minY, minZ } = moveIntoRoom(translateBox(box, { z: backZ - box.minZ }), roomBox, [
     'y',
     'z',
   ]);
-  return translateOnWall(turnedModule, { y: minY - box.minY, z: minZ - box.minZ });
+  return translateOnWall(rotatedModule, { y: minY - box.minY, z: minZ - box.minZ });
 }
 
 function placeInFirstSlot(space, newModule, options) {
@@ -141,9 +141,9 @@ export function duplicateModule(design, moduleId, copyId) {
   const module = findModule(design, moduleId);
   const space = getWallSpace(design, getModuleWall(module), moduleId);
   const copy = { ...removeFillers(module), id: copyId };
-  const hasRoom = (direction) =>
+  const hasFreeSpace = (direction) =>
     getSideGapMm(space, getWallBox(module), direction) >= getOuterWidthMm(copy);
   const runDirection = getRunDirection(space.wall);
-  const side = getSide([runDirection, -runDirection].find(hasRoom) ?? runDirection);
+  const side = getSide([runDirection, -runDirection].find(hasFreeSpace) ?? runDirection);
   return addModule(design, copy, { side, neighbourId: moduleId, canAdapt: false });
 }

@@ -32,11 +32,11 @@ export function fillGap(design, moduleId) {
   if (!canFillGap(design, module)) return design;
   const space = getWallSpace(design, getModuleWall(module), moduleId);
   const gapBox = getGapBox(space, module);
-  const bareModule = [-1, 1]
+  const uncoveredModule = [-1, 1]
     .filter((direction) => getWallGapMm(space, gapBox, direction) === 0)
     .reduce(removeCover, module);
-  const growthMm = getLength(gapBox, 'x') - getOuterWidthMm(bareModule);
-  const wideModule = rebuildModule(bareModule, { widthMm: module.widthMm + growthMm });
+  const growthMm = getLength(gapBox, 'x') - getOuterWidthMm(uncoveredModule);
+  const wideModule = rebuildModule(uncoveredModule, { widthMm: module.widthMm + growthMm });
   return replaceModule(
     design,
     translateOnWall(wideModule, { x: gapBox.minX - getWallBox(wideModule).minX }),

@@ -67,12 +67,17 @@ function slideRun(design, moduleId, direction, distanceMm) {
 
 /** Returns design without the covers of joint, and with joint.module moved to close the gap. */
 export function removeJointCovers(design, { module, neighbour, direction }) {
-  const bareModule = removeCover(module, direction);
-  const bareNeighbour = removeCover(neighbour, -direction);
+  const uncoveredModule = removeCover(module, direction);
+  const uncoveredNeighbour = removeCover(neighbour, -direction);
   const gapMm =
     getOuterWidthMm(module) -
-    getOuterWidthMm(bareModule) +
+    getOuterWidthMm(uncoveredModule) +
     getOuterWidthMm(neighbour) -
-    getOuterWidthMm(bareNeighbour);
-  return slideRun(setModules(design, [bareModule, bareNeighbour]), module.id, direction, gapMm);
+    getOuterWidthMm(uncoveredNeighbour);
+  return slideRun(
+    setModules(design, [uncoveredModule, uncoveredNeighbour]),
+    module.id,
+    direction,
+    gapMm,
+  );
 }

@@ -12,7 +12,7 @@ import { getCenter, getRange, isOverlapping, translateBox } from '../geometry/bo
 import { findModule, setModules } from './designModules';
 import { findNearestFreeBox, isBetweenWalls, listFreeRanges, moveIntoRoom } from './freeSpace';
 import { getModuleBox, translateModule } from './moduleBox';
-import { FLOOR_AXES, getModulePosition, moveToBox, turnModule } from './moveModule';
+import { FLOOR_AXES, getModulePosition, moveToBox, setModuleRotation } from './moveModule';
 import { findSnapShift, listFaces } from './snapping';
 import {
   convertToWallBox,
@@ -39,7 +39,7 @@ function removeDrift(offset, axes, snapDistanceMm) {
 }
 
 /** Returns module moved forward onto the panel that covers the wall behind its centre, if any. */
-function restOnPanel(module, obstacles) {
+function alignToPanelFace(module, obstacles) {
   const box = getWallBox(module);
   const centerX = getCenter(box, 'x');
   const panelBox = obstacles
@@ -61,9 +61,9 @@ function attachToWall(module, { roomBox, obstacles }, snapDistanceMm) {
     ? ownWall
     : minBy(reachedWalls, (reached) => measureGap(module, reached));
   if (!wall) return null;
-  const turnedModule = turnModule(module, WALL_ROTATIONS[wall]);
-  const attachedModule = translateOnWall(turnedModule, { z: -measureGap(turnedModule, wall) });
-  return restOnPanel(attachedModule, obstacles);
+  const rotatedModule = setModuleRotation(module, WALL_ROTATIONS[wall]);
+  const attachedModule = translateOnWall(rotatedModule, { z: -measureGap(rotatedModule, wall) });
+  return alignToPanelFace(attachedModule, obstacles);
 }
 
 /**
@@ -122,7 +122,7 @@ export function createMoveDrag(design, moduleId, { isOnWall = false } = {}) {
     });
     if (!resolved || !isBetweenWalls(resolved.box, space.roomBox)) return null;
 
-    modulesByRotation[target.rotationDeg] ??= turnModule(module, target.rotationDeg);
+    modulesByRotation[target.rotationDeg] ??= setModuleRotation(module, target.rotationDeg);
     const position = getModulePosition(design.room, moveToBox(target, resolved.box));
     return {
       ...resolved,

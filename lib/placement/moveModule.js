@@ -22,24 +22,26 @@ export function moveToBox(module, box) {
 }
 
 /** Returns module turned to rotationDeg about its centre. */
-export function turnModule(module, rotationDeg) {
-  const turnedModule = { ...module, rotationDeg };
+export function setModuleRotation(module, rotationDeg) {
+  const rotatedModule = { ...module, rotationDeg };
   const measureShift = (axis) =>
-    Math.trunc(getCenter(getModuleBox(module), axis) - getCenter(getModuleBox(turnedModule), axis));
-  return translateModule(turnedModule, { x: measureShift('x'), z: measureShift('z') });
+    Math.trunc(
+      getCenter(getModuleBox(module), axis) - getCenter(getModuleBox(rotatedModule), axis),
+    );
+  return translateModule(rotatedModule, { x: measureShift('x'), z: measureShift('z') });
 }
 
 /** Returns design with a module turned a quarter clockwise, at the nearest free position. */
 export function rotateModule(design, moduleId) {
   const module = findModule(design, moduleId);
-  const turnedModule = turnModule(module, (module.rotationDeg + 270) % 360);
+  const rotatedModule = setModuleRotation(module, (module.rotationDeg + 270) % 360);
   const space = getRoomSpace(design, moduleId);
-  const box = moveIntoRoom(getModuleBox(turnedModule), space.roomBox, FLOOR_AXES);
+  const box = moveIntoRoom(getModuleBox(rotatedModule), space.roomBox, FLOOR_AXES);
   const freeBox = findNearestFreeBox(space, box, FLOOR_AXES);
   if (!freeBox || !isBetweenWalls(freeBox, space.roomBox)) {
     throw new UserError('design.errors.noRoomToRotate');
   }
-  return setModules(design, [moveToBox(turnedModule, freeBox)]);
+  return setModules(design, [moveToBox(rotatedModule, freeBox)]);
 }
 
 /**

@@ -38,7 +38,7 @@ export function createPartResizeDrag(design, { moduleId, partKey }, axis) {
   return { getStep, applyStep: (step) => changePart(design, { moduleId, partKey }, step.values) };
 }
 
-/** Returns the drag of a shelf or hanger. It avoids the other parts and lines up with its like. */
+/** Returns the collision-free drag of a shelf or hanger. It snaps to parts of the same role. */
 export function createShelfDrag(design, { moduleId, partKey }) {
   const module = findModule(design, moduleId);
   const part = findDrawnPart(module, partKey);

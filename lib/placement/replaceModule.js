@@ -9,7 +9,7 @@ import { getModuleWall, getWallBox, getWallSpace, translateOnWall } from './wall
 const NO_ROOM_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };
 
 /** Returns the error for a module that is longer along axis than the freeMm available to it. */
-export function createNoRoomError(module, axis, freeMm) {
+export function createInsufficientSpaceError(module, axis, freeMm) {
   const neededMm = getLength(getWallBox(module), axis);
   const key = axis === 'x' && neededMm > module.widthMm ? 'noWidthWithCovers' : NO_ROOM_KEYS[axis];
   return new UserError(`design.errors.${key}`, { number: module.number, neededMm, freeMm });
@@ -48,7 +48,7 @@ function fitAxis({ design, box }, module, axis) {
     target,
   );
   if (getRangeLength(range) < getRangeLength(target)) {
-    throw createNoRoomError(module, axis, getRangeLength(range));
+    throw createInsufficientSpaceError(module, axis, getRangeLength(range));
   }
   const pushedModules = [
     ...listPushedModules(space, box, { axis, direction: 1, distanceMm: range.max - current.max }),

@@ -8,7 +8,7 @@ import { getRangeLength } from '../geometry/ranges';
 import { COVERED_KINDS, isSideFree, removeCover } from './covers';
 import { listFreeRanges } from './freeSpace';
 import { getSideGapMm } from './neighbours';
-import { createNoRoomError } from './replaceModule';
+import { createInsufficientSpaceError } from './replaceModule';
 import { getRunDirection, getWallBox, translateOnWall } from './walls';
 
 // A module is narrowed to fit a slot only down to this share of its width.
@@ -80,7 +80,7 @@ function fitWidth(module, freeMm, { canAdapt }) {
     canAdapt &&
     widthMm >= module.widthMm * MIN_NARROWING_RATIO &&
     widthMm >= findMinimumMm(module, 'widthMm');
-  if (!isUsable) throw createNoRoomError(module, 'x', freeMm);
+  if (!isUsable) throw createInsufficientSpaceError(module, 'x', freeMm);
   return rebuildModule(module, { widthMm });
 }
 

@@ -31,15 +31,15 @@ export function grantsAccess(status) {
 }
 
 /**
- * Returns the entitlement to cache after the store's answer. An offline store answers from its own
- * cache, so an inactive answer does not prove expiry: only a revocation ends access early.
+ * Returns the entitlement to cache after the store's response. An offline store answers from its own
+ * cache, so an inactive response does not prove expiry: only a revocation ends access early.
  */
-export function mergeEntitlement(cached, answer, nowMs) {
-  const { active, expiresAt } = answer.active || answer.isRevoked ? answer : cached;
+export function mergeEntitlement(cached, response, nowMs) {
+  const { active, expiresAt } = response.active || response.isRevoked ? response : cached;
   return {
     active,
     expiresAt,
-    trialUsed: cached.trialUsed || answer.trialUsed || answer.active,
+    trialUsed: cached.trialUsed || response.trialUsed || response.active,
     lastCheckedAt: new Date(nowMs).toISOString(),
   };
 }

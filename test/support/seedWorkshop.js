@@ -1,6 +1,6 @@
 import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
-import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/createQuote';
+import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
 import { parseStroke } from '../../lib/measuring/strokes';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';

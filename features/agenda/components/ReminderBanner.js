@@ -1,14 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../../components/common/Banner';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
+import useForeground from '../../../hooks/useForeground';
 import useQuery from '../../../hooks/useQuery';
 import { hasAppointments } from '../../../repositories/appointments';
-import useNotificationPermission from '../hooks/useNotificationPermission';
 import usePreference from '../hooks/usePreference';
 import useRequestReminderPermission from '../hooks/useRequestReminderPermission';
+
+/** Returns [permission, reloadPermission]. permission is null until it has been read. */
+function useNotificationPermission() {
+  const { notifications } = useServices();
+  const { showError } = useToast();
+  const [permission, setPermission] = useState(null);
+
+  const reloadPermission = useCallback(() => {
+    notifications.getPermission().then(setPermission, showError);
+  }, [notifications, showError]);
+  useFocusEffect(reloadPermission);
+  useForeground(reloadPermission);
+
+  return [permission, reloadPermission];
+}
 
 function PermissionBanner({ status, onRequested }) {
   const { t } = useTranslation();

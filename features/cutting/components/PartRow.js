@@ -3,10 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import { COLORS, SPACING } from '../../../constants/theme';
-import { formatModuleNames, formatPartNotes, formatPartSize } from '../../../lib/cutList/labels';
+import {
+  formatBanding,
+  formatModuleNames,
+  formatPartNotes,
+  formatPartSize,
+} from '../../../lib/cutList/labels';
+import { listBandedEdges } from '../../../lib/cutList/partOrientation';
 import { getPartName } from '../../../lib/furniture/labels';
-import BandingMark from './BandingMark';
 import TableRow from './TableRow';
+
+/** A square whose thick sides are the banded edges of part. */
+function BandingMark({ part }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="img"
+      aria-label={formatBanding(t, part)}
+      style={[styles.mark, listBandedEdges(part.bandEdges).map((edge) => styles[edge])]}
+    />
+  );
+}
 
 function PartRow({ row: { number, part, qty, modules }, rowIndex, isOversize, style }) {
   const { t } = useTranslation();
@@ -48,6 +65,11 @@ function PartRow({ row: { number, part, qty, modules }, rowIndex, isOversize, st
 export default memo(PartRow);
 
 const styles = StyleSheet.create({
+  mark: { width: 18, height: 18, borderWidth: 1, borderColor: COLORS.controlBorder },
+  top: { borderTopWidth: 3, borderTopColor: COLORS.banding },
+  right: { borderRightWidth: 3, borderRightColor: COLORS.banding },
+  bottom: { borderBottomWidth: 3, borderBottomColor: COLORS.banding },
+  left: { borderLeftWidth: 3, borderLeftColor: COLORS.banding },
   row: { alignItems: 'flex-start' },
   number: { minWidth: 18, lineHeight: 20 },
   description: { flex: 1 },

@@ -1,17 +1,69 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import ActionBar from '../../../components/common/ActionBar';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
+import Choice from '../../../components/common/Choice';
 import { COLORS, SPACING } from '../../../constants/theme';
-import { formatOffcuts, formatSawSetup } from '../../../lib/cutList/labels';
+import {
+  formatFaceSize,
+  formatOffcuts,
+  formatPartNumbers,
+  formatPieceSize,
+  formatSawSetup,
+} from '../../../lib/cutList/labels';
 import { buildSheetDiagram, listPlacedRows } from '../../../lib/cutList/sheetDiagram';
-import CutInstruction from './CutInstruction';
 import DiagramKey from './DiagramKey';
-import PartPicker from './PartPicker';
 import PartRow from './PartRow';
 import ZoomableDiagram from './ZoomableDiagram';
+
+/** The legend of a sheet. It also selects parts that are too narrow to tap. */
+function PartPicker({ rows, selectedNumber, onSelectNumber }) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('cutting.tabs.parts')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.choices}
+      >
+        {rows.map(({ number, part }) => (
+          <Choice
+            key={number}
+            label={`${number} · ${formatFaceSize(part)}`}
+            isSelected={number === selectedNumber}
+            onPress={() => onSelectNumber(number)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+function CutInstruction({ cut, cutNumber, cutCount }) {
+  const { t } = useTranslation();
+  const { direction, fenceMm, piece, finishedParts } = cut;
+  return (
+    <>
+      <AppText variant="section">
+        {t('cutting.cut.title', {
+          cutNumber,
+          cutCount,
+          direction: t(`cutting.cut.directions.${direction}`),
+        })}
+      </AppText>
+      <AppText variant="total">{t('cutting.cut.fence', { fenceMm })}</AppText>
+      <AppText variant="secondary">
+        {t('cutting.cut.result', {
+          size: formatPieceSize(piece),
+          count: finishedParts.length,
+          numbers: formatPartNumbers(finishedParts),
+        })}
+      </AppText>
+    </>
+  );
+}
 
 /** One sheet at the saw. onFinish is called when the joiner confirms its last cut. */
 export default function SheetViewer({ sheet, trimMm, onFinish }) {
@@ -91,6 +143,7 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
 }
 
 const styles = StyleSheet.create({
+  choices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   key: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   details: {
     minHeight: 96,

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Path } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
 import PanZoomView from '../../../components/PanZoomView';
 import ViewportSvg from '../../../components/ViewportSvg';
 import { DIAGRAM_COLORS } from '../../../constants/diagramColors';
@@ -10,13 +10,36 @@ import { findPartAt } from '../../../lib/cutList/sheetDiagram';
 import {
   buildPiecePath,
   buildSheetDrawing,
+  getCutLines,
   getSheetBounds,
 } from '../../../lib/cutList/sheetDrawing';
 import { convertToContentPoint } from '../../../lib/drawing/viewport';
-import CutHighlight from './CutHighlight';
 import SheetShapes from './SheetShapes';
 
 const TAP_TOLERANCE = 12;
+
+/** Dims all but the piece that cut divides, and marks the fence and the blade on it. */
+function CutHighlight({ diagram: { lengthMm, widthMm }, cut, pointsPerMm }) {
+  const { fenceLine, bladeLine } = getCutLines(cut);
+  const sheetPath = buildPiecePath({ xMm: 0, yMm: 0, lengthMm, widthMm });
+  return (
+    <>
+      <Path
+        d={sheetPath + buildPiecePath(cut.piece)}
+        fillRule="evenodd"
+        fill={DIAGRAM_COLORS.dimmed}
+      />
+      <Path d={buildPiecePath(cut.fencePiece)} fill={DIAGRAM_COLORS.highlight} />
+      <Line {...fenceLine} stroke={DIAGRAM_COLORS.fence} strokeWidth={3 / pointsPerMm} />
+      <Line
+        {...bladeLine}
+        stroke={DIAGRAM_COLORS.blade}
+        strokeWidth={3 / pointsPerMm}
+        strokeDasharray={[8 / pointsPerMm, 3 / pointsPerMm]}
+      />
+    </>
+  );
+}
 
 function getVisibleArea(viewport, { width, height }) {
   const { x: minX, y: minY } = convertToContentPoint(viewport, { x: 0, y: 0 });

@@ -44,12 +44,12 @@ export default function useCanvasDrag({ design, canvas, panZoom, isEnabled, onDr
     if (isReleased && startDesign === design) onDrop(drag, step);
   }
 
-  const followFinger = ({ x, y }) => {
+  const handlePointerMove = ({ x, y }) => {
     'worklet';
     if (!downPoint.get()) return;
     scheduleOnRN(moveDrag, downPoint.get(), convertToContentPoint(liveViewport.get(), { x, y }));
   };
-  const releaseFinger = (isReleased) => {
+  const handlePointerEnd = (isReleased) => {
     'worklet';
     if (!downPoint.get()) return;
     downPoint.set(null);
@@ -68,11 +68,11 @@ export default function useCanvasDrag({ design, canvas, panZoom, isEnabled, onDr
       isPanSuspended.set(true);
     })
     .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) releaseFinger(false);
+      if (numberOfTouches > 1) handlePointerEnd(false);
     })
-    .onStart(followFinger)
-    .onUpdate(followFinger)
-    .onFinalize((_, isSuccessful) => releaseFinger(isSuccessful));
+    .onStart(handlePointerMove)
+    .onUpdate(handlePointerMove)
+    .onFinalize((_, isSuccessful) => handlePointerEnd(isSuccessful));
 
   return { gesture, dragStore };
 }

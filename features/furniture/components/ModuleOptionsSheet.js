@@ -1,15 +1,83 @@
 import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Card from '../../../components/common/Card';
+import Columns from '../../../components/common/Columns';
 import FormSheet from '../../../components/common/FormSheet';
 import TextTabs from '../../../components/common/TextTabs';
 import { SPACING } from '../../../constants/theme';
-import { getOptionValues, listChangedModules } from '../../../lib/furniture/changeOptions';
+import { canHaveSupport } from '../../../lib/furniture/availableOptions';
+import {
+  getModuleLevel,
+  getOptionValues,
+  listChangedModules,
+} from '../../../lib/furniture/changeOptions';
 import { getModuleName } from '../../../lib/furniture/labels';
 import useOptionsForm from '../hooks/useOptionsForm';
-import AppearanceFields from './AppearanceFields';
-import CarcassFields from './CarcassFields';
+import DecorField from './DecorField';
+import FinishField from './FinishField';
 import LayoutFields from './LayoutFields';
+import OptionField from './OptionField';
+import ShadeField from './ShadeField';
+import ThicknessWarning from './ThicknessWarning';
+
+/** The covers, fillers, feet or plinth, and back of a module. */
+function CarcassFields({ module }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState();
+  const support = useWatch({ name: 'support' });
+  return (
+    <>
+      <OptionField name="leftCover" />
+      <OptionField name="rightCover" />
+      <Columns>
+        <OptionField name="leftFillerMm" placeholder={t('furniture.noFiller')} />
+        <OptionField name="rightFillerMm" placeholder={t('furniture.noFiller')} />
+      </Columns>
+      {canHaveSupport(module) && <OptionField name="support" />}
+      {(support !== 'none' || errors.supportHeightMm) && <OptionField name="supportHeightMm" />}
+      <OptionField name="backStyle" />
+    </>
+  );
+}
+
+/** The finish, decor and thickness of material, which is 'front' or 'carcass'. */
+function MaterialFields({ material, modules }) {
+  const finish = useWatch({ name: `${material}Finish` });
+  return (
+    <>
+      <FinishField
+        name={`${material}Finish`}
+        getDependentValues={() => ({ [`${material}DecorName`]: '' })}
+      />
+      {finish === 'coloured' && <ShadeField name={`${material}Shade`} />}
+      <DecorField name={`${material}DecorName`} finish={finish} modules={modules} />
+      <OptionField name={`${material}ThicknessMm`} />
+      <ThicknessWarning name={`${material}ThicknessMm`} finish={finish} />
+    </>
+  );
+}
+
+/** The materials and handle style of module, and which of modules take them too. */
+function AppearanceFields({ module, modules }) {
+  const scope = useWatch({ name: 'scope' });
+  const affectsHandles = module.kind !== 'panel' || scope !== 'module';
+  return (
+    <>
+      {modules.length > 1 && (
+        <OptionField name="scope" choices={['module', getModuleLevel(module), 'all']} />
+      )}
+      {affectsHandles && <OptionField name="handleStyle" />}
+      <Card>
+        <MaterialFields material="front" modules={modules} />
+      </Card>
+      <Card>
+        <MaterialFields material="carcass" modules={modules} />
+      </Card>
+    </>
+  );
+}
 
 /** modules is the whole design. onSave receives the changed modules, and may throw a UserError. */
 export default function ModuleOptionsSheet({ module, modules, onSave, onClose }) {

@@ -1,16 +1,69 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import ActionBar from '../../../components/common/ActionBar';
+import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Button from '../../../components/common/Button';
+import FormSheet from '../../../components/common/FormSheet';
 import ListRow from '../../../components/common/ListRow';
-import { COLORS } from '../../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import useAction from '../../../hooks/useAction';
-import { getModuleName, getPartTitle } from '../../../lib/furniture/labels';
-import { listRemovedPartKeys, restorePart } from '../../../lib/furniture/partEdits';
-import AddPartSheet from './AddPartSheet';
-import PartRow from './PartRow';
+import { createPart, CUSTOM_DRAFT } from '../../../lib/furniture/createPart';
+import { getModuleName, getPartTitle, getSurfaceName } from '../../../lib/furniture/labels';
+import { getPartColor } from '../../../lib/furniture/partColor';
+import {
+  addCustomPart,
+  isPartEdited,
+  listRemovedPartKeys,
+  restorePart,
+} from '../../../lib/furniture/partEdits';
+import usePartForm from '../hooks/usePartForm';
+import PartFields from './PartFields';
+
+export function PartRow({ module, part, onPress }) {
+  const { t } = useTranslation();
+  const { widthMm, heightMm, thicknessMm } = part;
+  return (
+    <ListRow
+      title={getPartTitle(t, part)}
+      subtitle={`${widthMm} × ${heightMm} × ${thicknessMm} · ${getSurfaceName(t, part)}`}
+      leading={<View style={[styles.swatch, { backgroundColor: getPartColor(module, part) }]} />}
+      status={isPartEdited(module, part) && t('furniture.part.edited')}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Adds a custom part, which starts in the carcass material. */
+function AddPartSheet({ module, onSave, onClose }) {
+  const { t } = useTranslation();
+  const [part] = useState({
+    ...createPart(module, CUSTOM_DRAFT),
+    widthMm: null,
+    heightMm: null,
+    thicknessMm: module.constructionOptions.carcassThicknessMm,
+  });
+  const { form } = usePartForm(module, part);
+
+  async function addPart(values) {
+    await onSave([addCustomPart(module, values)]);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('furniture.part.add')}
+      subtitle={getModuleName(t, module)}
+      form={form}
+      onSubmit={addPart}
+      onClose={onClose}
+    >
+      <AppText variant="secondary">{t('furniture.part.customHint')}</AppText>
+      <PartFields module={module} part={part} />
+    </FormSheet>
+  );
+}
 
 /** Lists the parts of module. onSave receives [module] when a part is added or restored. */
 export default function PartListSheet({ module, onSelectPart, onSave, onClose }) {
@@ -54,3 +107,13 @@ export default function PartListSheet({ module, onSelectPart, onSave, onClose })
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  swatch: {
+    width: SPACING.xl,
+    height: SPACING.xl,
+    borderWidth: 1,
+    borderColor: COLORS.controlBorder,
+    borderRadius: RADII.control,
+  },
+});

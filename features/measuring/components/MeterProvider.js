@@ -1,10 +1,27 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { z } from 'zod';
 import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../../constants/limits';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { parseJsonColumn } from '../../../repositories/sql';
 import { UserError } from '../../../utils/UserError';
 import { MeterContext } from '../hooks/useMeter';
-import { readSavedMeter, removeSavedMeter, writeSavedMeter } from '../services/savedMeter';
+
+const PREFERENCE_KEY = 'lastMeter';
+const deviceSchema = z.object({ id: z.string(), name: z.string().nullable() });
+
+/** Returns { id, name } of the last connected meter, or null. */
+async function readSavedMeter(preferences) {
+  return parseJsonColumn(deviceSchema, await preferences.getItem(PREFERENCE_KEY)) ?? null;
+}
+
+function writeSavedMeter(preferences, { id, name }) {
+  return preferences.setItem(PREFERENCE_KEY, JSON.stringify({ id, name }));
+}
+
+function removeSavedMeter(preferences) {
+  return preferences.removeItem(PREFERENCE_KEY);
+}
 
 /** linkState is 'idle' until the first attempt to connect ends, then 'connected' or 'lost'. */
 function getStatus({ linkState, isScanning, savedDevice }) {

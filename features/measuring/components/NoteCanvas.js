@@ -1,22 +1,94 @@
 import difference from 'lodash/difference';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import PanZoomView from '../../../components/PanZoomView';
+import { DIMENSION_LINE_WIDTH } from '../../../constants/noteDrawing';
+import { COLORS } from '../../../constants/theme';
 import { useDocumentStore } from '../../../contexts/DocumentContext';
-import usePanZoom from '../../../hooks/usePanZoom';
+import usePanZoom, { TOUCH_SLOP } from '../../../hooks/usePanZoom';
 import { convertToScreenPoint } from '../../../lib/drawing/viewport';
+import { getDistance } from '../../../lib/measuring/geometry';
 import { findTappedDimension, layoutDimensions } from '../../../lib/measuring/layoutDimensions';
-import { finishLineDrag } from '../../../lib/measuring/lineDrag';
+import { finishLineDrag, moveLineDrag, startLineDrag } from '../../../lib/measuring/lineDrag';
 import { getNoteBounds } from '../../../lib/measuring/page';
 import useEraser from '../hooks/useEraser';
-import useLineDrag from '../hooks/useLineDrag';
 import DimensionLabels from './DimensionLabels';
-import DraggedLine from './DraggedLine';
 import NoteDrawing from './NoteDrawing';
-import NotePhoto from './NotePhoto';
 import SketchPad from './SketchPad';
+
+const UNSCALED_LENGTH = 100;
+
+/**
+ * Returns the gesture that draws a line, or moves an end of activeLine, on the UI thread, and the
+ * shared value drag that follows it. onRelease receives the finished drag. Units are screen points.
+ */
+function useLineDrag({ isEnabled, activeLine, size, onRelease }) {
+  const touchDownPoint = useSharedValue(null);
+  const drag = useSharedValue(null);
+
+  const gesture = Gesture.Pan()
+    .withTestId('lineDrag')
+    .enabled(isEnabled)
+    .minDistance(TOUCH_SLOP)
+    .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
+    .onStart(() => drag.set(startLineDrag(touchDownPoint.get(), activeLine)))
+    .onUpdate(({ x, y, numberOfPointers }) => {
+      // A second finger turns the gesture into a pan or a pinch.
+      const isDragging = drag.get() !== null && numberOfPointers === 1;
+      drag.set(isDragging ? moveLineDrag(drag.get(), { x, y }, size) : null);
+    })
+    .onEnd((_event, isSuccessful) => {
+      if (isSuccessful && drag.get()) scheduleOnRN(onRelease, drag.get());
+    })
+    .onFinalize(() => drag.set(null));
+
+  return { gesture, drag };
+}
+
+function NotePhoto({ uri, page, viewport }) {
+  const { t } = useTranslation();
+  const corner = convertToScreenPoint(viewport, { x: -page.width / 2, y: -page.height / 2 });
+  const frame = {
+    position: 'absolute',
+    left: corner.x,
+    top: corner.y,
+    width: page.width * viewport.scale,
+    height: page.height * viewport.scale,
+  };
+  // With resizeMethod "scale", Android decodes the photo once instead of at each zoom.
+  return (
+    <Image
+      alt={t('measuring.photo.description')}
+      source={{ uri }}
+      resizeMode="contain"
+      resizeMethod="scale"
+      fadeDuration={0}
+      style={frame}
+    />
+  );
+}
+
+/** Shows the shared value drag of useLineDrag by transforming a view, with no render per frame. */
+function DraggedLine({ drag }) {
+  const animatedStyle = useAnimatedStyle(() => {
+    if (!drag.get()) return { opacity: 0 };
+    const { anchor, point } = drag.get();
+    return {
+      opacity: 1,
+      transform: [
+        { translateX: (anchor.x + point.x) / 2 },
+        { translateY: (anchor.y + point.y) / 2 },
+        { rotate: `${Math.atan2(point.y - anchor.y, point.x - anchor.x)}rad` },
+        { scaleX: getDistance(anchor, point) / UNSCALED_LENGTH },
+      ],
+    };
+  });
+  return <Animated.View style={[styles.line, animatedStyle]} />;
+}
 
 /** One finger applies tool: 'dimension', 'sketch' or 'erase'. Two fingers pan and pinch. */
 export default function NoteCanvas({ note, photoUri, activeDimension, tool }) {
@@ -101,3 +173,15 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool }) {
     </PanZoomView>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    left: -UNSCALED_LENGTH / 2,
+    top: -DIMENSION_LINE_WIDTH / 2,
+    width: UNSCALED_LENGTH,
+    height: DIMENSION_LINE_WIDTH,
+    backgroundColor: COLORS.selection,
+    pointerEvents: 'none',
+  },
+});

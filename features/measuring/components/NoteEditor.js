@@ -1,27 +1,128 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import ActionBar from '../../../components/common/ActionBar';
+import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
+import Button from '../../../components/common/Button';
 import IconButton from '../../../components/common/IconButton';
+import Toolbar from '../../../components/common/Toolbar';
 import {
   SaveFailure,
   UndoButtons,
   UnsavedChangesGuard,
 } from '../../../components/DocumentControls';
 import ProjectFrame from '../../../components/ProjectFrame';
+import { COLORS } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useToast } from '../../../contexts/ToastContext';
 import { findDimension, findNextEmptyDimension } from '../../../lib/measuring/notes';
-import useMeterReconnection from '../hooks/useMeterReconnection';
+import useMeter from '../hooks/useMeter';
 import usePhotoUri from '../hooks/usePhotoUri';
-import useReadingPlacement from '../hooks/useReadingPlacement';
 import DimensionList from './DimensionList';
 import DimensionPanel from './DimensionPanel';
-import HintPanel from './HintPanel';
 import MeterBar from './MeterBar';
 import NoteCanvas from './NoteCanvas';
+import NotePanel from './NotePanel';
 import NoteSheets from './NoteSheets';
-import NoteToolbar from './NoteToolbar';
+
+const RETRY_DELAY_MS = 3000;
+
+/**
+ * Fills the dimension activeId, if any, with each reading while the screen has focus.
+ * Returns the function that places the waiting reading in it.
+ */
+function useReadingPlacement(activeId) {
+  const { fillDimension } = useDocumentStore().getState();
+  const { t } = useTranslation();
+  const { showMessage } = useToast();
+  const { lastReadingMm, captureReadings, clearLastReading } = useMeter();
+
+  const fillActiveDimension = useCallback(
+    (valueMm) => fillDimension(activeId, { valueMm, source: 'laser' }),
+    [fillDimension, activeId],
+  );
+
+  useFocusEffect(
+    useCallback(
+      () => (activeId ? captureReadings(fillActiveDimension) : undefined),
+      [activeId, captureReadings, fillActiveDimension],
+    ),
+  );
+
+  return function placeLastReading() {
+    if (!activeId) return showMessage(t('measuring.meter.placementHint'));
+    fillActiveDimension(lastReadingMm);
+    clearLastReading();
+  };
+}
+
+/** While isEnabled, keeps trying to connect to the saved meter. The chip shows the outcome. */
+function useMeterReconnection(isEnabled) {
+  const { status, savedDevice, connectDevice } = useMeter();
+  const device = isEnabled && status !== 'connected' ? savedDevice : null;
+
+  useEffect(() => {
+    if (!device) return undefined;
+    let isCancelled = false;
+    let timeoutId;
+
+    function attemptConnection() {
+      connectDevice(device).catch(() => {
+        if (!isCancelled) timeoutId = setTimeout(attemptConnection, RETRY_DELAY_MS);
+      });
+    }
+
+    attemptConnection();
+    return () => {
+      isCancelled = true;
+      clearTimeout(timeoutId);
+    };
+  }, [device, connectDevice]);
+}
+
+function NoteToolbar({ tool, canSketch, onSelectTool, onOpenPhoto }) {
+  const { t } = useTranslation();
+  const buildTool = (name, icon) => ({
+    icon,
+    label: t(`measuring.tools.${name}`),
+    isSelected: name === tool,
+    onPress: () => onSelectTool(name),
+  });
+  const tools = [
+    buildTool('dimension', 'resize-outline'),
+    { ...buildTool('sketch', 'pencil-outline'), disabled: !canSketch },
+    { ...buildTool('erase', 'backspace-outline'), disabled: !canSketch },
+    { icon: 'camera-outline', label: t('measuring.tools.photo'), onPress: onOpenPhoto },
+    buildTool('list', 'list-outline'),
+  ];
+  return <Toolbar tools={tools} style={styles.toolbar} />;
+}
+
+/** Replaces DimensionPanel while no dimension is active. onAdd and onNext may be null. */
+function HintPanel({ tool, onAdd, onNext }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NotePanel>
+        <AppText variant="secondary" style={styles.hint}>
+          {t(`measuring.hints.${tool}`)}
+        </AppText>
+      </NotePanel>
+      <ActionBar>
+        <Button
+          variant={onNext ? 'secondary' : 'primary'}
+          label={t('measuring.addDimension')}
+          disabled={!onAdd}
+          onPress={onAdd}
+        />
+        {onNext && <Button label={t('measuring.next')} onPress={onNext} />}
+      </ActionBar>
+    </>
+  );
+}
 
 /** The screen of one open note. */
 export default function NoteEditor() {
@@ -131,3 +232,8 @@ export default function NoteEditor() {
     </ProjectFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { borderTopWidth: 1, borderColor: COLORS.border },
+  hint: { flex: 1, alignSelf: 'center', textAlign: 'center' },
+});

@@ -1,12 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import FormField from '../../../components/common/FormField';
+import FormSheet from '../../../components/common/FormSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { COLORS } from '../../../constants/theme';
 import { useDocumentStore } from '../../../contexts/DocumentContext';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { createTextSchema } from '../../../utils/fieldSchemas';
 import MeterSheet from './MeterSheet';
-import NoteTitleSheet from './NoteTitleSheet';
 import PhotoSheet from './PhotoSheet';
+
+function NoteTitleSheet({ initialTitle, onRename, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({ title: createTextSchema(t) }, { title: initialTitle });
+
+  async function submitTitle({ title }) {
+    await onRename(title);
+    onClose();
+  }
+
+  return (
+    <FormSheet title={t('measuring.rename')} form={form} onSubmit={submitTitle} onClose={onClose}>
+      <FormField autoFocus selectTextOnFocus name="title" label={t('measuring.noteTitle')} />
+    </FormSheet>
+  );
+}
 
 /** Renders sheetName: 'meter', 'photo', 'menu', 'rename', 'removePhoto', 'delete' or null. */
 export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEntry }) {

@@ -1,14 +1,46 @@
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import ActionBar from '../../../components/common/ActionBar';
+import BottomSheet from '../../../components/common/BottomSheet';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { QUOTE_STATUS_COLORS, QUOTE_STATUSES } from '../../../constants/quoteStatuses';
+import { COLORS, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
-import { removeQuote } from '../services/removeQuote';
+import { removeQuote } from '../services/quoteLifecycle';
+import AmountRow from './AmountRow';
 import ExportButton from './ExportButton';
 import MissingPricesSheet from './MissingPricesSheet';
-import PreviewSheet from './PreviewSheet';
+import PreviewFooter from './PreviewFooter';
+import PreviewHeader from './PreviewHeader';
+
+function renderFurnitureRow({ item: { number, name, contents, finishes, size } }) {
+  const detail = [contents, ...finishes].filter(Boolean).join('\n');
+  return (
+    <View style={styles.furnitureRow}>
+      <AmountRow label={`${number} ${name}`} detail={detail} amount={size} variant="secondary" />
+    </View>
+  );
+}
+
+/** The client document in native components, with the sections of the PDF in one column. */
+function PreviewSheet({ clientDocument, logoPath, action, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet isTall title={t('quotes.preview')} onClose={onClose}>
+      <FlatList
+        data={clientDocument.furniture}
+        renderItem={renderFurnitureRow}
+        ListHeaderComponent={<PreviewHeader clientDocument={clientDocument} logoPath={logoPath} />}
+        ListFooterComponent={<PreviewFooter clientDocument={clientDocument} />}
+        contentContainerStyle={styles.page}
+      />
+      <ActionBar>{action}</ActionBar>
+    </BottomSheet>
+  );
+}
 
 /** Renders the sheet that actions, the result of useQuoteActions, has open. */
 export default function QuoteSheets({ quote, actions }) {
@@ -90,3 +122,8 @@ export default function QuoteSheets({ quote, actions }) {
       return null;
   }
 }
+
+const styles = StyleSheet.create({
+  page: { padding: SPACING.lg },
+  furnitureRow: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderColor: COLORS.border },
+});

@@ -6,7 +6,7 @@ import useAction from '../../../hooks/useAction';
 import useQuery from '../../../hooks/useQuery';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
 import { listProjectQuotes } from '../../../repositories/quotes';
-import { findOrCreateQuote } from '../services/createQuote';
+import { findOrCreateQuote } from '../services/quoteLifecycle';
 
 function describeNewestQuote(t, [quote]) {
   if (!quote) return t('quotes.noneYet');

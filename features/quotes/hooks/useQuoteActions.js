@@ -8,7 +8,6 @@ import { useFormatters } from '../../../contexts/SettingsContext';
 import useAction from '../../../hooks/useAction';
 import useEntitlement from '../../../hooks/useEntitlement';
 import { UserError } from '../../../utils/UserError';
-import { reviseQuote } from '../services/createQuote';
 import {
   changeQuoteStatus,
   createQuotePdf,
@@ -16,6 +15,7 @@ import {
   shareQuotePdf,
 } from '../services/issueQuote';
 import { loadQuoteDocument } from '../services/priceQuote';
+import { reviseQuote } from '../services/quoteLifecycle';
 
 /** The actions of the Quote screen, and its open bottom sheet: { name, ...data } or null. */
 export default function useQuoteActions(quote) {

@@ -1,19 +1,55 @@
-import { useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useServices } from '../../../contexts/ServicesContext';
+import useForeground from '../../../hooks/useForeground';
 import { listDrawnParts } from '../../../lib/furniture/drawnParts';
+import { getPartBounds, listCorners } from '../../../lib/scene/bounds';
 import { hasFixtures } from '../../../lib/scene/fixtureQuads';
-import { listFronts } from '../../../lib/scene/motion';
+import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
+import { getGroupPose } from '../../../lib/scene/frontStates';
+import { convertToRoomPoint, listFronts } from '../../../lib/scene/motion';
 import { RESIZE_FIELDS } from '../../../lib/scene/resizeHandles';
 import useSceneGesture from '../hooks/useSceneGesture';
-import useSceneStore from '../hooks/useSceneStore';
+import { createSceneStore } from '../services/createSceneStore';
 import ResizeHandle from './ResizeHandle';
 import SceneButtons from './SceneButtons';
 import SceneCanvas from './SceneCanvas';
 import SceneCaption from './SceneCaption';
+
+/** Returns a scene store that follows design, and frames the module of a selected part. */
+function useSceneStore(design, { module, part }) {
+  const focusModuleId = part && module.id;
+  const framedPoints = useMemo(
+    () => listFramedPoints(design, focusModuleId),
+    [design, focusModuleId],
+  );
+  const [store] = useState(() => createSceneStore(getInitialAngles(design.modules), framedPoints));
+
+  useLayoutEffect(() => {
+    store.getState().setFramedPoints(framedPoints);
+  }, [store, framedPoints]);
+
+  useLayoutEffect(() => {
+    store.getState().reconcileFronts(design.modules);
+  }, [store, design.modules]);
+
+  useLayoutEffect(() => {
+    if (!part) return;
+    const { frontStates, revealPoints } = store.getState();
+    const pose = getGroupPose(frontStates, module, part.groupKey);
+    revealPoints(
+      listCorners(getPartBounds(part)).map((corner) => convertToRoomPoint(pose, corner)),
+    );
+  }, [store, module, part]);
+
+  // The system may discard the last frame while the app is in the background.
+  useForeground(() => store.getState().refreshCamera());
+
+  return store;
+}
 
 /** Returns { module, part } as they are drawn. Either is undefined if it is not selected. */
 function resolveSelection(modules, moduleId, partKey) {

@@ -9,7 +9,7 @@ import { useServices } from '../../../contexts/ServicesContext';
  */
 export default function useStoreActions() {
   const { billing } = useServices();
-  const { applyStoreAnswer } = useEntitlementStore();
+  const { applyStoreResponse } = useEntitlementStore();
   const [phase, setPhase] = useState(null);
 
   async function trackStoreCall(pendingPhase, callStore) {
@@ -22,15 +22,15 @@ export default function useStoreActions() {
   async function purchaseMonthlyPlan() {
     const outcome = await billing.purchase('monthly');
     if (outcome !== 'purchased') return outcome;
-    const answer = await billing.getEntitlement();
-    await applyStoreAnswer(answer);
-    return answer.active ? 'activated' : 'pending';
+    const response = await billing.getEntitlement();
+    await applyStoreResponse(response);
+    return response.active ? 'activated' : 'pending';
   }
 
   async function restorePurchases() {
-    const answer = await billing.restore();
-    await applyStoreAnswer(answer);
-    return answer.active ? 'activated' : 'nothingToRestore';
+    const response = await billing.restore();
+    await applyStoreResponse(response);
+    return response.active ? 'activated' : 'nothingToRestore';
   }
 
   return {

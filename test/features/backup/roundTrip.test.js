@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { encodeTextUri } from '../../../dev/fakes/dataUris';
 import { removeClient } from '../../../features/clients/services/removeClient';
-import { reviseQuote } from '../../../features/quotes/services/createQuote';
 import { priceQuote } from '../../../features/quotes/services/priceQuote';
+import { reviseQuote } from '../../../features/quotes/services/quoteLifecycle';
 import { getNote } from '../../../repositories/notes';
 import { getQuote } from '../../../repositories/quotes';
 import { readStoredState, restoreBackupFile, writeBackupFile } from '../../support/backupActions';

@@ -1,6 +1,12 @@
 import pick from 'lodash/pick';
-import { insertQuote, listProjectQuotes } from '../../../repositories/quotes';
+import { deleteQuote, insertQuote, listProjectQuotes } from '../../../repositories/quotes';
 import { getSettings, updateSettings } from '../../../repositories/settings';
+import { discardFiles } from '../../../utils/discardFiles';
+
+export async function removeQuote({ database, files }, quote) {
+  await database.runTransaction(deleteQuote, quote.id);
+  await discardFiles(files, [quote.pdfPath, quote.logoPath]);
+}
 
 /** Inserts a draft under the next unused number. fields override the defaults from Settings. */
 async function insertDraft(connection, fields) {
