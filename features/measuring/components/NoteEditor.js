@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -127,7 +127,6 @@ function HintPanel({ tool, onAdd, onNext }) {
 /** The screen of one open note. */
 export default function NoteEditor() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const note = useDocumentState((state) => state.content);
   const activeId = useDocumentState((state) => state.activeId);
   const { activateDimension, addDimension, discardUnusedPhotos } = useDocumentStore().getState();
