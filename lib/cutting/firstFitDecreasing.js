@@ -1,36 +1,39 @@
 import minBy from 'lodash/minBy';
+import { createPattern, createStack, createStrip } from './patterns';
 
-// A free rectangle's stage is the cut that separates the next piece from it: 1 takes a strip from
-// the sheet, 2 takes a stack from a strip, and 3 takes a piece from a stack.
+// A free rectangle's stage is the cut that separates the next node from it: 1 takes a strip from
+// the sheet, 2 takes a stack from a strip, and 3 takes a piece from a stack. nodes lists those taken.
 function createSheet({ lengthMm, widthMm }) {
+  const strips = [];
   return {
-    placedPieces: [],
-    freeRectangles: [{ stage: 1, xMm: 0, yMm: 0, lengthMm, widthMm }],
+    strips,
+    freeRectangles: [{ stage: 1, nodes: strips, lengthMm, widthMm }],
     // The largest area and short side among freeRectangles, which reject most parts without a scan.
     maxAreaMm2: Infinity,
     maxShortSideMm: Infinity,
   };
 }
 
-function removeLength(rectangle, cutMm) {
-  return { ...rectangle, xMm: rectangle.xMm + cutMm, lengthMm: rectangle.lengthMm - cutMm };
-}
-
-function removeWidth(rectangle, cutMm) {
-  return { ...rectangle, yMm: rectangle.yMm + cutMm, widthMm: rectangle.widthMm - cutMm };
-}
-
-/** Returns what remains of rectangle with piece in its corner, highest stage first. */
-function splitRectangle(rectangle, piece) {
-  if (rectangle.stage === 1) {
-    const strip = { ...rectangle, stage: 2, widthMm: piece.widthMm };
-    return [...splitRectangle(strip, piece), removeWidth(rectangle, piece.widthMm)];
+/** Adds piece in the corner of a free rectangle. Returns what remains, highest stage first. */
+function splitRectangle({ stage, nodes, lengthMm, widthMm }, piece) {
+  if (stage === 3) {
+    nodes.push(piece);
+    return [{ stage, nodes, lengthMm, widthMm: widthMm - piece.widthMm }];
   }
-  if (rectangle.stage === 2) {
-    const stack = { ...rectangle, stage: 3, lengthMm: piece.lengthMm };
-    return [...splitRectangle(stack, piece), removeLength(rectangle, piece.lengthMm)];
+  if (stage === 2) {
+    const stack = { stage: 3, nodes: [], lengthMm: piece.lengthMm, widthMm };
+    nodes.push(stack.nodes);
+    return [
+      ...splitRectangle(stack, piece),
+      { stage, nodes, lengthMm: lengthMm - piece.lengthMm, widthMm },
+    ];
   }
-  return [removeWidth(rectangle, piece.widthMm)];
+  const strip = { stage: 2, nodes: [], lengthMm, widthMm: piece.widthMm };
+  nodes.push(strip.nodes);
+  return [
+    ...splitRectangle(strip, piece),
+    { stage, nodes, lengthMm, widthMm: widthMm - piece.widthMm },
+  ];
 }
 
 function findFittingPiece(pieces, lengthMm, widthMm) {
@@ -72,22 +75,18 @@ function placePiece(sheet, { rectangleIndex, piece }, minSideMm) {
   const remainders = splitRectangle(rectangle, piece).filter(
     ({ lengthMm, widthMm }) => lengthMm >= minSideMm && widthMm >= minSideMm,
   );
-  sheet.placedPieces.push({ xMm: rectangle.xMm, yMm: rectangle.yMm, ...piece });
   sheet.freeRectangles.splice(rectangleIndex, 1, ...remainders);
   updateSizeLimits(sheet);
 }
 
-/**
- * Task that puts each part, largest first, in the first free rectangle that holds it. Returns the
- * placed pieces of each sheet: [[{ type, xMm, yMm, lengthMm, widthMm }]].
- */
+/** Task that puts each part, largest first, in the first room for it. Returns the patterns. */
 export function* packFirstFitDecreasing({ types, frames }) {
   const minSideMm = minBy(types, 'shortSideMm')?.shortSideMm;
   const sheets = [];
   for (const type of types) {
     // A sheet with no room for one copy has no room for the next.
     let startSheetIndex = 0;
-    for (let copyIndex = 0; copyIndex < type.partIndexes.length; copyIndex += 1) {
+    for (let copyIndex = 0; copyIndex < type.copyCount; copyIndex += 1) {
       let fit = findFirstFit(sheets, type, startSheetIndex);
       if (!fit) {
         sheets.push(createSheet(frames[0]));
@@ -98,5 +97,11 @@ export function* packFirstFitDecreasing({ types, frames }) {
       yield 1;
     }
   }
-  return sheets.map((sheet) => sheet.placedPieces);
+  const patterns = [];
+  for (const sheet of sheets) {
+    const strips = sheet.strips.map((stacks) => createStrip(stacks.map(createStack)));
+    patterns.push(createPattern(frames[0], strips));
+    yield 0;
+  }
+  return patterns;
 }

@@ -5,6 +5,7 @@ import { buildProblem } from './problem';
 import { createRandom } from './random';
 import { getInsertionBudget, runRuinAndRecreate } from './ruinAndRecreate';
 import { createScheduler } from './scheduler';
+import { fillOffcuts, subtractOffcutParts } from './stockedOffcuts';
 import { validateJob } from './validateJob';
 import { getPassCount, runValueCorrection } from './valueCorrection';
 
@@ -12,54 +13,76 @@ export { MAX_PART_COUNT } from './validateJob';
 
 const DEFAULT_SEED = 1;
 
-/** Task that returns the placed pieces of each pattern. The sheet with most offcut comes last. */
-function* placePatterns(patterns) {
-  const layout = [];
-  for (const pattern of sortBy(patterns, 'freeAreaMm2')) {
-    layout.push(listPlacedPieces(pattern));
-    yield 1;
-  }
-  return layout;
-}
-
-/** Resolves to the placed pieces of each sheet of the best layout that the search finds. */
-async function searchLayout(problem, random, scheduler) {
-  const initialPatterns = await scheduler.runTask(runValueCorrection(problem, random), {
+/** Resolves to the best patterns that the search finds, which are no worse than initialPatterns. */
+async function searchPatterns(problem, initialPatterns, { seed, scheduler, progressRange }) {
+  const random = createRandom(seed);
+  const [startProgress, endProgress] = progressRange;
+  const patterns = await scheduler.runTask(runValueCorrection(problem, initialPatterns, random), {
     totalWork: getPassCount(problem) * problem.partCount,
-    endProgress: 0.7,
+    endProgress: (startProgress + endProgress) / 2,
   });
-  const patterns = await scheduler.runTask(runRuinAndRecreate(problem, initialPatterns, random), {
+  return scheduler.runTask(runRuinAndRecreate(problem, patterns, random), {
     totalWork: getInsertionBudget(problem),
-    endProgress: 0.98,
-  });
-  return scheduler.runTask(placePatterns(patterns), {
-    totalWork: patterns.length,
-    endProgress: 0.99,
+    endProgress,
   });
 }
 
-/** Task that turns placed pieces into placements: assigns a partIndex and subtracts the kerf. */
-function* buildSheets(layout, kerfMm) {
+/** Resolves to { sheetPatterns, offcutPatterns }, with a pattern for each stocked offcut. */
+async function solveProblem(problem, { seed, scheduler }) {
+  const hasOffcuts = problem.framesByOffcut.length > 0;
+  const firstFitPatterns = await scheduler.runTask(packFirstFitDecreasing(problem), {
+    totalWork: problem.partCount,
+    endProgress: 0.1,
+  });
+  const sheetPatterns = await searchPatterns(problem, firstFitPatterns, {
+    seed,
+    scheduler,
+    progressRange: [0.1, hasOffcuts ? 0.5 : 0.98],
+  });
+  if (!hasOffcuts) return { sheetPatterns, offcutPatterns: [] };
+
+  const offcutPatterns = await scheduler.runTask(fillOffcuts(problem, createRandom(seed)), {
+    totalWork: problem.partCount + getInsertionBudget(problem),
+    endProgress: 0.6,
+  });
+  // The second search starts from the layout without offcuts, so it cannot end with more sheets.
+  const remainder = await scheduler.runTask(
+    subtractOffcutParts(problem, sheetPatterns, offcutPatterns),
+    { totalWork: sheetPatterns.length, endProgress: 0.62 },
+  );
+  return {
+    sheetPatterns: await searchPatterns(remainder.problem, remainder.patterns, {
+      seed,
+      scheduler,
+      progressRange: [0.62, 0.98],
+    }),
+    offcutPatterns,
+  };
+}
+
+/** Task that returns the placements of each pattern: assigns a partIndex and subtracts the kerf. */
+function* listPlacements(patterns, kerfMm) {
   const placedCounts = new Map();
-  const sheets = [];
-  for (const placedPieces of layout) {
-    const placements = placedPieces.map(({ type, xMm, yMm, lengthMm, widthMm }) => {
+  const placementsByPattern = [];
+  for (const pattern of patterns) {
+    const placements = listPlacedPieces(pattern).map(({ type, xMm, yMm, lengthMm, widthMm }) => {
       const placedCount = placedCounts.get(type) ?? 0;
       placedCounts.set(type, placedCount + 1);
       const partIndex = type.partIndexes[placedCount];
       return { partIndex, xMm, yMm, lengthMm: lengthMm - kerfMm, widthMm: widthMm - kerfMm };
     });
-    sheets.push({ placements });
+    placementsByPattern.push(placements);
     yield 1;
   }
-  return sheets;
+  return placementsByPattern;
 }
 
 /**
- * Lays job.parts out on as few sheets as it can, in at most three guillotine stages.
- * docs/sheet-layout.md describes the job, the options, the errors and the method.
+ * Lays job.parts out on job.offcuts and on as few sheets as it can, in at most three guillotine
+ * stages. docs/sheet-layout.md describes the job, the options, the errors and the method.
  *
- * Resolves to { sheets: [{ placements }], oversizePartIndexes }.
+ * Resolves to { sheets: [{ placements }], offcutLayouts: [{ offcutIndex, placements }],
+ * oversizePartIndexes }.
  */
 export async function layoutSheets(job, { seed = DEFAULT_SEED, ...schedulerOptions } = {}) {
   validateJob(job);
@@ -68,17 +91,20 @@ export async function layoutSheets(job, { seed = DEFAULT_SEED, ...schedulerOptio
     totalWork: job.parts.length,
     endProgress: 0.02,
   });
-  let layout = await scheduler.runTask(packFirstFitDecreasing(problem), {
-    totalWork: problem.partCount,
-    endProgress: 0.1,
-  });
-  if (layout.length > problem.minSheetCount) {
-    const searchedLayout = await searchLayout(problem, createRandom(seed), scheduler);
-    if (searchedLayout.length < layout.length) layout = searchedLayout;
-  }
-  const sheets = await scheduler.runTask(buildSheets(layout, job.kerfMm), {
-    totalWork: layout.length,
+  const { sheetPatterns, offcutPatterns } = await solveProblem(problem, { seed, scheduler });
+  const patterns = [...sortBy(sheetPatterns, 'freeAreaMm2'), ...offcutPatterns];
+  const placementsByPattern = await scheduler.runTask(listPlacements(patterns, job.kerfMm), {
+    totalWork: patterns.length,
     endProgress: 1,
   });
-  return { sheets, oversizePartIndexes: problem.oversizePartIndexes };
+  return {
+    sheets: placementsByPattern
+      .slice(0, sheetPatterns.length)
+      .map((placements) => ({ placements })),
+    offcutLayouts: placementsByPattern
+      .slice(sheetPatterns.length)
+      .map((placements, offcutIndex) => ({ offcutIndex, placements }))
+      .filter(({ placements }) => placements.length > 0),
+    oversizePartIndexes: problem.oversizePartIndexes,
+  };
 }

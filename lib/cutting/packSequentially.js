@@ -38,7 +38,7 @@ function splitIntoBatches(types) {
 
 /** Task that places all parts, one sheet at a time, by type.value. Returns the patterns. */
 export function* packSequentially({ types, frames }) {
-  for (const type of types) type.remainingCount = type.partIndexes.length;
+  for (const type of types) type.remainingCount = type.copyCount;
   if (types.length <= MAX_BATCH_TYPE_COUNT) return yield* packBatch(types, frames);
 
   // Each batch ends with a partly filled sheet. The pieces of those sheets form the final batch.

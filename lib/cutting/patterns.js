@@ -2,6 +2,19 @@
 // lie side by side across the frame, stacks follow each other along a strip, and pieces lie side
 // by side across a stack. Each node has the size of its contents' bounding box.
 
+/**
+ * Returns the two frames of a board. A frame is the board as its strips see it: they run along the
+ * frame's lengthMm. Each frame lists both as its alternatives.
+ */
+export function createFrames(lengthMm, widthMm) {
+  const alternatives = [];
+  alternatives.push(
+    { index: 0, isTransposed: false, lengthMm, widthMm, alternatives },
+    { index: 1, isTransposed: true, lengthMm: widthMm, widthMm: lengthMm, alternatives },
+  );
+  return alternatives;
+}
+
 export function createStack(pieces) {
   let lengthMm = 0;
   let widthMm = 0;

@@ -2,6 +2,7 @@
 // kerf apart, and the kerf of the last piece in a row lies outside the real sheet.
 import sumBy from 'lodash/sumBy';
 import { MAX_LENGTH_MM } from '../../constants/limits';
+import { createFrames } from './patterns';
 
 /** Returns the same size for all parts that can take each other's position on a sheet. */
 function normalizePart({ lengthMm, widthMm, grainLocked }) {
@@ -33,16 +34,6 @@ function getTypeKey({ lengthMm, widthMm, canRotate }) {
   return sizeKey * 2 + Number(canRotate);
 }
 
-/** A frame is the sheet as its strips see it: they run along the frame's lengthMm. */
-function createFrames({ sheet, kerfMm }) {
-  const lengthMm = sheet.lengthMm + kerfMm;
-  const widthMm = sheet.widthMm + kerfMm;
-  return [
-    { index: 0, isTransposed: false, lengthMm, widthMm },
-    { index: 1, isTransposed: true, lengthMm: widthMm, widthMm: lengthMm },
-  ];
-}
-
 /** A type stands for all interchangeable parts. A piece is a type in one orientation. */
 function createType(orientations) {
   const { lengthMm, widthMm } = orientations[0];
@@ -51,6 +42,8 @@ function createType(orientations) {
     shortSideMm: Math.min(lengthMm, widthMm),
     // One index into job.parts for each copy.
     partIndexes: [],
+    // The copies that go on new sheets.
+    copyCount: 0,
     piecesByFrame: [],
     // The state of value correction: the worth of one copy, and the copies still to be placed.
     value: 0,
@@ -67,6 +60,19 @@ function createType(orientations) {
 function listTypesByDecreasingKey(typesByKey) {
   const keys = new Float64Array([...typesByKey.keys()]).sort().reverse();
   return Array.from(keys, (key) => typesByKey.get(key));
+}
+
+/** Returns the problem of placing type.copyCount copies of each type on sheets with frames. */
+export function createProblem(types, frames) {
+  const sheetAreaMm2 = frames[0].lengthMm * frames[0].widthMm;
+  const partAreaMm2 = sumBy(types, (type) => type.areaMm2 * type.copyCount);
+  return {
+    types,
+    frames,
+    sheetAreaMm2,
+    partCount: sumBy(types, (type) => type.copyCount),
+    minSheetCount: Math.ceil(partAreaMm2 / sheetAreaMm2),
+  };
 }
 
 /**
@@ -87,19 +93,16 @@ export function* buildProblem(job) {
     }
     const key = getTypeKey(normalizedPart);
     if (!typesByKey.has(key)) typesByKey.set(key, createType(orientations));
-    const { partIndexes } = typesByKey.get(key);
-    for (let copyIndex = 0; copyIndex < part.qty; copyIndex += 1) partIndexes.push(partIndex);
+    const type = typesByKey.get(key);
+    type.copyCount += part.qty;
+    while (type.partIndexes.length < type.copyCount) type.partIndexes.push(partIndex);
   }
   const types = listTypesByDecreasingKey(typesByKey);
-  const frames = createFrames(job);
-  const sheetAreaMm2 = frames[0].lengthMm * frames[0].widthMm;
-  const partAreaMm2 = sumBy(types, (type) => type.areaMm2 * type.partIndexes.length);
+  const createBoardFrames = ({ lengthMm, widthMm }) =>
+    createFrames(lengthMm + job.kerfMm, widthMm + job.kerfMm);
   return {
-    types,
-    frames,
-    sheetAreaMm2,
-    partCount: sumBy(types, (type) => type.partIndexes.length),
-    minSheetCount: Math.ceil(partAreaMm2 / sheetAreaMm2),
+    ...createProblem(types, createBoardFrames(job.sheet)),
+    framesByOffcut: (job.offcuts ?? []).map(createBoardFrames),
     oversizePartIndexes,
   };
 }

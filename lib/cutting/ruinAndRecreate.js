@@ -42,9 +42,9 @@ function selectPatternIndex(patterns, random) {
 }
 
 /** Removes all strips, one strip or one stack. Returns { pattern, removedPieces }. */
-function removeRandomSubtree(pattern, frames, random) {
+function removeRandomSubtree(pattern, random) {
   if (pattern.strips.length === 0 || random.nextFraction() < SHEET_REMOVAL_PROBABILITY) {
-    const frame = frames[random.nextIndex(frames.length)];
+    const frame = pattern.frame.alternatives[random.nextIndex(2)];
     return { pattern: createPattern(frame, []), removedPieces: listPatternPieces(pattern) };
   }
   const strips = [...pattern.strips];
@@ -58,13 +58,13 @@ function removeRandomSubtree(pattern, frames, random) {
   return { pattern: createPattern(pattern.frame, strips), removedPieces: stack.pieces };
 }
 
-function ruinSolution(solution, frames, random) {
+function ruinSolution(solution, random) {
   const patterns = [...solution.patterns];
   const unplacedTypes = [...solution.unplacedTypes];
   const removalCount = 1 + random.nextIndex(MAX_REMOVAL_COUNT);
   for (let removalIndex = 0; removalIndex < removalCount; removalIndex += 1) {
     const index = selectPatternIndex(patterns, random);
-    const { pattern, removedPieces } = removeRandomSubtree(patterns[index], frames, random);
+    const { pattern, removedPieces } = removeRandomSubtree(patterns[index], random);
     patterns[index] = pattern;
     removedPieces.forEach((piece) => unplacedTypes.push(piece.type));
   }
@@ -83,8 +83,8 @@ function sortByNoisyArea(types, random) {
  * Task that ruins solution and reinserts the parts. Returns { solution, insertionCount }, with the
  * original solution if the new one leaves more area unplaced.
  */
-function* runIteration(solution, frames, random) {
-  const { patterns, unplacedTypes: pendingTypes } = ruinSolution(solution, frames, random);
+function* runIteration(solution, random) {
+  const { patterns, unplacedTypes: pendingTypes } = ruinSolution(solution, random);
   const unplacedTypes = [];
   let slackMm2 = sumBy(solution.unplacedTypes, (type) => type.areaMm2);
   let insertionCount = 0;
@@ -100,6 +100,21 @@ function* runIteration(solution, frames, random) {
 }
 
 /**
+ * Task that rearranges initialSolution until no part is unplaced or insertionBudget is spent.
+ * Returns { solution, insertionCount }.
+ */
+export function* placeUnplacedParts(initialSolution, insertionBudget, random) {
+  let solution = initialSolution;
+  let insertionCount = 0;
+  while (solution.unplacedTypes.length > 0 && insertionCount < insertionBudget) {
+    const result = yield* runIteration(solution, random);
+    solution = result.solution;
+    insertionCount += result.insertionCount;
+  }
+  return { solution, insertionCount };
+}
+
+/**
  * Task that removes the emptiest sheet and rearranges the others until its parts fit, as often as
  * the insertion budget allows. Returns the patterns of the last complete layout.
  */
@@ -108,13 +123,13 @@ export function* runRuinAndRecreate(problem, initialPatterns, random) {
   let remainingBudget = getInsertionBudget(problem);
   while (patterns.length > problem.minSheetCount) {
     const { initialSolution, fixedPatterns } = removeEmptiestPattern(patterns);
-    let solution = initialSolution;
-    while (solution.unplacedTypes.length > 0) {
-      if (remainingBudget <= 0) return patterns;
-      const result = yield* runIteration(solution, problem.frames, random);
-      solution = result.solution;
-      remainingBudget -= result.insertionCount;
-    }
+    const { solution, insertionCount } = yield* placeUnplacedParts(
+      initialSolution,
+      remainingBudget,
+      random,
+    );
+    if (solution.unplacedTypes.length > 0) break;
+    remainingBudget -= insertionCount;
     patterns = [...fixedPatterns, ...solution.patterns.filter(({ strips }) => strips.length > 0)];
   }
   return patterns;

@@ -11,7 +11,7 @@ function assertInteger(name, value, min, max = Infinity) {
 }
 
 /** Throws a UserError above MAX_PART_COUNT parts, and a RangeError for an invalid number. */
-export function validateJob({ sheet, kerfMm, parts }) {
+export function validateJob({ sheet, kerfMm, parts, offcuts = [] }) {
   assertInteger('sheet.lengthMm', sheet.lengthMm, MIN_LENGTH_MM, MAX_LENGTH_MM);
   assertInteger('sheet.widthMm', sheet.widthMm, MIN_LENGTH_MM, MAX_LENGTH_MM);
   assertInteger('kerfMm', kerfMm, 0, MAX_LENGTH_MM);
@@ -19,6 +19,10 @@ export function validateJob({ sheet, kerfMm, parts }) {
     assertInteger('part.lengthMm', part.lengthMm, MIN_LENGTH_MM);
     assertInteger('part.widthMm', part.widthMm, MIN_LENGTH_MM);
     assertInteger('part.qty', part.qty, 0);
+  }
+  for (const offcut of offcuts) {
+    assertInteger('offcut.lengthMm', offcut.lengthMm, MIN_LENGTH_MM, MAX_LENGTH_MM);
+    assertInteger('offcut.widthMm', offcut.widthMm, MIN_LENGTH_MM, MAX_LENGTH_MM);
   }
   const partCount = sumBy(parts, 'qty');
   if (partCount > MAX_PART_COUNT) {

@@ -28,7 +28,7 @@ function correctValues({ types, sheetAreaMm2 }, patterns, random) {
   for (const pattern of patterns) {
     const excessWasteShare = (pattern.freeAreaMm2 - meanFreeAreaMm2) / sheetAreaMm2;
     for (const { type } of listPatternPieces(pattern)) {
-      type.value *= 1 + (CORRECTION_RATE * excessWasteShare) / type.partIndexes.length;
+      type.value *= 1 + (CORRECTION_RATE * excessWasteShare) / type.copyCount;
     }
   }
   for (const type of types) type.value *= 1 + NOISE_RANGE * (random.nextFraction() - 0.5);
@@ -46,17 +46,16 @@ function isBetterLayout(patterns, otherPatterns) {
 
 /**
  * Task that packs the whole job several times, correcting the values between passes so that parts
- * that fit badly are placed earlier. Returns the patterns of the best pass.
+ * that fit badly are placed earlier. Returns the best of initialPatterns and the passes.
  */
-export function* runValueCorrection(problem, random) {
+export function* runValueCorrection(problem, initialPatterns, random) {
   for (const type of problem.types) type.value = getInitialValue(type);
-  let patterns = yield* packSequentially(problem);
-  let bestPatterns = patterns;
-  for (let passIndex = 1; passIndex < getPassCount(problem); passIndex += 1) {
+  let bestPatterns = initialPatterns;
+  for (let passIndex = 0; passIndex < getPassCount(problem); passIndex += 1) {
     if (bestPatterns.length === problem.minSheetCount) break;
-    correctValues(problem, patterns, random);
-    patterns = yield* packSequentially(problem);
+    const patterns = yield* packSequentially(problem);
     if (isBetterLayout(patterns, bestPatterns)) bestPatterns = patterns;
+    correctValues(problem, patterns, random);
   }
   return bestPatterns;
 }

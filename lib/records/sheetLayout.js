@@ -13,5 +13,9 @@ const placementSchema = z.object({
 /** A result of layoutSheets. It is stored with its project, under a hash of its job. */
 export const sheetLayoutSchema = z.object({
   sheets: z.array(z.object({ placements: z.array(placementSchema) })),
+  // The stocked offcuts that hold parts. offcutIndex is an index into the offcuts of the job.
+  offcutLayouts: z.array(
+    z.object({ offcutIndex: z.int().nonnegative(), placements: z.array(placementSchema) }),
+  ),
   oversizePartIndexes: z.array(z.int().nonnegative()),
 });

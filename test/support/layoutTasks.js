@@ -8,7 +8,7 @@ export function runToCompletion(task) {
   return step.value;
 }
 
-/** Returns the placed pieces of each sheet that first-fit decreasing alone uses for job. */
+/** Returns the patterns that first-fit decreasing alone gives for job. */
 export function layoutFirstFit(job) {
   return runToCompletion(packFirstFitDecreasing(runToCompletion(buildProblem(job))));
 }

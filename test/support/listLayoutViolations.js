@@ -63,12 +63,24 @@ function findPartViolation(part, sheet, { placedCount = 0, isFlagged }) {
     : `has ${placedCount} placements, expected ${expectedCount}`;
 }
 
-/** Returns a message for each sheet and part of a layout that breaks a rule of job. */
-export function listLayoutViolations(job, { sheets, oversizePartIndexes }) {
+function findOffcutViolation({ offcutIndex, placements }, job, useCount) {
+  const offcut = job.offcuts?.[offcutIndex];
+  if (!offcut) return 'is not in the job';
+  if (useCount > 1) return `is used ${useCount} times`;
+  return findSheetViolation(placements, { ...job, sheet: offcut });
+}
+
+/** Returns a message for each sheet, offcut and part of a layout that breaks a rule of job. */
+export function listLayoutViolations(job, { sheets, offcutLayouts = [], oversizePartIndexes }) {
   const placedCounts = countBy(
-    sheets.flatMap((sheet) => sheet.placements),
+    [...sheets, ...offcutLayouts].flatMap(({ placements }) => placements),
     'partIndex',
   );
+  const useCounts = countBy(offcutLayouts, 'offcutIndex');
+  const offcutViolations = offcutLayouts.map((layout) => {
+    const violation = findOffcutViolation(layout, job, useCounts[layout.offcutIndex]);
+    return violation && `offcut ${layout.offcutIndex} ${violation}`;
+  });
   const sheetViolations = sheets.map(({ placements }, sheetIndex) => {
     const violation = findSheetViolation(placements, job);
     return violation && `sheet ${sheetIndex} ${violation}`;
@@ -80,5 +92,5 @@ export function listLayoutViolations(job, { sheets, oversizePartIndexes }) {
     });
     return violation && `part ${partIndex} ${violation}`;
   });
-  return [...sheetViolations, ...partViolations].filter(Boolean);
+  return [...sheetViolations, ...offcutViolations, ...partViolations].filter(Boolean);
 }

@@ -42,7 +42,11 @@ describe('grain and oversize parts', () => {
   test('flags a grain-locked part that fits only when rotated', async () => {
     const job = buildLayoutJob([buildJobPart(400, 2000, { grainLocked: true })]);
 
-    expect(await layoutSheets(job)).toEqual({ sheets: [], oversizePartIndexes: [0] });
+    expect(await layoutSheets(job)).toEqual({
+      sheets: [],
+      offcutLayouts: [],
+      oversizePartIndexes: [0],
+    });
   });
 
   test('keeps the partIndex of the parts after an oversize part', async () => {
@@ -86,13 +90,21 @@ describe('search', () => {
 
 describe('input', () => {
   test('returns no sheets for no parts', async () => {
-    expect(await layoutSheets(buildLayoutJob([]))).toEqual({ sheets: [], oversizePartIndexes: [] });
+    expect(await layoutSheets(buildLayoutJob([]))).toEqual({
+      sheets: [],
+      offcutLayouts: [],
+      oversizePartIndexes: [],
+    });
   });
 
   test('ignores an entry with qty 0', async () => {
     const job = buildLayoutJob([buildJobPart(3000, 300, { qty: 0 })]);
 
-    expect(await layoutSheets(job)).toEqual({ sheets: [], oversizePartIndexes: [] });
+    expect(await layoutSheets(job)).toEqual({
+      sheets: [],
+      offcutLayouts: [],
+      oversizePartIndexes: [],
+    });
   });
 
   test('places MAX_PART_COUNT parts', async () => {
@@ -127,6 +139,10 @@ describe('input', () => {
     [
       'sheet.widthMm must be an integer from 1 to 10000, got 0',
       { sheet: { lengthMm: 2750, widthMm: 0 } },
+    ],
+    [
+      'offcut.widthMm must be an integer from 1 to 10000, got 0',
+      { offcuts: [{ lengthMm: 900, widthMm: 0 }] },
     ],
   ])('rejects with "%s"', async (expectedMessage, fields) => {
     await expect(layoutSheets(buildLayoutJob([], fields))).rejects.toThrow(expectedMessage);
