@@ -13,7 +13,7 @@ const MAX_PHONE_WIDTH = 500;
 
 export default function DevApp({ servicesPromise }) {
   const services = use(servicesPromise);
-  const { width } = useWindowDimensions();
+  const isPhoneWindow = useWindowDimensions().width <= MAX_PHONE_WIDTH;
   const [launchCount, setLaunchCount] = useState(0);
 
   const restartApp = () => setLaunchCount(launchCount + 1);
@@ -40,10 +40,10 @@ export default function DevApp({ servicesPromise }) {
 
   return (
     <SafeAreaProvider style={styles.page}>
-      <View style={[styles.frame, width > MAX_PHONE_WIDTH && styles.phoneSized]}>
-        <DevMenu items={menuItems} />
+      <View style={[styles.frame, !isPhoneWindow && styles.phoneSized]}>
         <App key={launchCount} services={services} />
       </View>
+      <DevMenu items={menuItems} isCompact={isPhoneWindow} />
     </SafeAreaProvider>
   );
 }

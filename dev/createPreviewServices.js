@@ -1,23 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import * as indexedDb from 'idb-keyval';
-import { computeChecksum } from '../services/checksum';
-import * as clipboard from '../services/clipboard';
 import { createDeviceDatabase } from '../services/database';
-import * as documentPicker from '../services/documentPicker';
-import * as haptics from '../services/haptics';
 import * as images from '../services/images';
-import * as localization from '../services/localization';
-import * as scheduler from '../services/scheduler';
+import {
+  clipboard,
+  computeChecksum,
+  documentPicker,
+  haptics,
+  localization,
+  scheduler,
+} from '../services/system';
 import { createFakeDeviceServices } from './fakes';
 import { createFakeBackupFiles } from './fakes/createFakeBackupFiles';
+import { createFakeBilling } from './fakes/createFakeBilling';
 import { createFakeFiles } from './fakes/createFakeFiles';
+import { createFakeNotifications } from './fakes/createFakeNotifications';
+import { createPersistentFake } from './fakes/createPersistentFake';
 
 /** The services of the browser preview: fakes for what a browser lacks, the real ones otherwise. */
 export async function createPreviewServices() {
   const services = {
     ...createFakeDeviceServices(),
     backupFiles: createFakeBackupFiles(),
+    billing: await createPersistentFake('billing', createFakeBilling),
     clipboard,
     computeChecksum,
     createId: randomUUID,
@@ -31,8 +37,10 @@ export async function createPreviewServices() {
     haptics,
     images,
     localization,
+    notifications: await createPersistentFake('notifications', createFakeNotifications),
     preferences: AsyncStorage,
     scheduler,
+    secureStore: AsyncStorage,
   };
   // The preview tests inspect and drive the fakes through this global.
   globalThis.previewServices = services;

@@ -4,8 +4,11 @@ import { createEmitter } from '../../utils/createEmitter';
 const PURCHASE_OUTCOMES = ['purchased', 'cancelled', 'pending', 'failed'];
 const HANG_DURATION_MS = 60000;
 
-/** An in-memory store. purchase() waits purchaseDelayMs and then ends with purchaseOutcome. */
-export function createFakeBilling({ active = true, ...initialState } = {}) {
+/**
+ * An in-memory store. purchase() waits purchaseDelayMs and then ends with purchaseOutcome.
+ * onStateChange receives the options that recreate the current state.
+ */
+export function createFakeBilling({ active = true, onStateChange, ...initialState } = {}) {
   const updates = createEmitter();
   const state = {
     active,
@@ -19,6 +22,7 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
 
   function setState(changes, { isSilent = false } = {}) {
     Object.assign(state, changes);
+    onStateChange?.(state);
     if (!isSilent) updates.emit();
   }
 
@@ -43,7 +47,7 @@ export function createFakeBilling({ active = true, ...initialState } = {}) {
     const outcome = await sendResponse(state.purchaseOutcome);
     if (outcome === 'failed') throw new Error('The store refused the purchase');
     if (outcome === 'purchased')
-      Object.assign(state, { active: true, trialUsed: true, isRevoked: false });
+      setState({ active: true, trialUsed: true, isRevoked: false }, { isSilent: true });
     return outcome;
   }
 

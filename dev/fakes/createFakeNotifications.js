@@ -11,21 +11,38 @@ function addListener(listeners, listener) {
 
 /**
  * Delivers reminders on timers, and rejects what iOS would reject or drop. status is the initial
- * permission, and promptAnswer the status after the prompt.
+ * permission, and promptAnswer the status after the prompt. onStateChange receives the options that
+ * recreate the current state.
  */
 export function createFakeNotifications({
   status = 'undetermined',
   promptAnswer = 'granted',
   hasExactAlarmSetting = false,
+  pendingReminders = [],
+  onStateChange,
 } = {}) {
   const pendingById = new Map();
   const deliveryListeners = new Set();
   const tapListeners = new Set();
   let launchAppointmentId = null;
 
+  function reportState() {
+    onStateChange?.({
+      status: fake.status,
+      hasExactAlarmSetting: fake.hasExactAlarmSetting,
+      pendingReminders: fake.listPendingReminders(),
+    });
+  }
+
+  function setState(changes) {
+    Object.assign(fake, changes);
+    reportState();
+  }
+
   function removeReminder(notificationId) {
     clearTimeout(pendingById.get(notificationId)?.timeoutId);
     pendingById.delete(notificationId);
+    reportState();
   }
 
   function deliverReminder(reminder) {
@@ -59,7 +76,7 @@ export function createFakeNotifications({
     getPermission: async () => ({ status: fake.status, canAskAgain: fake.status !== 'denied' }),
     async requestPermission() {
       fake.promptCount += 1;
-      fake.status = promptAnswer;
+      setState({ status: promptAnswer });
     },
     async scheduleReminder(reminder) {
       removeReminder(reminder.notificationId);
@@ -70,6 +87,7 @@ export function createFakeNotifications({
         throw new Error(`at most ${IOS_PENDING_LIMIT} reminders can be pending`);
       }
       startTimer(reminder);
+      reportState();
     },
     cancelReminder: async (notificationId) => removeReminder(notificationId),
     listScheduledIds: async () => [...pendingById.keys()],
@@ -93,10 +111,15 @@ export function createFakeNotifications({
     },
     menuItems: [
       { label: 'Reminders: tap the next one', onPress: tapNextReminder },
-      { label: 'Reminders: deny permission', onPress: () => (fake.status = 'denied') },
-      { label: 'Reminders: grant permission', onPress: () => (fake.status = 'granted') },
-      { label: 'Reminders: act as Android 12', onPress: () => (fake.hasExactAlarmSetting = true) },
+      { label: 'Reminders: deny permission', onPress: () => setState({ status: 'denied' }) },
+      { label: 'Reminders: grant permission', onPress: () => setState({ status: 'granted' }) },
+      {
+        label: 'Reminders: act as Android 12',
+        onPress: () => setState({ hasExactAlarmSetting: true }),
+      },
     ],
   };
+  for (const reminder of pendingReminders)
+    startTimer({ ...reminder, date: new Date(reminder.date) });
   return fake;
 }

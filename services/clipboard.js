@@ -1,5 +1,0 @@
-import { setStringAsync } from 'expo-clipboard';
-
-export async function copyText(text) {
-  await setStringAsync(text);
-}
