@@ -4,6 +4,7 @@
 import { listDrawnParts } from '../furniture/drawnParts';
 import { getPartBox } from '../furniture/partGeometry';
 import { mergeBoxes, rotateBox, translateBox } from '../geometry/boxes';
+import { isObstacle } from '../rooms/obstacleTypes';
 
 // Modules and part lists are immutable, so their bounds are computed once.
 const localBoxesByParts = new WeakMap();
@@ -34,6 +35,15 @@ export function getModuleBox(module) {
     roomBoxesByModule.set(module, convertToRoomBox(module, getLocalBox(module)));
   }
   return roomBoxesByModule.get(module);
+}
+
+/** Returns the bounds of obstacle in room coordinates. */
+export function getObstacleBox(obstacle) {
+  return convertToRoomBox(obstacle, getCarcassBox(obstacle));
+}
+
+export function getItemBox(item) {
+  return isObstacle(item) ? getObstacleBox(item) : getModuleBox(item);
 }
 
 /** Returns module moved by an offset in room coordinates, or module itself for a zero offset. */

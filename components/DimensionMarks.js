@@ -1,0 +1,33 @@
+import { G, Path, Text } from 'react-native-svg';
+import { DRAWING_COLORS } from '../constants/drawing';
+import { COLORS, FONTS } from '../constants/theme';
+
+const LINE_WIDTH_EM = 0.07;
+
+/** The SVG elements of a result of lib/drawing/dimensionChains.js, built at the same fontSizeMm. */
+export default function DimensionMarks({ marks: { lines, labels }, fontSizeMm, isHighlighted }) {
+  return (
+    <G>
+      <Path
+        d={lines.map(({ x1, y1, x2, y2 }) => `M${x1} ${y1}L${x2} ${y2}`).join('')}
+        fill="none"
+        stroke={DRAWING_COLORS.outline}
+        strokeWidth={LINE_WIDTH_EM * fontSizeMm}
+      />
+      {labels.map((label, index) => (
+        <Text
+          key={index}
+          x={label.x}
+          y={label.y}
+          textAnchor={label.textAnchor}
+          fontFamily={FONTS.regular}
+          fontSize={fontSizeMm}
+          fill={isHighlighted?.(label) ? COLORS.selection : COLORS.sectionText}
+          stroke="none"
+        >
+          {label.text}
+        </Text>
+      ))}
+    </G>
+  );
+}

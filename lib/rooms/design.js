@@ -1,0 +1,43 @@
+// A design is { room, modules, obstacles, otherRooms }: one room and what stands in it. otherRooms
+// is { moduleCount, partCount, maxModuleNumber } for the rest of the project, because module numbers
+// and the limits run through the project.
+import sumBy from 'lodash/sumBy';
+import { MAX_MODULE_COUNT } from '../../constants/limits';
+import { UserError } from '../../utils/UserError';
+import { MAX_PART_COUNT } from '../cutting/validateJob';
+
+const NO_OTHER_ROOMS = { moduleCount: 0, partCount: 0, maxModuleNumber: 0 };
+
+export function createDesign({ room, modules = [], obstacles = [], otherRooms = NO_OTHER_ROOMS }) {
+  return { room, modules, obstacles, otherRooms };
+}
+
+export function getNextModuleNumber({ modules, otherRooms }) {
+  return Math.max(otherRooms.maxModuleNumber, ...modules.map(({ number }) => number)) + 1;
+}
+
+function countModules({ modules, otherRooms }) {
+  return otherRooms.moduleCount + modules.length;
+}
+
+function countParts({ modules, otherRooms }) {
+  return otherRooms.partCount + sumBy(modules, ({ parts }) => sumBy(parts, ({ qty }) => qty));
+}
+
+const LIMITS = [
+  { messageKey: 'design.errors.moduleLimit', getCount: countModules, maxCount: MAX_MODULE_COUNT },
+  { messageKey: 'design.errors.partLimit', getCount: countParts, maxCount: MAX_PART_COUNT },
+];
+
+/**
+ * Throws a UserError if nextDesign takes the project past a limit. A project that is already past
+ * one accepts any edit that adds nothing.
+ */
+export function requireProjectLimits(design, nextDesign) {
+  for (const { messageKey, getCount, maxCount } of LIMITS) {
+    const nextCount = getCount(nextDesign);
+    if (nextCount > maxCount && nextCount > getCount(design)) {
+      throw new UserError(messageKey, { maxCount, nextCount });
+    }
+  }
+}

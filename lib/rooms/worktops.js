@@ -1,0 +1,103 @@
+// A worktop is the stone over one straight run of modules. It is drawn and measured, never cut.
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import { getModuleTraits } from '../furniture/traits';
+import {
+  extendBox,
+  getFace,
+  getGap,
+  getLength,
+  isInPath,
+  mergeBoxes,
+  rotateBox,
+} from '../geometry/boxes';
+import { getItemBox } from '../placement/moduleBox';
+import {
+  convertToWallBox,
+  getModuleWall,
+  getRoomBox,
+  getWallBox,
+  WALL_ROTATIONS,
+} from '../placement/walls';
+import { getObstacleTraits, isSolid } from './obstacleTypes';
+
+export const WORKTOP_THICKNESS_MM = 20;
+const OVERHANG_MM = 12;
+// The stone spans a gap of up to this width, between two modules or before a wall.
+const MAX_SPANNED_GAP_MM = 100;
+
+function getSlabBox(module) {
+  const box = getWallBox(module);
+  const minY = module.yMm + module.heightMm;
+  return { ...box, minY, maxY: minY + WORKTOP_THICKNESS_MM, maxZ: box.maxZ + OVERHANG_MM };
+}
+
+/** Returns the gap between two slabs, less the width of the appliances that stand under it. */
+function getOpenGapMm(leftBox, rightBox, applianceBoxes) {
+  return applianceBoxes
+    .filter(
+      (box) => box.minX >= leftBox.maxX && box.maxX <= rightBox.minX && box.maxY <= leftBox.minY,
+    )
+    .reduce((gapMm, box) => gapMm - getLength(box, 'x'), rightBox.minX - leftBox.maxX);
+}
+
+/** Returns [{ wall, box, moduleIds }] for modules, with each box in the coordinates of wall. */
+function listRuns({ obstacles }, wall, modules) {
+  const applianceBoxes = obstacles
+    .filter((item) => getObstacleTraits(item).isUnderWorktop && getModuleWall(item) === wall)
+    .map(getWallBox);
+  const runs = [];
+  for (const module of sortBy(modules, (item) => getWallBox(item).minX)) {
+    const box = getSlabBox(module);
+    const run = runs.find(
+      (other) =>
+        other.box.minY === box.minY &&
+        isInPath(other.box, box, 'x') &&
+        getOpenGapMm(other.box, box, applianceBoxes) <= MAX_SPANNED_GAP_MM,
+    );
+    if (run) {
+      run.box = mergeBoxes(run.box, box);
+      run.moduleIds.push(module.id);
+    } else {
+      runs.push({ wall, box, moduleIds: [module.id] });
+    }
+  }
+  return runs;
+}
+
+/** Returns the box of run with each end brought to the wall or the box of stopBoxes that is near. */
+function fitEnds({ wall, box }, roomBox, stopBoxes) {
+  const boxesInPath = stopBoxes
+    .map((stopBox) => convertToWallBox(stopBox, wall))
+    .filter((stopBox) => isInPath(box, stopBox, 'x'));
+  return [-1, 1].reduce((fittedBox, direction) => {
+    const wallX = getFace(convertToWallBox(roomBox, wall), 'x', direction);
+    // The gap to the overhang of an adjoining worktop is negative.
+    const gapMm = Math.min(
+      ...[
+        direction * (wallX - getFace(box, 'x', direction)),
+        ...boxesInPath.map((stopBox) => getGap(box, stopBox, 'x', direction)),
+      ].filter((distanceMm) => distanceMm >= -OVERHANG_MM),
+    );
+    return gapMm <= MAX_SPANNED_GAP_MM ? extendBox(fittedBox, 'x', direction, gapMm) : fittedBox;
+  }, box);
+}
+
+/**
+ * Returns [{ wall, box, lengthMm, moduleIds }], with each box in room coordinates. The two worktops
+ * of a corner meet without overlapping, so their lengths sum to the stone that is needed.
+ */
+export function listWorktops(design) {
+  const modules = design.modules.filter((module) => getModuleTraits(module).hasWorktop);
+  const runs = Object.entries(groupBy(modules, getModuleWall)).flatMap(([wall, wallModules]) =>
+    listRuns(design, wall, wallModules),
+  );
+  const stopBoxes = [
+    ...[...design.modules, ...design.obstacles].filter(isSolid).map(getItemBox),
+    ...runs.map(({ wall, box }) => rotateBox(box, WALL_ROTATIONS[wall])),
+  ];
+  return runs.map((run) => {
+    const box = fitEnds(run, getRoomBox(design.room), stopBoxes);
+    return { ...run, box: rotateBox(box, WALL_ROTATIONS[run.wall]), lengthMm: getLength(box, 'x') };
+  });
+}
