@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { getDayRange } from '../lib/agenda/days';
 import { getViewRange } from '../lib/agenda/views';
+import { trackOwnerStatus, trackProjectStatus } from './projectStatus';
 import { deleteRow, updateRow, upsertRow } from './sql';
 
 const SELECT_APPOINTMENTS = `SELECT appointments.*, projects.name AS projectName,
@@ -12,16 +13,29 @@ const SELECT_APPOINTMENTS = `SELECT appointments.*, projects.name AS projectName
 // In Unix seconds. It must equal the expression of the appointmentsByReminderTime index.
 const REMINDER_TIME = 'unixepoch(startsAt) - leadMin * 60';
 
+/** An edit can change projectId, so the previous and the new project are both tracked. */
+function trackBothProjects(connection, { id, projectId = null }, writeRecords) {
+  return trackOwnerStatus(connection, 'appointments', id, () =>
+    trackProjectStatus(connection, projectId, writeRecords),
+  );
+}
+
 export function saveAppointment(connection, appointment) {
-  return upsertRow(connection, 'appointments', appointment);
+  return trackBothProjects(connection, appointment, () =>
+    upsertRow(connection, 'appointments', appointment),
+  );
 }
 
-export function updateAppointment(connection, appointmentId, changes) {
-  return updateRow(connection, 'appointments', appointmentId, changes);
+export function updateAppointment(connection, id, changes) {
+  return trackBothProjects(connection, { id, ...changes }, () =>
+    updateRow(connection, 'appointments', id, changes),
+  );
 }
 
-export function deleteAppointment(connection, appointmentId) {
-  return deleteRow(connection, 'appointments', appointmentId);
+export function deleteAppointment(connection, id) {
+  return trackOwnerStatus(connection, 'appointments', id, () =>
+    deleteRow(connection, 'appointments', id),
+  );
 }
 
 export function getAppointment(connection, appointmentId) {

@@ -1,6 +1,7 @@
 // A design is { room, modules }: one room and what stands in it.
 import { listRoomModules, saveRoomModules } from './modules';
-import { advanceProjectStatus, updateProject } from './projects';
+import { updateProject } from './projects';
+import { trackProjectStatus } from './projectStatus';
 import { listRooms, saveRoom } from './rooms';
 
 async function readDesign(connection, room) {
@@ -26,9 +27,8 @@ export async function listProjectDesigns(connection, projectId) {
 export async function saveDesign(connection, { storedDesign, design: { room, modules } }) {
   const storedModules = storedDesign?.modules ?? [];
   if (room !== storedDesign?.room) await saveRoom(connection, room);
-  await saveRoomModules(connection, room, { storedModules, modules });
+  await trackProjectStatus(connection, room.projectId, () =>
+    saveRoomModules(connection, room, { storedModules, modules }),
+  );
   await updateProject(connection, room.projectId);
-  if (storedModules.length === 0 && modules.length > 0) {
-    await advanceProjectStatus(connection, room.projectId, 'designed');
-  }
 }

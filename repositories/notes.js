@@ -1,9 +1,9 @@
-import { isFilled } from '../lib/measuring/notes';
 import { BLANK_PAGE } from '../lib/measuring/page';
 import { parseStroke } from '../lib/measuring/strokes';
 import { sketchSchema } from '../lib/records/note';
 import { insertDimensions, listNoteDimensions, saveDimensions } from './dimensions';
-import { advanceProjectStatus, updateProject } from './projects';
+import { updateProject } from './projects';
+import { trackOwnerStatus, trackProjectStatus } from './projectStatus';
 import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';
 
 function buildSketchJson({ page, strokes, dimensions }) {
@@ -64,11 +64,10 @@ export async function saveNote(connection, { storedNote, note }) {
   }
 
   const storedDimensions = storedNote?.dimensions ?? [];
-  await saveDimensions(connection, id, { storedDimensions, dimensions });
+  await trackProjectStatus(connection, projectId, () =>
+    saveDimensions(connection, id, { storedDimensions, dimensions }),
+  );
   await updateProject(connection, projectId);
-  if (!storedDimensions.some(isFilled) && dimensions.some(isFilled)) {
-    await advanceProjectStatus(connection, projectId, 'measured');
-  }
 }
 
 /** Copies a note and its dimensions to the project projectId. photoPath is the copy's own file. */
@@ -81,10 +80,13 @@ export async function copyNote(connection, noteId, { projectId, photoPath, creat
   );
   const dimensions = await listNoteDimensions(connection, noteId);
   const copies = dimensions.map((dimension) => ({ ...dimension, id: createId() }));
-  await insertDimensions(connection, copyId, copies);
-  if (copies.some(isFilled)) await advanceProjectStatus(connection, projectId, 'measured');
+  await trackProjectStatus(connection, projectId, () =>
+    insertDimensions(connection, copyId, copies),
+  );
 }
 
 export function deleteNote(connection, noteId) {
-  return deleteRow(connection, 'measurementNotes', noteId);
+  return trackOwnerStatus(connection, 'measurementNotes', noteId, () =>
+    deleteRow(connection, 'measurementNotes', noteId),
+  );
 }

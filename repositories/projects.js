@@ -1,4 +1,3 @@
-import { PROJECT_STATUSES } from '../constants/statuses';
 import { foldText } from '../utils/text';
 import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 
@@ -24,12 +23,13 @@ export function updateProject(connection, projectId, changes = {}) {
   });
 }
 
-/** Sets status unless the project has already reached it or a later one. */
-export async function advanceProjectStatus(connection, projectId, status) {
-  const project = await getProject(connection, projectId);
-  if (PROJECT_STATUSES.indexOf(status) > PROJECT_STATUSES.indexOf(project.status)) {
-    await updateProject(connection, projectId, { status });
-  }
+/** Gives the project, with its appointments, to another client. */
+export async function moveProject(connection, projectId, clientId) {
+  await updateProject(connection, projectId, { clientId });
+  await connection.runAsync('UPDATE appointments SET clientId = ? WHERE projectId = ?', [
+    clientId,
+    projectId,
+  ]);
 }
 
 export function deleteProject(connection, projectId) {

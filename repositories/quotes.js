@@ -1,6 +1,7 @@
 import { quoteSnapshotSchema, termsSchema } from '../lib/records/quote';
 import { getClient } from './clients';
 import { getProject } from './projects';
+import { trackOwnerStatus } from './projectStatus';
 import { deleteRow, insertRow, parseJsonColumn, updateRow } from './sql';
 
 function buildColumns({ terms, snapshot, ...columns }) {
@@ -18,7 +19,9 @@ export function insertQuote(connection, quote) {
 }
 
 export function updateQuote(connection, quoteId, changes) {
-  return updateRow(connection, 'quotes', quoteId, buildColumns(changes));
+  return trackOwnerStatus(connection, 'quotes', quoteId, () =>
+    updateRow(connection, 'quotes', quoteId, buildColumns(changes)),
+  );
 }
 
 /** Writes changes unless the quote is frozen or deleted. Returns whether it wrote them. */
@@ -32,7 +35,9 @@ export async function updateDraft(connection, quoteId, changes) {
 }
 
 export function deleteQuote(connection, quoteId) {
-  return deleteRow(connection, 'quotes', quoteId);
+  return trackOwnerStatus(connection, 'quotes', quoteId, () =>
+    deleteRow(connection, 'quotes', quoteId),
+  );
 }
 
 /** Returns the quote, or null. */
@@ -64,6 +69,14 @@ export function listProjectQuotes(connection, projectId) {
        labourCents, hardwareOverrideCents, marginPct, totalCents,
        iif(json_valid(snapshotJson), snapshotJson ->> 'currency', NULL) AS frozenCurrency
      FROM quotes WHERE projectId = ? ORDER BY number DESC`,
+    [projectId],
+  );
+}
+
+/** Returns { id, number } of each, newest first. Only version 1 stored several; the newest counts. */
+export function listAcceptedQuotes(connection, projectId) {
+  return connection.getAllAsync(
+    "SELECT id, number FROM quotes WHERE projectId = ? AND status = 'accepted' ORDER BY number DESC",
     [projectId],
   );
 }

@@ -1,15 +1,14 @@
 import { createStroke } from '../../lib/measuring/strokes';
 import { listProjectDimensions } from '../../repositories/dimensions';
 import { getNote, listNotes, saveNote } from '../../repositories/notes';
-import { getProject } from '../../repositories/projects';
 import { updateRow } from '../../repositories/sql';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { seedNote } from '../support/seedNote';
 import { seedProject } from '../support/seedRecords';
 
-async function setUpNote(noteFields, projectFields) {
+async function setUpNote(noteFields) {
   const database = await createTestDatabase();
-  const { id: projectId } = await seedProject(database, projectFields);
+  const { id: projectId } = await seedProject(database);
   return { database, projectId, note: await seedNote(database, { projectId, ...noteFields }) };
 }
 
@@ -39,16 +38,6 @@ test('lists only the filled dimensions of a project', async () => {
   expect(await database.runQuery(listProjectDimensions, projectId)).toEqual([
     { id: note.dimensions[1].id, number: 2, label: '', valueMm: 3200, noteTitle: 'Sink wall' },
   ]);
-});
-
-test.each([
-  ['draft', null, 'draft'],
-  ['draft', 2450, 'measured'],
-  ['quoted', 2450, 'quoted'],
-])('a %s project with the value %s becomes %s', async (status, valueMm, expectedStatus) => {
-  const { database, projectId } = await setUpNote({ dimensions: [{ valueMm }] }, { status });
-
-  expect((await database.runQuery(getProject, projectId)).status).toBe(expectedStatus);
 });
 
 describe.each([

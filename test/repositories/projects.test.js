@@ -1,11 +1,9 @@
 import map from 'lodash/map';
-import {
-  advanceProjectStatus,
-  getProject,
-  listProjects,
-  updateProject,
-} from '../../repositories/projects';
+import { getAppointment } from '../../repositories/appointments';
+import { deleteClient } from '../../repositories/clients';
+import { listProjects, moveProject, updateProject } from '../../repositories/projects';
 import { createTestDatabase } from '../support/createTestDatabase';
+import { seedAppointment } from '../support/seedAppointment';
 import { seedClient, seedProject } from '../support/seedRecords';
 
 jest.useFakeTimers();
@@ -33,14 +31,17 @@ test('a query can combine the project and client names', async () => {
   ]);
 });
 
-test.each([
-  ['draft', 'quoted'],
-  ['delivered', 'delivered'],
-])('advancing a %s project to quoted leaves it %s', async (status, expectedStatus) => {
+test('a project that moves to another client takes its appointments', async () => {
   const database = await createTestDatabase();
-  const project = await seedProject(database, { status });
+  const { id: projectId, clientId } = await seedProject(database);
+  const appointment = await seedAppointment(database, { clientId, projectId });
+  const newClient = await seedClient(database, { name: 'Edifício Aurora' });
 
-  await database.runTransaction(advanceProjectStatus, project.id, 'quoted');
+  await database.runTransaction(moveProject, projectId, newClient.id);
+  await database.runTransaction(deleteClient, clientId);
 
-  expect((await database.runQuery(getProject, project.id)).status).toBe(expectedStatus);
+  expect(await database.runQuery(getAppointment, appointment.id)).toMatchObject({
+    clientName: 'Edifício Aurora',
+    projectName: 'Kitchen',
+  });
 });

@@ -4,6 +4,7 @@ import { createFakeKeyValueStore } from '../../dev/fakes/createFakeKeyValueStore
 import { saveWorkshop } from '../../features/settings/services/saveWorkshop';
 import { updateClient } from '../../repositories/clients';
 import { getProject } from '../../repositories/projects';
+import { listProjectQuotes } from '../../repositories/quotes';
 import { UserError } from '../../utils/UserError';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
 import { pauseDatabase } from '../support/pauseDatabase';
@@ -166,12 +167,19 @@ describe('a frozen quote', () => {
     expect(await database.runQuery(getProject, project.id)).toMatchObject({ status: 'approved' });
   });
 
-  test('leaves the project status as it was when it is rejected', async () => {
+  test.each([
+    ['Replace', ['accepted', 'rejected']],
+    ['Cancel', ['draft', 'accepted']],
+  ])('asks before a second one is accepted, and %s leaves %j', async (answer, expectedStatuses) => {
     const { database, project } = await renderQuote();
+    await selectStatus('Accepted');
+    await pressButton('Revise');
 
-    await selectStatus('Rejected');
+    await selectStatus('Accepted');
+    await pressButton(answer);
 
-    expect(await database.runQuery(getProject, project.id)).toMatchObject({ status: 'designed' });
+    const quotes = await database.runQuery(listProjectQuotes, project.id);
+    expect(quotes.map(({ status }) => status)).toEqual(expectedStatuses);
   });
 
   test('cannot be revised again while its revision loads', async () => {

@@ -3,16 +3,17 @@ import Button from '../../../components/common/Button';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
-import { setAppointmentDone } from '../services/setAppointmentDone';
+import { updateAppointment } from '../../../repositories/appointments';
 
 export default function DoneButton({ appointment }) {
   const { t } = useTranslation();
   const { database } = useServices();
   const { showMessage } = useToast();
-  const { done, projectName } = appointment;
+  const { id, type, done, projectName } = appointment;
 
   const [toggleDone, isPending] = useAction(async () => {
-    const { isProjectDelivered } = await setAppointmentDone(database, appointment, !done);
+    await database.runTransaction(updateAppointment, id, { done: Number(!done) });
+    const isProjectDelivered = !done && type === 'delivery' && projectName !== null;
     if (isProjectDelivered) showMessage(t('agenda.projectDelivered', { name: projectName }));
   });
 

@@ -89,6 +89,20 @@ export default function QuoteSheets({ quote, actions }) {
     case 'confirmExport':
     case 'confirmFreeze':
       return renderWarnings(bottomSheet);
+    case 'confirmReplacement':
+      return (
+        <ConfirmSheet
+          title={t('quotes.confirmReplacement.title')}
+          message={t('quotes.confirmReplacement.message', {
+            acceptedNumber: bottomSheet.acceptedQuote.number,
+            number: quote.number,
+          })}
+          confirmLabel={t('quotes.confirmReplacement.confirm')}
+          confirmVariant="primary"
+          onConfirm={() => bottomSheet.onAnswer(true)}
+          onClose={() => bottomSheet.onAnswer(false)}
+        />
+      );
     case 'markSent':
       return (
         <ConfirmSheet

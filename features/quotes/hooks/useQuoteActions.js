@@ -37,13 +37,20 @@ export default function useQuoteActions(quote) {
     if (label) throw new UserError('quotes.errors.invalidAmount', { label });
   }
 
-  /** Returns the options of issueQuote.js that ask in the bottom sheet of that name. */
+  /** Opens the bottom sheet of that name, and resolves to its answer. */
+  function askQuestion(name, data) {
+    return new Promise((onAnswer) => openBottomSheet(name, { ...data, onAnswer })).finally(
+      closeBottomSheet,
+    );
+  }
+
+  /** Returns the options of issueQuote.js, which show warnings in the bottom sheet of that name. */
   function createIssueOptions(name) {
-    const confirmWarnings = (warnings) =>
-      new Promise((onAnswer) => openBottomSheet(name, { warnings, onAnswer })).finally(
-        closeBottomSheet,
-      );
-    return { i18n, confirmWarnings };
+    return {
+      i18n,
+      confirmWarnings: (warnings) => askQuestion(name, { warnings }),
+      confirmReplacement: (acceptedQuote) => askQuestion('confirmReplacement', { acceptedQuote }),
+    };
   }
 
   const [exportPdf, isExporting] = useAction(async () => {

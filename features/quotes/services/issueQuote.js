@@ -3,14 +3,16 @@
 import { FILE_TYPES } from '../../../constants/storage';
 import { buildQuoteHtml } from '../../../lib/pricing/buildQuoteHtml';
 import { getDocumentName } from '../../../lib/pricing/labels';
-import { advanceProjectStatus } from '../../../repositories/projects';
-import { getQuote, updateDraft, updateQuote } from '../../../repositories/quotes';
+import {
+  getQuote,
+  listAcceptedQuotes,
+  updateDraft,
+  updateQuote,
+} from '../../../repositories/quotes';
 import { discardFiles } from '../../../utils/discardFiles';
 import { buildFileName } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
 import { loadQuoteDocument } from './priceQuote';
-
-const PROJECT_STATUS_BY_QUOTE_STATUS = { sent: 'quoted', accepted: 'approved' };
 
 /** Resolves to the result of loadQuoteDocument, or to null if its warnings were not confirmed. */
 async function loadConfirmedDocument(services, quoteId, { i18n, confirmWarnings }) {
@@ -28,8 +30,14 @@ async function freezeDraft(connection, { quote, amounts, snapshot }, logoPath) {
   }
 }
 
-/** Writes changes to the quote and advances its project. The same transaction freezes a draft. */
-async function freezeAndUpdate({ database, files }, quoteDocument, { changes, projectStatus }) {
+async function rejectAcceptedQuotes(connection, projectId) {
+  for (const { id } of await listAcceptedQuotes(connection, projectId)) {
+    await updateQuote(connection, id, { status: 'rejected' });
+  }
+}
+
+/** Writes changes to the quote. The same transaction freezes a draft. */
+async function freezeAndUpdate({ database, files }, quoteDocument, changes) {
   const { quote } = quoteDocument;
   const needsLogoCopy = !quote.frozenAt && quoteDocument.logoPath;
   const logoPath = needsLogoCopy
@@ -38,8 +46,8 @@ async function freezeAndUpdate({ database, files }, quoteDocument, { changes, pr
   try {
     await database.runTransaction(async (connection) => {
       if (!quote.frozenAt) await freezeDraft(connection, quoteDocument, logoPath);
+      if (changes.status === 'accepted') await rejectAcceptedQuotes(connection, quote.projectId);
       await updateQuote(connection, quote.id, changes);
-      if (projectStatus) await advanceProjectStatus(connection, quote.projectId, projectStatus);
     });
   } catch (error) {
     await discardFiles(files, [logoPath]);
@@ -47,16 +55,24 @@ async function freezeAndUpdate({ database, files }, quoteDocument, { changes, pr
   }
 }
 
-/** A draft is frozen with the change. */
-export async function changeQuoteStatus(services, quoteId, { status, ...options }) {
+/**
+ * A draft is frozen with the change. Accepting a quote rejects the project's accepted one, if
+ * confirmReplacement({ id, number }) resolves to true for it.
+ */
+export async function changeQuoteStatus(
+  services,
+  quoteId,
+  { status, confirmReplacement, ...options },
+) {
   const quote = await services.database.runQuery(getQuote, quoteId);
   if (status === quote.status) return;
+  const [acceptedQuote] = await services.database.runQuery(listAcceptedQuotes, quote.projectId);
+  if (status === 'accepted' && acceptedQuote && !(await confirmReplacement(acceptedQuote))) return;
   const quoteDocument = quote.frozenAt
     ? { quote }
     : await loadConfirmedDocument(services, quoteId, options);
   if (!quoteDocument) return;
-  const projectStatus = PROJECT_STATUS_BY_QUOTE_STATUS[status];
-  await freezeAndUpdate(services, quoteDocument, { changes: { status }, projectStatus });
+  await freezeAndUpdate(services, quoteDocument, { status });
 }
 
 /** Prints and stores the PDF, and freezes a draft. A failure leaves the quote unchanged. */
@@ -69,10 +85,7 @@ export async function createQuotePdf(services, quoteId, options) {
   const html = buildQuoteHtml(snapshot.clientDocument, logoBase64);
   const pdfPath = await files.importFile(await printing.printPdf(html), FILE_TYPES.quotePdf);
   try {
-    await freezeAndUpdate(services, quoteDocument, {
-      changes: { pdfPath },
-      projectStatus: 'quoted',
-    });
+    await freezeAndUpdate(services, quoteDocument, { pdfPath });
   } catch (error) {
     await discardFiles(files, [pdfPath]);
     throw error;
