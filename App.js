@@ -6,11 +6,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import FailureScreen from './components/common/FailureScreen';
+import { DoubleTapProvider } from './contexts/DoubleTapContext';
 import { EntitlementProvider } from './contexts/EntitlementContext';
+import { MeterProvider } from './contexts/MeterContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
-import MeterProvider from './features/measuring/components/MeterProvider';
 import useStartup from './hooks/useStartup';
 import { createI18n, resolveLanguage } from './locales';
 import RootNavigator from './navigation/RootNavigator';
@@ -47,9 +48,11 @@ export default function App({ services }) {
             <ServicesContext value={services}>
               <StatusBar style="light" />
               <ErrorBoundary>
-                <ToastProvider>
-                  <AppContent />
-                </ToastProvider>
+                <DoubleTapProvider>
+                  <ToastProvider>
+                    <AppContent />
+                  </ToastProvider>
+                </DoubleTapProvider>
               </ErrorBoundary>
             </ServicesContext>
           </I18nextProvider>

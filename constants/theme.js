@@ -51,3 +51,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADII = { control: 6, card: 8 };
 
 export const TOUCH_TARGET_SIZE = 44;
+
+// A touch this soon after the previous one, and this close to it in points, is a double tap.
+export const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_RADIUS = 24;

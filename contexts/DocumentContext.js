@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from './ServicesContext';
@@ -13,6 +13,29 @@ export function useDocumentStore() {
 
 export function useDocumentState(selectState) {
   return useStore(useDocumentStore(), selectState);
+}
+
+/**
+ * Returns showStepMessage(text), which reports the step just committed and offers to undo it. The
+ * message closes with the next step or the screen, when Undo would no longer revert that step.
+ */
+export function useStepMessage() {
+  const navigation = useNavigation();
+  const store = useDocumentStore();
+  const { showUndoMessage } = useToast();
+
+  return function showStepMessage(text) {
+    const { content, undoStep } = store.getState();
+    const cleanups = [
+      showUndoMessage(text, undoStep),
+      store.subscribe((state) => state.content !== content && closeMessage()),
+      navigation.addListener('blur', closeMessage),
+      navigation.addListener('beforeRemove', closeMessage),
+    ];
+    function closeMessage() {
+      cleanups.forEach((runCleanup) => runCleanup());
+    }
+  };
 }
 
 /**

@@ -2,6 +2,7 @@ import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useDoubleTapGuard } from '../contexts/DoubleTapContext';
 import {
   clampValue,
   clampViewport,
@@ -31,6 +32,7 @@ export default function usePanZoom({
   onTap,
 }) {
   const { minX, minY, maxX, maxY } = bounds;
+  const { acceptTap } = useDoubleTapGuard();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [lastGesture, setLastGesture] = useState(null);
   const isPanSuspended = useSharedValue(false);
@@ -102,12 +104,14 @@ export default function usePanZoom({
     })
     .onEnd(endGesture);
 
+  const handleTap = (point) => acceptTap() && onTap(point);
   const tap = Gesture.Tap()
     .withTestId('tap')
     .enabled(Boolean(onTap))
     .maxDistance(TOUCH_SLOP)
     .onEnd(({ x, y }, isSuccessful) => {
-      if (isSuccessful) scheduleOnRN(onTap, convertToContentPoint(liveViewport.get(), { x, y }));
+      if (isSuccessful)
+        scheduleOnRN(handleTap, convertToContentPoint(liveViewport.get(), { x, y }));
     });
 
   return {

@@ -13,38 +13,28 @@ const TONES = {
 // A longer message takes the full width, with the action below it.
 const MAX_INLINE_MESSAGE_LENGTH = 80;
 
-/** tone is a key of TONES. With isTouchTransparent, only the action takes touches. */
+/** tone is a key of TONES. */
 export default function Banner({
   tone = 'warning',
   message,
   actionLabel,
   onAction,
-  isTouchTransparent = false,
+
   style,
 }) {
   const { icon, color } = TONES[tone];
   const isStacked = Boolean(onAction) && message.length > MAX_INLINE_MESSAGE_LENGTH;
   const layout = isStacked ? stackedStyles : inlineStyles;
   return (
-    <View
-      style={[
-        styles.banner,
-        layout.banner,
-        styles[tone],
-        isTouchTransparent && styles.transparentBanner,
-        style,
-      ]}
-    >
-      <View
-        style={[styles.content, layout.content, isTouchTransparent && styles.transparentContent]}
-      >
+    <View style={[styles.banner, layout.banner, styles[tone], style]}>
+      <View style={[styles.content, layout.content]}>
         <Icon name={icon} size={18} color={color} />
         <AppText role="alert" variant="secondary" color={color} style={styles.message}>
           {message}
         </AppText>
       </View>
       {onAction && (
-        <Touchable style={layout.action} onPress={onAction}>
+        <Touchable aria-label={actionLabel} style={layout.action} onPress={onAction}>
           <AppText variant="secondary" weight="medium" color={color} style={styles.actionLabel}>
             {actionLabel}
           </AppText>
@@ -60,8 +50,6 @@ const styles = StyleSheet.create({
   error: { backgroundColor: COLORS.dangerSurface, borderColor: COLORS.dangerBorder },
   info: { backgroundColor: COLORS.selectionSurface, borderColor: COLORS.selectionBorder },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
-  transparentBanner: { pointerEvents: 'box-none' },
-  transparentContent: { pointerEvents: 'none' },
   message: { flex: 1 },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 });

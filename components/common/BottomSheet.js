@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { BottomSheetContext } from '../../contexts/BottomSheetContext';
+import { useDoubleTapGuard } from '../../contexts/DoubleTapContext';
 import { ScreenCover } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -56,6 +57,7 @@ export default function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { acceptTap } = useDoubleTapGuard();
   useBackButton(onClose);
 
   // The keyboard of a field on the screen would cover the sheet.
@@ -105,7 +107,7 @@ export default function BottomSheet({
         aria-hidden
         style={StyleSheet.absoluteFill}
         disabled={!closesOnBackdrop}
-        onPress={onClose}
+        onPress={() => acceptTap() && onClose()}
       />
       <ScreenCover>{frame}</ScreenCover>
     </View>

@@ -20,7 +20,7 @@ export default function MenuSheet({ title, items, onClose }) {
       <ScrollBody contentStyle={styles.list}>
         {items.map((item, index) => (
           <ListRow
-            key={index}
+            key={`${index} ${item.label}`}
             title={item.label}
             titleColor={item.color}
             subtitle={item.subtitle}

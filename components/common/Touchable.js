@@ -1,10 +1,23 @@
+import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { useDoubleTapGuard } from '../../contexts/DoubleTapContext';
 import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 
-/** The base of every control: a full-size touch target that dims when pressed or disabled. */
-export default function Touchable({ role = 'button', disabled, style, ...props }) {
+/**
+ * The base of every control: a full-size touch target that dims when pressed or disabled. It
+ * ignores the second tap of a double tap, unless it took the first with the same label and state.
+ */
+export default function Touchable({ role = 'button', disabled, style, onPress, ...props }) {
   const importance = useAccessibilityImportance();
+  const { acceptTap } = useDoubleTapGuard();
+  const controlKey = [
+    useId(),
+    props['aria-label'],
+    props['aria-checked'],
+    props['aria-expanded'],
+  ].join();
+
   return (
     <Pressable
       role={role}
@@ -16,6 +29,7 @@ export default function Touchable({ role = 'button', disabled, style, ...props }
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onPress={(event) => acceptTap(controlKey) && onPress?.(event)}
       {...props}
     />
   );

@@ -6,6 +6,7 @@ import {
   findText,
   selectDevMenuItem,
   tapButton,
+  tapElement,
 } from './support/previewActions';
 
 /** Each of fingers is [fromX, fromY, toX, toY], as fractions of the canvas. */
@@ -42,7 +43,7 @@ test('fills a line on a photo from the meter', async ({ page }) => {
   await tapButton(page, 'Photo');
   await tapButton(page, 'Take photo');
   await tapButton(page, 'No meter');
-  await findText(page, 'DISTO D2').tap();
+  await tapElement(findText(page, 'DISTO D2'));
   await findControl(page, 'button', 'Connected').waitFor();
 
   await dragOnCanvas(page, [0.1, 0.3, 0.9, 0.3]);

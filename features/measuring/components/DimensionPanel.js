@@ -7,9 +7,9 @@ import IconButton from '../../../components/common/IconButton';
 import { COLORS, RADII } from '../../../constants/theme';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useDocumentStore } from '../../../contexts/DocumentContext';
+import { useMeter } from '../../../contexts/MeterContext';
 import { isFilled } from '../../../lib/measuring/notes';
 import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
-import useMeter from '../hooks/useMeter';
 import NotePanel from './NotePanel';
 
 /** The fields of the active dimension. With the keyboard open they take a single row above it. */

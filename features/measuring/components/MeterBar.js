@@ -4,7 +4,7 @@ import AppText from '../../../components/common/AppText';
 import Icon from '../../../components/common/Icon';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
-import useMeter from '../hooks/useMeter';
+import { useMeter } from '../../../contexts/MeterContext';
 
 const STATUS_COLORS = {
   none: COLORS.statusGrey,
@@ -27,7 +27,10 @@ function Chip({ icon, label, color = COLORS.text, ...props }) {
 /** The chips for the meter's status and for the reading that waits to be placed. */
 export default function MeterBar({ onOpenPairing, onPlaceReading }) {
   const { t } = useTranslation();
-  const { status, lastReadingMm } = useMeter();
+  const {
+    status,
+    waitingReadings: [lastReading],
+  } = useMeter();
   return (
     <View style={styles.bar}>
       <Chip
@@ -37,10 +40,10 @@ export default function MeterBar({ onOpenPairing, onPlaceReading }) {
         accessibilityHint={t('measuring.meter.title')}
         onPress={onOpenPairing}
       />
-      {lastReadingMm !== null && (
+      {lastReading && (
         <Chip
-          label={t('measuring.meter.lastReading', { valueMm: lastReadingMm })}
-          onPress={onPlaceReading}
+          label={t('measuring.meter.lastReading', lastReading)}
+          onPress={() => onPlaceReading(lastReading)}
         />
       )}
     </View>

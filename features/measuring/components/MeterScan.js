@@ -9,10 +9,10 @@ import Icon from '../../../components/common/Icon';
 import ListRow from '../../../components/common/ListRow';
 import ScrollBody from '../../../components/common/ScrollBody';
 import { COLORS, SPACING } from '../../../constants/theme';
+import { useMeter } from '../../../contexts/MeterContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import useAction from '../../../hooks/useAction';
 import { getErrorMessage } from '../../../utils/UserError';
-import useMeter from '../hooks/useMeter';
 import useMeterScan from '../hooks/useMeterScan';
 
 const PERMISSION_ERROR_CODES = ['bluetoothDenied', 'nearbyDevicesDenied', 'locationDenied'];

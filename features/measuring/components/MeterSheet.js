@@ -4,8 +4,8 @@ import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Button from '../../../components/common/Button';
 import ScrollBody from '../../../components/common/ScrollBody';
+import { useMeter } from '../../../contexts/MeterContext';
 import useAction from '../../../hooks/useAction';
-import useMeter from '../hooks/useMeter';
 import MeterScan from './MeterScan';
 
 /** Shows the connected meter, or else scans for one. */

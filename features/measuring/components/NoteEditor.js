@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -17,9 +16,9 @@ import {
 import ProjectFrame from '../../../components/ProjectFrame';
 import { COLORS } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useMeter, useMeterReadings, useMeterReconnection } from '../../../contexts/MeterContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { findDimension, findNextEmptyDimension } from '../../../lib/measuring/notes';
-import useMeter from '../hooks/useMeter';
 import usePhotoUri from '../hooks/usePhotoUri';
 import DimensionList from './DimensionList';
 import DimensionPanel from './DimensionPanel';
@@ -28,59 +27,21 @@ import NoteCanvas from './NoteCanvas';
 import NotePanel from './NotePanel';
 import NoteSheets from './NoteSheets';
 
-const RETRY_DELAY_MS = 3000;
-
-/**
- * Fills the dimension activeId, if any, with each reading while the screen has focus.
- * Returns the function that places the waiting reading in it.
- */
+/** Fills the dimension activeId, if any, with each reading. Returns placeReading(waitingReading). */
 function useReadingPlacement(activeId) {
-  const { fillDimension } = useDocumentStore().getState();
   const { t } = useTranslation();
+  const { fillDimension } = useDocumentStore().getState();
   const { showMessage } = useToast();
-  const { lastReadingMm, captureReadings, clearLastReading } = useMeter();
+  const { removeReading } = useMeter();
 
-  const fillActiveDimension = useCallback(
-    (valueMm) => fillDimension(activeId, { valueMm, source: 'laser' }),
-    [fillDimension, activeId],
-  );
+  const fillActiveDimension = (valueMm) => fillDimension(activeId, { valueMm, source: 'laser' });
+  useMeterReadings(Boolean(activeId), fillActiveDimension);
 
-  useFocusEffect(
-    useCallback(
-      () => (activeId ? captureReadings(fillActiveDimension) : undefined),
-      [activeId, captureReadings, fillActiveDimension],
-    ),
-  );
-
-  return function placeLastReading() {
+  return function placeReading(reading) {
     if (!activeId) return showMessage(t('measuring.meter.placementHint'));
-    fillActiveDimension(lastReadingMm);
-    clearLastReading();
+    fillActiveDimension(reading.valueMm);
+    removeReading(reading);
   };
-}
-
-/** While isEnabled, keeps trying to connect to the saved meter. The chip shows the outcome. */
-function useMeterReconnection(isEnabled) {
-  const { status, savedDevice, connectDevice } = useMeter();
-  const device = isEnabled && status !== 'connected' ? savedDevice : null;
-
-  useEffect(() => {
-    if (!device) return undefined;
-    let isCancelled = false;
-    let timeoutId;
-
-    function attemptConnection() {
-      connectDevice(device).catch(() => {
-        if (!isCancelled) timeoutId = setTimeout(attemptConnection, RETRY_DELAY_MS);
-      });
-    }
-
-    attemptConnection();
-    return () => {
-      isCancelled = true;
-      clearTimeout(timeoutId);
-    };
-  }, [device, connectDevice]);
 }
 
 function NoteToolbar({ tool, canSketch, onSelectTool, onOpenPhoto }) {
@@ -137,7 +98,7 @@ export default function NoteEditor() {
 
   const activeDimension = findDimension(note, activeId);
   const photoUri = usePhotoUri(note.photoPath);
-  const placeLastReading = useReadingPlacement(activeDimension?.id);
+  const placeReading = useReadingPlacement(activeDimension?.id);
   useMeterReconnection(sheetName !== 'meter');
   useEffect(
     () => () => {
@@ -182,7 +143,7 @@ export default function NoteEditor() {
   return (
     <ProjectFrame projectId={note.projectId} title={note.title} actions={headerActions}>
       {keyboardHeight === 0 && (
-        <MeterBar onOpenPairing={() => setSheetName('meter')} onPlaceReading={placeLastReading} />
+        <MeterBar onOpenPairing={() => setSheetName('meter')} onPlaceReading={placeReading} />
       )}
       <SaveFailure />
       {note.isSketchDamaged && <Banner message={t('measuring.damagedSketch')} />}

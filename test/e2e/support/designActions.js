@@ -1,4 +1,4 @@
-import { fillField, findControl, tapButton, tapRadio, tapTab } from './previewActions';
+import { fillField, findControl, tapButton, tapPoint, tapRadio, tapTab } from './previewActions';
 
 /** Returns the centre of a label or handle, once it has stopped moving. */
 export async function getCenter(locator) {
@@ -15,8 +15,7 @@ export function findModuleLabel(page, number) {
 
 /** Labels pass touches through to the canvas, so the tap is sent to the label's position. */
 export async function selectModule(page, number) {
-  const { x, y } = await getCenter(findModuleLabel(page, number));
-  await page.touchscreen.tap(x, y);
+  await tapPoint(page, await getCenter(findModuleLabel(page, number)));
   await findControl(page, 'heading', new RegExp(`^${number} `)).waitFor();
 }
 

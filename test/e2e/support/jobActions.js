@@ -8,6 +8,7 @@ import {
   findText,
   goBack,
   tapButton,
+  tapElement,
   tapRadio,
   tapTab,
 } from './previewActions';
@@ -52,7 +53,7 @@ export async function addClientAndProject(page, clientName, roomName) {
 export async function measureRoom(page, readingsMm) {
   await tapButton(page, 'Measure');
   await tapButton(page, 'No meter');
-  await findText(page, 'DISTO D2').tap();
+  await tapElement(findText(page, 'DISTO D2'));
   await findControl(page, 'button', 'Connected').waitFor();
 
   const canvas = findControl(page, 'group', 'Drawing area');

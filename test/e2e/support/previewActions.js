@@ -1,5 +1,7 @@
 // Screens under the top one stay in the DOM, so every locator is limited to visible elements.
 
+import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '../../../constants/theme';
+
 export function findControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
 }
@@ -8,16 +10,72 @@ export function findText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
+/** Runs in the page. Waits only if a touch at point would be the second of a double tap. */
+async function waitForSeparateTap(element, { point, intervalMs, radius }) {
+  if (!globalThis.recordedTouches) {
+    globalThis.recordedTouches = [];
+    const recordTouch = ({ x, y, timeStamp }) =>
+      globalThis.recordedTouches.push({ x, y, timeStamp });
+    globalThis.addEventListener('pointerdown', recordTouch, { capture: true });
+  }
+  element.scrollIntoViewIfNeeded();
+  const box = element.getBoundingClientRect();
+  const { x, y } = point ?? { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const nearbyTouch = globalThis.recordedTouches.findLast(
+    (touch) => Math.hypot(touch.x - x, touch.y - y) <= radius,
+  );
+  const delayMs = nearbyTouch ? nearbyTouch.timeStamp + intervalMs - performance.now() : 0;
+  if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+// The larger radius allows for a control that a toast or a loading list is about to move.
+const DOUBLE_TAP_LIMITS = {
+  intervalMs: DOUBLE_TAP_INTERVAL_MS + 10,
+  radius: 3 * DOUBLE_TAP_RADIUS,
+};
+
+/** Use this instead of locator.tap(), which the app may ignore as the second of a double tap. */
+export async function tapElement(locator) {
+  await locator.evaluate(waitForSeparateTap, DOUBLE_TAP_LIMITS);
+  await locator.tap();
+}
+
+/** tapElement for a point { x, y } of the viewport. */
+export async function tapPoint(page, point) {
+  await page.locator('body').evaluate(waitForSeparateTap, { point, ...DOUBLE_TAP_LIMITS });
+  await page.touchscreen.tap(point.x, point.y);
+}
+
+/** Taps twice at one point, xRatio across locator. The touches are stamped 150 ms apart. */
+export async function doubleTapElement(locator, { xRatio = 0.5 } = {}) {
+  const page = locator.page();
+  await locator.evaluate(waitForSeparateTap, { ...DOUBLE_TAP_LIMITS, radius: Infinity });
+  const { x, y, width, height } = await locator.boundingBox();
+  const touchPoints = [{ x: x + width * xRatio, y: y + height / 2 }];
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  for (const timestamp of [startSeconds, startSeconds + 0.15]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+    await page.waitForTimeout(150);
+  }
+  await session.detach();
+}
+
 export function tapButton(page, name) {
-  return findControl(page, 'button', name).tap();
+  return tapElement(findControl(page, 'button', name));
 }
 
 export function tapTab(page, name) {
-  return findControl(page, 'tab', name).tap();
+  return tapElement(findControl(page, 'tab', name));
 }
 
 export function tapRadio(page, name) {
-  return findControl(page, 'radio', name).tap();
+  return tapElement(findControl(page, 'radio', name));
 }
 
 export async function fillField(page, label, text) {
@@ -29,7 +87,7 @@ export async function fillField(page, label, text) {
 /** Leaves the top screen, and waits until it has gone. */
 export async function goBack(page) {
   const backButton = await findControl(page, 'button', 'Back').elementHandle();
-  await backButton.tap();
+  await tapElement(backButton);
   await backButton.waitForElementState('hidden');
 }
 

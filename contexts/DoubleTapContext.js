@@ -1,0 +1,72 @@
+import { createContext, use, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '../constants/theme';
+import { createEmitter } from '../utils/createEmitter';
+
+function createDoubleTapGuard() {
+  const touches = createEmitter();
+  let previousTouch = null;
+  // The control that the current series of taps has already pressed.
+  let pressedControlKey = null;
+
+  function continuesSeries({ pageX, pageY, timestamp }) {
+    return (
+      previousTouch !== null &&
+      timestamp - previousTouch.timestamp <= DOUBLE_TAP_INTERVAL_MS &&
+      Math.hypot(pageX - previousTouch.pageX, pageY - previousTouch.pageY) <= DOUBLE_TAP_RADIUS
+    );
+  }
+
+  return {
+    // timestamp is the time of the touch itself, however long a render delays its handler.
+    recordTouch({ pageX, pageY, timestamp }) {
+      const touch = { pageX, pageY, timestamp };
+      if (!continuesSeries(touch)) pressedControlKey = null;
+      previousTouch = { ...touch, isHandled: false };
+      touches.emit();
+    },
+
+    acceptTap(controlKey = Symbol()) {
+      // A screen reader or a keyboard presses a control without a touch.
+      if (previousTouch === null || previousTouch.isHandled) return true;
+      previousTouch.isHandled = true;
+      pressedControlKey ??= controlKey;
+      return controlKey === pressedControlKey;
+    },
+
+    subscribeToTouches: touches.subscribe,
+  };
+}
+
+const DoubleTapContext = createContext(createDoubleTapGuard());
+
+/** Observes the start of every touch in children, and never becomes the responder. */
+export function DoubleTapProvider({ children }) {
+  const [guard] = useState(createDoubleTapGuard);
+
+  function observeTouch({ nativeEvent }) {
+    guard.recordTouch(nativeEvent);
+    return false;
+  }
+
+  return (
+    <View
+      testID="touchObserver"
+      style={styles.root}
+      onStartShouldSetResponderCapture={observeTouch}
+    >
+      <DoubleTapContext value={guard}>{children}</DoubleTapContext>
+    </View>
+  );
+}
+
+/**
+ * Returns { acceptTap, subscribeToTouches }. acceptTap(controlKey) is false for the second tap of
+ * a double tap, unless the first had the same controlKey. A canvas passes none, since what it shows
+ * under the finger changes with every tap.
+ */
+export function useDoubleTapGuard() {
+  return use(DoubleTapContext);
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

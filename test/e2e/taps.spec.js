@@ -1,0 +1,29 @@
+import { expect, test } from '@playwright/test';
+import { addModule, setRoomSize } from './support/designActions';
+import { openEmptyDesign } from './support/openEmptyDesign';
+import { doubleTapElement, findControl, goBack, tapButton } from './support/previewActions';
+
+test.beforeEach(async ({ page }) => {
+  await openEmptyDesign(page);
+});
+
+test('a toast stands above every control of the screen', async ({ page }) => {
+  await setRoomSize(page, { widthMm: 500, heightMm: 2600 });
+
+  // The cabinet is narrowed to fit the room, which a toast reports.
+  await addModule(page, 'Base cabinet');
+
+  const toastBox = await page.getByTestId('toast').boundingBox();
+  const backBox = await findControl(page, 'button', 'Back').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(backBox.y);
+});
+
+test('a double tap on Delete project does not confirm itself', async ({ page }) => {
+  await goBack(page);
+  await tapButton(page, 'Project menu');
+
+  await doubleTapElement(findControl(page, 'button', 'Delete project'), { xRatio: 0.75 });
+
+  await tapButton(page, 'Cancel');
+  await expect(findControl(page, 'button', 'Project menu')).toBeVisible();
+});
