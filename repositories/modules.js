@@ -5,8 +5,15 @@ import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import { constructionOptionsSchema } from '../lib/furniture/schemas';
+import { listModuleDecors } from '../lib/materials/decors';
 import { partOverridesSchema } from '../lib/records/module';
 import { hardwareItemsSchema, motionSchema } from '../lib/records/part';
+import {
+  createDecorReviver,
+  getDecorsById,
+  insertNewDecors,
+  stringifyWithDecorIds,
+} from './decors';
 import { deleteRow, insertRows, parseJsonColumn, upsertRow } from './sql';
 
 // The fields that have the same name and value in a module and in its row.
@@ -40,7 +47,7 @@ function pickPlainPartFields(source) {
     zMm: source.zMm,
     plane: source.plane,
     finish: source.finish,
-    decorName: source.decorName ?? null,
+    hingeCount: source.hingeCount ?? null,
     grainAxis: source.grainAxis,
     qty: source.qty,
     groupKey: source.groupKey ?? null,
@@ -58,6 +65,9 @@ function buildPartRow(module, part, sortIndex) {
     bandBottom: part.bandEdges.bottom,
     bandLeft: part.bandEdges.left,
     grainLocked: part.grainLocked,
+    decorId: part.decor?.id ?? null,
+    hasMirror: Boolean(part.hasMirror),
+    isDoubled: Boolean(part.isDoubled),
     motionJson: part.motion ? JSON.stringify(part.motion) : null,
     hardwareItemsJson: part.hardwareItems.length > 0 ? JSON.stringify(part.hardwareItems) : null,
     ...module.unreadableJson?.columnsByPartKey[part.key],
@@ -71,14 +81,14 @@ function buildModuleRow(room, module) {
     roomId: room.id,
     leftCover: module.leftCover,
     rightCover: module.rightCover,
-    constructionOptionsJson: JSON.stringify(module.constructionOptions),
-    partOverridesJson: JSON.stringify(module.partOverrides),
+    constructionOptionsJson: stringifyWithDecorIds(module.constructionOptions),
+    partOverridesJson: stringifyWithDecorIds(module.partOverrides),
     ...module.unreadableJson?.moduleColumns,
   };
 }
 
 /** Returns a function from a row to { part, isReadable }, which validates each JSON text once. */
-function createPartRowParser() {
+function createPartRowParser(decorsById) {
   const parseMotion = memoize((json) =>
     json === null ? null : parseJsonColumn(motionSchema, json),
   );
@@ -97,6 +107,9 @@ function createPartRowParser() {
         left: row.bandLeft === 1,
       },
       grainLocked: row.grainLocked === 1,
+      decor: decorsById[row.decorId] ?? null,
+      hasMirror: row.hasMirror === 1,
+      isDoubled: row.isDoubled === 1,
       motion: motion ?? null,
       hardwareItems: hardwareItems ?? [],
     };
@@ -104,15 +117,19 @@ function createPartRowParser() {
   };
 }
 
-function parseModuleRow(row, partRows, parsePartRow) {
+function parseModuleRow(row, partRows, { parsePartRow, reviveDecor }) {
   const columnsByPartKey = {};
   const parts = partRows.map((partRow) => {
     const { part, isReadable } = parsePartRow(partRow);
     if (!isReadable) columnsByPartKey[part.key] = pick(partRow, PART_JSON_COLUMNS);
     return part;
   });
-  const options = parseJsonColumn(constructionOptionsSchema, row.constructionOptionsJson);
-  const partOverrides = parseJsonColumn(partOverridesSchema, row.partOverridesJson);
+  const options = parseJsonColumn(
+    constructionOptionsSchema,
+    row.constructionOptionsJson,
+    reviveDecor,
+  );
+  const partOverrides = parseJsonColumn(partOverridesSchema, row.partOverridesJson, reviveDecor);
   const module = {
     ...pick(row, PLAIN_MODULE_FIELDS),
     leftCover: row.leftCover === 1,
@@ -138,8 +155,12 @@ async function listModules(connection, ownerColumn, ownerId) {
     [ownerId],
   );
   const partRowsByModuleId = groupBy(partRows, 'moduleId');
-  const parsePartRow = createPartRowParser();
-  return rows.map((row) => parseModuleRow(row, partRowsByModuleId[row.id] ?? [], parsePartRow));
+  const decorsById = await getDecorsById(connection);
+  const parsers = {
+    parsePartRow: createPartRowParser(decorsById),
+    reviveDecor: createDecorReviver(decorsById),
+  };
+  return rows.map((row) => parseModuleRow(row, partRowsByModuleId[row.id] ?? [], parsers));
 }
 
 export function listRoomModules(connection, roomId) {
@@ -162,9 +183,10 @@ export async function saveRoomModules(connection, room, { storedModules, modules
     await deleteRow(connection, 'modules', id);
   }
   const storedModulesById = keyBy(storedModules, 'id');
-  for (const module of modules) {
+  const changedModules = modules.filter((module) => module !== storedModulesById[module.id]);
+  await insertNewDecors(connection, listModuleDecors(changedModules));
+  for (const module of changedModules) {
     const storedModule = storedModulesById[module.id];
-    if (module === storedModule) continue;
     await upsertRow(connection, 'modules', buildModuleRow(room, module));
     if (module.parts !== storedModule?.parts) await replaceModuleParts(connection, module);
   }

@@ -5,6 +5,7 @@ import sum from 'lodash/sum';
 export const RECORD_TABLES = [
   'settings',
   'sheetPrices',
+  'decors',
   'clients',
   'projects',
   'rooms',

@@ -1,4 +1,5 @@
 import { settingsSchema } from '../lib/records/settings';
+import { listDecors } from './decors';
 import { listStoredSheetPrices } from './sheetPrices';
 import { parseJsonColumn, updateRow } from './sql';
 
@@ -7,6 +8,7 @@ const SETTINGS_ID = 1;
 // Each field is stored in the column `${field}Json`.
 const JSON_FIELDS = [
   'standardThicknesses',
+  'bandPrices',
   'hardwarePrices',
   'defaultTerms',
   'constructionDefaults',
@@ -17,6 +19,7 @@ export async function getSettings(connection) {
   const settings = {
     ...(await connection.getFirstAsync('SELECT * FROM settings')),
     sheetPrices: await listStoredSheetPrices(connection),
+    decors: await listDecors(connection),
     damagedFields: [],
   };
   for (const field of JSON_FIELDS) {

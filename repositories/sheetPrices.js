@@ -8,7 +8,8 @@ export async function listSheetPrices(connection, extraBoards = []) {
     `SELECT thicknessMm, finish, priceCents,
        coalesce(sheetWidthMm, ?) AS sheetWidthMm, coalesce(sheetHeightMm, ?) AS sheetHeightMm
      FROM (SELECT thicknessMm, finish FROM sheetPrices
-       UNION SELECT thicknessMm, finish FROM parts WHERE finish != 'metal' GROUP BY 1, 2
+       UNION SELECT thicknessMm / (1 + isDoubled), finish FROM parts
+         WHERE finish IN ('white', 'coloured', 'woodgrain') GROUP BY thicknessMm, finish, isDoubled
        UNION SELECT value ->> 'thicknessMm', value ->> 'finish' FROM json_each(?))
      LEFT JOIN sheetPrices USING (thicknessMm, finish)`,
     [

@@ -51,9 +51,9 @@ export function buildSearchCondition(expression, query) {
 }
 
 /** Returns the validated value of a JSON column, or undefined if json is malformed or invalid. */
-export function parseJsonColumn(schema, json) {
+export function parseJsonColumn(schema, json, reviver) {
   try {
-    return schema.parse(JSON.parse(json));
+    return schema.parse(JSON.parse(json, reviver));
   } catch {
     return undefined;
   }

@@ -40,6 +40,7 @@ export default function ConstructionDefaultsScreen() {
           <OptionField name="backStyle" />
           <OptionField name="doorGapMm" />
           <OptionField name="slideClearanceMm" />
+          <OptionField name="isSoftClose" />
         </Card>
       </Section>
     </FormScreen>

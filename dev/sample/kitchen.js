@@ -1,9 +1,11 @@
+import { SAMPLE_DECORS } from './workshop';
+
 const LOWER_MATERIALS = {
   frontFinish: 'coloured',
-  frontDecorName: 'Verde Sálvia',
+  frontDecor: SAMPLE_DECORS.sage,
   handleStyle: 'groove',
 };
-const UPPER_MATERIALS = { frontFinish: 'woodgrain', frontDecorName: 'Freijó' };
+const UPPER_MATERIALS = { frontFinish: 'woodgrain', frontDecor: SAMPLE_DECORS.freijo };
 
 const MODULES = [
   { presetKey: 'cornerBase', options: { ...LOWER_MATERIALS, support: 'plinth' } },

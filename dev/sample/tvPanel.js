@@ -1,15 +1,13 @@
-import { SHADES } from '../../constants/shades';
+import { SAMPLE_DECORS } from './workshop';
 
 const LOW_UNIT_OPTIONS = {
   bayFronts: ['drawer', 'open', 'drawer'],
   shelfCount: 1,
   handleStyle: 'groove',
   frontFinish: 'coloured',
-  frontDecorName: 'Grafite',
-  frontShade: SHADES.graphite,
+  frontDecor: SAMPLE_DECORS.graphite,
   carcassFinish: 'coloured',
-  carcassDecorName: 'Grafite',
-  carcassShade: SHADES.graphite,
+  carcassDecor: SAMPLE_DECORS.graphite,
   carcassThicknessMm: 18,
 };
 
@@ -39,7 +37,7 @@ export function describeTvPanel({ tvPanel: texts, labels }) {
       {
         presetKey: 'slattedPanel',
         size: { heightMm: 2400 },
-        options: { frontFinish: 'woodgrain', frontDecorName: 'Freijó' },
+        options: { frontFinish: 'woodgrain', frontDecor: SAMPLE_DECORS.freijo },
         position: { alongWallMm: 700, aboveFloorMm: 0 },
       },
       { presetKey: 'lowUnit', side: 'front', options: LOW_UNIT_OPTIONS },

@@ -1,3 +1,5 @@
+import { SAMPLE_DECORS } from './workshop';
+
 const EMPTY_BAY = { hangerCount: 0, shelfCount: 0, drawerCount: 0, shoeShelfCount: 0 };
 const SHIRT_BAY = { ...EMPTY_BAY, hangerCount: 2, shelfCount: 1 };
 const DRAWER_BAY = { ...EMPTY_BAY, hangerCount: 1, shelfCount: 1, drawerCount: 3 };
@@ -34,7 +36,7 @@ export function describeWardrobe({ wardrobe: texts, labels }) {
         options: {
           bays: [SHIRT_BAY, DRAWER_BAY, SHOE_BAY],
           frontFinish: 'woodgrain',
-          frontDecorName: 'Carvalho',
+          frontDecor: SAMPLE_DECORS.oak,
         },
       },
     ],

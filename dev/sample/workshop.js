@@ -9,6 +9,13 @@ const SHEET_PRICES = [
   { thicknessMm: 18, finish: 'woodgrain', priceCents: 49900 },
 ];
 
+export const SAMPLE_DECORS = {
+  freijo: { id: 'sample-freijo', finish: 'woodgrain', name: 'Freijó', color: '#B98B5E' },
+  sage: { id: 'sample-sage', finish: 'coloured', name: 'Verde Sálvia', color: '#8FA8A0' },
+  graphite: { id: 'graphite', finish: 'coloured', name: null, color: '#5A5E64' },
+  oak: { id: 'oak', finish: 'woodgrain', name: null, color: '#BF9C6B' },
+};
+
 const HARDWARE_PRICES = {
   hinge: 890,
   slide: 3490,
@@ -21,6 +28,7 @@ const HARDWARE_PRICES = {
   slidingKit: 11900,
   slidingTrack: 4500,
   straightener: 7900,
+  doorFrame: 5500,
   dishRack: 18900,
 };
 

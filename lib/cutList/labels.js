@@ -23,7 +23,7 @@ export function formatModuleNames(t, modules) {
 /** Returns the material's name, followed by its finish if a decor has replaced that in the name. */
 export function getMaterialTitle(t, material) {
   const name = getMaterialName(t, material);
-  return material.decorName ? `${name} (${t(`common.finishes.${material.finish}`)})` : name;
+  return material.decor ? `${name} (${t(`common.finishes.${material.finish}`)})` : name;
 }
 
 /** sheet is an entry of listSheets. */

@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
-import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { BOARD_FINISHES } from '../../constants/materials';
 import { foldText } from '../../utils/text';
 import { getPartType } from '../furniture/partKeys';
+import { getSurfaceKey } from '../materials/surfaces';
 import { PART_ROLES } from '../records/part';
 import { countBandedEdges, listBandedEdges } from './partOrientation';
 
@@ -16,13 +16,13 @@ function getBandingMm({ part: { bandEdges, widthMm, heightMm }, qty }) {
   return qty * (widthEdgeCount * widthMm + heightEdgeCount * heightMm);
 }
 
-function getDecorKey({ decorName }) {
-  return decorName ? foldText(decorName) : '';
+function getDecorKey({ decor }) {
+  return decor ? `${foldText(decor.name ?? decor.id)}${decor.color}` : '';
 }
 
 function getMaterialKey({ part }) {
   if (part.finish === 'metal') return 'metal';
-  return `${part.thicknessMm}|${part.finish}|${getDecorKey(part)}`;
+  return `${part.thicknessMm}|${getSurfaceKey(part)}`;
 }
 
 /** Parts of one material that have the same row key are interchangeable. */
@@ -57,15 +57,13 @@ function buildRows(entries) {
 }
 
 function buildMaterial([key, entries]) {
-  const { thicknessMm, finish } = entries[0].part;
-  // A decor may have several spellings; min picks the same one for any order of entries.
-  const decorName = min(entries.map(({ part }) => part.decorName?.trim())) || null;
-  return { key, thicknessMm, finish, decorName, rows: buildRows(entries) };
+  const { thicknessMm, finish, decor } = entries[0].part;
+  return { key, thicknessMm, finish, decor, rows: buildRows(entries) };
 }
 
 /**
  * Returns { materials, metalRows }, the same for any order of modules. A material is a board:
- * { key, thicknessMm, finish, decorName, rows, bandingMm }. A row merges identical parts:
+ * { key, thicknessMm, finish, decor, rows, bandingMm }. A row merges identical parts:
  * { number, part, qty, modules, unitModules }, where unitModules has the module of each of the qty
  * parts. Numbers run from 1 through all materials and then metalRows.
  */

@@ -1,7 +1,8 @@
 import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
-import { applyOverride, createPart, CUSTOM_DRAFT } from './createPart';
+import { getDecorOfFinish } from '../materials/decors';
+import { applyMaterialRules, applyOverride, createPart, CUSTOM_DRAFT } from './createPart';
 import { requireUndamaged } from './damage';
 import { addSizedHardware } from './hardware';
 import { buildDrafts } from './kinds';
@@ -15,10 +16,11 @@ function isRemoved(module, part) {
 }
 
 function buildDraftParts(module, draft) {
-  const part = addSizedHardware(applyOverride(module, createPart(module, draft)));
+  const applyEdits = (part) => applyMaterialRules(applyOverride(module, part));
+  const part = addSizedHardware(applyEdits(createPart(module, draft)));
   if (isRemoved(module, part)) return [part];
   const pieces = splitPart(module, part, draft);
-  return pieces.length === 1 ? pieces : pieces.map((piece) => applyOverride(module, piece));
+  return pieces.length === 1 ? pieces : pieces.map(applyEdits);
 }
 
 /** Returns every part of module, including those that the joiner removed. */
@@ -58,13 +60,25 @@ function getDependentFields({ kind, constructionOptions: previous }, options) {
   };
 }
 
+/** A decor belongs to one finish, so it leaves with it. */
+function dropForeignDecors(options) {
+  return {
+    ...options,
+    frontDecor: getDecorOfFinish(options.frontDecor, options.frontFinish),
+    carcassDecor: getDecorOfFinish(options.carcassDecor, options.carcassFinish),
+  };
+}
+
 /**
  * Returns module with changes applied and its parts rebuilt. changes.constructionOptions may be
  * partial. Overrides of parts that no longer exist are dropped, so they never return unnoticed.
  */
 export function rebuildModule(module, changes = {}) {
   requireUndamaged(module);
-  const constructionOptions = { ...module.constructionOptions, ...changes.constructionOptions };
+  const constructionOptions = dropForeignDecors({
+    ...module.constructionOptions,
+    ...changes.constructionOptions,
+  });
   const changed = {
     ...module,
     ...getDependentFields(module, constructionOptions),

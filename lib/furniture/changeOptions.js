@@ -8,7 +8,8 @@ import { requireUndamaged } from './damage';
 import { APPEARANCE_OPTIONS } from './schemas';
 
 const MODULE_OPTIONS = ['leftCover', 'rightCover', 'railClearanceMm'];
-const DISPLAY_OPTIONS = ['carcassShade', 'frontShade', 'railClearanceMm'];
+// Drawings and lists read these beside the stored parts.
+const PART_INDEPENDENT_OPTIONS = ['railClearanceMm', 'isSoftClose', 'hasFrontBandOnCarcass'];
 
 export function getOptionValues({ constructionOptions, leftCover, rightCover, railClearanceMm }) {
   return { ...constructionOptions, leftCover, rightCover, railClearanceMm: railClearanceMm ?? 0 };
@@ -16,7 +17,7 @@ export function getOptionValues({ constructionOptions, leftCover, rightCover, ra
 
 /**
  * Returns module with values, which may be partial, or module itself if none differs. A change of
- * display options alone keeps the stored parts.
+ * PART_INDEPENDENT_OPTIONS alone keeps the stored parts.
  */
 export function changeOptions(module, values) {
   requireUndamaged(module);
@@ -31,8 +32,8 @@ export function changeOptions(module, values) {
     ...pick(changedValues, MODULE_OPTIONS),
     constructionOptions: { ...module.constructionOptions, ...omit(changedValues, MODULE_OPTIONS) },
   };
-  const isDisplayOnly = changedNames.every((name) => DISPLAY_OPTIONS.includes(name));
-  return isDisplayOnly ? { ...module, ...changes } : rebuildModule(module, changes);
+  const keepsParts = changedNames.every((name) => PART_INDEPENDENT_OPTIONS.includes(name));
+  return keepsParts ? { ...module, ...changes } : rebuildModule(module, changes);
 }
 
 /** Returns 'upper' for what hangs on the wall, and 'lower' for everything else. */

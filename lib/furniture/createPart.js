@@ -1,4 +1,7 @@
 import clamp from 'lodash/clamp';
+import { DOUBLED_THICKNESSES_MM } from '../../constants/materials';
+import { getDecorOfFinish } from '../materials/decors';
+import { isBoard, isGlazing } from '../materials/surfaces';
 import { getMaxYMm, getResizeDirection, PLANE_AXES } from './partGeometry';
 
 // A custom part has no position in the module, and its override gives its size.
@@ -8,17 +11,21 @@ export const CUSTOM_DRAFT = {
   box: { minX: 0, maxX: 1, minY: 0, maxY: 1, minZ: 0, maxZ: 1 },
 };
 
-function getSurface(options, material) {
-  if (material === 'metal') return { finish: 'metal', decorName: null };
+const NO_BAND_EDGES = { top: false, right: false, bottom: false, left: false };
+
+/** Returns the { finish, decor } that the module's options give draft. */
+function getSurface(options, { material, role }) {
+  if (material === 'metal') return { finish: 'metal', decor: null };
+  if (role === 'door' && options.frontStyle === 'glass') return { finish: 'glass', decor: null };
   return material === 'front'
-    ? { finish: options.frontFinish, decorName: options.frontDecorName }
-    : { finish: options.carcassFinish, decorName: options.carcassDecorName };
+    ? { finish: options.frontFinish, decor: options.frontDecor }
+    : { finish: options.carcassFinish, decor: options.carcassDecor };
 }
 
 /** Returns the part that draft describes (see builders/drafts.js), before any override. */
 export function createPart(module, draft) {
   const { box, plane, bandedEdges = [] } = draft;
-  const { finish, decorName } = getSurface(module.constructionOptions, draft.material);
+  const { finish, decor } = getSurface(module.constructionOptions, draft);
   const size = { x: box.maxX - box.minX, y: box.maxY - box.minY, z: box.maxZ - box.minZ };
   const axes = PLANE_AXES[plane];
   return {
@@ -33,7 +40,10 @@ export function createPart(module, draft) {
     zMm: box.minZ,
     plane,
     finish,
-    decorName,
+    decor,
+    hasMirror: draft.role === 'door' && module.constructionOptions.frontStyle === 'mirror',
+    isDoubled: false,
+    hingeCount: null,
     grainLocked: finish === 'woodgrain',
     grainAxis: draft.grainAxis ?? (plane === 'horizontal' ? 'width' : 'height'),
     bandEdges: {
@@ -55,14 +65,32 @@ export function applyOverride(module, part) {
   const override = module.partOverrides[part.key];
   if (!override) return part;
   const { isRemoved, ...fields } = override;
-  const hasOtherFinish = fields.finish !== undefined && fields.finish !== part.finish;
+  // An edited decor keeps its own finish when the module's finish changes.
+  const finish = fields.finish ?? fields.decor?.finish ?? part.finish;
   const editedPart = {
     ...part,
-    ...(hasOtherFinish && { decorName: null, grainLocked: fields.finish === 'woodgrain' }),
+    ...(finish !== part.finish && { finish, grainLocked: finish === 'woodgrain' }),
     ...fields,
   };
   if (getResizeDirection(part, 'x') < 0) editedPart.xMm += part.widthMm - editedPart.widthMm;
   if (getResizeDirection(part, 'y') < 0) editedPart.yMm += part.heightMm - editedPart.heightMm;
   if ('yMm' in fields) editedPart.yMm = clamp(fields.yMm, 0, getMaxYMm(module, editedPart));
   return editedPart;
+}
+
+export function canBeDoubled(part) {
+  return isBoard(part) && DOUBLED_THICKNESSES_MM.includes(part.thicknessMm);
+}
+
+/** Returns part without what its final finish and thickness rule out. */
+export function applyMaterialRules(part) {
+  const decor = getDecorOfFinish(part.decor, part.finish);
+  const isDoubled = part.isDoubled && canBeDoubled(part);
+  if (isGlazing(part)) {
+    const bareFields = { hasMirror: false, grainLocked: false, grooveEdge: null };
+    return { ...part, ...bareFields, decor, isDoubled, bandEdges: NO_BAND_EDGES };
+  }
+  return decor === part.decor && isDoubled === part.isDoubled
+    ? part
+    : { ...part, decor, isDoubled };
 }

@@ -1,27 +1,32 @@
+import { isFramed } from '../materials/surfaces';
+
 // A door has two hinges, and one more for each of these lengths that its hinged edge exceeds.
 const HINGE_LIMITS_MM = [900, 1600, 2000, 2400];
 const MAX_HEIGHT_WITHOUT_STRAIGHTENER_MM = 2000;
 const MIN_WIDTH_FOR_TWO_STRAIGHTENERS_MM = 700;
 const MAX_ROD_ON_TWO_SUPPORTS_MM = 1000;
 
-function createHingeItem(edgeLengthMm) {
-  return {
-    type: 'hinge',
-    qty: 2 + HINGE_LIMITS_MM.filter((limitMm) => edgeLengthMm > limitMm).length,
-  };
+function createHingeItem({ hingeCount }, edgeLengthMm) {
+  const usualCount = 2 + HINGE_LIMITS_MM.filter((limitMm) => edgeLengthMm > limitMm).length;
+  return { type: 'hinge', qty: hingeCount ?? usualCount };
 }
 
-function listDoorItems({ motion, widthMm, heightMm }) {
+/** An aluminium frame does not warp. */
+function listStraighteners(part, qty) {
+  return isFramed(part) ? [] : [{ type: 'straightener', qty }];
+}
+
+function listDoorItems(part) {
+  const { motion, widthMm, heightMm } = part;
   if (motion.type === 'slide') {
-    return [{ type: 'straightener', qty: widthMm >= MIN_WIDTH_FOR_TWO_STRAIGHTENERS_MM ? 2 : 1 }];
+    return listStraighteners(part, widthMm >= MIN_WIDTH_FOR_TWO_STRAIGHTENERS_MM ? 2 : 1);
   }
   if (motion.edge === 'top' || motion.edge === 'bottom') {
-    return [createHingeItem(widthMm), { type: 'flapStay', qty: 2 }];
+    return [createHingeItem(part, widthMm), { type: 'flapStay', qty: 2 }];
   }
-  const needsStraightener = heightMm > MAX_HEIGHT_WITHOUT_STRAIGHTENER_MM;
   return [
-    createHingeItem(heightMm),
-    ...(needsStraightener ? [{ type: 'straightener', qty: 1 }] : []),
+    createHingeItem(part, heightMm),
+    ...(heightMm > MAX_HEIGHT_WITHOUT_STRAIGHTENER_MM ? listStraighteners(part, 1) : []),
   ];
 }
 

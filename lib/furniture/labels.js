@@ -36,15 +36,18 @@ export function getEdgeName(t, part, edge) {
   return t(`furniture.edges.${EDGE_DIRECTIONS[part.plane][edge] ?? edge}`);
 }
 
-export function getSurfaceName(t, { finish, decorName }) {
-  return decorName ?? t(`common.finishes.${finish}`);
+export function getSurfaceName(t, { finish, decor }) {
+  if (!decor) return t(`common.finishes.${finish}`);
+  return decor.name ?? t(`materials.swatches.${decor.id}`);
 }
 
 export function getMaterialName(t, material) {
   return `${getSurfaceName(t, material)} ${material.thicknessMm} mm`;
 }
 
-export function getHardwareName(t, { type, lengthMm }) {
-  const name = t(`furniture.hardware.${type}`);
-  return lengthMm ? `${name} ${lengthMm} mm` : name;
+/** Names an entry of countHardware as a shop does: "Cranked hinge (soft-close)". */
+export function getHardwareName(t, { type, lengthMm, arm, isSoftClose }) {
+  const name = t(arm ? `materials.hinges.${arm}` : `furniture.hardware.${type}`);
+  const sizedName = lengthMm ? `${name} ${lengthMm} mm` : name;
+  return isSoftClose ? t('materials.softClose', { name: sizedName }) : sizedName;
 }

@@ -1,23 +1,47 @@
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
-import { BOARD_FINISHES } from '../../constants/materials';
+import { BOARD_FINISHES, GLAZING_FINISHES } from '../../constants/materials';
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from './buildModuleParts';
 import { getBoardKey, getPartType, isCustomKey } from './partKeys';
 
 const HEIGHT_ADJUSTABLE_TYPES = ['shelf', 'shoeShelf', 'dishShelf', 'hanger'];
 const METAL_ROLES = ['foot', 'hanger', 'dishShelf'];
+const MIRROR_ROLES = ['door', 'drawerFront', 'cover', 'back', 'custom'];
+const GLAZING_TYPES = [
+  'door',
+  'flapDoor',
+  'slidingDoor',
+  'drawerFront',
+  'shelf',
+  'shoeShelf',
+  'panel',
+  'custom',
+];
 // A new finish resets these fields, so they count as edited even if they keep their values.
-const FINISH_FIELDS = ['decorName', 'grainLocked'];
+const FINISH_FIELDS = ['decor', 'grainLocked'];
+// The pieces of a split board share these.
+const BOARD_FIELDS = ['thicknessMm', 'isDoubled'];
 
 export function isHeightAdjustable(part) {
   return HEIGHT_ADJUSTABLE_TYPES.includes(getPartType(part));
 }
 
-/** Metal is offered only for the parts that can be bought and priced as hardware. */
-export function listPartFinishes({ role }) {
-  return METAL_ROLES.includes(role) ? ['metal', ...BOARD_FINISHES] : BOARD_FINISHES;
+/** Metal is offered for what can be bought as hardware, and glazing for what takes no screws. */
+export function listPartFinishes(part) {
+  if (METAL_ROLES.includes(part.role)) return ['metal', ...BOARD_FINISHES];
+  return GLAZING_TYPES.includes(getPartType(part))
+    ? [...BOARD_FINISHES, ...GLAZING_FINISHES]
+    : BOARD_FINISHES;
+}
+
+/** A mirror can be glued on a board that faces the room. */
+export function canHaveMirror(part) {
+  return MIRROR_ROLES.includes(part.role) && part.plane === 'front';
 }
 
 function listOverrideKeys(module, partKey) {
@@ -44,30 +68,32 @@ function mergeOverride(partOverrides, key, fields) {
 }
 
 /**
- * Returns module rebuilt with those of changes that differ from the part as an override. The pieces
- * of a split board share one thickness. changes.yMm is in module coordinates.
+ * Returns module rebuilt with those of changes that differ from the part as an override.
+ * changes.yMm is in module coordinates.
  */
 export function editPart(module, partKey, changes) {
   requireValidSizes(changes);
   const part = module.parts.find(({ key }) => key === partKey);
   const hasNewFinish = 'finish' in changes && changes.finish !== part.finish;
-  const { thicknessMm, ...fields } = pickBy(
+  const changedFields = pickBy(
     changes,
     (value, field) =>
       !isEqual(value, part[field]) || (hasNewFinish && FINISH_FIELDS.includes(field)),
   );
-  const partOverrides = mergeOverride(module.partOverrides, partKey, fields);
-  if (thicknessMm === undefined) {
-    return partOverrides === module.partOverrides
-      ? module
-      : rebuildModule(module, { partOverrides });
-  }
+  if (isEmpty(changedFields)) return module;
 
   const boardKey = getBoardKey(partKey);
   // The thickness of a panel's board is the depth of its module.
-  if (boardKey === 'panel') return rebuildModule(module, { partOverrides, depthMm: thicknessMm });
+  const setsDepth = boardKey === 'panel' && 'thicknessMm' in changedFields;
+  const boardFields = pick(changedFields, setsDepth ? ['isDoubled'] : BOARD_FIELDS);
+  const partOverrides = mergeOverride(
+    mergeOverride(module.partOverrides, partKey, omit(changedFields, BOARD_FIELDS)),
+    boardKey,
+    boardFields,
+  );
   return rebuildModule(module, {
-    partOverrides: mergeOverride(partOverrides, boardKey, { thicknessMm }),
+    partOverrides,
+    ...(setsDepth && { depthMm: changes.thicknessMm }),
   });
 }
 

@@ -1,6 +1,5 @@
 import pick from 'lodash/pick';
-import { getUsableSheetSize } from '../pricing/sheetPrices';
-import { rebuildModule } from './buildModuleParts';
+import { splitAtSheetSize } from '../materials/splitAtSheetSize';
 import { createModule } from './createModule';
 import { APPEARANCE_OPTIONS } from './schemas';
 
@@ -33,19 +32,6 @@ export function findPreset({ kind, constructionOptions }) {
   );
 }
 
-/** Returns the usable size that the sheets of all three materials in options provide. */
-function getCommonSheetSize(settings, options) {
-  const sizes = [
-    { thicknessMm: options.carcassThicknessMm, finish: options.carcassFinish },
-    { thicknessMm: options.backThicknessMm, finish: options.carcassFinish },
-    { thicknessMm: options.frontThicknessMm, finish: options.frontFinish },
-  ].map((material) => getUsableSheetSize(settings, material));
-  return {
-    sheetLengthMm: Math.min(...sizes.map((size) => size.lengthMm)),
-    sheetWidthMm: Math.min(...sizes.map((size) => size.widthMm)),
-  };
-}
-
 /**
  * Returns a module with its parts, built with the workshop's construction defaults and sheet size,
  * and with the materials and handle style of previousModule.
@@ -58,7 +44,5 @@ export function createPresetModule(preset, { settings, previousModule }) {
       variant: preset.variant,
     },
   });
-  return rebuildModule(module, {
-    constructionOptions: getCommonSheetSize(settings, module.constructionOptions),
-  });
+  return splitAtSheetSize(module, settings);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BOARD_FINISHES, DEFAULT_SHEET_SIZE } from '../../constants/materials';
+import { partDecorSchema } from '../records/decor';
 
 export const MAX_THICKNESS_MM = 100;
 export const MAX_BAY_COUNT = 6;
@@ -49,9 +50,13 @@ export const OPTION_CHOICES = {
   hingeSide: ['left', 'right'],
   blindSide: ['left', 'right'],
   handleStyle: ['bar', 'groove', 'none'],
+  frontStyle: ['board', 'mirror', 'glass'],
+  isSoftClose: [false, true],
   support: ['feet', 'plinth', 'none'],
   shelfStyle: ['plain', 'steelDishRack', 'boardDishRack'],
 };
+
+export const HINGE_COUNTS = [2, 3, 4, 5, 6, 7];
 
 export const BAY_FRONTS = ['door', 'flap', 'drawer', 'open'];
 
@@ -70,13 +75,13 @@ export const VARIANTS_BY_KIND = {
 export const APPEARANCE_OPTIONS = [
   'carcassThicknessMm',
   'carcassFinish',
-  'carcassDecorName',
-  'carcassShade',
+  'carcassDecor',
+  'hasFrontBandOnCarcass',
   'frontThicknessMm',
   'frontFinish',
-  'frontDecorName',
-  'frontShade',
+  'frontDecor',
   'handleStyle',
+  'isSoftClose',
 ];
 
 function defineLength(name) {
@@ -92,7 +97,7 @@ function defineBays(baySchema) {
 }
 
 const finishSchema = z.enum(BOARD_FINISHES).default('white');
-const optionalTextSchema = z.string().nullable().default(null);
+const optionalDecorSchema = partDecorSchema.nullable().default(null);
 
 const wardrobeBaySchema = z.object({
   hangerCount: defineCount(BAY_ITEM_RANGES.hangerCount).default(0),
@@ -108,23 +113,25 @@ export const constructionDefaultsSchema = z.object({
   backStyle: z.enum(OPTION_CHOICES.backStyle).default('grooved'),
   doorGapMm: defineLength('doorGapMm').default(3),
   slideClearanceMm: defineLength('slideClearanceMm').default(13),
+  // Of the hinges and slides.
+  isSoftClose: z.boolean().default(false),
 });
 
 // Every module stores every option; a kind ignores those that do not apply to it.
 export const constructionOptionsSchema = constructionDefaultsSchema.extend({
   // null in a damaged module.
   variant: z.enum(Object.values(VARIANTS_BY_KIND).flat()).nullable(),
-  // The usable sheet size when the module was created. It decides where boards are split.
-  sheetLengthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetWidthMm),
-  sheetWidthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetHeightMm),
+  // The usable sheet size that splitAtSheetSize last set. A larger board is split.
+  maxPieceLengthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetWidthMm),
+  maxPieceWidthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetHeightMm),
 
   carcassFinish: finishSchema,
-  carcassDecorName: optionalTextSchema,
+  carcassDecor: optionalDecorSchema,
   frontFinish: finishSchema,
-  frontDecorName: optionalTextSchema,
-  // Display colours of the coloured finish, as #RRGGBB. They never affect parts.
-  carcassShade: optionalTextSchema,
-  frontShade: optionalTextSchema,
+  frontDecor: optionalDecorSchema,
+  // Of the doors: board, mirror on board, or glass in an aluminium frame.
+  frontStyle: z.enum(OPTION_CHOICES.frontStyle).default('board'),
+  hasFrontBandOnCarcass: z.boolean().default(false),
 
   // A null doorCount, shelfCount or bays follows the module's size.
   doorCount: defineCount({ min: 1, max: MAX_BAY_COUNT }).nullable().default(null),

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import { isGlazing } from '../materials/surfaces';
 import { divideLength } from './builders/drafts';
 import { PLANE_AXES } from './partGeometry';
 
@@ -7,14 +8,14 @@ const FREELY_SPLIT_ROLES = ['back', 'cover', 'filler', 'plinth', 'batten', 'slat
 const END_EDGES = { width: ['left', 'right'], height: ['bottom', 'top'] };
 
 /** Returns the { columnCount, rowCount } with the fewest pieces of part that each fit a sheet. */
-function getSmallestGrid(part, { sheetLengthMm, sheetWidthMm }) {
+function getSmallestGrid(part, { maxPieceLengthMm, maxPieceWidthMm }) {
   const getGrid = (maxWidthMm, maxHeightMm) => ({
     columnCount: Math.ceil(part.widthMm / maxWidthMm),
     rowCount: Math.ceil(part.heightMm / maxHeightMm),
   });
   const gridsByGrainAxis = {
-    height: getGrid(sheetWidthMm, sheetLengthMm),
-    width: getGrid(sheetLengthMm, sheetWidthMm),
+    height: getGrid(maxPieceWidthMm, maxPieceLengthMm),
+    width: getGrid(maxPieceLengthMm, maxPieceWidthMm),
   };
   if (part.grainLocked) return gridsByGrainAxis[part.grainAxis];
   return minBy(Object.values(gridsByGrainAxis), (grid) => grid.columnCount * grid.rowCount);
@@ -61,6 +62,7 @@ function splitAtJoints(part, { jointsMm, isSplitAtEveryJoint }, options) {
  * joint, or whose size the joiner typed, stays whole, and the cut list flags it.
  */
 export function splitPart(module, part, draft) {
+  if (isGlazing(part)) return [part];
   const isFreelySplit = FREELY_SPLIT_ROLES.includes(part.role);
   const override = module.partOverrides[part.key];
   if ((!isFreelySplit && !draft.jointsMm) || override?.widthMm || override?.heightMm) return [part];

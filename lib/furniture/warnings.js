@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
+import { getBlankThicknessMm, isBoard } from '../materials/surfaces';
 import { MAX_DOOR_WIDTH_MM } from './builders/buildDoors';
 import { listOvenOpenings } from './builders/buildOvenOpenings';
 import { listDamageWarnings } from './damage';
@@ -64,9 +65,9 @@ function listOvenWarnings(module) {
   return [createWarning('narrowOven', { widthMm, limitMm: USUAL_OVEN_OPENING_MM })];
 }
 
-/** Metal parts have no standard thickness. */
-export function hasNonStandardThickness({ thicknessMm, finish }, { standardThicknesses }) {
-  return finish !== 'metal' && !standardThicknesses.includes(thicknessMm);
+/** Only boards have a standard thickness. That of a doubled board is the one of its blanks. */
+export function hasNonStandardThickness(part, { standardThicknesses }) {
+  return isBoard(part) && !standardThicknesses.includes(getBlankThicknessMm(part));
 }
 
 function hasEditedThickness(module, part) {

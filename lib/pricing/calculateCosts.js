@@ -26,7 +26,7 @@ function buildSheetLine(material, sheetPrices) {
     priceType: 'sheet',
     thicknessMm: material.thicknessMm,
     finish: material.finish,
-    decorName: material.decorName,
+    decor: material.decor,
     fallbackThicknessMm: findFallbackPrice(sheetPrices, material)?.thicknessMm ?? null,
     sheetCount,
     priceCents,

@@ -10,7 +10,7 @@ export function getCostLineName(t, line) {
 
 /** Returns the name of the price list entry of line. All decors of a finish share one entry. */
 export function getPriceName(t, line) {
-  return getCostLineName(t, { ...line, decorName: null });
+  return getCostLineName(t, { ...line, decor: null });
 }
 
 export function getPriceUnitName(t, { priceType, type }) {

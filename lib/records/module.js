@@ -13,7 +13,10 @@ export const partOverridesSchema = z.record(
       thicknessMm: true,
       yMm: true,
       finish: true,
-      decorName: true,
+      decor: true,
+      hasMirror: true,
+      isDoubled: true,
+      hingeCount: true,
       grainLocked: true,
       bandEdges: true,
     })

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { BOARD_FINISHES } from '../../constants/materials';
+import { BOARD_FINISHES, GLAZING_FINISHES } from '../../constants/materials';
 import { EDGES, PLANE_AXES } from '../furniture/partGeometry';
+import { partDecorSchema } from './decor';
 
 export const motionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hinge'), edge: z.enum(EDGES) }),
@@ -20,6 +21,7 @@ export const HARDWARE_TYPES = [
   'slidingKit',
   'slidingTrack',
   'straightener',
+  'doorFrame',
   'dishRack',
 ];
 
@@ -51,8 +53,15 @@ export const partSchema = z.object({
   zMm: z.int(),
   // PLANE_AXES gives the module axis along which each size runs.
   plane: z.enum(Object.keys(PLANE_AXES)),
-  finish: z.enum([...BOARD_FINISHES, 'metal']),
-  decorName: z.string().nullable(),
+  finish: z.enum([...BOARD_FINISHES, ...GLAZING_FINISHES, 'metal']),
+  // Always of the part's finish.
+  decor: partDecorSchema.nullable(),
+  // A mirror of the same size is glued on the outer face. thicknessMm excludes it.
+  hasMirror: z.boolean(),
+  // Glued up from two blanks of half thicknessMm.
+  isDoubled: z.boolean(),
+  // The joiner's count for a hinged door. null follows its size.
+  hingeCount: z.int().positive().nullable(),
   bandEdges: z.record(z.enum(EDGES), z.boolean()),
   // A locked part lies with grainAxis along the length of the sheet.
   grainLocked: z.boolean(),

@@ -25,12 +25,17 @@ const costLineSchema = z.object({
   costCents: centsSchema.nullable(),
 });
 
+// A copy, so that renaming the decor leaves the quote as it was issued.
+const frozenDecorSchema = z
+  .object({ id: z.string().nullable(), name: z.string().nullable() })
+  .nullable();
+
 const materialLineSchema = z.discriminatedUnion('priceType', [
   costLineSchema.extend({
     priceType: z.literal('sheet'),
     thicknessMm: z.int(),
     finish: z.enum(BOARD_FINISHES),
-    decorName: z.string().nullable(),
+    decor: frozenDecorSchema,
     fallbackThicknessMm: z.int().nullable(),
     sheetCount: z.int(),
   }),

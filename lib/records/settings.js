@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { BOARD_FINISHES } from '../../constants/materials';
 import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../../constants/settings';
 import { constructionDefaultsSchema } from '../furniture/schemas';
+import { bandPricesSchema, decorSchema } from './decor';
+import { bandThicknessSchema } from './project';
 import { defaultTermsSchema } from './quote';
 
 // null is "no price"; 0 is free.
@@ -29,13 +31,23 @@ export const settingsSchema = z.object({
   language: z.enum(Object.keys(LANGUAGE_NAMES)).nullable(),
 
   sheetPrices: z.array(sheetPriceSchema),
+  decors: z.array(decorSchema),
+  // Of every band that has no price in bandPrices or in its decor.
   bandPriceCentsPerM: priceSchema,
-  // By hardware type. A type without an entry has no price.
+  bandPrices: z.partialRecord(z.enum(BOARD_FINISHES), bandPricesSchema).default({}),
+  glassPriceCentsPerM2: priceSchema,
+  mirrorPriceCentsPerM2: priceSchema,
+  // By the keys of lib/pricing/hardwarePrices.js. A type without an entry has no price.
   hardwarePrices: z.record(z.string(), z.int().nonnegative()).default({}),
 
   kerfMm: z.int().nonnegative(),
   // Cut off each edge of a sheet.
   trimMm: z.int().nonnegative(),
+  // Copied into each new project.
+  frontBandThicknessMm: bandThicknessSchema,
+  otherBandThicknessMm: bandThicknessSchema,
+  // Added to each banded edge, and trimmed off after gluing.
+  bandOverlengthMm: z.int().nonnegative(),
   standardThicknesses: z.array(z.int().positive()).default([15, 18]),
   // Copied into each new module.
   constructionDefaults: constructionDefaultsSchema.prefault({}),

@@ -5,6 +5,7 @@ import common from './common.json';
 import cutting from './cutting.json';
 import design from './design.json';
 import furniture from './furniture.json';
+import materials from './materials.json';
 import measuring from './measuring.json';
 import projects from './projects.json';
 import quotes from './quotes.json';
@@ -20,6 +21,7 @@ export default {
   cutting,
   design,
   furniture,
+  materials,
   measuring,
   projects,
   quotes,

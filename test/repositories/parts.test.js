@@ -5,6 +5,7 @@ import { VARIANTS_BY_KIND } from '../../lib/furniture/schemas';
 import { getDesign } from '../../repositories/designs';
 import { createModuleArbitrary } from '../lib/furniture/support/moduleArbitraries';
 import { createTestDatabase } from '../support/createTestDatabase';
+import { buildTestDecor } from '../support/cutListFixtures';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 
 async function storeAndRead(modules) {
@@ -29,9 +30,11 @@ test('stored overrides rebuild the same edited, removed and custom parts', async
   const fields = {
     widthMm: 500,
     heightMm: 300,
-    thicknessMm: 25,
+    thicknessMm: 36,
     finish: 'woodgrain',
-    decorName: 'Pau-d\'arco "claro"',
+    decor: buildTestDecor('Pau-d\'arco "claro"'),
+    hasMirror: true,
+    isDoubled: true,
     grainLocked: false,
     bandEdges: { top: false, right: true, bottom: true, left: false },
   };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { findPart, listRoleParts } from '../lib/furniture/support/inspectParts';
 import { openModuleTool } from '../support/furnitureActions';
 import { buildTestModule } from '../support/seedRecords';
@@ -21,11 +21,14 @@ test.each([
 
   await pressTab('Materials');
   await pressControl('radio', scopeLabel);
-  await fillField('Front decor', ' Freijó ');
+  fireEvent.press(within(screen.getByLabelText('Front decor')).getByLabelText('New decor'));
+  await fillField('Decor name', ' Freijó ');
   await pressButton('Save');
 
   const modules = await readStoredModules();
-  expect(modules.map((module) => findPart(module, 'door1').decorName)).toEqual(expectedDecors);
+  expect(modules.map((module) => findPart(module, 'door1').decor?.name ?? null)).toEqual(
+    expectedDecors,
+  );
 });
 
 test('a wardrobe bay is edited on its own', async () => {

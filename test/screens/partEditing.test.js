@@ -20,14 +20,14 @@ test("stores a shelf's height, finish, decor and banding", async () => {
   await pressButton(/^Shelf 1/);
   await fillField('Mounting height', '25 cm');
   await pressControl('radio', 'Woodgrain');
-  await fillField('Decor name', 'Freijó');
+  await pressControl('radio', 'Walnut');
   await pressControl('checkbox', 'Back');
   await pressButton('Save');
 
   expect(await readStoredPart('shelf1')).toMatchObject({
     yMm: 250,
     finish: 'woodgrain',
-    decorName: 'Freijó',
+    decor: { id: 'walnut' },
     grainLocked: true,
     bandEdges: { top: true, right: false, bottom: true, left: false },
   });

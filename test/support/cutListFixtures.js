@@ -13,6 +13,11 @@ export const CUTTING_SETTINGS = {
   standardThicknesses: [15, 18],
 };
 
+/** Returns a decor as modules and parts carry it. It is a wood tone unless fields say otherwise. */
+export function buildTestDecor(name, fields) {
+  return { id: `decor-${name}`, finish: 'woodgrain', name, color: '#B98B5E', ...fields };
+}
+
 const SHELF = {
   role: 'shelf',
   name: null,
@@ -24,7 +29,12 @@ const SHELF = {
   heightMm: 300,
   thicknessMm: 15,
   finish: 'white',
-  decorName: null,
+  decor: null,
+  hasMirror: false,
+  isDoubled: false,
+  hingeCount: null,
+  motion: null,
+  groupKey: null,
   grainLocked: false,
   grainAxis: 'width',
   grooveEdge: null,

@@ -15,11 +15,9 @@ import {
 } from '../../../lib/furniture/changeOptions';
 import { getModuleName } from '../../../lib/furniture/labels';
 import useOptionsForm from '../hooks/useOptionsForm';
-import DecorField from './DecorField';
-import FinishField from './FinishField';
 import LayoutFields from './LayoutFields';
 import OptionField from './OptionField';
-import ShadeField from './ShadeField';
+import SurfaceFields from './SurfaceFields';
 import ThicknessWarning from './ThicknessWarning';
 
 /** The covers, fillers, feet or plinth, and back of a module. */
@@ -47,12 +45,11 @@ function MaterialFields({ material, modules }) {
   const finish = useWatch({ name: `${material}Finish` });
   return (
     <>
-      <FinishField
-        name={`${material}Finish`}
-        getDependentValues={() => ({ [`${material}DecorName`]: '' })}
+      <SurfaceFields
+        finishFieldName={`${material}Finish`}
+        decorFieldName={`${material}Decor`}
+        modules={modules}
       />
-      {finish === 'coloured' && <ShadeField name={`${material}Shade`} />}
-      <DecorField name={`${material}DecorName`} finish={finish} modules={modules} />
       <OptionField name={`${material}ThicknessMm`} />
       <ThicknessWarning name={`${material}ThicknessMm`} finish={finish} />
     </>
@@ -62,19 +59,22 @@ function MaterialFields({ material, modules }) {
 /** The materials and handle style of module, and which of modules take them too. */
 function AppearanceFields({ module, modules }) {
   const scope = useWatch({ name: 'scope' });
-  const affectsHandles = module.kind !== 'panel' || scope !== 'module';
+  const affectsCabinets = module.kind !== 'panel' || scope !== 'module';
   return (
     <>
       {modules.length > 1 && (
         <OptionField name="scope" choices={['module', getModuleLevel(module), 'all']} />
       )}
-      {affectsHandles && <OptionField name="handleStyle" />}
+      {affectsCabinets && <OptionField name="handleStyle" />}
       <Card>
         <MaterialFields material="front" modules={modules} />
+        {module.kind !== 'panel' && <OptionField name="frontStyle" />}
       </Card>
       <Card>
         <MaterialFields material="carcass" modules={modules} />
+        {affectsCabinets && <OptionField name="hasFrontBandOnCarcass" />}
       </Card>
+      {affectsCabinets && <OptionField name="isSoftClose" />}
     </>
   );
 }

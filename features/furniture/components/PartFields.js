@@ -1,15 +1,24 @@
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/common/AppText';
 import ChoiceField from '../../../components/common/ChoiceField';
 import Columns from '../../../components/common/Columns';
 import FormField from '../../../components/common/FormField';
+import { canBeDoubled } from '../../../lib/furniture/createPart';
 import { getEdgeName } from '../../../lib/furniture/labels';
-import { isHeightAdjustable, listPartFinishes } from '../../../lib/furniture/partEdits';
+import {
+  canHaveMirror,
+  isHeightAdjustable,
+  listPartFinishes,
+} from '../../../lib/furniture/partEdits';
+import { EDGES } from '../../../lib/furniture/partGeometry';
+import { HINGE_COUNTS } from '../../../lib/furniture/schemas';
+import { isBoard, isFramed, isGlazing } from '../../../lib/materials/surfaces';
+import { parseLengthMm } from '../../../utils/parseNumbers';
 import { hasRailClearanceField } from '../hooks/usePartForm';
 import CheckboxField from './CheckboxField';
-import DecorField from './DecorField';
-import FinishField from './FinishField';
 import OptionField from './OptionField';
+import SurfaceFields from './SurfaceFields';
 import ThicknessWarning from './ThicknessWarning';
 
 // The edge that faces the room comes first.
@@ -22,7 +31,22 @@ const EDGE_ORDERS = {
 /** The fields of a usePartForm form. sizeBanner shows below the sizes. */
 export default function PartFields({ module, part, sizeBanner }) {
   const { t } = useTranslation();
-  const finish = useWatch({ name: 'finish' });
+  const { setValue } = useFormContext();
+  const [finish, thicknessText, isDoubled] = useWatch({
+    name: ['finish', 'thicknessMm', 'isDoubled'],
+  });
+  const thicknessMm = parseLengthMm(thicknessText).lengthMm;
+  const offersDoubling = canBeDoubled({ finish, thicknessMm });
+
+  function resetFinishFields(nextFinish) {
+    setValue('grainLocked', nextFinish === 'woodgrain', { shouldDirty: true });
+    // A stored pane has no banding, which the board that replaces it needs.
+    if (isGlazing(part) && isGlazing({ finish })) {
+      const edges = part.plane === 'front' ? EDGES : EDGE_ORDERS[part.plane].slice(0, 1);
+      setValue('bandEdges', edges, { shouldDirty: true });
+    }
+  }
+
   return (
     <>
       {part.role === 'custom' && <FormField name="name" label={t('furniture.part.name')} />}
@@ -31,7 +55,13 @@ export default function PartFields({ module, part, sizeBanner }) {
           <FormField key={name} name={name} label={t(`common.sizes.${name}`)} unit="mm" isNumeric />
         ))}
       </Columns>
-      <ThicknessWarning name="thicknessMm" finish={finish} />
+      {offersDoubling && (
+        <CheckboxField
+          name="isDoubled"
+          label={t('furniture.part.isDoubled', { thicknessMm: thicknessMm / 2 })}
+        />
+      )}
+      {!(offersDoubling && isDoubled) && <ThicknessWarning name="thicknessMm" finish={finish} />}
       {sizeBanner}
       {isHeightAdjustable(part) && (
         <FormField
@@ -43,12 +73,17 @@ export default function PartFields({ module, part, sizeBanner }) {
         />
       )}
       {hasRailClearanceField(module, part) && <OptionField name="railClearanceMm" />}
-      <FinishField
-        name="finish"
+      <SurfaceFields
+        finishFieldName="finish"
+        decorFieldName="decor"
         finishes={listPartFinishes(part)}
-        getDependentValues={(value) => ({ decorName: '', grainLocked: value === 'woodgrain' })}
+        modules={[module]}
+        onFinishChange={resetFinishFields}
       />
-      {finish !== 'metal' && (
+      {isFramed({ ...part, finish }) && (
+        <AppText variant="secondary">{t('furniture.part.framedHint')}</AppText>
+      )}
+      {isBoard({ finish }) && (
         <>
           <ChoiceField
             isMultiple
@@ -59,12 +94,24 @@ export default function PartFields({ module, part, sizeBanner }) {
               label: getEdgeName(t, part, edge),
             }))}
           />
-          <DecorField name="decorName" finish={finish} modules={[module]} />
           <CheckboxField
             name="grainLocked"
             label={t(`furniture.part.grainLocked.${part.grainAxis}`)}
           />
+          {canHaveMirror(part) && (
+            <CheckboxField name="hasMirror" label={t('furniture.part.hasMirror')} />
+          )}
         </>
+      )}
+      {part.motion?.type === 'hinge' && (
+        <ChoiceField
+          name="hingeCount"
+          label={t('furniture.part.hingeCount')}
+          options={[
+            { value: null, label: t('furniture.automatic') },
+            ...HINGE_COUNTS.map((count) => ({ value: count, label: String(count) })),
+          ]}
+        />
       )}
     </>
   );

@@ -11,7 +11,7 @@ import { updateSettings } from '../../../repositories/settings';
 import { parseLengthMm } from '../../../utils/parseNumbers';
 
 /** Warns while the form field `name` holds a non-standard thickness, and offers to make it standard. */
-export default function ThicknessWarning({ name, finish }) {
+export default function ThicknessWarning({ name, finish = 'white' }) {
   const { t } = useTranslation();
   const { database } = useServices();
   const settings = useSettings();

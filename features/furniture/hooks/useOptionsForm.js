@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { constructionOptionsSchema, LENGTH_RANGES } from '../../../lib/furniture/schemas';
-import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
+import { createLengthSchema } from '../../../utils/fieldSchemas';
 
-const TEXT_OPTIONS = ['carcassDecorName', 'frontDecorName'];
 // A width of 0 means no filler, and shows as an empty field.
 const FILLER_OPTIONS = ['leftFillerMm', 'rightFillerMm'];
 
 function createOptionSchema(t, name) {
-  if (TEXT_OPTIONS.includes(name)) return createTextSchema(t, { isOptional: true });
   const range = LENGTH_RANGES[name];
   // The other options are chosen rather than typed, so they are always valid.
   if (!range) return z.any();
@@ -25,7 +23,7 @@ function createOptionSchema(t, name) {
 
 function getFieldValue(value, name) {
   if (FILLER_OPTIONS.includes(name) && value === 0) return '';
-  return name in LENGTH_RANGES || TEXT_OPTIONS.includes(name) ? String(value ?? '') : value;
+  return name in LENGTH_RANGES ? String(value ?? '') : value;
 }
 
 /** Returns a form with one field for each construction option in values. */

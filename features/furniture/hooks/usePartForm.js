@@ -6,6 +6,7 @@ import useSchemaForm from '../../../hooks/useSchemaForm';
 import { isHeightAdjustable } from '../../../lib/furniture/partEdits';
 import { EDGES, getMaxYMm } from '../../../lib/furniture/partGeometry';
 import { LENGTH_RANGES, MAX_THICKNESS_MM } from '../../../lib/furniture/schemas';
+import { partDecorSchema } from '../../../lib/records/decor';
 import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
 
 const bandEdgesSchema = z
@@ -22,7 +23,10 @@ function createFieldSchemas(t, module, part) {
     heightMm: createLengthSchema(t),
     thicknessMm: createLengthSchema(t, { maxMm: MAX_THICKNESS_MM }),
     finish: z.string(),
-    decorName: createTextSchema(t, { isOptional: true }),
+    decor: partDecorSchema.nullable(),
+    hasMirror: z.boolean(),
+    isDoubled: z.boolean(),
+    hingeCount: z.int().nullable(),
     grainLocked: z.boolean(),
     bandEdges: bandEdgesSchema,
     ...(part.role === 'custom' && { name: createTextSchema(t) }),
@@ -41,7 +45,10 @@ function getFieldValues(part, railClearanceMm) {
     heightMm: String(part.heightMm ?? ''),
     thicknessMm: String(part.thicknessMm),
     finish: part.finish,
-    decorName: part.decorName ?? '',
+    decor: part.decor,
+    hasMirror: part.hasMirror,
+    isDoubled: part.isDoubled,
+    hingeCount: part.hingeCount,
     grainLocked: part.grainLocked,
     bandEdges: EDGES.filter((edge) => part.bandEdges[edge]),
     name: part.name ?? '',

@@ -1,6 +1,7 @@
 import initialSchemaSql from './001-initial-schema';
 import addRooms from './002-rooms';
 import addSheetLayouts from './003-sheet-layouts';
+import addMaterials from './004-materials';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
@@ -10,4 +11,5 @@ export const MIGRATIONS = [
   (connection) => connection.execAsync(initialSchemaSql),
   addRooms,
   addSheetLayouts,
+  addMaterials,
 ];

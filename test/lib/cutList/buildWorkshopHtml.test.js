@@ -3,6 +3,7 @@ import { buildCutPlan } from '../../support/buildCutPlan';
 import {
   buildModuleWithParts,
   buildPlanOfParts,
+  buildTestDecor,
   buildTestWorkshopHtml,
   CUTTING_SETTINGS,
 } from '../../support/cutListFixtures';
@@ -74,7 +75,7 @@ test('gives each label of a merged row its own module', async () => {
 
 test('keeps markup in part, decor, project and client names as text', async () => {
   const name = '<i>A & B</i>';
-  const cutPlan = await buildPlanOfParts([{ name, decorName: name }]);
+  const cutPlan = await buildPlanOfParts([{ name, decor: buildTestDecor(name) }]);
 
   const source = await buildTestWorkshopHtml(cutPlan, {
     project: { name, clientName: name },

@@ -7,7 +7,11 @@ import {
   buildLeoMadeirasCsv,
 } from '../../../lib/cutList/exports/suppliers';
 import { createI18n } from '../../../locales';
-import { buildModuleWithParts, CUTTING_SETTINGS } from '../../support/cutListFixtures';
+import {
+  buildModuleWithParts,
+  buildTestDecor,
+  CUTTING_SETTINGS,
+} from '../../support/cutListFixtures';
 
 const { t } = createI18n('pt-BR');
 const SIDES = {
@@ -116,7 +120,7 @@ describe.each([
   });
 
   test('marks a decor name with a leading = as text', () => {
-    const [, cells] = exportCells([{ decorName: '=Freijó' }]);
+    const [, cells] = exportCells([{ finish: 'woodgrain', decor: buildTestDecor('=Freijó') }]);
 
     expect(cells).toContain("'=Freijó 15");
   });

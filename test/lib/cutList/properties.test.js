@@ -12,13 +12,22 @@ import { buildSheetDiagram, listSheets } from '../../../lib/cutList/sheetDiagram
 import { MODULE_PRESETS } from '../../../lib/furniture/presets';
 import { calculateCosts } from '../../../lib/pricing/calculateCosts';
 import { buildCutPlan } from '../../support/buildCutPlan';
-import { buildTestWorkshopHtml, CUTTING_SETTINGS, t } from '../../support/cutListFixtures';
+import {
+  buildTestDecor,
+  buildTestWorkshopHtml,
+  CUTTING_SETTINGS,
+  t,
+} from '../../support/cutListFixtures';
 import { buildTestModule } from '../../support/seedRecords';
 
 const moduleFieldsArbitrary = fc.record({
   preset: fc.constantFrom(...MODULE_PRESETS),
   frontFinish: fc.constantFrom(...BOARD_FINISHES),
-  frontDecorName: fc.constantFrom(null, 'Freijó', 'FREIJO', 'Cinza; "Sagrado",\n2'),
+  frontDecor: fc.constantFrom(
+    null,
+    buildTestDecor('Freijó'),
+    buildTestDecor('Cinza; "Sagrado",\n2', { finish: 'coloured' }),
+  ),
   handleStyle: fc.constantFrom('bar', 'groove'),
   carcassThicknessMm: fc.constantFrom(15, 18),
 });

@@ -3,6 +3,7 @@ import { getHandleBox, isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getKindName } from '../../../lib/furniture/labels';
 import { getPartBox } from '../../../lib/furniture/partGeometry';
 import { createPresetModule, MODULE_PRESETS } from '../../../lib/furniture/presets';
+import { buildTestDecor } from '../../support/cutListFixtures';
 import { buildWithOptions, findPart, getSize, listRoleParts } from './support/inspectParts';
 
 const SETTINGS = { constructionDefaults: {}, sheetPrices: [], trimMm: 0 };
@@ -36,13 +37,13 @@ test('a new module splits its boards at the trimmed sheet size', () => {
 test("a new module takes the previous module's materials and handle style", () => {
   const previousModule = buildWithOptions('base', {
     frontFinish: 'woodgrain',
-    frontDecorName: 'Freijó',
+    frontDecor: buildTestDecor('Freijó'),
     handleStyle: 'groove',
   });
 
   expect(findPart(createFromPreset('wall', { previousModule }), 'door1')).toMatchObject({
     finish: 'woodgrain',
-    decorName: 'Freijó',
+    decor: { name: 'Freijó' },
     grooveEdge: 'bottom',
   });
 });

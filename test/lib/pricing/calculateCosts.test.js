@@ -1,12 +1,13 @@
 import { calculateCosts } from '../../../lib/pricing/calculateCosts';
 import { listUnpricedLines } from '../../../lib/pricing/draftWarnings';
+import { buildTestDecor } from '../../support/cutListFixtures';
 
 const EMPTY_CUT_PLAN = { materials: [], hardwareItems: [], bandingMm: 0 };
 const BLANK_PRICES = { sheetPrices: [], bandPriceCentsPerM: null, hardwarePrices: {} };
 
 function buildMaterial({ sheetCount = 1, ...fields }) {
   const sheets = Array.from({ length: sheetCount }, () => ({}));
-  return { thicknessMm: 18, finish: 'woodgrain', decorName: null, sheets, ...fields };
+  return { thicknessMm: 18, finish: 'woodgrain', decor: null, sheets, ...fields };
 }
 
 function getCosts(cutPlan, prices) {
@@ -84,7 +85,10 @@ describe('calculateCosts', () => {
 
 describe('listUnpricedLines', () => {
   test('lists two decors of one finish as one missing price', () => {
-    const materials = [buildMaterial({ decorName: 'Oak' }), buildMaterial({ decorName: 'Walnut' })];
+    const materials = [
+      buildMaterial({ decor: buildTestDecor('Oak') }),
+      buildMaterial({ decor: buildTestDecor('Walnut') }),
+    ];
 
     const lines = listUnpricedLines(getCosts({ materials }), { hardwareOverrideCents: null });
 

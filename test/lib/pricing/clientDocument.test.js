@@ -2,6 +2,7 @@ import { buildQuoteHtml } from '../../../lib/pricing/buildQuoteHtml';
 import { fitWallDrawing } from '../../../lib/pricing/wallDrawing';
 import { quoteSnapshotSchema } from '../../../lib/records/quote';
 import { buildTestDocument } from '../../support/buildTestDocument';
+import { buildTestDecor } from '../../support/cutListFixtures';
 import { buildTestModule } from '../../support/seedRecords';
 
 const DRAWING_FRAME = { width: 500, maxHeight: 240, fontSize: 8 };
@@ -107,7 +108,9 @@ test('prints markup in every typed text as typed', async () => {
   const text = '<b>Silva & Filhos</b>';
   const module = buildTestModule('base');
   const clientDocument = await buildTestDocument({
-    modules: [{ ...module, parts: module.parts.map((part) => ({ ...part, decorName: text })) }],
+    modules: [
+      { ...module, parts: module.parts.map((part) => ({ ...part, decor: buildTestDecor(text) })) },
+    ],
     client: { name: text, address: text, city: text, phone: text },
     projectName: text,
     workshop: { workshopName: text, address: text, phone: text, taxId: text },
