@@ -25,6 +25,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -57,9 +59,11 @@ module.exports = {
         bluetoothAlwaysPermission: 'Esquadro uses Bluetooth to read your laser meter.',
       },
     ],
+    './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     './plugins/withAndroidBackupRules',
+    './plugins/withSingleTopLaunchMode',
   ],
 };

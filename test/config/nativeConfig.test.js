@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { AndroidConfig } from 'expo/config-plugins';
 
 let infoPlist;
+let entitlements;
+let mainActivity;
 let androidPermissions;
 
 beforeAll(() => {
@@ -12,6 +15,8 @@ beforeAll(() => {
   const { android, ios } = JSON.parse(output)._internal.modResults;
   const { manifest } = android.manifest;
   infoPlist = ios.infoPlist;
+  entitlements = ios.entitlements;
+  mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(android.manifest);
   androidPermissions = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']]
     .map((element) => element.$)
     .filter((attributes) => attributes['tools:node'] !== 'remove');
@@ -40,6 +45,20 @@ test('Android declares that scanning is never used for location', () => {
   expect(listAndroidPermissions(/BLUETOOTH_SCAN/)).toMatchObject([
     { 'android:usesPermissionFlags': 'neverForLocation' },
   ]);
+});
+
+test('Android keeps a purchase open while the buyer is in another app', () => {
+  expect(mainActivity.$['android:launchMode']).toBe('singleTop');
+});
+
+test('iOS starts through a scene delegate', () => {
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+});
+
+test('iOS requests no entitlement', () => {
+  expect(entitlements).toEqual({});
 });
 
 test('iOS requests neither microphone nor location', () => {
