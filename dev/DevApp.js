@@ -9,7 +9,7 @@ import DevMenu from './DevMenu';
 import { loadSampleImages } from './sample/loadSampleImages';
 import { loadSampleWorkshop } from './sample/loadSampleWorkshop';
 
-const MAX_PHONE_WIDTH = 500;
+const MAX_PHONE_WIDTH = 600;
 
 export default function DevApp({ servicesPromise }) {
   const services = use(servicesPromise);

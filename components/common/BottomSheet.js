@@ -39,6 +39,16 @@ function KeyboardSpacer() {
 }
 
 /**
+ * A KeyboardSpacer that changes height in one step. The canvas above a docked bottom sheet
+ * reallocates its bitmap or GL buffers at each new size.
+ */
+function DockedKeyboardSpacer() {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return <View style={[styles.spacer, { height: Math.max(keyboardHeight - bottomInset, 0) }]} />;
+}
+
+/**
  * The one frame of every sheet and dialog. children are usually a ScrollBody and an ActionBar.
  *
  * It covers its parent view, so render it as the last child of a Screen. It is not a native Modal,
@@ -91,7 +101,7 @@ export default function BottomSheet({
         </View>
         {children}
       </View>
-      <KeyboardSpacer />
+      {isDocked ? <DockedKeyboardSpacer /> : <KeyboardSpacer />}
     </BottomSheetContext>
   );
 

@@ -1,6 +1,6 @@
-import { use, useEffect, useRef, useState } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from 'react-native';
 import {
   COLORS,
   FONT_SIZES,
@@ -13,13 +13,16 @@ import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
 import { TrackFieldContext } from './BottomSheetScrollView';
 
-const NUMERIC_PROPS = { inputMode: 'decimal', selectTextOnFocus: true, returnKeyType: 'done' };
+const NUMERIC_PROPS = { inputMode: 'decimal', returnKeyType: 'done' };
 
 /** A labelled TextInput. leading, unit and trailing stand inside the border; hint or error below. */
 export default function TextField({
+  ref,
   label,
   isLabelHidden = false,
   isNumeric = false,
+  selectTextOnFocus = isNumeric,
+  value,
   leading,
   unit,
   trailing,
@@ -36,7 +39,10 @@ export default function TextField({
   const importance = useAccessibilityImportance();
   const trackField = use(TrackFieldContext);
   const fieldRef = useRef(null);
+  const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  useImperativeHandle(ref, () => inputRef.current, []);
 
   useEffect(() => (isFocused ? trackField(fieldRef.current) : undefined), [isFocused, trackField]);
 
@@ -46,6 +52,10 @@ export default function TextField({
   }, [label, error]);
 
   function handleFocus() {
+    // iOS applies selectTextOnFocus only in focus(), not when a tap or autoFocus starts the edit.
+    if (Platform.OS === 'ios' && selectTextOnFocus && value) {
+      inputRef.current.setSelection(0, value.length);
+    }
     setIsFocused(true);
     onFocus?.();
   }
@@ -61,7 +71,10 @@ export default function TextField({
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          value={value}
+          selectTextOnFocus={selectTextOnFocus}
           importantForAccessibility={importance}
           // iOS number pads have no return key, and the default label of this button is English.
           inputAccessoryViewButtonLabel={t('common.ok')}

@@ -8,8 +8,8 @@ function buildPath(groups) {
 
 /**
  * The part of react-native-signature-canvas that the app uses, without a WebView. As in the
- * library, each finger starts a point group, the moves of every finger go to the last group, and
- * getData answers asynchronously with JSON.
+ * library's page with SKETCH_PAGE_SCRIPT, only the first finger draws, and getData answers
+ * asynchronously with JSON.
  */
 export default function FakeSignatureCanvas({
   ref,
@@ -34,20 +34,22 @@ export default function FakeSignatureCanvas({
     },
   }));
 
-  function addPoint({ nativeEvent: { offsetX, offsetY } }) {
-    if (!isDrawingRef.current) return;
+  function addPoint({ nativeEvent: { offsetX, offsetY, isPrimary } }) {
+    if (!isPrimary || !isDrawingRef.current) return;
     groupsRef.current.at(-1)?.points.push({ x: offsetX, y: offsetY });
     setPath(buildPath(groupsRef.current));
   }
 
   function beginGroup(event) {
+    if (!event.nativeEvent.isPrimary) return;
     isDrawingRef.current = true;
     onBegin();
     groupsRef.current.push({ color: penColor, points: [] });
     addPoint(event);
   }
 
-  function endGroup() {
+  function endGroup(event) {
+    if (!event.nativeEvent.isPrimary) return;
     if (isDrawingRef.current) onEnd();
     isDrawingRef.current = false;
   }

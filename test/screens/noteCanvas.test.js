@@ -29,7 +29,7 @@ function dragOnCanvas(gestureId, points, { numberOfPointers = 1 } = {}) {
 
 function touchPad(eventName, offsetX, offsetY) {
   fireEvent(screen.getByTestId('signatureCanvas'), eventName, {
-    nativeEvent: { offsetX, offsetY },
+    nativeEvent: { offsetX, offsetY, isPrimary: true },
   });
 }
 

@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Platform, ReactNativeVersion, TextInput } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -13,6 +13,9 @@ jest.mock(
 // The preset reports version 1000.0, which sends React Navigation down a path that no phone takes.
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
+
+// The preset's TextInput lacks this method of the real one.
+TextInput.prototype.setSelection = jest.fn();
 
 // React captures a stack for every element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;

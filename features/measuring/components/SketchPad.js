@@ -1,21 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { PEN } from '../../../constants/noteDrawing';
+import { PEN, SKETCH_PAGE_CSS, SKETCH_PAGE_SCRIPT } from '../../../constants/noteDrawing';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { clampPoint } from '../../../lib/measuring/geometry';
 import { convertToPagePoint } from '../../../lib/measuring/page';
 import { createStroke } from '../../../lib/measuring/strokes';
 
-// Makes the library's page a transparent canvas that exactly covers the view.
-const PAGE_CSS = `
-  body, .m-signature-pad { background: transparent; }
-  .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas {
-    border: none; box-shadow: none;
-  }
-  .m-signature-pad--footer { display: none; }`;
-const WEB_VIEW_PROPS = { startInLoadingState: false };
+const WEB_VIEW_PROPS = { startInLoadingState: false, injectedJavaScript: SKETCH_PAGE_SCRIPT };
 
 /**
  * Captures freehand strokes over the canvas and passes each to onStroke in page coordinates.
@@ -28,7 +21,7 @@ export default function SketchPad({ panZoom, strokeCount, onStroke }) {
   const { showError } = useToast();
   const { size, viewport, liveViewport } = panZoom;
   const padRef = useRef(null);
-  // The pad starts a point group at each touch, but reports no end for a cancelled one.
+  // The pad starts a point group at each first touch, including that of a pinch.
   const groupsRef = useRef({ startedCount: 0, endedIndexes: [] });
   const strokeCountRef = useRef(strokeCount);
 
@@ -74,7 +67,7 @@ export default function SketchPad({ panZoom, strokeCount, onStroke }) {
       maxWidth={PEN.width / 2}
       minDistance={2}
       style={StyleSheet.absoluteFill}
-      webStyle={PAGE_CSS}
+      webStyle={SKETCH_PAGE_CSS}
       webviewContainerStyle={styles.webView}
       webviewProps={WEB_VIEW_PROPS}
       onBegin={handleBegin}
