@@ -18,7 +18,7 @@ function buildSketchJson({ page, strokes, dimensions }) {
 /** Returns the note, or null. If its sketchJson is invalid, it has its values but no drawing. */
 export async function getNote(connection, noteId) {
   const row = await connection.getFirstAsync(
-    'SELECT id, projectId, title, photoPath, sketchJson FROM measurementNotes WHERE id = ?',
+    'SELECT id, projectId, roomId, title, photoPath, sketchJson FROM measurementNotes WHERE id = ?',
     [noteId],
   );
   if (!row) return null;
@@ -37,11 +37,12 @@ export async function getNote(connection, noteId) {
   };
 }
 
-/** Returns { id, title, photoPath, dimensionCount, emptyCount } of each note, oldest first. */
+/** Returns [{ id, title, photoPath, roomId, roomName, dimensionCount, emptyCount }], oldest first. */
 export function listNotes(connection, projectId) {
   return connection.getAllAsync(
-    `SELECT measurementNotes.id, title, photoPath, count(dimensions.id) AS dimensionCount,
-       count(dimensions.id) - count(valueMm) AS emptyCount
+    `SELECT measurementNotes.id, title, photoPath, roomId,
+       (SELECT name FROM rooms WHERE rooms.id = roomId) AS roomName,
+       count(dimensions.id) AS dimensionCount, count(dimensions.id) - count(valueMm) AS emptyCount
      FROM measurementNotes LEFT JOIN dimensions ON noteId = measurementNotes.id
      WHERE projectId = ? GROUP BY measurementNotes.id ORDER BY createdAt, measurementNotes.rowid`,
     [projectId],
@@ -50,8 +51,9 @@ export function listNotes(connection, projectId) {
 
 /** Writes note over storedNote, which is null for a new note. A damaged sketch stays as stored. */
 export async function saveNote(connection, { storedNote, note }) {
-  const { id, projectId, title, photoPath, dimensions } = note;
+  const { id, projectId, roomId = null, title, photoPath, dimensions } = note;
   const row = {
+    roomId,
     title,
     photoPath,
     ...(!note.isSketchDamaged && { sketchJson: buildSketchJson(note) }),
@@ -70,16 +72,19 @@ export async function saveNote(connection, { storedNote, note }) {
   await updateProject(connection, projectId);
 }
 
-/** Copies a note and its dimensions to the project projectId. photoPath is the copy's own file. */
-export async function copyNote(connection, noteId, { projectId, photoPath, createId }) {
-  const copyId = createId();
+/**
+ * Copies a note and its dimensions to the project projectId. photoPath is the copy's own file, and
+ * getCopyId(id) returns the id of any record's copy.
+ */
+export async function copyNote(connection, noteId, { projectId, roomId, photoPath, getCopyId }) {
+  const copyId = getCopyId(noteId);
   await connection.runAsync(
-    `INSERT INTO measurementNotes (id, projectId, photoPath, title, sketchJson, createdAt)
-     SELECT ?, ?, ?, title, sketchJson, createdAt FROM measurementNotes WHERE id = ?`,
-    [copyId, projectId, photoPath, noteId],
+    `INSERT INTO measurementNotes (id, projectId, roomId, photoPath, title, sketchJson, createdAt)
+     SELECT ?, ?, ?, ?, title, sketchJson, createdAt FROM measurementNotes WHERE id = ?`,
+    [copyId, projectId, roomId, photoPath, noteId],
   );
   const dimensions = await listNoteDimensions(connection, noteId);
-  const copies = dimensions.map((dimension) => ({ ...dimension, id: createId() }));
+  const copies = dimensions.map((dimension) => ({ ...dimension, id: getCopyId(dimension.id) }));
   await trackProjectStatus(connection, projectId, () =>
     insertDimensions(connection, copyId, copies),
   );

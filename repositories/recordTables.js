@@ -9,6 +9,7 @@ export const RECORD_TABLES = [
   'clients',
   'projects',
   'rooms',
+  'obstacles',
   'measurementNotes',
   'dimensions',
   'modules',

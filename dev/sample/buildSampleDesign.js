@@ -6,6 +6,7 @@ import { fillGap } from '../../lib/placement/fillGap';
 import { positionModule } from '../../lib/placement/moveModule';
 import { replaceModule } from '../../lib/placement/replaceModule';
 import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeModule';
+import { createDesign } from '../../lib/rooms/design';
 
 export function changeLastModule(design, options) {
   return replaceModule(design, changeOptions(design.modules.at(-1), options));
@@ -37,6 +38,6 @@ function addSampleModule(previousDesign, description, { id, settings }) {
 export function buildSampleDesign({ room, modules }, { createId, settings }) {
   return modules.reduce(
     (design, description) => addSampleModule(design, description, { id: createId(), settings }),
-    { room, modules: [] },
+    createDesign({ room }),
   );
 }

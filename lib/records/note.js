@@ -27,6 +27,8 @@ export const dimensionSchema = z.object({
 export const noteSchema = z.object({
   id: z.string(),
   projectId: z.string(),
+  // null for a note about the whole project, or whose room was deleted.
+  roomId: z.string().nullable(),
   title: z.string(),
   photoPath: z.string().nullable(),
   page: sketchSchema.shape.page,

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 // null until it is measured. The room is then open in that direction.
 const sizeSchema = z.int().positive().nullable().default(null);
+// The measured dimension that a size was taken from, which may since have been deleted, or null.
+const dimensionIdSchema = z.string().nullable().default(null);
 
 /** A project has at least one room. */
 export const roomSchema = z.object({
@@ -13,6 +15,15 @@ export const roomSchema = z.object({
   widthMm: sizeSchema,
   depthMm: sizeSchema,
   heightMm: sizeSchema,
+  widthDimensionId: dimensionIdSchema,
+  depthDimensionId: dimensionIdSchema,
+  heightDimensionId: dimensionIdSchema,
 });
 
-export const ROOM_SIZE_FIELDS = ['widthMm', 'depthMm', 'heightMm'];
+export const DIMENSION_ID_FIELDS = {
+  widthMm: 'widthDimensionId',
+  depthMm: 'depthDimensionId',
+  heightMm: 'heightDimensionId',
+};
+
+export const ROOM_SIZE_FIELDS = Object.keys(DIMENSION_ID_FIELDS);

@@ -1,6 +1,6 @@
-// A design is { room, modules, obstacles, otherRooms }: one room and what stands in it. otherRooms
-// is { moduleCount, partCount, maxModuleNumber } for the rest of the project, because module numbers
-// and the limits run through the project.
+// A design is { room, modules, obstacles, otherRooms }: one room, its modules by number and its
+// obstacles by id. otherRooms is { moduleCount, partCount, maxModuleNumber } for the rest of the
+// project, because module numbers and the limits run through the project.
 import sumBy from 'lodash/sumBy';
 import { MAX_MODULE_COUNT } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
@@ -12,6 +12,17 @@ export function createDesign({ room, modules = [], obstacles = [], otherRooms = 
   return { room, modules, obstacles, otherRooms };
 }
 
+/** Returns the design of room with a copy of everything in design. */
+export function copyDesign(design, room, createId) {
+  const copyItem = (item) => ({ ...item, id: createId() });
+  return {
+    ...design,
+    room,
+    modules: design.modules.map(copyItem),
+    obstacles: design.obstacles.map(copyItem),
+  };
+}
+
 export function getNextModuleNumber({ modules, otherRooms }) {
   return Math.max(otherRooms.maxModuleNumber, ...modules.map(({ number }) => number)) + 1;
 }
@@ -21,7 +32,7 @@ function countModules({ modules, otherRooms }) {
 }
 
 function countParts({ modules, otherRooms }) {
-  return otherRooms.partCount + sumBy(modules, ({ parts }) => sumBy(parts, ({ qty }) => qty));
+  return otherRooms.partCount + sumBy(modules, ({ parts }) => parts.length);
 }
 
 const LIMITS = [

@@ -2,13 +2,14 @@ import * as fc from 'fast-check';
 import times from 'lodash/times';
 import { createDocumentStore } from '../../contexts/createDocumentStore';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
+import { createDesign } from '../../lib/rooms/design';
 import { getDesign } from '../../repositories/designs';
 import { SQUARE_ROOM } from '../support/buildDesigns';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { applyEdit, designEditArbitrary } from '../support/designEditArbitrary';
 import { seedProject } from '../support/seedRecords';
 
-const INITIAL_DESIGN = { room: SQUARE_ROOM, modules: [] };
+const INITIAL_DESIGN = createDesign({ room: SQUARE_ROOM });
 const editsArbitrary = fc.array(designEditArbitrary, { maxLength: 15, size: 'max' });
 
 function createTestStore(writeContent = jest.fn()) {

@@ -2,10 +2,12 @@ import { appointmentSchema } from '../../lib/records/appointment';
 import { clientSchema } from '../../lib/records/client';
 import { moduleSchema } from '../../lib/records/module';
 import { noteSchema } from '../../lib/records/note';
+import { obstacleSchema } from '../../lib/records/obstacle';
 import { projectSchema } from '../../lib/records/project';
 import { quoteSchema } from '../../lib/records/quote';
 import { roomSchema } from '../../lib/records/room';
 import { settingsSchema } from '../../lib/records/settings';
+import { getDesign } from '../../repositories/designs';
 import { listProjectModules } from '../../repositories/modules';
 import { getNote } from '../../repositories/notes';
 import { getQuote } from '../../repositories/quotes';
@@ -36,6 +38,11 @@ test.each([
   ['Client', clientSchema, createRowReader('clients')],
   ['Project', projectSchema, createRowReader('projects')],
   ['Room', roomSchema, createRowReader('rooms')],
+  [
+    'Obstacle',
+    obstacleSchema,
+    async (connection) => (await getDesign(connection, projectId)).obstacles[0],
+  ],
   [
     'Module with its parts',
     moduleSchema,

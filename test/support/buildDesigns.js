@@ -3,6 +3,7 @@ import { createModule } from '../../lib/furniture/createModule';
 import { addModule } from '../../lib/placement/addModule';
 import { findModule } from '../../lib/placement/designModules';
 import { getModulePosition, positionModule } from '../../lib/placement/moveModule';
+import { createDesign } from '../../lib/rooms/design';
 
 export const OPEN_ROOM = { widthMm: null, depthMm: null, heightMm: null };
 export const SQUARE_ROOM = { widthMm: 3000, depthMm: 3000, heightMm: 2700 };
@@ -19,10 +20,10 @@ export function addTestModule(
 
 /** Returns a design with one module for each of descriptions, which addTestModule takes. */
 export function buildTestDesign(room, descriptions) {
-  return descriptions.reduce((design, description) => addTestModule(design, description), {
-    room,
-    modules: [],
-  });
+  return descriptions.reduce(
+    (design, description) => addTestModule(design, description),
+    createDesign({ room }),
+  );
 }
 
 export function getPosition(design, moduleId) {

@@ -2,6 +2,7 @@ import { buildClientDocument } from '../../lib/pricing/buildClientDocument';
 import { calculateCosts } from '../../lib/pricing/calculateCosts';
 import { calculateAmounts } from '../../lib/pricing/quoteTotal';
 import { termsSchema } from '../../lib/records/quote';
+import { createDesign } from '../../lib/rooms/design';
 import { createI18n } from '../../locales';
 import { getSettings } from '../../repositories/settings';
 import { createFormatters } from '../../utils/formatters';
@@ -36,7 +37,7 @@ export async function buildTestDocument({
       project: { name: projectName },
       client,
       settings,
-      designs: [{ room: OPEN_ROOM, modules }],
+      designs: [createDesign({ room: OPEN_ROOM, modules })],
       costs,
       amounts: calculateAmounts(costs, typedValues),
       issuedAt: new Date(2027, 0, 11),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { createModule } from '../../lib/furniture/createModule';
+import { createDesign } from '../../lib/rooms/design';
 import { insertClient } from '../../repositories/clients';
 import { saveDesign } from '../../repositories/designs';
 import { insertProject } from '../../repositories/projects';
@@ -17,13 +18,17 @@ export async function seedClient(database, fields) {
 }
 
 /** Stores a project named "Kitchen", with a new client unless fields has a clientId. */
-export async function seedProject(database, { modules = [], room, ...fields } = {}) {
+export async function seedProject(
+  database,
+  { room, modules, obstacles, otherRooms, ...fields } = {},
+) {
   const clientId = fields.clientId ?? (await seedClient(database)).id;
   const project = { id: randomUUID(), name: 'Kitchen', ...fields, clientId };
   await database.runTransaction(async (connection) => {
     await insertProject(connection, project);
     const storedRoom = { id: randomUUID(), projectId: project.id, name: project.name, ...room };
-    await saveDesign(connection, { storedDesign: null, design: { room: storedRoom, modules } });
+    const design = createDesign({ room: storedRoom, modules, obstacles, otherRooms });
+    await saveDesign(connection, { storedDesign: null, design });
   });
   return project;
 }

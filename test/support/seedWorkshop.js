@@ -2,6 +2,7 @@ import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
 import { parseStroke } from '../../lib/measuring/strokes';
+import { createObstacle } from '../../lib/rooms/obstacleTypes';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
@@ -35,7 +36,8 @@ export async function seedWorkshop(services, modules = [buildTestModule('base')]
   const logoPath = await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.logo);
   await seedSettings(database, { ...FULL_PRICE_LIST, workshopName: 'Marcenaria Cedro', logoPath });
   const client = await seedClient(database, CLIENT);
-  const project = await seedProject(database, { clientId: client.id, modules });
+  const obstacles = [createObstacle('door', { id: 'door' })];
+  const project = await seedProject(database, { clientId: client.id, modules, obstacles });
   const note = await seedNote(database, {
     projectId: project.id,
     photoPath: await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.photo),

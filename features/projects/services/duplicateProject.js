@@ -1,4 +1,9 @@
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import pick from 'lodash/pick';
 import { FILE_TYPES } from '../../../constants/storage';
+import { DIMENSION_ID_FIELDS } from '../../../lib/records/room';
+import { copyDesign } from '../../../lib/rooms/design';
 import { listProjectDesigns, saveDesign } from '../../../repositories/designs';
 import { copyNote, listNotes } from '../../../repositories/notes';
 import { insertProject } from '../../../repositories/projects';
@@ -11,6 +16,13 @@ import { discardFiles } from '../../../utils/discardFiles';
 export async function duplicateProject({ createId, database, files }, project, name) {
   const copyId = createId();
   const copiedPaths = [];
+  // Rooms and notes refer to each other, so their copies must agree on the new ids.
+  const getCopyId = memoize((id) => id && createId());
+
+  function copyRoom(room) {
+    const ids = pick(room, ['id', ...Object.values(DIMENSION_ID_FIELDS)]);
+    return { ...room, ...mapValues(ids, getCopyId), projectId: copyId };
+  }
 
   async function copyPhoto(photoPath) {
     if (!photoPath || !files.hasFile(photoPath)) return null;
@@ -21,14 +33,17 @@ export async function duplicateProject({ createId, database, files }, project, n
 
   async function copyRecords(connection) {
     await insertProject(connection, { id: copyId, clientId: project.clientId, name });
+    for (const design of await listProjectDesigns(connection, project.id)) {
+      const room = copyRoom(design.room);
+      await saveDesign(connection, {
+        storedDesign: null,
+        design: copyDesign(design, room, createId),
+      });
+    }
     for (const note of await listNotes(connection, project.id)) {
       const photoPath = await copyPhoto(note.photoPath);
-      await copyNote(connection, note.id, { projectId: copyId, photoPath, createId });
-    }
-    for (const design of await listProjectDesigns(connection, project.id)) {
-      const room = { ...design.room, id: createId(), projectId: copyId };
-      const modules = design.modules.map((module) => ({ ...module, id: createId() }));
-      await saveDesign(connection, { storedDesign: null, design: { room, modules } });
+      const roomId = getCopyId(note.roomId);
+      await copyNote(connection, note.id, { projectId: copyId, roomId, photoPath, getCopyId });
     }
   }
 
