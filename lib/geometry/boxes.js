@@ -51,6 +51,25 @@ export function translateBox(box, { x = 0, y = 0, z = 0 }) {
   };
 }
 
+/** Returns a part of box. x, y and z are [start, end], as fractions of its length on that axis. */
+export function sliceBox(box, { x = [0, 1], y = [0, 1], z = [0, 1] }) {
+  const getLevel = (axis, fraction) => box[AXES[axis].min] + getLength(box, axis) * fraction;
+  return {
+    minX: getLevel('x', x[0]),
+    maxX: getLevel('x', x[1]),
+    minY: getLevel('y', y[0]),
+    maxY: getLevel('y', y[1]),
+    minZ: getLevel('z', z[0]),
+    maxZ: getLevel('z', z[1]),
+  };
+}
+
+/** Returns the length that a and b share along axis; it is negative if they are apart. */
+export function getOverlapLength(a, b, axis) {
+  const { min, max } = AXES[axis];
+  return Math.min(a[max], b[max]) - Math.max(a[min], b[min]);
+}
+
 export function isOverlappingOnAxis(a, b, axis) {
   const { min, max } = AXES[axis];
   return a[min] < b[max] && b[min] < a[max];

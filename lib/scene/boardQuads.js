@@ -1,23 +1,20 @@
+import { vec3 } from 'gl-matrix';
 import { SCENE_COLORS } from '../../constants/sceneColors';
-import { getOverlap, getPartAxis, getPartBounds, replaceExtent } from './bounds';
-import {
-  BOX_FACES,
-  buildPieceQuads,
-  createRectangleQuad,
-  createSurface,
-  getFaceRectangle,
-} from './quads';
-import { CROSS_AXES, replaceCoordinate, UNIT_VECTORS } from './vectors';
+import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
+import { getFace, getRange, isInPath, setRange } from '../geometry/boxes';
+import { AXIS_INDICES, UNIT_VECTORS } from '../geometry/points';
+import { BOX_FACES, buildPieceQuads, createFaceQuad, CROSS_AXES, getFaceRectangle } from './quads';
+import { createSurface } from './surfaces';
 
 const CORE_SURFACE = createSurface(SCENE_COLORS.boardCore);
 
 /** Returns { name, lengthDimension } of the edge of part at face, or null for its two large faces. */
-function findEdge(part, { axis, sign }) {
-  if (axis === getPartAxis(part, 'width')) {
-    return { name: sign > 0 ? 'right' : 'left', lengthDimension: 'height' };
+function findEdge(part, { axis, direction }) {
+  if (axis === PLANE_AXES[part.plane].width) {
+    return { name: direction > 0 ? 'right' : 'left', lengthDimension: 'height' };
   }
-  if (axis === getPartAxis(part, 'height')) {
-    return { name: sign > 0 ? 'top' : 'bottom', lengthDimension: 'width' };
+  if (axis === PLANE_AXES[part.plane].height) {
+    return { name: direction > 0 ? 'top' : 'bottom', lengthDimension: 'width' };
   }
   return null;
 }
@@ -26,63 +23,60 @@ function findEdge(part, { axis, sign }) {
 function getFaceSurface(part, edge, decorSurface) {
   if (edge && !part.bandEdges[edge.name]) return CORE_SURFACE;
   if (part.finish !== 'woodgrain') return decorSurface;
-  const grainAxis = getPartAxis(part, edge ? edge.lengthDimension : part.grainAxis);
-  return { ...decorSurface, grainDirection: UNIT_VECTORS[grainAxis] };
+  const grainAxis = PLANE_AXES[part.plane][edge ? edge.lengthDimension : part.grainAxis];
+  return { ...decorSurface, material: 'veneer', grainDirection: UNIT_VECTORS[grainAxis] };
 }
 
-function isFaceCovered(rectangle, { axis, sign }, { bounds, hasPriority }) {
-  const level = rectangle.min[axis];
-  const isCoplanar = level === (sign > 0 ? bounds.max[axis] : bounds.min[axis]);
-  return isCoplanar ? hasPriority : level > bounds.min[axis] && level < bounds.max[axis];
+function isFaceCovered(boardBox, { axis, direction }, { box, hasPriority }) {
+  const level = getFace(boardBox, axis, direction);
+  if (level === getFace(box, axis, direction)) return hasPriority;
+  return level > getFace(box, axis, -1) && level < getFace(box, axis, 1);
 }
 
-/** Returns the pieces of rectangle, which is normal to axis, that lie outside bounds. */
-function subtractBounds(rectangle, axis, bounds) {
-  if (CROSS_AXES[axis].some((crossAxis) => getOverlap(rectangle, bounds, crossAxis) <= 0)) {
-    return [rectangle];
-  }
+/** Returns the pieces of rectangle, which is normal to axis, that lie outside box. */
+function subtractBox(rectangle, axis, box) {
+  if (!isInPath(rectangle, box, axis)) return [rectangle];
   const pieces = [];
   let remainder = rectangle;
   for (const crossAxis of CROSS_AXES[axis]) {
-    const start = remainder.min[crossAxis];
-    const end = remainder.max[crossAxis];
-    const cutStart = Math.max(start, bounds.min[crossAxis]);
-    const cutEnd = Math.min(end, bounds.max[crossAxis]);
-    if (start < cutStart) pieces.push(replaceExtent(remainder, crossAxis, start, cutStart));
-    if (cutEnd < end) pieces.push(replaceExtent(remainder, crossAxis, cutEnd, end));
-    remainder = replaceExtent(remainder, crossAxis, cutStart, cutEnd);
+    const { min, max } = getRange(remainder, crossAxis);
+    const cutMin = Math.max(min, getFace(box, crossAxis, -1));
+    const cutMax = Math.min(max, getFace(box, crossAxis, 1));
+    if (min < cutMin) pieces.push(setRange(remainder, crossAxis, { min, max: cutMin }));
+    if (cutMax < max) pieces.push(setRange(remainder, crossAxis, { min: cutMax, max }));
+    remainder = setRange(remainder, crossAxis, { min: cutMin, max: cutMax });
   }
   return pieces;
 }
 
-function buildFaceQuads(rectangle, face, surface, obstacles) {
-  const coveringObstacles = obstacles.filter((other) => isFaceCovered(rectangle, face, other));
-  if (coveringObstacles.length === 0) return [createRectangleQuad(rectangle, face, surface)];
+function buildFaceQuads(box, face, surface, intersectingBoards) {
+  const coveringBoards = intersectingBoards.filter((other) => isFaceCovered(box, face, other));
+  if (coveringBoards.length === 0) return [createFaceQuad(box, face, surface)];
 
-  let pieces = [rectangle];
-  for (const { bounds } of coveringObstacles) {
-    pieces = pieces.flatMap((piece) => subtractBounds(piece, face.axis, bounds));
+  let pieces = [getFaceRectangle(box, face)];
+  for (const other of coveringBoards) {
+    pieces = pieces.flatMap((piece) => subtractBox(piece, face.axis, other.box));
   }
   return buildPieceQuads(pieces, face, surface);
 }
 
 /** Cuts the 45° handle groove: the outer face keeps its size, and the edge slopes to the rear. */
 function bevelGrooveEdge(part, quads) {
-  const { min, max } = getPartBounds(part);
+  const box = getPartBox(part);
   const grooveFace = BOX_FACES.find((face) => findEdge(part, face)?.name === part.grooveEdge);
-  const { axis, sign } = grooveFace;
-  const thicknessAxis = getPartAxis(part, 'thickness');
-  const slopeNormal = [0, 0, 0];
-  slopeNormal[axis] = sign * Math.SQRT1_2;
-  slopeNormal[thicknessAxis] = -Math.SQRT1_2;
+  const { axis, direction } = grooveFace;
+  const { min, max } = getRange(box, axis);
+  const thicknessAxis = PLANE_AXES[part.plane].thickness;
+  const slopeNormal = vec3.subtract([], grooveFace.normals[0], UNIT_VECTORS[thicknessAxis]);
+  vec3.normalize(slopeNormal, slopeNormal);
 
   function bevelCorner(corner) {
-    const insetMm = Math.min(max[thicknessAxis] - corner[thicknessAxis], max[axis] - min[axis]);
-    const level =
-      sign > 0
-        ? Math.min(corner[axis], max[axis] - insetMm)
-        : Math.max(corner[axis], min[axis] + insetMm);
-    return replaceCoordinate(corner, axis, level);
+    const depthMm = getFace(box, thicknessAxis, 1) - corner[AXIS_INDICES[thicknessAxis]];
+    const insetMm = Math.min(depthMm, max - min);
+    return corner.map((level, index) => {
+      if (index !== AXIS_INDICES[axis]) return level;
+      return direction > 0 ? Math.min(level, max - insetMm) : Math.max(level, min + insetMm);
+    });
   }
 
   return quads.map((quad) => ({
@@ -95,15 +89,15 @@ function bevelGrooveEdge(part, quads) {
 /**
  * Returns the quads of a board part. A banded edge shows the decor, and a bare one the board's core.
  *
- * obstacles lists the parts that intersect it, as { bounds, hasPriority }. Nothing is drawn inside
- * them, and where two faces are coplanar only the part with priority draws its own.
+ * intersectingBoards is [{ box, hasPriority }]. Nothing is drawn inside them, and where two faces
+ * are coplanar only the board with priority draws its own.
  */
-export function buildBoardQuads(part, hexColor, obstacles) {
-  const bounds = getPartBounds(part);
+export function buildBoardQuads(part, hexColor, intersectingBoards) {
+  const box = getPartBox(part);
   const decorSurface = createSurface(hexColor);
   const quads = BOX_FACES.flatMap((face) => {
     const surface = getFaceSurface(part, findEdge(part, face), decorSurface);
-    return buildFaceQuads(getFaceRectangle(bounds, face), face, surface, obstacles);
+    return buildFaceQuads(box, face, surface, intersectingBoards);
   });
   return part.grooveEdge ? bevelGrooveEdge(part, quads) : quads;
 }

@@ -1,10 +1,10 @@
 // A camera is { target, distanceMm, azimuthRad, elevationRad } and orbits target. At azimuth 0 it
 // faces the back wall. A viewport is { width, height } and a screen point { x, y }, in points.
+import { vec3 } from 'gl-matrix';
 import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 import min from 'lodash/min';
-import { enclosePoints, getCenter, listCorners } from './bounds';
-import { getDotProduct, movePoint, subtractVectors, X, Y, Z } from './vectors';
+import { AXIS_INDICES, enclosePoints, getCenterPoint, listCorners } from '../geometry/points';
 
 export const VERTICAL_FOV_DEG = 36;
 
@@ -32,15 +32,13 @@ function getBasis({ azimuthRad, elevationRad }) {
 }
 
 function convertToBasis({ right, up, backward }, vector) {
-  return [getDotProduct(vector, right), getDotProduct(vector, up), getDotProduct(vector, backward)];
+  return [vec3.dot(vector, right), vec3.dot(vector, up), vec3.dot(vector, backward)];
 }
 
 function moveAlongBasis(point, { right, up, backward }, offset) {
-  return movePoint(
-    movePoint(movePoint(point, right, offset[X]), up, offset[Y]),
-    backward,
-    offset[Z],
-  );
+  const result = vec3.scaleAndAdd([], point, right, offset[0]);
+  vec3.scaleAndAdd(result, result, up, offset[1]);
+  return vec3.scaleAndAdd(result, result, backward, offset[2]);
 }
 
 function getPointsPerMm(viewport, depthMm) {
@@ -48,19 +46,33 @@ function getPointsPerMm(viewport, depthMm) {
 }
 
 export function getCameraPosition(camera) {
-  return movePoint(camera.target, getBasis(camera).backward, camera.distanceMm);
+  return vec3.scaleAndAdd([], camera.target, getBasis(camera).backward, camera.distanceMm);
 }
 
 /** Returns { x, y, depthMm, pointsPerMm } of a room point. depthMm is negative behind the camera. */
 export function projectPoint(camera, viewport, point) {
-  const offset = convertToBasis(getBasis(camera), subtractVectors(point, camera.target));
-  const depthMm = camera.distanceMm - offset[Z];
+  const offset = convertToBasis(getBasis(camera), vec3.subtract([], point, camera.target));
+  const depthMm = camera.distanceMm - offset[2];
   const pointsPerMm = getPointsPerMm(viewport, depthMm);
   return {
-    x: viewport.width / 2 + offset[X] * pointsPerMm,
-    y: viewport.height / 2 - offset[Y] * pointsPerMm,
+    x: viewport.width / 2 + offset[0] * pointsPerMm,
+    y: viewport.height / 2 - offset[1] * pointsPerMm,
     depthMm,
     pointsPerMm,
+  };
+}
+
+/** Returns the { origin, direction } of the room points at a screen point, scaled to mm of depth. */
+export function getScreenRay(camera, viewport, { x, y }) {
+  const pointsPerMm = getPointsPerMm(viewport, 1);
+  const offset = [
+    (x - viewport.width / 2) / pointsPerMm,
+    (viewport.height / 2 - y) / pointsPerMm,
+    -1,
+  ];
+  return {
+    origin: getCameraPosition(camera),
+    direction: moveAlongBasis([0, 0, 0], getBasis(camera), offset),
   };
 }
 
@@ -104,9 +116,9 @@ export function zoomCamera(camera, viewport, scale, focalPoint) {
 }
 
 /** Finds the apex of the narrowest wedge with sides of the given slope that contains offsets. */
-function fitAxis(offsets, axis, slope) {
-  const startMm = min(offsets.map((offset) => offset[axis] - offset[Z] * slope));
-  const endMm = max(offsets.map((offset) => offset[axis] + offset[Z] * slope));
+function fitAxis(offsets, axisIndex, slope) {
+  const startMm = min(offsets.map((offset) => offset[axisIndex] - offset[2] * slope));
+  const endMm = max(offsets.map((offset) => offset[axisIndex] + offset[2] * slope));
   return { offsetMm: (startMm + endMm) / 2, distanceMm: (endMm - startMm) / (2 * slope) };
 }
 
@@ -115,10 +127,10 @@ export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
   const basis = getBasis({ azimuthRad, elevationRad });
   const slopeY = TAN_HALF_FOV * FIT_HEIGHT_FRACTION;
   const slopeX = (TAN_HALF_FOV * FIT_WIDTH_FRACTION * viewport.width) / viewport.height;
-  const center = getCenter(enclosePoints(points));
-  const offsets = points.map((point) => convertToBasis(basis, subtractVectors(point, center)));
-  const horizontal = fitAxis(offsets, X, slopeX);
-  const vertical = fitAxis(offsets, Y, slopeY);
+  const center = getCenterPoint(enclosePoints(points));
+  const offsets = points.map((point) => convertToBasis(basis, vec3.subtract([], point, center)));
+  const horizontal = fitAxis(offsets, AXIS_INDICES.x, slopeX);
+  const vertical = fitAxis(offsets, AXIS_INDICES.y, slopeY);
   return {
     target: moveAlongBasis(center, basis, [horizontal.offsetMm, vertical.offsetMm, 0]),
     distanceMm: Math.max(horizontal.distanceMm, vertical.distanceMm, MIN_DISTANCE_MM),
@@ -130,7 +142,7 @@ export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
 export function interpolateCamera(from, to, fraction) {
   const interpolateField = (field) => from[field] + (to[field] - from[field]) * fraction;
   return {
-    target: movePoint(from.target, subtractVectors(to.target, from.target), fraction),
+    target: vec3.lerp([], from.target, to.target, fraction),
     distanceMm: interpolateField('distanceMm'),
     azimuthRad: interpolateField('azimuthRad'),
     elevationRad: interpolateField('elevationRad'),
@@ -138,13 +150,13 @@ export function interpolateCamera(from, to, fraction) {
 }
 
 /**
- * Returns the tightest { nearMm, farMm } around bounds. expo-gl asks Android for only a 16-bit depth
+ * Returns the tightest { nearMm, farMm } around box. expo-gl asks Android for only a 16-bit depth
  * buffer, in which a fixed near plane would let parts show through a 6 mm back.
  */
-export function getClipDistances(camera, bounds) {
+export function getClipDistances(camera, box) {
   const { backward } = getBasis(camera);
-  const depthsMm = listCorners(bounds).map(
-    (corner) => camera.distanceMm - getDotProduct(subtractVectors(corner, camera.target), backward),
+  const depthsMm = listCorners(box).map(
+    (corner) => camera.distanceMm - vec3.dot(vec3.subtract([], corner, camera.target), backward),
   );
   const nearMm = Math.max(Math.min(...depthsMm) * 0.99, camera.distanceMm * MIN_NEAR_FRACTION);
   return { nearMm, farMm: Math.max(...depthsMm, nearMm) * 1.01 };

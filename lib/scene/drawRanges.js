@@ -2,11 +2,6 @@
 import { getOpenFraction } from './frontStates';
 import { FIXTURE_GROUP_KEY, getModuleMesh } from './moduleMeshes';
 import { findFront } from './motion';
-import { TRIANGLES_PER_QUAD } from './vertexArrays';
-
-export function containsFace({ start, end }, faceIndex) {
-  return faceIndex >= start * TRIANGLES_PER_QUAD && faceIndex < end * TRIANGLES_PER_QUAD;
-}
 
 export function isModuleClosed(frontStates, module) {
   return getModuleMesh(module).ranges.every(

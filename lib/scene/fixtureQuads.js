@@ -1,18 +1,20 @@
 // Fixtures are the appliances and the stone worktop. They are only drawn, never cut or priced.
 import { SCENE_COLORS } from '../../constants/sceneColors';
 import { listAppliances } from '../furniture/appliances';
-import { convertToBounds, getModuleBounds, getSize } from './bounds';
-import { buildBoxQuads, buildCylinderQuads, createSurface, UVS_WITHOUT_EDGES } from './quads';
-import { AXES, X, Y, Z } from './vectors';
+import { listDrawnParts } from '../furniture/drawnParts';
+import { getPartBox } from '../furniture/partGeometry';
+import { getModuleTraits } from '../furniture/traits';
+import { mergeBoxes, sliceBox, translateBox } from '../geometry/boxes';
+import { buildBoxQuads, buildCylinderQuads, UVS_WITHOUT_EDGES } from './quads';
+import { createSurface } from './surfaces';
 
-const STEEL = createSurface(SCENE_COLORS.applianceSteel, 0.45);
-const CHROME = createSurface(SCENE_COLORS.chrome, 1);
-const BASIN = createSurface(SCENE_COLORS.sinkBasin, 0.45);
-const TRIM = createSurface(SCENE_COLORS.applianceTrim, 0.45);
-const GLASS = createSurface(SCENE_COLORS.applianceGlass, 1);
+const STEEL = createSurface(SCENE_COLORS.applianceSteel, { gloss: 0.45 });
+const CHROME = createSurface(SCENE_COLORS.chrome, { gloss: 1 });
+const BASIN = createSurface(SCENE_COLORS.sinkBasin, { gloss: 0.45 });
+const TRIM = createSurface(SCENE_COLORS.applianceTrim, { gloss: 0.45 });
+const GLASS = createSurface(SCENE_COLORS.applianceGlass, { gloss: 1 });
 const STONE = createSurface(SCENE_COLORS.worktop);
 
-const WORKTOP_KINDS = ['base', 'drawerBank', 'spiceRack'];
 const WORKTOP_THICKNESS_MM = 20;
 const WORKTOP_OVERHANG_MM = 12;
 
@@ -22,7 +24,7 @@ const BURNERS = [0.17, 0.67].flatMap((x) =>
     x: [x, x + 0.16],
     y: [1, 2.5],
     z: [z, z + 0.25],
-    roundAxis: Y,
+    roundAxis: 'y',
   })),
 );
 
@@ -40,9 +42,9 @@ const SOLIDS_BY_APPLIANCE = {
     { surface: STEEL, z: [0, 1.02] },
     { surface: GLASS, x: [0.04, 0.96], y: [0.05, 0.78], z: [1.02, 1.035] },
     { surface: GLASS, x: [0.38, 0.62], y: [0.85, 0.93], z: [1.02, 1.03] },
-    { surface: CHROME, x: [0.1, 0.9], y: [0.69, 0.72], z: [1.035, 1.07], roundAxis: X },
-    { surface: TRIM, x: [0.16, 0.22], y: [0.857, 0.923], z: [1.02, 1.05], roundAxis: Z },
-    { surface: TRIM, x: [0.78, 0.84], y: [0.857, 0.923], z: [1.02, 1.05], roundAxis: Z },
+    { surface: CHROME, x: [0.1, 0.9], y: [0.69, 0.72], z: [1.035, 1.07], roundAxis: 'x' },
+    { surface: TRIM, x: [0.16, 0.22], y: [0.857, 0.923], z: [1.02, 1.05], roundAxis: 'z' },
+    { surface: TRIM, x: [0.78, 0.84], y: [0.857, 0.923], z: [1.02, 1.05], roundAxis: 'z' },
   ],
   microwave: [
     { surface: STEEL, z: [0, 1.02] },
@@ -55,39 +57,37 @@ const SOLIDS_BY_APPLIANCE = {
     { surface: STEEL, x: [0, 0.04], z: [0.14, 0.94] },
     { surface: STEEL, x: [0.96, 1], z: [0.14, 0.94] },
     { surface: BASIN, x: [0.04, 0.96], y: [0, 0.3], z: [0.14, 0.94] },
-    { surface: CHROME, x: [0.48, 0.52], y: [1, 22], z: [0.035, 0.105], roundAxis: Y },
-    { surface: CHROME, x: [0.485, 0.515], y: [19.5, 21.2], z: [0.07, 0.55], roundAxis: Z },
+    { surface: CHROME, x: [0.48, 0.52], y: [1, 22], z: [0.035, 0.105], roundAxis: 'y' },
+    { surface: CHROME, x: [0.485, 0.515], y: [19.5, 21.2], z: [0.07, 0.55], roundAxis: 'z' },
   ],
   cooktop: [{ surface: GLASS }, ...BURNERS],
 };
 
 function buildApplianceQuads({ type, box }, liftMm) {
-  const bounds = convertToBounds({ ...box, minY: box.minY + liftMm, maxY: box.maxY + liftMm });
-  const size = getSize(bounds);
-  return SOLIDS_BY_APPLIANCE[type].flatMap((solid) => {
-    const { surface, roundAxis, x = [0, 1], y = [0, 1], z = [0, 1] } = solid;
-    const ranges = [x, y, z];
-    const [min, max] = [0, 1].map((endIndex) =>
-      AXES.map((axis) => bounds.min[axis] + size[axis] * ranges[axis][endIndex]),
-    );
-    return roundAxis === undefined
-      ? buildBoxQuads({ min, max }, surface)
-      : buildCylinderQuads({ min, max }, roundAxis, surface, 12);
+  return SOLIDS_BY_APPLIANCE[type].flatMap(({ surface, roundAxis, ...fractions }) => {
+    const solidBox = translateBox(sliceBox(box, fractions), { y: liftMm });
+    return roundAxis
+      ? buildCylinderQuads(solidBox, roundAxis, surface, 12)
+      : buildBoxQuads(solidBox, surface);
   });
 }
 
-function hasWorktop({ kind, parts }) {
-  return WORKTOP_KINDS.includes(kind) && !parts.some((part) => part.role === 'top');
+function hasWorktop(module) {
+  return getModuleTraits(module).hasWorktop;
 }
 
 // It has no edge lines, so that the worktops of adjacent modules look like one slab.
 function buildWorktopQuads(module) {
-  const { min, max } = getModuleBounds(module);
-  const bounds = {
-    min: [min[X], max[Y], 0],
-    max: [max[X], max[Y] + WORKTOP_THICKNESS_MM, max[Z] + WORKTOP_OVERHANG_MM],
+  const { minX, maxX, maxY, maxZ } = listDrawnParts(module).map(getPartBox).reduce(mergeBoxes);
+  const box = {
+    minX,
+    maxX,
+    minY: maxY,
+    maxY: maxY + WORKTOP_THICKNESS_MM,
+    minZ: 0,
+    maxZ: maxZ + WORKTOP_OVERHANG_MM,
   };
-  return buildBoxQuads(bounds, STONE).map((quad) => ({ ...quad, uvs: UVS_WITHOUT_EDGES }));
+  return buildBoxQuads(box, STONE).map((quad) => ({ ...quad, uvs: UVS_WITHOUT_EDGES }));
 }
 
 export function buildFixtureQuads(module) {

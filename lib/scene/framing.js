@@ -1,53 +1,44 @@
+import { glMatrix } from 'gl-matrix';
 import sumBy from 'lodash/sumBy';
-import { encloseBounds, enclosePoints, getModuleBounds, listCorners } from './bounds';
-import { convertToRoomPoint, getOpenBounds, listFronts } from './motion';
-import { X, Y, Z } from './vectors';
+import { mergeBoxes } from '../geometry/boxes';
+import { listCorners } from '../geometry/points';
+import { convertToRoomBox, getModuleBox } from '../placement/moduleBox';
+import { getRoomBox } from '../placement/walls';
+import { getOpenBox, listFronts } from './motion';
 
 const INITIAL_ELEVATION_RAD = 0.32;
 const THREE_QUARTER_TURN_RAD = 0.42;
 // A side of the room that has no size ends this far beyond the furniture.
 const ROOM_MARGIN_MM = 500;
-const MIN_ROOM_SIZE_MM = [2000, 2600, 2000];
+const MIN_FURNISHED_BOX = { minX: 0, maxX: 1500, minY: 0, maxY: 2100, minZ: 0, maxZ: 1500 };
 
-const extentsByModule = new WeakMap();
+// Modules are immutable, so each is measured once.
+const openBoxesByModule = new WeakMap();
 
-function measureModule(module) {
-  const closedBounds = getModuleBounds(module);
-  const openBounds = encloseBounds([closedBounds, ...listFronts(module).map(getOpenBounds)]);
-  const [closed, open] = [closedBounds, openBounds].map(({ min, max }) =>
-    enclosePoints([min, max].map((corner) => convertToRoomPoint({ module }, corner))),
-  );
-  return { closed, open };
+/** Returns the box of module in the room, with all its fronts open. */
+export function getOpenModuleBox(module) {
+  if (!openBoxesByModule.has(module)) {
+    const frontBoxes = listFronts(module).map((front) =>
+      convertToRoomBox(module, getOpenBox(front)),
+    );
+    openBoxesByModule.set(module, frontBoxes.reduce(mergeBoxes, getModuleBox(module)));
+  }
+  return openBoxesByModule.get(module);
 }
 
-/** Returns { closed, open }: the bounds of module in the room, with its fronts closed and open. */
-export function getModuleExtents(module) {
-  if (!extentsByModule.has(module)) extentsByModule.set(module, measureModule(module));
-  return extentsByModule.get(module);
+/** Returns the box of the drawn floor and walls. */
+export function getDrawnRoomBox({ room, modules }) {
+  const { maxX, maxY, maxZ } = modules.map(getOpenModuleBox).reduce(mergeBoxes, MIN_FURNISHED_BOX);
+  return getRoomBox({
+    widthMm: room.widthMm ?? maxX + ROOM_MARGIN_MM,
+    heightMm: room.heightMm ?? maxY + ROOM_MARGIN_MM,
+    depthMm: room.depthMm ?? maxZ + ROOM_MARGIN_MM,
+  });
 }
 
-function listOpenBounds(modules) {
-  return modules.map((module) => getModuleExtents(module).open);
-}
-
-/** Returns the bounds of the drawn floor and walls. */
-export function getRoomBounds({ room, modules }) {
-  const furnitureBounds = encloseBounds(listOpenBounds(modules));
-  const getDefaultMm = (axis) =>
-    Math.max(MIN_ROOM_SIZE_MM[axis], furnitureBounds.max[axis] + ROOM_MARGIN_MM);
-  return {
-    min: [0, 0, 0],
-    max: [
-      room.widthMm ?? getDefaultMm(X),
-      room.heightMm ?? getDefaultMm(Y),
-      room.depthMm ?? getDefaultMm(Z),
-    ],
-  };
-}
-
-/** Returns the bounds of all that can be drawn, including modules outside a shrunken room. */
-export function getSceneBounds(design) {
-  return encloseBounds([getRoomBounds(design), ...listOpenBounds(design.modules)]);
+/** Returns the box of all that can be drawn, including modules outside a shrunken room. */
+export function getSceneBox(design) {
+  return design.modules.map(getOpenModuleBox).reduce(mergeBoxes, getDrawnRoomBox(design));
 }
 
 /**
@@ -56,14 +47,14 @@ export function getSceneBounds(design) {
  */
 export function listFramedPoints(design, focusModuleId) {
   const { modules } = design;
-  if (modules.length === 0) return listCorners(getRoomBounds(design));
+  if (modules.length === 0) return listCorners(getDrawnRoomBox(design));
   const focusModule = modules.find((module) => module.id === focusModuleId);
-  return listOpenBounds(focusModule ? [focusModule] : modules).flatMap(listCorners);
+  return (focusModule ? [focusModule] : modules).map(getOpenModuleBox).flatMap(listCorners);
 }
 
 /** Returns the camera angles that face most of the fronts; a straight run is seen from one side. */
 export function getInitialAngles(modules) {
-  const getAngleRad = (module) => (module.rotationDeg * Math.PI) / 180;
+  const getAngleRad = (module) => glMatrix.toRadian(module.rotationDeg);
   const facingX = sumBy(modules, (module) => module.widthMm * Math.sin(getAngleRad(module)));
   const facingZ = sumBy(modules, (module) => module.widthMm * Math.cos(getAngleRad(module)));
   const isStraight = modules.every(

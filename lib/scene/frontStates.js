@@ -3,9 +3,9 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import min from 'lodash/min';
-import { encloseBounds, getOverlap, getPartBounds } from './bounds';
-import { easeProgress, findFront, getOpenBounds, listFronts } from './motion';
-import { X, Y, Z } from './vectors';
+import { getPartBox } from '../furniture/partGeometry';
+import { getOverlapLength, isInPath, mergeBoxes } from '../geometry/boxes';
+import { easeProgress, findFront, getOpenBox, listFronts } from './motion';
 
 function getGroupId(module, groupKey) {
   return `${module.id}/${groupKey}`;
@@ -22,23 +22,19 @@ function isSlidingDoor(front) {
 /** Returns whether door, open or closed, stands in the path of drawer. */
 function isBlocking(door, drawer, isDoorOpen) {
   if (!isDrawer(drawer) || isDrawer(door)) return false;
-  const doorBounds = isDoorOpen ? getOpenBounds(door) : getPartBounds(door);
-  const drawerBounds = getPartBounds(drawer);
-  return (
-    doorBounds.min[Z] >= drawerBounds.max[Z] &&
-    getOverlap(doorBounds, drawerBounds, X) > 0 &&
-    getOverlap(doorBounds, drawerBounds, Y) > 0
-  );
+  const doorBox = isDoorOpen ? getOpenBox(door) : getPartBox(door);
+  const drawerBox = getPartBox(drawer);
+  return doorBox.minZ >= drawerBox.maxZ && isInPath(drawerBox, doorBox, 'z');
 }
 
-function getTravelBounds(front) {
-  return encloseBounds([getPartBounds(front), getOpenBounds(front)]);
+function getTravelBox(front) {
+  return mergeBoxes(getPartBox(front), getOpenBox(front));
 }
 
 // Two sliding doors that travel over the same bay would collide, or cover each other's opening.
 function areConflicting(a, b) {
   if (!isSlidingDoor(a) || !isSlidingDoor(b)) return false;
-  return getOverlap(getTravelBounds(a), getTravelBounds(b), X) > a.widthMm / 2;
+  return getOverlapLength(getTravelBox(a), getTravelBox(b), 'x') > a.widthMm / 2;
 }
 
 /** Returns those of requestedFronts that can be open together. Earlier ones take precedence. */

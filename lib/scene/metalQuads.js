@@ -1,49 +1,40 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import { SCENE_COLORS } from '../../constants/sceneColors';
-import { getCenter, getPartBounds, getSize, replaceExtent } from './bounds';
-import { buildBoxQuads, buildCylinderQuads, createSurface } from './quads';
-import { AXES, movePoint, X, Y, Z } from './vectors';
+import { getPartBox } from '../furniture/partGeometry';
+import { AXES, getLength, sliceBox, translateBox } from '../geometry/boxes';
+import { getCenterPoint } from '../geometry/points';
+import { buildBoxQuads, buildCylinderQuads } from './quads';
+import { createSurface } from './surfaces';
 
-const HANDLE_SURFACE = createSurface(SCENE_COLORS.handle, 1);
-const HANDLE_POST_FRACTIONS = [0.15, 0.85];
-const FOOT_PAD_HEIGHT_FRACTION = 0.12;
-const FOOT_STEM_INSET_FRACTION = 0.12;
+const METAL_GLOSS = 1;
+const HANDLE_SURFACE = createSurface(SCENE_COLORS.handle, { gloss: METAL_GLOSS });
+const HANDLE_POST_OFFSET_FRACTIONS = [-0.35, 0.35];
+const FOOT_PAD = { y: [0, 0.12] };
+const FOOT_STEM = { x: [0.12, 0.88], y: [0.12, 1], z: [0.12, 0.88] };
 const WIRE_MM = 5;
 const WIRE_PITCH_MM = 35;
 
-function buildFootQuads(bounds, surface) {
-  const { min, max } = bounds;
-  const size = getSize(bounds);
-  const padTopMm = min[Y] + size[Y] * FOOT_PAD_HEIGHT_FRACTION;
-  const stemBounds = {
-    min: movePoint(min, size, FOOT_STEM_INSET_FRACTION),
-    max: movePoint(max, size, -FOOT_STEM_INSET_FRACTION),
-  };
-  return [
-    replaceExtent(bounds, Y, min[Y], padTopMm),
-    replaceExtent(stemBounds, Y, padTopMm, max[Y]),
-  ].flatMap((section) => buildCylinderQuads(section, Y, surface));
+function buildFootQuads(box, surface) {
+  return [FOOT_PAD, FOOT_STEM].flatMap((fractions) =>
+    buildCylinderQuads(sliceBox(box, fractions), 'y', surface),
+  );
 }
 
-function buildRodQuads(bounds, surface) {
-  const size = getSize(bounds);
-  const lengthAxis = maxBy(AXES, (axis) => size[axis]);
-  return buildCylinderQuads(bounds, lengthAxis, surface, 12);
+function buildRodQuads(box, surface) {
+  const lengthAxis = maxBy(Object.keys(AXES), (axis) => getLength(box, axis));
+  return buildCylinderQuads(box, lengthAxis, surface, 12);
 }
 
-function buildWireRackQuads(bounds, surface) {
-  const { min, max } = bounds;
-  const wireLayer = {
-    min: [min[X], min[Y], min[Z] + WIRE_MM],
-    max: [max[X], min[Y] + WIRE_MM, max[Z] - WIRE_MM],
-  };
-  const wires = range(min[X], max[X] - WIRE_MM, WIRE_PITCH_MM).map((xMm) =>
-    replaceExtent(wireLayer, X, xMm, xMm + WIRE_MM),
-  );
-  const rims = [min[Z], max[Z] - WIRE_MM].map((zMm) =>
-    replaceExtent(bounds, Z, zMm, zMm + WIRE_MM),
-  );
+function buildWireRackQuads(box, surface) {
+  const { minX, maxX, minY, minZ, maxZ } = box;
+  const wireLayer = { minY, maxY: minY + WIRE_MM, minZ: minZ + WIRE_MM, maxZ: maxZ - WIRE_MM };
+  const wires = range(minX, maxX - WIRE_MM, WIRE_PITCH_MM).map((xMm) => ({
+    ...wireLayer,
+    minX: xMm,
+    maxX: xMm + WIRE_MM,
+  }));
+  const rims = [minZ, maxZ - WIRE_MM].map((zMm) => ({ ...box, minZ: zMm, maxZ: zMm + WIRE_MM }));
   return [...rims, ...wires].flatMap((bar) => buildBoxQuads(bar, surface));
 }
 
@@ -55,27 +46,29 @@ const BUILDERS_BY_ROLE = {
 
 export function buildMetalQuads(part, hexColor) {
   const buildQuads = BUILDERS_BY_ROLE[part.role] ?? buildBoxQuads;
-  return buildQuads(getPartBounds(part), createSurface(hexColor, 1));
+  return buildQuads(getPartBox(part), createSurface(hexColor, { gloss: METAL_GLOSS }));
 }
 
-/** Returns a round bar on two posts. It fills bounds, whose minimum z is on the front. */
-export function buildBarHandleQuads(bounds) {
-  const { min, max } = bounds;
-  const size = getSize(bounds);
-  const [lengthAxis, widthAxis] = size[X] > size[Y] ? [X, Y] : [Y, X];
-  const diameterMm = Math.min(size[widthAxis], size[Z] / 2);
-  const bar = replaceExtent(bounds, Z, max[Z] - diameterMm, max[Z]);
-  const posts = HANDLE_POST_FRACTIONS.map((fraction) => {
-    const center = getCenter(bounds);
-    center[lengthAxis] = min[lengthAxis] + size[lengthAxis] * fraction;
-    const radiusMm = diameterMm / 3;
-    return {
-      min: [center[X] - radiusMm, center[Y] - radiusMm, min[Z]],
-      max: [center[X] + radiusMm, center[Y] + radiusMm, max[Z] - diameterMm / 2],
-    };
-  });
+/** Returns a round bar on two posts. It fills box, whose minZ is on the front. */
+export function buildBarHandleQuads(box) {
+  const [lengthAxis, widthAxis] =
+    getLength(box, 'x') > getLength(box, 'y') ? ['x', 'y'] : ['y', 'x'];
+  const diameterMm = Math.min(getLength(box, widthAxis), getLength(box, 'z') / 2);
+  const [xMm, yMm] = getCenterPoint(box);
+  const radiusMm = diameterMm / 3;
+  const centerPost = {
+    minX: xMm - radiusMm,
+    maxX: xMm + radiusMm,
+    minY: yMm - radiusMm,
+    maxY: yMm + radiusMm,
+    minZ: box.minZ,
+    maxZ: box.maxZ - diameterMm / 2,
+  };
+  const posts = HANDLE_POST_OFFSET_FRACTIONS.map((fraction) =>
+    translateBox(centerPost, { [lengthAxis]: getLength(box, lengthAxis) * fraction }),
+  );
   return [
-    ...buildCylinderQuads(bar, lengthAxis, HANDLE_SURFACE),
+    ...buildCylinderQuads({ ...box, minZ: box.maxZ - diameterMm }, lengthAxis, HANDLE_SURFACE),
     ...posts.flatMap((post) => buildBoxQuads(post, HANDLE_SURFACE)),
   ];
 }

@@ -1,24 +1,26 @@
+import { vec3 } from 'gl-matrix';
 import groupBy from 'lodash/groupBy';
 import { getHandleBox, isFrontPart, listDrawnParts } from '../furniture/drawnParts';
 import { getPartColor } from '../furniture/partColor';
+import { getPartBox } from '../furniture/partGeometry';
+import { isOverlapping } from '../geometry/boxes';
+import { enclosePoints, listCorners } from '../geometry/points';
 import { buildBoardQuads } from './boardQuads';
-import { areIntersecting, convertToBounds, getPartBounds } from './bounds';
 import { buildFixtureQuads } from './fixtureQuads';
 import { buildBarHandleQuads, buildMetalQuads } from './metalQuads';
 import { getBoxFace } from './quads';
-import { X, Y, Z } from './vectors';
-import { buildVertexArrays, TRIANGLES_PER_QUAD } from './vertexArrays';
+import { buildVertexArrays } from './vertexArrays';
 
 export const FIXTURE_GROUP_KEY = 'fixtures';
 
 // The distance behind the carcass's front at which the interior is darkest.
 const FULL_OCCLUSION_DEPTH_MM = 600;
-const OUTER_FACE = getBoxFace(Z, 1);
+const OUTER_FACE = getBoxFace('z', 1);
 
 function isInsideCarcass({ widthMm, heightMm }, { corners }) {
-  const xMm = (corners[0][X] + corners[2][X]) / 2;
-  const yMm = (corners[0][Y] + corners[2][Y]) / 2;
-  const zMm = (corners[0][Z] + corners[2][Z]) / 2;
+  const xMm = (corners[0][0] + corners[2][0]) / 2;
+  const yMm = (corners[0][1] + corners[2][1]) / 2;
+  const zMm = (corners[0][2] + corners[2][2]) / 2;
   return xMm > 0 && xMm < widthMm && yMm > 0 && yMm < heightMm && zMm > 0;
 }
 
@@ -26,7 +28,7 @@ function isInsideCarcass({ widthMm, heightMm }, { corners }) {
 function listOcclusions(module, quad) {
   if (!isInsideCarcass(module, quad)) return null;
   const rangeMm = Math.max(module.depthMm, FULL_OCCLUSION_DEPTH_MM);
-  return quad.corners.map((corner) => Math.max(0, module.depthMm - corner[Z]) / rangeMm);
+  return quad.corners.map((corner) => Math.max(0, module.depthMm - corner[2]) / rangeMm);
 }
 
 /** Gives the outer face of a front the gap around it, which the shader closes from a distance. */
@@ -37,15 +39,15 @@ function setFrontGap(module, quads) {
 }
 
 /** Lists the boards that intersect board. An earlier one has priority on coplanar faces. */
-function listObstacles(board, boards) {
+function listIntersectingBoards(board, boards) {
   return boards
-    .filter((other) => other !== board && areIntersecting(board.bounds, other.bounds))
-    .map(({ bounds, index }) => ({ bounds, hasPriority: index < board.index }));
+    .filter((other) => other !== board && isOverlapping(board.box, other.box))
+    .map(({ box, index }) => ({ box, hasPriority: index < board.index }));
 }
 
 /** Returns the quads of parts, which are rigidly joined. Each quad has the key of its part. */
 export function buildGroupQuads(module, parts) {
-  const solids = parts.map((part, index) => ({ part, index, bounds: getPartBounds(part) }));
+  const solids = parts.map((part, index) => ({ part, index, box: getPartBox(part) }));
   const boards = solids.filter(({ part }) => part.finish !== 'metal');
 
   return solids.flatMap((solid) => {
@@ -54,10 +56,10 @@ export function buildGroupQuads(module, parts) {
     const quads =
       part.finish === 'metal'
         ? buildMetalQuads(part, color)
-        : buildBoardQuads(part, color, listObstacles(solid, boards));
+        : buildBoardQuads(part, color, listIntersectingBoards(solid, boards));
     if (isFrontPart(part)) setFrontGap(module, quads);
     const handleBox = getHandleBox(module, part);
-    if (handleBox) quads.push(...buildBarHandleQuads(convertToBounds(handleBox)));
+    if (handleBox) quads.push(...buildBarHandleQuads(handleBox));
     for (const quad of quads) {
       quad.partKey = part.key;
       quad.occlusions = listOcclusions(module, quad);
@@ -67,49 +69,51 @@ export function buildGroupQuads(module, parts) {
 }
 
 // three would compute this on the first frame, and several times more slowly.
-function getBoundingSphere({ widthMm, heightMm, depthMm }, quads) {
-  const [centerX, centerY, centerZ] = [widthMm / 2, heightMm / 2, depthMm / 2];
+function getBoundingSphere({ widthMm, heightMm, depthMm }, solids) {
+  const center = [widthMm / 2, heightMm / 2, depthMm / 2];
   let squaredRadius = 0;
-  for (const { corners } of quads) {
-    corners.forEach((corner) => {
-      const xMm = corner[X] - centerX;
-      const yMm = corner[Y] - centerY;
-      const zMm = corner[Z] - centerZ;
-      squaredRadius = Math.max(squaredRadius, xMm * xMm + yMm * yMm + zMm * zMm);
+  for (const { box } of solids) {
+    listCorners(box).forEach((corner) => {
+      squaredRadius = Math.max(squaredRadius, vec3.squaredDistance(center, corner));
     });
   }
-  return { center: [centerX, centerY, centerZ], radius: Math.sqrt(squaredRadius) };
+  return { center, radius: Math.sqrt(squaredRadius) };
+}
+
+function listPartSolids(module, parts) {
+  return parts.flatMap((part) =>
+    [getPartBox(part), getHandleBox(module, part)].filter(Boolean).map((box) => ({ part, box })),
+  );
 }
 
 /**
- * Returns the closed module, in its own coordinates, as
- * { vertexArrays, boundingSphere, quadPartKeys, ranges }. ranges has { groupKey, start, end }, in
- * quads, for each rigid group. The carcass's groupKey is null.
+ * Returns the closed module, in its own coordinates, as { vertexArrays, boundingSphere, ranges }.
+ * ranges has { groupKey, start, end, solids } for each rigid group: start and end count quads, and
+ * solids is the [{ part, box }] that a tap can hit. The carcass's groupKey is null.
  */
 export function buildModuleMesh(module) {
   const ranges = [];
   let quads = [];
-  function appendGroup(groupKey, groupQuads) {
+  function appendGroup(groupKey, groupQuads, solids) {
     if (groupQuads.length === 0) return;
-    ranges.push({ groupKey, start: quads.length, end: quads.length + groupQuads.length });
+    ranges.push({ groupKey, start: quads.length, end: quads.length + groupQuads.length, solids });
     quads = quads.concat(groupQuads);
   }
 
   for (const parts of Object.values(groupBy(listDrawnParts(module), 'groupKey'))) {
-    appendGroup(parts[0].groupKey, buildGroupQuads(module, parts));
+    appendGroup(parts[0].groupKey, buildGroupQuads(module, parts), listPartSolids(module, parts));
   }
-  appendGroup(FIXTURE_GROUP_KEY, buildFixtureQuads(module));
+  const fixtureQuads = buildFixtureQuads(module);
+  const fixtureSolids = fixtureQuads.map(({ corners }) => ({ box: enclosePoints(corners) }));
+  appendGroup(FIXTURE_GROUP_KEY, fixtureQuads, fixtureSolids);
   return {
     vertexArrays: buildVertexArrays(quads),
-    boundingSphere: getBoundingSphere(module, quads),
-    quadPartKeys: quads.map((quad) => quad.partKey ?? null),
+    boundingSphere: getBoundingSphere(
+      module,
+      ranges.flatMap(({ solids }) => solids),
+    ),
     ranges,
   };
-}
-
-/** Returns the key of the part that owns triangle faceIndex of mesh, or null for a fixture. */
-export function findPartKey(mesh, faceIndex) {
-  return mesh.quadPartKeys[Math.floor(faceIndex / TRIANGLES_PER_QUAD)];
 }
 
 const cacheByParts = new WeakMap();

@@ -1,101 +1,108 @@
 // Everything in the scene is made of quads: { corners, normals, uvs, surface }. The corners run
 // counter-clockwise seen from outside. An edge line is drawn where a uv coordinate is an integer.
 import range from 'lodash/range';
-import { encloseBounds, getCenter, getSize, replaceExtent } from './bounds';
-import { AXES, CROSS_AXES, replaceCoordinate, rotateVector, UNIT_VECTORS } from './vectors';
+import { AXES, getCenter, getFace, getLength, mergeBoxes, setRange } from '../geometry/boxes';
+import { AXIS_INDICES } from '../geometry/points';
 
-const ZERO_VECTOR = [0, 0, 0];
-// The uvs of a whole face, in the corner order of a positive and of a negative face.
-const POSITIVE_FACE_UVS = [
+const FACE_UVS = [
   [0, 0],
   [1, 0],
   [1, 1],
   [0, 1],
 ];
-const NEGATIVE_FACE_UVS = POSITIVE_FACE_UVS.map(([u, v]) => [v, u]);
 
 export const UVS_WITHOUT_EDGES = Array(4).fill([0.5, 0.5]);
 
-/** The six faces of a box. sign is that of the face's normal along axis. */
-export const BOX_FACES = AXES.flatMap((axis) =>
-  [-1, 1].map((sign) => ({
+/** The two other axes of each axis, in right-handed order. */
+export const CROSS_AXES = { x: ['y', 'z'], y: ['z', 'x'], z: ['x', 'y'] };
+
+/** Each returns the point at level along its axis, and at u and v along its CROSS_AXES. */
+const POINT_FACTORIES = {
+  x: (level, u, v) => [level, u, v],
+  y: (level, u, v) => [v, level, u],
+  z: (level, u, v) => [u, v, level],
+};
+
+/** The six faces of a box. direction (1 or -1) is that of the face's normal along axis. */
+export const BOX_FACES = Object.keys(CROSS_AXES).flatMap((axis) =>
+  [-1, 1].map((direction) => ({
     axis,
-    sign,
-    normals: Array(4).fill(replaceCoordinate(ZERO_VECTOR, axis, sign)),
+    direction,
+    normals: Array(4).fill(POINT_FACTORIES[axis](direction, 0, 0)),
   })),
 );
 
-export function getBoxFace(axis, sign) {
-  return BOX_FACES.find((face) => face.axis === axis && face.sign === sign);
+export function getBoxFace(axis, direction) {
+  return BOX_FACES.find((face) => face.axis === axis && face.direction === direction);
 }
 
-/** Converts #RRGGBB to [red, green, blue], each from 0 to 1. */
-export function parseColor(hexColor) {
-  return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16) / 255);
+/** Returns one face of box, as a box with no length along face.axis. */
+export function getFaceRectangle(box, { axis, direction }) {
+  const level = getFace(box, axis, direction);
+  return setRange(box, axis, { min: level, max: level });
 }
 
-/** gloss runs from 0 (matt) to 1 (polished metal). A null grainDirection means no grain. */
-export function createSurface(hexColor, gloss = 0) {
-  return { color: parseColor(hexColor), gloss, grainDirection: null };
-}
-
-/** Returns one face of bounds, as bounds with no extent along face.axis. */
-export function getFaceRectangle(bounds, { axis, sign }) {
-  const level = sign > 0 ? bounds.max[axis] : bounds.min[axis];
-  return replaceExtent(bounds, axis, level, level);
-}
-
-export function createRectangleQuad({ min, max }, { axis, sign, normals }, surface) {
-  const [uAxis, vAxis] = CROSS_AXES[axis];
-  const uCorner = replaceCoordinate(min, uAxis, max[uAxis]);
-  const vCorner = replaceCoordinate(min, vAxis, max[vAxis]);
-  return sign > 0
-    ? { corners: [min, uCorner, max, vCorner], normals, uvs: POSITIVE_FACE_UVS, surface }
-    : { corners: [min, vCorner, max, uCorner], normals, uvs: NEGATIVE_FACE_UVS, surface };
+export function createFaceQuad(box, { axis, direction, normals }, surface) {
+  const createPoint = POINT_FACTORIES[axis];
+  const level = getFace(box, axis, direction);
+  const u = AXES[CROSS_AXES[axis][0]];
+  const v = AXES[CROSS_AXES[axis][1]];
+  const minCorner = createPoint(level, box[u.min], box[v.min]);
+  const uCorner = createPoint(level, box[u.max], box[v.min]);
+  const maxCorner = createPoint(level, box[u.max], box[v.max]);
+  const vCorner = createPoint(level, box[u.min], box[v.max]);
+  const corners =
+    direction > 0
+      ? [minCorner, uCorner, maxCorner, vCorner]
+      : [minCorner, vCorner, maxCorner, uCorner];
+  return { corners, normals, uvs: FACE_UVS, surface };
 }
 
 /** Returns the quads of a face that is drawn in pieces. The edge lines follow their common outline. */
 export function buildPieceQuads(pieces, face, surface) {
-  const [uAxis, vAxis] = CROSS_AXES[face.axis];
-  const outline = encloseBounds(pieces);
-  const size = getSize(outline);
-  const getUv = (corner) => [
-    (corner[uAxis] - outline.min[uAxis]) / size[uAxis],
-    (corner[vAxis] - outline.min[vAxis]) / size[vAxis],
-  ];
+  if (pieces.length === 0) return [];
+  const outline = pieces.reduce(mergeBoxes);
+  const getUv = (corner) =>
+    CROSS_AXES[face.axis].map(
+      (axis) => (corner[AXIS_INDICES[axis]] - outline[AXES[axis].min]) / getLength(outline, axis),
+    );
   return pieces.map((piece) => {
-    const { corners, normals } = createRectangleQuad(piece, face, surface);
+    const { corners, normals } = createFaceQuad(piece, face, surface);
     return { corners, normals, uvs: corners.map(getUv), surface };
   });
 }
 
-/** Returns the face of bounds, turned to be seen from inside them. */
-export function createInnerQuad(bounds, face, surface) {
-  const oppositeFace = getBoxFace(face.axis, -face.sign);
-  return createRectangleQuad(getFaceRectangle(bounds, face), oppositeFace, surface);
+/** Returns a face of box as it is seen from inside. */
+export function createInnerQuad(box, face, surface) {
+  const oppositeFace = getBoxFace(face.axis, -face.direction);
+  return createFaceQuad(getFaceRectangle(box, face), oppositeFace, surface);
 }
 
-export function buildBoxQuads(bounds, surface) {
-  return BOX_FACES.map((face) =>
-    createRectangleQuad(getFaceRectangle(bounds, face), face, surface),
-  );
+export function buildBoxQuads(box, surface) {
+  return BOX_FACES.map((face) => createFaceQuad(box, face, surface));
 }
 
-/** Returns a closed cylinder along axis that fills bounds. segmentCount must be even. */
-export function buildCylinderQuads(bounds, axis, surface, segmentCount = 8) {
-  const [uAxis, vAxis] = CROSS_AXES[axis];
-  const center = getCenter(bounds);
-  const size = getSize(bounds);
-  const normals = range(segmentCount).map((index) =>
-    rotateVector(UNIT_VECTORS[uAxis], axis, (2 * Math.PI * index) / segmentCount),
+function buildCapQuads(ring, { normals }, surface) {
+  return range(1, ring.length - 1, 2).map((index) => ({
+    corners: [ring[0], ring[index], ring[index + 1], ring[index + 2]],
+    normals,
+    uvs: UVS_WITHOUT_EDGES,
+    surface,
+  }));
+}
+
+/** Returns a closed cylinder along axis that fills box. segmentCount must be even. */
+export function buildCylinderQuads(box, axis, surface, segmentCount = 8) {
+  const createPoint = POINT_FACTORIES[axis];
+  const [uCenter, vCenter] = CROSS_AXES[axis].map((crossAxis) => getCenter(box, crossAxis));
+  const [uRadius, vRadius] = CROSS_AXES[axis].map((crossAxis) => getLength(box, crossAxis) / 2);
+  const anglesRad = range(segmentCount).map((index) => (2 * Math.PI * index) / segmentCount);
+  const normals = anglesRad.map((angle) => createPoint(0, Math.cos(angle), Math.sin(angle)));
+  const [startRing, endRing] = [getFace(box, axis, -1), getFace(box, axis, 1)].map((level) =>
+    anglesRad.map((angle) =>
+      createPoint(level, uCenter + uRadius * Math.cos(angle), vCenter + vRadius * Math.sin(angle)),
+    ),
   );
-  const startRing = normals.map((normal) => {
-    const point = replaceCoordinate(center, axis, bounds.min[axis]);
-    point[uAxis] += (normal[uAxis] * size[uAxis]) / 2;
-    point[vAxis] += (normal[vAxis] * size[vAxis]) / 2;
-    return point;
-  });
-  const endRing = startRing.map((point) => replaceCoordinate(point, axis, bounds.max[axis]));
 
   const sideQuads = normals.map((normal, index) => {
     const nextIndex = (index + 1) % segmentCount;
@@ -110,13 +117,4 @@ export function buildCylinderQuads(bounds, axis, surface, segmentCount = 8) {
     buildCapQuads([...startRing].reverse(), getBoxFace(axis, -1), surface),
     buildCapQuads(endRing, getBoxFace(axis, 1), surface),
   );
-}
-
-function buildCapQuads(ring, { normals }, surface) {
-  return range(1, ring.length - 1, 2).map((index) => ({
-    corners: [ring[0], ring[index], ring[index + 1], ring[index + 2]],
-    normals,
-    uvs: UVS_WITHOUT_EDGES,
-    surface,
-  }));
 }

@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
 import { applyOverride } from '../furniture/createPart';
-import { getCenter, getPartAxis, getPartBounds } from './bounds';
+import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
+import { getFace } from '../geometry/boxes';
+import { AXIS_INDICES, getCenterPoint } from '../geometry/points';
 import { projectPoint } from './camera';
 import { getGroupPose } from './frontStates';
 import { convertToRoomPoint } from './motion';
-import { replaceCoordinate } from './vectors';
 
 const DIMENSIONS_BY_FIELD = { widthMm: 'width', heightMm: 'height' };
 // An axis that is foreshortened below this fraction points too nearly at the camera to drag along.
@@ -24,12 +25,13 @@ export function stretchPart(module, part, field, sizeMm) {
  */
 export function getResizeHandle({ camera, viewport, frontStates }, module, part, field) {
   const pose = getGroupPose(frontStates, module, part.groupKey);
-  const axis = getPartAxis(part, DIMENSIONS_BY_FIELD[field]);
-  const bounds = getPartBounds(part);
-  const grownBounds = getPartBounds(stretchPart(module, part, field, part[field] + 1));
-  const movingSide = grownBounds.max[axis] > bounds.max[axis] ? 'max' : 'min';
-  const [start, end] = [bounds, grownBounds].map((edgeBounds) => {
-    const point = replaceCoordinate(getCenter(bounds), axis, edgeBounds[movingSide][axis]);
+  const axis = PLANE_AXES[part.plane][DIMENSIONS_BY_FIELD[field]];
+  const box = getPartBox(part);
+  const grownBox = getPartBox(stretchPart(module, part, field, part[field] + 1));
+  const direction = getFace(grownBox, axis, 1) > getFace(box, axis, 1) ? 1 : -1;
+  const [start, end] = [box, grownBox].map((edgeBox) => {
+    const point = getCenterPoint(box);
+    point[AXIS_INDICES[axis]] = getFace(edgeBox, axis, direction);
     return projectPoint(camera, viewport, convertToRoomPoint(pose, point));
   });
   const step = { x: end.x - start.x, y: end.y - start.y };

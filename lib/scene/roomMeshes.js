@@ -1,18 +1,19 @@
 import clamp from 'lodash/clamp';
 import { SCENE_COLORS } from '../../constants/sceneColors';
+import { getFace, setRange } from '../geometry/boxes';
+import { getModuleBox } from '../placement/moduleBox';
 import { listRoomWalls } from '../placement/walls';
-import { replaceExtent } from './bounds';
-import { getModuleExtents, getRoomBounds } from './framing';
-import { createInnerQuad, createSurface, getBoxFace, parseColor } from './quads';
-import { AXES, movePoint, replaceCoordinate, X, Y, Z } from './vectors';
+import { getDrawnRoomBox } from './framing';
+import { createInnerQuad, getBoxFace } from './quads';
+import { createSurface, parseColor } from './surfaces';
 import { buildQuadIndices, buildVertexArrays } from './vertexArrays';
 
-const FLOOR_FACE = getBoxFace(Y, -1);
+const FLOOR_FACE = getBoxFace('y', -1);
 const FACES_BY_WALL = {
-  back: getBoxFace(Z, -1),
-  right: getBoxFace(X, 1),
-  front: getBoxFace(Z, 1),
-  left: getBoxFace(X, -1),
+  back: getBoxFace('z', -1),
+  right: getBoxFace('x', 1),
+  front: getBoxFace('z', 1),
+  left: getBoxFace('x', -1),
 };
 const FLOOR_SURFACE = createSurface(SCENE_COLORS.floor);
 const WALL_SURFACE = createSurface(SCENE_COLORS.wall);
@@ -34,32 +35,33 @@ function listWallFaces(room) {
  * a wall that is between the camera and the furniture.
  */
 export function buildRoomVertexArrays(design) {
-  const bounds = getRoomBounds(design);
-  const floor = createInnerQuad(bounds, FLOOR_FACE, FLOOR_SURFACE);
+  const roomBox = getDrawnRoomBox(design);
+  const floor = createInnerQuad(roomBox, FLOOR_FACE, FLOOR_SURFACE);
   const tileUvs = floor.corners.map(([xMm, , zMm]) => [xMm / FLOOR_TILE_MM, zMm / FLOOR_TILE_MM]);
   const walls = listWallFaces(design.room).map((face) =>
-    createInnerQuad(bounds, face, WALL_SURFACE),
+    createInnerQuad(roomBox, face, WALL_SURFACE),
   );
   return buildVertexArrays([{ ...floor, uvs: tileUvs }, ...walls]);
 }
 
 /** Returns { point, opacity } for the corners of five quads: a core and its four fading borders. */
-function listShadowVertices(moduleBounds, roomBounds, face) {
-  const { axis, sign } = face;
-  const side = sign > 0 ? 'max' : 'min';
-  const level = roomBounds[side][axis];
-  const gapMm = Math.abs(moduleBounds[side][axis] - level);
+function listShadowVertices(moduleBox, roomBox, face) {
+  const { axis, direction } = face;
+  const level = getFace(roomBox, axis, direction);
+  const gapMm = Math.abs(getFace(moduleBox, axis, direction) - level);
   const strength = 1 - gapMm / (face === FLOOR_FACE ? FLOOR_SHADOW_RANGE_MM : WALL_SHADOW_RANGE_MM);
   if (strength <= 0) return [];
 
-  const { min, max } = replaceExtent(moduleBounds, axis, level, level);
-  const diagonal = replaceCoordinate([1, 1, 1], axis, 0);
-  const clampToRoom = (point) => AXES.map((index) => clamp(point[index], 0, roomBounds.max[index]));
   function listRingVertices(marginMm, opacity) {
-    const rectangle = {
-      min: clampToRoom(movePoint(min, diagonal, -marginMm)),
-      max: clampToRoom(movePoint(max, diagonal, marginMm)),
+    const box = {
+      minX: clamp(moduleBox.minX - marginMm, 0, roomBox.maxX),
+      maxX: clamp(moduleBox.maxX + marginMm, 0, roomBox.maxX),
+      minY: clamp(moduleBox.minY - marginMm, 0, roomBox.maxY),
+      maxY: clamp(moduleBox.maxY + marginMm, 0, roomBox.maxY),
+      minZ: clamp(moduleBox.minZ - marginMm, 0, roomBox.maxZ),
+      maxZ: clamp(moduleBox.maxZ + marginMm, 0, roomBox.maxZ),
     };
+    const rectangle = setRange(box, axis, { min: level, max: level });
     return createInnerQuad(rectangle, face).corners.map((point) => ({ point, opacity }));
   }
 
@@ -74,10 +76,10 @@ function listShadowVertices(moduleBounds, roomBounds, face) {
 
 /** Returns the vertex arrays of the soft shadows that modules cast on a nearby floor or wall. */
 export function buildShadowVertexArrays(design) {
-  const roomBounds = getRoomBounds(design);
+  const roomBox = getDrawnRoomBox(design);
   const faces = [FLOOR_FACE, ...listWallFaces(design.room)];
   const vertices = design.modules.flatMap((module) =>
-    faces.flatMap((face) => listShadowVertices(getModuleExtents(module).closed, roomBounds, face)),
+    faces.flatMap((face) => listShadowVertices(getModuleBox(module), roomBox, face)),
   );
   const position = { array: new Float32Array(vertices.length * 3), itemSize: 3 };
   const color = { array: new Float32Array(vertices.length * 4), itemSize: 4 };

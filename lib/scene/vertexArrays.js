@@ -1,7 +1,6 @@
 const VERTICES_PER_QUAD = 4;
 
 export const INDICES_PER_QUAD = 6;
-export const TRIANGLES_PER_QUAD = 2;
 
 /** Returns the triangle indices of quadCount quads whose corners are stored consecutively. */
 export function buildQuadIndices(quadCount) {

@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { addModule, getCenter } from './support/designActions';
-import { fillField, findControl, tapButton, tapTab } from './support/previewActions';
+import {
+  fillField,
+  findControl,
+  tapButton,
+  tapPoint,
+  tapRadio,
+  tapTab,
+} from './support/previewActions';
 
 const IDLE_FRAME_COUNT = 30;
 
@@ -33,7 +40,7 @@ test('a tap opens a door, and the idle view then renders no frames', async ({ pa
   await fillField(page, 'Name', 'Casa Ipê');
   await tapButton(page, 'Save');
   await tapButton(page, 'Add project');
-  await findControl(page, 'radio', 'Kitchen').tap();
+  await tapRadio(page, 'Kitchen');
   await tapButton(page, 'Save');
   await tapButton(page, 'Design');
   await addModule(page, 'Base cabinet');
@@ -44,7 +51,7 @@ test('a tap opens a door, and the idle view then renders no frames', async ({ pa
   const captureCenter = () => page.screenshot({ clip: { x, y, width: 20, height: 20 } });
   const closedImage = await captureCenter();
 
-  await page.touchscreen.tap(x, y);
+  await tapPoint(page, { x, y });
 
   await expect(findControl(page, 'button', 'Close all')).toBeVisible();
   await expect.poll(() => countRenders(page)).toBe(0);

@@ -15,10 +15,10 @@ const FAINT_OUTLINE = {
 };
 
 /**
- * The modules; ref receives their parent. With a focusModule, the fixtures are hidden and the other
+ * The modules. With a focusModule, the fixtures are hidden and the other
  * modules are only outlined, so that nothing covers it.
  */
-export default function FurnitureMeshes({ ref, store, modules, focusModule }) {
+export default function FurnitureMeshes({ store, modules, focusModule }) {
   const areFixturesVisible = useStore(store, (state) => state.areFixturesVisible);
   const areDoorsVisible = useStore(store, (state) => state.areDoorsVisible);
   const moduleLimit = useStore(store, (state) => state.moduleLimit);
@@ -27,7 +27,7 @@ export default function FurnitureMeshes({ ref, store, modules, focusModule }) {
   const [surfaceMaterial, setSurfaceMaterial] = useState(null);
   const [outlineMaterial, setOutlineMaterial] = useState(null);
   return (
-    <group ref={ref}>
+    <group>
       <SurfaceMaterial ref={setSurfaceMaterial} edgeOpacity={EDGE_OPACITY} />
       <OutlineMaterial ref={setOutlineMaterial} {...FAINT_OUTLINE} />
       {surfaceMaterial &&

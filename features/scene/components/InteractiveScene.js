@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,11 +6,13 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../contexts/ServicesContext';
 import useForeground from '../../../hooks/useForeground';
 import { listDrawnParts } from '../../../lib/furniture/drawnParts';
-import { getPartBounds, listCorners } from '../../../lib/scene/bounds';
+import { getPartBox } from '../../../lib/furniture/partGeometry';
+import { listCorners } from '../../../lib/geometry/points';
 import { hasFixtures } from '../../../lib/scene/fixtureQuads';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
 import { getGroupPose } from '../../../lib/scene/frontStates';
 import { convertToRoomPoint, listFronts } from '../../../lib/scene/motion';
+import { pickPart } from '../../../lib/scene/picking';
 import { RESIZE_FIELDS } from '../../../lib/scene/resizeHandles';
 import useSceneGesture from '../hooks/useSceneGesture';
 import { createSceneStore } from '../services/createSceneStore';
@@ -40,9 +42,7 @@ function useSceneStore(design, { module, part }) {
     if (!part) return;
     const { frontStates, revealPoints } = store.getState();
     const pose = getGroupPose(frontStates, module, part.groupKey);
-    revealPoints(
-      listCorners(getPartBounds(part)).map((corner) => convertToRoomPoint(pose, corner)),
-    );
+    revealPoints(listCorners(getPartBox(part)).map((corner) => convertToRoomPoint(pose, corner)));
   }, [store, module, part]);
 
   // The system may discard the last frame while the app is in the background.
@@ -68,22 +68,29 @@ export default function InteractiveScene({ design, selection, onSelect, onResize
   );
   const store = useSceneStore(design, selected);
   const hasLayout = useStore(store, (state) => state.viewport !== null);
-  const pickerRef = useRef(null);
+
   const hasFronts = modules.some((module) => listFronts(module).length > 0);
   const hasDoors = modules.some((module) => listFronts(module).some(({ role }) => role === 'door'));
+
+  function findHit(screenPoint) {
+    const view = store.getState();
+    return selected.part
+      ? pickPart({ ...view, areFixturesVisible: false }, [selected.module], screenPoint)
+      : pickPart(view, modules, screenPoint);
+  }
 
   function selectHit(hit) {
     onSelect(hit ? { moduleId: hit.module.id, partKey: hit.part?.key ?? null } : null);
   }
 
   function handleTap(screenPoint) {
-    const hit = pickerRef.current?.pickPart(screenPoint);
+    const hit = findHit(screenPoint);
     if (hit?.part?.motion) store.getState().toggleFront(hit.module, hit.part.groupKey);
     else selectHit(hit);
   }
 
   function handleLongPress(screenPoint) {
-    const hit = pickerRef.current?.pickPart(screenPoint);
+    const hit = findHit(screenPoint);
     if (!hit) return;
     haptics.playTick();
     selectHit(hit);
@@ -101,9 +108,7 @@ export default function InteractiveScene({ design, selection, onSelect, onResize
           style={styles.frame}
           onLayout={({ nativeEvent }) => store.getState().setViewport(nativeEvent.layout)}
         >
-          {hasLayout && (
-            <SceneCanvas store={store} design={design} selected={selected} pickerRef={pickerRef} />
-          )}
+          {hasLayout && <SceneCanvas store={store} design={design} selected={selected} />}
         </View>
       </GestureDetector>
       <SceneButtons

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
-import { parseColor } from '../../../lib/scene/quads';
+import { parseColor } from '../../../lib/scene/surfaces';
 import { OUTLINE_SHADERS } from '../services/shaders';
 
 /** A see-through material of one colour. edgeWidth is in points. */

@@ -1,11 +1,12 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { COLORS } from '../../../constants/theme';
-import { getCenter, getModuleBounds, getPartBounds, getSize } from '../../../lib/scene/bounds';
+import { listDrawnParts } from '../../../lib/furniture/drawnParts';
+import { getPartBox } from '../../../lib/furniture/partGeometry';
+import { mergeBoxes } from '../../../lib/geometry/boxes';
+import { getCenterPoint, getDiagonal } from '../../../lib/geometry/points';
 import { getCameraPosition, getClipDistances, VERTICAL_FOV_DEG } from '../../../lib/scene/camera';
-import { containsFace } from '../../../lib/scene/drawRanges';
-import { getSceneBounds } from '../../../lib/scene/framing';
-import { findPartKey, getModuleMesh } from '../../../lib/scene/moduleMeshes';
+import { getSceneBox } from '../../../lib/scene/framing';
 import { buildRoomVertexArrays, buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
 import useDraftPart from '../hooks/useDraftPart';
 import usePoseRef from '../hooks/usePoseRef';
@@ -22,8 +23,8 @@ const PART_FILL_OPACITY = 0.3;
 
 const EDGE_OPACITY = 0.09;
 
-function applyCamera(threeCamera, camera, sceneBounds) {
-  const { nearMm, farMm } = getClipDistances(camera, sceneBounds);
+function applyCamera(threeCamera, camera, sceneBox) {
+  const { nearMm, farMm } = getClipDistances(camera, sceneBox);
   threeCamera.position.fromArray(getCameraPosition(camera));
   threeCamera.lookAt(...camera.target);
   threeCamera.fov = VERTICAL_FOV_DEG;
@@ -33,7 +34,7 @@ function applyCamera(threeCamera, camera, sceneBounds) {
 }
 
 /** Renders a frame after each change to store, and passes a rendering error to onError. */
-function useRenderLoop(store, sceneBounds, onError) {
+function useRenderLoop(store, sceneBox, onError) {
   const invalidate = useThree((state) => state.invalidate);
   useLayoutEffect(() => store.subscribe(() => invalidate()), [store, invalidate]);
 
@@ -41,7 +42,7 @@ function useRenderLoop(store, sceneBounds, onError) {
     // No error boundary covers an animation frame: an error that escaped would close the app.
     try {
       store.getState().advanceAnimations(frameDurationS);
-      applyCamera(camera, store.getState().camera, sceneBounds);
+      applyCamera(camera, store.getState().camera, sceneBox);
       gl.render(scene, camera);
     } catch (error) {
       onError(error);
@@ -53,10 +54,15 @@ function useRenderLoop(store, sceneBounds, onError) {
 function SelectionHighlight({ store, module, part }) {
   const poseRef = usePoseRef(store, module, part?.groupKey);
   const draftPart = useDraftPart(store, module, part);
-  const bounds = part ? getPartBounds(draftPart) : getModuleBounds(module);
+  const box = (part ? [draftPart] : listDrawnParts(module)).map(getPartBox).reduce(mergeBoxes);
   return (
     <group ref={poseRef}>
-      <mesh name="selection" position={getCenter(bounds)} scale={getSize(bounds)} renderOrder={1}>
+      <mesh
+        name="selection"
+        position={getCenterPoint(box)}
+        scale={getDiagonal(box)}
+        renderOrder={1}
+      >
         <boxGeometry />
         <OutlineMaterial
           color={COLORS.selection}
@@ -88,47 +94,16 @@ function RoomMeshes({ design, hasShadows }) {
   );
 }
 
-function pickPart({ raycaster, camera, size }, objects, { x, y }) {
-  raycaster.setFromCamera({ x: (2 * x) / size.width - 1, y: 1 - (2 * y) / size.height }, camera);
-  // A ray meets all of a module's geometry in each of its objects, also the faces that one omits.
-  const hit = raycaster
-    .intersectObjects(objects)
-    .filter(({ object, faceIndex }) => containsFace(object.userData.range, faceIndex))
-    .find(({ distance }) => distance > camera.near);
-  if (!hit) return null;
-  const { module } = hit.object.parent.userData;
-  const partKey = findPartKey(getModuleMesh(module), hit.faceIndex);
-  return { module, part: module.parts.find((part) => part.key === partKey) };
-}
-
-/**
- * All that is inside the GL canvas. pickerRef receives { pickPart(screenPoint) }, which returns
- * { module, part } or null; part is undefined on a fixture.
- */
-export default function SceneContent({ store, design, selected, pickerRef, onError }) {
-  const getThreeState = useThree((state) => state.get);
-  const furnitureRef = useRef(null);
+/** All that is inside the GL canvas. */
+export default function SceneContent({ store, design, selected, onError }) {
   const focusModule = selected.part && selected.module;
-  const sceneBounds = useMemo(() => getSceneBounds(design), [design]);
-  useRenderLoop(store, sceneBounds, onError);
-  useImperativeHandle(pickerRef, () => ({
-    pickPart(screenPoint) {
-      const solidObjects = furnitureRef.current.children.filter(
-        ({ userData }) => !focusModule || userData.module === focusModule,
-      );
-      return pickPart(getThreeState(), solidObjects, screenPoint);
-    },
-  }));
+  const sceneBox = useMemo(() => getSceneBox(design), [design]);
+  useRenderLoop(store, sceneBox, onError);
 
   return (
     <>
       <RoomMeshes design={design} hasShadows={!focusModule} />
-      <FurnitureMeshes
-        ref={furnitureRef}
-        store={store}
-        modules={design.modules}
-        focusModule={focusModule}
-      />
+      <FurnitureMeshes store={store} modules={design.modules} focusModule={focusModule} />
       {selected.module && <SelectionHighlight store={store} {...selected} />}
     </>
   );

@@ -1,4 +1,5 @@
 import { Gesture } from 'react-native-gesture-handler';
+import { useDoubleTapGuard } from '../../../contexts/DoubleTapContext';
 import { TOUCH_SLOP } from '../../../hooks/usePanZoom';
 
 const LONG_PRESS_MS = 450;
@@ -8,6 +9,7 @@ const LONG_PRESS_MS = 450;
  * onLongPress receive a screen point. three renders on the JS thread, so the callbacks run there.
  */
 export default function useSceneGesture(store, { onTap, onLongPress }) {
+  const { acceptTap } = useDoubleTapGuard();
   const { orbitView, panView, zoomView } = store.getState();
 
   const pan = Gesture.Pan()
@@ -36,7 +38,7 @@ export default function useSceneGesture(store, { onTap, onLongPress }) {
     .withTestId('sceneTap')
     .runOnJS(true)
     .maxDistance(TOUCH_SLOP)
-    .onStart(({ x, y }) => onTap({ x, y }));
+    .onStart(({ x, y }) => acceptTap() && onTap({ x, y }));
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
 }

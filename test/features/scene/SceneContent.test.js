@@ -39,13 +39,6 @@ function getTranslation(mesh) {
   return mesh.matrix.elements.slice(12, 15);
 }
 
-/** Returns the keys of the parts that are drawn for module. A fixture's key is null. */
-function listDrawnPartKeys(module) {
-  return findMesh(module, null).parent.children.flatMap(({ userData: { range } }) =>
-    getModuleMesh(module).quadPartKeys.slice(range.start, range.end),
-  );
-}
-
 function advanceFrames(frameCount, frameDurationS = 1 / 60) {
   return act(() => renderer.advanceFrames(frameCount, frameDurationS));
 }
@@ -126,7 +119,8 @@ test('makes only the other modules transparent while a part is selected', async 
 test('hides the worktop while a part is selected', async () => {
   renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
 
-  expect(listDrawnPartKeys(base)).not.toContain(null);
+  const fixtureRange = getModuleMesh(base).ranges.at(-1);
+  expect(findMesh(base, null).userData.range.end).toBe(fixtureRange.start);
 });
 
 describe('a design of 20 modules', () => {

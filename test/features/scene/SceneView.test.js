@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { GLView } from 'expo-gl';
 import range from 'lodash/range';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -65,12 +66,12 @@ function getHandlePoint() {
 }
 
 /** Returns the events of a drag that shortens the right side by 20 mm. */
-function listResizeEvents(endState) {
+function listResizeEvents(endState, pointOnHandle = { x: 22, y: 22 }) {
   const [start, end] = [ON_RIGHT_SIDE_TOP, [592.5, 850, 275]]
     .map(getScreenPoint)
     .map(({ x, y }) => ({ absoluteX: x, absoluteY: y }));
   return [
-    { state: State.BEGAN, ...start },
+    { state: State.BEGAN, ...start, ...pointOnHandle },
     { state: State.ACTIVE, ...start },
     { state: State.ACTIVE, ...end },
     { state: endState, ...end },
@@ -87,6 +88,17 @@ afterEach(() => advanceTime());
 describe('touches', () => {
   test('a tap on a fixed part selects it', async () => {
     const { onSelect } = await renderSceneView({ design });
+
+    await touchScene(ON_RIGHT_SIDE);
+
+    expect(onSelect).toHaveBeenCalledWith(SIDE_SELECTION);
+  });
+
+  test('a tap still selects after expo-gl has replaced the context', async () => {
+    const { onSelect } = await renderSceneView({ design });
+    const { onContextCreate } = GLView.mock.lastCall[0];
+    await act(async () => onContextCreate(context));
+    await advanceTime();
 
     await touchScene(ON_RIGHT_SIDE);
 
@@ -176,15 +188,23 @@ describe('resize handles', () => {
     expect(onResizePart).not.toHaveBeenCalled();
   });
 
+  test('leave the part unchanged when a drag starts beside the visible disc', async () => {
+    const { onResizePart } = await renderSceneView({ design, selection: SIDE_SELECTION });
+
+    await fireGesture('sceneResize-heightMm', listResizeEvents(State.END, { x: 3, y: 3 }));
+
+    expect(onResizePart).not.toHaveBeenCalled();
+  });
+
   test('show the size during the drag', async () => {
     await renderSceneView({ design, selection: SIDE_SELECTION });
-    const { onBegin, onUpdate } = getByGestureTestId('sceneResize-heightMm').handlers;
+    const { onBegin, onChange } = getByGestureTestId('sceneResize-heightMm').handlers;
     const events = listResizeEvents(State.ACTIVE);
 
     // fireGesture always ends the gesture, so the callbacks are called directly.
     await act(async () => {
       onBegin(events[0]);
-      onUpdate(events.at(-1));
+      onChange(events.at(-1));
     });
 
     expect(screen.getByText('Height 700 mm')).toBeOnTheScreen();

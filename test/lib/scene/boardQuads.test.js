@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import { enclosePoints } from '../../../lib/geometry/points';
 import { buildBoardQuads } from '../../../lib/scene/boardQuads';
-import { enclosePoints } from '../../../lib/scene/bounds';
 import { bandEdgesArbitrary } from './support/sceneArbitraries';
 
 const DECOR_COLOR = '#FF0000';
@@ -25,8 +25,8 @@ const EDGE_NORMALS_BY_PLANE = {
   horizontal: { top: [0, 0, 1], right: [1, 0, 0], bottom: [0, 0, -1], left: [-1, 0, 0] },
 };
 
-function buildQuads(fields, obstacles = []) {
-  return buildBoardQuads({ ...BOARD, ...fields }, DECOR_COLOR, obstacles);
+function buildQuads(fields, intersectingBoards = []) {
+  return buildBoardQuads({ ...BOARD, ...fields }, DECOR_COLOR, intersectingBoards);
 }
 
 function findQuad(quads, normal) {
@@ -62,39 +62,59 @@ describe('banding', () => {
   });
 
   test('stops where the edge enters another part', () => {
-    const obstacle = { bounds: { min: [300, -50, -50], max: [500, 800, 50] }, hasPriority: false };
+    const otherBoard = {
+      box: { minX: 300, maxX: 500, minY: -50, maxY: 800, minZ: -50, maxZ: 50 },
+      hasPriority: false,
+    };
 
-    const topEdge = findQuad(buildQuads({}, [obstacle]), [0, 1, 0]);
+    const topEdge = findQuad(buildQuads({}, [otherBoard]), [0, 1, 0]);
 
-    expect(enclosePoints(topEdge.corners)).toEqual({ min: [0, 700, 0], max: [300, 700, 18] });
+    expect(enclosePoints(topEdge.corners)).toEqual({
+      minX: 0,
+      maxX: 300,
+      minY: 700,
+      maxY: 700,
+      minZ: 0,
+      maxZ: 18,
+    });
   });
 
   test.each([
     [true, 300],
     [false, 400],
   ])('beside a coplanar face with hasPriority %s ends at x = %i', (hasPriority, expectedXMm) => {
-    const obstacle = { bounds: { min: [300, -50, -50], max: [500, 700, 50] }, hasPriority };
+    const otherBoard = {
+      box: { minX: 300, maxX: 500, minY: -50, maxY: 700, minZ: -50, maxZ: 50 },
+      hasPriority,
+    };
 
-    const topEdge = findQuad(buildQuads({}, [obstacle]), [0, 1, 0]);
+    const topEdge = findQuad(buildQuads({}, [otherBoard]), [0, 1, 0]);
 
-    expect(enclosePoints(topEdge.corners).max[0]).toBe(expectedXMm);
+    expect(enclosePoints(topEdge.corners).maxX).toBe(expectedXMm);
   });
 });
 
 describe('handle groove', () => {
   test.each([
-    ['top', { min: [0, 682, 0], max: [400, 700, 18] }],
-    ['bottom', { min: [0, 0, 0], max: [400, 18, 18] }],
-    ['left', { min: [0, 0, 0], max: [18, 700, 18] }],
-    ['right', { min: [382, 0, 0], max: [400, 700, 18] }],
-  ])('slopes the %s edge at 45°', (grooveEdge, expectedBounds) => {
-    expect(enclosePoints(findSlope(buildQuads({ grooveEdge })).corners)).toEqual(expectedBounds);
+    ['top', { minX: 0, maxX: 400, minY: 682, maxY: 700, minZ: 0, maxZ: 18 }],
+    ['bottom', { minX: 0, maxX: 400, minY: 0, maxY: 18, minZ: 0, maxZ: 18 }],
+    ['left', { minX: 0, maxX: 18, minY: 0, maxY: 700, minZ: 0, maxZ: 18 }],
+    ['right', { minX: 382, maxX: 400, minY: 0, maxY: 700, minZ: 0, maxZ: 18 }],
+  ])('slopes the %s edge at 45°', (grooveEdge, expectedBox) => {
+    expect(enclosePoints(findSlope(buildQuads({ grooveEdge })).corners)).toEqual(expectedBox);
   });
 
   test('keeps the outer face at full size', () => {
     const outerFace = findQuad(buildQuads({ grooveEdge: 'top' }), [0, 0, 1]);
 
-    expect(enclosePoints(outerFace.corners)).toEqual({ min: [0, 0, 18], max: [400, 700, 18] });
+    expect(enclosePoints(outerFace.corners)).toEqual({
+      minX: 0,
+      maxX: 400,
+      minY: 0,
+      maxY: 700,
+      minZ: 18,
+      maxZ: 18,
+    });
   });
 
   test.each([true, false])('bands the slope if bandEdges.top is true (%s)', (isBanded) => {

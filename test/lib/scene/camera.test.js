@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { listCorners } from '../../../lib/scene/bounds';
+import { listCorners } from '../../../lib/geometry/points';
 import {
   arePointsOffScreen,
   fitCamera,
@@ -10,12 +10,11 @@ import {
   projectPoint,
   zoomCamera,
 } from '../../../lib/scene/camera';
-import { X } from '../../../lib/scene/vectors';
 import { pointArbitrary } from './support/sceneArbitraries';
 
 const VIEWPORT = { width: 360, height: 480 };
 const CAMERA = { target: [1000, 1000, 0], distanceMm: 8000, azimuthRad: 0, elevationRad: 0 };
-const ROOM_BOUNDS = { min: [0, 0, 0], max: [3000, 2600, 3000] };
+const ROOM_BOX = { minX: 0, maxX: 3000, minY: 0, maxY: 2600, minZ: 0, maxZ: 3000 };
 
 const anglesArbitrary = fc.record({
   azimuthRad: fc.integer({ min: -31, max: 31 }).map((tenths) => tenths / 10),
@@ -89,7 +88,7 @@ test('stops a pinch 300 mm from the target', () => {
 });
 
 test('moves the camera left in a drag to the right', () => {
-  expect(getCameraPosition(orbitCamera(CAMERA, { x: 50, y: 0 }))[X]).toBeLessThan(1000);
+  expect(getCameraPosition(orbitCamera(CAMERA, { x: 50, y: 0 }))[0]).toBeLessThan(1000);
 });
 
 test('stops an orbit before the camera turns upside down', () => {
@@ -97,11 +96,11 @@ test('stops an orbit before the camera turns upside down', () => {
 });
 
 test('sets the clip planes within 1% of the room', () => {
-  expect(getClipDistances(CAMERA, ROOM_BOUNDS)).toEqual({ nearMm: 4950, farMm: 8080 });
+  expect(getClipDistances(CAMERA, ROOM_BOX)).toEqual({ nearMm: 4950, farMm: 8080 });
 });
 
 test('keeps the near plane in front of a camera that is inside the room', () => {
-  expect(getClipDistances({ ...CAMERA, distanceMm: 1000 }, ROOM_BOUNDS).nearMm).toBe(100);
+  expect(getClipDistances({ ...CAMERA, distanceMm: 1000 }, ROOM_BOX).nearMm).toBe(100);
 });
 
 test.each([
@@ -110,5 +109,5 @@ test.each([
 ])('after a pan of %i points, arePointsOffScreen is %s', (dragX, isExpectedOffScreen) => {
   const camera = panCamera(CAMERA, VIEWPORT, { x: dragX, y: 0 });
 
-  expect(arePointsOffScreen(camera, VIEWPORT, listCorners(ROOM_BOUNDS))).toBe(isExpectedOffScreen);
+  expect(arePointsOffScreen(camera, VIEWPORT, listCorners(ROOM_BOX))).toBe(isExpectedOffScreen);
 });

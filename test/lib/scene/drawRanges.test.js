@@ -8,7 +8,7 @@ test('draws a closed module with one call', () => {
   const module = buildTestModule('drawerBank');
 
   expect(listDrawRanges(module, ALL_VISIBLE)).toEqual([
-    { groupKey: null, start: 0, end: getModuleMesh(module).quadPartKeys.length },
+    { groupKey: null, start: 0, end: getModuleMesh(module).ranges.at(-1).end },
   ]);
 });
 
@@ -23,7 +23,10 @@ test('draws every part but the doors when areDoorsVisible is false', () => {
   const expectedKeys = module.parts.filter(({ role }) => role !== 'door').map(({ key }) => key);
 
   const drawnKeys = listDrawRanges(module, { ...ALL_VISIBLE, areDoorsVisible: false }).flatMap(
-    ({ start, end }) => getModuleMesh(module).quadPartKeys.slice(start, end),
+    ({ start, end }) =>
+      getModuleMesh(module)
+        .ranges.filter((range) => range.start >= start && range.end <= end)
+        .flatMap(({ solids }) => solids.map(({ part }) => part?.key ?? null)),
   );
 
   expect(new Set(drawnKeys)).toEqual(new Set(expectedKeys));

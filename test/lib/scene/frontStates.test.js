@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
-import { areIntersecting, encloseBounds, getPartBounds } from '../../../lib/scene/bounds';
+import { getPartBox } from '../../../lib/furniture/partGeometry';
+import { isOverlapping, mergeBoxes } from '../../../lib/geometry/boxes';
 import {
   advanceFronts,
   getOpenFraction,
@@ -9,7 +10,7 @@ import {
   toggleAllFronts,
   toggleFront,
 } from '../../../lib/scene/frontStates';
-import { getOpenBounds, listFronts } from '../../../lib/scene/motion';
+import { getOpenBox, listFronts } from '../../../lib/scene/motion';
 import { buildTestModule } from '../../support/seedRecords';
 import { buildWithOptions, listRoleParts } from '../furniture/support/inspectParts';
 import { createModuleArbitrary } from '../furniture/support/moduleArbitraries';
@@ -69,14 +70,12 @@ test('never leaves two fronts of a wardrobe intersecting', () => {
         const openKeys = listOpenKeys(toggleInOrder(module, groupKeys), module);
 
         const solids = fronts.map((front) => {
-          if (!openKeys.includes(front.groupKey)) return getPartBounds(front);
+          if (!openKeys.includes(front.groupKey)) return getPartBox(front);
           const isDrawer = front.motion.axis === 'z';
-          return isDrawer
-            ? encloseBounds([getPartBounds(front), getOpenBounds(front)])
-            : getOpenBounds(front);
+          return isDrawer ? mergeBoxes(getPartBox(front), getOpenBox(front)) : getOpenBox(front);
         });
 
-        expect(solids.filter((a) => solids.some((b) => a !== b && areIntersecting(a, b)))).toEqual(
+        expect(solids.filter((a) => solids.some((b) => a !== b && isOverlapping(a, b)))).toEqual(
           [],
         );
       },

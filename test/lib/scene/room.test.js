@@ -1,13 +1,12 @@
 import chunk from 'lodash/chunk';
-import { enclosePoints } from '../../../lib/scene/bounds';
+import { enclosePoints } from '../../../lib/geometry/points';
 import {
+  getDrawnRoomBox,
   getInitialAngles,
-  getRoomBounds,
-  getSceneBounds,
+  getSceneBox,
   listFramedPoints,
 } from '../../../lib/scene/framing';
 import { buildRoomVertexArrays, buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
-import { X, Z } from '../../../lib/scene/vectors';
 import { OPEN_ROOM, SQUARE_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
 
@@ -35,11 +34,11 @@ test('adds the right and front walls, facing inwards, once the room has a size',
 });
 
 test('extends a room with no width beyond the furniture', () => {
-  expect(getRoomBounds({ room: OPEN_ROOM, modules: [distantBase] }).max[X]).toBe(5100);
+  expect(getDrawnRoomBox({ room: OPEN_ROOM, modules: [distantBase] }).maxX).toBe(5100);
 });
 
 test('includes a module that is outside the room in the scene bounds', () => {
-  expect(getSceneBounds({ room: SQUARE_ROOM, modules: [distantBase] }).max[X]).toBe(4600);
+  expect(getSceneBox({ room: SQUARE_ROOM, modules: [distantBase] }).maxX).toBe(4600);
 });
 
 test('casts the shadow of a wall module only on its wall', () => {
@@ -47,24 +46,26 @@ test('casts the shadow of a wall module only on its wall', () => {
 
   const { position } = buildShadowVertexArrays({ room: SQUARE_ROOM, modules }).attributes;
 
-  expect(enclosePoints(chunk(position.array, 3)).max[Z]).toBe(0);
+  expect(enclosePoints(chunk(position.array, 3)).maxZ).toBe(0);
 });
 
 describe('listFramedPoints', () => {
   const design = { room: OPEN_ROOM, modules: [base, distantBase] };
 
   test('allows for the open door', () => {
-    expect(enclosePoints(listFramedPoints(design)).max[Z]).toBe(550 + 597);
+    expect(enclosePoints(listFramedPoints(design)).maxZ).toBe(550 + 597);
   });
 
   test('frames only the module with focusModuleId', () => {
-    expect(enclosePoints(listFramedPoints(design, distantBase.id)).min[X]).toBe(4000);
+    expect(enclosePoints(listFramedPoints(design, distantBase.id)).minX).toBe(4000);
   });
 
   test('frames the room of an empty design', () => {
-    expect(enclosePoints(listFramedPoints({ room: SQUARE_ROOM, modules: [] })).max).toEqual([
-      3000, 2700, 3000,
-    ]);
+    expect(enclosePoints(listFramedPoints({ room: SQUARE_ROOM, modules: [] }))).toMatchObject({
+      maxX: 3000,
+      maxY: 2700,
+      maxZ: 3000,
+    });
   });
 });
 
