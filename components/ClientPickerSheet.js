@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServices } from '../contexts/ServicesContext';
 import useAction from '../hooks/useAction';
 import usePagedQuery from '../hooks/usePagedQuery';
-import { insertClient, listClients } from '../repositories/clients';
+import { findClientByName, insertClient, listClients } from '../repositories/clients';
 import ActionBar from './common/ActionBar';
 import BottomSheet from './common/BottomSheet';
 import Button from './common/Button';
@@ -13,23 +13,41 @@ import FilterBar from './common/FilterBar';
 import ListRow from './common/ListRow';
 import PagedList from './common/PagedList';
 import SearchField from './common/SearchField';
+import SameNameSheet from './SameNameSheet';
 
 /** Searches the clients, or adds one under the typed name. onSelect receives { id, name }. */
 export default function ClientPickerSheet({ onSelect, onClose }) {
   const { t } = useTranslation();
   const { createId, database } = useServices();
   const [query, setQuery] = useState('');
+  const [existingClient, setExistingClient] = useState(null);
   const result = usePagedQuery(listClients, { query });
   const name = query.trim();
   // Above the keyboard, a small screen has room for either the matches or the button.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const showsAddButton = !isKeyboardVisible || result.data?.length === 0;
 
-  const [addClient, isPending] = useAction(async () => {
+  async function addClient() {
     const client = { id: createId(), name };
     await database.runTransaction(insertClient, client);
     onSelect(client);
+  }
+
+  const [addUnlessNameExists, isPending] = useAction(async () => {
+    const client = await database.runQuery(findClientByName, name);
+    if (client) setExistingClient(client);
+    else await addClient();
   });
+
+  if (existingClient) {
+    return (
+      <SameNameSheet
+        existingClient={existingClient}
+        onConfirm={addClient}
+        onClose={() => setExistingClient(null)}
+      />
+    );
+  }
 
   return (
     <BottomSheet isTall title={t('clients.picker.title')} onClose={onClose}>
@@ -56,7 +74,7 @@ export default function ClientPickerSheet({ onSelect, onClose }) {
             label={t('clients.picker.add')}
             disabled={name === ''}
             isPending={isPending}
-            onPress={addClient}
+            onPress={addUnlessNameExists}
           />
         </ActionBar>
       )}

@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import useAction from '../hooks/useAction';
-import { buildCallUrl, buildWhatsAppUrl } from '../utils/phoneLinks';
+import { buildPhoneLinks } from '../utils/phoneLinks';
 import { UserError } from '../utils/UserError';
 import Button from './common/Button';
 import Columns from './common/Columns';
 
+/** Renders nothing unless phone, which may be null, holds a number. */
 export default function ContactButtons({ phone }) {
   const { t } = useTranslation();
-  const { linking } = useServices();
-  const [startCall] = useAction(() => linking.openUrl(buildCallUrl(phone)));
+  const { linking, localization } = useServices();
+  const links = buildPhoneLinks(phone ?? '', localization.getRegionCode());
+  const [startCall] = useAction(() => linking.openUrl(links.callUrl));
   const [openWhatsApp] = useAction(() => {
-    const url = buildWhatsAppUrl(phone);
-    if (!url) throw new UserError('clients.incompletePhone', { phone });
-    return linking.openUrl(url);
+    if (!links.whatsAppUrl) throw new UserError('clients.incompletePhone', { phone });
+    return linking.openUrl(links.whatsAppUrl);
   });
+  if (!links) return null;
 
   return (
     <Columns>

@@ -1,10 +1,10 @@
-import { foldText } from '../utils/text';
+import { foldSearchQuery, foldSearchText } from '../utils/searchText';
 import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 
 function buildClientColumns({ name, phone = null, address = null, city = null, notes = null }) {
   // The line feed sorts before a space, so "Ana" precedes "Ana Maria" whatever their cities.
   const searchText = [name, city ?? '', phone ?? '', phone?.replace(/\D/g, '') ?? '']
-    .map(foldText)
+    .map(foldSearchText)
     .join('\n');
   return { name, phone, address, city, notes, searchText };
 }
@@ -29,9 +29,18 @@ export function getClient(connection, clientId) {
   return connection.getFirstAsync('SELECT * FROM clients WHERE id = ?', [clientId]);
 }
 
+/** Returns a client whose name equals name but for case, accents and spacing, or null. */
+export function findClientByName(connection, name) {
+  // searchText starts with the folded name and a line feed, which is char(10).
+  return connection.getFirstAsync(
+    'SELECT * FROM clients WHERE searchText >= ?1 || char(10) AND searchText < ?1 || char(11)',
+    [foldSearchText(name)],
+  );
+}
+
 /** Returns the clients that match query, by name, each with its next appointment. */
 export function listClients(connection, { query = '', limit = -1 } = {}) {
-  const search = buildSearchCondition('searchText', query);
+  const search = buildSearchCondition('searchText', foldSearchQuery(query));
   return connection.getAllAsync(
     `SELECT clients.id, name, city, upcoming.type AS nextAppointmentType, upcoming.startsAt AS nextAppointmentAt
      FROM clients

@@ -1,4 +1,4 @@
-import { foldText } from '../utils/text';
+import { foldSearchQuery, foldSearchText } from '../utils/searchText';
 import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 
 const SELECT_PROJECTS = `SELECT projects.*, clients.name AS clientName
@@ -8,7 +8,7 @@ export function insertProject(connection, project) {
   const now = new Date().toISOString();
   return insertRow(connection, 'projects', {
     ...project,
-    searchText: foldText(project.name),
+    searchText: foldSearchText(project.name),
     createdAt: now,
     updatedAt: now,
   });
@@ -18,7 +18,7 @@ export function insertProject(connection, project) {
 export function updateProject(connection, projectId, changes = {}) {
   return updateRow(connection, 'projects', projectId, {
     ...changes,
-    ...(changes.name && { searchText: foldText(changes.name) }),
+    ...(changes.name && { searchText: foldSearchText(changes.name) }),
     updatedAt: new Date().toISOString(),
   });
 }
@@ -42,7 +42,10 @@ export function getProject(connection, projectId) {
 
 /** Returns the projects whose name or client matches query, most recently changed first. */
 export function listProjects(connection, { query = '', status = null, limit = -1 } = {}) {
-  const search = buildSearchCondition("projects.searchText || ' ' || clients.searchText", query);
+  const search = buildSearchCondition(
+    "projects.searchText || ' ' || clients.searchText",
+    foldSearchQuery(query),
+  );
   return connection.getAllAsync(
     `${SELECT_PROJECTS} WHERE status = coalesce(?, status) AND ${search.sql}
      ORDER BY updatedAt DESC LIMIT ?`,

@@ -9,7 +9,7 @@ import AgendaCalendar from '../features/agenda/components/AgendaCalendar';
 import AppointmentList from '../features/agenda/components/AppointmentList';
 import ReminderBanner from '../features/agenda/components/ReminderBanner';
 import usePreference from '../features/agenda/hooks/usePreference';
-import useToday from '../features/agenda/hooks/useToday';
+import useToday from '../hooks/useToday';
 import { AGENDA_VIEWS, getViewRange } from '../lib/agenda/views';
 
 const DEFAULT_VIEW = 'list';

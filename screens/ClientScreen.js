@@ -44,7 +44,7 @@ function ClientDetails({ client }) {
           <AppText selectable>{client[field]}</AppText>
         </View>
       ))}
-      {client.phone && <ContactButtons phone={client.phone} />}
+      <ContactButtons phone={client.phone} />
     </Card>
   );
 }

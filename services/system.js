@@ -34,6 +34,8 @@ export const haptics = {
 export const localization = {
   /** Returns the phone's preferred locales as BCP 47 tags, most preferred first. */
   listLocales: () => getLocales().map((locale) => locale.languageTag),
+  /** Returns the phone's region as an ISO 3166 code, or null. */
+  getRegionCode: () => getLocales()[0].regionCode,
 };
 
 export const scheduler = {

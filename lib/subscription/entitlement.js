@@ -1,3 +1,4 @@
+import max from 'lodash/max';
 import { z } from 'zod';
 import { OFFLINE_ALLOWANCE_MS } from '../../constants/subscription';
 
@@ -19,10 +20,17 @@ export function getAccessEndMs({ expiresAt }) {
   return Date.parse(expiresAt) + OFFLINE_ALLOWANCE_MS;
 }
 
+/** Returns whether the clock is behind a store response that came after expiresAt. */
+function isClockSetBack({ expiresAt, lastCheckedAt }, nowMs) {
+  const lastCheckedMs = Date.parse(lastCheckedAt);
+  return lastCheckedMs > Date.parse(expiresAt) && nowMs < lastCheckedMs;
+}
+
 /** Returns 'active', 'unconfirmed' (past expiresAt, within the allowance), 'expired' or 'none'. */
 export function getEntitlementStatus(entitlement, nowMs) {
-  if (entitlement.active && nowMs <= Date.parse(entitlement.expiresAt)) return 'active';
-  if (entitlement.active && nowMs <= getAccessEndMs(entitlement)) return 'unconfirmed';
+  const isActive = entitlement.active && !isClockSetBack(entitlement, nowMs);
+  if (isActive && nowMs <= Date.parse(entitlement.expiresAt)) return 'active';
+  if (isActive && nowMs <= getAccessEndMs(entitlement)) return 'unconfirmed';
   return entitlement.trialUsed ? 'expired' : 'none';
 }
 
@@ -36,10 +44,12 @@ export function grantsAccess(status) {
  */
 export function mergeEntitlement(cached, response, nowMs) {
   const { active, expiresAt } = response.active || response.isRevoked ? response : cached;
+  const now = new Date(nowMs).toISOString();
   return {
     active,
     expiresAt,
     trialUsed: cached.trialUsed || response.trialUsed || response.active,
-    lastCheckedAt: new Date(nowMs).toISOString(),
+    // Only an active response can move it back, which corrects a clock that was ahead.
+    lastCheckedAt: response.active ? now : max([now, cached.lastCheckedAt]),
   };
 }

@@ -1,19 +1,49 @@
 import map from 'lodash/map';
-import { getClient, listClients } from '../../repositories/clients';
+import { findClientByName, getClient, listClients } from '../../repositories/clients';
 import { insertRows } from '../../repositories/sql';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { seedClient } from '../support/seedRecords';
 
-test.each(['ipe', 'IPÊ', ' casa  ipe ', 'sao paulo', 'ipe paulo', '999990000', '99999-0000'])(
-  'the query "%s" finds the client',
+test.each([
+  'ipe',
+  'IPÊ',
+  ' casa  ipe ',
+  'sao paulo',
+  'ipe paulo',
+  '999990000',
+  '99999-0000',
+  '+55 11 99999-0000',
+  '+55 11 9999',
+  '5511999990000',
+  '011 99999-0000',
+])('the query "%s" finds the client', async (query) => {
+  const database = await createTestDatabase();
+  await seedClient(database, { name: 'Casa Ipê', city: 'São Paulo', phone: '(11) 99999-0000' });
+  await seedClient(database, { name: 'Padaria Central' });
+
+  expect(await database.runQuery(listClients, { query })).toMatchObject([{ name: 'Casa Ipê' }]);
+});
+
+test.each(['davila', "d'avila", 'D’ÁVILA', 'd avila'])(
+  'the query "%s" finds D’Ávila',
   async (query) => {
     const database = await createTestDatabase();
-    await seedClient(database, { name: 'Casa Ipê', city: 'São Paulo', phone: '(11) 99999-0000' });
-    await seedClient(database, { name: 'Padaria Central' });
+    await seedClient(database, { name: 'Ana D’Ávila' });
 
-    expect(await database.runQuery(listClients, { query })).toMatchObject([{ name: 'Casa Ipê' }]);
+    expect(await database.runQuery(listClients, { query })).toHaveLength(1);
   },
 );
+
+test.each([
+  [' casa  IPE', 'Casa Ipê'],
+  ['Casa', undefined],
+  ['Casa Ipê Amarelo', undefined],
+])('findClientByName matches "%s" to %s', async (name, expectedName) => {
+  const database = await createTestDatabase();
+  await seedClient(database, { name: 'Casa Ipê', city: 'Campinas' });
+
+  expect((await database.runQuery(findClientByName, name))?.name).toBe(expectedName);
+});
 
 test.each(['%', '_', "' OR 1=1 --"])('the query "%s" is matched as text', async (query) => {
   const database = await createTestDatabase();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FILE_TYPES } from '../../constants/storage';
 import { listClients } from '../../repositories/clients';
 import { countProjects } from '../../repositories/projects';
@@ -55,6 +55,37 @@ test('lists a visit as today when the app returns to the foreground on its day',
   await changeAppState('active');
 
   expect(await screen.findByText(/^Today 10:00/)).toBeOnTheScreen();
+});
+
+test('lists a visit as today from midnight', async () => {
+  await renderWithClient();
+  jest.setSystemTime(new Date('2027-01-12T00:00'));
+
+  await act(() => jest.advanceTimersByTimeAsync(30000));
+
+  expect(screen.getByText(/^Today 10:00/)).toBeOnTheScreen();
+});
+
+test('lists the year of a visit in another year', async () => {
+  jest.setSystemTime(new Date('2026-12-20T08:00'));
+
+  await renderWithClient();
+
+  expect(await screen.findByText('01/12/2027')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Save anyway', 2],
+  ['Close', 1],
+])('asks about an existing name, and "%s" leaves %i clients', async (answer, expectedCount) => {
+  const { database } = await renderWithClient();
+  await pressButton('Add client');
+  await fillField('Name', 'casa ipe');
+
+  await pressButton('Save');
+  await pressButton(answer);
+
+  expect(await database.runQuery(listClients)).toHaveLength(expectedCount);
 });
 
 test('says so when the search finds nobody', async () => {

@@ -4,6 +4,7 @@ import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { addSecondProject } from '../support/addSecondProject';
 import { createTestServices } from '../support/createTestServices';
 import { openProject, renderApp, restartApp } from '../support/renderApp';
+import { seedProject } from '../support/seedRecords';
 import { fillField, pressButton, pressTab } from '../support/userActions';
 
 const PAYWALL_TITLE = 'Esquadro monthly subscription';
@@ -101,6 +102,21 @@ describe('without a subscription', () => {
     expect(await screen.findByText(NEW_PROJECT_TITLE)).toBeOnTheScreen();
   });
 
+  test('saving a project opens the paywall if another was added meanwhile', async () => {
+    const { database } = await renderApp(
+      await createTestServices({ billing: createFakeBilling({ active: false }) }),
+    );
+    await pressTab('Projects');
+    await pressButton('Add project');
+    await act(() => seedProject(database));
+
+    await pressButton('Casa Ipê');
+    await fillField('Project name', 'Pantry');
+    await pressButton('Save');
+
+    expect(await screen.findByText(PAYWALL_TITLE)).toBeOnTheScreen();
+  });
+
   test('duplicating a project opens the paywall', async () => {
     await addSecondProject();
     await pressButton('Close');
@@ -192,6 +208,17 @@ describe('subscription screen', () => {
     await pressButton('Restore');
 
     expect(await screen.findByText(/has no active subscription/)).toBeOnTheScreen();
+  });
+
+  test('subscribing removes the message that Restore found nothing', async () => {
+    await openSubscriptionScreen(
+      await createTestServices({ billing: createFakeBilling({ active: false }) }),
+    );
+
+    for (const name of ['Restore', 'Subscribe', 'Start free trial']) await pressButton(name);
+
+    await screen.findByText('Active');
+    expect(screen.queryByText(/has no active subscription/)).toBeNull();
   });
 
   test('opens the management page of the store', async () => {

@@ -21,7 +21,10 @@ export async function createTestServices({ locale = 'en-US', ...overrides } = {}
       pickImage: jest.fn().mockResolvedValue(PICKED_IMAGE_URI),
       normalizeImage: jest.fn(async (uri) => ({ uri, width: 800, height: 600 })),
     },
-    localization: { listLocales: () => [locale] },
+    localization: {
+      listLocales: () => [locale],
+      getRegionCode: () => locale.split('-')[1] ?? null,
+    },
     preferences: createFakeKeyValueStore(),
     scheduler: { yieldControl: () => Promise.resolve() },
     ...overrides,

@@ -1,36 +1,52 @@
-import { buildCallUrl, buildWhatsAppUrl } from '../../utils/phoneLinks';
+import { buildPhoneLinks } from '../../utils/phoneLinks';
 
-test.each(['(19) 99999-0000', '019 99999 0000', '+55 19 99999-0000', '5519999990000'])(
-  'the WhatsApp link for "%s" has the country code once',
+test.each([
+  ['(19) 99999-0000', '5519999990000'],
+  ['019 99999 0000', '5519999990000'],
+  ['+55 19 99999-0000', '5519999990000'],
+  ['5519999990000', '5519999990000'],
+  ['(55) 99999-0000', '5555999990000'],
+  ['+351 912 345 678', '351912345678'],
+  ['(19) 99999-0000 ou 3333-4444', '5519999990000'],
+  ['(11) 3333-4444 - (11) 98765-4321', '5511987654321'],
+  ['11 3333-4444, 11 98765-4321', '5511987654321'],
+  ['11 3333-4444 11 98765-4321', '5511987654321'],
+  ['(11) 3333-4444', '551133334444'],
+])('WhatsApp opens "%s" as %s', (phone, expectedDigits) => {
+  expect(buildPhoneLinks(phone, 'BR').whatsAppUrl).toBe(`https://wa.me/${expectedDigits}`);
+});
+
+test.each(['99999-0000', '(11) 3333-4444 / 98765-4321'])(
+  '"%s" has no WhatsApp link, because the mobile number lacks its area code',
   (phone) => {
-    expect(buildWhatsAppUrl(phone)).toBe('https://wa.me/5519999990000');
+    expect(buildPhoneLinks(phone, 'BR').whatsAppUrl).toBeNull();
   },
 );
 
-test('area code 55 is not taken for the country code', () => {
-  expect(buildWhatsAppUrl('(55) 99999-0000')).toBe('https://wa.me/5555999990000');
-});
-
-test('a foreign number keeps its country code', () => {
-  expect(buildWhatsAppUrl('+351 912 345 678')).toBe('https://wa.me/351912345678');
-});
-
-test('a number without an area code has no WhatsApp link', () => {
-  expect(buildWhatsAppUrl('99999-0000')).toBeNull();
-});
-
-test('the call link keeps only digits and the plus sign', () => {
-  expect(buildCallUrl('+55 (19) 99999-0000')).toBe('tel:+5519999990000');
-});
-
 test.each([
+  ['+55 (19) 99999-0000', 'tel:+5519999990000'],
   ['(19) 99999-0000 / 3333-4444', 'tel:19999990000'],
+  ['(11) 98765-4321 - (11) 3333-4444', 'tel:11987654321'],
   ['3333-4444 ramal 12', 'tel:33334444'],
+  ['(11) 3333-4444 ext. 12', 'tel:1133334444'],
   ['Casa 2, 3333-4444', 'tel:33334444'],
-])('the call link for "%s" has only the first number', (phone, expectedUrl) => {
-  expect(buildCallUrl(phone)).toBe(expectedUrl);
+])('a call to "%s" opens %s', (phone, expectedUrl) => {
+  expect(buildPhoneLinks(phone, 'BR').callUrl).toBe(expectedUrl);
 });
 
-test('the WhatsApp link has only the first of two numbers', () => {
-  expect(buildWhatsAppUrl('(19) 99999-0000 ou 3333-4444')).toBe('https://wa.me/5519999990000');
+test.each(['não tem', 'apto 1234'])('"%s" has no links', (phone) => {
+  expect(buildPhoneLinks(phone, 'BR')).toBeNull();
 });
+
+test("a national number belongs to the phone's region", () => {
+  expect(buildPhoneLinks('912 345 678', 'PT').whatsAppUrl).toBe('https://wa.me/351912345678');
+});
+
+test.each(['US', null])(
+  'a number that is invalid in region %s is read as Brazilian',
+  (regionCode) => {
+    expect(buildPhoneLinks('(19) 99999-0000', regionCode).whatsAppUrl).toBe(
+      'https://wa.me/5519999990000',
+    );
+  },
+);

@@ -12,9 +12,9 @@ import { APPOINTMENT_STATUS_COLORS } from '../../../constants/appointmentColors'
 import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useAction from '../../../hooks/useAction';
+import useToday from '../../../hooks/useToday';
 import { getAppointmentStatus } from '../../../lib/agenda/appointments';
 import { formatLeadTime } from '../../../lib/agenda/leadTimes';
-import useToday from '../hooks/useToday';
 import DoneButton from './DoneButton';
 import NearbyAppointmentsBanner from './NearbyAppointmentsBanner';
 
@@ -84,7 +84,7 @@ export default function AppointmentDetails({ appointment }) {
           />
         )}
       </Card>
-      {phone && <ContactButtons phone={phone} />}
+      <ContactButtons phone={phone} />
       {status === 'scheduled' && <ExactAlarmLink />}
     </ScrollBody>
   );

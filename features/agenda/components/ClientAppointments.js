@@ -7,8 +7,8 @@ import QueryResult from '../../../components/common/QueryResult';
 import Section from '../../../components/common/Section';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useQuery from '../../../hooks/useQuery';
+import useToday from '../../../hooks/useToday';
 import { listClientAppointments } from '../../../repositories/appointments';
-import useToday from '../hooks/useToday';
 import AppointmentRow from './AppointmentRow';
 
 const PAGE_SIZE = 10;

@@ -4,17 +4,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormField from '../../../components/common/FormField';
 import FormScreen from '../../../components/common/FormScreen';
+import SameNameSheet from '../../../components/SameNameSheet';
 import { MAX_NOTES_LENGTH } from '../../../constants/limits';
 import { useServices } from '../../../contexts/ServicesContext';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { insertClient, updateClient } from '../../../repositories/clients';
+import { findClientByName, insertClient, updateClient } from '../../../repositories/clients';
 import { createTextSchema } from '../../../utils/fieldSchemas';
+import { foldSearchText } from '../../../utils/searchText';
 
 /** Edits client, or adds a client when it is undefined. */
 export default function ClientForm({ client }) {
   const { t } = useTranslation();
   const { createId, database } = useServices();
   const [clientId] = useState(() => client?.id ?? createId());
+  const [namePrompt, setNamePrompt] = useState(null);
   const optionalTextSchema = createTextSchema(t, { isOptional: true });
   const fieldSchemas = {
     name: createTextSchema(t),
@@ -28,21 +31,47 @@ export default function ClientForm({ client }) {
     mapValues(fieldSchemas, (_, field) => client?.[field] ?? ''),
   );
 
-  function saveClient(values) {
-    return database.runTransaction(client ? updateClient : insertClient, {
+  async function confirmName(name) {
+    if (client && foldSearchText(name) === foldSearchText(client.name)) return true;
+    const existingClient = await database.runQuery(findClientByName, name);
+    if (!existingClient) return true;
+    const isConfirmed = await new Promise((onAnswer) =>
+      setNamePrompt({ existingClient, onAnswer }),
+    );
+    setNamePrompt(null);
+    return isConfirmed;
+  }
+
+  /** Resolves to whether it saved. */
+  async function saveClient(values) {
+    if (!(await confirmName(values.name))) return false;
+    await database.runTransaction(client ? updateClient : insertClient, {
       id: clientId,
       ...values,
     });
+    return true;
   }
+
+  function getExitAction(isSaved) {
+    if (!isSaved) return null;
+    return client ? CommonActions.goBack() : StackActions.replace('Client', { clientId });
+  }
+
+  const nameSheet = namePrompt && (
+    <SameNameSheet
+      existingClient={namePrompt.existingClient}
+      onConfirm={() => namePrompt.onAnswer(true)}
+      onClose={() => namePrompt.onAnswer(false)}
+    />
+  );
 
   return (
     <FormScreen
       title={t(client ? 'clients.edit' : 'clients.new')}
       form={form}
       onSubmit={saveClient}
-      getExitAction={() =>
-        client ? CommonActions.goBack() : StackActions.replace('Client', { clientId })
-      }
+      getExitAction={getExitAction}
+      sheet={nameSheet}
     >
       <FormField
         name="name"

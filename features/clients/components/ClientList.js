@@ -1,3 +1,6 @@
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/common/EmptyState';
@@ -6,10 +9,15 @@ import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
 import SearchField from '../../../components/common/SearchField';
 import { useFormatters } from '../../../contexts/SettingsContext';
-import useForeground from '../../../hooks/useForeground';
 import usePagedQuery from '../../../hooks/usePagedQuery';
+import { useDayChange } from '../../../hooks/useToday';
 import { listClients } from '../../../repositories/clients';
-import { formatRelativeDate } from '../../../utils/relativeDate';
+
+function formatRelativeDate(t, { formatDate, formatShortDate, formatTime }, date) {
+  if (isToday(date)) return `${t('common.today')} ${formatTime(date)}`;
+  if (isTomorrow(date)) return `${t('common.tomorrow')} ${formatTime(date)}`;
+  return isThisYear(date) ? formatShortDate(date) : formatDate(date);
+}
 
 export default function ClientList({ onSelect }) {
   const { t } = useTranslation();
@@ -17,7 +25,7 @@ export default function ClientList({ onSelect }) {
   const [query, setQuery] = useState('');
   const result = usePagedQuery(listClients, { query });
   // The next appointment, and whether it is today or tomorrow, depend on the clock.
-  useForeground(result.reloadData);
+  useDayChange(result.reloadData);
 
   function renderRow({ id, name, city, nextAppointmentType, nextAppointmentAt }) {
     return (

@@ -5,6 +5,7 @@ import ClientPickerSheet from '../../../components/ClientPickerSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { insertProject } from '../../../repositories/projects';
 import { saveRoom } from '../../../repositories/rooms';
+import useProjectLimit from '../hooks/useProjectLimit';
 import ProjectNameSheet from './ProjectNameSheet';
 
 /** Asks for the client unless initialClient is given, then for the name, and opens the project. */
@@ -14,7 +15,8 @@ export default function NewProjectSheet({ initialClient = null, onClose }) {
   const { createId, database } = useServices();
   const [client, setClient] = useState(initialClient);
 
-  async function createProject(name) {
+  // Another project may have been added since the bottom sheet opened.
+  const createProject = useProjectLimit(async (name) => {
     const projectId = createId();
     await database.runTransaction(async (connection) => {
       await insertProject(connection, { id: projectId, clientId: client.id, name });
@@ -22,7 +24,7 @@ export default function NewProjectSheet({ initialClient = null, onClose }) {
     });
     onClose();
     navigation.navigate('Project', { projectId });
-  }
+  });
 
   if (!client) return <ClientPickerSheet onSelect={setClient} onClose={onClose} />;
   return (

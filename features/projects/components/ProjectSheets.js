@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import ClientPickerSheet from '../../../components/ClientPickerSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import DeleteRecordSheet from '../../../components/DeleteRecordSheet';
 import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/statuses';
 import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import useAction from '../../../hooks/useAction';
-import { countProjectRecords, updateProject } from '../../../repositories/projects';
+import { countProjectRecords, moveProject, updateProject } from '../../../repositories/projects';
 import useProjectLimit from '../hooks/useProjectLimit';
 import { duplicateProject } from '../services/duplicateProject';
 import { removeProject } from '../services/removeProject';
 import ProjectNameSheet from './ProjectNameSheet';
 
-/** Renders the sheet named sheetName: 'menu', 'status', 'rename', 'duplicate', 'delete' or null. */
+/** sheetName is 'menu', 'status', 'rename', 'client', 'duplicate', 'delete' or null. */
 export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,14 +29,24 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
     closeSheet();
   }
 
-  async function openCopy(name) {
+  const openCopy = useProjectLimit(async (name) => {
     const projectId = await duplicateProject(services, project, name);
     // If the user has left meanwhile, replace would remove another screen, even the tabs.
     if (navigation.isFocused()) navigation.replace('Project', { projectId });
-  }
+  });
+
+  const [changeClient] = useAction(async (client) => {
+    await services.database.runTransaction(moveProject, project.id, client.id);
+    closeSheet();
+  });
 
   const menuItems = [
     { icon: 'create-outline', label: t('projects.rename'), onPress: () => onChangeSheet('rename') },
+    {
+      icon: 'person-outline',
+      label: t('projects.changeClient'),
+      onPress: () => onChangeSheet('client'),
+    },
     { icon: 'copy-outline', label: t('projects.duplicate'), onPress: openDuplicateSheet },
     {
       icon: 'trash-outline',
@@ -65,6 +76,8 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
           onClose={closeSheet}
         />
       );
+    case 'client':
+      return <ClientPickerSheet onSelect={changeClient} onClose={closeSheet} />;
     case 'duplicate':
       return (
         <ProjectNameSheet

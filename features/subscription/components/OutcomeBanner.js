@@ -7,6 +7,7 @@ const OUTCOME_TONES = {
   activated: 'info',
   cancelled: 'info',
   nothingToRestore: 'info',
+  notConfirmed: 'warning',
   pending: 'warning',
   slow: 'warning',
   failed: 'error',

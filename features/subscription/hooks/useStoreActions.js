@@ -5,12 +5,19 @@ import { useServices } from '../../../contexts/ServicesContext';
 
 /**
  * Runs a purchase or a restore. phase is null, 'purchasing' or 'restoring', and afterwards a key of
- * subscription.outcomes. A slow call becomes 'slow', and its late outcome still applies.
+ * subscription.outcomes. A slow call becomes 'slow', and its late outcome still applies. An outcome
+ * ends when the subscription later starts or stops.
  */
 export default function useStoreActions() {
   const { billing } = useServices();
-  const { applyStoreResponse } = useEntitlementStore();
-  const [phase, setPhase] = useState(null);
+  const { status, applyStoreResponse } = useEntitlementStore();
+  const isActive = status === 'active';
+  const [lastCall, setLastCall] = useState(null);
+  const phase = lastCall?.isActive === isActive ? lastCall.phase : null;
+
+  function setPhase(newPhase) {
+    setLastCall({ phase: newPhase, isActive: isActive || newPhase === 'activated' });
+  }
 
   async function trackStoreCall(pendingPhase, callStore) {
     setPhase(pendingPhase);
@@ -30,7 +37,8 @@ export default function useStoreActions() {
   async function restorePurchases() {
     const response = await billing.restore();
     await applyStoreResponse(response);
-    return response.active ? 'activated' : 'nothingToRestore';
+    if (response.active) return 'activated';
+    return isActive && !response.isRevoked ? 'notConfirmed' : 'nothingToRestore';
   }
 
   return {
