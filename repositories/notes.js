@@ -51,7 +51,7 @@ export function listNotes(connection, projectId) {
 
 /** Writes note over storedNote, which is null for a new note. A damaged sketch stays as stored. */
 export async function saveNote(connection, { storedNote, note }) {
-  const { id, projectId, roomId = null, title, photoPath, dimensions } = note;
+  const { id, projectId, roomId, title, photoPath, dimensions } = note;
   const row = {
     roomId,
     title,

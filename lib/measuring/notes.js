@@ -12,6 +12,7 @@ export function createNote({ id, projectId, title }) {
     id,
     projectId,
     title,
+    roomId: null,
     photoPath: null,
     page: BLANK_PAGE,
     strokes: [],
