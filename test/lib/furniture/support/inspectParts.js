@@ -1,9 +1,16 @@
 import sumBy from 'lodash/sumBy';
+import { getPreset } from '../../../../lib/furniture/traits';
 import { buildTestModule } from '../../../support/seedRecords';
 
 /** Returns a built module with constructionOptions, and with properties as its other fields. */
 export function buildWithOptions(kind, constructionOptions, properties) {
   return buildTestModule(kind, { ...properties, constructionOptions });
+}
+
+/** Returns a built module of a palette entry. properties override any field. */
+export function buildPreset(presetKey, properties = {}) {
+  const { kind, variant } = getPreset(presetKey);
+  return buildWithOptions(kind, { variant, ...properties.constructionOptions }, properties);
 }
 
 export function findPart(module, key) {
