@@ -15,12 +15,13 @@ import NotePanel from './NotePanel';
 /** The fields of the active dimension. With the keyboard open they take a single row above it. */
 export default function DimensionPanel({ dimension, keyboardHeight, valueInputRef, onNext }) {
   const { t } = useTranslation();
-  const { status, lastReadingMm } = useMeter();
+  const { status, waitingReadings } = useMeter();
   const { changeDimension, fillDimension, removeDimension } = useDocumentStore().getState();
   const commitFields = useCommitFields();
   const { id, number, label, valueMm, source } = dimension;
   const isKeyboardOpen = keyboardHeight > 0;
-  const mustTypeValue = !isFilled(dimension) && status !== 'connected' && lastReadingMm === null;
+  const mustTypeValue =
+    !isFilled(dimension) && status !== 'connected' && waitingReadings.length === 0;
 
   async function commitAndAdvance() {
     const refusedLabels = await commitFields();
