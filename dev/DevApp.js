@@ -5,6 +5,7 @@ import App from '../App';
 import { COLORS } from '../constants/theme';
 import { EMPTY_ENTITLEMENT } from '../lib/subscription/entitlement';
 import { writeCachedEntitlement } from '../repositories/entitlementCache';
+import DeviceChecksScreen from './deviceChecks/DeviceChecksScreen';
 import DevMenu from './DevMenu';
 import { loadSampleImages } from './sample/loadSampleImages';
 import { loadSampleWorkshop } from './sample/loadSampleWorkshop';
@@ -15,8 +16,12 @@ export default function DevApp({ servicesPromise }) {
   const services = use(servicesPromise);
   const isPhoneWindow = useWindowDimensions().width <= MAX_PHONE_WIDTH;
   const [launchCount, setLaunchCount] = useState(0);
+  const [showsDeviceChecks, setShowsDeviceChecks] = useState(false);
 
-  const restartApp = () => setLaunchCount(launchCount + 1);
+  function restartApp() {
+    setShowsDeviceChecks(false);
+    setLaunchCount(launchCount + 1);
+  }
 
   async function loadSample() {
     await loadSampleWorkshop(services, await loadSampleImages());
@@ -30,18 +35,24 @@ export default function DevApp({ servicesPromise }) {
     restartApp();
   }
 
+  const hasFakeStore = services.fakeServiceNames.includes('billing');
   // A fake adds its own entries to the menu through its menuItems property.
   const menuItems = [
     { label: 'Load the sample workshop', onPress: loadSample },
     { label: 'Restart the app', onPress: restartApp },
-    { label: 'Store: never subscribed', onPress: resetSubscription },
+    { label: 'Device checks', onPress: () => setShowsDeviceChecks(true) },
+    ...(hasFakeStore ? [{ label: 'Store: never subscribed', onPress: resetSubscription }] : []),
     ...Object.values(services).flatMap((service) => service.menuItems ?? []),
   ];
 
   return (
     <SafeAreaProvider style={styles.page}>
       <View style={[styles.frame, !isPhoneWindow && styles.phoneSized]}>
-        <App key={launchCount} services={services} />
+        {showsDeviceChecks ? (
+          <DeviceChecksScreen services={services} onClose={restartApp} />
+        ) : (
+          <App key={launchCount} services={services} />
+        )}
       </View>
       <DevMenu items={menuItems} isCompact={isPhoneWindow} />
     </SafeAreaProvider>

@@ -20,27 +20,31 @@ import { createPersistentFake } from './fakes/createPersistentFake';
 
 /** The services of the browser preview: fakes for what a browser lacks, the real ones otherwise. */
 export async function createPreviewServices() {
-  const services = {
+  const fakes = {
     ...createFakeDeviceServices(),
     backupFiles: createFakeBackupFiles(),
     billing: await createPersistentFake('billing', createFakeBilling),
-    clipboard,
-    computeChecksum,
-    createId: randomUUID,
-    database: createDeviceDatabase(),
-    documentPicker,
     files: createFakeFiles({
       entries: await indexedDb.entries(),
       onWrite: indexedDb.set,
       onDelete: indexedDb.del,
     }),
+    notifications: await createPersistentFake('notifications', createFakeNotifications),
+    secureStore: AsyncStorage,
+  };
+  const services = {
+    ...fakes,
+    fakeServiceNames: Object.keys(fakes),
+    clipboard,
+    computeChecksum,
+    createId: randomUUID,
+    database: createDeviceDatabase(),
+    documentPicker,
     haptics,
     images,
     localization,
-    notifications: await createPersistentFake('notifications', createFakeNotifications),
     preferences: AsyncStorage,
     scheduler,
-    secureStore: AsyncStorage,
   };
   // The preview tests inspect and drive the fakes through this global.
   globalThis.previewServices = services;
