@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../constants/theme';
+import { useSettings } from '../contexts/SettingsContext';
+import { getDecorName } from '../lib/materials/labels';
 import Button from './common/Button';
 import Columns from './common/Columns';
 import TextField from './common/TextField';
+import Touchable from './common/Touchable';
 
 // The share of white or black that one press mixes in.
 const MIX_RATIO = 0.12;
@@ -25,9 +28,13 @@ function mixColor(color, targetValue) {
   });
 }
 
-/** Any #RRGGBB colour, typed or made lighter and darker. onChange receives only valid colours. */
-export default function ColorField({ value, onChange }) {
+/**
+ * Any #RRGGBB colour, typed or made lighter and darker. onChange receives only valid colours.
+ * hasSwatches offers the colours of the app's own decors to start from.
+ */
+export default function ColorField({ value, hasSwatches = false, onChange }) {
   const { t } = useTranslation();
+  const { decors } = useSettings();
   const [text, setText] = useState(value);
 
   function changeText(nextText) {
@@ -48,6 +55,24 @@ export default function ColorField({ value, onChange }) {
         selectTextOnFocus
         onChangeText={changeText}
       />
+      {hasSwatches && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.swatches}
+        >
+          {decors
+            .filter(({ name }) => name === null)
+            .map((decor) => (
+              <Touchable
+                key={decor.id}
+                aria-label={getDecorName(t, decor)}
+                style={[styles.swatch, { backgroundColor: decor.color }]}
+                onPress={() => changeText(decor.color)}
+              />
+            ))}
+        </ScrollView>
+      )}
       <Columns>
         <Button
           variant="secondary"
@@ -66,6 +91,8 @@ export default function ColorField({ value, onChange }) {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
+  swatches: { gap: SPACING.xs },
+  swatch: { borderWidth: 1, borderColor: COLORS.controlBorder, borderRadius: RADII.control },
   sample: {
     width: 56,
     height: 28,

@@ -4,9 +4,14 @@ import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 const SELECT_PROJECTS = `SELECT projects.*, clients.name AS clientName
   FROM projects JOIN clients ON clients.id = clientId`;
 
-export function insertProject(connection, project) {
+/** The project takes the band thicknesses of the settings, unless it has its own. */
+export async function insertProject(connection, project) {
+  const bandThicknesses = await connection.getFirstAsync(
+    'SELECT frontBandThicknessMm, otherBandThicknessMm FROM settings',
+  );
   const now = new Date().toISOString();
   return insertRow(connection, 'projects', {
+    ...bandThicknesses,
     ...project,
     searchText: foldSearchText(project.name),
     createdAt: now,

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ActionBar from '../components/common/ActionBar';
@@ -10,10 +10,10 @@ import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
 import { COLORS, SPACING } from '../constants/theme';
 import { loadCutPlan } from '../features/cutPlan/services/loadCutPlan';
+import BandingBottomSheet from '../features/cutting/components/BandingBottomSheet';
 import CutListTabs from '../features/cutting/components/CutListTabs';
 import useCutListExports from '../features/cutting/hooks/useCutListExports';
 import useLoader from '../hooks/useLoader';
-import { listCutWarnings } from '../lib/cutList/listCutWarnings';
 
 /** Shows that a file is being made, and leaves the screen above it usable. */
 function ExportStatus() {
@@ -31,13 +31,15 @@ function ExportStatus() {
 export default function CutListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId } = route.params;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [bottomSheetName, setBottomSheetName] = useState(null);
+  const closeBottomSheet = () => setBottomSheetName(null);
   const result = useLoader(loadCutPlan, projectId);
   const { data } = result;
   const cutList = data?.cutList;
-  const warnings = useMemo(() => (data?.cutPlan ? listCutWarnings(t, data) : []), [t, data]);
-  const { menuItems, isExporting } = useCutListExports(projectId);
-  const hasParts = cutList && cutList.materials.length + cutList.metalRows.length > 0;
+  const { menuItems, isExporting } = useCutListExports(projectId, {
+    hasGlazing: cutList?.glassRows.length > 0,
+  });
+  const hasParts = data?.modules.some(({ parts }) => parts.length > 0);
 
   function renderContent() {
     if (!cutList) return <QueryResult result={result} />;
@@ -55,7 +57,7 @@ export default function CutListScreen({ navigation, route }) {
     return (
       <CutListTabs
         result={result}
-        warnings={warnings}
+        onOpenBanding={() => setBottomSheetName('banding')}
         onOpenSheet={(sheetIndex) => navigation.navigate('SheetDiagram', { projectId, sheetIndex })}
       />
     );
@@ -66,19 +68,22 @@ export default function CutListScreen({ navigation, route }) {
       icon="share-outline"
       label={t('cutting.export.title')}
       disabled={isExporting}
-      onPress={() => setIsMenuOpen(true)}
+      onPress={() => setBottomSheetName('export')}
     />
   );
   return (
     <ProjectFrame projectId={projectId} title={t('cutting.title')} actions={exportButton}>
       {renderContent()}
       {isExporting && <ExportStatus />}
-      {isMenuOpen && (
-        <MenuSheet
-          title={t('cutting.export.title')}
-          items={menuItems}
-          onClose={() => setIsMenuOpen(false)}
+      {bottomSheetName === 'banding' && data && (
+        <BandingBottomSheet
+          project={data.project}
+          modules={data.modules}
+          onClose={closeBottomSheet}
         />
+      )}
+      {bottomSheetName === 'export' && (
+        <MenuSheet title={t('cutting.export.title')} items={menuItems} onClose={closeBottomSheet} />
       )}
     </ProjectFrame>
   );

@@ -59,13 +59,26 @@ export default function SettingsScreen({ navigation }) {
               onPress={() => navigation.navigate('SheetPrices')}
             />
             <SettingsRow
+              icon="color-palette-outline"
+              title={t('materials.decors.title')}
+              subtitle={t('materials.decors.summary')}
+              onPress={() => navigation.navigate('Decors')}
+            />
+            <SettingsRow
               icon="build-outline"
               title={t('settings.hardware.title')}
               subtitle={t('settings.hardware.summary', {
-                pricedCount: Object.keys(settings.hardwarePrices).length,
+                pricedCount: HARDWARE_TYPES.filter((type) => type in settings.hardwarePrices)
+                  .length,
                 typeCount: HARDWARE_TYPES.length,
               })}
               onPress={() => navigation.navigate('HardwarePrices')}
+            />
+            <SettingsRow
+              icon="trending-up-outline"
+              title={t('materials.raise.title')}
+              subtitle={t('materials.raise.summary')}
+              onPress={() => navigation.navigate('RaisePrices')}
             />
             <SettingsRow
               icon="document-text-outline"

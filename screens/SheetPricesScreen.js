@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import SheetPricesForm from '../features/settings/components/SheetPricesForm';
-import { listPriceRows } from '../features/settings/services/listPriceRows';
+import { listPriceRows } from '../features/settings/services/priceList';
 import useQuery from '../hooks/useQuery';
 
 export default function SheetPricesScreen() {

@@ -1,7 +1,7 @@
 // zod schemas that turn the text of a field into its value, with messages in the user's language.
 import { z } from 'zod';
 import { MAX_LENGTH_MM, MAX_NAME_LENGTH, MAX_PERCENT, MIN_LENGTH_MM } from '../constants/limits';
-import { parseLengthMm, parseMoneyCents, parsePercent } from './parseNumbers';
+import { parseKerfMm, parseLengthMm, parseMoneyCents, parsePercent } from './parseNumbers';
 
 /** parseText returns { value, errorCode }. Blank text becomes null when isOptional is true. */
 function createFieldSchema(t, parseText, { isOptional = false, ...messageValues }) {
@@ -37,9 +37,18 @@ export function createLengthSchema(
   return createFieldSchema(t, parseText, { isOptional, minMm, maxMm });
 }
 
-export function createMoneySchema(t, { isOptional } = {}) {
+export function createKerfSchema(t, { maxMm }) {
   function parseText(text) {
-    const { amountCents, errorCode } = parseMoneyCents(text);
+    const { lengthMm, errorCode } = parseKerfMm(text, { maxMm });
+    return { value: lengthMm, errorCode };
+  }
+  return createFieldSchema(t, parseText, { maxMm });
+}
+
+/** decimalSeparator is that of useFormatters. */
+export function createMoneySchema(t, { isOptional, decimalSeparator }) {
+  function parseText(text) {
+    const { amountCents, errorCode } = parseMoneyCents(text, decimalSeparator);
     return { value: amountCents, errorCode };
   }
   return createFieldSchema(t, parseText, { isOptional });

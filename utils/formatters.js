@@ -11,6 +11,11 @@ export function createFormatters({ locale, currency }) {
     maximumFractionDigits: 2,
     useGrouping: false,
   });
+  // Metres and square metres print exactly, so that a cost can be checked by hand.
+  const measureFormat = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 6,
+  });
 
   // The returned function takes a Date or an ISO 8601 timestamp.
   function createDateFormatter(options) {
@@ -20,10 +25,12 @@ export function createFormatters({ locale, currency }) {
 
   return {
     locale,
+    decimalSeparator: amountFormat.format(0).charAt(1),
     formatMoney: (amountCents) => moneyFormat.format(amountCents / 100),
     formatAmount: (amountCents) => amountFormat.format(amountCents / 100),
     formatNumber: (value) => numberFormat.format(value),
-    formatMetres: (lengthMm) => `${amountFormat.format(Math.round(lengthMm / 10) / 100)} m`,
+    formatMetres: (lengthMm) => `${measureFormat.format(lengthMm / 1e3)} m`,
+    formatSquareMetres: (areaMm2) => `${measureFormat.format(areaMm2 / 1e6)} m²`,
     formatDate: createDateFormatter({ day: '2-digit', month: '2-digit', year: 'numeric' }),
     formatShortDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatLongDate: createDateFormatter({

@@ -1,8 +1,10 @@
 import { MAX_AMOUNT_CENTS, MAX_LENGTH_MM, MAX_PERCENT, MIN_LENGTH_MM } from '../constants/limits';
 
 const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
-// The group separator repeats, and differs from the decimal separator: 1.234.567,89.
-const GROUPED_DECIMAL = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+// The group separator repeats, and differs from the decimal separator: 1.234.567,89 or 1'234.56.
+// In India, the groups before the last have two digits: 12,34,567.89.
+const GROUPED_DECIMAL =
+  /^([1-9]\d{0,2}([., '’])(?:(?:\d{3}\2)*|(?:\d{2}\2)+)\d{3})(?:(?!\2)[.,](\d*))?$/;
 const LENGTH_UNIT = / ?(mm|cm|m)\.?$/;
 const CURRENCY_SYMBOL =
   /^(r\$|us\$|[$€£]|brl|usd|eur|gbp) ?| ?(r\$|us\$|[$€£]|brl|usd|eur|gbp|reais)$/;
@@ -57,11 +59,36 @@ export function parseLengthMm(text, { minMm = MIN_LENGTH_MM, maxMm = MAX_LENGTH_
   return { lengthMm };
 }
 
-/** Returns { amountCents } or { errorCode }. Three digits after a separator are a thousands group. */
-export function parseMoneyCents(text) {
-  const numberText = normalizeText(text).replace(CURRENCY_SYMBOL, '');
-  const digits = splitGroupedDecimal(numberText) ?? splitDecimal(numberText);
+/** parseLengthMm for a saw kerf, which may have a fraction. That rounds up, and sets isRoundedUp. */
+export function parseKerfMm(text, { maxMm }) {
+  const normalizedText = normalizeText(text);
+  const numberText = normalizedText.replace(LENGTH_UNIT, '');
+  const digits = splitDecimal(numberText);
   if (!digits) return { errorCode: getSyntaxErrorCode(numberText) };
+
+  const decimalPlaces = DECIMAL_PLACES_BY_UNIT[LENGTH_UNIT.exec(normalizedText)?.[1] ?? 'mm'];
+  const isRoundedUp = scaleToInteger(digits, decimalPlaces) === null;
+  const wholeMm = scaleToInteger(
+    { whole: digits.whole, fraction: digits.fraction.slice(0, decimalPlaces) },
+    decimalPlaces,
+  );
+  const lengthMm = isRoundedUp ? wholeMm + 1 : wholeMm;
+  return lengthMm > maxMm ? { errorCode: 'lengthTooLarge' } : { lengthMm, isRoundedUp };
+}
+
+/**
+ * Returns { amountCents } or { errorCode }. Three digits after a separator are a thousands group,
+ * unless it is the locale's decimalSeparator: with a decimal comma, 1,250 may mean 1,25.
+ */
+export function parseMoneyCents(text, decimalSeparator = ',') {
+  const numberText = normalizeText(text).replace(CURRENCY_SYMBOL, '');
+  const decimal = splitDecimal(numberText);
+  const grouped = splitGroupedDecimal(numberText);
+  const digits = grouped ?? decimal;
+  if (!digits) return { errorCode: getSyntaxErrorCode(numberText) };
+  if (decimal && grouped && numberText.includes(decimalSeparator)) {
+    return { errorCode: 'ambiguousSeparator' };
+  }
 
   const amountCents = scaleToInteger(digits, 2);
   if (amountCents === null) return { errorCode: 'tooManyDecimals' };

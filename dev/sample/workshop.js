@@ -40,6 +40,8 @@ export function describeWorkshop({ terms }) {
       phone: '(19) 90000-0100',
       address: 'Rua das Oficinas, 120 · Campinas, SP',
       bandPriceCentsPerM: 220,
+      glassPriceCentsPerM2: 22000,
+      mirrorPriceCentsPerM2: 30000,
       hardwarePrices: HARDWARE_PRICES,
       defaultMarginPct: 35,
       defaultTerms: { ...terms, validityDays: 15 },

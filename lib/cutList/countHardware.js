@@ -1,12 +1,41 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { getHingeArm, HINGE_ARMS } from '../materials/hinges';
+import { isFramed } from '../materials/surfaces';
 import { HARDWARE_TYPES } from '../records/part';
 
-/** Returns [{ type, lengthMm?, qty }], summed over all parts, in the order of HARDWARE_TYPES. */
+const SOFT_CLOSE_TYPES = ['hinge', 'slide'];
+
+/** Returns the hardware of part as it is bought: [{ type, lengthMm?, arm?, isSoftClose?, qty }]. */
+export function listPartHardware(module, part) {
+  const { isSoftClose } = module.constructionOptions;
+  const items = part.hardwareItems.map((item) => ({
+    ...item,
+    // A door whose motion is unreadable has no hinged edge.
+    ...(item.type === 'hinge' && part.motion && { arm: getHingeArm(module, part) }),
+    ...(isSoftClose && SOFT_CLOSE_TYPES.includes(item.type) && { isSoftClose }),
+  }));
+  if (!isFramed(part)) return items;
+  return [...items, { type: 'doorFrame', lengthMm: 2 * (part.widthMm + part.heightMm), qty: 1 }];
+}
+
+/** Returns the items of listPartHardware, summed over all parts, in the order of HARDWARE_TYPES. */
 export function countHardware(modules) {
-  const items = modules.flatMap((module) => module.parts.flatMap((part) => part.hardwareItems));
-  const itemGroups = Object.values(groupBy(items, ({ type, lengthMm }) => `${type}|${lengthMm}`));
+  const items = modules.flatMap((module) =>
+    module.parts.flatMap((part) => listPartHardware(module, part)),
+  );
+  const itemGroups = Object.values(
+    groupBy(
+      items,
+      ({ type, lengthMm, arm, isSoftClose }) => `${type}|${lengthMm}|${arm}|${isSoftClose}`,
+    ),
+  );
   const totals = itemGroups.map((group) => ({ ...group[0], qty: sumBy(group, 'qty') }));
-  return sortBy(totals, [({ type }) => HARDWARE_TYPES.indexOf(type), 'lengthMm']);
+  return sortBy(totals, [
+    ({ type }) => HARDWARE_TYPES.indexOf(type),
+    ({ arm }) => HINGE_ARMS.indexOf(arm),
+    'lengthMm',
+    ({ isSoftClose }) => Boolean(isSoftClose),
+  ]);
 }

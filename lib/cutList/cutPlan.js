@@ -3,30 +3,35 @@ import sumBy from 'lodash/sumBy';
 import { getUsableSheetSize } from '../pricing/sheetPrices';
 import { countHardware } from './countHardware';
 import { orientPart } from './partOrientation';
-import { buildPartTable } from './partTable';
+import { buildPartTable, listBands } from './partTable';
 
 function buildJob(material, settings) {
   return {
     sheet: getUsableSheetSize(settings, material),
     kerfMm: settings.kerfMm,
-    parts: material.rows.map(({ part, qty }) => {
-      const { lengthMm, widthMm } = orientPart(part, part.grainAxis);
+    parts: material.rows.map(({ part, cutSize, qty }) => {
+      const { lengthMm, widthMm } = orientPart({ ...part, ...cutSize }, part.grainAxis);
       return { lengthMm, widthMm, qty, grainLocked: part.grainLocked };
     }),
   };
 }
 
 /**
- * Returns { materials, metalRows, hardwareItems, bandingMm, boardPartCount, trimMm }. Each material
- * of the part table gains its job for layoutSheets, in which parts[i] describes rows[i].
+ * Returns the part table of modules with what there is to buy. Each material gains its job for
+ * layoutSheets, in which parts[i] is the cut size of rows[i]. The band thicknesses are those of
+ * project, or without one those of settings.
  */
-export function buildCutList(modules, settings) {
-  const { materials, metalRows } = buildPartTable(modules);
+export function buildCutList(modules, settings, project) {
+  const { materials, glassRows, metalRows } = buildPartTable(modules, project ?? settings);
+  const bands = listBands(materials, settings.bandOverlengthMm);
   return {
     materials: materials.map((material) => ({ ...material, job: buildJob(material, settings) })),
+    glassRows,
     metalRows,
     hardwareItems: countHardware(modules),
-    bandingMm: sumBy(materials, 'bandingMm'),
+    bands,
+    bandingMm: sumBy(bands, 'lengthMm'),
+    bandOverlengthMm: settings.bandOverlengthMm,
     boardPartCount: sumBy(materials, ({ rows }) => sumBy(rows, 'qty')),
     trimMm: settings.trimMm,
   };

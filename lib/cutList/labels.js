@@ -1,5 +1,8 @@
 // Texts that the screens and the documents share. t is the i18next translation function.
-import { getMaterialName, getModuleName } from '../furniture/labels';
+import { getMaterialName, getModuleName, getPartName, getSurfaceName } from '../furniture/labels';
+import { isStandardBand } from '../materials/bands';
+import { getBandName } from '../materials/labels';
+import { getBlankThicknessMm } from '../materials/surfaces';
 import { countBandedEdges } from './partOrientation';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -12,8 +15,23 @@ export function formatFaceSize({ widthMm, heightMm }) {
   return `${widthMm} × ${heightMm}`;
 }
 
+/** Returns the finished size. A doubled part has the thickness of each of its blanks. */
 export function formatPartSize(part) {
-  return `${formatFaceSize(part)} × ${part.thicknessMm}`;
+  return `${formatFaceSize(part)} × ${getBlankThicknessMm(part)}`;
+}
+
+export function hasBandDeduction({ part, cutSize }) {
+  return cutSize.widthMm !== part.widthMm || cutSize.heightMm !== part.heightMm;
+}
+
+export function formatCutSize(t, { cutSize }) {
+  return t('cutting.part.cutSize', { size: formatFaceSize(cutSize) });
+}
+
+export function formatOverlength(t, overlengthMm) {
+  return t(overlengthMm > 0 ? 'cutting.overlength.included' : 'cutting.overlength.none', {
+    overlengthMm,
+  });
 }
 
 export function formatModuleNames(t, modules) {
@@ -52,9 +70,14 @@ export function formatBanding(t, part) {
   return edges ? `${t('cutting.part.banding')} ${edges}` : t('cutting.part.noBanding');
 }
 
-/** Returns the instructions for part that its size and banding do not give: grain and groove. */
-export function formatPartNotes(t, { widthMm, heightMm, grainLocked, grainAxis, grooveEdge }) {
+/** Returns the instructions for a row of the part table that its size and banded edges do not give. */
+export function formatRowNotes(t, { part, band }) {
+  const { widthMm, heightMm, thicknessMm, grainLocked, grainAxis, grooveEdge } = part;
   const notes = [];
+  if (part.isDoubled) notes.push(t('cutting.part.doubled', { thicknessMm }));
+  if (band && !isStandardBand(band, part)) {
+    notes.push(`${t('cutting.part.banding')} ${getBandName(t, band)}`);
+  }
   if (grainLocked) {
     notes.push(t('cutting.part.grain', { lengthMm: grainAxis === 'width' ? widthMm : heightMm }));
   }
@@ -62,7 +85,23 @@ export function formatPartNotes(t, { widthMm, heightMm, grainLocked, grainAxis, 
     const isAlongWidth = grooveEdge === 'top' || grooveEdge === 'bottom';
     notes.push(t('cutting.part.groove', { lengthMm: isAlongWidth ? widthMm : heightMm }));
   }
+  if (part.hasMirror) notes.push(t('cutting.part.mirror'));
+  if (part.mounting) notes.push(t(`cutting.part.mountings.${part.mounting}`));
   return notes.join(' · ');
+}
+
+/** Returns what a glazier needs to know about an entry of glassRows. */
+export function describePane(t, row) {
+  const { part } = row;
+  return `${getSurfaceName(t, part)} ${formatPartSize(part)} mm · ${getPartName(t, part)} · ${formatRowNotes(t, row)}`;
+}
+
+/** Returns the order for the glazier, as the text of a message. */
+export function formatGlazierList(t, { glassRows }, project) {
+  return [
+    t('cutting.export.glazier.heading', { projectName: project.name }),
+    ...glassRows.map((row) => `${row.qty} × ${describePane(t, row)}`),
+  ].join('\n');
 }
 
 /** Returns what the joiner sets up before the first cut of a sheet of job. */
@@ -83,13 +122,16 @@ export function formatPartNumbers(placedParts) {
 }
 
 /** Returns the part table as [{ key, title, rows, oversizeRows? }], for a cut list or a cut plan. */
-export function listPartSections(t, { materials, metalRows }) {
+export function listPartSections(t, { materials, glassRows, metalRows }) {
   const boardSections = materials.map((material) => {
     const { key, rows, oversizeRows, sheets } = material;
     const name = getMaterialTitle(t, material);
     const title = sheets ? `${name} · ${t('cutting.sheetCount', { count: sheets.length })}` : name;
     return { key, title, rows, oversizeRows };
   });
-  if (metalRows.length === 0) return boardSections;
-  return [...boardSections, { key: 'metal', title: t('cutting.metalParts'), rows: metalRows }];
+  return [
+    ...boardSections,
+    { key: 'glass', title: t('cutting.glassParts'), rows: glassRows },
+    { key: 'metal', title: t('cutting.metalParts'), rows: metalRows },
+  ].filter(({ rows }) => rows.length > 0);
 }

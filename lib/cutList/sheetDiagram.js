@@ -17,8 +17,9 @@ function getPlacedLengthAxis(part, placement) {
 
 function buildPlacedPart(material, placement) {
   const row = material.rows[placement.partIndex];
-  const lengthAxis = getPlacedLengthAxis(row.part, placement);
-  return { row, xMm: placement.xMm, yMm: placement.yMm, ...orientPart(row.part, lengthAxis) };
+  const blank = { ...row.part, ...row.cutSize };
+  const lengthAxis = getPlacedLengthAxis(blank, placement);
+  return { row, xMm: placement.xMm, yMm: placement.yMm, ...orientPart(blank, lengthAxis) };
 }
 
 function getPieceKey({ xMm, yMm, lengthMm, widthMm }) {

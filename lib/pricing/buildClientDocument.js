@@ -3,6 +3,7 @@
 import { addDays } from 'date-fns/addDays';
 import compact from 'lodash/compact';
 import reject from 'lodash/reject';
+import uniq from 'lodash/uniq';
 import { parseDay } from '../agenda/days';
 import { listFurnishedWalls } from '../drawing/frontView';
 import { getCostLineName } from './labels';
@@ -39,7 +40,7 @@ function listDrawings(t, design) {
 
 function listPriceLines({ t, formatMoney }, { costs, amounts }) {
   const detailsByType = {
-    material: costs.materialLines.map((line) => getCostLineName(t, line)),
+    material: uniq(costs.materialLines.map((line) => getCostLineName(t, line))),
     hardware: costs.hardwareLines.map((line) => `${getCostLineName(t, line)} (${line.qty})`),
     labour: [],
   };

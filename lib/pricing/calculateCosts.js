@@ -1,55 +1,70 @@
 // A cost line has a priceType, its unit priceCents and its costCents. Both are null without a price.
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { isPricedPerMetre } from './hardwarePrices';
+import { getHardwarePrice, isPricedPerMetre } from './hardwarePrices';
+import { getBandPrice, getSheetPrice, GLAZING_PRICE_FIELDS, listBandTypes } from './materialPrices';
 import { scaleHalfUp } from './quoteTotal';
-import { findFallbackPrice, getEffectiveSheetPrice } from './sheetPrices';
 
 const MM_PER_METRE = 1000;
 
-function calculateUnitCost(priceCents, unitCount) {
-  return priceCents === null ? null : priceCents * unitCount;
+/** Returns the cost of quantity, of which priceCents buys unitSize. */
+function calculateCost(priceCents, quantity, unitSize = 1) {
+  return priceCents === null ? null : scaleHalfUp(priceCents, quantity, unitSize);
 }
 
-function calculateLengthCost(priceCentsPerM, lengthMm) {
-  return priceCentsPerM === null ? null : scaleHalfUp(priceCentsPerM, lengthMm, MM_PER_METRE);
+function listSheetLines(materials, priceList) {
+  return materials
+    .filter(({ sheets }) => sheets.length > 0)
+    .map(({ thicknessMm, finish, decor, sheets }) => {
+      const material = { thicknessMm, finish, decor };
+      const price = getSheetPrice(priceList, material);
+      const costCents = calculateCost(price.priceCents, sheets.length);
+      return { priceType: 'sheet', ...material, sheetCount: sheets.length, ...price, costCents };
+    });
 }
 
-function sumLengthsMm(hardwareItems) {
-  return sumBy(hardwareItems, ({ lengthMm, qty }) => lengthMm * qty);
+/** Bands of one price share a line, so that their cost is rounded once. */
+function listBandingLines(allBands, priceList) {
+  const getPrice = (band) => getBandPrice(priceList, band, listBandTypes(band));
+  return Object.values(groupBy(allBands, getPrice)).map((bands) => {
+    const priceCents = getPrice(bands[0]);
+    const lengthMm = sumBy(bands, 'lengthMm');
+    const costCents = calculateCost(priceCents, lengthMm, MM_PER_METRE);
+    return { priceType: 'banding', bands, lengthMm, priceCents, costCents };
+  });
 }
 
-function buildSheetLine(material, sheetPrices) {
-  const priceCents = getEffectiveSheetPrice(sheetPrices, material);
-  const sheetCount = material.sheets.length;
+function listGlazingLines(glassRows, priceList) {
+  return Object.entries(groupBy(glassRows, 'part.finish')).map(([finish, rows]) => {
+    const priceCents = priceList[GLAZING_PRICE_FIELDS[finish]];
+    const areaMm2 = sumBy(rows, ({ part, qty }) => qty * part.widthMm * part.heightMm);
+    const costCents = calculateCost(priceCents, areaMm2, MM_PER_METRE ** 2);
+    return { priceType: 'glazing', finish, areaMm2, priceCents, costCents };
+  });
+}
+
+function buildUnitHardwareLine(item, hardwarePrices) {
+  const priceCents = getHardwarePrice(hardwarePrices, item);
   return {
-    priceType: 'sheet',
-    thicknessMm: material.thicknessMm,
-    finish: material.finish,
-    decor: material.decor,
-    fallbackThicknessMm: findFallbackPrice(sheetPrices, material)?.thicknessMm ?? null,
-    sheetCount,
+    priceType: 'hardware',
+    ...item,
     priceCents,
-    costCents: calculateUnitCost(priceCents, sheetCount),
+    costCents: calculateCost(priceCents, item.qty),
   };
 }
 
-function buildBandingLine(lengthMm, priceCents) {
-  const costCents = calculateLengthCost(priceCents, lengthMm);
-  return { priceType: 'banding', lengthMm, priceCents, costCents };
+function buildBarHardwareLine(type, items, hardwarePrices) {
+  const priceCents = getHardwarePrice(hardwarePrices, { type });
+  const totalMm = sumBy(items, ({ lengthMm, qty }) => lengthMm * qty);
+  const costCents = calculateCost(priceCents, totalMm, MM_PER_METRE);
+  return { priceType: 'hardware', type, qty: sumBy(items, 'qty'), priceCents, costCents };
 }
 
-function buildHardwareLine(type, items, priceCents = null) {
-  const qty = sumBy(items, 'qty');
-  const costCents = isPricedPerMetre(type)
-    ? calculateLengthCost(priceCents, sumLengthsMm(items))
-    : calculateUnitCost(priceCents, qty);
-  return { priceType: 'hardware', type, qty, priceCents, costCents };
-}
-
-function listHardwareLines(hardwareItems, hardwarePrices) {
-  return Object.entries(groupBy(hardwareItems, 'type')).map(([type, items]) =>
-    buildHardwareLine(type, items, hardwarePrices[type]),
+function listHardwareLines(hardwareItems, { hardwarePrices }) {
+  return Object.entries(groupBy(hardwareItems, 'type')).flatMap(([type, items]) =>
+    isPricedPerMetre(type)
+      ? [buildBarHardwareLine(type, items, hardwarePrices)]
+      : items.map((item) => buildUnitHardwareLine(item, hardwarePrices)),
   );
 }
 
@@ -58,14 +73,13 @@ function sumCosts(lines) {
 }
 
 /** Prices what cutPlan uses. A line without a price adds nothing to its sum. */
-export function calculateCosts(cutPlan, { sheetPrices, bandPriceCentsPerM, hardwarePrices }) {
-  const materialLines = cutPlan.materials
-    .filter((material) => material.sheets.length > 0)
-    .map((material) => buildSheetLine(material, sheetPrices));
-  if (cutPlan.bandingMm > 0) {
-    materialLines.push(buildBandingLine(cutPlan.bandingMm, bandPriceCentsPerM));
-  }
-  const hardwareLines = listHardwareLines(cutPlan.hardwareItems, hardwarePrices);
+export function calculateCosts(cutPlan, priceList) {
+  const materialLines = [
+    ...listSheetLines(cutPlan.materials, priceList),
+    ...listBandingLines(cutPlan.bands, priceList),
+    ...listGlazingLines(cutPlan.glassRows, priceList),
+  ];
+  const hardwareLines = listHardwareLines(cutPlan.hardwareItems, priceList);
   return {
     materialLines,
     hardwareLines,

@@ -1,20 +1,22 @@
 // Names that the user sees. t is the i18next translation function.
-import { getHardwareName, getMaterialName } from '../furniture/labels';
+import { getHardwareName, getMaterialName, getSurfaceName } from '../furniture/labels';
 import { isPricedPerMetre } from './hardwarePrices';
 
 export function getCostLineName(t, line) {
   if (line.priceType === 'sheet') return getMaterialName(t, line);
   if (line.priceType === 'hardware') return getHardwareName(t, line);
+  if (line.priceType === 'glazing') return getSurfaceName(t, line);
   return t('quotes.banding');
 }
 
-/** Returns the name of the price list entry of line. All decors of a finish share one entry. */
-export function getPriceName(t, line) {
-  return getCostLineName(t, { ...line, decor: null });
+/** Returns the name of the price that line falls back to: that of its finish or hardware type. */
+export function getPriceName(t, { priceType, thicknessMm, finish, type }) {
+  return getCostLineName(t, { priceType, thicknessMm, finish, type });
 }
 
 export function getPriceUnitName(t, { priceType, type }) {
   if (priceType === 'sheet') return t('quotes.priceUnits.sheet');
+  if (priceType === 'glazing') return t('materials.glazing.priceUnit');
   if (priceType === 'banding' || isPricedPerMetre(type)) return t('quotes.priceUnits.metre');
   return t('quotes.priceUnits.unit');
 }

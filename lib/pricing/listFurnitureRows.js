@@ -4,8 +4,9 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { memoizeTranslations } from '../../utils/memoizeTranslations';
-import { getKindName, getMaterialName } from '../furniture/labels';
+import { getKindName } from '../furniture/labels';
 import { getBoardKey, getPartType } from '../furniture/partKeys';
+import { describePartMaterial } from '../materials/labels';
 
 // The results of getPartType that a client counts.
 const COUNTED_TYPES = [
@@ -43,7 +44,7 @@ function describeContents(t, { kind, parts, constructionOptions }) {
 
 function describeBoards(t, parts) {
   const boards = parts.filter((part) => part.finish !== 'metal');
-  return uniq(boards.map((board) => getMaterialName(t, board))).join(', ');
+  return uniq(boards.map((board) => describePartMaterial(t, board))).join(', ');
 }
 
 function listFinishes(t, module) {

@@ -6,14 +6,14 @@ export function scaleHalfUp(value, numerator, denominator) {
   return Number((2n * BigInt(value) * BigInt(numerator) + divisor) / (2n * divisor));
 }
 
-/** marginPct has at most two decimal places. */
-function addMargin(costCents, marginPct) {
-  const marginBasisPoints = Math.round(marginPct * 100);
-  return scaleHalfUp(costCents, BASIS_POINTS_PER_UNIT + marginBasisPoints, BASIS_POINTS_PER_UNIT);
+/** percent has at most two decimal places. */
+export function addPercent(amountCents, percent) {
+  const basisPoints = Math.round(percent * 100);
+  return scaleHalfUp(amountCents, BASIS_POINTS_PER_UNIT + basisPoints, BASIS_POINTS_PER_UNIT);
 }
 
 export function calculateQuoteTotalCents({ materialCents, labourCents, hardwareCents, marginPct }) {
-  return addMargin(materialCents + labourCents + hardwareCents, marginPct);
+  return addPercent(materialCents + labourCents + hardwareCents, marginPct);
 }
 
 export function calculateProfitCents({ materialCents, labourCents, hardwareCents, totalCents }) {
@@ -38,8 +38,8 @@ export function calculateAmounts(costs, { labourCents, hardwareOverrideCents, ma
  */
 export function listSellingLines(amounts) {
   const { materialCents, hardwareCents, marginPct } = amounts;
-  const afterMaterialCents = addMargin(materialCents, marginPct);
-  const afterHardwareCents = addMargin(materialCents + hardwareCents, marginPct);
+  const afterMaterialCents = addPercent(materialCents, marginPct);
+  const afterHardwareCents = addPercent(materialCents + hardwareCents, marginPct);
   return [
     { type: 'material', amountCents: afterMaterialCents },
     { type: 'hardware', amountCents: afterHardwareCents - afterMaterialCents },

@@ -1,6 +1,6 @@
 import { DEFAULT_SHEET_SIZE } from '../../constants/materials';
 
-const FALLBACK_THICKNESS_BY_THICKNESS = { 18: 15 };
+export const FALLBACK_THICKNESS_BY_THICKNESS = { 18: 15 };
 
 function findSheetPrice(sheetPrices, { thicknessMm, finish }) {
   return sheetPrices.find((row) => row.thicknessMm === thicknessMm && row.finish === finish);

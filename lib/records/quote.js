@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BOARD_FINISHES } from '../../constants/materials';
+import { BOARD_FINISHES, GLAZING_FINISHES } from '../../constants/materials';
 import { QUOTE_STATUSES } from '../../constants/quoteStatuses';
 import { CURRENCY_SYMBOLS } from '../../constants/settings';
 import { frontViewSchema } from '../drawing/frontView';
@@ -30,6 +30,14 @@ const frozenDecorSchema = z
   .object({ id: z.string().nullable(), name: z.string().nullable() })
   .nullable();
 
+const bandSchema = z.object({
+  finish: z.enum(BOARD_FINISHES),
+  decor: frozenDecorSchema,
+  thicknessMm: z.number(),
+  widthMm: z.int(),
+  lengthMm: z.int(),
+});
+
 const materialLineSchema = z.discriminatedUnion('priceType', [
   costLineSchema.extend({
     priceType: z.literal('sheet'),
@@ -39,7 +47,16 @@ const materialLineSchema = z.discriminatedUnion('priceType', [
     fallbackThicknessMm: z.int().nullable(),
     sheetCount: z.int(),
   }),
-  costLineSchema.extend({ priceType: z.literal('banding'), lengthMm: z.int() }),
+  costLineSchema.extend({
+    priceType: z.literal('banding'),
+    lengthMm: z.int(),
+    bands: z.array(bandSchema),
+  }),
+  costLineSchema.extend({
+    priceType: z.literal('glazing'),
+    finish: z.enum(GLAZING_FINISHES),
+    areaMm2: z.int(),
+  }),
 ]);
 
 const partySchema = z.object({ name: z.string(), contacts: textsSchema });

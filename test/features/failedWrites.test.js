@@ -4,20 +4,26 @@ import { act, renderHook } from '@testing-library/react-native';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
 import { removeClient } from '../../features/clients/services/removeClient';
+import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
+import { saveRaisedPrices } from '../../features/settings/services/priceList';
 import useStartup from '../../hooks/useStartup';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
+import { listRaisedPrices, PRICE_GROUPS } from '../../lib/pricing/listRaisedPrices';
 import { getDesign } from '../../repositories/designs';
 import { FILE_COLUMNS } from '../../repositories/filePaths';
+import { listProjectModules } from '../../repositories/modules';
+import { getSettings } from '../../repositories/settings';
 import { createDatabase } from '../../services/database/createDatabase';
 import { readStoredState, restoreBackupFile } from '../support/backupActions';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
+import { t } from '../support/cutListFixtures';
 import { openSqliteConnection } from '../support/openSqliteConnection';
-import { exportTestQuote } from '../support/seedQuoteRecords';
+import { exportTestQuote, seedSettings } from '../support/seedQuoteRecords';
 import { buildTestModule } from '../support/seedRecords';
 import { seedWorkshop } from '../support/seedWorkshop';
 
@@ -37,6 +43,7 @@ beforeEach(async () => {
     database: await createTestDatabase(seededDatabasePath),
   });
   records = await seedWorkshop(seededServices);
+  await seedSettings(seededServices.database, { trimMm: 10 });
   await seededServices.database.closeConnection();
 });
 
@@ -59,6 +66,18 @@ async function replacePhoto(services) {
   const store = createNoteStore(services, { content: records.note, isStored: true });
   await store.getState().replacePhoto(PICKED_IMAGE_URI);
   throwSaveError(store);
+}
+
+async function raisePrices(services) {
+  const settings = await services.database.runQuery(getSettings);
+  const raisedPrices = listRaisedPrices(t, settings, { groups: PRICE_GROUPS, percent: 8 });
+  await saveRaisedPrices(services, raisedPrices);
+}
+
+async function splitBoards(services) {
+  const projectId = records.project.id;
+  const modules = await services.database.runQuery(listProjectModules, projectId);
+  await splitModuleBoards(services, { projectId, moduleIds: modules.map(({ id }) => id) });
 }
 
 function interceptMethods(target, methodNames, beforeCall) {
@@ -131,6 +150,8 @@ describe.each([
   ['a design edit', editDesign],
   ['a photo replacement', replacePhoto],
   ['a quote export', (services) => exportTestQuote(services, records.draftId)],
+  ['a price increase', raisePrices],
+  ['a new split of boards', splitBoards],
   ['a client delete', (services) => removeClient(services, records.client.id)],
   ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
 ])('%s', (_, operation) => {

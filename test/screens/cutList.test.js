@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { decodeUriBytes } from '../../dev/fakes/dataUris';
@@ -48,6 +48,18 @@ describe('Parts and Hardware', () => {
     await pressButton('Open the design');
 
     expect(screen.getByRole('heading', { name: 'Design' })).toBeVisible();
+  });
+
+  test("shows the cut size once the project's band is 1 mm thick", async () => {
+    await openCutList([SHELVES]);
+
+    await pressButton('4.00 m banding');
+    fireEvent.press(
+      within(screen.getByLabelText('Band on the other parts')).getByLabelText('1 mm'),
+    );
+    await pressButton('Save');
+
+    expect(await screen.findByText('2000 × 900 × 15 · cut 2000 × 899')).toBeVisible();
   });
 
   test('shows the totals', async () => {
@@ -189,7 +201,7 @@ describe('Export', () => {
   test.each([
     ['Spreadsheet', 'Parts-Kitchen-Casa-Ipê.csv', '1;Shelf;1 Base cabinet;2000;900;15;2;'],
     ['Cortecloud file', 'Cortecloud-Kitchen-Casa-Ipê.txt', '2\t2000\t900\tShelf (1)'],
-    ['Leo Madeiras file', 'Leo-Madeiras-Kitchen-Casa-Ipê.csv', 'White 15;White;;;;Kitchen'],
+    ['Leo Madeiras file', 'Leo-Madeiras-Kitchen-Casa-Ipê.csv', 'White 15;White 22x0.45;;;;Kitchen'],
     ['CutList Optimizer file', 'CutList-Optimizer-Kitchen-Casa-Ipê.csv', '2000,900,2,White 15'],
   ])('shares the part list for "%s" as %s', async (label, expectedName, expectedText) => {
     const { sharing } = await openCutList([SHELVES]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getSettings } from '../../repositories/settings';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
-import { buildOnePartModule, seedSettings } from '../support/seedQuoteRecords';
+import { buildOnePartModule, FULL_PRICE_LIST, seedSettings } from '../support/seedQuoteRecords';
 import { seedProject } from '../support/seedRecords';
 import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
 
@@ -133,12 +133,17 @@ describe('Sheets and banding', () => {
     expect(findWhiteSheet(settings, 15)).toMatchObject({ sheetWidthMm: 2750, sheetHeightMm: 1850 });
   });
 
-  test('saves the banding price', async () => {
+  test('saves the general banding price and that of one band', async () => {
     const services = await openSetting('Sheets and banding');
 
     await fillField('Edge banding, per metre', 'R$ 2,50');
+    await pressButton('Prices by band');
+    await fillField('1 mm band · Woodgrain', '6');
 
-    expect(await saveAndGetSettings(services)).toMatchObject({ bandPriceCentsPerM: 250 });
+    expect(await saveAndGetSettings(services)).toMatchObject({
+      bandPriceCentsPerM: 250,
+      bandPrices: { woodgrain: { medium: 600 } },
+    });
   });
 
   test('names the cause of an invalid price and stores nothing', async () => {
@@ -152,13 +157,53 @@ describe('Sheets and banding', () => {
   });
 });
 
+describe('Decors', () => {
+  test('gives a swatch its own price and leaves its name translated', async () => {
+    const services = await openSetting('Decors');
+
+    await pressButton(/^Sand/);
+    await fillField('18 mm sheet', '520');
+    const { decors } = await saveAndGetSettings(services);
+
+    expect(decors).toContainEqual(
+      expect.objectContaining({ id: 'sand', name: null, sheetPrices: { 18: 52000 } }),
+    );
+  });
+
+  test('refuses the name of another decor of the finish', async () => {
+    await openSetting('Decors');
+
+    await pressButton(/^Sand/);
+    await fillField('Decor name', 'navy');
+    await pressButton('Save');
+
+    expect(screen.getByText(/is already called “navy”/)).toBeOnTheScreen();
+  });
+});
+
+test('previews and stores a price increase', async () => {
+  const services = await createTestServices();
+  await seedSettings(services.database, FULL_PRICE_LIST);
+  await openSetting('Raise prices', services);
+
+  await fillField('Increase', '8');
+
+  expect(screen.getByLabelText('White 15 mm: from R$200.00 to R$216.00')).toBeOnTheScreen();
+  expect(findWhiteSheet(await saveAndGetSettings(services), 15).priceCents).toBe(21600);
+});
+
 describe('Hardware prices', () => {
   test('stores only the filled prices', async () => {
     const services = await openSetting('Hardware prices');
 
     await fillField('Hinge', '7,90');
+    await pressButton('Slides by length and soft-close');
+    await fillField('Slide pair 450 mm (soft-close)', '59');
 
-    expect((await saveAndGetSettings(services)).hardwarePrices).toEqual({ hinge: 790 });
+    expect((await saveAndGetSettings(services)).hardwarePrices).toEqual({
+      hinge: 790,
+      'slide:450:softClose': 5900,
+    });
   });
 
   test('asks for the price of a rod per metre', async () => {
@@ -180,13 +225,14 @@ describe('Hardware prices', () => {
 });
 
 describe('Saw and thicknesses', () => {
-  test('saves the kerf and the trim', async () => {
+  test('saves the trim, and the kerf rounded up', async () => {
     const services = await openSetting('Saw and thicknesses');
 
-    await fillField('Saw kerf', '4');
+    await fillField('Saw kerf', '4,4');
     await fillField('Trim', '1 cm');
 
-    expect(await saveAndGetSettings(services)).toMatchObject({ kerfMm: 4, trimMm: 10 });
+    expect(screen.getByText(/^Rounded up to 5 mm/)).toBeOnTheScreen();
+    expect(await saveAndGetSettings(services)).toMatchObject({ kerfMm: 5, trimMm: 10 });
   });
 
   test('saves the selected and the typed thicknesses in ascending order', async () => {

@@ -3,6 +3,7 @@ import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
 import { parseStroke } from '../../lib/measuring/strokes';
 import { createObstacle } from '../../lib/rooms/obstacleTypes';
+import { saveDecor } from '../../repositories/decors';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
@@ -14,6 +15,15 @@ const CLIENT = {
   city: "Santa Bárbara d'Oeste",
   phone: '01999990000',
   notes: 'Gate "B" \\ 🔑\n{"floor": 2}',
+};
+const DECOR = {
+  id: 'freijo',
+  finish: 'woodgrain',
+  name: 'Freijó',
+  color: '#B98B5E',
+  sheetPrices: { 18: 52000 },
+  bandPrices: { medium: 450 },
+  isArchived: false,
 };
 const LINE = { start: { x: -900, y: 0 }, end: { x: 900, y: 0 } };
 
@@ -35,6 +45,7 @@ export async function seedWorkshop(services, modules = [buildTestModule('base')]
   const { database, files } = services;
   const logoPath = await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.logo);
   await seedSettings(database, { ...FULL_PRICE_LIST, workshopName: 'Marcenaria Cedro', logoPath });
+  await database.runTransaction(saveDecor, DECOR);
   const client = await seedClient(database, CLIENT);
   const obstacles = [createObstacle('door', { id: 'door' })];
   const project = await seedProject(database, { clientId: client.id, modules, obstacles });

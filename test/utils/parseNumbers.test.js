@@ -1,7 +1,12 @@
 import { assert, constantFrom, integer, property } from 'fast-check';
 import { MAX_AMOUNT_CENTS } from '../../constants/limits';
 import { createFormatters } from '../../utils/formatters';
-import { parseLengthMm, parseMoneyCents, parsePercent } from '../../utils/parseNumbers';
+import {
+  parseKerfMm,
+  parseLengthMm,
+  parseMoneyCents,
+  parsePercent,
+} from '../../utils/parseNumbers';
 
 describe('parseLengthMm', () => {
   test.each([
@@ -71,6 +76,7 @@ describe('parseMoneyCents', () => {
     [',50', 50],
     ['200,', 20000],
     ['1.234.567', 123456700],
+    ["1'200.00", 120000],
   ])('reads "%s" as %d cents', (text, amountCents) => {
     expect(parseMoneyCents(text)).toEqual({ amountCents });
   });
@@ -86,21 +92,45 @@ describe('parseMoneyCents', () => {
     expect(parseMoneyCents(text)).toEqual({ errorCode });
   });
 
+  test.each([
+    [',', '1.250', { amountCents: 125000 }],
+    [',', '1,250', { errorCode: 'ambiguousSeparator' }],
+    ['.', '1,250', { amountCents: 125000 }],
+    ['.', '1.250', { errorCode: 'ambiguousSeparator' }],
+  ])('with the decimal separator "%s" reads "%s" as %j', (decimalSeparator, text, expected) => {
+    expect(parseMoneyCents(text, decimalSeparator)).toEqual(expected);
+  });
+
   test('reads back every amount that the app formats', () => {
-    const formatters = ['pt-BR', 'pt-PT', 'en-US', 'en-GB', 'en-ZA'].flatMap((locale) =>
-      ['BRL', 'USD', 'EUR', 'GBP'].map((currency) => createFormatters({ locale, currency })),
+    const formatters = ['pt-BR', 'pt-PT', 'en-US', 'en-GB', 'en-ZA', 'en-CH', 'en-IN'].flatMap(
+      (locale) =>
+        ['BRL', 'USD', 'EUR', 'GBP'].map((currency) => createFormatters({ locale, currency })),
     );
 
     assert(
       property(
         constantFrom(...formatters),
         integer({ min: 0, max: MAX_AMOUNT_CENTS }),
-        ({ formatMoney }, amountCents) => {
-          expect(parseMoneyCents(formatMoney(amountCents))).toEqual({ amountCents });
+        ({ formatMoney, formatAmount, decimalSeparator }, amountCents) => {
+          for (const text of [formatMoney(amountCents), formatAmount(amountCents)]) {
+            expect(parseMoneyCents(text, decimalSeparator)).toEqual({ amountCents });
+          }
         },
       ),
     );
   });
+});
+
+test.each([
+  ['4,4', { lengthMm: 5, isRoundedUp: true }],
+  ['3.2 mm', { lengthMm: 4, isRoundedUp: true }],
+  ['0,44 cm', { lengthMm: 5, isRoundedUp: true }],
+  ['4,0', { lengthMm: 4, isRoundedUp: false }],
+  ['0', { lengthMm: 0, isRoundedUp: false }],
+  ['20,1', { errorCode: 'lengthTooLarge' }],
+  ['-3', { errorCode: 'negative' }],
+])('parseKerfMm reads "%s" as %j', (text, expected) => {
+  expect(parseKerfMm(text, { maxMm: 20 })).toEqual(expected);
 });
 
 describe('parsePercent', () => {

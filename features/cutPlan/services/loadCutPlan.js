@@ -62,7 +62,7 @@ export async function readCutList(connection, projectId) {
   const project = await getProject(connection, projectId);
   const settings = await getSettings(connection);
   const modules = await listProjectModules(connection, projectId);
-  return { project, settings, modules, cutList: buildCutList(modules, settings) };
+  return { project, settings, modules, cutList: buildCutList(modules, settings, project) };
 }
 
 /**

@@ -6,8 +6,10 @@ import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
+import Icon from '../../../components/common/Icon';
 import ProgressBar from '../../../components/common/ProgressBar';
 import TextTabs from '../../../components/common/TextTabs';
+import Touchable from '../../../components/common/Touchable';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useEntitlement from '../../../hooks/useEntitlement';
@@ -33,7 +35,7 @@ function Total({ value, label }) {
 }
 
 /** cutList has no sheetCount until the layout has finished. */
-function CutListTotals({ cutList: { sheetCount, bandingMm, boardPartCount } }) {
+function CutListTotals({ cutList: { sheetCount, bandingMm, boardPartCount }, onOpenBanding }) {
   const { t } = useTranslation();
   const { formatMetres } = useFormatters();
   return (
@@ -42,7 +44,19 @@ function CutListTotals({ cutList: { sheetCount, bandingMm, boardPartCount } }) {
         value={sheetCount ?? '–'}
         label={t('cutting.totals.sheets', { count: sheetCount ?? 0 })}
       />
-      <Total value={formatMetres(bandingMm)} label={t('cutting.totals.banding')} />
+      <Touchable
+        aria-label={`${formatMetres(bandingMm)} ${t('cutting.totals.banding')}`}
+        style={styles.total}
+        onPress={onOpenBanding}
+      >
+        <AppText variant="title">{formatMetres(bandingMm)}</AppText>
+        <View style={styles.link}>
+          <AppText variant="secondary" weight="medium" color={COLORS.statusBlue}>
+            {t('cutting.totals.banding')}
+          </AppText>
+          <Icon name="chevron-forward" size={14} color={COLORS.statusBlue} />
+        </View>
+      </Touchable>
       <Total value={boardPartCount} label={t('cutting.totals.parts', { count: boardPartCount })} />
     </View>
   );
@@ -77,7 +91,8 @@ function LayoutStatus({ result: { data, error, progress, reloadData, cancelLoadi
   );
 }
 
-function SheetList({ cutPlan, warnings, onOpenSheet }) {
+function SheetList({ data, onOpenSheet }) {
+  const { cutPlan } = data;
   const insets = useSafeAreaInsets();
   const cardWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const sheets = useMemo(() => listSheets(cutPlan), [cutPlan]);
@@ -92,7 +107,7 @@ function SheetList({ cutPlan, warnings, onOpenSheet }) {
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
       ListHeaderComponent={
         <>
-          <CutWarnings warnings={warnings} style={styles.warnings} />
+          <CutWarnings data={data} style={styles.warnings} />
           <DiagramKey marks={['banding', 'grain']} />
         </>
       }
@@ -119,7 +134,7 @@ function HardwareList({ hardwareItems }) {
     <FlatList
       data={hardwareItems}
       initialNumToRender={20}
-      keyExtractor={({ type, lengthMm }) => `${type} ${lengthMm}`}
+      keyExtractor={(item) => getHardwareName(t, item)}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       renderItem={({ item, index }) => (
         <TableRow rowIndex={index}>
@@ -132,7 +147,7 @@ function HardwareList({ hardwareItems }) {
 }
 
 /** result is the useLoader result of loadCutPlan. Parts and Hardware can be read while the layout runs. */
-export default function CutListTabs({ result, warnings, onOpenSheet }) {
+export default function CutListTabs({ result, onOpenSheet, onOpenBanding }) {
   const { t } = useTranslation();
   const { requireEntitlement } = useEntitlement();
   const [tab, setTab] = useState('parts');
@@ -150,18 +165,12 @@ export default function CutListTabs({ result, warnings, onOpenSheet }) {
         value={tab}
         onChange={selectTab}
       />
-      <CutListTotals cutList={cutList} />
+      <CutListTotals cutList={cutList} onOpenBanding={onOpenBanding} />
       <LayoutStatus result={result} />
-      {tab === 'parts' && <PartList cutList={cutList} warnings={warnings} />}
+      {tab === 'parts' && <PartList data={result.data} />}
       {tab === 'sheets' && (
         <DiagramGate>
-          {result.data.cutPlan && (
-            <SheetList
-              cutPlan={result.data.cutPlan}
-              warnings={warnings}
-              onOpenSheet={onOpenSheet}
-            />
-          )}
+          {result.data.cutPlan && <SheetList data={result.data} onOpenSheet={onOpenSheet} />}
         </DiagramGate>
       )}
       {tab === 'hardware' && <HardwareList hardwareItems={cutList.hardwareItems} />}
@@ -178,6 +187,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   total: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
+  link: { flexDirection: 'row', alignItems: 'center' },
   banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   row: {
     flexDirection: 'row',

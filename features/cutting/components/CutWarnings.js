@@ -1,15 +1,43 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import { SPACING } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useToast } from '../../../contexts/ToastContext';
+import useAction from '../../../hooks/useAction';
+import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
+import { listSplittableModules } from '../../../lib/materials/splitAtSheetSize';
+import { splitModuleBoards } from '../services/splitModuleBoards';
 
 const COLLAPSED_WARNING_COUNT = 2;
 
-export default function CutWarnings({ warnings, style }) {
+/** Offers to split the boards that were divided for a larger sheet than today's. */
+function SplitButton({ projectId, moduleIds }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { showMessage } = useToast();
+  const [splitBoards, isPending] = useAction(async () => {
+    await splitModuleBoards(services, { projectId, moduleIds });
+    showMessage(t('cutting.warnings.splitDone'));
+  });
+  return (
+    <Button
+      icon="cut-outline"
+      label={t('cutting.warnings.split')}
+      isPending={isPending}
+      onPress={() => splitBoards()}
+    />
+  );
+}
+
+/** data is a finished result of loadCutPlan. */
+export default function CutWarnings({ data, style }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const warnings = useMemo(() => listCutWarnings(t, data), [t, data]);
+  const splittableIds = useMemo(() => listSplittableModules(data).map(({ id }) => id), [data]);
   if (warnings.length === 0) return null;
 
   const visibleWarnings = isExpanded ? warnings : warnings.slice(0, COLLAPSED_WARNING_COUNT);
@@ -24,6 +52,9 @@ export default function CutWarnings({ warnings, style }) {
           label={t('cutting.warnings.showAll', { warningCount: warnings.length })}
           onPress={() => setIsExpanded(true)}
         />
+      )}
+      {splittableIds.length > 0 && (
+        <SplitButton projectId={data.project.id} moduleIds={splittableIds} />
       )}
     </View>
   );

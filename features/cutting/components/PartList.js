@@ -8,8 +8,10 @@ import { listPartSections } from '../../../lib/cutList/labels';
 import CutWarnings from './CutWarnings';
 import PartRow from './PartRow';
 
-export default function PartList({ cutList, warnings }) {
+/** data is a result of loadCutPlan, which has no cutPlan while the layout runs. */
+export default function PartList({ data }) {
   const { t } = useTranslation();
+  const cutList = data.cutPlan ?? data.cutList;
   const insets = useSafeAreaInsets();
   const sections = useMemo(
     () => listPartSections(t, cutList).map((section) => ({ ...section, data: section.rows })),
@@ -23,7 +25,7 @@ export default function PartList({ cutList, warnings }) {
       windowSize={5}
       keyExtractor={(row) => String(row.number)}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      ListHeaderComponent={<CutWarnings warnings={warnings} style={styles.warnings} />}
+      ListHeaderComponent={data.cutPlan && <CutWarnings data={data} style={styles.warnings} />}
       renderSectionHeader={({ section }) => (
         <AppText role="heading" variant="section" style={styles.sectionHeader}>
           {section.title}

@@ -5,9 +5,11 @@ import AppText from '../../../components/common/AppText';
 import { COLORS, SPACING } from '../../../constants/theme';
 import {
   formatBanding,
+  formatCutSize,
   formatModuleNames,
-  formatPartNotes,
   formatPartSize,
+  formatRowNotes,
+  hasBandDeduction,
 } from '../../../lib/cutList/labels';
 import { listBandedEdges } from '../../../lib/cutList/partOrientation';
 import { getPartName } from '../../../lib/furniture/labels';
@@ -25,9 +27,10 @@ function BandingMark({ part }) {
   );
 }
 
-function PartRow({ row: { number, part, qty, modules }, rowIndex, isOversize, style }) {
+function PartRow({ row, rowIndex, isOversize, style }) {
   const { t } = useTranslation();
-  const notes = formatPartNotes(t, part);
+  const { number, part, qty, modules } = row;
+  const notes = formatRowNotes(t, row);
   return (
     <TableRow rowIndex={rowIndex} style={[styles.row, style]}>
       <AppText variant="secondary" style={styles.number}>
@@ -38,6 +41,11 @@ function PartRow({ row: { number, part, qty, modules }, rowIndex, isOversize, st
           <AppText style={styles.name}>{getPartName(t, part)}</AppText>
           <AppText variant="secondary" weight="medium" color={COLORS.text}>
             {formatPartSize(part)}
+            {hasBandDeduction(row) && (
+              <AppText variant="secondary" weight="medium" color={COLORS.statusBlue}>
+                {` · ${formatCutSize(t, row).replaceAll(' ', '\u00a0')}`}
+              </AppText>
+            )}
           </AppText>
         </View>
         <AppText variant="caption" numberOfLines={3}>

@@ -18,12 +18,12 @@ const CARD_INSET = 2 * (SPACING.md + 1);
 function Legend({ parts }) {
   return (
     <View style={styles.legend}>
-      {listPlacedRows(parts).map(({ number, part }) => (
+      {listPlacedRows(parts).map(({ number, cutSize }) => (
         <AppText key={number} variant="caption" color={COLORS.sectionText}>
           <AppText variant="caption" weight="semibold" color={COLORS.text}>
             {number}
           </AppText>
-          {` · ${formatFaceSize(part)}`}
+          {` · ${formatFaceSize(cutSize)}`}
         </AppText>
       ))}
     </View>

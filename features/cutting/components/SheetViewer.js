@@ -28,10 +28,10 @@ function PartPicker({ rows, selectedNumber, onSelectNumber }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.choices}
       >
-        {rows.map(({ number, part }) => (
+        {rows.map(({ number, cutSize }) => (
           <Choice
             key={number}
-            label={`${number} · ${formatFaceSize(part)}`}
+            label={`${number} · ${formatFaceSize(cutSize)}`}
             isSelected={number === selectedNumber}
             onPress={() => onSelectNumber(number)}
           />

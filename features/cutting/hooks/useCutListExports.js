@@ -4,10 +4,15 @@ import { useFormatters } from '../../../contexts/SettingsContext';
 import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
 import useEntitlement from '../../../hooks/useEntitlement';
-import { copyCortecloudText, sharePartList, shareWorkshopPdf } from '../services/exportCutList';
+import {
+  copyCortecloudText,
+  copyGlazierList,
+  sharePartList,
+  shareWorkshopPdf,
+} from '../services/exportCutList';
 
 /** Returns { menuItems, isExporting }. */
-export default function useCutListExports(projectId) {
+export default function useCutListExports(projectId, { hasGlazing }) {
   const { t } = useTranslation();
   const services = useServices();
   const formatters = useFormatters();
@@ -23,6 +28,11 @@ export default function useCutListExports(projectId) {
   async function copyPartList() {
     await copyCortecloudText(services, { t, projectId });
     showMessage(t('cutting.export.copied'));
+  }
+
+  async function copyGlazierOrder() {
+    await copyGlazierList(services, { t, projectId });
+    showMessage(t('cutting.export.glazier.copied'));
   }
 
   function createItem(name, icon, exportData) {
@@ -41,6 +51,7 @@ export default function useCutListExports(projectId) {
   const menuItems = [
     createItem('pdf', 'document-text-outline', () => exportPdf({ hasLabels: false })),
     createItem('pdfWithLabels', 'pricetags-outline', () => exportPdf({ hasLabels: true })),
+    ...(hasGlazing ? [createItem('glazier', 'copy-outline', copyGlazierOrder)] : []),
     createFileItem('spreadsheet', 'grid-outline'),
     createItem('cortecloudCopy', 'copy-outline', copyPartList),
     createFileItem('cortecloud', 'document-outline'),

@@ -4,6 +4,7 @@ import {
   buildCutListOptimizerCsv,
   buildLeoMadeirasCsv,
 } from '../../../lib/cutList/exports/suppliers';
+import { formatGlazierList } from '../../../lib/cutList/labels';
 import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
 import { buildWorkshopHtml } from '../../../lib/cutList/pdf/buildWorkshopHtml';
 import { buildFileName } from '../../../utils/text';
@@ -30,6 +31,11 @@ export async function sharePartList({ database, files, sharing }, { t, projectId
 export async function copyCortecloudText({ clipboard, database }, { t, projectId }) {
   const { cutList } = await database.runQuery(readCutList, projectId);
   await clipboard.copyText(buildCortecloudText(cutList, { t }));
+}
+
+export async function copyGlazierList({ clipboard, database }, { t, projectId }) {
+  const { project, cutList } = await database.runQuery(readCutList, projectId);
+  await clipboard.copyText(formatGlazierList(t, cutList, project));
 }
 
 export async function shareWorkshopPdf(services, { t, formatters, projectId, hasLabels }) {

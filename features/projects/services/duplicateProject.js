@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import { FILE_TYPES } from '../../../constants/storage';
+import { BAND_THICKNESS_FIELDS } from '../../../lib/records/project';
 import { DIMENSION_ID_FIELDS } from '../../../lib/records/room';
 import { copyDesign } from '../../../lib/rooms/design';
 import { listProjectDesigns, saveDesign } from '../../../repositories/designs';
@@ -32,7 +33,11 @@ export async function duplicateProject({ createId, database, files }, project, n
   }
 
   async function copyRecords(connection) {
-    await insertProject(connection, { id: copyId, clientId: project.clientId, name });
+    await insertProject(connection, {
+      ...pick(project, ['clientId', ...BAND_THICKNESS_FIELDS]),
+      id: copyId,
+      name,
+    });
     for (const design of await listProjectDesigns(connection, project.id)) {
       const room = copyRoom(design.room);
       await saveDesign(connection, {

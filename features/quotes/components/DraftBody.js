@@ -20,8 +20,8 @@ import MaterialCard from './MaterialCard';
 import TotalCard from './TotalCard';
 
 /** Returns the schema and formatter of each amount that the joiner types, by quote field. */
-function createAmountFields(t, { formatAmount, formatNumber }) {
-  const moneySchema = createMoneySchema(t, { isOptional: true });
+function createAmountFields(t, { formatAmount, formatNumber, decimalSeparator }) {
+  const moneySchema = createMoneySchema(t, { isOptional: true, decimalSeparator });
   const percentSchema = createPercentSchema(t, { isOptional: true });
   const defaultToZero = (schema) => schema.transform((value) => value ?? 0);
   return {

@@ -4,13 +4,14 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
+import { getBandName } from '../../../lib/materials/labels';
 import { getCostLineName, getPriceUnitName } from '../../../lib/pricing/labels';
 import AmountRow from './AmountRow';
 
 /** The joiner's purchase costs. lines are the materialLines of calculateCosts. */
 export default function MaterialCard({ lines, materialCents, formatMoney }) {
   const { t } = useTranslation();
-  const { formatMetres } = useFormatters();
+  const { formatMetres, formatSquareMetres } = useFormatters();
 
   function describeUnitPrice(line) {
     const { priceCents, fallbackThicknessMm } = line;
@@ -19,10 +20,19 @@ export default function MaterialCard({ lines, materialCents, formatMoney }) {
     return t('quotes.fallbackPrice', { price, thicknessMm: fallbackThicknessMm });
   }
 
+  function formatQuantity(line) {
+    if (line.priceType === 'sheet') return `× ${line.sheetCount}`;
+    return line.priceType === 'banding'
+      ? formatMetres(line.lengthMm)
+      : formatSquareMetres(line.areaMm2);
+  }
+
+  function listBandTexts({ bands = [] }) {
+    return bands.map((band) => `${getBandName(t, band)}: ${formatMetres(band.lengthMm)}`);
+  }
+
   function renderLine(line, index) {
-    const quantity =
-      line.priceType === 'sheet' ? `× ${line.sheetCount}` : formatMetres(line.lengthMm);
-    const label = `${getCostLineName(t, line)} ${quantity}`;
+    const label = `${getCostLineName(t, line)} ${formatQuantity(line)}`;
     if (line.costCents === null) {
       return (
         <AmountRow
@@ -37,7 +47,7 @@ export default function MaterialCard({ lines, materialCents, formatMoney }) {
       <AmountRow
         key={index}
         label={label}
-        detail={describeUnitPrice(line)}
+        detail={[describeUnitPrice(line), ...listBandTexts(line)].join('\n')}
         amount={formatMoney(line.costCents)}
       />
     );

@@ -28,12 +28,13 @@ async function readQuoteInputs(connection, quoteId) {
  */
 export async function priceQuote(services, quoteId, options) {
   const inputs = await services.database.runQuery(readQuoteInputs, quoteId);
-  const { quote, settings, designs } = inputs;
+  const { quote, project, settings, designs } = inputs;
   if (quote.frozenAt) return { ...inputs, amounts: quoteAmountsSchema.parse(quote) };
 
   const cutList = buildCutList(
     designs.flatMap((design) => design.modules),
     settings,
+    project,
   );
   const cutPlan = await planCuts(services, { projectId: quote.projectId, cutList }, options);
   const costs = calculateCosts(cutPlan, settings);

@@ -1,3 +1,4 @@
+import { GLAZING_PRICE_FIELDS } from '../../../lib/pricing/materialPrices';
 import { getSettings, updateSettings } from '../../../repositories/settings';
 import { saveSheetPrice } from '../../../repositories/sheetPrices';
 
@@ -7,6 +8,9 @@ async function savePrice(connection, { priceType, thicknessMm, finish, type, pri
   }
   if (priceType === 'banding') {
     return updateSettings(connection, { bandPriceCentsPerM: priceCents });
+  }
+  if (priceType === 'glazing') {
+    return updateSettings(connection, { [GLAZING_PRICE_FIELDS[finish]]: priceCents });
   }
   const { hardwarePrices } = await getSettings(connection);
   return updateSettings(connection, { hardwarePrices: { ...hardwarePrices, [type]: priceCents } });

@@ -1,30 +1,65 @@
 import groupBy from 'lodash/groupBy';
+import isEmpty from 'lodash/isEmpty';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
 import Columns from '../../../components/common/Columns';
 import FormField from '../../../components/common/FormField';
 import FormScreen from '../../../components/common/FormScreen';
 import FormSheet from '../../../components/common/FormSheet';
 import Section from '../../../components/common/Section';
+import DamagedSettingBanner from '../../../components/DamagedSettingBanner';
 import PriceField from '../../../components/PriceField';
+import { BOARD_FINISHES } from '../../../constants/materials';
 import { MIN_SHEET_SIZE_MM } from '../../../constants/settings';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import useOptionalPrice from '../../../hooks/useOptionalPrice';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { getMaterialName } from '../../../lib/furniture/labels';
+import { GLAZING_PRICE_FIELDS } from '../../../lib/pricing/materialPrices';
 import { findFallbackPrice } from '../../../lib/pricing/sheetPrices';
+import { BAND_TYPES } from '../../../lib/records/decor';
 import { createLengthSchema } from '../../../utils/fieldSchemas';
-import { saveMaterialPrices } from '../services/saveMaterialPrices';
-import SheetPriceRow from './SheetPriceRow';
+import { saveMaterialPrices } from '../services/priceList';
+import OptionalPrices, { BandPriceFields } from './OptionalPrices';
+
+/** The price and sheet size of material. fallback is a result of findFallbackPrice. */
+function SheetPriceRow({ priceFieldName, material, size, fallback, onEditSize }) {
+  const { t } = useTranslation();
+  const name = getMaterialName(t, material);
+  const sizeText = `${size.sheetWidthMm} × ${size.sheetHeightMm}`;
+  return (
+    <Columns>
+      <PriceField
+        name={priceFieldName}
+        label={name}
+        fallbackCents={fallback?.priceCents}
+        hint={fallback && t('settings.sheets.fallbackHint', fallback)}
+      />
+      <View style={styles.size}>
+        <AppText variant="secondary">{t('settings.sheets.sizeInMm')}</AppText>
+        <Button
+          variant="secondary"
+          label={sizeText}
+          aria-label={t('settings.sheets.sizeOf', { name, size: sizeText })}
+          style={styles.sizeButton}
+          onPress={onEditSize}
+        />
+      </View>
+    </Columns>
+  );
+}
 
 /** Edits size, the { sheetWidthMm, sheetHeightMm } of material. */
-function SheetSizeSheet({ material, size, onSubmit, onClose }) {
+function SheetSizeBottomSheet({ material, size, onSubmit, onClose }) {
   const { t } = useTranslation();
   const lengthSchema = createLengthSchema(t, { minMm: MIN_SHEET_SIZE_MM });
   const form = useSchemaForm(
@@ -49,21 +84,85 @@ function SheetSizeSheet({ material, size, onSubmit, onClose }) {
   );
 }
 
+function FinishBandPrices() {
+  const { t } = useTranslation();
+  const storedPrices = useSettings().bandPrices;
+  const { priceSchema, priceRecordSchema } = useOptionalPrice();
+  const [generalText, textsByFinish] = useWatch({ name: ['bandPriceCentsPerM', 'bandPrices'] });
+  const typedPrices = {
+    bandPriceCentsPerM: priceSchema.safeParse(generalText).data,
+    bandPrices: mapValues(textsByFinish, (texts) => priceRecordSchema.safeParse(texts).data),
+  };
+  return (
+    <OptionalPrices
+      label={t('materials.bands.morePrices')}
+      hasPrices={!Object.values(storedPrices).every(isEmpty)}
+    >
+      {BOARD_FINISHES.map((finish) => (
+        <Section
+          key={finish}
+          title={t('materials.bands.finishPrices', { finish: t(`common.finishes.${finish}`) })}
+        >
+          <BandPriceFields
+            name={`bandPrices.${finish}`}
+            surface={{ finish }}
+            priceList={typedPrices}
+          />
+        </Section>
+      ))}
+    </OptionalPrices>
+  );
+}
+
+function GlazingPrices() {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const fields = Object.entries(GLAZING_PRICE_FIELDS);
+  return (
+    <OptionalPrices
+      label={t('materials.glazing.title')}
+      hasPrices={fields.some(([, name]) => settings[name] !== null)}
+    >
+      <Section title={t('materials.glazing.prices')}>
+        <Columns>
+          {fields.map(([finish, name]) => (
+            <PriceField key={name} name={name} label={t(`common.finishes.${finish}`)} />
+          ))}
+        </Columns>
+      </Section>
+    </OptionalPrices>
+  );
+}
+
 export default function SheetPricesForm({ sheetPrices }) {
   const { t } = useTranslation();
   const services = useServices();
-  const { bandPriceCentsPerM } = useSettings();
-  const { priceSchema, formatPrice } = useOptionalPrice();
+  const settings = useSettings();
+  const { priceSchema, formatPrice, priceRecordSchema, formatPriceRecord } = useOptionalPrice();
+  const singlePrices = pick(settings, [
+    'bandPriceCentsPerM',
+    ...Object.values(GLAZING_PRICE_FIELDS),
+  ]);
   const [resizedRow, setResizedRow] = useState(null);
   const form = useSchemaForm(
-    { rows: z.array(z.looseObject({ priceCents: priceSchema })), bandPriceCentsPerM: priceSchema },
+    {
+      rows: z.array(z.looseObject({ priceCents: priceSchema })),
+      ...mapValues(singlePrices, () => priceSchema),
+      bandPrices: z.record(z.string(), priceRecordSchema),
+    },
     {
       rows: sheetPrices.map((sheetPrice) => ({
         material: pick(sheetPrice, ['thicknessMm', 'finish']),
         size: pick(sheetPrice, ['sheetWidthMm', 'sheetHeightMm']),
         priceCents: formatPrice(sheetPrice.priceCents),
       })),
-      bandPriceCentsPerM: formatPrice(bandPriceCentsPerM),
+      ...mapValues(singlePrices, (priceCents) => formatPrice(priceCents)),
+      bandPrices: Object.fromEntries(
+        BOARD_FINISHES.map((finish) => [
+          finish,
+          formatPriceRecord(BAND_TYPES, settings.bandPrices[finish]),
+        ]),
+      ),
     },
   );
   const rows = useWatch({ control: form.control, name: 'rows' }).map((row, index) => ({
@@ -75,14 +174,14 @@ export default function SheetPricesForm({ sheetPrices }) {
     priceCents: priceSchema.safeParse(priceCents).data,
   }));
 
-  function savePrices(values) {
+  function savePrices({ rows: parsedRows, ...otherPrices }) {
     return saveMaterialPrices(services, {
-      sheetPrices: values.rows.map(({ material, size, priceCents }) => ({
+      sheetPrices: parsedRows.map(({ material, size, priceCents }) => ({
         ...material,
         ...size,
         priceCents,
       })),
-      bandPriceCentsPerM: values.bandPriceCentsPerM,
+      ...otherPrices,
     });
   }
 
@@ -104,8 +203,8 @@ export default function SheetPricesForm({ sheetPrices }) {
     );
   }
 
-  const sizeSheet = resizedRow && (
-    <SheetSizeSheet
+  const sizeBottomSheet = resizedRow && (
+    <SheetSizeBottomSheet
       material={resizedRow.material}
       size={resizedRow.size}
       onSubmit={applySize}
@@ -117,7 +216,7 @@ export default function SheetPricesForm({ sheetPrices }) {
     <FormScreen
       title={t('settings.sheets.title')}
       form={form}
-      sheet={sizeSheet}
+      sheet={sizeBottomSheet}
       onSubmit={savePrices}
     >
       {Object.entries(groupBy(rows, 'material.thicknessMm')).map(([thicknessMm, thicknessRows]) => (
@@ -128,6 +227,15 @@ export default function SheetPricesForm({ sheetPrices }) {
       <Section title={t('settings.sheets.banding')}>
         <PriceField name="bandPriceCentsPerM" label={t('settings.sheets.bandPrice')} />
       </Section>
+      <DamagedSettingBanner field="bandPrices" />
+      <FinishBandPrices />
+      <GlazingPrices />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  size: { gap: SPACING.xs },
+  // The height of the adjacent TextField, including its border.
+  sizeButton: { minHeight: TOUCH_TARGET_SIZE + 2 },
+});

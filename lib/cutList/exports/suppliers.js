@@ -1,9 +1,9 @@
 // The formats that board suppliers import: finished sizes of the board parts, length along the grain.
 import { memoizeTranslations } from '../../../utils/memoizeTranslations';
-import { getPartName, getSurfaceName } from '../../furniture/labels';
+import { getPartName } from '../../furniture/labels';
 import { formatModuleNames } from '../labels';
 import { orientPart } from '../partOrientation';
-import { FORMULA_PATTERN } from './spreadsheet';
+import { createSurfaceNamer, FORMULA_PATTERN } from './spreadsheet';
 
 // Each format maps its column titles, which the importer fixes, to a value of buildRecord.
 const CORTECLOUD_COLUMNS = {
@@ -47,10 +47,13 @@ const CUTLIST_OPTIMIZER_COLUMNS = {
   'Right band': (record) => record.rightBand,
 };
 
-function buildRecord(material, { number, part, qty, modules }, { t, projectName }) {
-  const { lengthMm, widthMm, bandEdges } = orientPart(part, part.grainAxis);
-  const surfaceName = getSurfaceName(t, material);
-  const getBandName = (edge) => (bandEdges[edge] ? surfaceName : '');
+function buildRecord(material, row, { t, projectName, getUniqueName }) {
+  const { number, part, band, cutSize, qty, modules } = row;
+  // A doubled part is banded in the workshop, after gluing, so its blanks are ordered bare and to size.
+  const orderedPart = part.isDoubled ? { ...cutSize, bandEdges: {} } : part;
+  const { lengthMm, widthMm, bandEdges } = orientPart(orderedPart, part.grainAxis);
+  const getEdgeBand = (edge) =>
+    bandEdges[edge] ? `${getUniqueName(band)} ${band.widthMm}x${band.thicknessMm}` : '';
   return {
     qty,
     lengthMm,
@@ -58,13 +61,13 @@ function buildRecord(material, { number, part, qty, modules }, { t, projectName 
     grainLocked: part.grainLocked,
     // The number lets the joiner find a delivered part in the part table.
     name: `${getPartName(t, part)} (${number})`,
-    materialName: `${surfaceName} ${material.thicknessMm}`,
+    materialName: `${getUniqueName(material)} ${material.thicknessMm}`,
     moduleNames: formatModuleNames(t, modules),
     projectName,
-    topBand: getBandName('top'),
-    rightBand: getBandName('right'),
-    bottomBand: getBandName('bottom'),
-    leftBand: getBandName('left'),
+    topBand: getEdgeBand('top'),
+    rightBand: getEdgeBand('right'),
+    bottomBand: getEdgeBand('bottom'),
+    leftBand: getEdgeBand('left'),
   };
 }
 
@@ -81,9 +84,13 @@ function createTextBuilder(columns, delimiter) {
   const formatRecord = (record) =>
     Object.values(columns).map((getValue) => formatCell(getValue(record), delimiter));
 
-  return ({ materials }, { t, projectName }) => {
-    const context = { t: memoizeTranslations(t), projectName };
-    const records = materials.flatMap((material) =>
+  return (cutList, { t, projectName }) => {
+    const context = {
+      t: memoizeTranslations(t),
+      projectName,
+      getUniqueName: createSurfaceNamer(t, cutList),
+    };
+    const records = cutList.materials.flatMap((material) =>
       material.rows.map((row) => buildRecord(material, row, context)),
     );
     const lines = [Object.keys(columns), ...records.map(formatRecord)];

@@ -1,7 +1,13 @@
 import chunk from 'lodash/chunk';
 import { html } from '../../../utils/html';
 import { getMaterialName, getModuleName, getPartName } from '../../furniture/labels';
-import { formatBanding, formatPartNotes, formatPartSize } from '../labels';
+import {
+  formatBanding,
+  formatCutSize,
+  formatPartSize,
+  formatRowNotes,
+  hasBandDeduction,
+} from '../labels';
 import { renderBandingMark } from './renderBandingMark';
 
 // These match the size of .label in workshopStyle.js.
@@ -16,17 +22,22 @@ export function listLabelPages({ materials }) {
   return chunk(labels, LABELS_PER_PAGE);
 }
 
-function renderLabel({ material, row: { number, part }, module }, { t, project }) {
+function renderLabel({ material, row, module }, { t, project }) {
+  const { number, part } = row;
   return html`<div class="label">
     <div class="split">
       <span class="line"><b>${number}</b> ${getPartName(t, part)}</span>
       ${renderBandingMark(part.bandEdges)}
     </div>
-    <b>${formatPartSize(part)}</b>
+    <div class="line">
+      <b>${formatPartSize(part)}</b>
+      <small>${hasBandDeduction(row) && formatCutSize(t, row)}</small>
+    </div>
     <div class="line">${getModuleName(t, module)}</div>
     <div class="line detail">${getMaterialName(t, material)}</div>
-    <div class="line detail">${formatBanding(t, part)}</div>
-    <div class="line detail">${formatPartNotes(t, part)}</div>
+    <div class="detail">
+      ${[formatBanding(t, part), formatRowNotes(t, row)].filter(Boolean).join(' · ')}
+    </div>
     <div class="line detail">${project.name} · ${project.clientName}</div>
   </div>`;
 }

@@ -1,16 +1,24 @@
 import { html } from '../../../utils/html';
 import { getPartName } from '../../furniture/labels';
-import { formatBandedEdges, formatModuleNames, formatPartNotes, formatPartSize } from '../labels';
+import {
+  formatBandedEdges,
+  formatFaceSize,
+  formatModuleNames,
+  formatPartSize,
+  formatRowNotes,
+  hasBandDeduction,
+} from '../labels';
 import { renderBandingMark } from './renderBandingMark';
 import { renderTable } from './renderTable';
 
-function renderName(t, part) {
-  const notes = formatPartNotes(t, part);
-  return html`${getPartName(t, part)}${notes && html`<br /><small>${notes}</small>`}`;
+function renderName(t, row) {
+  const notes = formatRowNotes(t, row);
+  return html`${getPartName(t, row.part)}${notes && html`<br /><small>${notes}</small>`}`;
 }
 
 /** section is an entry of listPartSections. */
 export function renderPartTable(section, { t }) {
+  const hasCutSizes = section.rows.some(hasBandDeduction);
   return renderTable({
     heading: section.title,
     items: section.rows,
@@ -23,18 +31,25 @@ export function renderPartTable(section, { t }) {
       {
         title: t('cutting.columns.part'),
         widthPct: 24,
-        renderCell: ({ part }) => renderName(t, part),
+        renderCell: (row) => renderName(t, row),
       },
       {
         title: t('cutting.columns.modules'),
-        widthPct: 24,
+        widthPct: hasCutSizes ? 15 : 28,
         renderCell: ({ modules }) => html`<small>${formatModuleNames(t, modules)}</small>`,
       },
       {
         title: t('cutting.columns.size'),
-        widthPct: 19,
+        widthPct: 16,
         isNumeric: true,
-        renderCell: ({ part }) => html`<b>${formatPartSize(part)}</b>`,
+        renderCell: ({ part }) =>
+          hasCutSizes ? formatPartSize(part) : html`<b>${formatPartSize(part)}</b>`,
+      },
+      hasCutSizes && {
+        title: t('cutting.columns.cutSize'),
+        widthPct: 13,
+        isNumeric: true,
+        renderCell: ({ cutSize }) => html`<b>${formatFaceSize(cutSize)}</b>`,
       },
       {
         title: t('cutting.columns.qty'),
@@ -44,11 +59,11 @@ export function renderPartTable(section, { t }) {
       },
       {
         title: t('cutting.columns.banding'),
-        widthPct: 21,
+        widthPct: 20,
         isNumeric: true,
         renderCell: ({ part }) =>
           html`<small>${formatBandedEdges(part)}</small> ${renderBandingMark(part.bandEdges)}`,
       },
-    ],
+    ].filter(Boolean),
   });
 }

@@ -1,63 +1,72 @@
 import { html } from '../../../utils/html';
 import { getHardwareName } from '../../furniture/labels';
-import { formatPieceSize, getMaterialTitle } from '../labels';
+import { getBandName } from '../../materials/labels';
+import { describePane, formatOverlength, formatPieceSize, getMaterialTitle } from '../labels';
 import { renderTable } from './renderTable';
 
 function formatUntrimmedSize({ lengthMm, widthMm }, trimMm) {
   return formatPieceSize({ lengthMm: lengthMm + 2 * trimMm, widthMm: widthMm + 2 * trimMm });
 }
 
-function renderBoards(cutPlan, { t, formatters }) {
+function renderBoards(cutPlan, { t }) {
   const lines = cutPlan.materials.map((material) => ({
     name: getMaterialTitle(t, material),
     sheetSize: formatUntrimmedSize(material.job.sheet, cutPlan.trimMm),
     sheetCount: material.sheets.length,
-    bandingMm: material.bandingMm,
   }));
-  const { sheetCount, bandingMm } = cutPlan;
   return renderTable({
-    items: [...lines, { name: html`<b>${t('cutting.pdf.total')}</b>`, sheetCount, bandingMm }],
+    items: [
+      ...lines,
+      { name: html`<b>${t('cutting.pdf.total')}</b>`, sheetCount: cutPlan.sheetCount },
+    ],
     columns: [
-      { title: t('cutting.columns.material'), widthPct: 46, renderCell: (line) => line.name },
+      { title: t('cutting.columns.material'), widthPct: 58, renderCell: (line) => line.name },
       { title: t('cutting.columns.sheetSize'), widthPct: 22, renderCell: (line) => line.sheetSize },
       {
         title: t('cutting.tabs.sheets'),
-        widthPct: 12,
+        widthPct: 20,
         isNumeric: true,
         renderCell: (line) => html`<b>${line.sheetCount}</b>`,
       },
-      {
-        title: t('cutting.columns.banding'),
-        widthPct: 20,
-        isNumeric: true,
-        renderCell: (line) => formatters.formatMetres(line.bandingMm),
-      },
     ],
   });
 }
 
-function renderHardware(hardwareItems, { t }) {
-  return renderTable({
-    items: hardwareItems,
-    columns: [
-      {
-        title: t('cutting.tabs.hardware'),
-        widthPct: 80,
-        renderCell: (item) => getHardwareName(t, item),
-      },
-      {
-        title: t('cutting.columns.quantity'),
-        widthPct: 20,
-        isNumeric: true,
-        renderCell: (item) => html`<b>${item.qty}</b>`,
-      },
-    ],
-  });
+/** Returns a table of lines, which are [{ name, quantity }], or false if there are none. */
+function renderQuantities(t, title, lines) {
+  return (
+    lines.length > 0 &&
+    renderTable({
+      items: lines,
+      columns: [
+        { title, widthPct: 80, renderCell: (line) => line.name },
+        {
+          title: t('cutting.columns.quantity'),
+          widthPct: 20,
+          isNumeric: true,
+          renderCell: (line) => html`<b>${line.quantity}</b>`,
+        },
+      ],
+    })
+  );
 }
 
-export function renderPurchaseList(cutPlan, context) {
-  return html`<h2>${context.t('cutting.pdf.purchaseList')}</h2>
-    <p>${context.t('cutting.pdf.bandingNote')}</p>
-    ${renderBoards(cutPlan, context)}
-    ${cutPlan.hardwareItems.length > 0 && renderHardware(cutPlan.hardwareItems, context)}`;
+export function renderPurchaseList(cutPlan, { t, formatters }) {
+  const bandLines = cutPlan.bands.map((band) => ({
+    name: getBandName(t, band),
+    quantity: formatters.formatMetres(band.lengthMm),
+  }));
+  const bandTitle = `${t('cutting.columns.banding')} · ${formatOverlength(t, cutPlan.bandOverlengthMm)}`;
+  const paneLines = cutPlan.glassRows.map((row) => ({
+    name: describePane(t, row),
+    quantity: row.qty,
+  }));
+  const hardwareLines = cutPlan.hardwareItems.map((item) => ({
+    name: getHardwareName(t, item),
+    quantity: item.qty,
+  }));
+  return html`<h2>${t('cutting.pdf.purchaseList')}</h2>
+    ${renderBoards(cutPlan, { t })} ${renderQuantities(t, bandTitle, bandLines)}
+    ${renderQuantities(t, t('cutting.glassParts'), paneLines)}
+    ${renderQuantities(t, t('cutting.tabs.hardware'), hardwareLines)}`;
 }

@@ -49,8 +49,8 @@ function renderDiagram(diagram, t) {
   </svg>`;
 }
 
-function renderLegendEntry({ number, part, qty }, t) {
-  const description = `${getPartName(t, part)}, ${formatFaceSize(part)} (×${qty})`;
+function renderLegendEntry({ number, part, cutSize, qty }, t) {
+  const description = `${getPartName(t, part)}, ${formatFaceSize(cutSize)} (×${qty})`;
   return html`<span class="legend"><b>${number}</b> ${description}</span>`;
 }
 

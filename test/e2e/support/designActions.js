@@ -51,7 +51,8 @@ export async function setFronts(page, { handles, finish, decorName }) {
   await tapTab(page, 'Materials');
   if (handles) await tapRadio(page, handles);
   await tapRadio(findControl(page, 'radiogroup', 'Front finish'), finish);
-  await fillField(page, 'Front decor', decorName);
+  await tapRadio(findControl(page, 'radiogroup', 'Front decor'), 'New decor');
+  await fillField(page, 'Decor name', decorName);
   await tapButton(page, 'Save');
 }
 

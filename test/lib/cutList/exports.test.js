@@ -6,6 +6,7 @@ import {
   buildCutListOptimizerCsv,
   buildLeoMadeirasCsv,
 } from '../../../lib/cutList/exports/suppliers';
+import { formatGlazierList } from '../../../lib/cutList/labels';
 import { createI18n } from '../../../locales';
 import {
   buildModuleWithParts,
@@ -24,8 +25,8 @@ const SIDES = {
 };
 const FOOT = { role: 'foot', finish: 'metal' };
 
-function exportParts(buildText, partFields) {
-  const cutList = buildCutList([buildModuleWithParts(partFields)], CUTTING_SETTINGS);
+function exportParts(buildText, partFields, project) {
+  const cutList = buildCutList([buildModuleWithParts(partFields)], CUTTING_SETTINGS, project);
   return buildText(cutList, { t, projectName: 'Cozinha' });
 }
 
@@ -36,8 +37,8 @@ function parseRecords(text, delimiter) {
 describe('spreadsheet', () => {
   test('has a byte order mark, semicolons and CRLF', () => {
     expect(exportParts(buildSpreadsheetCsv, [SIDES]).split('\r\n')).toEqual([
-      '\uFEFFNº;Peça;Módulos;Largura (mm);Altura (mm);Espessura (mm);Quantidade;Material;Acabamento;Fitas na largura;Fitas na altura;Observações',
-      '1;Lateral;1 Balcão;550;720;15;2;Branco 15 mm;Branco;0;1;',
+      '\uFEFFNº;Peça;Módulos;Largura (mm);Altura (mm);Espessura (mm);Quantidade;Material;Acabamento;Fitas na largura;Fitas na altura;Observações;Fita de borda;Largura de corte (mm);Altura de corte (mm)',
+      '1;Lateral;1 Balcão;550;720;15;2;Branco 15 mm;Branco;0;1;;Branco 22 × 0,45 mm;550;720',
     ]);
   });
 
@@ -66,21 +67,21 @@ describe('spreadsheet', () => {
 test('writes the Cortecloud columns', () => {
   expect(exportParts(buildCortecloudText, [SIDES]).split('\r\n')).toEqual([
     'Quantidade\tComprimento\tLargura\tFunção\tFita C1\tFita C2\tFita L1\tFita L2\tMaterial\tComplemento\tGirar',
-    '2\t720\t550\tLateral (1)\tBranco\t\t\t\tBranco 15\t1 Balcão\tS',
+    '2\t720\t550\tLateral (1)\tBranco 22x0.45\t\t\t\tBranco 15\t1 Balcão\tS',
   ]);
 });
 
 test('writes the Leo Madeiras columns', () => {
   expect(exportParts(buildLeoMadeirasCsv, [SIDES]).split('\r\n')).toEqual([
     'QUANTIDADE;COMPRIMENTO;LARGURA;DESCRICAO_PECA;MATERIAL;FITA_COMPRIMENTO_CIMA;FITA_COMPRIMENTO_BAIXO;FITA_LARGURA_ESQUERDA;FITA_LARGURA_DIREITA;NOME_AMBIENTE',
-    '2;720;550;Lateral (1);Branco 15;Branco;;;;Cozinha',
+    '2;720;550;Lateral (1);Branco 15;Branco 22x0.45;;;;Cozinha',
   ]);
 });
 
 test('writes the CutList Optimizer columns', () => {
   expect(exportParts(buildCutListOptimizerCsv, [SIDES]).split('\r\n')).toEqual([
     'Length,Width,Qty,Material,Label,Enabled,Grain direction,Top band,Left band,Bottom band,Right band',
-    '720,550,2,Branco 15,Lateral (1),true,,Branco,,,',
+    '720,550,2,Branco 15,Lateral (1),true,,Branco 22x0.45,,,',
   ]);
 });
 
@@ -94,7 +95,45 @@ test('gives a grain-locked part its length along the grain, even on the shorter 
   };
 
   expect(parseRecords(exportParts(buildCortecloudText, [front]), '\t')).toMatchObject([
-    { Comprimento: '200', Largura: '800', 'Fita C1': '', 'Fita L2': 'Branco', Girar: '' },
+    { Comprimento: '200', Largura: '800', 'Fita C1': '', 'Fita L2': 'Branco 22x0.45', Girar: '' },
+  ]);
+});
+
+test('sends the finished size and names a 1 mm band', () => {
+  const text = exportParts(buildCortecloudText, [SIDES], { otherBandThicknessMm: 1 });
+
+  expect(parseRecords(text, '\t')).toMatchObject([{ Largura: '550', 'Fita C1': 'Branco 22x1' }]);
+});
+
+test('orders a doubled board as two bare blanks', () => {
+  const top = { thicknessMm: 36, isDoubled: true, bandedEdges: ['top'] };
+
+  expect(parseRecords(exportParts(buildCortecloudText, [top]), '\t')).toMatchObject([
+    { Quantidade: '2', Material: 'Branco 18', 'Fita C1': '' },
+  ]);
+});
+
+test('gives materials of the same name different ones', () => {
+  const parts = [
+    { finish: 'coloured', decor: buildTestDecor('Cinza', { finish: 'coloured' }) },
+    { finish: 'woodgrain', decor: buildTestDecor('"cinza"') },
+  ];
+
+  expect(parseRecords(exportParts(buildCortecloudText, parts), '\t')).toMatchObject([
+    { Material: 'Cinza 15' },
+    { Material: 'cinza (Amadeirado 2) 15' },
+  ]);
+});
+
+test('lists a mirror for the glazier', () => {
+  const cutList = buildCutList(
+    [buildModuleWithParts([{ role: 'door', widthMm: 600, heightMm: 2000, hasMirror: true }])],
+    CUTTING_SETTINGS,
+  );
+
+  expect(formatGlazierList(t, cutList, { name: 'Quarto' }).split('\n')).toEqual([
+    'Vidros e espelhos para Quarto (largura × altura × espessura)',
+    '1 × Espelho 600 × 2000 × 4 mm · Porta · Para colar no MDF',
   ]);
 });
 
@@ -109,8 +148,8 @@ describe.each([
       .map((line) => line.split(delimiter));
   }
 
-  test('omits metal parts', () => {
-    expect(exportCells([SIDES, FOOT])).toEqual(exportCells([SIDES]));
+  test('omits metal and glass parts', () => {
+    expect(exportCells([SIDES, FOOT, { finish: 'glass' }])).toEqual(exportCells([SIDES]));
   });
 
   test('keeps a name with the delimiter, a quote and a line break in one unquoted cell', () => {

@@ -18,7 +18,7 @@ import {
   CUTTING_SETTINGS,
   t,
 } from '../../support/cutListFixtures';
-import { buildTestModule } from '../../support/seedRecords';
+import { buildPreset } from '../furniture/support/inspectParts';
 
 const moduleFieldsArbitrary = fc.record({
   preset: fc.constantFrom(...MODULE_PRESETS),
@@ -34,8 +34,8 @@ const moduleFieldsArbitrary = fc.record({
 const modulesArbitrary = fc
   .array(moduleFieldsArbitrary, { minLength: 1, maxLength: 5 })
   .map((list) =>
-    list.map(({ preset: { kind, variant }, ...options }, index) =>
-      buildTestModule(kind, { number: index + 1, constructionOptions: { variant, ...options } }),
+    list.map(({ preset, ...constructionOptions }, index) =>
+      buildPreset(preset.key, { number: index + 1, constructionOptions }),
     ),
   );
 // A trim of 200 mm makes the tall parts oversize.

@@ -1,13 +1,25 @@
 import { calculateCosts } from '../../../lib/pricing/calculateCosts';
 import { listUnpricedLines } from '../../../lib/pricing/draftWarnings';
+import { createFormatters } from '../../../utils/formatters';
 import { buildTestDecor } from '../../support/cutListFixtures';
 
-const EMPTY_CUT_PLAN = { materials: [], hardwareItems: [], bandingMm: 0 };
+const EMPTY_CUT_PLAN = { materials: [], hardwareItems: [], bands: [], glassRows: [] };
 const BLANK_PRICES = { sheetPrices: [], bandPriceCentsPerM: null, hardwarePrices: {} };
 
 function buildMaterial({ sheetCount = 1, ...fields }) {
   const sheets = Array.from({ length: sheetCount }, () => ({}));
   return { thicknessMm: 18, finish: 'woodgrain', decor: null, sheets, ...fields };
+}
+
+function buildBand(fields) {
+  return {
+    finish: 'woodgrain',
+    decor: null,
+    thicknessMm: 0.45,
+    widthMm: 22,
+    lengthMm: 1000,
+    ...fields,
+  };
 }
 
 function getCosts(cutPlan, prices) {
@@ -43,7 +55,10 @@ describe('calculateCosts', () => {
   });
 
   test('adds whole sheets and the banding rounded half-up', () => {
-    const cutPlan = { materials: [buildMaterial({ sheetCount: 3 })], bandingMm: 1002 };
+    const cutPlan = {
+      materials: [buildMaterial({ sheetCount: 3 })],
+      bands: [buildBand({ lengthMm: 1002 })],
+    };
     const sheetPrices = [{ thicknessMm: 18, finish: 'woodgrain', priceCents: 38000 }];
 
     const costs = getCosts(cutPlan, { sheetPrices, bandPriceCentsPerM: 250 });
@@ -51,7 +66,7 @@ describe('calculateCosts', () => {
     expect(costs.materialCents).toBe(3 * 38000 + 251);
   });
 
-  test('prices slides of every length at one unit price', () => {
+  test("prices slides without a price of their own at their type's", () => {
     const hardwareItems = [
       { type: 'slide', lengthMm: 400, qty: 2 },
       { type: 'slide', lengthMm: 500, qty: 4 },
@@ -81,6 +96,99 @@ describe('calculateCosts', () => {
 
     expect(costs.materialLines).toEqual([]);
   });
+});
+
+describe("a decor's 18 mm sheet", () => {
+  test.each([
+    [{}, 48000, { priceCents: 48000, fallbackThicknessMm: null }],
+    [{ 18: 45000 }, 48000, { priceCents: 45000, fallbackThicknessMm: null }],
+    [{ 15: 52000 }, 48000, { priceCents: 52000, fallbackThicknessMm: 15 }],
+    [{ 15: 41000 }, 48000, { priceCents: 48000, fallbackThicknessMm: null }],
+    [{ 15: 41000 }, null, { priceCents: 41000, fallbackThicknessMm: 15 }],
+    [{ 15: 52000, 18: 0 }, 48000, { priceCents: 0, fallbackThicknessMm: null }],
+  ])('with its own prices %j and %j for its finish gives %j', (ownPrices, priceCents, expected) => {
+    const decor = { ...buildTestDecor('Oak'), sheetPrices: ownPrices };
+    const sheetPrices = [{ thicknessMm: 18, finish: 'woodgrain', priceCents }];
+
+    const costs = getCosts(
+      { materials: [buildMaterial({ decor })] },
+      { sheetPrices, decors: [decor] },
+    );
+
+    expect(costs.materialLines).toMatchObject([expected]);
+  });
+});
+
+describe('banding', () => {
+  const decor = { ...buildTestDecor('Oak'), bandPrices: { thin: 700, thick: 650 } };
+  const prices = {
+    bandPriceCentsPerM: 250,
+    bandPrices: { woodgrain: { thin: 400, medium: 600, wide: 900 } },
+    decors: [decor],
+  };
+
+  test.each([
+    ['a band without a price', { finish: 'white', thicknessMm: 1 }, 250],
+    ['the thin band of a finish', {}, 400],
+    ['the 1 mm band of a finish', { thicknessMm: 1 }, 600],
+    ['an unpriced 2 mm band of a finish', { thicknessMm: 2 }, 400],
+    ['a wide band', { thicknessMm: 1, widthMm: 45 }, 900],
+    ["a decor's own band", { decor, thicknessMm: 2 }, 650],
+    ["a decor's unpriced 1 mm band", { decor, thicknessMm: 1 }, 700],
+    ["a decor's unpriced wide band", { decor, widthMm: 45 }, 900],
+  ])('prices a metre of %s', (_, fields, expectedCents) => {
+    expect(getCosts({ bands: [buildBand(fields)] }, prices).materialCents).toBe(expectedCents);
+  });
+
+  test('gives each price its own line', () => {
+    const bands = [buildBand({ finish: 'white' }), buildBand({})];
+
+    expect(getCosts({ bands }, prices).materialLines).toMatchObject([
+      { costCents: 250 },
+      { costCents: 400 },
+    ]);
+  });
+
+  test('rounds the bands of one price once', () => {
+    const bands = ['white', 'coloured'].map((finish) => buildBand({ finish, lengthMm: 1002 }));
+
+    expect(getCosts({ bands }, prices).materialLines).toMatchObject([
+      { lengthMm: 2004, costCents: 501 },
+    ]);
+  });
+
+  test('prints the metres that it charges', () => {
+    const { formatMetres } = createFormatters({ locale: 'pt-BR', currency: 'BRL' });
+
+    expect([114444, 5400].map(formatMetres)).toEqual(['114,444 m', '5,40 m']);
+  });
+});
+
+test('prices a 2000 × 600 mirror at 300.00 a square metre as 360.00 of material', () => {
+  const glassRows = [{ part: { finish: 'mirror', widthMm: 600, heightMm: 2000 }, qty: 1 }];
+
+  expect(getCosts({ glassRows }, { mirrorPriceCentsPerM2: 30000 }).materialCents).toBe(36000);
+});
+
+test.each([
+  [{ type: 'slide', lengthMm: 500 }, 4000],
+  [{ type: 'slide', lengthMm: 450, isSoftClose: true }, 6500],
+  [{ type: 'slide', lengthMm: 500, isSoftClose: true }, 6000],
+  [{ type: 'hinge', arm: 'straight' }, 500],
+  [{ type: 'hinge', arm: 'cranked', isSoftClose: true }, 550],
+])('prices the hardware %j at %d', (item, expectedCents) => {
+  const hardwarePrices = {
+    slide: 3500,
+    'slide:500': 4000,
+    'slide:softClose': 6000,
+    'slide:450:softClose': 6500,
+    hinge: 500,
+    'hinge:cranked': 550,
+  };
+
+  expect(getCosts({ hardwareItems: [{ ...item, qty: 1 }] }, { hardwarePrices }).hardwareCents).toBe(
+    expectedCents,
+  );
 });
 
 describe('listUnpricedLines', () => {
