@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
@@ -12,15 +13,30 @@ import { MeterProvider } from './contexts/MeterContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
+import { RemindersProvider } from './features/agenda/hooks/useReminders';
 import useStartup from './hooks/useStartup';
 import { createI18n, resolveLanguage } from './locales';
 import RootNavigator from './navigation/RootNavigator';
+import RecoveryScreen from './screens/RecoveryScreen';
 import StartupScreen from './screens/StartupScreen';
+import { isDamagedDatabaseError } from './utils/UserError';
+
+// What dates and texts need while the stored settings cannot be read.
+const RECOVERY_SETTINGS = { currency: 'BRL', language: null };
 
 function AppContent() {
   const { t } = useTranslation();
   const { settings, error, retryStartup } = useStartup();
 
+  if (error && isDamagedDatabaseError(error)) {
+    return (
+      <SettingsProvider initialSettings={RECOVERY_SETTINGS}>
+        <NavigationContainer>
+          <RecoveryScreen onRetry={retryStartup} />
+        </NavigationContainer>
+      </SettingsProvider>
+    );
+  }
   if (error)
     return (
       <FailureScreen title={t('common.errors.startupTitle')} error={error} onRetry={retryStartup} />
@@ -30,7 +46,9 @@ function AppContent() {
     <SettingsProvider initialSettings={settings}>
       <EntitlementProvider>
         <MeterProvider>
-          <RootNavigator />
+          <RemindersProvider>
+            <RootNavigator />
+          </RemindersProvider>
         </MeterProvider>
       </EntitlementProvider>
     </SettingsProvider>

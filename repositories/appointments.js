@@ -57,6 +57,14 @@ export function listViewAppointments(connection, { view, day, limit = -1 }) {
     : connection.getAllAsync(`${select} ORDER BY startsAt LIMIT ?`, [from, limit]);
 }
 
+/** Returns the appointments before day that are not done, latest first. */
+export function listOverdueAppointments(connection, { day, limit }) {
+  return connection.getAllAsync(
+    `${SELECT_APPOINTMENTS} WHERE NOT done AND startsAt < ? ORDER BY startsAt DESC LIMIT ?`,
+    [getDayRange(day).from, limit],
+  );
+}
+
 /** Returns those of days that have an appointment. */
 export async function listMarkedDays(connection, days) {
   const rows = await connection.getAllAsync(

@@ -49,6 +49,13 @@ export function listBackupFiles(connection) {
   );
 }
 
+/** Returns { firstChangedAt, lastChangedAt, lastBackupAt }. */
+export function getChangeTimes(connection) {
+  return connection.getFirstAsync(
+    'SELECT firstChangedAt, lastChangedAt, lastBackupAt FROM changeTimes, settings',
+  );
+}
+
 export function getDatabaseHeader(connection) {
   return connection.getFirstAsync(
     `SELECT application_id AS applicationId, user_version AS schemaVersion

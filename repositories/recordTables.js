@@ -4,6 +4,7 @@ import sum from 'lodash/sum';
 // A table precedes the tables that reference it.
 export const RECORD_TABLES = [
   'settings',
+  'changeTimes',
   'sheetPrices',
   'decors',
   'clients',
@@ -111,17 +112,6 @@ export function countRecords(connection) {
        (SELECT count(*) FROM quotes) AS quoteCount,
        (SELECT count(*) FROM appointments) AS appointmentCount`,
   );
-}
-
-/** Returns whether a client or quote was added, or a project changed, after the ISO timestamp. */
-export async function hasChangesSince(connection, timestamp) {
-  const { hasChanges } = await connection.getFirstAsync(
-    `SELECT EXISTS (SELECT 1 FROM projects WHERE updatedAt > ?1)
-       OR EXISTS (SELECT 1 FROM clients WHERE createdAt > ?1)
-       OR EXISTS (SELECT 1 FROM quotes WHERE createdAt > ?1) AS hasChanges`,
-    [timestamp],
-  );
-  return hasChanges === 1;
 }
 
 export async function getDatabaseSize(connection) {

@@ -1,15 +1,40 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionBar from '../components/common/ActionBar';
+import Button from '../components/common/Button';
 import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ConfirmDeleteSheet from '../components/ConfirmDeleteSheet';
 import { useServices } from '../contexts/ServicesContext';
+import { useToast } from '../contexts/ToastContext';
 import AppointmentDetails from '../features/agenda/components/AppointmentDetails';
-import DoneButton from '../features/agenda/components/DoneButton';
+import useAction from '../hooks/useAction';
 import useQuery from '../hooks/useQuery';
-import { deleteAppointment, getAppointment } from '../repositories/appointments';
+import { deleteAppointment, getAppointment, updateAppointment } from '../repositories/appointments';
+
+export function DoneButton({ appointment }) {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { showMessage } = useToast();
+  const { id, type, done, projectName } = appointment;
+
+  const [toggleDone, isPending] = useAction(async () => {
+    await database.runTransaction(updateAppointment, id, { done: Number(!done) });
+    const isProjectDelivered = !done && type === 'delivery' && projectName !== null;
+    if (isProjectDelivered) showMessage(t('agenda.projectDelivered', { name: projectName }));
+  });
+
+  return (
+    <Button
+      variant={done ? 'secondary' : 'save'}
+      icon={done ? 'arrow-undo-outline' : 'checkmark'}
+      label={t(done ? 'agenda.markNotDone' : 'agenda.markDone')}
+      isPending={isPending}
+      onPress={toggleDone}
+    />
+  );
+}
 
 export default function AppointmentScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -43,11 +68,9 @@ export default function AppointmentScreen({ navigation, route }) {
         {() => (
           <>
             <AppointmentDetails appointment={appointment} />
-            {!appointment.done && (
-              <ActionBar>
-                <DoneButton appointment={appointment} />
-              </ActionBar>
-            )}
+            <ActionBar>
+              <DoneButton appointment={appointment} />
+            </ActionBar>
             {isDeleting && (
               <ConfirmDeleteSheet
                 title={t('agenda.delete')}

@@ -10,6 +10,7 @@ import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
 import { COLORS, SPACING } from '../constants/theme';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
+import { useEnableReminders } from '../features/agenda/hooks/useReminders';
 import BackupSheets, { CountTable } from '../features/backup/components/BackupSheets';
 import useBackupActions from '../features/backup/hooks/useBackupActions';
 import useQuery from '../hooks/useQuery';
@@ -36,7 +37,8 @@ function BackupStatus() {
 export default function BackupScreen() {
   const { t } = useTranslation();
   const countsResult = useQuery(countRecords);
-  const actions = useBackupActions();
+  // A new install has not yet asked to show the reminders of the restored appointments.
+  const actions = useBackupActions({ onRestored: useEnableReminders() });
   const { error, taskName } = actions;
 
   return (

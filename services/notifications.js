@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 
 const CHANNEL_ID = 'reminders';
-const ANDROID_12_API_LEVEL = 31;
 const FOREGROUND_BEHAVIOUR = {
   shouldShowBanner: true,
   shouldShowList: true,
@@ -72,16 +72,16 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
-function openExactAlarmSettings() {
-  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+/** With Android's "Alarms & reminders" off, expo-notifications sets an inexact alarm unannounced. */
+async function canScheduleExactly() {
+  return Platform.OS !== 'android' || canScheduleExactAlarms();
 }
 
 export function createNotifications() {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
   return {
-    // expo-notifications cannot read the state of this setting.
-    hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
-    openExactAlarmSettings,
+    canScheduleExactly,
+    openExactAlarmSettings: () => openSettings('alarms'),
     registerChannel,
     getPermission,
     requestPermission,

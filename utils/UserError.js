@@ -11,8 +11,14 @@ export class UserError extends Error {
 // The messages of SQLite, Android and iOS for a full disk.
 const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 
+/** Returns whether error is SQLite's SQLITE_CORRUPT or SQLITE_NOTADB, which arrive as text only. */
+export function isDamagedDatabaseError(error) {
+  return /disk image is malformed|malformed database schema|not a database/.test(error.message);
+}
+
 /** Returns the text that tells the user what went wrong and what to do. */
 export function getErrorMessage(t, error) {
   if (error instanceof UserError) return t(error.messageKey, error.messageValues);
+  if (isDamagedDatabaseError(error)) return t('backup.errors.damagedDatabase');
   return t(DISK_FULL.test(error.message) ? 'common.errors.diskFull' : 'common.errors.unexpected');
 }

@@ -17,7 +17,7 @@ function addListener(listeners, listener) {
 export function createFakeNotifications({
   status = 'undetermined',
   promptAnswer = 'granted',
-  hasExactAlarmSetting = false,
+  isExact = true,
   pendingReminders = [],
   onStateChange,
 } = {}) {
@@ -29,7 +29,7 @@ export function createFakeNotifications({
   function reportState() {
     onStateChange?.({
       status: fake.status,
-      hasExactAlarmSetting: fake.hasExactAlarmSetting,
+      isExact: fake.isExact,
       pendingReminders: fake.listPendingReminders(),
     });
   }
@@ -66,7 +66,7 @@ export function createFakeNotifications({
   }
 
   const fake = {
-    hasExactAlarmSetting,
+    canScheduleExactly: async () => fake.isExact,
     async openExactAlarmSettings() {
       fake.exactAlarmSettingsOpenCount += 1;
     },
@@ -113,10 +113,8 @@ export function createFakeNotifications({
       { label: 'Reminders: tap the next one', onPress: tapNextReminder },
       { label: 'Reminders: deny permission', onPress: () => setState({ status: 'denied' }) },
       { label: 'Reminders: grant permission', onPress: () => setState({ status: 'granted' }) },
-      {
-        label: 'Reminders: act as Android 12',
-        onPress: () => setState({ hasExactAlarmSetting: true }),
-      },
+      { label: 'Reminders: deny exact alarms', onPress: () => setState({ isExact: false }) },
+      { label: 'Reminders: allow exact alarms', onPress: () => setState({ isExact: true }) },
     ],
   };
   for (const reminder of pendingReminders)

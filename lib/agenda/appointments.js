@@ -20,3 +20,10 @@ export function getAppointmentStatus({ done, startsAt }, today) {
   if (done) return 'done';
   return toDay(startsAt) < today ? 'overdue' : 'scheduled';
 }
+
+/** A done appointment that moves to a future startsAt is booked again. */
+export function isDoneAfterMove(appointment, startsAt, now = new Date()) {
+  return (
+    Boolean(appointment.done) && (startsAt === appointment.startsAt || new Date(startsAt) <= now)
+  );
+}

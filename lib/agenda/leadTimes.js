@@ -1,8 +1,11 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 const STANDARD_LEAD_TIMES_MIN = [0, 15, 30, 60, 120, 1440, 2880, 10080];
+// Leaves time to finish the form before the reminder is due.
+const MARGIN_MIN = 5;
 
 /** Returns leadMin in its largest whole unit, such as "2 hours before". */
 export function formatLeadTime(t, leadMin) {
@@ -19,4 +22,14 @@ export function listLeadTimeOptions(t, currentLeadMin) {
     value: leadMin,
     label: formatLeadTime(t, leadMin),
   }));
+}
+
+/**
+ * Returns leadMin if its reminder is still ahead, or else the longest standard lead time whose
+ * reminder is. A past appointment keeps leadMin.
+ */
+export function fitLeadTime({ startsAt, leadMin }, now = new Date()) {
+  const availableMin = Math.max(differenceInMinutes(startsAt, now) - MARGIN_MIN, 0);
+  if (new Date(startsAt) <= now || leadMin <= availableMin) return leadMin;
+  return STANDARD_LEAD_TIMES_MIN.findLast((standardMin) => standardMin <= availableMin);
 }

@@ -62,3 +62,10 @@ export const settingsSchema = z.object({
   // The JSON fields that failed validation, and so hold their defaults.
   damagedFields: z.array(z.string()),
 });
+
+// The times of the first and the latest runTransaction that changed a row; null before the first.
+export const changeTimesSchema = z.object({
+  id: z.literal(1),
+  firstChangedAt: z.iso.datetime().nullable(),
+  lastChangedAt: z.iso.datetime().nullable(),
+});

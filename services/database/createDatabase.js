@@ -4,6 +4,18 @@ import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './runInTransaction';
 
+/** Runs task, and stores the time in changeTimes if it changed a row of any table. */
+async function trackChanges(connection, task, ...parameters) {
+  const { changeCount } = await connection.getFirstAsync('SELECT total_changes() AS changeCount');
+  const result = await task(connection, ...parameters);
+  await connection.runAsync(
+    `UPDATE changeTimes SET firstChangedAt = coalesce(firstChangedAt, ?1), lastChangedAt = ?1
+     WHERE total_changes() > ?2`,
+    [new Date().toISOString(), changeCount],
+  );
+  return result;
+}
+
 /**
  * Wraps one connection with expo-sqlite's interface. Every task runs under one mutex, so a query
  * never joins another task's transaction. A task must not call runQuery or runTransaction itself.
@@ -17,6 +29,12 @@ export function createDatabase(createConnection, migrations = MIGRATIONS) {
     return mutex.runExclusive(() =>
       runInTransaction(connection, () => task(connection, ...parameters)),
     );
+  }
+
+  async function runUntrackedTransaction(task, ...parameters) {
+    const result = await runSilentTransaction(task, ...parameters);
+    commits.emit();
+    return result;
   }
 
   return {
@@ -46,13 +64,14 @@ export function createDatabase(createConnection, migrations = MIGRATIONS) {
     },
 
     /** Resolves to task(connection, ...parameters) after the commit; rolls back if task rejects. */
-    async runTransaction(task, ...parameters) {
-      const result = await runSilentTransaction(task, ...parameters);
-      commits.emit();
-      return result;
+    runTransaction(task, ...parameters) {
+      return runUntrackedTransaction(trackChanges, task, ...parameters);
     },
 
-    /** runTransaction for derived data, such as a sheet layout: it notifies no subscriber. */
+    /** runTransaction for bookkeeping, such as notification ids: it is no work to back up. */
+    runUntrackedTransaction,
+
+    /** runUntrackedTransaction for derived data, such as a sheet layout: it notifies no subscriber. */
     runSilentTransaction,
 
     /** Calls listener after each commit. Returns the function that unsubscribes it. */

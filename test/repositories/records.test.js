@@ -6,7 +6,7 @@ import { obstacleSchema } from '../../lib/records/obstacle';
 import { projectSchema } from '../../lib/records/project';
 import { quoteSchema } from '../../lib/records/quote';
 import { roomSchema } from '../../lib/records/room';
-import { settingsSchema } from '../../lib/records/settings';
+import { changeTimesSchema, settingsSchema } from '../../lib/records/settings';
 import { getDesign } from '../../repositories/designs';
 import { listProjectModules } from '../../repositories/modules';
 import { getNote } from '../../repositories/notes';
@@ -55,6 +55,7 @@ test.each([
   ],
   ['Quote', quoteSchema, createRecordReader('quotes', getQuote)],
   ['Appointment', appointmentSchema, createRowReader('appointments')],
+  ['ChangeTimes', changeTimesSchema, createRowReader('changeTimes')],
   ['Settings', settingsSchema, getSettings],
 ])('a stored %s has exactly the declared fields', async (_, schema, readRecord) => {
   const record = await database.runQuery(readRecord);

@@ -69,21 +69,24 @@ test('moves to the next week', async () => {
   expect(listClientNames()).toEqual(['Client B']);
 });
 
-test('lists the appointments from today on', async () => {
+test('lists the overdue appointments, and then those from today on', async () => {
   await seedVisit('Client C', '2027-06-01T09:00');
   await seedVisit('Client B', '2027-01-11T07:00');
-  await seedVisit('Client A', '2027-01-10T09:00');
+  await seedVisit('Client A', '2026-11-10T09:00');
+  await seedAppointment(services.database, {
+    clientName: 'Client D',
+    startsAt: '2027-01-10T09:00',
+    done: 1,
+  });
 
   await openView('List');
 
-  expect(listClientNames()).toEqual(['Client B', 'Client C']);
+  expect(listClientNames()).toEqual(['Client A', 'Client B', 'Client C']);
 });
 
 test('labels a past appointment that is not done as overdue', async () => {
   await seedVisit('Client A', '2027-01-08T09:00');
   await openView('List');
-
-  await pressButton('Previous week');
 
   expect(screen.getByText('Overdue')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { createTestServices } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
 import { seedAppointment } from '../support/seedAppointment';
-import { seedClient } from '../support/seedRecords';
+import { seedSettings } from '../support/seedQuoteRecords';
 import { seedWorkshop } from '../support/seedWorkshop';
 import { pressButton, pressTab } from '../support/userActions';
 
@@ -71,6 +71,17 @@ describe('backing up', () => {
     for (const name of ['Back up now', answer, 'Back']) await pressButton(name);
 
     expect(await screen.findByRole('button', { name: expectedText })).toBeOnTheScreen();
+  });
+
+  test('ends the reminder on the Projects tab', async () => {
+    jest.setSystemTime(new Date('2027-01-25T08:00'));
+    await pressButton('Back');
+    await pressTab('Projects');
+
+    for (const name of ['Back up', 'Back up now', 'Yes, saved', 'Back']) await pressButton(name);
+
+    await screen.findByText('Kitchen');
+    expect(screen.queryByText(/days without a backup/)).toBeNull();
   });
 
   test('says that a missing photo is not in the backup', async () => {
@@ -141,11 +152,28 @@ describe('restoring', () => {
 
   test('warns when the phone has newer work', async () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
-    await act(() => seedClient(services.database));
+    await act(() => seedSettings(services.database, { bandPriceCentsPerM: 250 }));
 
     await pressButton('Restore');
 
     expect(await screen.findByText(/newer than the backup/)).toBeOnTheScreen();
+  });
+
+  test('can back up the phone first', async () => {
+    for (const name of ['Restore', 'Back up first']) await pressButton(name);
+
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+    await expectUnchangedClients();
+  });
+
+  test('asks for permission to show the restored reminders', async () => {
+    services.notifications.status = 'undetermined';
+
+    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+
+    expect(services.notifications.listPendingReminders()).toMatchObject([
+      { date: new Date('2027-01-12T09:00') },
+    ]);
   });
 
   test('lists only the restored clients afterwards', async () => {

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { canScheduleExactAlarms } from 'react-native-permissions';
 import { createNotifications } from '../../services/notifications';
 
 // The enum values are those of expo-notifications 57.
@@ -19,6 +20,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+
+jest.mock('react-native-permissions', () => ({ canScheduleExactAlarms: jest.fn() }));
 
 const RESPONSE = { notification: { request: { content: { data: { appointmentId: 'a1' } } } } };
 const isAndroid = Platform.OS === 'android';
@@ -117,10 +120,13 @@ test('reports the tap that launched the app to the first subscription only', () 
 });
 
 test.each([
-  [30, false],
-  [31, isAndroid],
-])('sets hasExactAlarmSetting at Platform.Version %i to %s', (version, expectedValue) => {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  [true, true],
+  [false, !isAndroid],
+])(
+  'with the exact alarm permission %s, canScheduleExactly is %s',
+  async (isGranted, expectedValue) => {
+    canScheduleExactAlarms.mockResolvedValue(isGranted);
 
-  expect(createNotifications().hasExactAlarmSetting).toBe(expectedValue);
-});
+    expect(await notifications.canScheduleExactly()).toBe(expectedValue);
+  },
+);

@@ -9,18 +9,16 @@ import ListRow from '../../../components/common/ListRow';
 import ScrollBody from '../../../components/common/ScrollBody';
 import ContactButtons from '../../../components/ContactButtons';
 import { APPOINTMENT_STATUS_COLORS } from '../../../constants/appointmentColors';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../contexts/SettingsContext';
-import useAction from '../../../hooks/useAction';
 import useToday from '../../../hooks/useToday';
 import { getAppointmentStatus } from '../../../lib/agenda/appointments';
-import { formatLeadTime } from '../../../lib/agenda/leadTimes';
-import DoneButton from './DoneButton';
 import NearbyAppointmentsBanner from './NearbyAppointmentsBanner';
+import { AppointmentReminder } from './ReminderBanner';
 
-function ScheduleCard({ appointment: { startsAt, leadMin, address, city }, status }) {
+function ScheduleCard({ appointment, status }) {
   const { t } = useTranslation();
   const { formatLongDate, formatTime } = useFormatters();
+  const { startsAt, address, city } = appointment;
   const fullAddress = [address, city].filter(Boolean).join(' · ');
   return (
     <Card>
@@ -32,28 +30,7 @@ function ScheduleCard({ appointment: { startsAt, leadMin, address, city }, statu
       </View>
       <AppText>{upperFirst(formatLongDate(startsAt))}</AppText>
       {fullAddress !== '' && <AppText selectable>{fullAddress}</AppText>}
-      {status === 'scheduled' && (
-        <AppText variant="secondary">
-          {t('agenda.fields.reminder')}: {formatLeadTime(t, leadMin)}
-        </AppText>
-      )}
-    </Card>
-  );
-}
-
-function ExactAlarmLink() {
-  const { t } = useTranslation();
-  const { notifications } = useServices();
-  const [openSettings] = useAction(() => notifications.openExactAlarmSettings());
-  if (!notifications.hasExactAlarmSetting) return null;
-  return (
-    <Card isList>
-      <ListRow
-        leading={<Icon name="alarm-outline" />}
-        title={t('agenda.reminders.lateTitle')}
-        subtitle={t('agenda.reminders.lateMessage')}
-        onPress={openSettings}
-      />
+      {status === 'scheduled' && <AppointmentReminder appointment={appointment} />}
     </Card>
   );
 }
@@ -65,8 +42,7 @@ export default function AppointmentDetails({ appointment }) {
   return (
     <ScrollBody>
       <ScheduleCard appointment={appointment} status={status} />
-      {/* Away from the action bar, so that a double tap on "Mark as done" does not undo it. */}
-      {status === 'done' && <DoneButton appointment={appointment} />}
+
       {status === 'scheduled' && (
         <NearbyAppointmentsBanner appointmentId={appointment.id} startsAt={appointment.startsAt} />
       )}
@@ -85,7 +61,6 @@ export default function AppointmentDetails({ appointment }) {
         )}
       </Card>
       <ContactButtons phone={phone} />
-      {status === 'scheduled' && <ExactAlarmLink />}
     </ScrollBody>
   );
 }

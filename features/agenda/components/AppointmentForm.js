@@ -1,4 +1,5 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,14 @@ import { z } from 'zod';
 import FormScreen from '../../../components/common/FormScreen';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
+import useAction from '../../../hooks/useAction';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { APPOINTMENT_TYPES, getDefaultStartsAt } from '../../../lib/agenda/appointments';
 import { toDay } from '../../../lib/agenda/days';
-import { saveAppointment } from '../../../repositories/appointments';
-import useRequestReminderPermission from '../hooks/useRequestReminderPermission';
+import { fitLeadTime } from '../../../lib/agenda/leadTimes';
+import { listClientProjects } from '../../../repositories/projects';
+import { useEnableReminders } from '../hooks/useReminders';
+import { submitAppointment } from '../services/submitAppointment';
 import AppointmentFields from './AppointmentFields';
 import AppointmentPicker from './AppointmentPicker';
 
@@ -34,7 +38,14 @@ function getStoredValues({ type, startsAt, leadMin, ...appointment }) {
 }
 
 function createNewValues({ client = null, day = toDay(new Date()), leadMin }) {
-  return { type: 'visit', client, project: null, startsAt: getDefaultStartsAt(day), leadMin };
+  const startsAt = getDefaultStartsAt(day);
+  return {
+    type: 'visit',
+    client,
+    project: null,
+    startsAt,
+    leadMin: fitLeadTime({ startsAt, leadMin }),
+  };
 }
 
 /**
@@ -45,9 +56,11 @@ export default function AppointmentForm({ appointment, client, agendaDay }) {
   const { t } = useTranslation();
   const { createId, database } = useServices();
   const { defaultLeadMin } = useSettings();
-  const requestPermission = useRequestReminderPermission();
+  const enableReminders = useEnableReminders();
   const [appointmentId] = useState(() => appointment?.id ?? createId());
   const [pickerName, setPickerName] = useState(null);
+  // The form returns to this lead time whenever a new startsAt leaves room for it.
+  const [preferredLeadMin, setPreferredLeadMin] = useState(appointment?.leadMin ?? defaultLeadMin);
   const form = useSchemaForm(
     createFieldSchemas(t),
     appointment
@@ -56,14 +69,29 @@ export default function AppointmentForm({ appointment, client, agendaDay }) {
   );
   const values = useWatch({ control: form.control });
 
-  function changeField(name, value) {
+  function setField(name, value) {
     form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
+
+  const [preselectProject] = useAction(async () => {
+    const { type, client: chosenClient, project } = form.getValues();
+    if (type !== 'delivery' || !chosenClient || project) return;
+    const projects = await database.runQuery(listClientProjects, chosenClient.id);
+    if (projects.length === 1) setField('project', pick(projects[0], ['id', 'name']));
+  });
+
+  function changeField(name, value) {
+    setField(name, value);
+    if (name === 'leadMin') setPreferredLeadMin(value);
+    if (name === 'startsAt')
+      setField('leadMin', fitLeadTime({ startsAt: value, leadMin: preferredLeadMin }));
+    if (name === 'type' || name === 'client') preselectProject();
   }
 
   async function submitValues({ client: { id: clientId }, project, ...columns }) {
     const row = { id: appointmentId, clientId, projectId: project?.id ?? null, ...columns };
-    await database.runTransaction(saveAppointment, row);
-    await requestPermission();
+    await database.runTransaction(submitAppointment, { ...row, isNew: !appointment });
+    await enableReminders();
     return row;
   }
 
@@ -90,6 +118,7 @@ export default function AppointmentForm({ appointment, client, agendaDay }) {
       getExitAction={getExitAction}
     >
       <AppointmentFields
+        appointment={appointment}
         appointmentId={appointmentId}
         values={values}
         onChange={changeField}

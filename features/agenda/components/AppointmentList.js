@@ -1,21 +1,26 @@
 import upperFirst from 'lodash/upperFirst';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AgendaList, CalendarProvider } from 'react-native-calendars';
 import AppText from '../../../components/common/AppText';
 import EmptyState from '../../../components/common/EmptyState';
+import Icon from '../../../components/common/Icon';
+import ListRow from '../../../components/common/ListRow';
 import QueryResult from '../../../components/common/QueryResult';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import usePagedQuery from '../../../hooks/usePagedQuery';
+import useQuery from '../../../hooks/useQuery';
 import { parseDay } from '../../../lib/agenda/days';
 import { buildDaySections } from '../../../lib/agenda/views';
-import { listViewAppointments } from '../../../repositories/appointments';
+import { listOverdueAppointments, listViewAppointments } from '../../../repositories/appointments';
 import AppointmentRow from './AppointmentRow';
 
-// Each day's header and footer count as items, so an empty week already has 14.
 const INITIAL_ITEM_COUNT = 30;
+// So few leave today's appointments in view, however many were never marked done.
+const INITIAL_OVERDUE_COUNT = 2;
+const OVERDUE_PAGE_SIZE = 20;
 
 function DayHeader({ day, isToday }) {
   const { formatLongDate } = useFormatters();
@@ -28,12 +33,47 @@ function DayHeader({ day, isToday }) {
   );
 }
 
+function OverdueAppointments({ appointments, today, onShowMore }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <>
+      {appointments.map((appointment) => (
+        <AppointmentRow
+          key={appointment.id}
+          appointment={appointment}
+          today={today}
+          title={appointment.clientName}
+          subtitle={[formatDate(appointment.startsAt), appointment.projectName]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      ))}
+      {onShowMore && (
+        <ListRow
+          title={t('agenda.moreOverdue')}
+          titleColor={COLORS.statusBlue}
+          trailing={<Icon name="chevron-down" size={18} />}
+          onPress={onShowMore}
+        />
+      )}
+    </>
+  );
+}
+
 /** The appointments of view, by day. It scrolls to day. Set its key to the range that it shows. */
 export default function AppointmentList({ view, day, today }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const listRef = useRef(null);
   const result = usePagedQuery(listViewAppointments, { view, day });
+  const [overdueCount, setOverdueCount] = useState(INITIAL_OVERDUE_COUNT);
+  // Only the list view has them. One extra row tells whether there are more.
+  const { data: overdueAppointments = [] } = useQuery(listOverdueAppointments, {
+    day: day < today ? day : today,
+    limit: view === 'list' ? overdueCount + 1 : 0,
+  });
+  const showMoreOverdue = () => setOverdueCount(overdueCount + OVERDUE_PAGE_SIZE);
 
   function renderRow({ item: appointment }) {
     return (
@@ -62,7 +102,7 @@ export default function AppointmentList({ view, day, today }) {
 
   function renderList(appointments) {
     const sections = buildDaySections(view, day, appointments);
-    if (sections.length === 0) {
+    if (sections.length === 0 && overdueAppointments.length === 0) {
       return (
         <EmptyState
           icon="calendar-outline"
@@ -71,6 +111,8 @@ export default function AppointmentList({ view, day, today }) {
         />
       );
     }
+    // The list can scroll only to a day that it has laid out. A day's header and footer are items.
+    const weekItemCount = appointments.length + 2 * sections.length;
     // AgendaList keeps the renderSectionHeader of its first render, so today is its key.
     return (
       <CalendarProvider date={day}>
@@ -79,7 +121,14 @@ export default function AppointmentList({ view, day, today }) {
           ref={listRef}
           avoidDateUpdates
           sections={sections}
-          initialNumToRender={INITIAL_ITEM_COUNT}
+          initialNumToRender={view === 'week' ? weekItemCount : INITIAL_ITEM_COUNT}
+          ListHeaderComponent={
+            <OverdueAppointments
+              appointments={overdueAppointments.slice(0, overdueCount)}
+              today={today}
+              onShowMore={overdueAppointments.length > overdueCount ? showMoreOverdue : null}
+            />
+          }
           keyExtractor={(appointment) => appointment.id}
           renderItem={renderRow}
           renderSectionHeader={(title) => <DayHeader day={title} isToday={title === today} />}

@@ -84,7 +84,7 @@ function ConfirmSavedSheet({ createdAt, missingFileCount, onClose }) {
   const { database } = useServices();
 
   async function recordBackup() {
-    await database.runTransaction(updateSettings, { lastBackupAt: createdAt });
+    await database.runUntrackedTransaction(updateSettings, { lastBackupAt: createdAt });
     onClose();
   }
 
@@ -108,7 +108,7 @@ function ConfirmSavedSheet({ createdAt, missingFileCount, onClose }) {
 function ConfirmRestoreSheet({ comparison, onAnswer }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const { createdAt, backupCounts, phoneCounts, hasNewerWork } = comparison;
+  const { createdAt, backupCounts, phoneCounts, hasNewerWork, needsBackup } = comparison;
   return (
     <ConfirmSheet
       title={t('backup.restore.question')}
@@ -117,15 +117,21 @@ function ConfirmRestoreSheet({ comparison, onAnswer }) {
         time: formatTime(createdAt),
       })}
       confirmLabel={t('backup.restore.confirm')}
-      onConfirm={() => onAnswer(true)}
-      onClose={() => onAnswer(false)}
+      onConfirm={() => onAnswer('restore')}
+      onClose={() => onAnswer('cancel')}
     >
-      {hasNewerWork && <Banner message={t('backup.restore.newerWork')} />}
+      {(hasNewerWork || needsBackup) && (
+        <Banner
+          message={t(hasNewerWork ? 'backup.restore.newerWork' : 'backup.restore.unsavedWork')}
+          actionLabel={t('backup.restore.backUpFirst')}
+          onAction={needsBackup ? () => onAnswer('backUp') : null}
+        />
+      )}
       <CountTable
         columns={[
           { title: t('backup.columns.phone'), counts: phoneCounts },
           { title: t('backup.columns.backup'), counts: backupCounts },
-        ]}
+        ].filter(({ counts }) => counts)}
       />
     </ConfirmSheet>
   );

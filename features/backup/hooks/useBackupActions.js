@@ -8,9 +8,10 @@ import useBackupTask from './useBackupTask';
 
 /**
  * The state and actions of the Backup screen. sharedBackup is the result of shareBackup, and
- * restorePrompt is { comparison, onAnswer(isConfirmed) }; each is set while its question is open.
+ * restorePrompt is { comparison, onAnswer }; each is set while its question is open. onAnswer takes
+ * 'restore', 'backUp' or 'cancel'.
  */
-export default function useBackupActions() {
+export default function useBackupActions({ onRestored }) {
   const { t } = useTranslation();
   const services = useServices();
   const { showMessage } = useToast();
@@ -19,35 +20,48 @@ export default function useBackupActions() {
   const [restorePrompt, setRestorePrompt] = useState(null);
 
   async function askToRestore(comparison, signal) {
-    if (signal.aborted) return false;
-    const isConfirmed = await new Promise((resolve) => {
-      signal.addEventListener('abort', () => resolve(false));
+    if (signal.aborted) return 'cancel';
+    const answer = await new Promise((resolve) => {
+      signal.addEventListener('abort', () => resolve('cancel'));
       setRestorePrompt({ comparison, onAnswer: resolve });
     });
     setRestorePrompt(null);
-    return isConfirmed;
+    return answer;
   }
 
   async function createAndShare(options) {
     setSharedBackup(await shareBackup(services, options));
   }
 
+  /** Resolves to the answer given, if the question was asked. */
   async function pickAndRestore(options) {
     const pickedDocument = await services.documentPicker.pickDocument();
-    if (!pickedDocument) return;
-    const isRestored = await restoreBackup(services, pickedDocument, {
-      ...options,
-      confirmRestore: (comparison) => askToRestore(comparison, options.signal),
-    });
-    if (isRestored) showMessage(t('backup.restore.done'));
+    if (!pickedDocument) return undefined;
+    let answer;
+    async function confirmRestore(comparison) {
+      answer = await askToRestore(comparison, options.signal);
+      return answer === 'restore';
+    }
+    await restoreBackup(services, pickedDocument, { ...options, confirmRestore });
+    return answer;
+  }
+
+  const startBackup = () => runTask('create', createAndShare);
+
+  async function startRestore() {
+    const answer = await runTask('restore', pickAndRestore);
+    if (answer === 'backUp') await startBackup();
+    if (answer !== 'restore') return;
+    showMessage(t('backup.restore.done'));
+    await onRestored();
   }
 
   return {
     ...task,
     sharedBackup,
     restorePrompt,
-    startBackup: () => runTask('create', createAndShare),
-    startRestore: () => runTask('restore', pickAndRestore),
+    startBackup,
+    startRestore,
     dismissSharedBackup: () => setSharedBackup(null),
   };
 }

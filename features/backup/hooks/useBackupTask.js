@@ -27,6 +27,7 @@ export default function useBackupTask() {
     setStatus((previous) => (isEqual(previous, nextStatus) ? previous : nextStatus));
   }
 
+  /** Resolves to the result of task, or to undefined if it failed or did not start. */
   async function runTask(name, task) {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
@@ -35,7 +36,7 @@ export default function useBackupTask() {
     setIsCancelling(false);
     setError(null);
     try {
-      await task({ signal, onProgress });
+      return await task({ signal, onProgress });
     } catch (taskError) {
       if (signal.aborted) showMessage(t('backup.cancelled'));
       else setError(taskError);

@@ -25,21 +25,23 @@ async function restoreFile({ computeChecksum, createId, files }, backup, path) {
 }
 
 /** Resolves to the paths that only the replaced records named. */
-async function restoreRecords(connection, backup, onProgress) {
+async function restoreRecords(connection, backup, { minQuoteNumber, onProgress }) {
   const previousPaths = await listFilePaths(connection);
-  const previousSettings = await getSettings(connection);
   await replaceRecords(connection, backup, onProgress);
 
   // Clients may hold quotes that were numbered after the backup was made.
   const { nextQuoteNumber } = await getSettings(connection);
   await updateSettings(connection, {
-    nextQuoteNumber: Math.max(nextQuoteNumber, previousSettings.nextQuoteNumber),
+    nextQuoteNumber: Math.max(nextQuoteNumber, minQuoteNumber),
   });
   return difference(previousPaths, await listFilePaths(connection));
 }
 
-/** Replaces all of the phone's data with that of a validated backup connection, or none of it. */
-export async function applyBackup(services, backup, options) {
+/**
+ * Replaces all of the phone's data with that of a validated backup connection, or none of it.
+ * minQuoteNumber is the phone's nextQuoteNumber.
+ */
+export async function applyBackup(services, backup, { minQuoteNumber, ...options }) {
   const { database, files } = services;
   const fileEntries = await listBackupFiles(backup);
   const writtenPaths = [];
@@ -50,11 +52,10 @@ export async function applyBackup(services, backup, options) {
       writtenPaths.push(await restoreFile(services, backup, path));
       reportProgress((index + 1) / fileEntries.length);
     }
-    obsoletePaths = await database.runTransaction(
-      restoreRecords,
-      backup,
-      startStep('copyRecords', options),
-    );
+    obsoletePaths = await database.runUntrackedTransaction(restoreRecords, backup, {
+      minQuoteNumber,
+      onProgress: startStep('copyRecords', options),
+    });
   } catch (error) {
     await discardFiles(files, writtenPaths);
     throw error;

@@ -1,7 +1,10 @@
 import sumBy from 'lodash/sumBy';
+import { hasChangesSince, hasUnsavedChanges } from '../../../lib/backup/changes';
 import { checkBackupSize, checkFreeSpace } from '../../../lib/backup/limits';
-import { listBackupFiles } from '../../../repositories/backups';
-import { countRecords, hasChangesSince } from '../../../repositories/recordTables';
+import { getChangeTimes, isDatabaseIntact, listBackupFiles } from '../../../repositories/backups';
+import { countRecords } from '../../../repositories/recordTables';
+import { getSettings } from '../../../repositories/settings';
+import { isDamagedDatabaseError } from '../../../utils/UserError';
 import { applyBackup } from './applyBackup';
 import { startStep } from './startStep';
 import { validateBackup } from './validateBackup';
@@ -16,19 +19,36 @@ async function checkSpaceToApply({ files }, { connection: backup, sizeBytes }) {
   checkFreeSpace(sumBy(newEntries, 'sizeBytes') + 2 * recordBytes, files.getFreeBytes());
 }
 
-async function compareWithPhone({ database }, backup, createdAt) {
+/** Resolves to { isDamaged, counts, changeTimes, settings }. What damage makes unreadable is null. */
+async function readPhoneState({ database }) {
+  const isIntact = await database.runQuery(isDatabaseIntact).catch((error) => {
+    if (isDamagedDatabaseError(error)) return false;
+    throw error;
+  });
+  const runQuery = (query) =>
+    isIntact ? database.runQuery(query) : database.runQuery(query).catch(() => null);
+  return {
+    isDamaged: !isIntact,
+    counts: await runQuery(countRecords),
+    changeTimes: await runQuery(getChangeTimes),
+    settings: await runQuery(getSettings),
+  };
+}
+
+async function compareWithPhone({ isDamaged, counts, changeTimes }, backup, createdAt) {
   return {
     createdAt,
     backupCounts: await countRecords(backup),
-    phoneCounts: await database.runQuery(countRecords),
-    hasNewerWork: await database.runQuery(hasChangesSince, createdAt),
+    phoneCounts: counts,
+    hasNewerWork: changeTimes !== null && hasChangesSince(changeTimes, createdAt),
+    needsBackup: !isDamaged && hasUnsavedChanges(changeTimes),
   };
 }
 
 /**
  * Validates the picked document { uri, sizeBytes }, awaits confirmRestore({ createdAt, backupCounts,
- * phoneCounts, hasNewerWork }), and restores it if that is true. Resolves to whether it did. The
- * other options are those of startStep.
+ * phoneCounts, hasNewerWork, needsBackup }), and restores it if that is true.
+ * Resolves to whether it did. phoneCounts may be null. The other options are those of startStep.
  */
 export async function restoreBackup(services, { uri, sizeBytes }, { confirmRestore, ...options }) {
   const { backupFiles, files } = services;
@@ -41,9 +61,15 @@ export async function restoreBackup(services, { uri, sizeBytes }, { confirmResto
   try {
     const { createdAt } = await validateBackup(services, backupFile, options);
     await checkSpaceToApply(services, backupFile);
-    const comparison = await compareWithPhone(services, backupFile.connection, createdAt);
+    const phoneState = await readPhoneState(services);
+    const comparison = await compareWithPhone(phoneState, backupFile.connection, createdAt);
     if (!(await confirmRestore(comparison))) return false;
-    await applyBackup(services, backupFile.connection, options);
+
+    const minQuoteNumber = phoneState.settings?.nextQuoteNumber ?? 1;
+    const fillDatabase = (database) =>
+      applyBackup({ ...services, database }, backupFile.connection, { ...options, minQuoteNumber });
+    if (phoneState.isDamaged) await services.database.replaceFile(fillDatabase);
+    else await fillDatabase(services.database);
     return true;
   } finally {
     // A failure here must not hide the outcome. The next start deletes the copy.

@@ -39,6 +39,17 @@ async function readSupportedInfo({ database }, backup) {
   return info;
 }
 
+/** Migrates an empty file, because the phone's own database may be unreadable. */
+async function describeCurrentSchema({ backupFiles, database }) {
+  const { connection, discardFile } = await backupFiles.createFile();
+  try {
+    await database.migrateConnection(connection);
+    return await describeSchema(connection);
+  } finally {
+    await discardFile();
+  }
+}
+
 async function checkAndMigrateRecords(services, backup, info, onProgress) {
   const { database } = services;
   assertUndamaged(await isDatabaseIntact(backup), 'integrity');
@@ -46,7 +57,7 @@ async function checkAndMigrateRecords(services, backup, info, onProgress) {
   assertUndamaged(recordsChecksum === info.recordsChecksum, 'recordsChecksum');
 
   await database.migrateConnection(backup);
-  const expectedSchema = await database.runQuery(describeSchema);
+  const expectedSchema = await describeCurrentSchema(services);
   assertUndamaged(isEqual(await describeSchema(backup), expectedSchema), 'schema');
   const { lastBackupAt } = await getSettings(backup);
   assertUndamaged(lastBackupAt === info.createdAt, 'createdAt');

@@ -2,6 +2,7 @@ import initialSchemaSql from './001-initial-schema';
 import addRooms from './002-rooms';
 import addSheetLayouts from './003-sheet-layouts';
 import addMaterials from './004-materials';
+import addChangeTimes from './005-change-times';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
@@ -12,4 +13,5 @@ export const MIGRATIONS = [
   addRooms,
   addSheetLayouts,
   addMaterials,
+  addChangeTimes,
 ];

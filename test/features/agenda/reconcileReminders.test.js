@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import times from 'lodash/times';
-import { reconcileReminders } from '../../../features/agenda/services/reconcileReminders';
+import { createReminderReconciler } from '../../../features/agenda/services/createReminderReconciler';
 import { createI18n } from '../../../locales';
 import { getAppointment, updateAppointment } from '../../../repositories/appointments';
 import { createFormatters } from '../../../utils/formatters';
@@ -11,13 +11,15 @@ const { t } = createI18n('en');
 const formatters = createFormatters({ locale: 'en-GB', currency: 'BRL' });
 let database;
 let notifications;
+let reconcileReminders;
 
 beforeEach(async () => {
   ({ database, notifications } = await createAgendaServices());
+  reconcileReminders = createReminderReconciler({ database, notifications });
 });
 
 function runReconciler(options) {
-  return reconcileReminders({ database, notifications }, { t, formatters, ...options });
+  return reconcileReminders({ t, formatters, ...options });
 }
 
 function listPendingDates() {
@@ -115,7 +117,7 @@ test('runs one query and no native call or write for an unchanged agenda', async
   await seedAndReconcile();
   const runQuery = jest.spyOn(database, 'runQuery');
   const otherSpies = [
-    jest.spyOn(database, 'runTransaction'),
+    jest.spyOn(database, 'runUntrackedTransaction'),
     ...[
       'registerChannel',
       'getPermission',

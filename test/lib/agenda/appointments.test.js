@@ -1,4 +1,13 @@
-import { getAppointmentStatus, getDefaultStartsAt } from '../../../lib/agenda/appointments';
+import {
+  getAppointmentStatus,
+  getDefaultStartsAt,
+  isDoneAfterMove,
+} from '../../../lib/agenda/appointments';
+import {
+  buildNotificationId,
+  getReminderStatus,
+  MAX_SCHEDULED_COUNT,
+} from '../../../lib/agenda/reminders';
 
 const NOW = new Date('2027-01-11T14:20');
 
@@ -16,4 +25,34 @@ test.each([
   ['done', { done: 1, startsAt: '2027-01-10T23:30-03:00' }],
 ])('returns the status %s on 11 January for %j', (expectedStatus, appointment) => {
   expect(getAppointmentStatus(appointment, '2027-01-11')).toBe(expectedStatus);
+});
+
+test.each([
+  ['the same future time', '2027-01-12T10:00', true],
+  ['a past time', '2027-01-10T10:00', true],
+  ['another future time', '2027-01-13T10:00', false],
+])('a done appointment saved with %s (%s) has done %s', (_, startsAt, expectedValue) => {
+  expect(isDoneAfterMove({ done: 1, startsAt: '2027-01-12T10:00' }, startsAt, NOW)).toBe(
+    expectedValue,
+  );
+});
+
+describe('getReminderStatus', () => {
+  const appointment = { id: 'visit', startsAt: '2027-01-12T10:00', leadMin: 60 };
+  const ownIds = [buildNotificationId(appointment)];
+
+  test.each([
+    ['scheduled', 60, 'granted', ownIds],
+    ['passed', 1440, 'granted', []],
+    ['denied', 60, 'denied', ownIds],
+    ['queued', 60, 'granted', Array(MAX_SCHEDULED_COUNT).fill('other')],
+    ['missing', 60, 'granted', ['other']],
+  ])(
+    'returns %s for leadMin %i with permission %s',
+    (expectedStatus, leadMin, status, scheduledIds) => {
+      const systemState = { permission: { status }, scheduledIds };
+
+      expect(getReminderStatus({ ...appointment, leadMin }, systemState, NOW)).toBe(expectedStatus);
+    },
+  );
 });

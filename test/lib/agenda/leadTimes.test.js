@@ -1,4 +1,4 @@
-import { formatLeadTime, listLeadTimeOptions } from '../../../lib/agenda/leadTimes';
+import { fitLeadTime, formatLeadTime, listLeadTimeOptions } from '../../../lib/agenda/leadTimes';
 import { createI18n } from '../../../locales';
 
 const { t } = createI18n('en');
@@ -17,3 +17,18 @@ test('inserts a non-standard current lead time in order', () => {
 
   expect(values).toEqual([0, 15, 30, 45, 60, 120, 1440, 2880, 10080]);
 });
+
+test.each([
+  ['2027-01-13T08:00', 1440],
+  ['2027-01-12T07:00', 120],
+  ['2027-01-11T09:00', 30],
+  ['2027-01-11T08:02', 0],
+  ['2027-01-10T09:00', 1440],
+])(
+  'at 08:00 on 11 January, a day of lead before %s becomes %i minutes',
+  (startsAt, expectedMin) => {
+    expect(fitLeadTime({ startsAt, leadMin: 1440 }, new Date('2027-01-11T08:00'))).toBe(
+      expectedMin,
+    );
+  },
+);

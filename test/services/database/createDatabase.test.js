@@ -1,4 +1,5 @@
-import { listClients, insertClient } from '../../../repositories/clients';
+import { getChangeTimes } from '../../../repositories/backups';
+import { insertClient, listClients } from '../../../repositories/clients';
 import { insertProject } from '../../../repositories/projects';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { seedClient } from '../../support/seedRecords';
@@ -54,4 +55,21 @@ test('reports a full disk as the cause of the failure', async () => {
   await database.runQuery((connection) => connection.execAsync('PRAGMA max_page_count = 1'));
 
   await expect(seedClient(database, { notes: 'x'.repeat(100000) })).rejects.toThrow('disk is full');
+});
+
+describe('lastChangedAt', () => {
+  const changePrices = (connection) => connection.runAsync('UPDATE sheetPrices SET priceCents = 1');
+
+  test.each([
+    ['runTransaction', changePrices, '2027-01-11T11:00:00.000Z'],
+    ['runTransaction', listClients, null],
+    ['runUntrackedTransaction', changePrices, null],
+    ['runSilentTransaction', changePrices, null],
+  ])('after %s(%p) is %s', async (methodName, task, expectedTimestamp) => {
+    const database = await createTestDatabase();
+
+    await database[methodName](task);
+
+    expect((await database.runQuery(getChangeTimes)).lastChangedAt).toBe(expectedTimestamp);
+  });
 });

@@ -3,7 +3,11 @@ import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
-import { buildNotificationId, buildReminder } from '../../../lib/agenda/reminders';
+import {
+  buildNotificationId,
+  buildReminder,
+  MAX_SCHEDULED_COUNT,
+} from '../../../lib/agenda/reminders';
 import {
   getNotificationIds,
   listAppointmentsToRemind,
@@ -12,20 +16,8 @@ import {
 } from '../../../repositories/appointments';
 import { UserError } from '../../../utils/UserError';
 
-// iOS keeps at most 64 pending notifications.
-const MAX_SCHEDULED_COUNT = 60;
 // iOS rejects a date that has passed by the time the native call runs.
 const MIN_DELAY_MS = 2000;
-
-// lastRead holds the appointments that the last run read, and scheduled those that it scheduled.
-const stateByAdapter = new WeakMap();
-
-function getState(notifications) {
-  if (!stateByAdapter.has(notifications)) {
-    stateByAdapter.set(notifications, { mutex: new Mutex(), lastRead: null, scheduled: [] });
-  }
-  return stateByAdapter.get(notifications);
-}
 
 // A due reminder is kept until its appointment starts: Android delivers an inexact alarm late.
 async function cancelObsoleteReminders({ database, notifications }, appointments, cutoff) {
@@ -41,7 +33,7 @@ async function cancelObsoleteReminders({ database, notifications }, appointments
 async function storeNotificationIds(database, appointments) {
   const notificationIds = mapValues(keyBy(appointments, 'id'), buildNotificationId);
   if (isEqual(notificationIds, await database.runQuery(getNotificationIds))) return;
-  await database.runTransaction(replaceNotificationIds, notificationIds);
+  await database.runUntrackedTransaction(replaceNotificationIds, notificationIds);
 }
 
 function listChangedAppointments(appointments, previousAppointments) {
@@ -74,15 +66,20 @@ async function applyChanges(services, state, { t, formatters, isForced = false }
 }
 
 /**
- * Makes the system's scheduled notifications match the database. options is
- * { t, formatters, isForced }. An unchanged agenda costs one query. isForced schedules every
+ * Returns reconcileReminders({ t, formatters, isForced }), which makes the system's scheduled
+ * notifications match the database. An unchanged agenda costs one query. isForced schedules every
  * reminder again, for changes that the database does not show: permissions, language, lost alarms.
  */
-export async function reconcileReminders(services, options) {
-  const state = getState(services.notifications);
-  try {
-    await state.mutex.runExclusive(() => applyChanges(services, state, options));
-  } catch (cause) {
-    throw new UserError('agenda.reminders.failed', {}, { cause });
-  }
+export function createReminderReconciler(services) {
+  const mutex = new Mutex();
+  // lastRead holds the appointments that the last run read, and scheduled those that it scheduled.
+  const state = { lastRead: null, scheduled: [] };
+
+  return async function reconcileReminders(options) {
+    try {
+      await mutex.runExclusive(() => applyChanges(services, state, options));
+    } catch (cause) {
+      throw new UserError('agenda.reminders.failed', {}, { cause });
+    }
+  };
 }
