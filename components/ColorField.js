@@ -92,7 +92,12 @@ export default function ColorField({ value, hasSwatches = false, onChange }) {
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   swatches: { gap: SPACING.xs },
-  swatch: { borderWidth: 1, borderColor: COLORS.controlBorder, borderRadius: RADII.control },
+  swatch: {
+    width: 50,
+    borderWidth: 1,
+    borderColor: COLORS.controlBorder,
+    borderRadius: RADII.control,
+  },
   sample: {
     width: 56,
     height: 28,

@@ -25,6 +25,7 @@ test('stores the construction defaults', async () => {
     backStyle: 'applied',
     doorGapMm: 4,
     slideClearanceMm: 13,
+    isSoftClose: false,
   });
 });
 

@@ -41,12 +41,12 @@ function PartRow({ row, rowIndex, isOversize, style }) {
           <AppText style={styles.name}>{getPartName(t, part)}</AppText>
           <AppText variant="secondary" weight="medium" color={COLORS.text}>
             {formatPartSize(part)}
-            {hasBandDeduction(row) && (
-              <AppText variant="secondary" weight="medium" color={COLORS.statusBlue}>
-                {` · ${formatCutSize(t, row).replaceAll(' ', '\u00a0')}`}
-              </AppText>
-            )}
           </AppText>
+          {hasBandDeduction(row) && (
+            <AppText variant="secondary" weight="medium" color={COLORS.statusBlue}>
+              {formatCutSize(t, row)}
+            </AppText>
+          )}
         </View>
         <AppText variant="caption" numberOfLines={3}>
           {formatModuleNames(t, modules)}
@@ -81,14 +81,14 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   number: { minWidth: 18, lineHeight: 20 },
   description: { flex: 1 },
-  // The size moves under a name that leaves it no room.
+  // A size moves under a name that leaves it no room.
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   quantity: { minWidth: 26, lineHeight: 20, textAlign: 'right' },
 });
