@@ -115,7 +115,7 @@ test('an L-shaped kitchen with one decor below and another above', async ({ page
   });
 
   await tapButton(page, 'Quote');
-  const file = await sendQuote(page, { Labour: '6.200', Hardware: '900', Margin: '35' });
+  const file = await sendQuote(page, { Labour: '6,200', Hardware: '900', Margin: '35' });
   const text = await readPdfText(page, file);
   expect(text).toMatch(/3 Drawer bank 4 drawers[^×]*Sálvia[^×]*500 × 720 × 550/);
   expect(text).toMatch(/7 Wall cabinet 2 doors[^×]*Freijó[^×]*900 × 700 × 350/);
