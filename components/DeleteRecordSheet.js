@@ -5,12 +5,12 @@ import QueryResult from './common/QueryResult';
 import ConfirmDeleteSheet from './ConfirmDeleteSheet';
 
 /**
- * A ConfirmDeleteSheet that lists what is deleted with the record. countRecords is the query that
- * counts it; each key of its result is a key of common.counts.
+ * Lists what is deleted with the record recordId. countRecords is the query that counts it; each key
+ * of its result is a key of common.counts.
  */
-export default function DeleteRecordSheet({ title, record, countRecords, onDelete, onClose }) {
+export function DeletedRecordCounts({ recordId, countRecords }) {
   const { t } = useTranslation();
-  const countsResult = useQuery(countRecords, record.id);
+  const countsResult = useQuery(countRecords, recordId);
 
   function renderCounts(counts) {
     const lines = Object.entries(counts)
@@ -19,6 +19,12 @@ export default function DeleteRecordSheet({ title, record, countRecords, onDelet
     return lines.length > 0 && <AppText>{[t('common.alsoDeleted'), ...lines].join('\n')}</AppText>;
   }
 
+  return <QueryResult result={countsResult}>{renderCounts}</QueryResult>;
+}
+
+/** A ConfirmDeleteSheet with the DeletedRecordCounts of record. */
+export default function DeleteRecordSheet({ title, record, countRecords, onDelete, onClose }) {
+  const { t } = useTranslation();
   return (
     <ConfirmDeleteSheet
       title={title}
@@ -26,7 +32,7 @@ export default function DeleteRecordSheet({ title, record, countRecords, onDelet
       onDelete={onDelete}
       onClose={onClose}
     >
-      <QueryResult result={countsResult}>{renderCounts}</QueryResult>
+      <DeletedRecordCounts recordId={record.id} countRecords={countRecords} />
     </ConfirmDeleteSheet>
   );
 }

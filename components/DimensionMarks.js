@@ -1,6 +1,7 @@
 import { G, Path, Text } from 'react-native-svg';
 import { DRAWING_COLORS } from '../constants/drawing';
 import { COLORS, FONTS } from '../constants/theme';
+import { createLineShape } from '../lib/drawing/shapes';
 
 const LINE_WIDTH_EM = 0.07;
 
@@ -9,7 +10,7 @@ export default function DimensionMarks({ marks: { lines, labels }, fontSizeMm, i
   return (
     <G>
       <Path
-        d={lines.map(({ x1, y1, x2, y2 }) => `M${x1} ${y1}L${x2} ${y2}`).join('')}
+        d={createLineShape(lines).path}
         fill="none"
         stroke={DRAWING_COLORS.outline}
         strokeWidth={LINE_WIDTH_EM * fontSizeMm}

@@ -1,6 +1,12 @@
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 /** The SVG elements of shapes (see lib/drawing/shapes.js). They inherit their stroke. */
 export default function Shapes({ shapes }) {
-  return shapes.map(({ radius, ...shape }, index) => <Rect key={index} rx={radius} {...shape} />);
+  return shapes.map(({ path, radius, ...shape }, index) =>
+    path === undefined ? (
+      <Rect key={index} rx={radius} {...shape} />
+    ) : (
+      <Path key={index} d={path} {...shape} />
+    ),
+  );
 }

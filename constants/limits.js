@@ -4,5 +4,7 @@ export const MAX_AMOUNT_CENTS = 9999999999;
 export const MAX_PERCENT = 1000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 5000;
+export const MIN_ROOM_SIZE_MM = 400;
+export const MAX_ROOM_COUNT = 20;
 export const MAX_MODULE_COUNT = 300;
 export const MAX_UNDO_STEP_COUNT = 100;

@@ -19,9 +19,20 @@ export async function insertProject(connection, project) {
   });
 }
 
+// See isImplicitRoom in lib/records/room.js.
+function renameImplicitRoom(connection, projectId, name) {
+  return connection.runAsync(
+    `UPDATE rooms SET name = ?2
+     WHERE projectId = ?1 AND name = (SELECT name FROM projects WHERE id = ?1)
+       AND (SELECT count(*) FROM rooms WHERE projectId = ?1) = 1`,
+    [projectId, name],
+  );
+}
+
 /** Writes changes, which may be empty, and sets updatedAt. */
-export function updateProject(connection, projectId, changes = {}) {
-  return updateRow(connection, 'projects', projectId, {
+export async function updateProject(connection, projectId, changes = {}) {
+  if (changes.name) await renameImplicitRoom(connection, projectId, changes.name);
+  await updateRow(connection, 'projects', projectId, {
     ...changes,
     ...(changes.name && { searchText: foldSearchText(changes.name) }),
     updatedAt: new Date().toISOString(),
@@ -71,11 +82,14 @@ export async function countProjects(connection) {
   return projectCount;
 }
 
-/** Counts the records that deleting the project also deletes. */
+/** Counts the records that deleting the project also deletes. A single room counts as none. */
 export function countProjectRecords(connection, projectId) {
   return connection.getFirstAsync(
     `SELECT (SELECT count(*) FROM measurementNotes WHERE projectId = ?1) AS noteCount,
+       (SELECT iif(count(*) > 1, count(*), 0) FROM rooms WHERE projectId = ?1) AS roomCount,
        (SELECT count(*) FROM modules WHERE projectId = ?1) AS moduleCount,
+       (SELECT count(*) FROM obstacles JOIN rooms ON rooms.id = roomId WHERE projectId = ?1)
+         AS obstacleCount,
        (SELECT count(*) FROM quotes WHERE projectId = ?1) AS quoteCount`,
     [projectId],
   );

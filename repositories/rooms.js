@@ -1,5 +1,5 @@
 import { roomSchema } from '../lib/records/room';
-import { upsertRow } from './sql';
+import { deleteRow, upsertRow } from './sql';
 
 export function saveRoom(connection, room) {
   return upsertRow(connection, 'rooms', roomSchema.parse(room));
@@ -9,4 +9,17 @@ export function listRooms(connection, projectId) {
   return connection.getAllAsync('SELECT * FROM rooms WHERE projectId = ? ORDER BY sortIndex', [
     projectId,
   ]);
+}
+
+export function deleteRoom(connection, roomId) {
+  return deleteRow(connection, 'rooms', roomId);
+}
+
+/** Counts the records that deleting the room also deletes. */
+export function countRoomRecords(connection, roomId) {
+  return connection.getFirstAsync(
+    `SELECT (SELECT count(*) FROM modules WHERE roomId = ?1) AS moduleCount,
+       (SELECT count(*) FROM obstacles WHERE roomId = ?1) AS obstacleCount`,
+    [roomId],
+  );
 }

@@ -5,23 +5,30 @@ import Banner from '../components/common/Banner';
 import BottomSheet from '../components/common/BottomSheet';
 import DiscardSheet from '../components/common/DiscardSheet';
 import QueryResult from '../components/common/QueryResult';
+import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
 import { SaveFailure, UndoButtons, UnsavedChangesGuard } from '../components/DocumentControls';
-import ProjectFrame from '../components/ProjectFrame';
+import { useCommitFields } from '../contexts/CommitFieldsContext';
 import {
   DocumentContext,
   useDocumentState,
   useDocumentStore,
   useOpenDocument,
 } from '../contexts/DocumentContext';
+import { useMeterReconnection } from '../contexts/MeterContext';
 import EditorLayout from '../features/design/components/EditorLayout';
+import FillWallSheet from '../features/design/components/FillWallSheet';
+import { ItemMeasurementSheet } from '../features/design/components/MeasurementSheet';
+import ObstacleSheet from '../features/design/components/ObstacleSheet';
 import PaletteSheet from '../features/design/components/PaletteSheet';
 import RoomSheet from '../features/design/components/RoomSheet';
+import { ModuleMenuSheet } from '../features/design/components/SelectionPanel';
 import WarningsSheet from '../features/design/components/WarningsSheet';
 import useDesignEdits from '../features/design/hooks/useDesignEdits';
 import {
   createDesignStore,
   readDesignDocument,
+  selectItem,
   selectModule,
   selectPartKey,
   selectShownDesign,
@@ -29,11 +36,16 @@ import {
 import EditPartSheet from '../features/furniture/components/EditPartSheet';
 import ModuleOptionsSheet from '../features/furniture/components/ModuleOptionsSheet';
 import PartListSheet from '../features/furniture/components/PartListSheet';
+import EditorRoomSheets from '../features/rooms/components/EditorRoomSheets';
 import SceneView from '../features/scene/components/SceneView';
+import useQuery from '../hooks/useQuery';
 import { listDamageWarnings } from '../lib/furniture/damage';
 import { getModuleName } from '../lib/furniture/labels';
 import { changePart } from '../lib/placement/partDrags';
 import { replaceModules } from '../lib/placement/replaceModule';
+import { isImplicitRoom } from '../lib/records/room';
+import { getProject } from '../repositories/projects';
+import { listRooms } from '../repositories/rooms';
 
 const DESIGN_DOCUMENT = { readDocument: readDesignDocument, createStore: createDesignStore };
 
@@ -95,13 +107,22 @@ function PartEditGuard() {
   );
 }
 
-function EditorSheets({ projectId }) {
+function EditorSheets(roomProps) {
   const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
+  const item = useDocumentState(selectItem);
+  const module = useDocumentState(selectModule);
   return (
     <>
       {bottomSheetName === 'palette' && <PaletteSheet />}
-      {bottomSheetName === 'room' && <RoomSheet projectId={projectId} />}
+      {bottomSheetName === 'obstacles' && <ObstacleSheet />}
+      {bottomSheetName === 'fill' && <FillWallSheet />}
+      {bottomSheetName === 'room' && <RoomSheet />}
+      {bottomSheetName === 'measurement' && item && <ItemMeasurementSheet item={item} />}
+      {bottomSheetName === 'more' && module && (
+        <ModuleMenuSheet module={module} hasOtherRooms={roomProps.rooms.length > 1} />
+      )}
       {bottomSheetName === 'warnings' && <WarningsSheet />}
+      <EditorRoomSheets module={module} {...roomProps} />
       <FurnitureSheet />
       <PartEditGuard />
     </>
@@ -125,29 +146,52 @@ function DesignScene() {
   );
 }
 
-/** route.params is { projectId, roomId? }. Without roomId it opens the first room. */
-export default function DesignScreen({ route }) {
+function RoomEditor({ parameters }) {
   const { t } = useTranslation();
-  const { projectId } = route.params;
-  const result = useOpenDocument(DESIGN_DOCUMENT, route.params);
+  const navigation = useNavigation();
+  const commitFields = useCommitFields();
+  const result = useOpenDocument(DESIGN_DOCUMENT, parameters);
+  const { data: project } = useQuery(getProject, parameters.projectId);
+  const { data: rooms } = useQuery(listRooms, parameters.projectId);
+  const store = result.data;
+  const showsRooms = Boolean(store && project && rooms) && !isImplicitRoom(rooms, project);
+
+  async function openRoomMenu() {
+    await commitFields();
+    store.getState().requestBottomSheet('rooms');
+  }
+
+  // setParams merges, so moduleId is always given.
+  const openRoom = ({ roomId, moduleId }) => navigation.setParams({ roomId, moduleId });
+
   return (
-    <DocumentContext value={result.data}>
-      <ProjectFrame
-        projectId={projectId}
-        title={t('design.title')}
-        actions={result.data && <UndoButtons />}
+    <DocumentContext value={store}>
+      <Screen
+        title={showsRooms ? store.getState().content.room.name : t('design.title')}
+        subtitle={project?.name}
+        actions={store && <UndoButtons />}
+        onTitlePress={showsRooms ? openRoomMenu : undefined}
       >
         <QueryResult result={result}>
           {() => (
             <>
               <SaveFailure />
               <EditorLayout sceneView={<DesignScene />} />
-              <EditorSheets projectId={projectId} />
+              <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={openRoom} />
               <UnsavedChangesGuard />
             </>
           )}
         </QueryResult>
-      </ProjectFrame>
+      </Screen>
     </DocumentContext>
   );
+}
+
+/**
+ * route.params is { projectId, roomId?, moduleId? }. Without roomId it opens the first room, and
+ * moduleId starts selected.
+ */
+export default function DesignScreen({ route }) {
+  useMeterReconnection();
+  return <RoomEditor key={route.params.roomId} parameters={route.params} />;
 }

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import Columns from '../components/common/Columns';
@@ -9,18 +10,22 @@ import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
+import TextButton from '../components/common/TextButton';
 import Touchable from '../components/common/Touchable';
 import { PROJECT_STATUS_COLORS } from '../constants/statuses';
 import { SPACING } from '../constants/theme';
 import CutListTile from '../features/cutting/components/CutListTile';
-import DesignThumbnail from '../features/design/components/DesignThumbnail';
 import DesignTile from '../features/design/components/DesignTile';
 import MeasureTile from '../features/measuring/components/MeasureTile';
 import NoteList from '../features/measuring/components/NoteList';
 import ProjectSheets from '../features/projects/components/ProjectSheets';
 import QuoteTile from '../features/quotes/components/QuoteTile';
+import RoomList, { SingleRoomThumbnail } from '../features/rooms/components/RoomList';
+import { NewRoomSheet, RoomMenuSheet } from '../features/rooms/components/RoomSheets';
 import useQuery from '../hooks/useQuery';
+import { isImplicitRoom } from '../lib/records/room';
 import { getProject } from '../repositories/projects';
+import { listRooms } from '../repositories/rooms';
 
 function ProjectStatusButton({ status, onPress }) {
   const { t } = useTranslation();
@@ -36,12 +41,22 @@ function ProjectStatusButton({ status, onPress }) {
   );
 }
 
+async function readProjectWithRooms(connection, projectId) {
+  const project = await getProject(connection, projectId);
+  return project && { project, rooms: await listRooms(connection, projectId) };
+}
+
 export default function ProjectScreen({ route }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { projectId } = route.params;
-  const result = useQuery(getProject, projectId);
+  const result = useQuery(readProjectWithRooms, projectId);
   const [sheetName, setSheetName] = useState(null);
-  const project = result.data;
+  const { project, rooms } = result.data ?? {};
+  // The open bottom sheet of a room: { bottomSheetName, room }.
+  const [roomMenu, setRoomMenu] = useState(null);
+  const showsRooms = project && !isImplicitRoom(rooms, project);
+  const openNewRoomSheet = () => setSheetName('newRoom');
 
   return (
     <Screen
@@ -62,7 +77,7 @@ export default function ProjectScreen({ route }) {
           <>
             <ScrollBody>
               <Card>
-                <DesignThumbnail projectId={projectId} />
+                {!showsRooms && <SingleRoomThumbnail projectId={projectId} />}
                 <ProjectStatusButton
                   status={project.status}
                   onPress={() => setSheetName('status')}
@@ -76,9 +91,36 @@ export default function ProjectScreen({ route }) {
                 <CutListTile projectId={projectId} />
                 <QuoteTile projectId={projectId} />
               </Columns>
+              {showsRooms ? (
+                <RoomList
+                  rooms={rooms}
+                  onAddPress={openNewRoomSheet}
+                  onMenuPress={(room) => setRoomMenu({ bottomSheetName: 'menu', room })}
+                />
+              ) : (
+                <View style={styles.addRoom}>
+                  <TextButton label={t('rooms.add')} onPress={openNewRoomSheet} />
+                </View>
+              )}
               <NoteList projectId={projectId} />
             </ScrollBody>
             <ProjectSheets project={project} sheetName={sheetName} onChangeSheet={setSheetName} />
+            {sheetName === 'newRoom' && (
+              <NewRoomSheet
+                project={project}
+                onAdded={(roomId) => navigation.navigate('Design', { projectId, roomId })}
+                onClose={() => setSheetName(null)}
+              />
+            )}
+            {roomMenu && (
+              <RoomMenuSheet
+                {...roomMenu}
+                rooms={rooms}
+                onChangeSheet={(bottomSheetName) =>
+                  setRoomMenu(bottomSheetName && { ...roomMenu, bottomSheetName })
+                }
+              />
+            )}
           </>
         )}
       </QueryResult>
@@ -89,4 +131,5 @@ export default function ProjectScreen({ route }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginVertical: -SPACING.sm },
   label: { flex: 1 },
+  addRoom: { alignSelf: 'flex-end', marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
 });

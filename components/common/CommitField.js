@@ -30,6 +30,7 @@ export default function CommitField({
   onCommit,
   onErrorChange,
   onTypedTextChange,
+  onBlur,
   ...props
 }) {
   const { t } = useTranslation();
@@ -102,13 +103,18 @@ export default function CommitField({
     [showError],
   );
 
+  function handleBlur() {
+    commitText();
+    onBlur?.();
+  }
+
   return (
     <TextField
       value={edit?.text ?? storedText}
       error={edit?.error}
       isErrorHidden={Boolean(onErrorChange)}
       onChangeText={(text) => setEdit({ text })}
-      onBlur={() => commitText()}
+      onBlur={handleBlur}
       {...props}
     />
   );

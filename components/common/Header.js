@@ -3,24 +3,37 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../constants/theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import IconButton from './IconButton';
+import Touchable from './Touchable';
 
-export default function Header({ title, subtitle, actions, onBack }) {
+/** actions are IconButtons for its right end. With onTitlePress, the title opens a menu. */
+export default function Header({ title, subtitle, actions, onBack, onTitlePress }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const Titles = onTitlePress ? Touchable : View;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.indented]}>
-        <AppText role="heading" variant="title" color={COLORS.onNavigation} numberOfLines={1}>
-          {title}
-        </AppText>
+      <Titles style={[styles.titles, !onBack && styles.indented]} onPress={onTitlePress}>
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant="title"
+            color={COLORS.onNavigation}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {onTitlePress && <Icon name="caret-down" size={14} color={COLORS.onNavigation} />}
+        </View>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color={COLORS.onNavigationMuted} numberOfLines={1}>
             {subtitle}
           </AppText>
         )}
-      </View>
+      </Titles>
       {actions}
     </View>
   );
@@ -34,5 +47,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.navigation,
   },
   titles: { flex: 1, minHeight: 56, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
   indented: { paddingLeft: SPACING.md },
 });

@@ -3,17 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import Header from './Header';
 
-/** The frame of a stack screen. actions are IconButtons for the right of the header. */
-export default function Screen({ title, subtitle, actions, children }) {
+/** The frame of a stack screen. headerProps are those of Header. */
+export default function Screen({ children, ...headerProps }) {
   const navigation = useNavigation();
   return (
     <View style={styles.screen}>
-      <Header
-        title={title}
-        subtitle={subtitle}
-        actions={actions}
-        onBack={() => navigation.goBack()}
-      />
+      <Header {...headerProps} onBack={() => navigation.goBack()} />
       {children}
     </View>
   );

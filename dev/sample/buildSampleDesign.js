@@ -1,9 +1,9 @@
-import { buildPresetModule } from '../../features/design/services/buildPresetModule';
 import { changeOptions } from '../../lib/furniture/changeOptions';
 import { MODULE_PRESETS } from '../../lib/furniture/presets';
-import { addModule } from '../../lib/placement/addModule';
+import { addFittedModule } from '../../lib/placement/addModule';
 import { fillGap } from '../../lib/placement/fillGap';
-import { positionModule } from '../../lib/placement/moveModule';
+import { positionItem } from '../../lib/placement/moveModule';
+import { buildPresetModule } from '../../lib/placement/presetModules';
 import { replaceModule } from '../../lib/placement/replaceModule';
 import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeModule';
 import { createDesign } from '../../lib/rooms/design';
@@ -28,11 +28,11 @@ function addSampleModule(previousDesign, description, { id, settings }) {
   const module = { ...buildPresetModule(previousDesign, preset, settings), id };
   const neighbourId = previousDesign.modules.at(-1)?.id;
 
-  let design = addModule(previousDesign, module, { wall, side, neighbourId });
+  let design = addFittedModule(previousDesign, module, { wall, side, neighbourId });
   if (fillsGap) design = fillGap(design, id);
   design = setModuleSize(design, id, size);
   design = changeLastModule(design, options);
-  return positionModule(design, id, position);
+  return positionItem(design, id, position);
 }
 
 export function buildSampleDesign({ room, modules }, { createId, settings }) {

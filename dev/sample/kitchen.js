@@ -23,7 +23,13 @@ const MODULES = [
   { presetKey: 'cornerWall', size: { widthMm: 1000 }, options: UPPER_MATERIALS },
   { presetKey: 'wall', size: { widthMm: 1200 }, options: { doorCount: 3 } },
   { presetKey: 'wall', options: { shelfStyle: 'steelDishRack' } },
-  { presetKey: 'wall', wall: 'left', size: { widthMm: 400 } },
+  {
+    presetKey: 'wall',
+    wall: 'left',
+    size: { widthMm: 382, heightMm: 700 },
+    options: { leftCover: true },
+    position: { aboveFloorMm: 1500 },
+  },
   {
     presetKey: 'flapWall',
     wall: 'left',

@@ -72,13 +72,13 @@ function spreadLabels(labels, maxShift) {
  */
 export function buildWidthChain(
   positionsMm,
-  { y, fontSizeMm, isLabelBelow, hasLabel = () => true },
+  { y, fontSizeMm, isLabelBelow, labelGapMm = 0, hasLabel = () => true },
 ) {
   const ticksX = sortBy(uniq(positionsMm));
   if (ticksX.length < 2) return { lines: [], labels: [] };
   const tickRadius = TICK_RADIUS_EM * fontSizeMm;
   const height = LINE_HEIGHT_EM * fontSizeMm;
-  const minY = isLabelBelow ? y + tickRadius : y - tickRadius - height;
+  const minY = isLabelBelow ? y + tickRadius + labelGapMm : y - tickRadius - labelGapMm - height;
   const labels = ticksX
     .slice(1)
     .map((maxX, index) => ({ minX: ticksX[index], maxX }))

@@ -1,29 +1,41 @@
-// An editor view is what a 2D canvas shows: { wall, projection, bounds, roomShapes, items, labels
-// }. wall is null for the plan. items is [{ module, rect }] in painting order; labels.js describes
-// labels.
+// An editor view is what a 2D canvas shows: { wall, projection, bounds, roomShapes, entries, labels,
+// dimensions }. wall and dimensions are null for the plan. entries is [{ item, rect }] in painting
+// order; labels.js describes labels.
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 import { DRAWING_COLORS } from '../../constants/drawing';
+import { getModuleTraits } from '../furniture/traits';
 import { mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
-import { getModuleBox } from '../placement/moduleBox';
+import { listItems } from '../placement/designModules';
+import { getItemBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
-  getModuleWall,
   getRoomBox,
-  getWallSpace,
+  getWallCarcassBox,
   listRoomWalls,
   WALL_ROTATIONS,
 } from '../placement/walls';
-import { getFloorRect, listWallModules } from './frontView';
+import { isInWall, isObstacle, isPoint } from '../rooms/obstacleTypes';
+import { listWorktops } from '../rooms/worktops';
+import {
+  buildHeightMarks,
+  buildWidthChain,
+  HEIGHT_MARKS_EXTENT_EM,
+  WIDTH_CHAIN_EXTENT_EM,
+} from './dimensionChains';
+import {
+  getFloorRect,
+  listSideViews,
+  listSideViewShapes,
+  listWallItems,
+  listWorktopRects,
+} from './frontView';
 import { isRaised } from './moduleShapes';
+import { WALL_THICKNESS_MM } from './obstacleShapes';
 import { PLAN_PROJECTION, WALL_PROJECTIONS } from './projections';
 import { createShape, expandRect, getEdgeCenter, getRectCenter, mergeRects } from './shapes';
-
-const WALL_THICKNESS_MM = 80;
-const DIMENSION_OFFSET_MM = 140;
-const DIMENSION_TICK_MM = 40;
-// A module of another wall that stands this near is drawn from its side, since it takes up the
-// wall.
-const SIDE_VIEW_DISTANCE_MM = 100;
 
 // A room size that is not set is drawn past the furniture, in steps, so few edits rescale the view.
 const MIN_OPEN_ROOM = { widthMm: 2000, depthMm: 1200, heightMm: 2400 };
@@ -33,9 +45,25 @@ const OPEN_CEILING_MARGIN_MM = 200;
 const CENTERED = { x: 0, y: 0 };
 const BELOW = { x: 0, y: 1 };
 
-function getDrawnRoomBox({ room, modules }) {
-  const { maxX, maxY, maxZ } = modules
-    .map(getModuleBox)
+// From the wall to its chains, as multiples of the font size. The lower one runs behind the labels.
+const CHAIN_DISTANCES_EM = { top: 0.6, right: 0.2, bottom: 1.05 };
+const BOTTOM_LABEL_GAP_EM = 0.6;
+
+/** The room around each view for its labels and dimensions, as multiples of the font size. */
+export const VIEW_MARGINS_EM = {
+  plan: { top: 2.2, right: 3.8, bottom: 2.2, left: 3.8 },
+  front: {
+    top: CHAIN_DISTANCES_EM.top + WIDTH_CHAIN_EXTENT_EM,
+    right: CHAIN_DISTANCES_EM.right + HEIGHT_MARKS_EXTENT_EM,
+    bottom: CHAIN_DISTANCES_EM.bottom + BOTTOM_LABEL_GAP_EM + WIDTH_CHAIN_EXTENT_EM,
+    left: 1,
+  },
+};
+
+function getDrawnRoomBox(design) {
+  const { room } = design;
+  const { maxX, maxY, maxZ } = listItems(design)
+    .map(getItemBox)
     .reduce(mergeBoxes, getRoomBox(MIN_OPEN_ROOM));
   const roundUp = (lengthMm) => (Math.floor(lengthMm / OPEN_ROOM_STEP_MM) + 1) * OPEN_ROOM_STEP_MM;
   return getRoomBox({
@@ -45,29 +73,56 @@ function getDrawnRoomBox({ room, modules }) {
   });
 }
 
-function listItems(modules, { projectBox }) {
-  return modules.map((module) => ({ module, rect: projectBox(getModuleBox(module)) }));
+function listEntries(items, { projectBox }) {
+  return items.map((item) => ({ item, rect: projectBox(getItemBox(item)) }));
 }
 
-function getBounds(roomRect, items) {
-  return items.map((item) => item.rect).reduce(mergeRects, roomRect);
+function getBounds(roomRect, entries) {
+  return entries.map((entry) => entry.rect).reduce(mergeRects, roomRect);
 }
 
-function createWidthLabel({ module, rect }, anchor, direction) {
-  return { key: module.id, module, text: String(module.widthMm), rect, anchor, direction };
+function createWidthLabel({ item, rect }, layout) {
+  const anchor = getRectCenter(rect);
+  return {
+    key: item.id,
+    item,
+    text: String(item.widthMm),
+    rect,
+    anchor,
+    direction: CENTERED,
+    ...layout,
+  };
 }
 
-function createPlanLabel(item) {
-  const forward = PLAN_PROJECTION.projectVector(rotateVector({ z: 1 }, item.module.rotationDeg));
-  const direction = isRaised(item.module) ? CENTERED : forward;
-  return createWidthLabel(item, getEdgeCenter(item.rect, direction), direction);
+/** Returns whether item is on the wall, above or behind whatever stands on the floor. */
+function isHung(item) {
+  return isRaised(item) || (!isObstacle(item) && getModuleTraits(item).body === 'panel');
 }
 
-function createFrontLabel(item) {
-  const center = getRectCenter(item.rect);
-  return isRaised(item.module) || item.module.kind === 'panel'
-    ? createWidthLabel(item, center, CENTERED)
-    : createWidthLabel(item, { x: center.x, y: 0 }, BELOW);
+// The floor stays empty: a label lies on its module, or behind the wall from which the module hangs.
+function createPlanLabel(entry) {
+  const { item, rect } = entry;
+  if (isObstacle(item)) return createWidthLabel(entry, { isHidden: true });
+  const direction = PLAN_PROJECTION.projectVector(rotateVector({ z: -1 }, item.rotationDeg));
+  if (isHung(item)) {
+    const anchor = getEdgeCenter(expandRect(rect, WALL_THICKNESS_MM), direction);
+    return createWidthLabel(entry, { anchor, direction, target: getRectCenter(rect) });
+  }
+  const anchor = getEdgeCenter(rect, { x: 0 - direction.x, y: 0 - direction.y });
+  return createWidthLabel(entry, { anchor, direction });
+}
+
+function isOnBottomChain(item) {
+  return !isHung(item) && !isPoint(item);
+}
+
+function createFrontLabel(entry) {
+  if (!isOnBottomChain(entry.item))
+    return createWidthLabel(entry, { isHidden: isPoint(entry.item) });
+  return createWidthLabel(entry, {
+    anchor: { x: getRectCenter(entry.rect).x, y: 0 },
+    direction: BELOW,
+  });
 }
 
 function createWallShape(roomBox, wall, fill) {
@@ -87,14 +142,12 @@ export function buildPlanView(design, currentWall) {
   const roomBox = getDrawnRoomBox(design);
   const floorRect = PLAN_PROJECTION.projectBox(roomBox);
   const walls = sortBy(listRoomWalls(design.room), (wall) => wall === currentWall);
-  const items = listItems(
-    sortBy(design.modules, (module) => getModuleBox(module).minY),
-    PLAN_PROJECTION,
-  );
+  const items = sortBy(listItems(design), [isInWall, (item) => getItemBox(item).minY]);
+  const entries = listEntries(items, PLAN_PROJECTION);
   return {
     wall: null,
     projection: PLAN_PROJECTION,
-    bounds: getBounds(expandRect(floorRect, WALL_THICKNESS_MM), items),
+    bounds: getBounds(expandRect(floorRect, WALL_THICKNESS_MM), entries),
     roomShapes: [
       createShape(floorRect, DRAWING_COLORS.room),
       ...walls.map((wall) =>
@@ -104,62 +157,102 @@ export function buildPlanView(design, currentWall) {
           wall === currentWall ? DRAWING_COLORS.currentWall : DRAWING_COLORS.wall,
         ),
       ),
+      ...listWorktops(design).map(({ box }) =>
+        createShape(PLAN_PROJECTION.projectBox(box), DRAWING_COLORS.worktop),
+      ),
     ],
-    items,
-    labels: items.map(createPlanLabel),
+    entries,
+    labels: entries.map(createPlanLabel),
+    dimensions: null,
   };
 }
 
-/** Returns { shapes, label } for the dimension line above wallRect. */
-function buildWallDimension({ minX, maxX, minY }) {
-  const y = minY - DIMENSION_OFFSET_MM;
-  const rect = { minX, maxX, minY: y - DIMENSION_TICK_MM, maxY: y + DIMENSION_TICK_MM };
-  const lines = [
-    { ...rect, minY: y, maxY: y + 1 },
-    { ...rect, maxX: minX + 1 },
-    { ...rect, minX: maxX - 1 },
-  ];
-  return {
-    shapes: lines.map((line) => createShape(line, DRAWING_COLORS.outline)),
-    label: {
-      key: 'wall',
-      text: String(maxX - minX),
-      rect,
-      anchor: getRectCenter(rect),
-      direction: CENTERED,
-    },
-  };
+/** Returns the ends of the width that item is labelled with. */
+function listCarcassEnds(item) {
+  const { minX, maxX } = getWallCarcassBox(item);
+  return [minX, maxX];
+}
+
+/** Returns the heights of the underside and the top of item, other than the floor. */
+function listLevels(item) {
+  const { minY, maxY } = getItemBox(item);
+  return minY > 0 ? [minY, maxY] : [maxY];
 }
 
 /** Returns the view that faces wall. */
 export function buildWallView(design, wall) {
   const projection = WALL_PROJECTIONS[wall];
-  const { roomBox, obstacles } = getWallSpace(design, wall);
+  const roomBox = convertToWallBox(getRoomBox(design.room), wall);
   const wallRect = projection.projectBox(getDrawnRoomBox(design));
   const floorRect = getFloorRect(wallRect);
-  const dimension = Number.isFinite(roomBox.maxX - roomBox.minX)
-    ? buildWallDimension(wallRect)
-    : null;
-  const sideViewModules = obstacles
-    .filter(
-      ({ module, box }) =>
-        getModuleWall(module) !== wall && box.minZ - roomBox.minZ <= SIDE_VIEW_DISTANCE_MM,
-    )
-    .map(({ module }) => module);
-  const items = listItems(listWallModules(design, wall), projection);
+  const sideViews = listSideViews(design, wall);
+  const worktopRects = listWorktopRects(design, wall);
+  const items = listWallItems(design, wall);
+  const entries = listEntries(items, projection);
+  const wallEndsX = [roomBox.minX, roomBox.maxX].filter(Number.isFinite);
+  // The top of a base is given as that of its worktop.
+  const itemLevelsMm = difference(
+    items.filter((item) => !isPoint(item)).flatMap(listLevels),
+    worktopRects.map((rect) => -rect.maxY),
+  );
   return {
     wall,
     projection,
-    bounds: getBounds(mergeRects(dimension?.label.rect ?? wallRect, floorRect), items),
+    bounds: getBounds(mergeRects(wallRect, floorRect), entries),
     roomShapes: [
       createShape(wallRect, DRAWING_COLORS.room),
       createShape(floorRect, DRAWING_COLORS.floor),
-      ...(dimension?.shapes ?? []),
-      ...listItems(sideViewModules, projection).map(({ rect }) =>
-        createShape(rect, DRAWING_COLORS.sideView),
-      ),
+      ...sideViews.flatMap(listSideViewShapes),
+      ...worktopRects.map((rect) => createShape(rect, DRAWING_COLORS.worktopEdge)),
     ],
-    items,
-    labels: [...items.map(createFrontLabel), ...(dimension ? [dimension.label] : [])],
+    entries,
+    labels: entries.map(createFrontLabel),
+    dimensions: {
+      rect: getBounds(wallRect, entries),
+      wallEndsX,
+      floorRanges: items.filter(isOnBottomChain).map(listCarcassEnds),
+      heightsMm: [roomBox.maxY, ...worktopRects.map((rect) => -rect.minY), ...itemLevelsMm].filter(
+        Number.isFinite,
+      ),
+    },
+  };
+}
+
+/**
+ * Returns the { lines, labels } around a wall view: its length above, divided at selectedItem if
+ * that is not on the floor; the widths along the floor; and the heights. The labels of selectedItem
+ * have isSelected.
+ */
+export function buildWallDimensions(
+  { rect, wallEndsX, floorRanges, heightsMm },
+  selectedItem,
+  fontSizeMm,
+) {
+  const distances = mapValues(CHAIN_DISTANCES_EM, (distanceEm) => distanceEm * fontSizeMm);
+  const selectedEndsX =
+    selectedItem && !isOnBottomChain(selectedItem) ? listCarcassEnds(selectedItem) : [];
+  const selectedLevelsMm = selectedItem ? listLevels(selectedItem) : [];
+  const labelledRanges = new Set(floorRanges.map(String));
+  const marks = [
+    buildWidthChain([...wallEndsX, ...selectedEndsX], { y: rect.minY - distances.top, fontSizeMm }),
+    buildWidthChain(floorRanges.length > 0 ? [...wallEndsX, ...floorRanges.flat()] : [], {
+      y: distances.bottom,
+      fontSizeMm,
+      isLabelBelow: true,
+      labelGapMm: BOTTOM_LABEL_GAP_EM * fontSizeMm,
+      hasLabel: ({ minX, maxX }) => !labelledRanges.has(String([minX, maxX])),
+    }),
+    buildHeightMarks([...heightsMm, ...selectedLevelsMm], {
+      x: rect.maxX + distances.right,
+      fontSizeMm,
+    }),
+  ];
+  const isSelected = ({ heightMm, minX, maxX }) =>
+    selectedLevelsMm.includes(heightMm) || isEqual([minX, maxX], selectedEndsX);
+  return {
+    lines: marks.flatMap(({ lines }) => lines),
+    labels: marks
+      .flatMap(({ labels }) => labels)
+      .map((label) => ({ ...label, isSelected: isSelected(label) })),
   };
 }

@@ -1,8 +1,10 @@
-// selected is { module, part }, in which part is undefined when the whole module is selected.
+// selected is { item, part }, in which part is undefined when a whole module or obstacle is selected.
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
+import { getModuleTraits } from '../furniture/traits';
 import { rotateVector } from '../geometry/boxes';
-import { convertToRoomBox, getModuleBox } from '../placement/moduleBox';
+import { convertToRoomBox, getItemBox } from '../placement/moduleBox';
+import { isInWall, isObstacle, isPoint } from '../rooms/obstacleTypes';
 import { expandRect, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';
 
@@ -11,21 +13,23 @@ export const HANDLE_RADIUS = 8;
 // A handle's touch target reaches at most this share into its rect, so the middle stays draggable.
 const MAX_INWARD_RATIO = 0.25;
 
-export function getSelectedRect({ projectBox }, { module, part }) {
-  return projectBox(part ? convertToRoomBox(module, getPartBox(part)) : getModuleBox(module));
+export function getSelectedRect({ projectBox }, { item, part }) {
+  return projectBox(part ? convertToRoomBox(item, getPartBox(part)) : getItemBox(item));
 }
 
-function listStretchableFaces({ module, part }) {
+function listStretchableFaces({ item, part }) {
   if (part) {
     const { width, height } = PLANE_AXES[part.plane];
     return [width, height].map((axis) => ({ axis, direction: getResizeDirection(part, axis) }));
   }
+  if (isPoint(item)) return [];
+  const isFlat = isObstacle(item) ? isInWall(item) : getModuleTraits(item).body === 'panel';
   return [
     { axis: 'x', direction: -1 },
     { axis: 'x', direction: 1 },
     { axis: 'y', direction: 1 },
-    getModuleBox(module).minY > 0 && { axis: 'y', direction: -1 },
-    module.kind !== 'panel' && { axis: 'z', direction: 1 },
+    getItemBox(item).minY > 0 && { axis: 'y', direction: -1 },
+    !isFlat && { axis: 'z', direction: 1 },
   ].filter(Boolean);
 }
 
@@ -49,7 +53,7 @@ export function listHandles({ view: { projection }, selected, scale }) {
   const rect = getSelectedRect(projection, selected);
   return listStretchableFaces(selected).flatMap((face) => {
     const outward = projection.projectVector(
-      rotateVector({ [face.axis]: face.direction }, selected.module.rotationDeg),
+      rotateVector({ [face.axis]: face.direction }, selected.item.rotationDeg),
     );
     if (outward.x === 0 && outward.y === 0) return [];
     const point = getEdgeCenter(rect, outward);

@@ -1,17 +1,25 @@
 // A label is { text, rect, anchor, direction }. It describes rect and stands at anchor, both in
-// content units, or just beyond anchor if direction is a unit vector. Its size does not zoom.
+// content units, or just beyond anchor if direction is a unit vector. Its size does not zoom. One
+// with a target point has a leader line to it. One with isHidden exists only for screen readers.
 import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import { containsPoint, expandRect, getRectCenter } from './shapes';
-import { clampValue, convertToScreenPoint, convertToScreenRect, isOnScreen } from './viewport';
+import {
+  clampValue,
+  convertToContentPoint,
+  convertToScreenPoint,
+  convertToScreenRect,
+  isOnScreen,
+} from './viewport';
 
+export const LABEL_FONT_SIZE = 12;
 export const MAX_FONT_SCALE = 1.3;
 
 // Sizes in points, for 12-point Inter with tabular figures.
 const DIGIT_WIDTH = 7.8;
 const TEXT_HEIGHT = 15;
 const PADDING = { x: 4, y: 2 };
-const ANCHOR_DISTANCE = 9;
+const ANCHOR_DISTANCE = 3;
 const SCREEN_MARGIN = 2;
 const LABEL_GAP = 1;
 const NO_SHIFT = { x: 0, y: 0 };
@@ -120,7 +128,7 @@ export function layOutLabels(labels, { viewport, size, fontScale = 1, reservedRe
     const screenRect = convertToScreenRect(viewport, unmeasuredLabel.rect);
     if (!isOnScreen(expandRect(screenRect, OFF_SCREEN_MARGIN), size)) return [];
     const label = measureLabel(unmeasuredLabel, Math.min(fontScale, MAX_FONT_SCALE));
-    if (!isOnScreen(screenRect, size)) return [label];
+    if (label.isHidden || !isOnScreen(screenRect, size)) return [label];
     const rect = getLabelRect(label, viewport, size);
     // The search has just failed at this position, so it is not repeated.
     if (lastOmittedRect && containsPoint(lastOmittedRect, getRectCenter(rect))) return [];
@@ -137,11 +145,33 @@ export function layOutLabels(labels, { viewport, size, fontScale = 1, reservedRe
   });
 }
 
+/**
+ * Returns the lines, in content units, that tie labels from layOutLabels to what they describe: to
+ * their target or, for one that has stepped clear of its own position, to its anchor.
+ */
+export function listLeaderLines(labels, { viewport, size }) {
+  const isDisplaced = ({ shift, width, height }) =>
+    Math.abs(shift.x) >= width / 2 || Math.abs(shift.y) >= height / 2;
+  return labels
+    .filter(
+      (label) => (label.target || isDisplaced(label)) && isLabelVisible(label, viewport, size),
+    )
+    .map((label) => {
+      const start = convertToContentPoint(
+        viewport,
+        getRectCenter(getLabelRect(label, viewport, size)),
+      );
+      const end = label.target ?? label.anchor;
+      return { x1: start.x, y1: start.y, x2: end.x, y2: end.y };
+    });
+}
+
 /** Returns the visible label from layOutLabels that covers point, which is in content units. */
 export function findLabelAt(labels, point, { viewport, size }) {
   const screenPoint = convertToScreenPoint(viewport, point);
   return labels.find(
     (label) =>
+      !label.isHidden &&
       isLabelVisible(label, viewport, size) &&
       containsPoint(getLabelRect(label, viewport, size), screenPoint),
   );

@@ -2,6 +2,7 @@
 // vector, and unprojectVector the vector in the room that a 2D one stands for.
 import mapValues from 'lodash/mapValues';
 import { rotateBox, rotateVector } from '../geometry/boxes';
+import { convertToRoomBox } from '../placement/moduleBox';
 import { WALL_ROTATIONS } from '../placement/walls';
 
 export const PLAN_PROJECTION = {
@@ -19,3 +20,8 @@ export const WALL_PROJECTIONS = mapValues(WALL_ROTATIONS, (rotationDeg) => ({
   projectVector: (vector) => ({ x: rotateVector(vector, -rotationDeg).x, y: 0 - vector.y }),
   unprojectVector: ({ x, y }) => rotateVector({ x, y: 0 - y }, rotationDeg),
 }));
+
+/** Returns the projectBox of projection for boxes in the coordinates of item. */
+export function createItemProjector({ projectBox }, item) {
+  return (box) => projectBox(convertToRoomBox(item, box));
+}

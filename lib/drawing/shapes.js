@@ -1,6 +1,7 @@
-// A rect is { minX, minY, maxX, maxY } and a shape is a filled rectangle as plain JSON. Both are in
-// mm, with y running down.
+// A rect is { minX, minY, maxX, maxY } and a shape is a filled rectangle or SVG path as plain JSON.
+// Both are in mm, with y running down.
 import { z } from 'zod';
+import { html } from '../../utils/html';
 
 export const rectSchema = z.object({
   minX: z.number(),
@@ -9,7 +10,7 @@ export const rectSchema = z.object({
   maxY: z.number(),
 });
 
-export const shapeSchema = z.object({
+const rectShapeSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),
@@ -17,6 +18,11 @@ export const shapeSchema = z.object({
   fill: z.string(),
   radius: z.number().optional(),
 });
+
+export const shapeSchema = z.union([
+  rectShapeSchema,
+  z.object({ path: z.string(), fill: z.string() }),
+]);
 
 export function createShape({ minX, minY, maxX, maxY }, fill, radius) {
   return {
@@ -27,6 +33,32 @@ export function createShape({ minX, minY, maxX, maxY }, fill, radius) {
     fill,
     ...(radius && { radius }),
   };
+}
+
+/** lines is [{ x1, y1, x2, y2 }]. */
+export function createLineShape(lines) {
+  const path = lines.map(({ x1, y1, x2, y2 }) => `M${x1} ${y1}L${x2} ${y2}`).join('');
+  return { path, fill: 'none' };
+}
+
+/** Returns the area of outer around inner. The two outlines run in opposite directions. */
+export function createFrameShape(outer, inner, fill) {
+  const outerPath = `M${outer.minX} ${outer.minY}H${outer.maxX}V${outer.maxY}H${outer.minX}Z`;
+  const innerPath = `M${inner.minX} ${inner.minY}V${inner.maxY}H${inner.maxX}V${inner.minY}Z`;
+  return { path: outerPath + innerPath, fill };
+}
+
+/** Returns shape as an SVG element, for a document. */
+export function renderShape({ path, x, y, width, height, fill, radius = 0 }) {
+  if (path !== undefined) return html`<path d="${path}" fill="${fill}" />`;
+  return html`<rect
+    x="${x}"
+    y="${y}"
+    width="${width}"
+    height="${height}"
+    rx="${radius}"
+    fill="${fill}"
+  />`;
 }
 
 export function mergeRects(a, b) {

@@ -3,64 +3,79 @@
 import findLast from 'lodash/findLast';
 import minBy from 'lodash/minBy';
 import union from 'lodash/union';
+import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { isHeightAdjustable } from '../furniture/partEdits';
 import { createMoveDrag } from '../placement/moveDrag';
 import { createPartResizeDrag, createShelfDrag } from '../placement/partDrags';
 import { createResizeDrag } from '../placement/resizeDrag';
+import { isObstacle } from '../rooms/obstacleTypes';
 import { getSelectedRect, listHandles } from './handles';
-import { listFrontViewParts } from './moduleShapes';
+import { listFrontViewLayers } from './moduleShapes';
 import { containsPoint, getRectCenter } from './shapes';
 
 // A board seen edge-on is a point or two wide, so it is touched as if it were this many points.
 const MIN_TOUCH_SIZE = 20;
 
-function enlargeForTouch({ minX, minY, maxX, maxY }, scale) {
-  const marginX = Math.max(0, MIN_TOUCH_SIZE / scale - (maxX - minX)) / 2;
-  const marginY = Math.max(0, MIN_TOUCH_SIZE / scale - (maxY - minY)) / 2;
+function enlargeForTouch({ minX, minY, maxX, maxY }, scale, size = MIN_TOUCH_SIZE) {
+  const marginX = Math.max(0, size / scale - (maxX - minX)) / 2;
+  const marginY = Math.max(0, size / scale - (maxY - minY)) / 2;
   return { minX: minX - marginX, minY: minY - marginY, maxX: maxX + marginX, maxY: maxY + marginY };
 }
 
-function listPartTargets({ view, showsInteriors, scale }, module) {
-  if (!view.wall) return [];
-  return listFrontViewParts(module, { showsInteriors }).map((part) => ({
+function listPartTargets({ view, showsInteriors, scale }, item) {
+  if (!view.wall || isObstacle(item)) return [];
+  return listFrontViewLayers(item, { showsInteriors }).map(({ part }) => ({
     part,
-    rect: enlargeForTouch(getSelectedRect(view.projection, { module, part }), scale),
+    rect: enlargeForTouch(getSelectedRect(view.projection, { item, part }), scale),
   }));
 }
 
-/** Returns the modules under point, nearest to the viewer first. */
-function listModulesAt({ view, scale }, point) {
-  return view.items
-    .filter(({ rect }) => containsPoint(enlargeForTouch(rect, scale), point))
-    .map(({ module }) => module)
-    .reverse();
+/**
+ * Returns the items under point, nearest to the viewer first. A small one, such as a socket, has a
+ * whole touch target where nothing else is.
+ */
+function listItemsAt({ view, scale }, point) {
+  const listWithin = (size) =>
+    view.entries
+      .filter(({ rect }) => containsPoint(enlargeForTouch(rect, scale, size), point))
+      .map(({ item }) => item)
+      .reverse();
+  const items = listWithin(MIN_TOUCH_SIZE);
+  return items.length > 0 ? items : listWithin(TOUCH_TARGET_SIZE);
+}
+
+/** Returns the editor's selection of a whole module or obstacle. */
+export function createSelection(item) {
+  return isObstacle(item) ? { obstacleId: item.id } : { moduleId: item.id, partKey: null };
 }
 
 /**
- * Returns the selection { moduleId, partKey } that a tap makes, or null. A tap on the selected
- * module picks a part where its interior shows, and otherwise the next module underneath.
- * labelledModule is the module whose label is at point, if any.
+ * Returns the selection that a tap makes, or null. A tap on the selected item picks a part where its
+ * interior shows, and otherwise the next item underneath. labelledItem is the item whose label is
+ * at point, if any.
  */
-export function findTappedSelection(canvas, point, labelledModule) {
+export function findTappedSelection(canvas, point, labelledItem) {
   const { selected, showsInteriors } = canvas;
-  const modules = union(labelledModule ? [labelledModule] : [], listModulesAt(canvas, point));
-  if (modules.length === 0) return null;
+  const items = union(labelledItem ? [labelledItem] : [], listItemsAt(canvas, point));
+  if (items.length === 0) return null;
 
-  const selectedIndex = modules.indexOf(selected?.module);
+  const selectedIndex = items.indexOf(selected?.item);
   if (selectedIndex >= 0 && (showsInteriors || selected.part)) {
-    const target = findLast(listPartTargets(canvas, selected.module), ({ rect }) =>
+    const target = findLast(listPartTargets(canvas, selected.item), ({ rect }) =>
       containsPoint(rect, point),
     );
-    if (target) return { moduleId: selected.module.id, partKey: target.part.key };
+    if (target) return { moduleId: selected.item.id, partKey: target.part.key };
   }
-  return { moduleId: modules[(selectedIndex + 1) % modules.length].id, partKey: null };
+  return createSelection(items[(selectedIndex + 1) % items.length]);
 }
 
 /** Returns the rects in which one finger drags something instead of panning. */
 export function listDragRects(canvas) {
   return [
     ...listHandles(canvas).map((handle) => handle.touchRect),
-    ...canvas.view.items.map(({ rect }) => enlargeForTouch(rect, canvas.scale)),
+    ...canvas.view.entries.map(({ rect }) =>
+      enlargeForTouch(rect, canvas.scale, TOUCH_TARGET_SIZE),
+    ),
   ];
 }
 
@@ -72,36 +87,36 @@ function startHandleDrag(design, canvas, point) {
     Math.hypot(touched.point.x - point.x, touched.point.y - point.y),
   );
   if (!handle) return null;
-  const { module, part } = canvas.selected;
+  const { item, part } = canvas.selected;
   const drag = part
-    ? createPartResizeDrag(design, { moduleId: module.id, partKey: part.key }, handle.face.axis)
-    : createResizeDrag(design, module.id, handle.face);
-  return { ...drag, moduleId: module.id };
+    ? createPartResizeDrag(design, { moduleId: item.id, partKey: part.key }, handle.face.axis)
+    : createResizeDrag(design, item.id, handle.face);
+  return { ...drag, item };
 }
 
-function findTouchedShelf(canvas, module, point) {
+function findTouchedShelf(canvas, item, point) {
   const isDraggable = (part) =>
     isHeightAdjustable(part) &&
     (canvas.showsInteriors ||
-      (module === canvas.selected?.module && part.key === canvas.selected.part?.key));
-  const targets = listPartTargets(canvas, module).filter(
+      (item === canvas.selected?.item && part.key === canvas.selected.part?.key));
+  const targets = listPartTargets(canvas, item).filter(
     ({ part, rect }) => isDraggable(part) && containsPoint(rect, point),
   );
   return minBy(targets, ({ rect }) => Math.abs(getRectCenter(rect).y - point.y))?.part;
 }
 
-function startModuleDrag(design, canvas, point, travel) {
-  const modules = listModulesAt(canvas, point);
-  const module = modules.find((touched) => touched === canvas.selected?.module) ?? modules[0];
-  if (!module) return null;
-  const shelf = Math.abs(travel.y) > Math.abs(travel.x) && findTouchedShelf(canvas, module, point);
+function startItemDrag(design, canvas, point, travel) {
+  const items = listItemsAt(canvas, point);
+  const item = items.find((touched) => touched === canvas.selected?.item) ?? items[0];
+  if (!item) return null;
+  const shelf = Math.abs(travel.y) > Math.abs(travel.x) && findTouchedShelf(canvas, item, point);
   const drag = shelf
-    ? createShelfDrag(design, { moduleId: module.id, partKey: shelf.key })
-    : createMoveDrag(design, module.id, { isOnWall: Boolean(canvas.view.wall) });
-  return { ...drag, moduleId: module.id };
+    ? createShelfDrag(design, { moduleId: item.id, partKey: shelf.key })
+    : createMoveDrag(design, item.id, { isOnWall: Boolean(canvas.view.wall) });
+  return { ...drag, item };
 }
 
-/** Returns the drag, with its moduleId, of a finger that went down at point and moved by travel. */
+/** Returns the drag, with its item, of a finger that went down at point and moved by travel. */
 export function startDrag(design, canvas, point, travel) {
-  return startHandleDrag(design, canvas, point) ?? startModuleDrag(design, canvas, point, travel);
+  return startHandleDrag(design, canvas, point) ?? startItemDrag(design, canvas, point, travel);
 }

@@ -19,17 +19,21 @@ export function convertToContentPoint({ scale, offsetX, offsetY }, { x, y }) {
   return { x: (x - offsetX) / scale, y: (y - offsetY) / scale };
 }
 
-/** Returns the viewport that centres bounds in size, at least padding points from each edge. */
+/**
+ * Returns the viewport that centres bounds in what padding leaves of size. padding is in points:
+ * one number, or { top, right, bottom, left }.
+ */
 export function fitViewport({ minX, minY, maxX, maxY }, { width, height }, padding) {
-  const getUsableLength = (length) => Math.max(length - 2 * padding, length / 2, 1);
+  const { top = padding, right = padding, bottom = padding, left = padding } = padding;
+  const getUsableLength = (length, margin) => Math.max(length - margin, length / 2, 1);
   const scale = Math.min(
-    getUsableLength(width) / (maxX - minX),
-    getUsableLength(height) / (maxY - minY),
+    getUsableLength(width, left + right) / (maxX - minX),
+    getUsableLength(height, top + bottom) / (maxY - minY),
   );
   return {
     scale,
-    offsetX: (width - (minX + maxX) * scale) / 2,
-    offsetY: (height - (minY + maxY) * scale) / 2,
+    offsetX: (width + left - right - (minX + maxX) * scale) / 2,
+    offsetY: (height + top - bottom - (minY + maxY) * scale) / 2,
   };
 }
 

@@ -1,61 +1,79 @@
 import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
-import { MAX_MODULE_COUNT } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
-import { rebuildModule } from '../furniture/buildModuleParts';
-import { getCenter, translateBox } from '../geometry/boxes';
-import { findModule, setModules } from './designModules';
-import { addCornerFiller, removeFillers } from './fillers';
-import { findNearestFreeBox, moveIntoRoom } from './freeSpace';
-import { getSideGapMm, getWallGapMm } from './neighbours';
-import { getAllowedPushMm, listPushedModules } from './pushing';
+import { getModuleTraits } from '../furniture/traits';
+import { isOverlapping } from '../geometry/boxes';
+import { getNextModuleNumber } from '../rooms/design';
+import { addClearances } from './clearances';
+import { findItem, findModule, insertItem, setItems } from './designModules';
+import { attemptEdit, finishEdit } from './finishEdit';
+import { getAllowedPushMm, listPushedItems } from './pushing';
+import { addNeededFillers, removeFillers, setFiller } from './sideParts';
 import {
   findSlotBeside,
   fitIntoSlot,
-  getOuterWidthMm,
   getSlotStartBox,
   listSlots,
+  orientItem,
   removeHiddenCovers,
 } from './slots';
+import { findNearestFreeItem, getItemSpace, getSideGapMm, getWallSpace } from './space';
+import { clearHobs, placeAbove, placeBelow } from './stacking';
 import {
+  centerOn,
   getModuleWall,
+  getOuterWidthMm,
   getRunDirection,
   getSide,
   getWallBox,
-  getWallSpace,
+  listRoomWalls,
   SIDE_DIRECTIONS,
-  translateOnWall,
-  WALL_ROTATIONS,
 } from './walls';
 
-// The functions that place a module return it followed by the modules that it pushed.
+// The functions that place a module return it followed by the items that it pushed.
 
-/** Returns module facing away from the wall, with its back at backZ if the room allows it. */
-function orientModule({ wall, roomBox }, module, backZ) {
-  const rotatedModule = { ...module, rotationDeg: WALL_ROTATIONS[wall] };
-  const box = getWallBox(rotatedModule);
-  const { minY, minZ } = moveIntoRoom(translateBox(box, { z: backZ - box.minZ }), roomBox, [
-    'y',
-    'z',
-  ]);
-  return translateOnWall(rotatedModule, { y: minY - box.minY, z: minZ - box.minZ });
+/**
+ * Returns placeInSpace(space) for the space that keeps module out of every clearance. If that is
+ * refused, it may stand in the way of a front: the warning then offers a blind corner or a move.
+ */
+function placeClear(design, space, module, placeInSpace) {
+  return (
+    attemptEdit(() => placeInSpace(addClearances(design, space, module))) ??
+    placeInSpace(addClearances(design, space, module, { avoidsFronts: false }))
+  );
 }
 
-function placeInFirstSlot(space, newModule, options) {
-  if (!Number.isFinite(space.roomBox.minZ)) throw new UserError('design.errors.noWall');
-  const module = orientModule(space, newModule, space.roomBox.minZ);
-  const slots = listSlots(space, module);
-  const adaptSides = (slot) =>
-    addCornerFiller(space, removeHiddenCovers(space, module, slot), slot);
+/** Returns module in the first of slots that is wide enough, or else narrowed into the widest. */
+function fitIntoBestSlot(space, module, slots, options) {
   const isWideEnough = (slot) =>
-    slot.widthMm >= module.widthMm && slot.widthMm >= getOuterWidthMm(adaptSides(slot));
+    slot.widthMm >= module.widthMm &&
+    slot.widthMm >= getOuterWidthMm(removeHiddenCovers(space, module, slot));
   const slot = slots.find(isWideEnough) ?? maxBy(slots, 'widthMm');
   if (!slot) throw new UserError('design.errors.wallFull');
-  return [fitIntoSlot(adaptSides(slot), slot, options)];
+  return fitIntoSlot(space, removeHiddenCovers(space, module, slot), slot, options);
+}
+
+/** Returns a housing around a free-standing fridge of its wall, or null if none fits in it. */
+function placeAroundFridge(space, module) {
+  if (!getModuleTraits(module).isCenteredInSlot) return null;
+  const fridge = space.occupants.find(
+    ({ item }) => item.type === 'fridge' && item.rotationDeg === module.rotationDeg,
+  );
+  const housing = fridge && findNearestFreeItem(space, centerOn(module, fridge.box));
+  return housing && isOverlapping(getWallBox(housing), fridge.box) ? housing : null;
+}
+
+function placeInFirstSlot(design, space, newModule, options) {
+  const module = orientItem(space, newModule);
+  const placeInSpace = (clearSpace) =>
+    fitIntoBestSlot(clearSpace, module, listSlots(clearSpace, module), options);
+  return [placeAroundFridge(space, module) ?? placeClear(design, space, module, placeInSpace)];
 }
 
 /** Inserts a module by pushing the run ahead of it and, once that is blocked, the run behind it. */
 function insertAtSlot(space, coveredModule, slot, options) {
+  if (getModuleTraits(coveredModule).isCenteredInSlot) {
+    return [fitIntoSlot(space, coveredModule, slot, options)];
+  }
   const { start, direction } = slot;
   const startBox = getSlotStartBox(coveredModule, slot);
   const limitPush = (pushDirection, distanceMm) => {
@@ -66,84 +84,109 @@ function insertAtSlot(space, coveredModule, slot, options) {
   const module = removeHiddenCovers(space, coveredModule, slot);
   const pushAhead = limitPush(direction, getOuterWidthMm(module));
   const pushBehind = limitPush(-direction, getOuterWidthMm(module) - pushAhead.distanceMm);
-  const widthMm = pushAhead.distanceMm + pushBehind.distanceMm;
+  const openedSlot = {
+    start: start - direction * pushBehind.distanceMm,
+    direction,
+    widthMm: pushAhead.distanceMm + pushBehind.distanceMm,
+  };
   return [
-    fitIntoSlot(
-      module,
-      { start: start - direction * pushBehind.distanceMm, direction, widthMm },
-      options,
-    ),
-    ...listPushedModules(space, startBox, pushAhead),
-    ...listPushedModules(space, startBox, pushBehind),
+    fitIntoSlot(space, module, openedSlot, options),
+    ...listPushedItems(space, startBox, pushAhead),
+    ...listPushedItems(space, startBox, pushBehind),
   ];
 }
 
-function placeBeside(space, newModule, { neighbour, side, ...options }) {
-  const module = orientModule(space, newModule, getWallBox(neighbour).minZ);
-  const slot = findSlotBeside(space, module, neighbour, SIDE_DIRECTIONS[side]);
-  return module.kind === 'fridge'
-    ? [fitIntoSlot(module, slot, options)]
-    : insertAtSlot(space, module, slot, options);
-}
+/** Places a module next to neighbour or, if an obstacle leaves no room there, beyond that. */
+function placeBeside(design, space, newModule, { neighbour, side, ...options }) {
+  const module = orientItem(space, newModule, getWallBox(neighbour).minZ);
+  const direction = SIDE_DIRECTIONS[side];
 
-function placeInFront(space, newModule, { neighbour }) {
-  const neighbourBox = getWallBox(neighbour);
-  const module = orientModule(space, newModule, neighbourBox.maxZ);
-  const box = getWallBox(module);
-  const centeredBox = translateBox(box, {
-    x: Math.round(getCenter(neighbourBox, 'x') - getCenter(box, 'x')),
+  function placeBeyond(clearSpace, { start }) {
+    const slots = listSlots(clearSpace, module, direction).filter(
+      (slot) => direction * (slot.start - start) > 0,
+    );
+    return [fitIntoBestSlot(clearSpace, module, slots, options)];
+  }
+
+  return placeClear(design, space, module, (clearSpace) => {
+    const slot = findSlotBeside(clearSpace, module, neighbour, direction);
+    try {
+      return insertAtSlot(clearSpace, module, slot, options);
+    } catch (error) {
+      const items = error instanceof UserError && attemptEdit(() => placeBeyond(clearSpace, slot));
+      if (!items || getModuleTraits(module).isCenteredInSlot) throw error;
+      return items;
+    }
   });
-  const freeBox = findNearestFreeBox(space, centeredBox, ['x']);
-  if (!freeBox || box.minZ < neighbourBox.maxZ) throw new UserError('design.errors.noRoomInFront');
-  return [translateOnWall(module, { x: freeBox.minX - box.minX })];
 }
 
-/** Returns a blind corner with its blind end towards the nearer side wall. */
-function orientBlindCorner(space, module) {
-  if (module.constructionOptions.variant !== 'blindCorner') return module;
-  const direction = minBy([-1, 1], (side) => getWallGapMm(space, getWallBox(module), side));
-  return rebuildModule(module, { constructionOptions: { blindSide: getSide(direction) } });
+function placeInFront(design, space, newModule, { neighbour }) {
+  const neighbourBox = getWallBox(neighbour);
+  const module = orientItem(space, newModule, neighbourBox.maxZ);
+  const placedModule = findNearestFreeItem(space, centerOn(module, neighbourBox));
+  if (!placedModule || getWallBox(module).minZ < neighbourBox.maxZ) {
+    throw new UserError('design.errors.noRoomInFront');
+  }
+  return [placedModule];
 }
 
-const PLACERS_BY_SIDE = { left: placeBeside, right: placeBeside, front: placeInFront };
+const PLACERS_BY_SIDE = {
+  left: placeBeside,
+  right: placeBeside,
+  front: placeInFront,
+  above: (...parameters) => [placeAbove(...parameters)],
+  below: (...parameters) => [placeBelow(...parameters)],
+};
 
 /**
- * Returns design with module as its last one, or throws a UserError. With side ('left', 'right' or
- * 'front') it goes next to the module neighbourId; without, to the first free position on wall.
- * Unless canAdapt is false, it is narrowed where it is too wide, and a blind corner is mirrored.
+ * Returns design with module as its last one, or throws a UserError. With side, a key of
+ * PLACERS_BY_SIDE, it goes next to the item neighbourId; without, to the first free position on
+ * wall. Unless canAdapt is false, it is narrowed where it is too wide. fillsToCeiling applies to
+ * 'above'.
  */
 export function addModule(
   design,
   module,
-  { wall = 'back', side, neighbourId, canAdapt = true } = {},
+  { wall = 'back', side, neighbourId, canAdapt = true, fillsToCeiling = false } = {},
 ) {
-  if (design.modules.length >= MAX_MODULE_COUNT) {
-    throw new UserError('design.errors.moduleLimit', { maxCount: MAX_MODULE_COUNT });
-  }
-  const number = Math.max(0, ...design.modules.map((other) => other.number)) + 1;
-  const neighbour = side && findModule(design, neighbourId);
+  const neighbour = side && findItem(design, neighbourId);
   const space = getWallSpace(design, side ? getModuleWall(neighbour) : wall);
   const placeModule = side ? PLACERS_BY_SIDE[side] : placeInFirstSlot;
-  const [placedModule, ...pushedModules] = placeModule(
+  const [placedModule, ...pushedItems] = placeModule(
+    design,
     space,
-    { ...module, number },
-    { neighbour, side, canAdapt },
+    { ...module, number: getNextModuleNumber(design) },
+    { neighbour, side, canAdapt, fillsToCeiling },
   );
-  const addedModule = canAdapt ? orientBlindCorner(space, placedModule) : placedModule;
-  return { ...design, modules: [...setModules(design, pushedModules).modules, addedModule] };
+  const nextDesign = finishEdit(design, insertItem(setItems(design, pushedItems), placedModule));
+  return clearHobs(nextDesign, module.id);
 }
 
-/**
- * Returns design with a copy of a module beside it, on a side that has room if possible. The copy
- * has no fillers, because they belong to the end of a run.
- */
+/** addModule that leaves fillers only where they are needed: none behind it, one in its corner. */
+export function addFittedModule(design, module, placement) {
+  const neighbour = findModule(design, placement.neighbourId);
+  const direction = SIDE_DIRECTIONS[placement.side];
+  const openedDesign =
+    neighbour && direction ? setItems(design, [setFiller(neighbour, direction, 0)]) : design;
+  return addNeededFillers(addModule(openedDesign, module, placement), module.id);
+}
+
+/** Returns design with a copy of a module beside it, on a side that has room if possible. */
 export function duplicateModule(design, moduleId, copyId) {
   const module = findModule(design, moduleId);
-  const space = getWallSpace(design, getModuleWall(module), moduleId);
+  const space = addClearances(design, getItemSpace(design, module), module);
   const copy = { ...removeFillers(module), id: copyId };
   const hasFreeSpace = (direction) =>
     getSideGapMm(space, getWallBox(module), direction) >= getOuterWidthMm(copy);
   const runDirection = getRunDirection(space.wall);
   const side = getSide([runDirection, -runDirection].find(hasFreeSpace) ?? runDirection);
-  return addModule(design, copy, { side, neighbourId: moduleId, canAdapt: false });
+  return addFittedModule(design, copy, { side, neighbourId: moduleId, canAdapt: false });
+}
+
+/** Returns design with a copy of a module from another room, on the first wall that has room. */
+export function addModuleCopy(design, module, copyId) {
+  const copy = { ...removeFillers(module), id: copyId };
+  const addToWall = (wall) => addFittedModule(design, copy, { wall, canAdapt: false });
+  const walls = listRoomWalls(design.room);
+  return addToWall(walls.find((wall) => attemptEdit(() => addToWall(wall))) ?? walls[0]);
 }

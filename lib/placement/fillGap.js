@@ -1,13 +1,17 @@
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { extendBox, getLength } from '../geometry/boxes';
-import { removeCover } from './covers';
+import { addClearances } from './clearances';
 import { findModule } from './designModules';
-import { getSideGapMm, getWallGapMm } from './neighbours';
 import { replaceModule } from './replaceModule';
-import { getOuterWidthMm } from './slots';
-import { getModuleWall, getWallBox, getWallSpace, translateOnWall } from './walls';
+import { setCover } from './sideParts';
+import { getItemSpace, getSideGapMm, getWallGapMm } from './space';
+import { alignFace, getOuterWidthMm, getWallBox } from './walls';
 
-/** Returns the bounds of module, widened to the nearest module or wall on each side. */
+function getClearSpace(design, module) {
+  return addClearances(design, getItemSpace(design, module), module, { avoidsFronts: false });
+}
+
+/** Returns the bounds of module, widened to the nearest occupant or wall on each side. */
 function getGapBox(space, module) {
   const box = getWallBox(module);
   return [-1, 1].reduce(
@@ -17,10 +21,7 @@ function getGapBox(space, module) {
 }
 
 export function canFillGap(design, module) {
-  const gapMm = getLength(
-    getGapBox(getWallSpace(design, getModuleWall(module), module.id), module),
-    'x',
-  );
+  const gapMm = getLength(getGapBox(getClearSpace(design, module), module), 'x');
   return Number.isFinite(gapMm) && gapMm > getOuterWidthMm(module);
 }
 
@@ -30,15 +31,12 @@ export function canFillGap(design, module) {
 export function fillGap(design, moduleId) {
   const module = findModule(design, moduleId);
   if (!canFillGap(design, module)) return design;
-  const space = getWallSpace(design, getModuleWall(module), moduleId);
+  const space = getClearSpace(design, module);
   const gapBox = getGapBox(space, module);
   const uncoveredModule = [-1, 1]
     .filter((direction) => getWallGapMm(space, gapBox, direction) === 0)
-    .reduce(removeCover, module);
+    .reduce((result, direction) => setCover(result, direction, false), module);
   const growthMm = getLength(gapBox, 'x') - getOuterWidthMm(uncoveredModule);
   const wideModule = rebuildModule(uncoveredModule, { widthMm: module.widthMm + growthMm });
-  return replaceModule(
-    design,
-    translateOnWall(wideModule, { x: gapBox.minX - getWallBox(wideModule).minX }),
-  );
+  return replaceModule(design, alignFace(wideModule, -1, gapBox.minX));
 }

@@ -1,27 +1,15 @@
 // A joint is where two towers or wardrobes touch with a cover between them: { module, neighbour,
 // direction }, with neighbour on the side of module that faces direction.
+import { getModuleTraits } from '../furniture/traits';
 import { getFace, mergeBoxes, rotateBox, setRange } from '../geometry/boxes';
-import { COVERED_KINDS, hasCover, removeCover } from './covers';
-import { findModule, setModules } from './designModules';
-import { getSideGapMm, listTouchingObstacles } from './neighbours';
-import { getOuterWidthMm } from './slots';
-import {
-  getModuleWall,
-  getWallBox,
-  getWallCarcassBox,
-  getWallSpace,
-  translateOnWall,
-} from './walls';
+import { findModule, setItems } from './designModules';
+import { finishEdit } from './finishEdit';
+import { listTouchingModules, slideRun } from './pushing';
+import { hasCover, setCover } from './sideParts';
+import { getOuterWidthMm, getWallBox, getWallCarcassBox } from './walls';
 
 function isJoinable(module) {
-  return COVERED_KINDS.includes(module.kind);
-}
-
-function listTouchingModules(design, module, direction) {
-  const space = getWallSpace(design, getModuleWall(module), module.id);
-  return listTouchingObstacles(space, getWallBox(module), direction)
-    .map((obstacle) => obstacle.module)
-    .filter((other) => other.rotationDeg === module.rotationDeg);
+  return getModuleTraits(module).sharesCovers;
 }
 
 /** Returns a joint of the module moduleId, or undefined if it has none or no longer exists. */
@@ -53,31 +41,15 @@ export function getJointBox({ module, neighbour, direction }) {
   return rotateBox(box, module.rotationDeg);
 }
 
-/** Slides a module up to distanceMm, followed by the modules that touch its other side. */
-function slideRun(design, moduleId, direction, distanceMm) {
-  const module = findModule(design, moduleId);
-  const space = getWallSpace(design, getModuleWall(module), moduleId);
-  const slideMm = Math.min(distanceMm, getSideGapMm(space, getWallBox(module), direction));
-  if (slideMm === 0) return design;
-  return listTouchingModules(design, module, -direction).reduce(
-    (result, follower) => slideRun(result, follower.id, direction, slideMm),
-    setModules(design, [translateOnWall(module, { x: direction * slideMm })]),
-  );
-}
-
 /** Returns design without the covers of joint, and with joint.module moved to close the gap. */
 export function removeJointCovers(design, { module, neighbour, direction }) {
-  const uncoveredModule = removeCover(module, direction);
-  const uncoveredNeighbour = removeCover(neighbour, -direction);
+  const uncoveredModule = setCover(module, direction, false);
+  const uncoveredNeighbour = setCover(neighbour, -direction, false);
   const gapMm =
     getOuterWidthMm(module) -
     getOuterWidthMm(uncoveredModule) +
     getOuterWidthMm(neighbour) -
     getOuterWidthMm(uncoveredNeighbour);
-  return slideRun(
-    setModules(design, [uncoveredModule, uncoveredNeighbour]),
-    module.id,
-    direction,
-    gapMm,
-  );
+  const uncoveredDesign = setItems(design, [uncoveredModule, uncoveredNeighbour]);
+  return finishEdit(design, slideRun(uncoveredDesign, module.id, direction, gapMm));
 }

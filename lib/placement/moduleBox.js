@@ -6,9 +6,20 @@ import { getPartBox } from '../furniture/partGeometry';
 import { mergeBoxes, rotateBox, translateBox } from '../geometry/boxes';
 import { isObstacle } from '../rooms/obstacleTypes';
 
-// Modules and part lists are immutable, so their bounds are computed once.
-const localBoxesByParts = new WeakMap();
-const roomBoxesByModule = new WeakMap();
+// Items and part lists are immutable, so what is derived from one is computed once.
+function memoizeWeakly(computeValue, getKey) {
+  const valuesByKey = new WeakMap();
+  return (item) => {
+    const key = getKey(item);
+    if (!valuesByKey.has(key)) valuesByKey.set(key, computeValue(item));
+    return valuesByKey.get(key);
+  };
+}
+
+/** Returns computeValue(module) memoized until the module is rebuilt. A move keeps the value. */
+export function memoizeByParts(computeValue) {
+  return memoizeWeakly(computeValue, (module) => module.parts);
+}
 
 /** Converts box from the coordinates of module to room coordinates. */
 export function convertToRoomBox(module, box) {
@@ -21,21 +32,16 @@ export function getCarcassBox({ widthMm, heightMm, depthMm }) {
   return { minX: 0, maxX: widthMm, minY: 0, maxY: heightMm, minZ: 0, maxZ: depthMm };
 }
 
-function getLocalBox(module) {
-  if (!localBoxesByParts.has(module.parts)) {
-    const box = listDrawnParts(module).map(getPartBox).reduce(mergeBoxes, getCarcassBox(module));
-    localBoxesByParts.set(module.parts, box);
-  }
-  return localBoxesByParts.get(module.parts);
-}
+/** Returns the bounds of the carcass and all the parts of module, in module coordinates. */
+export const getLocalBox = memoizeByParts((module) =>
+  listDrawnParts(module).map(getPartBox).reduce(mergeBoxes, getCarcassBox(module)),
+);
 
-/** Returns the bounds of the carcass and all the parts of module, in room coordinates. */
-export function getModuleBox(module) {
-  if (!roomBoxesByModule.has(module)) {
-    roomBoxesByModule.set(module, convertToRoomBox(module, getLocalBox(module)));
-  }
-  return roomBoxesByModule.get(module);
-}
+/** getLocalBox in room coordinates. */
+export const getModuleBox = memoizeWeakly(
+  (module) => convertToRoomBox(module, getLocalBox(module)),
+  (module) => module,
+);
 
 /** Returns the bounds of obstacle in room coordinates. */
 export function getObstacleBox(obstacle) {

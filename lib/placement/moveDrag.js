@@ -4,20 +4,42 @@
 //
 // A step is { box, values, snapKey }: the dragged bounds in room coordinates, the sizes or
 // distances to show, and a key that differs for each snap and is null without one. A step that
-// drags a whole module also has that module, to be drawn stretched to box, and may have
+// drags a whole module or obstacle also has it as item, to be drawn stretched to box, and may have
 // pushedBoxes.
 import minBy from 'lodash/minBy';
 import pick from 'lodash/pick';
-import { getCenter, getRange, isOverlapping, translateBox } from '../geometry/boxes';
-import { findModule, setModules } from './designModules';
-import { findNearestFreeBox, isBetweenWalls, listFreeRanges, moveIntoRoom } from './freeSpace';
-import { getModuleBox, translateModule } from './moduleBox';
-import { FLOOR_AXES, getModulePosition, moveToBox, setModuleRotation } from './moveModule';
+import without from 'lodash/without';
+import { getModuleTraits } from '../furniture/traits';
+import {
+  getCenter,
+  getLength,
+  getRange,
+  isOverlapping,
+  isOverlappingOnAxis,
+  translateBox,
+} from '../geometry/boxes';
+import { isInWall, isObstacle } from '../rooms/obstacleTypes';
+import { findItem, getMountingType, listItems } from './designModules';
+import { getItemBox, translateModule } from './moduleBox';
+import {
+  FLOOR_AXES,
+  getItemPosition,
+  getMoveSpace,
+  moveItem,
+  moveToBox,
+  setItemRotation,
+} from './moveModule';
 import { findSnapShift, listFaces } from './snapping';
+import {
+  findNearestFreeBox,
+  isBetweenWalls,
+  listFreeShifts,
+  listOccupants,
+  moveIntoRoom,
+} from './space';
 import {
   convertToWallBox,
   getModuleWall,
-  getRoomSpace,
   getWallBox,
   translateOnWall,
   WALL_ROTATIONS,
@@ -27,8 +49,8 @@ import {
 // Sideways travel within this many snap distances is ignored, so a drag along a run stays in line.
 const DRIFT_RATIO = 2;
 
-function getAlongWallAxis(module) {
-  return module.rotationDeg % 180 === 0 ? 'x' : 'z';
+function getAlongWallAxis(item) {
+  return item.rotationDeg % 180 === 0 ? 'x' : 'z';
 }
 
 function removeDrift(offset, axes, snapDistanceMm) {
@@ -38,58 +60,86 @@ function removeDrift(offset, axes, snapDistanceMm) {
     : offset;
 }
 
-/** Returns module moved forward onto the panel that covers the wall behind its centre, if any. */
-function alignToPanelFace(module, obstacles) {
-  const box = getWallBox(module);
-  const centerX = getCenter(box, 'x');
-  const panelBox = obstacles
-    .filter(
-      (other) => other.module.kind === 'panel' && other.module.rotationDeg === module.rotationDeg,
-    )
-    .map((other) => getWallBox(other.module))
-    .find((other) => isOverlapping(box, other) && other.minX <= centerX && centerX <= other.maxX);
-  return panelBox ? translateOnWall(module, { z: panelBox.maxZ - box.minZ }) : module;
-}
-
-/** Returns module against the wall that it has reached, or null. Its own wall takes precedence. */
-function attachToWall(module, { roomBox, obstacles }, snapDistanceMm) {
-  const measureGap = (measured, wall) =>
-    convertToWallBox(getModuleBox(measured), wall).minZ - convertToWallBox(roomBox, wall).minZ;
-  const reachedWalls = WALLS.filter((wall) => measureGap(module, wall) <= snapDistanceMm);
-  const ownWall = getModuleWall(module);
-  const wall = reachedWalls.includes(ownWall)
-    ? ownWall
-    : minBy(reachedWalls, (reached) => measureGap(module, reached));
-  if (!wall) return null;
-  const rotatedModule = setModuleRotation(module, WALL_ROTATIONS[wall]);
-  const attachedModule = translateOnWall(rotatedModule, { z: -measureGap(rotatedModule, wall) });
-  return alignToPanelFace(attachedModule, obstacles);
-}
-
 /**
- * Snaps a free box along axis: to contact with a wall or neighbour, or else in line with a face.
+ * Returns, for each wall, { wallZ, boxes } in its coordinates. boxes are what item can stand against
+ * instead of that wall: a panel on it, or a face of a column that is at least half as wide as item.
  */
-function findFreeSnapShift(space, box, axis, { alignmentFaces, snapDistanceMm }) {
-  const { min, max } = getRange(box, axis);
-  const free = listFreeRanges(space, box, axis).find(
-    (range) => range.min <= min && range.max >= max,
-  );
-  if (!free) return null;
-  const contactShiftMm = findSnapShift([0], [free.min - min, free.max - max], snapDistanceMm);
-  return contactShiftMm ?? findSnapShift([min, max], alignmentFaces[axis], snapDistanceMm);
+function listBackings({ roomBox, occupants }, item) {
+  const isPanel = (other) => !isObstacle(other) && getModuleTraits(other).body === 'panel';
+  const items = occupants
+    .map((occupant) => occupant.item)
+    .filter((other) => other.type === 'column' || isPanel(other));
+  return WALLS.map((wall) => ({
+    wall,
+    wallZ: convertToWallBox(roomBox, wall).minZ,
+    boxes: listOccupants(items, wall)
+      .filter((other) =>
+        isObstacle(other.item)
+          ? 2 * getLength(other.box, 'x') >= item.widthMm
+          : getModuleWall(other.item) === wall,
+      )
+      .map(({ box }) => box),
+  }));
 }
 
-/** Returns { box, snapKey } for the free, snapped position nearest to box along axes, or null. */
-function resolveBox(space, draggedBox, axes, snapOptions) {
-  let box = moveIntoRoom(draggedBox, space.roomBox, axes);
-  if (space.obstacles.some((obstacle) => isOverlapping(box, obstacle.box))) {
-    box = findNearestFreeBox(space, box, axes);
+/** Returns the distance from item back to the wall of backing, or to the box behind its centre. */
+function measureBackGap(item, { wall, wallZ, boxes }) {
+  const box = convertToWallBox(getItemBox(item), wall);
+  const centerX = getCenter(box, 'x');
+  const facesZ = boxes
+    .filter((other) => other.minX <= centerX && centerX <= other.maxX)
+    .filter((other) => isOverlappingOnAxis(box, other, 'y') && other.minZ < getCenter(box, 'z'))
+    .map((other) => other.maxZ);
+  return box.minZ - Math.max(wallZ, ...facesZ);
+}
+
+/** Returns item against the backing that it has reached, or null. Its own wall takes precedence. */
+function attachToBacking(item, backings, snapDistanceMm) {
+  const reached = backings.filter((backing) => measureBackGap(item, backing) <= snapDistanceMm);
+  const backing =
+    reached.find(({ wall }) => wall === getModuleWall(item)) ??
+    minBy(reached, (candidate) => measureBackGap(item, candidate));
+  return backing ? moveToBacking(item, backing) : null;
+}
+
+/** Returns a window, door or point in the wall that is nearest to its centre. */
+function attachToNearestWall(obstacle, backings) {
+  const measureDistance = ({ wall, wallZ }) =>
+    getCenter(convertToWallBox(getItemBox(obstacle), wall), 'z') - wallZ;
+  return moveToBacking(obstacle, minBy(backings, measureDistance));
+}
+
+function moveToBacking(item, backing) {
+  const rotatedItem = setItemRotation(item, WALL_ROTATIONS[backing.wall]);
+  // An item that was dragged through the wall is measured from the wall.
+  const wallGapMm = getWallBox(rotatedItem).minZ - backing.wallZ;
+  const innerItem = translateOnWall(rotatedItem, { z: Math.max(0, -wallGapMm) });
+  const gapMm = measureBackGap(innerItem, backing);
+  return Number.isFinite(gapMm) ? translateOnWall(innerItem, { z: 0 - gapMm }) : innerItem;
+}
+
+/** Snaps a free body along axis: to contact with a wall or neighbour, or else in line with a face. */
+function findFreeSnapShift(space, body, axis, { alignmentFaces, snapDistanceMm }) {
+  const free = listFreeShifts(space, body, axis).find(({ min, max }) => min <= 0 && max >= 0);
+  if (!free) return null;
+  const faces = Object.values(getRange(body.box, axis));
+  return (
+    findSnapShift([0], [free.min, free.max], snapDistanceMm) ??
+    findSnapShift(faces, alignmentFaces[axis], snapDistanceMm)
+  );
+}
+
+/** Returns { box, snapKey } for the free, snapped position nearest to item along axes, or null. */
+function resolveBox(space, item, axes, snapOptions) {
+  let box = moveIntoRoom(getItemBox(item), space.roomBox, axes);
+  if (axes.length > 0 && space.occupants.some((occupant) => isOverlapping(box, occupant.box))) {
+    box = findNearestFreeBox(space, { item, box }, axes);
   }
   if (!box) return null;
 
   const snaps = [];
   for (const axis of axes) {
-    const shiftMm = findFreeSnapShift(space, box, axis, snapOptions);
+    const shiftMm = findFreeSnapShift(space, { item, box }, axis, snapOptions);
     if (shiftMm === null) continue;
     box = translateBox(box, { [axis]: shiftMm });
     snaps.push(`${axis}${getRange(box, axis).min}`);
@@ -97,44 +147,43 @@ function resolveBox(space, draggedBox, axes, snapOptions) {
   return { box, snapKey: snaps.join() || null };
 }
 
-/** Returns the drag of a module over the floor, or over its wall if isOnWall. */
-export function createMoveDrag(design, moduleId, { isOnWall = false } = {}) {
-  const module = findModule(design, moduleId);
-  const space = getRoomSpace(design, moduleId);
-  const axes = isOnWall ? [getAlongWallAxis(module), 'y'] : FLOOR_AXES;
+/**
+ * Returns the drag of an item over the floor, or over its wall if isOnWall. What stands on the floor
+ * keeps its height.
+ */
+export function createMoveDrag(design, itemId, { isOnWall = false } = {}) {
+  const item = findItem(design, itemId);
+  const space = getMoveSpace(design, item);
+  const axes = isOnWall ? [getAlongWallAxis(item), 'y'] : FLOOR_AXES;
+  const lockedOffset = getMountingType(item) === 'floor' ? { y: 0 } : {};
+  const otherItems = listOccupants(without(listItems(design), item), 'back');
   const alignmentFaces = Object.fromEntries(
-    axes.map((axis) => [axis, listFaces(space.obstacles, axis)]),
+    axes.map((axis) => [axis, listFaces(otherItems, axis)]),
   );
+  const backings = listBackings(space, item);
+  const attachItem = isInWall(item) ? attachToNearestWall : attachToBacking;
   // Each rotation keeps its identity from step to step, so its drawing is rendered once.
-  const modulesByRotation = { [module.rotationDeg]: module };
+  const itemsByRotation = {};
 
   function getStep(fingerOffset, snapDistanceMm) {
-    const offset = removeDrift(fingerOffset, axes, snapDistanceMm);
-    const draggedModule = translateModule(module, offset);
-    const attachedModule = isOnWall ? null : attachToWall(draggedModule, space, snapDistanceMm);
-    const target = attachedModule ?? draggedModule;
-    const freeAxes = attachedModule
+    const offset = removeDrift({ ...fingerOffset, ...lockedOffset }, axes, snapDistanceMm);
+    const draggedItem = translateModule(item, offset);
+    const attachedItem = isOnWall ? null : attachItem(draggedItem, backings, snapDistanceMm);
+    const target = attachedItem ?? draggedItem;
+    const freeAxes = attachedItem
       ? [getAlongWallAxis(target)]
       : axes.filter((axis) => offset[axis] !== 0);
-    const resolved = resolveBox(space, getModuleBox(target), freeAxes, {
-      alignmentFaces,
-      snapDistanceMm,
-    });
+    const resolved = resolveBox(space, target, freeAxes, { alignmentFaces, snapDistanceMm });
     if (!resolved || !isBetweenWalls(resolved.box, space.roomBox)) return null;
 
-    modulesByRotation[target.rotationDeg] ??= setModuleRotation(module, target.rotationDeg);
-    const position = getModulePosition(design.room, moveToBox(target, resolved.box));
+    itemsByRotation[target.rotationDeg] ??= setItemRotation(item, target.rotationDeg);
+    const position = getItemPosition(design.room, moveToBox(target, resolved.box));
     return {
       ...resolved,
-      module: modulesByRotation[target.rotationDeg],
+      item: itemsByRotation[target.rotationDeg],
       values: pick(position, ['alongWallMm', isOnWall ? 'aboveFloorMm' : 'fromWallMm']),
     };
   }
 
-  function applyStep(step) {
-    const movedModule = moveToBox(step.module, step.box);
-    return movedModule === module ? design : setModules(design, [movedModule]);
-  }
-
-  return { getStep, applyStep };
+  return { getStep, applyStep: (step) => moveItem(design, moveToBox(step.item, step.box)) };
 }

@@ -1,13 +1,17 @@
 import { UserError } from '../../utils/UserError';
-import { getCenter, getFace, isInside, isOverlapping, mergeBoxes } from '../geometry/boxes';
-import { findModule, setModules } from './designModules';
-import { findNearestFreeBox, isBetweenWalls, moveIntoRoom } from './freeSpace';
-import { getModuleBox, translateModule } from './moduleBox';
+import { getCenter, getFace, isInside, mergeBoxes } from '../geometry/boxes';
+import { isObstacle } from '../rooms/obstacleTypes';
+import { describeBlocker, findItem, hasSupport, setItems } from './designModules';
+import { finishEdit } from './finishEdit';
+import { isColliding, listNestedItems } from './hollows';
+import { getItemBox, translateModule } from './moduleBox';
+import { listMovedItems } from './pushing';
+import { removeStrandedFillers } from './sideParts';
+import { findNearestFreeBox, getWallSpace, isBetweenWalls, moveIntoRoom } from './space';
 import {
   convertToWallBox,
   getModuleWall,
   getRoomBox,
-  getRoomSpace,
   getRunDirection,
   getWallBox,
   translateOnWall,
@@ -15,42 +19,58 @@ import {
 
 export const FLOOR_AXES = ['x', 'z'];
 
-/** Returns module moved so that its bounds are box, in room coordinates. */
-export function moveToBox(module, box) {
-  const { minX, minY, minZ } = getModuleBox(module);
-  return translateModule(module, { x: box.minX - minX, y: box.minY - minY, z: box.minZ - minZ });
+/** Returns item moved so that its bounds are box, in room coordinates. */
+export function moveToBox(item, box) {
+  const { minX, minY, minZ } = getItemBox(item);
+  return translateModule(item, { x: box.minX - minX, y: box.minY - minY, z: box.minZ - minZ });
 }
 
-/** Returns module turned to rotationDeg about its centre. */
-export function setModuleRotation(module, rotationDeg) {
-  const rotatedModule = { ...module, rotationDeg };
+/** Returns item turned to rotationDeg about its centre. */
+export function setItemRotation(item, rotationDeg) {
+  if (rotationDeg === item.rotationDeg) return item;
+  const rotatedItem = { ...item, rotationDeg };
   const measureShift = (axis) =>
-    Math.trunc(
-      getCenter(getModuleBox(module), axis) - getCenter(getModuleBox(rotatedModule), axis),
-    );
-  return translateModule(rotatedModule, { x: measureShift('x'), z: measureShift('z') });
+    Math.trunc(getCenter(getItemBox(item), axis) - getCenter(getItemBox(rotatedItem), axis));
+  return translateModule(rotatedItem, { x: measureShift('x'), z: measureShift('z') });
 }
 
-/** Returns design with a module turned a quarter clockwise, at the nearest free position. */
-export function rotateModule(design, moduleId) {
-  const module = findModule(design, moduleId);
-  const rotatedModule = setModuleRotation(module, (module.rotationDeg + 270) % 360);
-  const space = getRoomSpace(design, moduleId);
-  const box = moveIntoRoom(getModuleBox(rotatedModule), space.roomBox, FLOOR_AXES);
-  const freeBox = findNearestFreeBox(space, box, FLOOR_AXES);
+/** Returns the space, in room coordinates, in which item moves with what stands in its hollows. */
+export function getMoveSpace(design, item) {
+  const space = getWallSpace(design, 'back', item);
+  const nestedItems = listNestedItems(design, item);
+  return {
+    ...space,
+    occupants: space.occupants.filter((other) => !nestedItems.includes(other.item)),
+  };
+}
+
+/** Returns design with movedItem, which the caller has put at a free position. */
+export function moveItem(design, movedItem) {
+  if (movedItem === findItem(design, movedItem.id)) return design;
+  const item = isObstacle(movedItem) ? movedItem : removeStrandedFillers(design, movedItem);
+  return finishEdit(design, setItems(design, listMovedItems(design, item)));
+}
+
+/** Returns design with an item turned a quarter clockwise, at the nearest free position. */
+export function rotateItem(design, itemId) {
+  const previousItem = findItem(design, itemId);
+  const item = setItemRotation(previousItem, (previousItem.rotationDeg + 270) % 360);
+  const space = getMoveSpace(design, previousItem);
+  const box = moveIntoRoom(getItemBox(item), space.roomBox, FLOOR_AXES);
+  const freeBox = findNearestFreeBox(space, { item, box }, FLOOR_AXES);
   if (!freeBox || !isBetweenWalls(freeBox, space.roomBox)) {
     throw new UserError('design.errors.noRoomToRotate');
   }
-  return setModules(design, [moveToBox(rotatedModule, freeBox)]);
+  return moveItem(design, moveToBox(item, freeBox));
 }
 
 /**
- * Returns the distances from the outer faces of module to the corner where its run starts, to the
+ * Returns the distances from the outer faces of item to the corner where its run starts, to the
  * floor and to the wall behind it. fromWallMm is Infinity if room has no such wall.
  */
-export function getModulePosition(room, module) {
-  const wall = getModuleWall(module);
-  const box = getWallBox(module);
+export function getItemPosition(room, item) {
+  const wall = getModuleWall(item);
+  const box = getWallBox(item);
   return {
     alongWallMm: Math.abs(getFace(box, 'x', -getRunDirection(wall))),
     aboveFloorMm: box.minY,
@@ -58,25 +78,27 @@ export function getModulePosition(room, module) {
   };
 }
 
-/** Returns design with a module at position, which has some fields of getModulePosition. */
-export function positionModule(design, moduleId, position) {
-  const module = findModule(design, moduleId);
-  const current = getModulePosition(design.room, module);
+/** Returns design with an item at position, which has some fields of getItemPosition. */
+export function positionItem(design, itemId, position) {
+  const item = findItem(design, itemId);
+  const current = getItemPosition(design.room, item);
   const measureChange = (field) => (field in position ? position[field] - current[field] : 0);
-  const movedModule = translateOnWall(module, {
-    x: measureChange('alongWallMm') * getRunDirection(getModuleWall(module)),
+  const movedItem = translateOnWall(item, {
+    x: measureChange('alongWallMm') * getRunDirection(getModuleWall(item)),
     y: measureChange('aboveFloorMm'),
     z: measureChange('fromWallMm'),
   });
-  if (movedModule === module) return design;
+  if (movedItem === item) return design;
+  if (measureChange('aboveFloorMm') > 0 && hasSupport(item)) {
+    throw new UserError('design.errors.standsOnFloor');
+  }
 
-  const { roomBox, obstacles } = getRoomSpace(design, moduleId);
-  const box = getModuleBox(movedModule);
-  // A module that a smaller room has left outside may move, but no further out.
-  if (!isInside(box, mergeBoxes(roomBox, getModuleBox(module)))) {
+  const { roomBox, occupants } = getMoveSpace(design, item);
+  // An item that a smaller room has left outside may move, but no further out.
+  if (!isInside(getItemBox(movedItem), mergeBoxes(roomBox, getItemBox(item)))) {
     throw new UserError('design.errors.outsideRoom');
   }
-  const obstacle = obstacles.find((other) => isOverlapping(box, other.box));
-  if (obstacle) throw new UserError('design.errors.overlap', { number: obstacle.module.number });
-  return setModules(design, [movedModule]);
+  const blocker = occupants.find((other) => isColliding(movedItem, other.item));
+  if (blocker) throw new UserError('design.errors.overlap', describeBlocker(blocker.item));
+  return moveItem(design, movedItem);
 }

@@ -5,12 +5,13 @@ import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
 import { listDrawnParts } from '../furniture/drawnParts';
 import { editPart } from '../furniture/partEdits';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
-import { extendBox, rotateVector, translateBox } from '../geometry/boxes';
+import { extendBox, getRange, rotateVector, translateBox } from '../geometry/boxes';
+import { findSmallestShift } from '../geometry/ranges';
 import { findModule } from './designModules';
-import { findNearestFreeBox } from './freeSpace';
 import { convertToRoomBox, getCarcassBox } from './moduleBox';
 import { replaceModule } from './replaceModule';
 import { findSnapShift } from './snapping';
+import { listFreeRanges } from './space';
 
 export function findDrawnPart(module, partKey) {
   return listDrawnParts(module).find((part) => part.key === partKey);
@@ -45,27 +46,27 @@ export function createShelfDrag(design, { moduleId, partKey }) {
   const otherParts = listDrawnParts(module).filter((other) => other.key !== partKey);
   const space = {
     roomBox: getCarcassBox(module),
-    obstacles: otherParts.map((other) => ({ box: getPartBox(other) })),
+    occupants: otherParts.map((other) => ({ box: getPartBox(other) })),
   };
+  const freeRanges = listFreeRanges(space, getPartBox(part), 'y');
   const snapHeightsMm = otherParts
     .filter((other) => other.role === part.role)
     .map((other) => other.yMm);
 
   function getStep({ y }, snapDistanceMm) {
     const snapShiftMm = findSnapShift([part.yMm + y], snapHeightsMm, snapDistanceMm);
-    const box = findNearestFreeBox(
-      space,
-      translateBox(getPartBox(part), { y: y + (snapShiftMm ?? 0) }),
-      ['y'],
-    );
-    return (
-      box && {
-        box: convertToRoomBox(module, box),
-        values: { yMm: box.minY },
-        snapKey: snapShiftMm === null ? null : box.minY,
-      }
-    );
+    const draggedBox = translateBox(getPartBox(part), { y: y + (snapShiftMm ?? 0) });
+    const shiftMm = findSmallestShift(getRange(draggedBox, 'y'), freeRanges);
+    if (shiftMm === undefined) return null;
+    const box = translateBox(draggedBox, { y: shiftMm });
+    return {
+      box: convertToRoomBox(module, box),
+      values: { aboveFloorMm: module.yMm + box.minY },
+      snapKey: snapShiftMm === null ? null : box.minY,
+    };
   }
 
-  return { getStep, applyStep: (step) => changePart(design, { moduleId, partKey }, step.values) };
+  const applyStep = ({ values }) =>
+    changePart(design, { moduleId, partKey }, { yMm: values.aboveFloorMm - module.yMm });
+  return { getStep, applyStep };
 }

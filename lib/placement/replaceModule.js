@@ -1,18 +1,45 @@
 import sortBy from 'lodash/sortBy';
 import { UserError } from '../../utils/UserError';
-import { getLength, getRange, setRange } from '../geometry/boxes';
+import {
+  getLength,
+  getRange,
+  isInPath,
+  isOverlapping,
+  rotateVector,
+  setRange,
+} from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
-import { findModule, setModules } from './designModules';
-import { getAllowedPushMm, listPushedModules } from './pushing';
-import { getModuleWall, getWallBox, getWallSpace, translateOnWall } from './walls';
+import { isObstacle } from '../rooms/obstacleTypes';
+import {
+  describeBlocker,
+  describeSubject,
+  findItem,
+  findModule,
+  hasSupport,
+  setItems,
+} from './designModules';
+import { finishEdit } from './finishEdit';
+import { isColliding, listNestedItems } from './hollows';
+import { getModuleBox, translateModule } from './moduleBox';
+import { findPushBlocker, getAllowedPushMm, listPushedItems, slideRun } from './pushing';
+import { findNearestFreeBox, getWallSpace, splitHollowOccupants } from './space';
+import { getModuleWall, getWallBox, translateOnWall } from './walls';
 
 const NO_ROOM_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };
 
-/** Returns the error for a module that is longer along axis than the freeMm available to it. */
-export function createInsufficientSpaceError(module, axis, freeMm) {
-  const neededMm = getLength(getWallBox(module), axis);
-  const key = axis === 'x' && neededMm > module.widthMm ? 'noWidthWithCovers' : NO_ROOM_KEYS[axis];
-  return new UserError(`design.errors.${key}`, { number: module.number, neededMm, freeMm });
+/**
+ * Returns the error for an item that is longer along axis than the freeMm available to it. blocker
+ * is the item in the way, or undefined for a wall or the ceiling.
+ */
+export function createInsufficientSpaceError(item, axis, freeMm, blocker) {
+  const neededMm = getLength(getWallBox(item), axis);
+  const key = axis === 'x' && neededMm > item.widthMm ? 'noWidthWithCovers' : NO_ROOM_KEYS[axis];
+  return new UserError(`design.errors.${key}`, {
+    ...describeSubject(item),
+    ...describeBlocker(blocker, axis === 'y' ? 'ceiling' : 'wall'),
+    neededMm,
+    freeMm,
+  });
 }
 
 /** Returns the range nearest to target that box can grow to. It is shorter if there is no room. */
@@ -30,17 +57,17 @@ function findReachableRange(space, box, axis, target) {
   return { min, max: max - min === length ? max : limitMax(min + length) };
 }
 
-/** Gives box the length of module along axis, and pushes the neighbours in design to make room. */
-function fitAxis({ design, box }, module, axis) {
+/** Gives box the length of item along axis, and pushes the neighbours in design to make room. */
+function fitAxis({ design, box }, item, axis) {
   const current = getRange(box, axis);
-  const target = getRange(getWallBox(module), axis);
+  const target = getRange(getWallBox(item), axis);
   if (target.min >= current.min && target.max <= current.max) {
     return { design, box: setRange(box, axis, target) };
   }
 
-  const space = getWallSpace(design, getModuleWall(module), module.id);
+  const space = splitHollowOccupants(getWallSpace(design, getModuleWall(item), item), box);
   // A module that is taller than the room stands on the floor and gets a warning.
-  const maxY = Math.max(space.roomBox.maxY, getLength(getWallBox(module), 'y'));
+  const maxY = Math.max(space.roomBox.maxY, isObstacle(item) ? 0 : getRangeLength(target));
   const range = findReachableRange(
     { ...space, roomBox: { ...space.roomBox, maxY } },
     box,
@@ -48,43 +75,93 @@ function fitAxis({ design, box }, module, axis) {
     target,
   );
   if (getRangeLength(range) < getRangeLength(target)) {
-    throw createInsufficientSpaceError(module, axis, getRangeLength(range));
+    const findBlocker = (direction) =>
+      findPushBlocker(space, box, { axis, direction, distanceMm: getRangeLength(target) });
+    const blocker = findBlocker(1) ?? findBlocker(-1);
+    throw createInsufficientSpaceError(item, axis, getRangeLength(range), blocker);
   }
-  const pushedModules = [
-    ...listPushedModules(space, box, { axis, direction: 1, distanceMm: range.max - current.max }),
-    ...listPushedModules(space, box, { axis, direction: -1, distanceMm: current.min - range.min }),
+  const pushedItems = [
+    ...listPushedItems(space, box, { axis, direction: 1, distanceMm: range.max - current.max }),
+    ...listPushedItems(space, box, { axis, direction: -1, distanceMm: current.min - range.min }),
   ];
-  return { design: setModules(design, pushedModules), box: setRange(box, axis, range) };
+  return { design: setItems(design, pushedItems), box: setRange(box, axis, range) };
 }
 
-/**
- * Returns design with a rebuilt module in place of its previous version. Where it has grown, it
- * pushes its neighbours, and then moves the other way. Throws a UserError if there is no room.
- */
-export function replaceModule(design, rebuiltModule) {
-  const previousBox = getWallBox(findModule(design, rebuiltModule.id));
-  // The back stays where it was, also when a panel gains or loses the battens behind it.
-  const module = translateOnWall(rebuiltModule, {
-    z: previousBox.minZ - getWallBox(rebuiltModule).minZ,
+/** Returns design with the adjoining run slid up to item, whose front was that of previousBox. */
+function closeCornerGap(design, item, previousBox) {
+  const gapMm = previousBox.maxZ - getWallBox(item).maxZ;
+  if (gapMm <= 0) return design;
+  return getWallSpace(design, getModuleWall(item), item)
+    .occupants.filter(({ box }) => box.minZ === previousBox.maxZ && isInPath(previousBox, box, 'z'))
+    .reduce((result, { item: other }) => {
+      const { x: direction } = rotateVector({ z: -1 }, item.rotationDeg - other.rotationDeg);
+      const isAdjoining = direction !== 0 && !isObstacle(other);
+      return isAdjoining ? slideRun(result, other.id, direction, gapMm) : result;
+    }, design);
+}
+
+/** Returns design with a module moved sideways clear of host, in whose hollow it stood. */
+function keepInHollow(design, module, host) {
+  if (!isColliding(module, host)) return design;
+  const box = getWallBox(module);
+  const space = getWallSpace(design, getModuleWall(module), module);
+  const freeBox = findNearestFreeBox(space, { item: module, box }, ['x']) ?? box;
+  const movedModule = translateOnWall(module, { x: freeBox.minX - box.minX });
+  const isInHollow = isOverlapping(getModuleBox(movedModule), getModuleBox(host));
+  return isInHollow ? setItems(design, [movedModule]) : design;
+}
+
+function fitItem(design, changedItem) {
+  const previousItem = findItem(design, changedItem.id);
+  const previousBox = getWallBox(previousItem);
+  const { minY, minZ } = getWallBox(changedItem);
+  // The back stays where it was, also when a panel gains or loses the battens behind it. Feet stay
+  // on the floor, whatever their length.
+  const item = translateOnWall(changedItem, {
+    y: previousBox.minY === 0 && hasSupport(changedItem) ? 0 - minY : 0,
+    z: previousBox.minZ - minZ,
   });
-  const targetBox = getWallBox(module);
+  const targetBox = getWallBox(item);
   // Shrinking first frees the room that growth along another axis may need.
   const axes = sortBy(
     ['x', 'y', 'z'],
     (axis) => getLength(targetBox, axis) - getLength(previousBox, axis),
   );
-  const fitted = axes.reduce((state, axis) => fitAxis(state, module, axis), {
+  const fitted = axes.reduce((state, axis) => fitAxis(state, item, axis), {
     design,
     box: previousBox,
   });
-  const movedModule = translateOnWall(module, {
+  const movedItem = translateOnWall(item, {
     x: fitted.box.minX - targetBox.minX,
     y: fitted.box.minY - targetBox.minY,
     z: fitted.box.minZ - targetBox.minZ,
   });
-  return setModules(fitted.design, [movedModule]);
+  return listNestedItems(design, previousItem)
+    .filter((nested) => !isObstacle(nested))
+    .reduce(
+      (result, { id }) => keepInHollow(result, findModule(result, id), movedItem),
+      closeCornerGap(setItems(fitted.design, [movedItem]), movedItem, previousBox),
+    );
 }
 
+/**
+ * Returns design with a rebuilt module, or a resized obstacle, in place of its previous version.
+ * Where it has grown, it pushes its neighbours, and then moves the other way. Throws a UserError if
+ * there is no room.
+ */
+export function replaceModule(design, changedItem) {
+  return finishEdit(design, fitItem(design, changedItem));
+}
+
+/** replaceModule for several modules. Each keeps the distance by which an earlier one pushed it. */
 export function replaceModules(design, modules) {
-  return modules.reduce(replaceModule, design);
+  function fitModule(fittedDesign, module) {
+    const start = findModule(design, module.id);
+    const { xMm, zMm } = findModule(fittedDesign, module.id);
+    return fitItem(
+      fittedDesign,
+      translateModule(module, { x: xMm - start.xMm, z: zMm - start.zMm }),
+    );
+  }
+  return finishEdit(design, modules.reduce(fitModule, design));
 }

@@ -1,51 +1,58 @@
 import clamp from 'lodash/clamp';
+import without from 'lodash/without';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { findMinimumMm } from '../furniture/minimumSize';
 import { extendBox, getFace, getGap, isInPath, rotateBox, rotateVector } from '../geometry/boxes';
-import { findModule } from './designModules';
+import { isObstacle, MIN_OBSTACLE_SIZE_MM } from '../rooms/obstacleTypes';
+import { findItem, listItems } from './designModules';
+import { canCollide } from './hollows';
 import { getAllowedPushMm, listPushedBoxes } from './pushing';
 import { resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
 import { findSnapShift, listFaces } from './snapping';
-import { getModuleWall, getWallBox, getWallSpace } from './walls';
+import { getItemSpace, listOccupants } from './space';
+import { getWallBox } from './walls';
 
-/** Returns the growths at which a face meets the wall or a neighbour, or lines up with a module. */
-function listSnapGrowths({ roomBox, obstacles }, box, { axis, direction }) {
+/** Returns the growths at which a face meets the wall or a neighbour, or lines up with an item. */
+function listSnapGrowths(design, { wall, roomBox, occupants }, item, { axis, direction }) {
+  const box = getWallBox(item);
   const measureGrowth = (face) => direction * (face - getFace(box, axis, direction));
-  const gapsAheadMm = obstacles
-    .filter((obstacle) => isInPath(box, obstacle.box, axis))
-    .map((obstacle) => getGap(box, obstacle.box, axis, direction))
+  const gapsAheadMm = occupants
+    .filter((occupant) => isInPath(box, occupant.box, axis))
+    .map((occupant) => getGap(box, occupant.box, axis, direction))
     .filter((gapMm) => gapMm >= 0);
-  const obstaclesAside = obstacles.filter((obstacle) => !isInPath(box, obstacle.box, axis));
+  const occupantsAside = listOccupants(without(listItems(design), item), wall).filter(
+    (other) => !isInPath(box, other.box, axis) || !canCollide(item, other.item),
+  );
   return [
     Math.min(measureGrowth(getFace(roomBox, axis, direction)), ...gapsAheadMm),
-    ...listFaces(obstaclesAside, axis).map(measureGrowth),
+    ...listFaces(occupantsAside, axis).map(measureGrowth),
   ];
 }
 
-/** Returns the drag (see moveDrag.js) of the face { axis, direction } of a module. */
-export function createResizeDrag(design, moduleId, { axis, direction }) {
-  const module = findModule(design, moduleId);
+/** Returns the drag (see moveDrag.js) of the face { axis, direction } of an item. */
+export function createResizeDrag(design, itemId, { axis, direction }) {
+  const item = findItem(design, itemId);
   const field = SIZE_FIELDS_BY_AXIS[axis];
-  const minSizeMm = findMinimumMm(module, field);
-  const space = getWallSpace(design, getModuleWall(module), moduleId);
-  const box = getWallBox(module);
-  const snapGrowthsMm = listSnapGrowths(space, box, { axis, direction });
+  const minSizeMm = isObstacle(item) ? MIN_OBSTACLE_SIZE_MM : findMinimumMm(item, field);
+  const space = getItemSpace(design, item);
+  const box = getWallBox(item);
+  const snapGrowthsMm = listSnapGrowths(design, space, item, { axis, direction });
 
   function getStep(offset, snapDistanceMm) {
-    const travelMm = direction * rotateVector(offset, -module.rotationDeg)[axis];
+    const travelMm = direction * rotateVector(offset, -item.rotationDeg)[axis];
     const snapShiftMm = findSnapShift([travelMm], snapGrowthsMm, snapDistanceMm);
-    const sizeMm = clamp(module[field] + travelMm + (snapShiftMm ?? 0), minSizeMm, MAX_LENGTH_MM);
+    const sizeMm = clamp(item[field] + travelMm + (snapShiftMm ?? 0), minSizeMm, MAX_LENGTH_MM);
     const growthMm = getAllowedPushMm(space, box, {
       axis,
       direction,
-      distanceMm: sizeMm - module[field],
+      distanceMm: sizeMm - item[field],
     });
     const pushedBoxes = listPushedBoxes(space, box, { axis, direction, distanceMm: growthMm });
     return {
-      module,
-      box: rotateBox(extendBox(box, axis, direction, growthMm), module.rotationDeg),
-      pushedBoxes: pushedBoxes.map((pushedBox) => rotateBox(pushedBox, module.rotationDeg)),
-      values: { [field]: module[field] + growthMm },
+      item,
+      box: rotateBox(extendBox(box, axis, direction, growthMm), item.rotationDeg),
+      pushedBoxes: pushedBoxes.map((pushedBox) => rotateBox(pushedBox, item.rotationDeg)),
+      values: { [field]: item[field] + growthMm },
       snapKey: snapShiftMm === null ? null : growthMm,
     };
   }
@@ -53,6 +60,6 @@ export function createResizeDrag(design, moduleId, { axis, direction }) {
   return {
     getStep,
     applyStep: (step) =>
-      resizeModule(design, moduleId, { axis, direction, sizeMm: step.values[field] }),
+      resizeModule(design, itemId, { axis, direction, sizeMm: step.values[field] }),
   };
 }

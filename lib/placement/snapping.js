@@ -1,9 +1,9 @@
 import uniq from 'lodash/uniq';
 import { getRange } from '../geometry/boxes';
 
-/** Returns the distinct coordinates along axis of the faces of obstacles. */
-export function listFaces(obstacles, axis) {
-  return uniq(obstacles.flatMap(({ box }) => Object.values(getRange(box, axis))));
+/** Returns the distinct coordinates along axis of the faces of occupants. */
+export function listFaces(occupants, axis) {
+  return uniq(occupants.flatMap(({ box }) => Object.values(getRange(box, axis))));
 }
 
 /** Returns the smallest shift, within snapDistanceMm, that puts a face on a target, or null. */

@@ -1,7 +1,7 @@
 // Wall coordinates are room coordinates turned to face one wall: x runs right along it, y up and
 // z out into the room. The placement rules use them, so each is written once for all four walls.
-import { rotateBox, rotateVector } from '../geometry/boxes';
-import { convertToRoomBox, getCarcassBox, getModuleBox, translateModule } from './moduleBox';
+import { getCenter, getFace, getLength, rotateBox, rotateVector } from '../geometry/boxes';
+import { convertToRoomBox, getCarcassBox, getItemBox, translateModule } from './moduleBox';
 
 /** The rotationDeg of a module whose back faces each wall. The walls are in clockwise order. */
 export const WALL_ROTATIONS = { back: 0, right: 270, front: 180, left: 90 };
@@ -40,9 +40,9 @@ export function convertToWallBox(roomBox, wall) {
   return rotateBox(roomBox, -WALL_ROTATIONS[wall]);
 }
 
-/** Returns the bounds of module in the coordinates of its own wall. */
-export function getWallBox(module) {
-  return rotateBox(getModuleBox(module), -module.rotationDeg);
+/** Returns the bounds of item in the coordinates of its own wall. */
+export function getWallBox(item) {
+  return rotateBox(getItemBox(item), -item.rotationDeg);
 }
 
 export function getWallCarcassBox(module) {
@@ -58,21 +58,16 @@ export function listRoomWalls(room) {
   return WALLS.filter((wall) => Number.isFinite(convertToWallBox(getRoomBox(room), wall).minZ));
 }
 
-/**
- * Returns what limits a module, in the coordinates of wall: { wall, roomBox, obstacles }.
- * obstacles is [{ module, box }] for each module of design other than excludedId.
- */
-export function getWallSpace(design, wall, excludedId) {
-  return {
-    wall,
-    roomBox: convertToWallBox(getRoomBox(design.room), wall),
-    obstacles: design.modules
-      .filter((module) => module.id !== excludedId)
-      .map((module) => ({ module, box: convertToWallBox(getModuleBox(module), wall) })),
-  };
+export function getOuterWidthMm(item) {
+  return getLength(getWallBox(item), 'x');
 }
 
-/** getWallSpace in room coordinates, which are those of the back wall. */
-export function getRoomSpace(design, excludedId) {
-  return getWallSpace(design, 'back', excludedId);
+/** Returns item moved along its wall until its outer face in direction is at x. */
+export function alignFace(item, direction, x) {
+  return translateOnWall(item, { x: x - getFace(getWallBox(item), 'x', direction) });
+}
+
+/** Returns item moved along its wall to the middle of box. */
+export function centerOn(item, box) {
+  return alignFace(item, -1, Math.round(getCenter(box, 'x') - getOuterWidthMm(item) / 2));
 }

@@ -1,77 +1,138 @@
-// Warnings never move or change a module. Each is { module, messageKey, messageValues }; one that
-// suggests a filler also has fillerSide.
-import { getGap, isInside, isOverlappingOnAxis } from '../geometry/boxes';
-import { FILLER_MM, hasOutwardFront } from './fillers';
-import { getWallGapMm } from './neighbours';
+// Warnings never move or change anything. Each is { type, item, messageKey, messageValues }. One
+// that involves a second item has it as other; one about a side has its direction; one about fronts
+// has their parts; one about a hob has the minY that clears it. fixes.js resolves them.
+import groupBy from 'lodash/groupBy';
+import uniqBy from 'lodash/uniqBy';
+import { isInside, isOverlapping } from '../geometry/boxes';
+import { indexByColumn } from '../geometry/boxSets';
+import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import {
-  getWallBox,
-  getWallCarcassBox,
-  getWallSpace,
-  SIDE_DIRECTIONS,
-  WALL_ROTATIONS,
-  WALLS,
-} from './walls';
+  findMergedFrontClearance,
+  HOB_CLEARANCE_MM,
+  isInClearance,
+  listClearances,
+  listFrontClearances,
+} from './clearances';
+import { describeBlocker, listItems } from './designModules';
+import { isColliding, listSolidBoxes } from './hollows';
+import { FILLER_MM, needsCover, needsFiller } from './sideParts';
+import { getWallSpace } from './space';
+import { getModuleWall, getSide, getWallBox } from './walls';
 
-// A door or drawer needs this much beside its carcass to clear a wall and its trim.
-const MIN_SIDE_CLEARANCE_MM = 30;
+const INDEX_COLUMN_MM = 1000;
+// How far to each side of an item anything can concern it.
+const NEAR_DISTANCE_MM = 150;
 
-function listRoomWarnings({ roomBox }, module) {
-  const diagonalMm = Math.hypot(module.heightMm, module.depthMm);
-  const messageValues = { diagonalMm: Math.round(diagonalMm), ceilingMm: roomBox.maxY };
-  return [
-    !isInside(getWallBox(module), roomBox) && { module, messageKey: 'design.warnings.outsideRoom' },
-    diagonalMm >= roomBox.maxY && { module, messageKey: 'design.warnings.tooTall', messageValues },
-  ].filter(Boolean);
+function createWarning(type, item, { messageValues, ...details } = {}) {
+  const side = details.direction ? `.${getSide(details.direction)}` : '';
+  return { type, item, messageKey: `design.warnings.${type}${side}`, messageValues, ...details };
 }
 
-// A module of the adjoining run blocks a front as a wall does, if it reaches past that front.
-function isSideBlocked(space, module, direction) {
-  const carcassBox = getWallCarcassBox(module);
-  const frontZ = getWallBox(module).maxZ;
-  const isTooNear = (gapMm) => gapMm >= 0 && gapMm < MIN_SIDE_CLEARANCE_MM;
-  return (
-    isTooNear(getWallGapMm(space, carcassBox, direction)) ||
-    space.obstacles.some(
-      ({ box }) =>
-        box.minZ <= frontZ &&
-        box.maxZ > frontZ &&
-        isOverlappingOnAxis(carcassBox, box, 'y') &&
-        isTooNear(getGap(carcassBox, box, 'x', direction)),
-    )
+function createPairWarning(type, item, other, details) {
+  const messageValues = { ...describeBlocker(other), ...details?.messageValues };
+  return createWarning(type, item, { ...details, other, messageValues });
+}
+
+function listRoomWarnings({ roomBox, occupants }, item) {
+  const box = getWallBox(item);
+  // Each collision is reported once: by the module, or by the later of two.
+  const isReporting = (other) =>
+    isObstacle(item) === isObstacle(other)
+      ? (item.number ?? item.id) > (other.number ?? other.id)
+      : isObstacle(other);
+  return [
+    ...(isInside(box, roomBox) ? [] : [createWarning('outsideRoom', item)]),
+    ...occupants
+      .filter((other) => isOverlapping(box, other.box) && isReporting(other.item))
+      .filter((other) => isColliding(item, other.item))
+      .map((other) => createPairWarning('overlap', item, other.item)),
+  ];
+}
+
+function listOccupantsIn({ wall, occupants }, clearance) {
+  return occupants.filter(
+    (occupant) =>
+      isOverlapping(occupant.box, clearance.box) &&
+      listSolidBoxes(occupant, wall).some((box) => isInClearance(box, clearance)),
   );
 }
 
-function listFillerWarnings(space, module) {
-  const { variant, blindSide } = module.constructionOptions;
-  return Object.keys(SIDE_DIRECTIONS)
-    .filter((side) => variant !== 'blindCorner' || side !== blindSide)
-    .filter(
-      (side) => isSideBlocked(space, module, SIDE_DIRECTIONS[side]) && hasOutwardFront(module),
-    )
-    .map((side) => ({
-      module,
-      messageKey: `design.warnings.filler.${side}`,
-      messageValues: { fillerMm: FILLER_MM },
-      fillerSide: side,
-    }));
+/** Returns a warning for whatever stands in a clearance of item. Columns and beams cannot move. */
+function listClearanceWarnings(space, item) {
+  const warnings = listClearances(item, space.wall).flatMap((clearance) =>
+    listOccupantsIn(space, clearance)
+      .filter((occupant) => !isStructure(occupant.item))
+      .map((occupant) =>
+        createPairWarning(clearance.type, occupant.item, item, {
+          minY: clearance.box.maxY,
+          messageValues: {
+            gapMm: Math.max(0, occupant.box.minY - clearance.box.minY),
+            minGapMm: HOB_CLEARANCE_MM,
+          },
+        }),
+      ),
+  );
+  return uniqBy(warnings, ({ type, item: { id } }) => `${type} ${id}`);
 }
 
-function listWallWarnings(design, wall) {
-  const isOnWall = (module) => module.rotationDeg === WALL_ROTATIONS[wall];
-  const modules = design.modules.filter(isOnWall);
-  if (modules.length === 0) return [];
-  const maxFrontZ = Math.max(...modules.map((module) => getWallBox(module).maxZ));
-  const { roomBox, obstacles } = getWallSpace(design, wall);
-  const space = {
-    roomBox,
-    obstacles: obstacles.filter(({ module, box }) => !isOnWall(module) && box.minZ <= maxFrontZ),
-  };
-  return modules.flatMap((module) => [
-    ...listRoomWarnings(space, module),
-    ...listFillerWarnings(space, module),
+/** Returns one warning for each item, and for the opposite wall, that stops fronts of module. */
+function listFrontWarnings(space, module) {
+  const merged = findMergedFrontClearance(module, space.wall);
+  const isPastWall = ({ box }) => box.maxZ > space.roomBox.maxZ;
+  if (!merged || (!isPastWall(merged) && listOccupantsIn(space, merged).length === 0)) return [];
+
+  const stops = listFrontClearances(module, space.wall).flatMap((clearance) => [
+    ...(isPastWall(clearance) ? [{ part: clearance.part }] : []),
+    ...listOccupantsIn(space, clearance).map(({ item }) => ({ part: clearance.part, other: item })),
   ]);
+  return Object.values(groupBy(stops, 'other.id')).map((group) =>
+    createPairWarning('blockedFront', module, group[0].other, {
+      parts: group.map(({ part }) => part),
+      messageValues: { count: group.length },
+    }),
+  );
+}
+
+function listModulePlacementWarnings(space, module) {
+  const diagonalMm = Math.hypot(module.heightMm, module.depthMm);
+  const warnings = listFrontWarnings(space, module);
+  if (diagonalMm >= space.roomBox.maxY) {
+    const messageValues = { diagonalMm: Math.round(diagonalMm), ceilingMm: space.roomBox.maxY };
+    warnings.push(createWarning('tooTall', module, { messageValues }));
+  }
+  for (const direction of [-1, 1]) {
+    const details = { direction, messageValues: { fillerMm: FILLER_MM } };
+    if (needsFiller(space, module, direction))
+      warnings.push(createWarning('filler', module, details));
+    if (needsCover(space, module, direction))
+      warnings.push(createWarning('cover', module, details));
+  }
+  return warnings;
+}
+
+function listWallWarnings(design, wall, items) {
+  const wallSpace = getWallSpace(design, wall);
+  const listNearOccupants = indexByColumn(wallSpace.occupants, INDEX_COLUMN_MM);
+  return items.flatMap((item) => {
+    const { minX, maxX } = getWallBox(item);
+    const range = { minX: minX - NEAR_DISTANCE_MM, maxX: maxX + NEAR_DISTANCE_MM };
+    const occupants = listNearOccupants(range).filter((occupant) => occupant.item !== item);
+    const space = { ...wallSpace, occupants };
+    return [
+      ...listRoomWarnings(space, item),
+      ...listClearanceWarnings(space, item),
+      ...(isObstacle(item) ? [] : listModulePlacementWarnings(space, item)),
+    ];
+  });
 }
 
 export function listPlacementWarnings(design) {
-  return WALLS.flatMap((wall) => listWallWarnings(design, wall));
+  return Object.entries(groupBy(listItems(design), getModuleWall)).flatMap(([wall, items]) =>
+    listWallWarnings(design, wall, items),
+  );
+}
+
+/** Returns a text that is the same for the same warning in any version of a design. */
+export function getWarningKey({ type, item, other, direction }) {
+  return [type, item.id, other?.id, direction].join();
 }

@@ -1,6 +1,7 @@
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { COLORS } from '../../constants/theme';
 import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../utils/html';
+import { renderShape } from '../drawing/shapes';
 import { getDocumentName } from './labels';
 import { QUOTE_STYLES } from './quoteStyles';
 import { fitWallDrawing } from './wallDrawing';
@@ -42,17 +43,6 @@ function renderSummary({ labels, title, projectName, dates, client, total }) {
         <strong>${total}</strong>
       </div>
     </div>`;
-}
-
-function renderShape({ x, y, width, height, fill, radius = 0 }) {
-  return html`<rect
-    x="${x}"
-    y="${y}"
-    width="${width}"
-    height="${height}"
-    rx="${radius}"
-    fill="${fill}"
-  />`;
 }
 
 function renderDrawing(drawing) {

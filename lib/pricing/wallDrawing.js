@@ -86,9 +86,10 @@ export function fitWallDrawing({ bounds, shapes, moduleRects }, { width, maxHeig
   );
   const emMm = fontSize * mmPerUnit;
   const furnitureRect = moduleRects.reduce(mergeRects);
+  // The sizes are those of the furniture, and stand clear of any obstacle around it.
   const annotations = [
-    annotateWidth(furnitureRect, emMm),
-    annotateHeight(furnitureRect, emMm),
+    annotateWidth({ ...furnitureRect, minY: bounds.minY }, emMm),
+    annotateHeight({ ...furnitureRect, minX: bounds.minX }, emMm),
     ...moduleRects.map((rect) => annotateModule(rect, emMm)).filter(Boolean),
   ];
 

@@ -27,3 +27,11 @@ export const DIMENSION_ID_FIELDS = {
 };
 
 export const ROOM_SIZE_FIELDS = Object.keys(DIMENSION_ID_FIELDS);
+
+/**
+ * Returns whether rooms is only the room that a project starts with. That room has the project's
+ * name and follows its renaming, and screens do not present it as a room.
+ */
+export function isImplicitRoom(rooms, project) {
+  return rooms.length === 1 && rooms[0].name === project.name;
+}

@@ -1,3 +1,8 @@
+/** Where a column ends and a beam hangs until the room's ceiling is measured. */
+export const USUAL_CEILING_MM = 2600;
+
+export const MIN_OBSTACLE_SIZE_MM = 10;
+
 const DEFAULT_TRAITS = {
   // What a module over it does: 'collides', 'warns' or 'isAllowed'.
   overlap: 'collides',
@@ -26,8 +31,8 @@ function defineType(group, [widthMm, heightMm, depthMm], traits) {
 export const OBSTACLE_TYPES = {
   window: defineType('building', [1200, 1000, 20], { ...OPENING, mountingType: 'wall', yMm: 1100 }),
   door: defineType('building', [800, 2100, 20], OPENING),
-  column: defineType('building', [200, 2600, 200]),
-  beam: defineType('building', [3000, 300, 150], { mountingType: 'ceiling', yMm: 2300 }),
+  column: defineType('building', [200, USUAL_CEILING_MM, 200]),
+  beam: defineType('building', [3000, 300, 150], { mountingType: 'ceiling' }),
   socket: defineType('points', [80, 120, 10], { ...POINT, yMm: 1100 }),
   water: defineType('points', [60, 60, 10], { ...POINT, yMm: 600 }),
   drain: defineType('points', [60, 60, 10], { ...POINT, yMm: 480 }),
@@ -69,6 +74,21 @@ export function getObstacleTraits(obstacle) {
 /** Returns whether item takes up room, so that no other solid item can overlap it. */
 export function isSolid(item) {
   return !isObstacle(item) || getObstacleTraits(item).overlap === 'collides';
+}
+
+/** Returns whether item is a column or a beam. */
+export function isStructure(item) {
+  return isObstacle(item) && isSolid(item) && getObstacleTraits(item).group === 'building';
+}
+
+/** Returns whether item is a socket, or a water, drain or gas point. */
+export function isPoint(item) {
+  return isObstacle(item) && getObstacleTraits(item).group === 'points';
+}
+
+/** Returns whether item is a window, a door or a point. */
+export function isInWall(item) {
+  return isObstacle(item) && getObstacleTraits(item).isInWall;
 }
 
 /** Returns an obstacle of the usual size, in the back left corner. properties override any field. */

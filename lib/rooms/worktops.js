@@ -1,6 +1,8 @@
 // A worktop is the stone over one straight run of modules. It is drawn and measured, never cut.
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import { listAppliances } from '../furniture/appliances';
 import { getModuleTraits } from '../furniture/traits';
 import {
   extendBox,
@@ -10,7 +12,10 @@ import {
   isInPath,
   mergeBoxes,
   rotateBox,
+  translateBox,
 } from '../geometry/boxes';
+import { listItems } from '../placement/designModules';
+import { hasHollows, listNestedItems } from '../placement/hollows';
 import { getItemBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
@@ -25,6 +30,25 @@ export const WORKTOP_THICKNESS_MM = 20;
 const OVERHANG_MM = 12;
 // The stone spans a gap of up to this width, between two modules or before a wall.
 const MAX_SPANNED_GAP_MM = 100;
+
+/** listAppliances, with a sink or cooktop raised onto the worktop. */
+export function listFittedAppliances(module) {
+  const { fixtureType, hasWorktop } = getModuleTraits(module);
+  return listAppliances(module).map(({ type, box }) => ({
+    type,
+    box: hasWorktop && type === fixtureType ? translateBox(box, { y: WORKTOP_THICKNESS_MM }) : box,
+  }));
+}
+
+/** A drawer bank under a desk has no worktop. */
+function listWorktopModules(design) {
+  const nestedItems = design.modules
+    .filter(hasHollows)
+    .flatMap((host) => listNestedItems(design, host));
+  return difference(design.modules, nestedItems).filter(
+    (module) => getModuleTraits(module).hasWorktop,
+  );
+}
 
 function getSlabBox(module) {
   const box = getWallBox(module);
@@ -88,12 +112,12 @@ function fitEnds({ wall, box }, roomBox, stopBoxes) {
  * of a corner meet without overlapping, so their lengths sum to the stone that is needed.
  */
 export function listWorktops(design) {
-  const modules = design.modules.filter((module) => getModuleTraits(module).hasWorktop);
+  const modules = listWorktopModules(design);
   const runs = Object.entries(groupBy(modules, getModuleWall)).flatMap(([wall, wallModules]) =>
     listRuns(design, wall, wallModules),
   );
   const stopBoxes = [
-    ...[...design.modules, ...design.obstacles].filter(isSolid).map(getItemBox),
+    ...listItems(design).filter(isSolid).map(getItemBox),
     ...runs.map(({ wall, box }) => rotateBox(box, WALL_ROTATIONS[wall])),
   ];
   return runs.map((run) => {

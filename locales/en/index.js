@@ -9,6 +9,7 @@ import materials from './materials.json';
 import measuring from './measuring.json';
 import projects from './projects.json';
 import quotes from './quotes.json';
+import rooms from './rooms.json';
 import scene from './scene.json';
 import settings from './settings.json';
 import subscription from './subscription.json';
@@ -25,6 +26,7 @@ export default {
   measuring,
   projects,
   quotes,
+  rooms,
   scene,
   settings,
   subscription,

@@ -28,7 +28,7 @@ describe('adding', () => {
     for (const name of ['Add module', 'Sink base', 'Add', 'Drawer bank', 'Add', 'Wall cabinet'])
       await pressButton(name);
 
-    expect(listWallDistances(await readStoredDesign())).toEqual([0, 1200, 0]);
+    expect(listWallDistances(await readStoredDesign())).toEqual([0, 1250, 0]);
   });
 
   test('uses the wall that is in view', async () => {

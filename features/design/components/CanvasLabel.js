@@ -6,10 +6,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import AppText from '../../../components/common/AppText';
 import { COLORS } from '../../../constants/theme';
 import { getLabelRect, isLabelVisible, MAX_FONT_SCALE } from '../../../lib/drawing/labels';
-import { getModuleName } from '../../../lib/furniture/labels';
+import { createSelection } from '../../../lib/drawing/touchTargets';
+import { getItemName } from '../../../lib/rooms/labels';
 
 /** A label from layOutLabels. It follows a gesture on the UI thread and never leaves the screen. */
-function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelected, onSelect }) {
+function CanvasLabel({ label: { item, ...layout }, liveViewport, size, isSelected, onSelect }) {
   const { t } = useTranslation();
   const position = useAnimatedStyle(() => {
     const { minX, minY } = getLabelRect(layout, liveViewport.get(), size);
@@ -21,26 +22,27 @@ function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelec
 
   // Touches pass through to the canvas, so TalkBack selects with an action and VoiceOver with a
   // tap.
-  const selectModule = () => onSelect?.({ moduleId: module.id });
-  const accessibilityProps = module && {
+  const selectOwnItem = () => onSelect?.(createSelection(item));
+  const accessibilityProps = {
     accessible: true,
     role: 'button',
     'aria-label': t('design.moduleLabel', {
-      name: getModuleName(t, module),
-      widthMm: module.widthMm,
+      name: getItemName(t, item),
+      widthMm: item.widthMm,
     }),
     'aria-selected': isSelected,
     accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: selectModule,
-    onAccessibilityTap: selectModule,
+    onAccessibilityAction: selectOwnItem,
+    onAccessibilityTap: selectOwnItem,
   };
 
   return (
     <Animated.View
       style={[
         styles.label,
+        !layout.isHidden && styles.visible,
         { width: layout.width, height: layout.height },
-        isSelected && styles.selected,
+        !layout.isHidden && isSelected && styles.selected,
         position,
       ]}
       {...accessibilityProps}
@@ -51,7 +53,7 @@ function CanvasLabel({ label: { module, ...layout }, liveViewport, size, isSelec
         color={isSelected ? COLORS.onPrimary : COLORS.text}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {layout.text}
+        {!layout.isHidden && layout.text}
       </AppText>
     </Animated.View>
   );
@@ -72,6 +74,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  visible: {
     borderWidth: 1,
     borderColor: COLORS.border,
     borderRadius: 4,

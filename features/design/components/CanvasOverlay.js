@@ -6,7 +6,7 @@ import AppText from '../../../components/common/AppText';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import { HANDLE_RADIUS, listHandles } from '../../../lib/drawing/handles';
 import { convertToScreenPoint } from '../../../lib/drawing/viewport';
-import { getFieldLabel } from '../services/getFieldLabel';
+import { getFieldLabel } from '../services/itemFields';
 import CanvasLabel from './CanvasLabel';
 
 function Handle({ handle: { face, point }, liveViewport }) {
@@ -25,7 +25,7 @@ function DragReadout({ dragStore }) {
   if (!step) return null;
   const texts = Object.entries(step.values)
     .filter(([, valueMm]) => Number.isFinite(valueMm))
-    .map(([field, valueMm]) => `${getFieldLabel(t, field, step.module)} ${valueMm} mm`);
+    .map(([field, valueMm]) => `${getFieldLabel(t, field, step.item)} ${valueMm} mm`);
   return (
     <View style={styles.readout}>
       <AppText variant="secondary" weight="medium" color={COLORS.onPrimary}>
@@ -46,22 +46,22 @@ export default function CanvasOverlay({
   dragStore,
   onSelect,
 }) {
-  const draggedModuleId = useStore(dragStore, ({ drag }) => drag?.moduleId);
-  const handles = draggedModuleId ? [] : listHandles(canvas);
+  const draggedItemId = useStore(dragStore, ({ drag }) => drag?.item.id);
+  const handles = draggedItemId ? [] : listHandles(canvas);
   return (
     <View style={styles.overlay}>
       {handles.map((handle, index) => (
         <Handle key={index} handle={handle} liveViewport={liveViewport} />
       ))}
       {labels
-        .filter((label) => label.key !== draggedModuleId)
+        .filter((label) => label.key !== draggedItemId)
         .map((label) => (
           <CanvasLabel
             key={label.key}
             label={label}
             liveViewport={liveViewport}
             size={size}
-            isSelected={label.key === canvas.selected?.module.id}
+            isSelected={label.key === canvas.selected?.item.id}
             onSelect={onSelect}
           />
         ))}

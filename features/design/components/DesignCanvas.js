@@ -1,25 +1,37 @@
+import mapValues from 'lodash/mapValues';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import usePanZoom from '../../../hooks/usePanZoom';
-import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
+import {
+  buildPlanView,
+  buildWallDimensions,
+  buildWallView,
+  VIEW_MARGINS_EM,
+} from '../../../lib/drawing/editorViews';
 import { getSelectedRect, listHandleRects } from '../../../lib/drawing/handles';
-import { findLabelAt, layOutLabels } from '../../../lib/drawing/labels';
+import {
+  findLabelAt,
+  LABEL_FONT_SIZE,
+  layOutLabels,
+  listLeaderLines,
+  MAX_FONT_SCALE,
+} from '../../../lib/drawing/labels';
 import { expandRect } from '../../../lib/drawing/shapes';
-import { findTappedSelection } from '../../../lib/drawing/touchTargets';
-import { findModule } from '../../../lib/placement/designModules';
+import { createSelection, findTappedSelection } from '../../../lib/drawing/touchTargets';
+import { convertToScreenRect } from '../../../lib/drawing/viewport';
+import { findItem } from '../../../lib/placement/designModules';
 import { findJoint, getJointBox } from '../../../lib/placement/joint';
 import { findDrawnPart } from '../../../lib/placement/partDrags';
 import useCanvasDrag from '../hooks/useCanvasDrag';
 import useDesignEdits from '../hooks/useDesignEdits';
-import { selectPartKey, selectShownDesign } from '../services/createDesignStore';
+import { selectItemId, selectPartKey, selectShownDesign } from '../services/createDesignStore';
 import CanvasOverlay from './CanvasOverlay';
 import RoomDrawing from './RoomDrawing';
 import SelectionLayer from './SelectionLayer';
 
-const PADDING = 20;
 const CLOSE_UP_MARGIN_MM = 250;
 // The closest zoom shows about this much, so a finger can move by single millimetres.
 const MIN_VISIBLE_MM = 250;
@@ -30,7 +42,23 @@ function getFraming(view, focus) {
     ? expandRect(getSelectedRect(view.projection, focus), CLOSE_UP_MARGIN_MM)
     : view.bounds;
   const spanMm = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY, MIN_VISIBLE_MM);
-  return { bounds, padding: PADDING, maxZoom: spanMm / MIN_VISIBLE_MM };
+  return { bounds, maxZoom: spanMm / MIN_VISIBLE_MM };
+}
+
+/** Returns the width labels, and the marks of the dimension chains and the labels' leader lines. */
+function layOutAnnotations(canvas, { viewport, size, isFitted, fontScale, fontSizeMm }) {
+  const { view, selected } = canvas;
+  const marks = view.dimensions
+    ? buildWallDimensions(view.dimensions, selected?.item, fontSizeMm)
+    : { lines: [], labels: [] };
+  const reservedRects = [
+    ...listHandleRects(canvas, viewport),
+    ...marks.labels.map(({ rect }) => convertToScreenRect(viewport, rect)),
+    ...(isFitted ? [] : [getFitButtonRect(size)]),
+  ];
+  const labels = layOutLabels(view.labels, { viewport, size, fontScale, reservedRects });
+  const lines = [...marks.lines, ...listLeaderLines(labels, { viewport, size })];
+  return { labels, marks: { ...marks, lines } };
 }
 
 /** The plan or the front view. With isCloseUp it fits the selection instead of the room. */
@@ -44,16 +72,16 @@ export default function DesignCanvas({ isCloseUp }) {
   const viewName = useDocumentState((state) => state.viewName);
   const isPlan = viewName === 'plan';
   const showsInteriors = useDocumentState((state) => state.showsInteriors) && !isPlan;
-  const moduleId = useDocumentState((state) => state.selection?.moduleId);
+  const itemId = useDocumentState(selectItemId);
   const partKey = useDocumentState(selectPartKey);
   const { requestSelection, setSelection, suggestJoint } = useDocumentStore().getState();
   const { tryEdit } = useDesignEdits();
 
-  const module = findModule(design, moduleId);
+  const item = findItem(design, itemId);
   // part is undefined if none is selected or it is not drawn.
   const selected = useMemo(
-    () => module && { module, part: partKey ? findDrawnPart(module, partKey) : undefined },
-    [module, partKey],
+    () => item && { item, part: partKey ? findDrawnPart(item, partKey) : undefined },
+    [item, partKey],
   );
   const joint = useMemo(() => findJoint(design, jointModuleId), [design, jointModuleId]);
 
@@ -61,7 +89,16 @@ export default function DesignCanvas({ isCloseUp }) {
     () => (isPlan ? buildPlanView(design, wall) : buildWallView(design, wall)),
     [isPlan, design, wall],
   );
-  const panZoom = usePanZoom({ ...getFraming(view, isCloseUp && selected), onTap: selectAt });
+  const fontSize = LABEL_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
+  const padding = useMemo(
+    () => mapValues(VIEW_MARGINS_EM[viewName], (marginEm) => marginEm * fontSize),
+    [viewName, fontSize],
+  );
+  const panZoom = usePanZoom({
+    ...getFraming(view, isCloseUp && selected),
+    padding,
+    onTap: selectAt,
+  });
   const { viewport, size, isFitted, fitToView } = panZoom;
 
   // An earlier pan or zoom could leave the selection outside the smaller canvas.
@@ -73,28 +110,26 @@ export default function DesignCanvas({ isCloseUp }) {
     () => ({ view, selected, showsInteriors, scale: viewport.scale }),
     [view, selected, showsInteriors, viewport],
   );
-  const labels = useMemo(() => {
-    const reservedRects = [
-      ...listHandleRects(canvas, viewport),
-      ...(isFitted ? [] : [getFitButtonRect(size)]),
-    ];
-    return layOutLabels(canvas.view.labels, { viewport, size, fontScale, reservedRects });
-  }, [canvas, viewport, size, isFitted, fontScale]);
+  const fontSizeMm = fontSize / viewport.scale;
+  const { labels, marks } = useMemo(
+    () => layOutAnnotations(canvas, { viewport, size, isFitted, fontScale, fontSizeMm }),
+    [canvas, viewport, size, isFitted, fontScale, fontSizeMm],
+  );
 
   function selectAt(point) {
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
       return;
     }
-    const labelledModule = findLabelAt(labels, point, { viewport, size })?.module;
-    requestSelection(findTappedSelection(canvas, point, labelledModule));
+    const labelledItem = findLabelAt(labels, point, { viewport, size })?.item;
+    requestSelection(findTappedSelection(canvas, point, labelledItem));
   }
 
   function applyDrag(drag, step) {
     tryEdit(() => drag.applyStep(step));
-    if (drag.moduleId !== moduleId) requestSelection({ moduleId: drag.moduleId });
+    if (drag.item.id !== itemId) requestSelection(createSelection(drag.item));
     // A joint that existed before the drag has been suggested already.
-    if (!findJoint(design, drag.moduleId)) suggestJoint(drag.moduleId);
+    if (!findJoint(design, drag.item.id)) suggestJoint(drag.item.id);
   }
 
   const { gesture, dragStore } = useCanvasDrag({
@@ -116,7 +151,9 @@ export default function DesignCanvas({ isCloseUp }) {
       }
     >
       <RoomDrawing
-        room={design.room}
+        design={design}
+        marks={marks}
+        fontSizeMm={fontSizeMm}
         jointRect={joint && !isPreviewing && view.projection.projectBox(getJointBox(joint))}
         {...layerProps}
       />

@@ -4,6 +4,7 @@ import Tile from '../../../components/common/Tile';
 import useQuery from '../../../hooks/useQuery';
 import { countProjectRecords } from '../../../repositories/projects';
 
+/** Opens the first room. */
 export default function DesignTile({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

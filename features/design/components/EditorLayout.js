@@ -6,15 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import TextTabs from '../../../components/common/TextTabs';
 import { COLORS } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
-import { selectModule, selectPartKey } from '../services/createDesignStore';
+import { selectItem, selectPartKey } from '../services/createDesignStore';
 import DesignCanvas from './DesignCanvas';
-import JointBanner from './JointBanner';
 import RoomPanel from './RoomPanel';
 import SelectionPanel from './SelectionPanel';
+import { JointBanner, OutdatedSizeBanner } from './SuggestionBanners';
 import WallBar from './WallBar';
 
 const VIEW_NAMES = ['plan', 'front', 'scene'];
-// Both panels have this height, so that selecting a module does not move the drawing.
+// The room's and a module's panels have this height, so that selecting a module does not move the drawing.
 const PANEL_HEIGHT = 168;
 
 /**
@@ -29,12 +29,12 @@ export default function EditorLayout({ sceneView }) {
   const wall = useDocumentState((state) => state.wall);
   const hasBottomSheet = useDocumentState((state) => state.bottomSheetName !== null);
   const isEditingPart = useDocumentState((state) => selectPartKey(state) !== null);
-  const module = useDocumentState(selectModule);
+  const item = useDocumentState(selectItem);
   const { setViewName } = useDocumentStore().getState();
 
   // A sheet makes room for its own keyboard, which is still closing after the sheet has gone.
   const [isPanelKeyboard, setIsPanelKeyboard] = useState(false);
-  if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !module)) setIsPanelKeyboard(false);
+  if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !item)) setIsPanelKeyboard(false);
   const isTyping = isPanelKeyboard && keyboardHeight > 0;
 
   const isCompact = isTyping || isEditingPart;
@@ -44,25 +44,24 @@ export default function EditorLayout({ sceneView }) {
   return (
     <>
       {showsTabs && <TextTabs tabs={tabs} value={viewName} onChange={setViewName} />}
-      {!isCompact && <JointBanner fallback={viewName !== 'scene' && <WallBar />} />}
+      {!isCompact && (
+        <JointBanner
+          fallback={<OutdatedSizeBanner fallback={viewName !== 'scene' && <WallBar />} />}
+        />
+      )}
       <View style={styles.view}>
         {viewName === 'scene' ? (
           sceneView
         ) : (
-          <DesignCanvas
-            key={viewName === 'plan' ? viewName : wall}
-
-            isCloseUp={isCompact}
-          />
+          <DesignCanvas key={viewName === 'plan' ? viewName : wall} isCloseUp={isCompact} />
         )}
       </View>
       {!isEditingPart && (
         <View style={[styles.panel, { paddingBottom: isTyping ? keyboardHeight : insets.bottom }]}>
           <View style={!isTyping && styles.panelContent}>
-            {module ? (
+            {item ? (
               <SelectionPanel
-                module={module}
-
+                item={item}
                 isTyping={isTyping}
                 onFieldFocus={() => setIsPanelKeyboard(true)}
               />

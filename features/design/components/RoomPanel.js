@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import ListRow from '../../../components/common/ListRow';
+import Toolbar from '../../../components/common/Toolbar';
 import { SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { ROOM_SIZE_FIELDS } from '../../../lib/records/room';
@@ -24,6 +25,18 @@ export default function RoomPanel() {
   const viewName = useDocumentState((state) => state.viewName);
   const { openBottomSheet } = useDocumentStore().getState();
   const viewHint = viewName === 'scene' ? 'scene' : 'drawing';
+  const tools = [
+    {
+      icon: 'grid-outline',
+      label: t('design.tools.obstacle'),
+      onPress: () => openBottomSheet('obstacles'),
+    },
+    {
+      icon: 'color-wand-outline',
+      label: t('design.tools.fill'),
+      onPress: () => openBottomSheet('fill'),
+    },
+  ];
 
   return (
     <>
@@ -37,11 +50,14 @@ export default function RoomPanel() {
         <AppText variant="secondary" style={styles.hint}>
           {t(`design.hints.${design.modules.length === 0 ? 'empty' : viewHint}`)}
         </AppText>
-        <Button
-          icon="add"
-          label={t('design.addModule')}
-          onPress={() => openBottomSheet('palette')}
-        />
+        <View style={styles.actions}>
+          <Toolbar tools={tools} style={styles.tools} />
+          <Button
+            label={t('design.addModule')}
+            style={styles.addButton}
+            onPress={() => openBottomSheet('palette')}
+          />
+        </View>
       </View>
     </>
   );
@@ -51,9 +67,11 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
-  hint: { textAlign: 'center' },
+  hint: { paddingHorizontal: SPACING.lg, textAlign: 'center' },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  tools: { flex: 1 },
+  addButton: { flex: 1 },
 });

@@ -5,9 +5,8 @@ import { DRAWING_COLORS } from '../../../constants/drawing';
 import { COLORS } from '../../../constants/theme';
 import { getSelectedRect } from '../../../lib/drawing/handles';
 import { convertToScreenRect, isOnScreen } from '../../../lib/drawing/viewport';
-import { getModuleBox } from '../../../lib/placement/moduleBox';
-import ModuleShapes from './ModuleShapes';
-import OutlinedSvg from './OutlinedSvg';
+import { getItemBox } from '../../../lib/placement/moduleBox';
+import ItemShapes, { OutlinedSvg } from './ItemShapes';
 
 const FRAME_WIDTH = 2;
 
@@ -22,10 +21,10 @@ function Frame({ rect: { minX, minY, maxX, maxY }, style }) {
 }
 
 // Android redraws a whole SVG when a child changes, so a drag only transforms this one.
-const DraggedModule = memo(function DraggedModule({ panZoom, ...shapeProps }) {
+const DraggedItem = memo(function DraggedItem({ panZoom, ...shapeProps }) {
   return (
     <OutlinedSvg panZoom={panZoom}>
-      <ModuleShapes {...shapeProps} />
+      <ItemShapes {...shapeProps} />
     </OutlinedSvg>
   );
 });
@@ -59,28 +58,25 @@ export default function SelectionLayer({
       )
     );
   }
-  const { module, box, pushedBoxes = [] } = step;
+  const { item, box, pushedBoxes = [] } = step;
   const pushedRects = pushedBoxes.map(getScreenRect).filter((rect) => isOnScreen(rect, size));
   return (
     <>
       {pushedRects.map((rect, index) => (
         <Frame key={index} rect={rect} style={styles.pushed} />
       ))}
-      {module && (
+      {item && (
         <View
           style={[
             styles.dragged,
             {
-              transform: getStretchTransform(
-                getScreenRect(getModuleBox(module)),
-                getScreenRect(box),
-              ),
+              transform: getStretchTransform(getScreenRect(getItemBox(item)), getScreenRect(box)),
             },
           ]}
         >
-          <DraggedModule
+          <DraggedItem
             panZoom={panZoom}
-            module={module}
+            item={item}
             isPlan={!view.wall}
             showsInteriors={showsInteriors}
           />

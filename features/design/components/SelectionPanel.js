@@ -2,105 +2,214 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
+import MenuSheet from '../../../components/common/MenuSheet';
+import TextButton from '../../../components/common/TextButton';
 import Toolbar from '../../../components/common/Toolbar';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
-import { useServices } from '../../../contexts/ServicesContext';
 import { getModuleName } from '../../../lib/furniture/labels';
 import { duplicateModule } from '../../../lib/placement/addModule';
-import { deleteModule } from '../../../lib/placement/designModules';
+import { duplicateObstacle, setDoorHinge } from '../../../lib/placement/addObstacle';
 import { canFillGap, fillGap } from '../../../lib/placement/fillGap';
-import { rotateModule } from '../../../lib/placement/moveModule';
+import { rotateItem } from '../../../lib/placement/moveModule';
+import { getItemName } from '../../../lib/rooms/labels';
+import { isInWall, isObstacle } from '../../../lib/rooms/obstacleTypes';
 import useDesignEdits from '../hooks/useDesignEdits';
-import ModuleFields from './ModuleFields';
-import TextButton from './TextButton';
+import { listPositionFields, listSizeFields } from '../services/itemFields';
+import ItemFields from './ItemFields';
 
-function ModuleToolbar({ module, onAction }) {
+// Each press of the door's tool gives it the next of these.
+const DOOR_HINGE_SIDES = ['left', 'right', null];
+
+/** Returns the tools that a module and an obstacle share. paletteName is the sheet that Add opens. */
+function useCommonTools(item, { paletteName, duplicateItem }) {
   const { t } = useTranslation();
-  const { createId } = useServices();
   const { openBottomSheet } = useDocumentStore().getState();
-  const { tryEdit, insertModule } = useDesignEdits();
-  const tools = [
-    {
+  const { addItem, removeItem, tryEdit } = useDesignEdits();
+  return {
+    add: {
       icon: 'add-circle-outline',
       label: t('design.tools.add'),
-      action: () => openBottomSheet('palette'),
+      onPress: () => openBottomSheet(paletteName),
     },
-    {
-      icon: 'options-outline',
-      label: t('design.tools.options'),
-      action: () => openBottomSheet('options'),
-    },
-    {
-      icon: 'layers-outline',
-      label: t('design.tools.parts'),
-      action: () => openBottomSheet('parts'),
-    },
-    {
+    rotate: {
       icon: 'refresh-outline',
       label: t('design.tools.rotate'),
-      action: () => tryEdit(rotateModule, module.id),
+      onPress: () => tryEdit(rotateItem, item.id),
     },
-    {
+    duplicate: {
       icon: 'copy-outline',
       label: t('design.tools.duplicate'),
-      action: () => insertModule(duplicateModule, module.id, createId()),
+      onPress: () => addItem((design, copyId) => duplicateItem(design, item.id, copyId)),
     },
-    {
+    remove: {
       icon: 'trash-outline',
       label: t('common.delete'),
       color: COLORS.danger,
-      action: () => tryEdit(deleteModule, module.id),
+      onPress: () => removeItem(item),
+    },
+  };
+}
+
+function useModuleTools(module) {
+  return useCommonTools(module, { paletteName: 'palette', duplicateItem: duplicateModule });
+}
+
+/** The actions on the selected module that have no room in its toolbar. */
+export function ModuleMenuSheet({ module, hasOtherRooms }) {
+  const { t } = useTranslation();
+  const { closeBottomSheet, openBottomSheet } = useDocumentStore().getState();
+  const { rotate } = useModuleTools(module);
+  const items = [
+    rotate,
+    {
+      icon: 'resize-outline',
+      label: t('design.measurement.use'),
+      onPress: () => openBottomSheet('measurement'),
+    },
+    {
+      icon: 'color-wand-outline',
+      label: t('design.fill.title'),
+      onPress: () => openBottomSheet('fill'),
+    },
+    hasOtherRooms && {
+      icon: 'exit-outline',
+      label: t('rooms.copyModule'),
+      onPress: () => openBottomSheet('copyToRoom'),
     },
   ];
   return (
-    <Toolbar
-      tools={tools.map(({ action, ...tool }) => ({
-        ...tool,
-        onPress: () => onAction(action),
-      }))}
+    <MenuSheet
+      title={getModuleName(t, module)}
+      items={items.filter(Boolean)}
+      onClose={closeBottomSheet}
     />
   );
 }
 
 /**
- * The name, typed values and tools of the selected module. While isTyping, only the fields show.
+ * The name of item, its rows of fields and its tools. links and tools are [{ label, onPress }], and
+ * run once the typed text is stored. While isTyping, only the fields show.
  */
-export default function SelectionPanel({ module, isTyping, onFieldFocus }) {
+function ItemPanel({ item, links, fieldRows, tools, isTyping, onFieldFocus }) {
   const { t } = useTranslation();
-  const design = useDocumentState((state) => state.content);
-  const { tryEdit } = useDesignEdits();
   const commitFields = useCommitFields();
-  const [showsPosition, setShowsPosition] = useState(false);
-
-  const runAfterTyping = (action) => commitFields().then(action);
+  const deferPresses = (controls) =>
+    controls
+      .filter(Boolean)
+      .map((control) => ({ ...control, onPress: () => commitFields().then(control.onPress) }));
 
   return (
     <>
       {!isTyping && (
         <View style={styles.header}>
           <AppText role="heading" weight="medium" numberOfLines={1} style={styles.name}>
-            {getModuleName(t, module)}
+            {getItemName(t, item)}
           </AppText>
-          {canFillGap(design, module) && (
-            <TextButton
-              label={t('design.fillGap')}
-              onPress={() => runAfterTyping(() => tryEdit(fillGap, module.id))}
-            />
-          )}
-          <TextButton
-            label={t(showsPosition ? 'design.size' : 'design.position')}
-            onPress={() => setShowsPosition(!showsPosition)}
-          />
+          {deferPresses(links).map((link) => (
+            <TextButton key={link.label} {...link} />
+          ))}
         </View>
       )}
       <View style={[styles.fields, isTyping && styles.typing]}>
-        <ModuleFields module={module} showsPosition={showsPosition} onFocus={onFieldFocus} />
+        {fieldRows.map((fields) => (
+          <ItemFields
+            key={`${item.id} ${fields[0].name}`}
+            item={item}
+            fields={fields}
+            onFocus={onFieldFocus}
+          />
+        ))}
       </View>
-      {!isTyping && <ModuleToolbar module={module} onAction={runAfterTyping} />}
+      {!isTyping && <Toolbar key={item.id} tools={deferPresses(tools)} />}
     </>
   );
+}
+
+function ModulePanel({ item: module, ...panelProps }) {
+  const { t } = useTranslation();
+  const design = useDocumentState((state) => state.content);
+  const { openBottomSheet } = useDocumentStore().getState();
+  const { tryEdit } = useDesignEdits();
+  const { add, duplicate, remove } = useModuleTools(module);
+  const [showsPosition, setShowsPosition] = useState(false);
+  const createSheetTool = (name, icon) => ({
+    icon,
+    label: t(`design.tools.${name}`),
+    onPress: () => openBottomSheet(name),
+  });
+
+  return (
+    <ItemPanel
+      item={module}
+      links={[
+        canFillGap(design, module) && {
+          label: t('design.fillGap'),
+          onPress: () => tryEdit(fillGap, module.id),
+        },
+        {
+          label: t(showsPosition ? 'design.size' : 'design.position'),
+          onPress: () => setShowsPosition(!showsPosition),
+        },
+      ]}
+      fieldRows={[showsPosition ? listPositionFields(module, design.room) : listSizeFields(module)]}
+      tools={[
+        add,
+        createSheetTool('options', 'options-outline'),
+        createSheetTool('parts', 'layers-outline'),
+        duplicate,
+        createSheetTool('more', 'ellipsis-horizontal'),
+        remove,
+      ]}
+      {...panelProps}
+    />
+  );
+}
+
+function ObstaclePanel({ item: obstacle, ...panelProps }) {
+  const { t } = useTranslation();
+  const room = useDocumentState((state) => state.content.room);
+  const { openBottomSheet } = useDocumentStore().getState();
+  const { tryEdit } = useDesignEdits();
+  const { add, rotate, duplicate, remove } = useCommonTools(obstacle, {
+    paletteName: 'obstacles',
+    duplicateItem: duplicateObstacle,
+  });
+  const nextHingeIndex =
+    (DOOR_HINGE_SIDES.indexOf(obstacle.hingeSide) + 1) % DOOR_HINGE_SIDES.length;
+
+  return (
+    <ItemPanel
+      item={obstacle}
+      links={[
+        { label: t('design.measurement.use'), onPress: () => openBottomSheet('measurement') },
+      ]}
+      fieldRows={[listSizeFields(obstacle), listPositionFields(obstacle, room)]}
+      tools={[
+        add,
+        {
+          icon: 'color-wand-outline',
+          label: t('design.tools.fill'),
+          onPress: () => openBottomSheet('fill'),
+        },
+        !isInWall(obstacle) && rotate,
+        obstacle.type === 'door' && {
+          icon: 'swap-horizontal-outline',
+          label: t(`design.tools.hinge.${obstacle.hingeSide ?? 'none'}`),
+          onPress: () => tryEdit(setDoorHinge, obstacle.id, DOOR_HINGE_SIDES[nextHingeIndex]),
+        },
+        duplicate,
+        remove,
+      ]}
+      {...panelProps}
+    />
+  );
+}
+
+/** The panel of the selected module or obstacle. */
+export default function SelectionPanel(props) {
+  return isObstacle(props.item) ? <ObstaclePanel {...props} /> : <ModulePanel {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import IconButton from '../../../components/common/IconButton';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
-import { getFreeWidthMm } from '../../../lib/placement/freeSpace';
+import { getFreeWidthMm } from '../../../lib/placement/space';
 import useDesignWarnings from '../hooks/useDesignWarnings';
 import { selectModule } from '../services/createDesignStore';
 
@@ -35,7 +35,7 @@ export default function WallBar() {
   const viewName = useDocumentState((state) => state.viewName);
   const showsInteriors = useDocumentState((state) => state.showsInteriors);
   const selectedModule = useDocumentState(selectModule);
-  const warnings = useDesignWarnings();
+  const { warnings } = useDesignWarnings();
   const { openBottomSheet, showAdjacentWall, toggleInteriors } = useDocumentStore().getState();
   const freeMm = getFreeWidthMm(design, wall, selectedModule);
   const isMeasured = Number.isFinite(freeMm);

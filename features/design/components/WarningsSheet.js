@@ -1,55 +1,102 @@
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import BottomSheet from '../../../components/common/BottomSheet';
+import Button from '../../../components/common/Button';
+import TextButton from '../../../components/common/TextButton';
 import { SPACING } from '../../../constants/theme';
-import { useDocumentStore } from '../../../contexts/DocumentContext';
-import { useToast } from '../../../contexts/ToastContext';
-import { getModuleName } from '../../../lib/furniture/labels';
-import { findModule } from '../../../lib/placement/designModules';
-import { addFiller } from '../../../lib/placement/fillers';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { createSelection } from '../../../lib/drawing/touchTargets';
+import { getPartTitle } from '../../../lib/furniture/labels';
+import { listFixes } from '../../../lib/placement/fixes';
+import { getWarningKey } from '../../../lib/placement/warnings';
+import { getItemName } from '../../../lib/rooms/labels';
 import useDesignEdits from '../hooks/useDesignEdits';
 import useDesignWarnings from '../hooks/useDesignWarnings';
 
-export default function WarningsSheet() {
+// Each row tries its fixes when it renders, so few are rendered ahead.
+const INITIAL_ROW_COUNT = 4;
+
+function WarningRow({ warning, placementWarnings, onFix }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const { showMessage } = useToast();
-  const warnings = useDesignWarnings();
+  const design = useDocumentState((state) => state.content);
   const { closeBottomSheet, setSelection } = useDocumentStore().getState();
-  const { tryEdit } = useDesignEdits();
+  const { item, parts = [], messageKey, messageValues } = warning;
+  const fixes = useMemo(
+    () =>
+      placementWarnings.includes(warning) ? listFixes(design, warning, placementWarnings) : [],
+    [design, warning, placementWarnings],
+  );
+  const frontNames = parts.map((part) => getPartTitle(t, part)).join(', ');
 
-  function fitFiller(module, side) {
-    const design = tryEdit(addFiller, module.id, side);
-    if (!design) return;
-    const { widthMm } = findModule(design, module.id);
-    if (widthMm < module.widthMm) showMessage(t('design.narrowed', { widthMm }));
-  }
-
-  function resolveWarning({ module, fillerSide }) {
-    if (fillerSide) fitFiller(module, fillerSide);
-    setSelection({ moduleId: module.id });
+  function showItem() {
+    setSelection(createSelection(item));
     closeBottomSheet();
   }
 
-  const renderWarning = ({ item: warning }) => (
-    <View style={styles.warning}>
-      <AppText variant="section">{getModuleName(t, warning.module)}</AppText>
-      <Banner
-        message={t(warning.messageKey, warning.messageValues)}
-        actionLabel={t(warning.fillerSide ? 'design.warnings.addFiller' : 'design.warnings.show')}
-        onAction={() => resolveWarning(warning)}
-      />
+  return (
+    <View>
+      <View style={styles.heading}>
+        <AppText variant="section" style={styles.name}>
+          {getItemName(t, item)}
+        </AppText>
+        <TextButton label={t('design.warnings.show')} onPress={showItem} />
+      </View>
+      <Banner message={t(messageKey, { ...messageValues, frontNames })} />
+      <View style={styles.fixes}>
+        {fixes.map((fix) => {
+          const label = t(fix.labelKey, fix.labelValues);
+          return (
+            <Button
+              key={label}
+              variant="secondary"
+              label={label}
+              style={styles.fix}
+              onPress={() => onFix(item, fix)}
+            />
+          );
+        })}
+      </View>
     </View>
   );
+}
+
+/** Lists the warnings with the fixes that work. It stays open until the last one is fixed. */
+export default function WarningsSheet() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { warnings, placementWarnings } = useDesignWarnings();
+  const { closeBottomSheet, setSelection } = useDocumentStore().getState();
+  const { applyFix } = useDesignEdits();
+  const isEmpty = warnings.length === 0;
+
+  useEffect(() => {
+    if (isEmpty) closeBottomSheet();
+  }, [isEmpty, closeBottomSheet]);
+
+  function resolveWarning(item, fix) {
+    applyFix(fix);
+    setSelection(createSelection(item));
+  }
 
   return (
     <BottomSheet title={t('design.warnings.title')} onClose={closeBottomSheet}>
       <FlatList
         data={warnings}
-        renderItem={renderWarning}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={1}
+        windowSize={3}
+        keyExtractor={(warning, index) => `${getWarningKey(warning)} ${index}`}
+        renderItem={({ item: warning }) => (
+          <WarningRow
+            warning={warning}
+            placementWarnings={placementWarnings}
+            onFix={resolveWarning}
+          />
+        )}
         contentContainerStyle={[styles.list, { paddingBottom: SPACING.lg + insets.bottom }]}
       />
     </BottomSheet>
@@ -57,6 +104,9 @@ export default function WarningsSheet() {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: SPACING.lg, gap: SPACING.md },
-  warning: { gap: SPACING.xs },
+  list: { paddingHorizontal: SPACING.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  name: { flex: 1 },
+  fixes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  fix: { flexGrow: 1, maxWidth: '100%' },
 });

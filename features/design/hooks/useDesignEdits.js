@@ -1,47 +1,114 @@
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
-import { useDocumentStore } from '../../../contexts/DocumentContext';
+import { useDocumentStore, useStepMessage } from '../../../contexts/DocumentContext';
+import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { createSelection } from '../../../lib/drawing/touchTargets';
 import { getPartName } from '../../../lib/furniture/labels';
+import { addFittedModule } from '../../../lib/placement/addModule';
+import { deleteItem, findItem, indexModules } from '../../../lib/placement/designModules';
 import { listLostPartEdits } from '../../../lib/placement/listLostPartEdits';
+import { getItemName } from '../../../lib/rooms/labels';
+
+/** Returns a sentence for each size of module that an edit changed without being asked to. */
+function listSizeNotes(t, module, nextModule) {
+  const { number, widthMm, heightMm } = nextModule;
+  return [
+    widthMm < module.widthMm && t('design.narrowed', { number, widthMm }),
+    widthMm > module.widthMm && t('design.widened', { number, widthMm }),
+    heightMm < module.heightMm && t('design.shortened', { number, heightMm }),
+  ].filter(Boolean);
+}
+
+function listResizedModuleNotes(t, modules, nextDesign) {
+  const nextModulesById = indexModules(nextDesign.modules);
+  return modules.flatMap((module) => listSizeNotes(t, module, nextModulesById.get(module.id)));
+}
+
+function listLostEditNotes(t, design, nextDesign) {
+  const lostParts = listLostPartEdits(design, nextDesign);
+  const names = uniq(lostParts.map((part) => getPartName(t, part))).join(', ');
+  return lostParts.length > 0
+    ? [t('design.editedPartsRemoved', { count: lostParts.length, names })]
+    : [];
+}
 
 /** Returns the functions that apply an edit of lib/placement and tell the joiner what it did. */
 export default function useDesignEdits() {
   const { t } = useTranslation();
+  const { createId } = useServices();
   const { showError, showMessage } = useToast();
+  const showStepMessage = useStepMessage();
   const { getState } = useDocumentStore();
 
-  /** Commits edit(design, ...parameters) as one undo step and returns it. edit may throw. */
-  function editDesign(edit, ...parameters) {
+  /** Commits nextDesign, and says which of watchedModules it resized and which edited parts it lost. */
+  function commitDesign(nextDesign, watchedModules = []) {
     const { content: design, commitContent } = getState();
-    const nextDesign = edit(design, ...parameters);
     commitContent(nextDesign);
-    const lostParts = listLostPartEdits(design, nextDesign);
-    if (lostParts.length > 0) {
-      const names = uniq(lostParts.map((part) => getPartName(t, part))).join(', ');
-      showMessage(t('design.editedPartsRemoved', { count: lostParts.length, names }));
-    }
+    const notes = [
+      ...listResizedModuleNotes(t, watchedModules, nextDesign),
+      ...listLostEditNotes(t, design, nextDesign),
+    ];
+    if (notes.length > 0) showMessage(notes.join(' '));
     return nextDesign;
   }
 
-  /** editDesign for a caller with nowhere to show a refusal. Returns null after showing it. */
-  function tryEdit(edit, ...parameters) {
+  function showRefusal(action) {
     try {
-      return editDesign(edit, ...parameters);
+      return action();
     } catch (error) {
       showError(error);
       return null;
     }
   }
 
-  /** tryEdit for an edit that appends a module. Selects that module and returns it, or null. */
-  function insertModule(edit, ...parameters) {
-    const module = tryEdit(edit, ...parameters)?.modules.at(-1);
-    if (!module) return null;
-    getState().setSelection({ moduleId: module.id });
-    getState().suggestJoint(module.id);
-    return module;
+  /** Commits edit(design, ...parameters) as one undo step and returns it. edit may throw. */
+  function editDesign(edit, ...parameters) {
+    return commitDesign(edit(getState().content, ...parameters));
   }
 
-  return { editDesign, tryEdit, insertModule };
+  /** editDesign for a caller with nowhere to show a refusal. Returns null after showing it. */
+  function tryEdit(edit, ...parameters) {
+    return showRefusal(() => editDesign(edit, ...parameters));
+  }
+
+  /**
+   * Commits edit(design, id), which adds an item with that id, and selects the item. Returns it, or
+   * null after showing a refusal. usualModule is that item before it was made to fit.
+   */
+  function addItem(edit, usualModule) {
+    const { content: design, setSelection, suggestJoint } = getState();
+    const id = createId();
+    const watchedModules = usualModule
+      ? [...design.modules, { ...usualModule, id }]
+      : design.modules;
+    const nextDesign = showRefusal(() => commitDesign(edit(design, id), watchedModules));
+    if (!nextDesign) return null;
+    const item = findItem(nextDesign, id);
+    setSelection(createSelection(item));
+    suggestJoint(id);
+    return item;
+  }
+
+  /** addItem for a module from the palette. placement is that of addModule. */
+  function addNewModule(module, placement) {
+    const takesNeighbourSize = placement.side === 'above' || placement.side === 'below';
+    return addItem(
+      (design, id) => addFittedModule(design, { ...module, id }, placement),
+      takesNeighbourSize ? null : module,
+    );
+  }
+
+  function removeItem(item) {
+    const { content: design, commitContent } = getState();
+    commitContent(deleteItem(design, item.id));
+    showStepMessage(t('design.deleted', { name: getItemName(t, item) }));
+  }
+
+  /** Commits a result of listFixes. */
+  function applyFix(fix) {
+    commitDesign(fix.design, getState().content.modules);
+  }
+
+  return { editDesign, tryEdit, addItem, addNewModule, removeItem, applyFix };
 }

@@ -12,21 +12,21 @@ function createWarningLister(settings) {
     if (!warningsByParts.has(module.parts)) {
       warningsByParts.set(module.parts, listModuleWarnings(module, settings));
     }
-    return warningsByParts.get(module.parts).map((warning) => ({ ...warning, module }));
+    return warningsByParts.get(module.parts).map((warning) => ({ ...warning, item: module }));
   };
 }
 
-/** Returns the placement and construction warnings of the design, in the order of its modules. */
+/**
+ * Returns { warnings, placementWarnings }. warnings also has the construction warnings, and is in
+ * the order of the modules.
+ */
 export default function useDesignWarnings() {
   const design = useDocumentState((state) => state.content);
   const settings = useSettings();
   const listConstructionWarnings = useMemo(() => createWarningLister(settings), [settings]);
-  return useMemo(
-    () =>
-      sortBy(
-        [...listPlacementWarnings(design), ...design.modules.flatMap(listConstructionWarnings)],
-        'module.number',
-      ),
-    [design, listConstructionWarnings],
-  );
+  return useMemo(() => {
+    const placementWarnings = listPlacementWarnings(design);
+    const warnings = [...placementWarnings, ...design.modules.flatMap(listConstructionWarnings)];
+    return { warnings: sortBy(warnings, 'item.number'), placementWarnings };
+  }, [design, listConstructionWarnings]);
 }

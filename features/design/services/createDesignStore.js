@@ -2,7 +2,7 @@ import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
 import { createDocumentStore } from '../../../contexts/createDocumentStore';
 import { listFurnishedWalls } from '../../../lib/drawing/frontView';
-import { findModule } from '../../../lib/placement/designModules';
+import { findItem, findModule, listItems } from '../../../lib/placement/designModules';
 import { getModuleWall, listRoomWalls, WALLS } from '../../../lib/placement/walls';
 import { getDesign, saveDesign } from '../../../repositories/designs';
 
@@ -15,6 +15,15 @@ export function selectModule({ content, selection }) {
   return findModule(content, selection?.moduleId);
 }
 
+export function selectItemId({ selection }) {
+  return selection?.moduleId ?? selection?.obstacleId;
+}
+
+/** Returns the selected module or obstacle, or undefined. */
+export function selectItem(state) {
+  return findItem(state.content, selectItemId(state));
+}
+
 /** Returns the key of the selected part, or null. An undo can remove the part or its module. */
 export function selectPartKey(state) {
   const partKey = state.selection?.partKey;
@@ -22,12 +31,15 @@ export function selectPartKey(state) {
 }
 
 function listWalls(design) {
-  return intersection(WALLS, [...listRoomWalls(design.room), ...listFurnishedWalls(design)]);
+  return intersection(WALLS, [
+    ...listRoomWalls(design.room),
+    ...listItems(design).map(getModuleWall),
+  ]);
 }
 
 function getCurrentWall(state) {
-  const module = selectModule(state);
-  if (module) return getModuleWall(module);
+  const item = selectItem(state);
+  if (item) return getModuleWall(item);
   const walls = listWalls(state.content);
   return walls.includes(state.wall) ? state.wall : walls[0];
 }
@@ -37,7 +49,7 @@ function createEditorState(set, get) {
     viewName: 'front',
     showsInteriors: false,
     bottomSheetName: null,
-    // { moduleId, partKey? }
+    // { moduleId, partKey? } or { obstacleId }
     selection: null,
     // The module beside which the removal of a cover is offered.
     jointModuleId: null,
@@ -65,6 +77,14 @@ function createEditorState(set, get) {
       else set({ selection });
     },
 
+    /** openBottomSheet, which closes Edit part and first asks if that has unsaved changes. */
+    requestBottomSheet(bottomSheetName) {
+      const { hasUnsavedPartEdit, setBlockedAction } = get();
+      const open = () => set({ bottomSheetName, preview: null, selection: null });
+      if (hasUnsavedPartEdit) setBlockedAction(open);
+      else open();
+    },
+
     /** Shows the next wall: clockwise for step 1, anticlockwise for -1. */
     showAdjacentWall(step) {
       const walls = listWalls(get().content);
@@ -73,21 +93,25 @@ function createEditorState(set, get) {
   };
 }
 
-export async function readDesignDocument(connection, { projectId, roomId }) {
+export async function readDesignDocument(connection, { projectId, roomId, moduleId }) {
   const content = await getDesign(connection, projectId, roomId);
-  return content && { content, isStored: true };
+  return content && { content, isStored: true, moduleId };
 }
 
-/** Returns the document store of a design, with the state of the Design screen. */
-export function createDesignStore({ database }, { content }) {
+/** Returns the document store of a design, with the state of the Design screen. moduleId starts selected. */
+export function createDesignStore({ database }, { content, moduleId }) {
   const store = createDocumentStore({
     initialContent: content,
     writeContent: (design, storedDesign) =>
       database.runTransaction(saveDesign, { storedDesign, design }),
     createEditorState,
   });
-  store.setState({ wall: getCurrentWall({ content, wall: listFurnishedWalls(content)[0] }) });
-  // The wall follows the selected module, and stays when that is deselected or deleted.
+  const selection = moduleId ? { moduleId } : null;
+  store.setState({
+    selection,
+    wall: getCurrentWall({ content, selection, wall: listFurnishedWalls(content)[0] }),
+  });
+  // The wall follows the selected item, and stays when that is deselected or deleted.
   store.subscribe((state) => {
     const wall = getCurrentWall(state);
     if (wall !== state.wall) store.setState({ wall });

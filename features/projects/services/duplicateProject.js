@@ -1,13 +1,13 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
-import { FILE_TYPES } from '../../../constants/storage';
+import { findFileType } from '../../../lib/backup/format';
 import { BAND_THICKNESS_FIELDS } from '../../../lib/records/project';
 import { DIMENSION_ID_FIELDS } from '../../../lib/records/room';
 import { copyDesign } from '../../../lib/rooms/design';
 import { listProjectDesigns, saveDesign } from '../../../repositories/designs';
 import { copyNote, listNotes } from '../../../repositories/notes';
-import { insertProject } from '../../../repositories/projects';
+import { insertProject, updateProject } from '../../../repositories/projects';
 import { discardFiles } from '../../../utils/discardFiles';
 
 /**
@@ -27,16 +27,15 @@ export async function duplicateProject({ createId, database, files }, project, n
 
   async function copyPhoto(photoPath) {
     if (!photoPath || !files.hasFile(photoPath)) return null;
-    const copiedPath = await files.importFile(files.getUri(photoPath), FILE_TYPES.photo);
+    const copiedPath = await files.importFile(files.getUri(photoPath), findFileType(photoPath));
     copiedPaths.push(copiedPath);
     return copiedPath;
   }
 
   async function copyRecords(connection) {
     await insertProject(connection, {
-      ...pick(project, ['clientId', ...BAND_THICKNESS_FIELDS]),
+      ...pick(project, ['clientId', 'name', ...BAND_THICKNESS_FIELDS]),
       id: copyId,
-      name,
     });
     for (const design of await listProjectDesigns(connection, project.id)) {
       const room = copyRoom(design.room);
@@ -50,6 +49,8 @@ export async function duplicateProject({ createId, database, files }, project, n
       const roomId = getCopyId(note.roomId);
       await copyNote(connection, note.id, { projectId: copyId, roomId, photoPath, getCopyId });
     }
+    // Renaming last also renames a room that has the project's name.
+    await updateProject(connection, copyId, { name });
   }
 
   try {

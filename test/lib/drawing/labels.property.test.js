@@ -16,7 +16,7 @@ const SCREEN_RECT = { minX: 0, minY: 0, maxX: SIZE.width, maxY: SIZE.height };
 const RUN_KINDS = ['base', 'spiceRack', 'spiceRack', 'drawerBank', 'base', 'wall', 'wall', 'wall'];
 
 const kitchen = buildTestDesign(
-  { widthMm: 3400, depthMm: 3000, heightMm: 2600 },
+  { widthMm: 3400, depthMm: 3400, heightMm: 2600 },
   ['back', 'left', 'right'].flatMap((wall) => RUN_KINDS.map((kind) => ({ kind, wall }))),
 );
 

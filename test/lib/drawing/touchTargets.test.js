@@ -8,7 +8,7 @@ const shelf = base.parts.find(({ role }) => role === 'shelf');
 
 const PLAN = { view: buildPlanView(design, 'back'), selected: null, scale: 0.08 };
 const FRONT = { ...PLAN, view: buildWallView(design, 'back') };
-const BASE_INTERIOR = { ...FRONT, selected: { module: base }, showsInteriors: true };
+const BASE_INTERIOR = { ...FRONT, selected: { item: base }, showsInteriors: true };
 const UNDER_WALL_MODULE = { x: 300, y: 200 };
 const ON_SHELF = { x: 300, y: -(base.yMm + shelf.yMm) };
 
@@ -24,8 +24,7 @@ describe('a tap', () => {
 
   test('on the selected wall module selects the base under it', () => {
     expect(
-      findTappedSelection({ ...PLAN, selected: { module: wallModule } }, UNDER_WALL_MODULE)
-        .moduleId,
+      findTappedSelection({ ...PLAN, selected: { item: wallModule } }, UNDER_WALL_MODULE).moduleId,
     ).toBe(base.id);
   });
 
@@ -40,7 +39,7 @@ describe('a tap', () => {
 
 describe('a drag', () => {
   test('from the middle of a narrow module moves it, although its handles are near', () => {
-    const canvas = { ...FRONT, selected: { module: spiceRack } };
+    const canvas = { ...FRONT, selected: { item: spiceRack } };
 
     expect(listDraggedFields(canvas, { x: 700, y: -435 }, { x: 100, y: 0 })).toContain(
       'alongWallMm',
@@ -48,7 +47,7 @@ describe('a drag', () => {
   });
 
   test('upwards from a shelf moves the shelf', () => {
-    expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, { x: 0, y: -100 })).toEqual(['yMm']);
+    expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, { x: 0, y: -100 })).toEqual(['aboveFloorMm']);
   });
 
   test('sideways from a shelf moves its module', () => {

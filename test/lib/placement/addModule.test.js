@@ -1,10 +1,10 @@
-import { MAX_MODULE_COUNT } from '../../../constants/limits';
 import { duplicateModule } from '../../../lib/placement/addModule';
-import { deleteModule } from '../../../lib/placement/designModules';
-import { getFreeWidthMm } from '../../../lib/placement/freeSpace';
+import { deleteItem } from '../../../lib/placement/designModules';
+import { getFreeWidthMm } from '../../../lib/placement/space';
 import { WALL_ROTATIONS, WALLS } from '../../../lib/placement/walls';
+import { createDesign } from '../../../lib/rooms/design';
 import {
-  addTestModule,
+  addTestItem,
   buildTestDesign,
   getPosition,
   listWallDistances,
@@ -33,7 +33,7 @@ describe.each(WALLS)('on the %s wall', (wall) => {
 
   test("starts a module at the outer face of its neighbour's cover", () => {
     const design = buildTestDesign(SQUARE_ROOM, [
-      { kind: 'tower', widthMm: 600, wall, constructionOptions: { variant: 'pantry' } },
+      { presetKey: 'pantryTower', widthMm: 600, wall },
       { wall },
     ]);
 
@@ -57,13 +57,16 @@ describe('the first free position', () => {
   });
 
   test('is the gap that a deleted module left', () => {
-    const design = deleteModule(buildTestDesign(OPEN_ROOM, [{}, {}, {}]), 'm2');
+    const design = deleteItem(buildTestDesign(OPEN_ROOM, [{}, {}, {}]), 'm2');
 
-    expect(getPosition(addTestModule(design), 'm4').alongWallMm).toBe(600);
+    expect(getPosition(addTestItem(design), 'm4').alongWallMm).toBe(600);
   });
 
-  test('is in front of the doors of the corner module on the adjoining wall', () => {
-    expect(listWallDistances(buildTestDesign(OPEN_ROOM, [{}, { wall: 'left' }]))).toEqual([0, 568]);
+  test('is past the open door of the corner module on the adjoining wall', () => {
+    expect(listWallDistances(buildTestDesign(OPEN_ROOM, [{}, { wall: 'left' }]))).toEqual([
+      0,
+      568 + 597,
+    ]);
   });
 
   test('is below a low ceiling', () => {
@@ -79,7 +82,7 @@ describe('the first free position', () => {
   test('is refused when the gap is under half the width of the module', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{ widthMm: 2750 }]);
 
-    expect(() => addTestModule(design)).toThrow(
+    expect(() => addTestItem(design)).toThrow(
       matchUserError('design.errors.noWidth', { neededMm: 600, freeMm: 250 }),
     );
   });
@@ -117,12 +120,11 @@ describe('next to a neighbour', () => {
   test('centres a low unit in front of the slats of a panel', () => {
     const design = buildTestDesign(SQUARE_ROOM, [
       {
-        kind: 'panel',
+        presetKey: 'slattedPanel',
         heightMm: 2400,
         yMm: 0,
-        constructionOptions: { variant: 'slatted', hasBattens: true },
       },
-      { widthMm: 1400, constructionOptions: { variant: 'low' }, side: 'front', neighbourId: 'm1' },
+      { widthMm: 1400, presetKey: 'lowUnit', side: 'front', neighbourId: 'm1' },
     ]);
 
     expect(getPosition(design, 'm2')).toEqual({
@@ -171,15 +173,13 @@ describe('a fridge housing', () => {
   }
 
   test('is refused when the wall modules leave too narrow a slot', () => {
-    expect(() => addTestModule(buildKitchenWithGap(800), FRIDGE)).toThrow(
+    expect(() => addTestItem(buildKitchenWithGap(800), FRIDGE)).toThrow(
       matchUserError('design.errors.fridgeSlot', { neededMm: 900, freeMm: 800 }),
     );
   });
 
   test('leaves 50 mm on each side of a 1000 mm slot', () => {
-    expect(getPosition(addTestModule(buildKitchenWithGap(1000), FRIDGE), 'm5').alongWallMm).toBe(
-      650,
-    );
+    expect(getPosition(addTestItem(buildKitchenWithGap(1000), FRIDGE), 'm5').alongWallMm).toBe(650);
   });
 
   test('abuts the module that reaches furthest when its slot is open', () => {
@@ -215,22 +215,29 @@ test.each([
   ['back', 'left'],
   ['left', 'right'],
 ])('a corner base that starts the %s wall is blind on the %s', (wall, expectedSide) => {
-  const design = buildTestDesign(SQUARE_ROOM, [
-    { wall, constructionOptions: { variant: 'blindCorner' } },
-  ]);
+  const design = buildTestDesign(SQUARE_ROOM, [{ wall, presetKey: 'cornerBase' }]);
 
   expect(design.modules[0].constructionOptions.blindSide).toBe(expectedSide);
 });
 
-test('refuses the module after the 300th', () => {
-  const [base] = buildTestDesign(OPEN_ROOM, [{}]).modules;
-  const design = addTestModule({
-    room: OPEN_ROOM,
-    modules: Array(MAX_MODULE_COUNT - 1).fill(base),
+describe('in a project whose other rooms have 299 modules', () => {
+  const otherRooms = { moduleCount: 299, partCount: 0, maxModuleNumber: 310 };
+  const design = addTestItem(createDesign({ room: OPEN_ROOM, otherRooms }));
+
+  test('continues their numbers', () => {
+    expect(design.modules[0].number).toBe(311);
   });
 
-  expect(() => addTestModule(design)).toThrow(
-    matchUserError('design.errors.moduleLimit', { maxCount: 300 }),
+  test('refuses the second module', () => {
+    expect(() => addTestItem(design)).toThrow(
+      matchUserError('design.errors.moduleLimit', { maxCount: 300 }),
+    );
+  });
+});
+
+test('refuses a wardrobe that is deeper than the room', () => {
+  expect(() => buildTestDesign({ ...SQUARE_ROOM, depthMm: 500 }, [{ kind: 'wardrobe' }])).toThrow(
+    matchUserError('design.errors.noDepth', { neededMm: 598, freeMm: 500 }),
   );
 });
 

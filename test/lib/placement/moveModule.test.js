@@ -1,5 +1,5 @@
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
-import { positionModule, rotateModule } from '../../../lib/placement/moveModule';
+import { positionItem, rotateItem } from '../../../lib/placement/moveModule';
 import { getModuleWall } from '../../../lib/placement/walls';
 import {
   buildTestDesign,
@@ -76,22 +76,34 @@ test('a drag up the wall lines a wall module up with the top of a tower', () => 
   ).toBe(1500);
 });
 
+test('a base stays on the floor through a drag that drifts upwards', () => {
+  const design = dragFirstModule(TWO_BASES, { x: 400, y: 181 }, { isOnWall: true });
+
+  expect(getPosition(design, 'm1')).toMatchObject({ alongWallMm: 400, aboveFloorMm: 0 });
+});
+
 describe('a typed position', () => {
+  test('does not lift a module off its feet', () => {
+    expect(() => positionItem(TWO_BASES, 'm1', { aboveFloorMm: 50 })).toThrow(
+      matchUserError('design.errors.standsOnFloor'),
+    );
+  });
+
   test('is refused where another module stands', () => {
-    expect(() => positionModule(TWO_BASES, 'm1', { alongWallMm: 901 })).toThrow(
-      matchUserError('design.errors.overlap', { number: 2 }),
+    expect(() => positionItem(TWO_BASES, 'm1', { alongWallMm: 901 })).toThrow(
+      matchUserError('design.errors.overlap', { blockerNumber: 2 }),
     );
   });
 
   test('is refused outside the room', () => {
-    expect(() => positionModule(TWO_BASES, 'm1', { alongWallMm: 2401 })).toThrow(
+    expect(() => positionItem(TWO_BASES, 'm1', { alongWallMm: 2401 })).toThrow(
       matchUserError('design.errors.outsideRoom'),
     );
   });
 });
 
 test('rotating turns a module clockwise and keeps it inside the room', () => {
-  const design = rotateModule(buildTestDesign(SQUARE_ROOM, [{ widthMm: 1200 }]), 'm1');
+  const design = rotateItem(buildTestDesign(SQUARE_ROOM, [{ widthMm: 1200 }]), 'm1');
 
   expect(design.modules[0]).toMatchObject({ rotationDeg: 270, zMm: 0 });
 });
@@ -99,11 +111,10 @@ test('rotating turns a module clockwise and keeps it inside the room', () => {
 describe('a low unit dragged in the plan', () => {
   const design = buildTestDesign({ ...SQUARE_ROOM, widthMm: 6000 }, [
     {
-      kind: 'panel',
-      constructionOptions: { variant: 'slatted' },
+      presetKey: 'slattedPanel',
       position: { alongWallMm: 700, aboveFloorMm: 0 },
     },
-    { constructionOptions: { variant: 'low' }, side: 'front', neighbourId: 'm1' },
+    { presetKey: 'lowUnit', side: 'front', neighbourId: 'm1' },
   ]);
 
   test('stays against the slats of the panel behind it', () => {

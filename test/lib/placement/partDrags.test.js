@@ -40,11 +40,11 @@ test('narrows a right-hinged door from its left edge', () => {
 });
 
 test('every shelf and hanger of every preset follows a small drag', () => {
-  const travelsMm = MODULE_PRESETS.flatMap(({ kind, variant }) => {
-    const presetDesign = buildTestDesign(SQUARE_ROOM, [{ kind, constructionOptions: { variant } }]);
+  const travelsMm = MODULE_PRESETS.flatMap(({ key: presetKey }) => {
+    const presetDesign = buildTestDesign(SQUARE_ROOM, [{ presetKey }]);
     return presetDesign.modules[0].parts.filter(isHeightAdjustable).map(({ key, yMm }) => {
       const drag = createShelfDrag(presetDesign, { moduleId: 'm1', partKey: key });
-      return drag.getStep({ y: -7 }, 0).values.yMm - yMm;
+      return drag.getStep({ y: -7 }, 0).values.aboveFloorMm - presetDesign.modules[0].yMm - yMm;
     });
   });
 

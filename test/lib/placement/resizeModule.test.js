@@ -1,6 +1,8 @@
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { findMinimumMm } from '../../../lib/furniture/minimumSize';
-import { replaceModule } from '../../../lib/placement/replaceModule';
+import { changePart } from '../../../lib/placement/partDrags';
+import { replaceModule, replaceModules } from '../../../lib/placement/replaceModule';
 import { createResizeDrag } from '../../../lib/placement/resizeDrag';
 import { resizeModule } from '../../../lib/placement/resizeModule';
 import { WALLS } from '../../../lib/placement/walls';
@@ -47,7 +49,10 @@ describe('a typed width', () => {
   });
 
   test('does not push the run on another wall', () => {
-    const design = buildTestDesign(SQUARE_ROOM, [{}, { wall: 'right' }]);
+    const design = buildTestDesign(SQUARE_ROOM, [
+      {},
+      { wall: 'right', position: { alongWallMm: 0 } },
+    ]);
 
     expect(() => setWidth(design, 'm1', 2500)).toThrow(
       matchUserError('design.errors.noWidth', { freeMm: 3000 - 568 }),
@@ -79,7 +84,61 @@ describe('a typed height', () => {
   });
 });
 
+describe('thicker fronts for a whole L kitchen', () => {
+  const THIN_FRONTS = { constructionOptions: { frontThicknessMm: 15 } };
+  const KITCHEN = [{ presetKey: 'cornerBase' }, { wall: 'left' }, { wall: 'left' }].map((item) => ({
+    ...item,
+    ...THIN_FRONTS,
+  }));
+
+  function setFrontThickness(design, frontThicknessMm) {
+    return replaceModules(
+      design,
+      design.modules.map((module) => changeOptions(module, { frontThicknessMm })),
+    );
+  }
+
+  test('move the side run', () => {
+    expect(listWallDistances(setFrontThickness(buildTestDesign(SQUARE_ROOM, KITCHEN), 18))).toEqual(
+      [0, 568, 1168],
+    );
+  });
+
+  test('leave no gap when they are made thin again', () => {
+    const design = setFrontThickness(buildTestDesign(SQUARE_ROOM, KITCHEN), 18);
+
+    expect(listWallDistances(setFrontThickness(design, 15))).toEqual([0, 565, 1165]);
+  });
+
+  test('are refused on a full side wall, naming the module in the way', () => {
+    const design = buildTestDesign({ ...SQUARE_ROOM, depthMm: 1765 }, KITCHEN);
+
+    expect(() => setFrontThickness(design, 18)).toThrow(
+      matchUserError('design.errors.noDepth', { number: 1, blockerNumber: 2 }),
+    );
+  });
+});
+
 describe('replaceModule', () => {
+  test('keeps a base on the floor when a foot is lengthened and reset', () => {
+    const selection = { moduleId: 'm1', partKey: 'foot1' };
+    const design = changePart(buildTestDesign(SQUARE_ROOM, [{}]), selection, { heightMm: 200 });
+
+    expect(getPosition(changePart(design, selection, { heightMm: 150 }), 'm1').aboveFloorMm).toBe(
+      0,
+    );
+  });
+
+  test('refuses the part after the project’s 20,000th', () => {
+    const design = buildTestDesign(SQUARE_ROOM, [{}]);
+    const [module] = design.modules;
+    const otherRooms = { ...design.otherRooms, partCount: 20000 - module.parts.length };
+
+    expect(() =>
+      replaceModule({ ...design, otherRooms }, rebuildModule(module, { leftCover: true })),
+    ).toThrow(matchUserError('design.errors.partLimit', { nextCount: 20001 }));
+  });
+
   test('moves a run out of the corner to make room for a new cover', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{}, {}]);
 

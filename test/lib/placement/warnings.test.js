@@ -1,4 +1,4 @@
-import { addFiller } from '../../../lib/placement/fillers';
+import { addFiller } from '../../../lib/placement/sideParts';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';
 import { buildTestDesign, SQUARE_ROOM } from '../../support/buildDesigns';
 
@@ -35,13 +35,13 @@ test('warns about a module that a smaller room leaves outside', () => {
 test('suggests a filler for a drawer bank against a side wall, and moves nothing', () => {
   const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'drawerBank' }]);
 
-  expect(listPlacementWarnings(design)).toMatchObject([{ fillerSide: 'left', module: { xMm: 0 } }]);
+  expect(listPlacementWarnings(design)).toMatchObject([
+    { type: 'filler', direction: -1, item: { xMm: 0 } },
+  ]);
 });
 
 test('suggests no filler for a sliding wardrobe with inner drawers against a side wall', () => {
-  const design = buildTestDesign(SQUARE_ROOM, [
-    { kind: 'wardrobe', constructionOptions: { variant: 'sliding' } },
-  ]);
+  const design = buildTestDesign(SQUARE_ROOM, [{ presetKey: 'slidingWardrobe' }]);
 
   expect(listPlacementWarnings(design)).toEqual([]);
 });
@@ -49,16 +49,16 @@ test('suggests no filler for a sliding wardrobe with inner drawers against a sid
 test('stops warning once the suggested filler is added', () => {
   const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'drawerBank' }]);
 
-  expect(listPlacementWarnings(addFiller(design, 'm1', 'left'))).toEqual([]);
+  expect(listPlacementWarnings(addFiller(design, 'm1', -1))).toEqual([]);
 });
 
 test('suggests a filler for the run that meets a blind corner, and none for the corner', () => {
   const design = buildTestDesign(SQUARE_ROOM, [
     { kind: 'drawerBank', wall: 'left', position: { alongWallMm: 568 } },
-    { constructionOptions: { variant: 'blindCorner', blindSide: 'left' } },
+    { presetKey: 'cornerBase' },
   ]);
 
   expect(listPlacementWarnings(design)).toMatchObject([
-    { fillerSide: 'right', module: { id: 'm1' } },
+    { type: 'filler', direction: 1, item: { id: 'm1' } },
   ]);
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../../components/common/AppText';
-import Touchable from '../../../components/common/Touchable';
-import { COLORS, SPACING } from '../../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 export default function TextButton({ label, onPress }) {
   return (

@@ -2,13 +2,18 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
+import TextButton from '../../../components/common/TextButton';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import useAction from '../../../hooks/useAction';
+import useQuery from '../../../hooks/useQuery';
 import { findJoint, removeJointCovers } from '../../../lib/placement/joint';
+import { listOutdatedSizes, resizeRoom } from '../../../lib/placement/resizeRoom';
+import { DIMENSION_ID_FIELDS } from '../../../lib/records/room';
+import { getDimensionName } from '../../../lib/rooms/labels';
+import { listProjectDimensions } from '../../../repositories/dimensions';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { selectShownDesign } from '../services/createDesignStore';
-import TextButton from './TextButton';
 
 function SuggestionBar({ message, actions }) {
   return (
@@ -29,7 +34,7 @@ function SuggestionBar({ message, actions }) {
  * Offers to remove the cover between two towers or wardrobes, and then to undo that. The offer is
  * derived from the design, so an undo brings it back. Without an offer, it renders fallback.
  */
-export default function JointBanner({ fallback }) {
+export function JointBanner({ fallback }) {
   const { t } = useTranslation();
   const design = useDocumentState((state) => state.content);
   const jointModuleId = useDocumentState((state) => state.jointModuleId);
@@ -69,6 +74,37 @@ export default function JointBanner({ fallback }) {
       actions={[
         { label: t('design.joint.undo'), onPress: undoStep },
         { label: t('common.ok'), onPress: dismissSuggestion },
+      ]}
+    />
+  );
+}
+
+/**
+ * Says that the measurement behind a size of the room has been corrected, and offers the new value.
+ * Without such a size, it renders fallback.
+ */
+export function OutdatedSizeBanner({ fallback }) {
+  const { t } = useTranslation();
+  const room = useDocumentState((state) => state.content.room);
+  const { tryEdit } = useDesignEdits();
+  const { data: dimensions = [] } = useQuery(listProjectDimensions, room.projectId);
+  const [outdatedSize] = listOutdatedSizes(room, dimensions);
+  if (!outdatedSize) return fallback;
+
+  const { field, sizeMm, dimension } = outdatedSize;
+  const values = { sizeMm, valueMm: dimension.valueMm, name: getDimensionName(t, dimension) };
+  return (
+    <SuggestionBar
+      message={t(`design.outdatedSize.${field}`, values)}
+      actions={[
+        {
+          label: t('design.outdatedSize.keep', values),
+          onPress: () => tryEdit(resizeRoom, { [DIMENSION_ID_FIELDS[field]]: null }),
+        },
+        {
+          label: t('design.outdatedSize.use', values),
+          onPress: () => tryEdit(resizeRoom, { [field]: dimension.valueMm }),
+        },
       ]}
     />
   );

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
+import BottomSheet from '../../../components/common/BottomSheet';
+import Section from '../../../components/common/Section';
+import TextTabs from '../../../components/common/TextTabs';
+import Touchable from '../../../components/common/Touchable';
+import ShapeDrawing from '../../../components/ShapeDrawing';
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+
+// The names of the two bottom sheets that share the frame, one for each tab.
+const PALETTE_NAMES = ['palette', 'obstacles'];
+const TILE_DRAWING_HEIGHT = 52;
+
+export function PaletteTile({ name, drawing, onPress }) {
+  return (
+    <View style={styles.cell}>
+      <Touchable style={styles.tile} onPress={onPress}>
+        <ShapeDrawing drawing={drawing} height={TILE_DRAWING_HEIGHT} />
+        <AppText variant="caption" weight="medium" color={COLORS.text} style={styles.name}>
+          {name}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+/** A titled grid of PaletteTiles. */
+export function PaletteGroup({ title, children }) {
+  return (
+    <Section title={title}>
+      <View style={styles.grid}>{children}</View>
+    </Section>
+  );
+}
+
+/** The Add sheet, with a tab for furniture and one for what the room already has. */
+export default function PaletteFrame({ children }) {
+  const { t } = useTranslation();
+  const wall = useDocumentState((state) => state.wall);
+  const paletteName = useDocumentState((state) => state.bottomSheetName);
+  const { closeBottomSheet, openBottomSheet } = useDocumentStore().getState();
+  return (
+    <BottomSheet
+      title={t('design.tools.add')}
+      subtitle={t(`design.walls.${wall}`)}
+      isTall
+      onClose={closeBottomSheet}
+    >
+      <TextTabs
+        tabs={PALETTE_NAMES.map((value) => ({ value, label: t(`design.palette.tabs.${value}`) }))}
+        value={paletteName}
+        onChange={openBottomSheet}
+      />
+      {children}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: '33.33%', padding: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    borderRadius: RADII.card,
+  },
+  name: { textAlign: 'center' },
+});

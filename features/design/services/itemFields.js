@@ -1,0 +1,37 @@
+// A field is a size or distance of an item that can be typed: { name, valueMm, minMm, edit }.
+// edit(design, valueMm) returns the design with that value.
+import { MIN_LENGTH_MM } from '../../../constants/limits';
+import { getItemPosition, positionItem } from '../../../lib/placement/moveModule';
+import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeModule';
+import { getModuleWall, getRunDirection, getSide } from '../../../lib/placement/walls';
+import { isInWall, isObstacle, MIN_OBSTACLE_SIZE_MM } from '../../../lib/rooms/obstacleTypes';
+
+/** Returns the name of a field. alongWallMm is named after the corner that it is measured from. */
+export function getFieldLabel(t, name, item) {
+  if (name !== 'alongWallMm') return t([`design.fields.${name}`, `common.sizes.${name}`]);
+  return t(`design.fields.alongWallMm.${getSide(-getRunDirection(getModuleWall(item)))}`);
+}
+
+export function listSizeFields(item) {
+  return Object.entries(SIZE_FIELDS_BY_AXIS)
+    .filter(([axis]) => axis !== 'z' || !isInWall(item))
+    .map(([axis, name]) => ({
+      name,
+      valueMm: item[name],
+      minMm: isObstacle(item) ? MIN_OBSTACLE_SIZE_MM : MIN_LENGTH_MM,
+      edit: (design, sizeMm) => resizeModule(design, item.id, { axis, sizeMm }),
+    }));
+}
+
+export function listPositionFields(item, room) {
+  return Object.entries(getItemPosition(room, item))
+    .filter(
+      ([name, valueMm]) => Number.isFinite(valueMm) && (name !== 'fromWallMm' || !isInWall(item)),
+    )
+    .map(([name, valueMm]) => ({
+      name,
+      valueMm,
+      minMm: 0,
+      edit: (design, distanceMm) => positionItem(design, item.id, { [name]: distanceMm }),
+    }));
+}

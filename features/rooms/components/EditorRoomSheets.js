@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import MenuSheet from '../../../components/common/MenuSheet';
+import { COLORS } from '../../../constants/theme';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useServices } from '../../../contexts/ServicesContext';
+import useAction from '../../../hooks/useAction';
+import { copyModuleToRoom } from '../services/roomActions';
+import { NewRoomSheet } from './RoomSheets';
+
+/**
+ * The sheets with which the Design screen switches room, adds one, or copies module to another.
+ * onOpenRoom({ roomId, moduleId? }) shows that room.
+ */
+export default function EditorRoomSheets({ project, rooms, module, onOpenRoom }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { getState } = useDocumentStore();
+  const currentRoomId = useDocumentState((state) => state.content.room.id);
+  const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
+  const { closeBottomSheet, openBottomSheet, saveChanges } = getState();
+
+  // Another room replaces this editor, so it opens only once this one's changes are stored.
+  const [leaveRoom] = useAction(async (getDestination) => {
+    await saveChanges();
+    if (getState().saveError) throw getState().saveError;
+    onOpenRoom(await getDestination());
+  });
+  const openRoom = (roomId) => roomId !== currentRoomId && leaveRoom(() => ({ roomId }));
+  const copyModule = (room) =>
+    leaveRoom(async () => ({
+      roomId: room.id,
+      moduleId: await copyModuleToRoom(services, module, room),
+    }));
+
+  switch (bottomSheetName) {
+    case 'rooms': {
+      const items = rooms.map(({ id, name }) => ({
+        label: name,
+        isSelected: id === currentRoomId,
+        onPress: () => openRoom(id),
+      }));
+      const addItem = {
+        icon: 'add',
+        label: t('rooms.add'),
+        color: COLORS.statusBlue,
+        onPress: () => openBottomSheet('newRoom'),
+      };
+      return (
+        <MenuSheet
+          title={t('rooms.title')}
+          items={[...items, addItem]}
+          onClose={closeBottomSheet}
+        />
+      );
+    }
+    case 'newRoom':
+      return <NewRoomSheet project={project} onAdded={openRoom} onClose={closeBottomSheet} />;
+    case 'copyToRoom': {
+      const items = rooms
+        .filter(({ id }) => id !== currentRoomId)
+        .map((room) => ({ label: room.name, onPress: () => copyModule(room) }));
+      return (
+        module && (
+          <MenuSheet title={t('rooms.copyModule')} items={items} onClose={closeBottomSheet} />
+        )
+      );
+    }
+    default:
+      return null;
+  }
+}

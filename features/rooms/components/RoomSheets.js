@@ -1,0 +1,128 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChoiceGroup from '../../../components/common/ChoiceGroup';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import FormField from '../../../components/common/FormField';
+import FormSheet from '../../../components/common/FormSheet';
+import MenuSheet from '../../../components/common/MenuSheet';
+import { DeletedRecordCounts } from '../../../components/DeleteRecordSheet';
+import { COLORS } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import useAction from '../../../hooks/useAction';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { countRoomRecords } from '../../../repositories/rooms';
+import { createTextSchema } from '../../../utils/fieldSchemas';
+import { addRoom, duplicateRoom, moveRoom, removeRoom, renameRoom } from '../services/roomActions';
+
+const SUGGESTED_NAME_KEYS = ['kitchen', 'bedroom', 'bathroom', 'livingRoom', 'office', 'laundry'];
+
+function listSuggestedNames(t) {
+  return SUGGESTED_NAME_KEYS.map((key) => t(`rooms.names.${key}`));
+}
+
+function RoomNameSheet({ initialName = '', onSubmit, ...sheetProps }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({ name: createTextSchema(t) }, { name: initialName });
+  const name = useWatch({ control: form.control, name: 'name' });
+  return (
+    <FormSheet form={form} onSubmit={(values) => onSubmit(values.name)} {...sheetProps}>
+      <FormField name="name" label={t('rooms.name')} />
+      <ChoiceGroup
+        options={listSuggestedNames(t).map((label) => ({ value: label, label }))}
+        value={name}
+        onChange={(value) =>
+          form.setValue('name', value, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+    </FormSheet>
+  );
+}
+
+/** Asks for a name, adds the room to project, closes and calls onAdded(roomId). */
+export function NewRoomSheet({ project, onAdded, onClose }) {
+  const { t } = useTranslation();
+  const services = useServices();
+
+  async function submitName(name) {
+    const roomId = await addRoom(services, project, name, listSuggestedNames(t));
+    onClose();
+    onAdded(roomId);
+  }
+
+  return <RoomNameSheet title={t('rooms.new')} onSubmit={submitName} onClose={onClose} />;
+}
+
+function DeleteRoomSheet({ room, onClose }) {
+  const { t } = useTranslation();
+  const services = useServices();
+
+  async function confirmDeletion() {
+    await removeRoom(services, room);
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('rooms.delete')}
+      message={t('common.deleteMessage', { name: room.name })}
+      confirmLabel={t('common.delete')}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    >
+      <DeletedRecordCounts recordId={room.id} countRecords={countRoomRecords} />
+    </ConfirmSheet>
+  );
+}
+
+/** The menu of room, one of rooms, and the sheets that it leads to. */
+export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [runRoomAction] = useAction((action, ...parameters) =>
+    action(services, room, ...parameters),
+  );
+  const closeSheet = () => onChangeSheet(null);
+
+  async function submitName(name) {
+    await renameRoom(services, room, name);
+    closeSheet();
+  }
+
+  if (bottomSheetName === 'rename') {
+    return (
+      <RoomNameSheet
+        title={t('rooms.rename')}
+        initialName={room.name}
+        onSubmit={submitName}
+        onClose={closeSheet}
+      />
+    );
+  }
+  if (bottomSheetName === 'delete') return <DeleteRoomSheet room={room} onClose={closeSheet} />;
+
+  const items = [
+    { icon: 'create-outline', label: t('rooms.rename'), onPress: () => onChangeSheet('rename') },
+    room.id !== rooms[0].id && {
+      icon: 'arrow-up-outline',
+      label: t('rooms.moveUp'),
+      onPress: () => runRoomAction(moveRoom, -1),
+    },
+    room.id !== rooms.at(-1).id && {
+      icon: 'arrow-down-outline',
+      label: t('rooms.moveDown'),
+      onPress: () => runRoomAction(moveRoom, 1),
+    },
+    {
+      icon: 'copy-outline',
+      label: t('rooms.duplicate'),
+      onPress: () => runRoomAction(duplicateRoom),
+    },
+    rooms.length > 1 && {
+      icon: 'trash-outline',
+      label: t('rooms.delete'),
+      color: COLORS.danger,
+      onPress: () => onChangeSheet('delete'),
+    },
+  ];
+  return <MenuSheet title={room.name} items={items.filter(Boolean)} onClose={closeSheet} />;
+}

@@ -1,0 +1,240 @@
+// Fills the free width of a wall from the presets, row by row. A row is a function from a design and
+// a context to its spans (see kitchenRuns.js). The context is { wall, options, buildModule(presetKey),
+// getClearSpace(design, module) }.
+import differenceBy from 'lodash/differenceBy';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
+import uniqBy from 'lodash/uniqBy';
+import { UserError } from '../../utils/UserError';
+import { rebuildModule } from '../furniture/buildModuleParts';
+import { canHaveBlindCorner, getModuleTraits, getPreset } from '../furniture/traits';
+import { getFace } from '../geometry/boxes';
+import { getRangeLength } from '../geometry/ranges';
+import { getNextModuleNumber } from '../rooms/design';
+import { isObstacle } from '../rooms/obstacleTypes';
+import { addFittedModule } from './addModule';
+import { addClearances } from './clearances';
+import { deleteItem, findModule, insertItem } from './designModules';
+import { attemptEdit, finishEdit, measureCorner } from './finishEdit';
+import { makeCornerBlind } from './fixes';
+import { listBaseSpans, listWallCabinetSpans } from './kitchenRuns';
+import { getModuleBox } from './moduleBox';
+import { buildPresetModule } from './presetModules';
+import { listTouchingModules } from './pushing';
+import { FILLER_MM, getFillerMm, isInCorner, isSideExposed, needsCover } from './sideParts';
+import { orientItem } from './slots';
+import { getWallSpace, listFreeRanges } from './space';
+import {
+  alignFace,
+  getModuleWall,
+  getOuterWidthMm,
+  getSide,
+  getWallBox,
+  getWallCarcassBox,
+  SIDE_DIRECTIONS,
+} from './walls';
+import { getWarningKey, listPlacementWarnings } from './warnings';
+
+const MIN_WARDROBE_MM = 500;
+// A wider carcass would need a top that is longer than a sheet.
+const MAX_WARDROBE_MM = 2700;
+const OVERHEAD_BOX_MM = 400;
+const MIN_OVERHEAD_LEVEL_MM = 1900;
+
+const BARE_END = { fillerMm: 0, isCovered: false };
+
+function listWardrobeSpans(design, { options, buildModule, getClearSpace }) {
+  const preset = buildModule(options.hasSlidingDoors ? 'slidingWardrobe' : 'wardrobe');
+  const topMm = options.hasOverheadBoxes ? design.room.heightMm - OVERHEAD_BOX_MM : Infinity;
+  const module = rebuildModule(preset, { heightMm: Math.min(preset.heightMm, topMm - preset.yMm) });
+
+  function planUnits(range) {
+    const count = Math.ceil(getRangeLength(range) / MAX_WARDROBE_MM);
+    return times(count, () => ({ module, widthMm: Math.floor(getRangeLength(range) / count) }));
+  }
+
+  return listFreeRanges(getClearSpace(design, module), getWallBox(module), 'x')
+    .filter((range) => getRangeLength(range) >= MIN_WARDROBE_MM)
+    .map((range) => ({ ...range, planUnits }));
+}
+
+/**
+ * Returns the modules of span, side by side. Each end is { fillerMm, isCovered }. The millimetres
+ * that do not divide evenly go to a filler or, without one, to the last module.
+ */
+function buildSpanModules(span, [left, right], coverMm) {
+  const getEndMm = ({ fillerMm, isCovered }) => fillerMm + (isCovered ? coverMm : 0);
+  const range = { min: span.min + getEndMm(left), max: span.max - getEndMm(right) };
+  const units = span.planUnits(range);
+  const restMm = getRangeLength(range) - sumBy(units, 'widthMm');
+  const restEnd = [right, left].find(({ fillerMm }) => fillerMm > 0);
+  const getFillerWidthMm = (end) => end.fillerMm + (end === restEnd ? restMm : 0);
+
+  let x = span.min;
+  return units.map((unit, index) => {
+    const isLast = index === units.length - 1;
+    const [leftEnd, rightEnd] = [index === 0 ? left : BARE_END, isLast ? right : BARE_END];
+    const module = rebuildModule(unit.module, {
+      widthMm: unit.widthMm + (isLast && !restEnd ? restMm : 0),
+      leftCover: leftEnd.isCovered,
+      rightCover: rightEnd.isCovered,
+      constructionOptions: {
+        leftFillerMm: getFillerWidthMm(leftEnd),
+        rightFillerMm: getFillerWidthMm(rightEnd),
+      },
+    });
+    const placedModule = alignFace(module, -1, x);
+    x = getWallBox(placedModule).maxX;
+    return placedModule;
+  });
+}
+
+/** Returns the width of the filler of another row at the same end, so that the doors line up. */
+function getRowFillerMm({ occupants }, module, direction) {
+  const endX = getFace(getWallBox(module), 'x', direction);
+  const fillersMm = occupants
+    .filter(
+      ({ item, box }) =>
+        !isObstacle(item) &&
+        item.rotationDeg === module.rotationDeg &&
+        getFace(box, 'x', direction) === endX,
+    )
+    .map(({ item }) => getFillerMm(item, direction));
+  return Math.max(FILLER_MM, ...fillersMm);
+}
+
+function chooseEnd(space, module, direction) {
+  const { blindSide, sharesCovers } = getModuleTraits(module);
+  if (blindSide === getSide(direction)) return BARE_END;
+  if (isInCorner(space, module, getWallCarcassBox(module), direction)) {
+    return { fillerMm: getRowFillerMm(space, module, direction), isCovered: false };
+  }
+  const isCovered = (sharesCovers ? isSideExposed : needsCover)(space, module, direction);
+  return { fillerMm: 0, isCovered };
+}
+
+/** Returns design with the modules of spans. A span that cannot be built stays empty. */
+function addSpans(design, spans, { wall, createId }) {
+  // What an end needs depends on the neighbouring spans, so all are first built with bare ends.
+  const bareRuns = spans
+    .map((span) => ({
+      span,
+      modules: attemptEdit(() => buildSpanModules(span, [BARE_END, BARE_END], 0)),
+    }))
+    .filter(({ modules }) => modules);
+  const bareModules = bareRuns.flatMap(({ modules }) => modules);
+  const space = getWallSpace({ ...design, modules: [...design.modules, ...bareModules] }, wall);
+  const modules = bareRuns.flatMap(({ span, modules: [first, ...others] }) => {
+    const ends = [chooseEnd(space, first, -1), chooseEnd(space, others.at(-1) ?? first, 1)];
+    const coverMm = first.constructionOptions.frontThicknessMm;
+    return attemptEdit(() => buildSpanModules(span, ends, coverMm)) ?? [];
+  });
+  const addNumbered = (result, module) =>
+    insertItem(result, { ...module, id: createId(), number: getNextModuleNumber(result) });
+  return finishEdit(design, modules.reduce(addNumbered, design));
+}
+
+/** Returns design without a narrow corner module, and with its neighbour blind over its width. */
+function absorbCorner(design, moduleId) {
+  const module = findModule(design, moduleId);
+  const direction = SIDE_DIRECTIONS[measureCorner(design, module).side];
+  const neighbour = listTouchingModules(design, module, -direction).find(
+    (other) => other.yMm === module.yMm && other.heightMm === module.heightMm,
+  );
+  const isPlain = canHaveBlindCorner(module) && !getModuleTraits(module).fixtureType;
+  if (!neighbour || !isPlain || getModuleTraits(neighbour).fixtureType === 'cooktop') return null;
+  return makeCornerBlind(deleteItem(design, moduleId), neighbour.id, {
+    growthMm: getOuterWidthMm(module),
+    direction,
+  });
+}
+
+/** Returns nextDesign with a blind corner for each front that it newly blocks, or null. */
+function freeBlockedFronts(design, nextDesign) {
+  const listBlockedFronts = (checked) =>
+    listPlacementWarnings(checked).filter(({ type }) => type === 'blockedFront');
+  const knownWarnings = listBlockedFronts(design);
+  const listNewWarnings = (checked) =>
+    differenceBy(listBlockedFronts(checked), knownWarnings, getWarningKey);
+
+  let freedDesign = nextDesign;
+  for (const { item } of uniqBy(listNewWarnings(nextDesign), 'item.id')) {
+    const current = freedDesign;
+    if (!listNewWarnings(current).some((warning) => warning.item.id === item.id)) continue;
+    freedDesign =
+      attemptEdit(() => makeCornerBlind(current, item.id) ?? absorbCorner(current, item.id)) ??
+      current;
+  }
+  return listNewWarnings(freedDesign).length === 0 ? freedDesign : null;
+}
+
+/** Runs a row up to the adjoining runs if their corners can be made blind, or else clear of them. */
+function addRow(design, listSpans, context) {
+  function addClearSpans(avoidsFronts) {
+    const getClearSpace = (current, module) =>
+      addClearances(current, getWallSpace(current, context.wall), module, { avoidsFronts });
+    return addSpans(design, listSpans(design, { ...context, getClearSpace }), context);
+  }
+  return freeBlockedFronts(design, addClearSpans(false)) ?? addClearSpans(true);
+}
+
+/** Returns design with a box up to the ceiling on each high module of the wall that has room. */
+function addOverheadBoxes(design, { wall, buildModule, createId }) {
+  const isHigh = (module) =>
+    getModuleWall(module) === wall &&
+    getModuleTraits(module).body === 'cabinet' &&
+    getModuleBox(module).maxY >= MIN_OVERHEAD_LEVEL_MM;
+  const modules = sortBy(design.modules.filter(isHigh), (module) => getWallBox(module).minX);
+  return modules.reduce((result, module) => {
+    const placement = { side: 'above', neighbourId: module.id, fillsToCeiling: true };
+    const box = { ...buildModule('wall', module), id: createId() };
+    return (
+      attemptEdit(() => freeBlockedFronts(result, addFittedModule(result, box, placement))) ??
+      result
+    );
+  }, design);
+}
+
+/** Returns the options of fillWall that suit what the room already has. */
+export function getDefaultFillOptions({ modules, obstacles }, wall) {
+  const listOfType = (type) => obstacles.filter((obstacle) => obstacle.type === type);
+  const hasFixture = (type) =>
+    modules.some((module) => getModuleTraits(module).fixtureType === type);
+  const isPointElsewhere = (type) =>
+    listOfType(type).length > 0 && listOfType(type).every((point) => getModuleWall(point) !== wall);
+  const isBedroom =
+    listOfType('bed').length > 0 || modules.some((module) => getModuleTraits(module).showsInterior);
+  return {
+    layout: isBedroom ? 'wardrobe' : 'kitchen',
+    hasSink: !hasFixture('sink') && !isPointElsewhere('water'),
+    hasCooktop:
+      !hasFixture('cooktop') && listOfType('stove').length === 0 && !isPointElsewhere('gas'),
+    hasWallCabinets: true,
+    hasOverheadBoxes: false,
+    hasSlidingDoors: false,
+    cornerSides: [],
+  };
+}
+
+/**
+ * Returns design with new modules over the free width of wall, whose length must be set. options has
+ * the fields of getDefaultFillOptions. Throws a UserError if nothing fits.
+ */
+export function fillWall(design, wall, options, { settings, createId }) {
+  const space = getWallSpace(design, wall);
+  const buildModule = (presetKey, previousModule) =>
+    orientItem(space, buildPresetModule(design, getPreset(presetKey), settings, previousModule));
+  const context = { wall, options, buildModule, createId };
+  const kitchenRows = [listBaseSpans, ...(options.hasWallCabinets ? [listWallCabinetSpans] : [])];
+  const rows = options.layout === 'kitchen' ? kitchenRows : [listWardrobeSpans];
+
+  const rowsDesign = rows.reduce((result, listSpans) => addRow(result, listSpans, context), design);
+  const filledDesign = options.hasOverheadBoxes
+    ? addOverheadBoxes(rowsDesign, context)
+    : rowsDesign;
+  if (getNextModuleNumber(filledDesign) === getNextModuleNumber(design)) {
+    throw new UserError('design.errors.nothingToFill');
+  }
+  return filledDesign;
+}

@@ -1,0 +1,200 @@
+// A fix is { labelKey, labelValues, design }: the design in which a placement warning is gone. Each
+// is tried before it is offered, so none leaves its warning or causes a worse one.
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import { rebuildModule } from '../furniture/buildModuleParts';
+import { canHaveBlindCorner, getModuleTraits, setBlindCorner } from '../furniture/traits';
+import { getLength, isOverlapping } from '../geometry/boxes';
+import { getRangeLength } from '../geometry/ranges';
+import { isObstacle, isStructure } from '../rooms/obstacleTypes';
+import { addClearances, findMergedFrontClearance } from './clearances';
+import { findModule } from './designModules';
+import { attemptEdit, measureCorner } from './finishEdit';
+import { getModuleBox } from './moduleBox';
+import { moveItem } from './moveModule';
+import { getMaxStandingHeightMm } from './presetModules';
+import { replaceModule } from './replaceModule';
+import { resizeModule } from './resizeModule';
+import { addCover, addFiller, addNeededFillers } from './sideParts';
+import { canShrinkTo } from './slots';
+import { getItemSpace, getWallSpace, listFreeRanges, listNearestShifts } from './space';
+import { raiseUnderside } from './stacking';
+import {
+  alignFace,
+  getModuleWall,
+  getRoomBox,
+  getWallBox,
+  SIDE_DIRECTIONS,
+  translateOnWall,
+} from './walls';
+import { getWarningKey, listPlacementWarnings } from './warnings';
+
+const MIN_BLIND_DOOR_MM = 300;
+// A module that is too narrow for a fixed panel and a door is widened by the first that suffices.
+const BLIND_GROWTHS_MM = [0, 200, 400, 600];
+const MAX_FIX_COUNT = 2;
+// A fix may cause these, which are about finish and have fixes of their own.
+const MINOR_TYPES = ['filler', 'cover'];
+
+// A proposal is { labelKey, labelValues, edits }. The first of its edits that works is its fix.
+
+/** Returns module blind where the adjoining run stands, or null if too narrow a door would remain. */
+function buildBlindCorner(module, corner) {
+  const blindModule = attemptEdit(() => setBlindCorner(module, corner));
+  const doors = blindModule && findMergedFrontClearance(blindModule, getModuleWall(module));
+  return doors && getLength(doors.box, 'x') >= MIN_BLIND_DOOR_MM ? blindModule : null;
+}
+
+/**
+ * Returns design with a module blind in its corner, or null. It first grows by growthMm in
+ * direction, which by default leads away from that corner.
+ */
+export function makeCornerBlind(design, moduleId, { growthMm = 0, direction } = {}) {
+  const module = findModule(design, moduleId);
+  if (!canHaveBlindCorner(module)) return null;
+  const wideDesign = resizeModule(design, moduleId, {
+    axis: 'x',
+    direction: direction ?? -SIDE_DIRECTIONS[measureCorner(design, module).side],
+    sizeMm: module.widthMm + growthMm,
+  });
+  const wideModule = findModule(wideDesign, moduleId);
+  const corner = measureCorner(wideDesign, wideModule);
+  const blindModule = corner.adjoiningDepthMm !== null && buildBlindCorner(wideModule, corner);
+  return blindModule ? replaceModule(wideDesign, blindModule) : null;
+}
+
+function proposeBlindCorner(design, module) {
+  const createEdit = (growthMm) => () => makeCornerBlind(design, module.id, { growthMm });
+  return { labelKey: 'design.fixes.blindCorner', edits: BLIND_GROWTHS_MM.map(createEdit) };
+}
+
+/** Returns the shifts along its wall, smallest first, that put item clear of what isInWay accepts. */
+function listClearShifts(design, item, isInWay) {
+  const space = addClearances(design, getWallSpace(design, getModuleWall(item), item), item);
+  const occupants = space.occupants.filter(isInWay);
+  const shiftsMm = listNearestShifts({ ...space, occupants }, { item, box: getWallBox(item) }, 'x');
+  return sortBy(shiftsMm, Math.abs);
+}
+
+/** Proposes to move item with its run or, failing that, alone to the nearest clear gap. */
+function proposeMove(design, item) {
+  const isFixed = ({ item: other, box, isClearance }) =>
+    isClearance ||
+    isObstacle(other) ||
+    other.rotationDeg !== item.rotationDeg ||
+    isOverlapping(box, getWallBox(item));
+  const pushRun = (x) => () => replaceModule(design, translateOnWall(item, { x }));
+  const moveAlone = (x) => () => moveItem(design, translateOnWall(item, { x }));
+  return {
+    labelKey: isObstacle(item) ? 'design.fixes.moveObstacle' : 'design.fixes.moveModule',
+    labelValues: { number: item.number, nameKey: `rooms.obstacles.${item.type}` },
+    edits: [
+      ...listClearShifts(design, item, isFixed).slice(0, 2).map(pushRun),
+      ...listClearShifts(design, item, () => true)
+        .slice(0, 1)
+        .map(moveAlone),
+    ],
+  };
+}
+
+/** Proposes to cut module back to the widest stretch of itself that is clear. */
+function proposeNarrowing(design, module) {
+  function narrowModule() {
+    const box = getWallBox(module);
+    const space = addClearances(design, getItemSpace(design, module), module);
+    const ranges = listFreeRanges(space, box, 'x').map(({ min, max }) => ({
+      min: Math.max(min, box.minX),
+      max: Math.min(max, box.maxX),
+    }));
+    const range = maxBy(ranges, getRangeLength);
+    const widthMm = range && module.widthMm - getLength(box, 'x') + getRangeLength(range);
+    if (!range || !canShrinkTo(module, 'widthMm', widthMm)) return null;
+    return replaceModule(design, alignFace(rebuildModule(module, { widthMm }), -1, range.min));
+  }
+  const isNarrowable = !isObstacle(module) && !getModuleTraits(module).isCenteredInSlot;
+  return {
+    labelKey: 'design.fixes.narrow',
+    labelValues: { number: module.number },
+    edits: isNarrowable ? [narrowModule] : [],
+  };
+}
+
+function proposeLowering(design, module) {
+  function lowerModule() {
+    const ceilingMm = getRoomBox(design.room).maxY;
+    const sizeMm = Math.min(
+      getMaxStandingHeightMm(module, ceilingMm),
+      module.heightMm - Math.max(0, getModuleBox(module).maxY - ceilingMm),
+    );
+    const isUsable = canShrinkTo(module, 'heightMm', sizeMm);
+    return isUsable ? resizeModule(design, module.id, { axis: 'y', sizeMm }) : null;
+  }
+  return { labelKey: 'design.fixes.lower', edits: isObstacle(module) ? [] : [lowerModule] };
+}
+
+function proposeClearing(design, { item }) {
+  return [proposeMove(design, item), proposeNarrowing(design, item)];
+}
+
+function proposeFrontFixes(design, { item, other }) {
+  const canOtherMove = other && !isStructure(other);
+  return [
+    proposeBlindCorner(design, item),
+    ...(canOtherMove ? proposeClearing(design, { item: other }) : []),
+    ...proposeClearing(design, { item }),
+  ];
+}
+
+const PROPOSERS_BY_TYPE = {
+  outsideRoom: (design, warning) => [
+    ...proposeClearing(design, warning),
+    proposeLowering(design, warning.item),
+  ],
+  overlap: (design, { item, other }) => [
+    ...proposeClearing(design, { item }),
+    ...(isStructure(other) ? [] : proposeClearing(design, { item: other })),
+  ],
+  window: proposeClearing,
+  door: proposeClearing,
+  appliance: proposeClearing,
+  blockedFront: proposeFrontFixes,
+  tooTall: (design, { item }) => [proposeLowering(design, item)],
+  hob: (design, { item, minY }) => [
+    { labelKey: 'design.fixes.raise', edits: [() => raiseUnderside(design, item.id, minY)] },
+  ],
+  filler: (design, { item, direction }) => [
+    { labelKey: 'design.fixes.filler', edits: [() => addFiller(design, item.id, direction)] },
+  ],
+  cover: (design, { item, direction }) => [
+    { labelKey: 'design.fixes.cover', edits: [() => addCover(design, item.id, direction)] },
+  ],
+};
+
+/** Returns the best fixes of warning, which is one of warnings, the placement warnings of design. */
+export function listFixes(design, warning, warnings = listPlacementWarnings(design)) {
+  const knownKeys = new Set(warnings.map(getWarningKey));
+  const isAcceptable = (remaining) =>
+    getWarningKey(remaining) !== getWarningKey(warning) &&
+    (knownKeys.has(getWarningKey(remaining)) || MINOR_TYPES.includes(remaining.type));
+  // A front can only open beside the corner that frees it if it has a filler.
+  const fillerModuleIds = [warning.item, warning.other]
+    .filter((item) => warning.type === 'blockedFront' && item && !isObstacle(item))
+    .map(({ id }) => id);
+
+  function findWorkingDesign(edits) {
+    for (const edit of edits) {
+      const editedDesign = attemptEdit(edit);
+      if (!editedDesign) continue;
+      const fixedDesign = fillerModuleIds.reduce(addNeededFillers, editedDesign);
+      if (listPlacementWarnings(fixedDesign).every(isAcceptable)) return fixedDesign;
+    }
+    return null;
+  }
+
+  const fixes = [];
+  for (const { edits, ...label } of PROPOSERS_BY_TYPE[warning.type](design, warning)) {
+    const fixedDesign = fixes.length < MAX_FIX_COUNT && findWorkingDesign(edits);
+    if (fixedDesign) fixes.push({ ...label, design: fixedDesign });
+  }
+  return fixes;
+}

@@ -1,0 +1,110 @@
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import { MIN_ROOM_SIZE_MM } from '../../constants/limits';
+import { UserError } from '../../utils/UserError';
+import { getFace, getGap, getRange, isInPath, rotateVector } from '../geometry/boxes';
+import { DIMENSION_ID_FIELDS, ROOM_SIZE_FIELDS } from '../records/room';
+import { isStructure, USUAL_CEILING_MM } from '../rooms/obstacleTypes';
+import { listItems, setItems } from './designModules';
+import { followCorners } from './finishEdit';
+import { getItemBox, translateModule } from './moduleBox';
+import { getWallSpace } from './space';
+import { getModuleWall } from './walls';
+
+// Items this near to each other belong to one run. It covers the air gap beside an appliance.
+const RUN_GAP_MM = 50;
+
+// A size moves the wall at the far end of its axis.
+const FAR_WALLS = [
+  { field: 'widthMm', axis: 'x', wall: 'right' },
+  { field: 'depthMm', axis: 'z', wall: 'front' },
+];
+
+/** Returns the items that reach the wall in direction along axis, directly or through others. */
+function listItemsAgainstWall({ roomBox, occupants }, axis, direction) {
+  const getWallDistanceMm = ({ box }) =>
+    direction * (getFace(roomBox, axis, direction) - getFace(box, axis, direction));
+  const connected = [];
+  for (const occupant of sortBy(occupants, getWallDistanceMm)) {
+    const isTouching = ({ box }) =>
+      isInPath(occupant.box, box, axis) && getGap(occupant.box, box, axis, direction) <= RUN_GAP_MM;
+    if (Math.abs(getWallDistanceMm(occupant)) <= RUN_GAP_MM || connected.some(isTouching)) {
+      connected.push(occupant);
+    }
+  }
+  return connected.map(({ item }) => item);
+}
+
+/**
+ * Returns the items that go with a wall: those that stand on it, and those of the adjoining walls
+ * that end at it. A run from wall to wall stays, but a column in the corner does not.
+ */
+function listFollowers(design, { axis, wall }) {
+  const space = getWallSpace(design, 'back');
+  const nearItems = new Set(listItemsAgainstWall(space, axis, -1));
+  const isInFarCorner = (item) =>
+    isStructure(item) && getFace(getItemBox(item), axis, 1) === getFace(space.roomBox, axis, 1);
+  return union(
+    listItems(design).filter((item) => getModuleWall(item) === wall),
+    listItemsAgainstWall(space, axis, 1).filter(
+      (item) => !nearItems.has(item) || isInFarCorner(item),
+    ),
+  );
+}
+
+/** Returns a column or beam that spanned the room along axis, stretched to sizeMm. */
+function stretchStructure(obstacle, axis, sizeMm) {
+  const isAlongWidth = rotateVector({ x: 1 }, obstacle.rotationDeg)[axis] !== 0;
+  const horizontalField = isAlongWidth ? 'widthMm' : 'depthMm';
+  const stretched = { ...obstacle, [axis === 'y' ? 'heightMm' : horizontalField]: sizeMm };
+  return translateModule(stretched, { [axis]: 0 - getFace(getItemBox(stretched), axis, -1) });
+}
+
+function moveFollowers(design, items, { axis, previousMm, sizeMm }) {
+  const moveItem = (item) => {
+    const { min, max } = getRange(getItemBox(item), axis);
+    return isStructure(item) && min === 0 && max === previousMm
+      ? stretchStructure(item, axis, sizeMm)
+      : translateModule(item, { [axis]: sizeMm - previousMm });
+  };
+  return setItems(design, items.map(moveItem));
+}
+
+/**
+ * Returns design with changes applied to its room. What stands on a wall, or hangs from the ceiling,
+ * goes with it. A size is a fact, so no item refuses it: what no longer fits gets a warning.
+ */
+export function resizeRoom(design, changes) {
+  if (ROOM_SIZE_FIELDS.some((field) => changes[field] && changes[field] < MIN_ROOM_SIZE_MM)) {
+    throw new UserError('design.errors.roomTooSmall', { minMm: MIN_ROOM_SIZE_MM });
+  }
+  const room = { ...design.room, ...changes };
+  let movedDesign = design;
+  for (const farWall of FAR_WALLS) {
+    const { field, axis } = farWall;
+    const sizes = { axis, previousMm: design.room[field], sizeMm: room[field] };
+    if (!sizes.previousMm || !sizes.sizeMm || sizes.previousMm === sizes.sizeMm) continue;
+    movedDesign = moveFollowers(movedDesign, listFollowers(movedDesign, farWall), sizes);
+  }
+
+  const previousMm = design.room.heightMm ?? USUAL_CEILING_MM;
+  const ceilingItems = movedDesign.obstacles.filter(
+    (obstacle) => isStructure(obstacle) && getItemBox(obstacle).maxY === previousMm,
+  );
+  const ceiling = { axis: 'y', previousMm, sizeMm: room.heightMm ?? USUAL_CEILING_MM };
+  return followCorners(design, { ...moveFollowers(movedDesign, ceilingItems, ceiling), room });
+}
+
+/**
+ * Returns [{ field, sizeMm, dimension }] for each size of room whose measurement, one of dimensions,
+ * has been corrected since it was taken.
+ */
+export function listOutdatedSizes(room, dimensions) {
+  return Object.entries(DIMENSION_ID_FIELDS)
+    .map(([field, idField]) => ({
+      field,
+      sizeMm: room[field],
+      dimension: dimensions.find(({ id }) => id === room[idField]),
+    }))
+    .filter(({ sizeMm, dimension }) => dimension && dimension.valueMm !== sizeMm);
+}
