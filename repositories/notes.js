@@ -37,6 +37,14 @@ export async function getNote(connection, noteId) {
   };
 }
 
+export async function getNotePhotoPath(connection, noteId) {
+  const row = await connection.getFirstAsync(
+    'SELECT photoPath FROM measurementNotes WHERE id = ?',
+    [noteId],
+  );
+  return row?.photoPath ?? null;
+}
+
 /** Returns [{ id, title, photoPath, roomId, roomName, dimensionCount, emptyCount }], oldest first. */
 export function listNotes(connection, projectId) {
   return connection.getAllAsync(
@@ -55,7 +63,8 @@ export async function saveNote(connection, { storedNote, note }) {
   const row = {
     roomId,
     title,
-    photoPath,
+    // An editor that has closed may have written a photo since storedNote was read.
+    ...(photoPath !== storedNote?.photoPath && { photoPath }),
     ...(!note.isSketchDamaged && { sketchJson: buildSketchJson(note) }),
   };
   if (storedNote) {

@@ -1,9 +1,12 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
 import { DocumentContext, useOpenDocument } from '../contexts/DocumentContext';
 import NoteEditor from '../features/measuring/components/NoteEditor';
 import { createNoteStore, readNoteDocument } from '../features/measuring/services/createNoteStore';
+import useQuery from '../hooks/useQuery';
+import { getNotePhotoPath } from '../repositories/notes';
 
 const NOTE_DOCUMENT = { readDocument: readNoteDocument, createStore: createNoteStore };
 
@@ -12,9 +15,17 @@ export default function NoteScreen({ route }) {
   const { t } = useTranslation();
   const result = useOpenDocument(NOTE_DOCUMENT, route.params);
 
-  if (result.data) {
+  // A photo that was still being imported when the note was last left arrives after it reopens.
+  const { data: store, reloadData } = result;
+  const { data: storedPhotoPath } = useQuery(getNotePhotoPath, route.params.noteId);
+  useEffect(() => {
+    if (store && storedPhotoPath && storedPhotoPath !== store.getState().content.photoPath)
+      reloadData();
+  }, [store, storedPhotoPath, reloadData]);
+
+  if (store) {
     return (
-      <DocumentContext value={result.data}>
+      <DocumentContext value={store}>
         <NoteEditor />
       </DocumentContext>
     );

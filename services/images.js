@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { captureRef } from 'react-native-view-shot';
 
 const JPEG_QUALITY = 0.8;
 
@@ -28,4 +29,15 @@ export async function normalizeImage(uri, { maxSizePx, format }) {
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
   }
+}
+
+/** Writes what the view of viewRef shows, even beyond the screen, to a temporary JPEG. Returns its URI. */
+export async function captureView(viewRef) {
+  // On iOS the default method can give a blank image of a tall view, and the result is a bare path.
+  const result = await captureRef(viewRef, {
+    format: 'jpg',
+    quality: 0.95,
+    useRenderInContext: true,
+  });
+  return result.startsWith('/') ? `file://${result}` : result;
 }

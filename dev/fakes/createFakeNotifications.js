@@ -100,6 +100,7 @@ export function createFakeNotifications({
 
     // The properties below are for tests and the dev menu.
     status,
+    isExact,
     promptCount: 0,
     exactAlarmSettingsOpenCount: 0,
     deliveredReminders: [],

@@ -11,10 +11,12 @@ export function getDistance(first, second) {
 
 /** fraction is 0 at the start of the line and 1 at its end. */
 export function interpolateLine({ start, end }, fraction) {
+  'worklet';
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 export function getDistanceToLine(point, line) {
+  'worklet';
   const { start, end } = line;
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;

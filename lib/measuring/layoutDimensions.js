@@ -10,6 +10,11 @@ const LABEL_HEIGHT = 22;
 const DIGIT_WIDTH = 8.5;
 // The width of " mm" and of the label's padding.
 const LABEL_BASE_WIDTH = 42;
+// A typed label stands above the value, and is cut short at MAX_NAME_WIDTH.
+const NAME_HEIGHT = 14;
+const NAME_CHARACTER_WIDTH = 7;
+const NAME_PADDING = 14;
+const MAX_NAME_WIDTH = 140;
 const VIEW_MARGIN = 2;
 // The positions along the visible part of a line that its label tries in turn.
 const LABEL_FRACTIONS = [0.5, 0.3, 0.7, 0.15, 0.85];
@@ -62,9 +67,14 @@ export function layoutDimensions(dimensions, { viewport, size, fontScale = 1 }) 
     if (!visibleLine) continue;
 
     const valueText = String(dimension.valueMm ?? '?');
+    const valueWidth = LABEL_BASE_WIDTH + valueText.length * DIGIT_WIDTH;
+    const nameWidth = Math.min(
+      NAME_PADDING + dimension.label.length * NAME_CHARACTER_WIDTH,
+      MAX_NAME_WIDTH,
+    );
     const labelSize = {
-      width: (LABEL_BASE_WIDTH + valueText.length * DIGIT_WIDTH) * fontScale,
-      height: LABEL_HEIGHT * fontScale,
+      width: Math.max(valueWidth, nameWidth) * fontScale,
+      height: (LABEL_HEIGHT + (dimension.label ? NAME_HEIGHT : 0)) * fontScale,
     };
     const boxes = listLabelCentres(visibleLine, labelSize).map((centre) =>
       buildLabelBox(centre, labelSize, size),

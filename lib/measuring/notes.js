@@ -1,11 +1,14 @@
 // An edit returns a new note, or the same one if it changes nothing.
 import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
+import times from 'lodash/times';
 import { BLANK_PAGE } from './page';
 
 const EMPTY_VALUE = { valueMm: null, source: 'manual', capturedAt: null };
-// Where lines that are added without a drag go in turn, as fractions of the page's height.
-const DEFAULT_LINE_OFFSETS = [-0.36, -0.18, 0, 0.18, 0.36, -0.27, -0.09, 0.09, 0.27];
+// Lines that are added without a drag span this fraction of the page's height, in this many gaps.
+const DEFAULT_LINES_SPAN = 0.72;
+const INITIAL_GAP_COUNT = 4;
 
 export function createNote({ id, projectId, title }) {
   return {
@@ -25,6 +28,10 @@ export function isFilled(dimension) {
   return dimension.valueMm !== null;
 }
 
+export function getDimensionName(t, { label, number }) {
+  return label || t('measuring.dimensionName', { number });
+}
+
 export function findDimension(note, dimensionId) {
   return note.dimensions.find(({ id }) => id === dimensionId);
 }
@@ -37,10 +44,34 @@ export function findNextEmptyDimension({ dimensions }, activeId) {
   );
 }
 
-function buildDefaultLine(page, number) {
-  const offset = DEFAULT_LINE_OFFSETS[(number - 1) % DEFAULT_LINE_OFFSETS.length];
-  const x = Math.round(page.width / 3);
-  const y = Math.round(page.height * offset);
+/** Returns the dimension whose line joins the same two points as line, or undefined. */
+export function findDimensionByLine({ dimensions }, { start, end }) {
+  return dimensions.find(
+    ({ line }) => isEqual(line, { start, end }) || isEqual(line, { start: end, end: start }),
+  );
+}
+
+/** Tries evenly spaced heights from the top, and halves their spacing whenever all are taken. */
+function findFreeLineY({ page, dimensions }) {
+  const lines = dimensions.map(({ line }) => line);
+  const span = page.height * DEFAULT_LINES_SPAN;
+  for (let gapCount = INITIAL_GAP_COUNT; gapCount <= span; gapCount *= 2) {
+    const gap = span / gapCount;
+    const isTaken = (y) =>
+      lines.some(
+        ({ start, end }) => Math.abs(start.y - y) < gap / 2 && Math.abs(end.y - y) < gap / 2,
+      );
+    const freeY = times(gapCount + 1, (index) => Math.round(index * gap - span / 2)).find(
+      (y) => !isTaken(y),
+    );
+    if (freeY !== undefined) return freeY;
+  }
+  return Math.max(0, ...lines.map(({ start }) => start.y + 1));
+}
+
+function buildDefaultLine(note) {
+  const x = Math.round(note.page.width / 3);
+  const y = findFreeLineY(note);
   return { start: { x: -x, y }, end: { x, y } };
 }
 
@@ -52,7 +83,7 @@ export function addDimension(note, { id, line }) {
     number,
     label: '',
     ...EMPTY_VALUE,
-    line: line ?? buildDefaultLine(note.page, number),
+    line: line ?? buildDefaultLine(note),
   };
   return { ...note, dimensions: [...note.dimensions, dimension] };
 }

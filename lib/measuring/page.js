@@ -3,6 +3,7 @@
 import { convertToContentPoint } from '../drawing/viewport';
 
 export const PAGE_LENGTH = 4000;
+export const MAX_PHOTO_SIZE_PX = 2048;
 export const BLANK_PAGE = { width: PAGE_LENGTH, height: 3000 };
 
 /** Returns the page size of a photo whose width and height are in pixels. */

@@ -2,8 +2,9 @@
 import { expandUuid } from './bytes';
 import { convertMetresToMm } from './convertMetresToMm';
 
-// An "m" ends a frame unless it starts another unit, such as "mm" or "m2".
-const FRAME_END = /m(?=$|[\s\0]|\d+\.)/g;
+// An "m" ends a frame unless it starts another unit, such as "mm" or "m2". So do feet and inches.
+const FRAME_END = /m(?=$|[\s\0]|\d+\.)|ft|in|['"]/g;
+const OTHER_UNIT_FRAME = /\d ?(mm|cm|ft|in|['"])$/;
 const LENGTH_FRAME = /^[\s\0]*(\d+\.\d+) ?m$/;
 
 function parseFrame(frame) {
@@ -14,9 +15,10 @@ function parseFrame(frame) {
 function splitFrames(bytes) {
   const frames = [];
   let startIndex = 0;
-  for (const { index } of String.fromCharCode(...bytes).matchAll(FRAME_END)) {
-    frames.push(bytes.subarray(startIndex, index + 1));
-    startIndex = index + 1;
+  for (const match of String.fromCharCode(...bytes).matchAll(FRAME_END)) {
+    const endIndex = match.index + match[0].length;
+    frames.push(bytes.subarray(startIndex, endIndex));
+    startIndex = endIndex;
   }
   return { frames, remainder: bytes.subarray(startIndex) };
 }
@@ -28,4 +30,5 @@ export const MILESEEY_PROFILE = {
   characteristicUuid: expandUuid('ffb2'),
   splitFrames,
   parseFrame,
+  hasOtherUnit: (frame) => OTHER_UNIT_FRAME.test(String.fromCharCode(...frame)),
 };

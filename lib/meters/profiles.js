@@ -5,6 +5,7 @@
  *   isServiceGeneric                   optional; other kinds of device use serviceUuid too
  *   splitFrames(bytes)                 returns { frames, remainder }
  *   parseFrame(frame)                  returns whole millimetres, or null
+ *   hasOtherUnit(frame)                optional; whether the frame is a length that is not in metres
  *   startCommand, isStartConfirmation  optional; written until a frame confirms it
  *   unitCharacteristicUuid, isMetreUnit  optional; a length counts only if the unit is metres
  */

@@ -91,6 +91,7 @@ export function createMeterLink(manager, deviceId, { onReading, onError, onLost 
 
     function handleFrame(frame) {
       if (profile.isStartConfirmation?.(frame)) clearInterval(startIntervalId);
+      if (profile.hasOtherUnit?.(frame)) onError(new MeterError('unitNotMetres'));
       const valueMm = profile.parseFrame(frame);
       if (valueMm === null) return;
       reportLength(valueMm, profile, unitCharacteristic).catch((error) =>

@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { listRooms, saveRoom } from '../../repositories/rooms';
 import { updateRow } from '../../repositories/sql';
 import { UserError } from '../../utils/UserError';
+import { layOutCanvas } from '../support/canvasActions';
 import { changeAppState } from '../support/changeAppState';
 import { openNote, runDeviceEvent } from '../support/noteActions';
 import { runSql } from '../support/runSql';
 import { seedAppointment } from '../support/seedAppointment';
-import { fillField, pressButton } from '../support/userActions';
+import { fillField, pressButton, pressToastUndo } from '../support/userActions';
 
 async function openEmptyDimension() {
   const services = await openNote({ dimensions: [{}, {}] });
@@ -92,13 +95,22 @@ describe('dimensions', () => {
     expect((await getStoredNote()).dimensions).toMatchObject([{ number: 2 }]);
   });
 
+  test('offer Undo for a deletion only until the next change', async () => {
+    await openEmptyDimension();
+    await pressButton('Delete');
+
+    await pressButton('Add dimension');
+
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
   test('return with their value when the deletion is undone', async () => {
     const { getStoredNote } = await openEmptyDimension();
     await fillField('Value', '2450');
     const expectedNote = await getStoredNote();
     await pressButton('Delete');
 
-    await pressButton('Undo');
+    await pressToastUndo('“Dimension 1” was deleted.');
 
     expect(await getStoredNote()).toEqual(expectedNote);
   });
@@ -128,6 +140,34 @@ describe('the title', () => {
 
     expect((await getStoredNote()).title).toBe('Sink wall');
   });
+});
+
+test('shares a picture that lists every dimension', async () => {
+  const { images, sharing } = await openNote({ dimensions: [{ label: 'Sill', valueMm: 900 }, {}] });
+  images.captureView = async () => ROOM_PHOTO_URI;
+  for (const name of ['Note menu', 'Share as an image']) await pressButton(name);
+  await layOutCanvas('Picture of the note');
+  expect(screen.getByLabelText('Picture of the note')).toHaveTextContent(
+    /^Sink wallKitchen · Casa Ipê.*Sill900 mmDimension 2/,
+  );
+
+  await pressButton('Share');
+
+  expect(sharing.sharedFiles).toMatchObject([
+    { fileName: 'Kitchen-Sink-wall.jpg', mimeType: 'image/jpeg' },
+  ]);
+});
+
+test('offers a choice of room once the project has several', async () => {
+  const { database, getStoredNote } = await openNote();
+  await pressButton('Note menu');
+  expect(screen.queryByText('Room')).toBeNull();
+  const [room] = await database.runQuery(listRooms, (await getStoredNote()).projectId);
+  await act(() => database.runTransaction(saveRoom, { ...room, id: 'pantry', name: 'Pantry' }));
+
+  for (const name of ['Room', 'Pantry', 'Back']) await pressButton(name);
+
+  expect(await screen.findByRole('button', { name: 'Sink wall' })).toHaveTextContent(/Pantry · /);
 });
 
 describe('a note under a tapped reminder', () => {

@@ -52,6 +52,47 @@ test('stores a dragged line in page coordinates, level when it nearly is', async
   expect((await getStoredNote()).dimensions).toMatchObject([{ line: LINE }]);
 });
 
+test('draws the four edges of a wall, each from the corner of the last', async () => {
+  const { getStoredNote } = await openNote();
+
+  await dragOnCanvas('lineDrag', [
+    [100, 50],
+    [300, 52],
+  ]);
+  await dragOnCanvas('lineDrag', [
+    [305, 45],
+    [303, 250],
+  ]);
+  await dragOnCanvas('lineDrag', [
+    [296, 255],
+    [100, 247],
+  ]);
+  await dragOnCanvas('lineDrag', [
+    [104, 244],
+    [108, 57],
+  ]);
+
+  const lines = (await getStoredNote()).dimensions.map(({ line }) => line);
+  expect(lines.map(({ end }) => end)).toEqual([1, 2, 3, 0].map((index) => lines[index].start));
+});
+
+test('activates the existing dimension when its line is drawn again', async () => {
+  await openNote({ dimensions: [{ line: LINE, valueMm: 900 }] });
+
+  await dragOnCanvas('lineDrag', [
+    [305, 155],
+    [95, 145],
+  ]);
+
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('900');
+});
+
+test('shows a label on the drawing', async () => {
+  await openNote({ dimensions: [{ line: LINE, label: 'Sill', valueMm: 900 }] });
+
+  expect(screen.getByLabelText('Drawing area')).toHaveTextContent('Sill900 mm');
+});
+
 test('draws no line with two fingers', async () => {
   const { getStoredNote } = await openNote();
 

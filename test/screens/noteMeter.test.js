@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeMeter } from '../../dev/fakes/createFakeMeter';
 import { openNote, pairMeter, runDeviceEvent, sendReading } from '../support/noteActions';
 import { openProject, restartApp } from '../support/renderApp';
-import { fillField, pressButton } from '../support/userActions';
+import { fillField, pressButton, pressToastUndo } from '../support/userActions';
 
 async function openPairedNote() {
   const services = await openNote({ dimensions: [{}, {}] });
@@ -44,13 +44,13 @@ describe('readings', () => {
     expect(haptics.playTick).toHaveBeenCalledTimes(1);
   });
 
-  test('replace a value in one undo step', async () => {
+  test('replace a value that is being typed, with a message whose Undo restores it', async () => {
     const { meter, getStoredNote } = await openPairedNote();
     await pressButton('Next dimension');
-    await fillField('Value', '2450');
+    fireEvent.changeText(screen.getByLabelText('Value'), '2450');
     await sendReading(meter, 900);
 
-    await pressButton('Undo');
+    await pressToastUndo('Dimension 1 changed from 2450 to 900 mm.');
 
     expect((await getStoredNote()).dimensions[0]).toMatchObject({
       valueMm: 2450,
@@ -66,6 +66,32 @@ describe('readings', () => {
 
     expect(screen.getByRole('button', { name: 'Last reading 1235 mm' })).toBeOnTheScreen();
     expect(listValues(await getStoredNote())).toEqual([null, null]);
+  });
+
+  test('wait behind a bottom sheet', async () => {
+    const { meter, getStoredNote } = await openPairedNote();
+    await pressButton('Next dimension');
+    await pressButton('Photo');
+
+    await sendReading(meter, 900);
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Last reading 900 mm' })).toBeOnTheScreen();
+    expect(listValues(await getStoredNote())).toEqual([null, null]);
+  });
+
+  test('keep waiting until each is placed or dismissed', async () => {
+    const { meter } = await openPairedNote();
+    for (const valueMm of [700, 800, 900]) await sendReading(meter, valueMm);
+
+    await pressButton('Next dimension');
+    await sendReading(meter, 3200);
+    await pressButton('Dismiss 800 mm');
+
+    expect(screen.getAllByText(/^\d{3} mm$/).map(({ props }) => props.children)).toEqual([
+      '900 mm',
+      '700 mm',
+    ]);
   });
 
   test('leave the chip when they are placed', async () => {

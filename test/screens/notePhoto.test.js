@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
-import { openNote } from '../support/noteActions';
-import { pressButton } from '../support/userActions';
+import { openNote, runDeviceEvent } from '../support/noteActions';
+import { fillField, pressButton } from '../support/userActions';
 
 async function openNoteWithPhoto() {
   const services = await openNote();
@@ -19,14 +19,40 @@ async function closeNote() {
 }
 
 describe('the photo', () => {
-  test('is resized and stored under a relative path', async () => {
-    const { images, getStoredNote } = await openNoteWithPhoto();
+  // A PNG may be transparent, which a JPEG would turn black.
+  test.each([
+    ['IMG_1.HEIC', 'jpeg', /^photos\/.+\.jpg$/],
+    ['plan.png', 'png', /^photos\/.+\.png$/],
+  ])('%s is resized and stored as a %s', async (fileName, format, expectedPath) => {
+    const { images, getStoredNote } = await openNote();
+    images.pickImage.mockResolvedValue(`file:///${fileName}`);
+    images.normalizeImage.mockResolvedValue({ uri: PICKED_IMAGE_URI, width: 800, height: 600 });
 
-    expect(images.normalizeImage).toHaveBeenCalledWith(ROOM_PHOTO_URI, {
+    for (const name of ['Photo', 'Library']) await pressButton(name);
+
+    expect(images.normalizeImage).toHaveBeenCalledWith(`file:///${fileName}`, {
       maxSizePx: 2048,
-      format: 'jpeg',
+      format,
     });
-    expect((await getStoredNote()).photoPath).toMatch(/^photos\/.+\.jpg$/);
+    expect((await getStoredNote()).photoPath).toMatch(expectedPath);
+  });
+
+  test('joins the edits of a note that was left and reopened during its import', async () => {
+    const { images, getStoredNote } = await openNote();
+    let finishImport;
+    images.normalizeImage.mockReturnValue(new Promise((resolve) => (finishImport = resolve)));
+    for (const name of ['Photo', 'Take photo', 'Close']) await pressButton(name);
+    await closeNote();
+    for (const name of ['Sink wall', 'Add dimension']) await pressButton(name);
+
+    await runDeviceEvent(() => finishImport({ uri: ROOM_PHOTO_URI, width: 600, height: 800 }));
+    await fillField('Value', '2450');
+
+    expect(await getStoredNote()).toMatchObject({
+      photoPath: expect.stringMatching(/^photos/),
+      page: { width: 3000, height: 4000 },
+      dimensions: [{ valueMm: 2450 }],
+    });
   });
 
   test('leaves only the new file when the note closes', async () => {

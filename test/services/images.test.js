@@ -1,9 +1,12 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { normalizeImage, pickImage } from '../../services/images';
+import { captureRef } from 'react-native-view-shot';
+import { captureView, normalizeImage, pickImage } from '../../services/images';
 
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const OPTIONS = { maxSizePx: 2048, format: 'jpeg' };
 
@@ -65,3 +68,12 @@ test('releases every native object when saving fails', async () => {
 
   expect(nativeObjects.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
 });
+
+test.each(['/tmp/view.jpg', 'file:///tmp/view.jpg'])(
+  'returns the capture %s as a file URI',
+  async (result) => {
+    captureRef.mockResolvedValue(result);
+
+    expect(await captureView({})).toBe('file:///tmp/view.jpg');
+  },
+);

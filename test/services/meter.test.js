@@ -270,3 +270,17 @@ describe('Leica DISTO', () => {
     expect(events).toMatchObject(expectedEvents);
   });
 });
+
+test.each(['4.05ft', '48.6 in\r\n', `4'`, '1234mm'])(
+  'a Mileseey that sends %j asks for metres',
+  async (text) => {
+    const { meter, events, sendPacket } = setUpMeter({
+      characteristics: [CHARACTERISTICS.mileseey],
+    });
+    await meter.connect('meter');
+
+    await sendPacket(convertTextToHex(text));
+
+    expect(events).toMatchObject({ readings: [], errorCodes: ['unitNotMetres'] });
+  },
+);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 // Runs the promises and zero-delay timers that an event started.
 function flushUpdates() {
@@ -16,6 +16,14 @@ export function pressButton(name) {
 
 export function pressTab(name) {
   return pressControl('tab', name);
+}
+
+/** Presses Undo in the toast, which must show message. */
+export async function pressToastUndo(message) {
+  const toast = within(await screen.findByTestId('toast'));
+  expect(toast.getByRole('alert')).toHaveTextContent(message);
+  fireEvent.press(toast.getByRole('button', { name: 'Undo' }));
+  await flushUpdates();
 }
 
 /** Replaces the text of the field labelled label, and leaves the field. */

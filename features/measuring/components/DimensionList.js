@@ -4,7 +4,7 @@ import EmptyState from '../../../components/common/EmptyState';
 import Icon from '../../../components/common/Icon';
 import ListRow from '../../../components/common/ListRow';
 import { COLORS } from '../../../constants/theme';
-import { isFilled } from '../../../lib/measuring/notes';
+import { getDimensionName, isFilled } from '../../../lib/measuring/notes';
 
 function DimensionRow({ dimension, isActive, onPress }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ function DimensionRow({ dimension, isActive, onPress }) {
     : { status: t('measuring.empty'), statusColor: COLORS.statusAmber };
   return (
     <ListRow
-      title={dimension.label || t('measuring.dimensionName', { number: dimension.number })}
+      title={getDimensionName(t, dimension)}
       aria-selected={isActive}
       leading={
         isActive ? (

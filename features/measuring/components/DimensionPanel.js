@@ -6,9 +6,9 @@ import CommitField from '../../../components/common/CommitField';
 import IconButton from '../../../components/common/IconButton';
 import { COLORS, RADII } from '../../../constants/theme';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
-import { useDocumentStore } from '../../../contexts/DocumentContext';
+import { useDocumentStore, useStepMessage } from '../../../contexts/DocumentContext';
 import { useMeter } from '../../../contexts/MeterContext';
-import { isFilled } from '../../../lib/measuring/notes';
+import { findDimension, getDimensionName, isFilled } from '../../../lib/measuring/notes';
 import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
 import NotePanel from './NotePanel';
 
@@ -16,8 +16,10 @@ import NotePanel from './NotePanel';
 export default function DimensionPanel({ dimension, keyboardHeight, valueInputRef, onNext }) {
   const { t } = useTranslation();
   const { status, waitingReadings } = useMeter();
-  const { changeDimension, fillDimension, removeDimension } = useDocumentStore().getState();
+  const { getState } = useDocumentStore();
+  const { changeDimension, fillDimension, removeDimension } = getState();
   const commitFields = useCommitFields();
+  const showStepMessage = useStepMessage();
   const { id, number, label, valueMm, source } = dimension;
   const isKeyboardOpen = keyboardHeight > 0;
   const mustTypeValue =
@@ -26,6 +28,14 @@ export default function DimensionPanel({ dimension, keyboardHeight, valueInputRe
   async function commitAndAdvance() {
     const refusedLabels = await commitFields();
     if (refusedLabels.length === 0) onNext();
+  }
+
+  async function deleteDimension() {
+    // Undo then restores the dimension with the text that was being typed.
+    await commitFields();
+    const name = getDimensionName(t, findDimension(getState().content, id));
+    removeDimension(id);
+    showStepMessage(t('measuring.dimensionDeleted', { name }));
   }
 
   return (
@@ -41,7 +51,6 @@ export default function DimensionPanel({ dimension, keyboardHeight, valueInputRe
         />
         <CommitField
           ref={valueInputRef}
-
           isNumeric
           autoFocus={mustTypeValue}
           label={t(isFilled(dimension) ? `measuring.valueFrom.${source}` : 'measuring.value')}
@@ -63,7 +72,7 @@ export default function DimensionPanel({ dimension, keyboardHeight, valueInputRe
       </NotePanel>
       {!isKeyboardOpen && (
         <ActionBar>
-          <Button variant="danger" label={t('common.delete')} onPress={() => removeDimension(id)} />
+          <Button variant="danger" label={t('common.delete')} onPress={deleteDimension} />
           <Button label={t('measuring.next')} onPress={commitAndAdvance} />
         </ActionBar>
       )}

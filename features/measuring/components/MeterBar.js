@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Icon from '../../../components/common/Icon';
+import IconButton from '../../../components/common/IconButton';
 import Touchable from '../../../components/common/Touchable';
-import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { COLORS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useMeter } from '../../../contexts/MeterContext';
 
 const STATUS_COLORS = {
@@ -13,39 +14,77 @@ const STATUS_COLORS = {
   lost: COLORS.statusAmber,
 };
 
-function Chip({ icon, label, color = COLORS.text, ...props }) {
+function StatusChip({ status, isLabelHidden, onPress }) {
+  const { t } = useTranslation();
+  const label = t(`measuring.meter.statuses.${status}`);
+  const color = STATUS_COLORS[status];
   return (
-    <Touchable aria-label={label} style={styles.chip} {...props}>
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="secondary" weight="medium" color={color} style={styles.label}>
-        {label}
-      </AppText>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={t('measuring.meter.title')}
+      style={[styles.chip, styles.content]}
+      onPress={onPress}
+    >
+      <Icon name="bluetooth-outline" size={16} color={color} />
+      {!isLabelHidden && (
+        <AppText variant="secondary" weight="medium" color={color}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
-/** The chips for the meter's status and for the reading that waits to be placed. */
-export default function MeterBar({ onOpenPairing, onPlaceReading }) {
+/** number counts from 1, the oldest of total waiting readings. */
+function ReadingChip({ reading, number, total, onPlace, onDismiss }) {
   const { t } = useTranslation();
-  const {
-    status,
-    waitingReadings: [lastReading],
-  } = useMeter();
+  const caption =
+    number === total
+      ? t('measuring.meter.lastReading')
+      : t('measuring.meter.earlierReading', { number, total });
+  const valueText = `${reading.valueMm} mm`;
+  return (
+    <View style={styles.chip}>
+      <Touchable aria-label={`${caption} ${valueText}`} style={styles.reading} onPress={onPlace}>
+        <AppText variant="caption">{caption}</AppText>
+        <AppText variant="secondary" weight="medium" color={COLORS.text}>
+          {valueText}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label={t('measuring.meter.dismissReading', { valueMm: reading.valueMm })}
+        color={COLORS.secondaryText}
+        onPress={onDismiss}
+      />
+    </View>
+  );
+}
+
+/** The chips for the meter's status and for the readings that wait to be placed, newest first. */
+export default function MeterBar({ onOpenPairing, onPlaceReading }) {
+  const { status, waitingReadings, removeReading } = useMeter();
   return (
     <View style={styles.bar}>
-      <Chip
-        icon="bluetooth-outline"
-        label={t(`measuring.meter.statuses.${status}`)}
-        color={STATUS_COLORS[status]}
-        accessibilityHint={t('measuring.meter.title')}
+      <StatusChip
+        status={status}
+        isLabelHidden={status === 'connected' && waitingReadings.length > 1}
         onPress={onOpenPairing}
       />
-      {lastReading && (
-        <Chip
-          label={t('measuring.meter.lastReading', lastReading)}
-          onPress={() => onPlaceReading(lastReading)}
-        />
-      )}
+      <FlatList
+        horizontal
+        data={waitingReadings}
+        contentContainerStyle={styles.readings}
+        renderItem={({ item, index }) => (
+          <ReadingChip
+            reading={item}
+            number={waitingReadings.length - index}
+            total={waitingReadings.length}
+            onPlace={() => onPlaceReading(item)}
+            onDismiss={() => removeReading(item)}
+          />
+        )}
+      />
     </View>
   );
 }
@@ -54,21 +93,22 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderBottomWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.card,
   },
+  readings: { gap: SPACING.sm, paddingRight: SPACING.lg },
   chip: {
-    flexShrink: 1,
+    // A touch target and its border, so that the first reading does not move the drawing.
+    minHeight: TOUCH_TARGET_SIZE + 2,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderColor: COLORS.controlBorder,
     borderRadius: RADII.control,
   },
-  label: { flexShrink: 1 },
+  content: { justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  reading: { justifyContent: 'center', paddingLeft: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,20 +13,25 @@ import usePanZoom, { TOUCH_SLOP } from '../../../hooks/usePanZoom';
 import { convertToScreenPoint } from '../../../lib/drawing/viewport';
 import { getDistance } from '../../../lib/measuring/geometry';
 import { findTappedDimension, layoutDimensions } from '../../../lib/measuring/layoutDimensions';
-import { finishLineDrag, moveLineDrag, startLineDrag } from '../../../lib/measuring/lineDrag';
+import {
+  finishLineDrag,
+  listLineCorners,
+  moveLineDrag,
+  startLineDrag,
+} from '../../../lib/measuring/lineDrag';
+import { findDimensionByLine } from '../../../lib/measuring/notes';
 import { getNoteBounds } from '../../../lib/measuring/page';
 import useEraser from '../hooks/useEraser';
-import DimensionLabels from './DimensionLabels';
 import NoteDrawing from './NoteDrawing';
 import SketchPad from './SketchPad';
 
 const UNSCALED_LENGTH = 100;
 
 /**
- * Returns the gesture that draws a line, or moves an end of activeLine, on the UI thread, and the
- * shared value drag that follows it. onRelease receives the finished drag. Units are screen points.
+ * Returns the gesture that draws a line, or moves the active one, on the UI thread, and the shared
+ * value drag that follows it. context is that of lineDrag.js. onRelease receives the finished drag.
  */
-function useLineDrag({ isEnabled, activeLine, size, onRelease }) {
+function useLineDrag({ isEnabled, context, onRelease }) {
   const touchDownPoint = useSharedValue(null);
   const drag = useSharedValue(null);
 
@@ -35,11 +40,11 @@ function useLineDrag({ isEnabled, activeLine, size, onRelease }) {
     .enabled(isEnabled)
     .minDistance(TOUCH_SLOP)
     .onBegin(({ x, y }) => touchDownPoint.set({ x, y }))
-    .onStart(() => drag.set(startLineDrag(touchDownPoint.get(), activeLine)))
+    .onStart(() => drag.set(startLineDrag(touchDownPoint.get(), context)))
     .onUpdate(({ x, y, numberOfPointers }) => {
       // A second finger turns the gesture into a pan or a pinch.
       const isDragging = drag.get() !== null && numberOfPointers === 1;
-      drag.set(isDragging ? moveLineDrag(drag.get(), { x, y }, size) : null);
+      drag.set(isDragging ? moveLineDrag(drag.get(), { x, y }, context) : null);
     })
     .onEnd((_event, isSuccessful) => {
       if (isSuccessful && drag.get()) scheduleOnRN(onRelease, drag.get());
@@ -47,29 +52,6 @@ function useLineDrag({ isEnabled, activeLine, size, onRelease }) {
     .onFinalize(() => drag.set(null));
 
   return { gesture, drag };
-}
-
-function NotePhoto({ uri, page, viewport }) {
-  const { t } = useTranslation();
-  const corner = convertToScreenPoint(viewport, { x: -page.width / 2, y: -page.height / 2 });
-  const frame = {
-    position: 'absolute',
-    left: corner.x,
-    top: corner.y,
-    width: page.width * viewport.scale,
-    height: page.height * viewport.scale,
-  };
-  // With resizeMethod "scale", Android decodes the photo once instead of at each zoom.
-  return (
-    <Image
-      alt={t('measuring.photo.description')}
-      source={{ uri }}
-      resizeMode="contain"
-      resizeMethod="scale"
-      fadeDuration={0}
-      style={frame}
-    />
-  );
 }
 
 /** Shows the shared value drag of useLineDrag by transforming a view, with no render per frame. */
@@ -118,10 +100,20 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool }) {
   });
   useEffect(() => revealActiveLine(), [activeDimension?.id]);
 
+  // A line that was just drawn has no handles until it is tapped, so the next can start at its end.
+  const [drawnLine, setDrawnLine] = useState(null);
+  const hasHandles = Boolean(activeLayout) && activeDimension.line !== drawnLine;
+  const dragContext = {
+    activeLine: activeLayout?.line ?? null,
+    pageLine: activeDimension?.line ?? null,
+    corners: listLineCorners(layouts, activeLayout),
+    hasHandles,
+    size,
+    viewport,
+  };
   const lineDrag = useLineDrag({
     isEnabled: tool === 'dimension' && !note.isSketchDamaged,
-    activeLine: activeLayout?.line ?? null,
-    size,
+    context: dragContext,
     onRelease: handleDragRelease,
   });
   const eraser = useEraser({
@@ -137,14 +129,18 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool }) {
 
   function handleTap(point) {
     if (tool === 'erase') return eraser.eraseAtPoint(point);
+    setDrawnLine(null);
     activateDimension(findTappedDimension(layouts, convertToScreenPoint(viewport, point)));
   }
 
   function handleDragRelease(drag) {
-    const line = finishLineDrag(drag, activeDimension?.line, viewport);
+    const line = finishLineDrag(drag, dragContext);
     if (!line) return;
-    if (drag.endName) changeDimension(activeDimension.id, { line });
-    else addDimension(line);
+    const existingDimension = findDimensionByLine(note, line);
+    if (existingDimension) return activateDimension(existingDimension);
+    if (drag.type !== 'draw') return changeDimension(activeDimension.id, { line });
+    setDrawnLine(line);
+    addDimension(line);
   }
 
   const overlay =
@@ -161,15 +157,15 @@ export default function NoteCanvas({ note, photoUri, activeDimension, tool }) {
       gesture={Gesture.Simultaneous(lineDrag.gesture, eraser.gesture)}
       overlay={overlay}
     >
-      {photoUri && <NotePhoto uri={photoUri} page={note.page} viewport={viewport} />}
       <NoteDrawing
-        panZoom={panZoom}
-        hasGrid={!photoUri}
+        view={panZoom}
+        page={note.page}
+        photoUri={photoUri}
         strokes={visibleStrokes}
-        lines={layouts.map(({ dimension }) => dimension.line)}
-        activeLine={activeDimension?.line}
+        layouts={layouts}
+        activeLayout={activeLayout}
+        hasHandles={hasHandles}
       />
-      <DimensionLabels layouts={layouts} activeLayout={activeLayout} />
     </PanZoomView>
   );
 }

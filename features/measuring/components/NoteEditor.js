@@ -15,10 +15,20 @@ import {
 } from '../../../components/DocumentControls';
 import ProjectFrame from '../../../components/ProjectFrame';
 import { COLORS } from '../../../constants/theme';
-import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useCommitFields } from '../../../contexts/CommitFieldsContext';
+import {
+  useDocumentState,
+  useDocumentStore,
+  useStepMessage,
+} from '../../../contexts/DocumentContext';
 import { useMeter, useMeterReadings, useMeterReconnection } from '../../../contexts/MeterContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { findDimension, findNextEmptyDimension } from '../../../lib/measuring/notes';
+import {
+  findDimension,
+  findNextEmptyDimension,
+  getDimensionName,
+  isFilled,
+} from '../../../lib/measuring/notes';
 import usePhotoUri from '../hooks/usePhotoUri';
 import DimensionList from './DimensionList';
 import DimensionPanel from './DimensionPanel';
@@ -30,11 +40,25 @@ import NoteSheets from './NoteSheets';
 /** Fills the dimension activeId, if any, with each reading. Returns placeReading(waitingReading). */
 function useReadingPlacement(activeId) {
   const { t } = useTranslation();
-  const { fillDimension } = useDocumentStore().getState();
+  const { getState } = useDocumentStore();
+  const commitFields = useCommitFields();
+  const showStepMessage = useStepMessage();
   const { showMessage } = useToast();
   const { removeReading } = useMeter();
 
-  const fillActiveDimension = (valueMm) => fillDimension(activeId, { valueMm, source: 'laser' });
+  async function fillActiveDimension(valueMm) {
+    // A value that is still being typed becomes a step of its own, so that Undo restores it.
+    await commitFields();
+    const dimension = findDimension(getState().content, activeId);
+    getState().fillDimension(activeId, { valueMm, source: 'laser' });
+    if (isFilled(dimension) && dimension.valueMm !== valueMm) {
+      const name = getDimensionName(t, dimension);
+      showStepMessage(
+        t('measuring.meter.replaced', { name, previousMm: dimension.valueMm, valueMm }),
+      );
+    }
+  }
+
   useMeterReadings(Boolean(activeId), fillActiveDimension);
 
   return function placeReading(reading) {
@@ -95,6 +119,7 @@ export default function NoteEditor() {
   const [tool, setTool] = useState(note.isSketchDamaged ? 'list' : 'dimension');
   const [sheetName, setSheetName] = useState(null);
   const valueInputRef = useRef(null);
+  const commitFields = useCommitFields();
 
   const activeDimension = findDimension(note, activeId);
   const photoUri = usePhotoUri(note.photoPath);
@@ -121,6 +146,12 @@ export default function NoteEditor() {
     addDimension();
   }
 
+  // The shared picture must show a value that is still being typed.
+  function openMenu() {
+    commitFields();
+    setSheetName('menu');
+  }
+
   function startManualEntry() {
     setSheetName(null);
     if (activeDimension) valueInputRef.current.focus();
@@ -131,11 +162,7 @@ export default function NoteEditor() {
   const headerActions = (
     <>
       <UndoButtons />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('measuring.menu')}
-        onPress={() => setSheetName('menu')}
-      />
+      <IconButton icon="ellipsis-horizontal" label={t('measuring.menu')} onPress={openMenu} />
     </>
   );
 
@@ -169,7 +196,6 @@ export default function NoteEditor() {
         <DimensionPanel
           key={activeId}
           dimension={activeDimension}
-
           keyboardHeight={keyboardHeight}
           valueInputRef={valueInputRef}
           onNext={activateNextDimension}
@@ -183,7 +209,6 @@ export default function NoteEditor() {
       )}
       <NoteSheets
         note={note}
-
         sheetName={sheetName}
         onChangeSheet={setSheetName}
         onManualEntry={startManualEntry}

@@ -12,11 +12,14 @@ import useQuery from '../../../hooks/useQuery';
 import { listNotes } from '../../../repositories/notes';
 import usePhotoUri from '../hooks/usePhotoUri';
 
-function NoteRow({ note: { title, photoPath, dimensionCount, emptyCount }, onPress }) {
+function NoteRow({ note: { title, photoPath, roomName, dimensionCount, emptyCount }, onPress }) {
   const { t } = useTranslation();
   const photoUri = usePhotoUri(photoPath);
-  const counts = [t('measuring.dimensionCount', { count: dimensionCount })];
-  if (emptyCount > 0) counts.push(t('measuring.emptyCount', { count: emptyCount }));
+  const details = [
+    roomName,
+    t('measuring.dimensionCount', { count: dimensionCount }),
+    emptyCount > 0 && t('measuring.emptyCount', { count: emptyCount }),
+  ].filter(Boolean);
 
   const thumbnail = photoUri ? (
     <Image source={{ uri: photoUri }} style={styles.thumbnail} />
@@ -26,7 +29,7 @@ function NoteRow({ note: { title, photoPath, dimensionCount, emptyCount }, onPre
     </View>
   );
   return (
-    <ListRow title={title} subtitle={counts.join(' · ')} leading={thumbnail} onPress={onPress} />
+    <ListRow title={title} subtitle={details.join(' · ')} leading={thumbnail} onPress={onPress} />
   );
 }
 

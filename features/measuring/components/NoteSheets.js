@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import FormField from '../../../components/common/FormField';
@@ -6,10 +7,13 @@ import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { COLORS } from '../../../constants/theme';
 import { useDocumentStore } from '../../../contexts/DocumentContext';
+import useQuery from '../../../hooks/useQuery';
 import useSchemaForm from '../../../hooks/useSchemaForm';
+import { listRooms } from '../../../repositories/rooms';
 import { createTextSchema } from '../../../utils/fieldSchemas';
 import MeterSheet from './MeterSheet';
 import PhotoSheet from './PhotoSheet';
+import ShareNoteSheet from './ShareNoteSheet';
 
 function NoteTitleSheet({ initialTitle, onRename, onClose }) {
   const { t } = useTranslation();
@@ -27,10 +31,13 @@ function NoteTitleSheet({ initialTitle, onRename, onClose }) {
   );
 }
 
-/** Renders sheetName: 'meter', 'photo', 'menu', 'rename', 'removePhoto', 'delete' or null. */
+/** Renders the bottom sheet named sheetName, which may be null. */
 export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEntry }) {
   const { t } = useTranslation();
-  const { removeNote, removePhoto, renameNote, replacePhoto } = useDocumentStore().getState();
+  const navigation = useNavigation();
+  const { data: rooms = [] } = useQuery(listRooms, note.projectId);
+  const { changeRoom, removeNote, removePhoto, renameNote, replacePhoto } =
+    useDocumentStore().getState();
   // A slow action can finish after the user has opened another sheet, which stays open.
   const closeSheet = () => onChangeSheet((openName) => (openName === sheetName ? null : openName));
 
@@ -39,11 +46,23 @@ export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEnt
     closeSheet();
   }
 
+  const roomItems = [...rooms, { id: null, name: t('measuring.noRoom') }].map(({ id, name }) => ({
+    label: name,
+    isSelected: id === note.roomId,
+    onPress: () => changeRoom(id),
+  }));
   const menuItems = [
+    { icon: 'share-outline', label: t('measuring.share'), onPress: () => onChangeSheet('share') },
     {
       icon: 'create-outline',
       label: t('measuring.rename'),
       onPress: () => onChangeSheet('rename'),
+    },
+    rooms.length > 1 && {
+      icon: 'home-outline',
+      label: t('measuring.room'),
+      subtitle: roomItems.find((item) => item.isSelected)?.label,
+      onPress: () => onChangeSheet('room'),
     },
     note.photoPath && {
       icon: 'image-outline',
@@ -65,12 +84,16 @@ export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEnt
       return (
         <PhotoSheet
           hasPhoto={note.photoPath !== null}
-          onPhoto={replacePhoto}
+          onPhoto={(uri) => replacePhoto(uri, { isEditorFocused: navigation.isFocused })}
           onClose={closeSheet}
         />
       );
     case 'menu':
       return <MenuSheet title={note.title} items={menuItems} onClose={closeSheet} />;
+    case 'share':
+      return <ShareNoteSheet note={note} onClose={closeSheet} />;
+    case 'room':
+      return <MenuSheet title={t('measuring.room')} items={roomItems} onClose={closeSheet} />;
     case 'rename':
       return (
         <NoteTitleSheet initialTitle={note.title} onRename={renameNote} onClose={closeSheet} />

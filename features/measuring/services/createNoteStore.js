@@ -3,12 +3,30 @@ import without from 'lodash/without';
 import { FILE_TYPES } from '../../../constants/storage';
 import { createDocumentStore } from '../../../contexts/createDocumentStore';
 import * as notes from '../../../lib/measuring/notes';
-import { getPhotoPage } from '../../../lib/measuring/page';
+import { getPhotoPage, MAX_PHOTO_SIZE_PX } from '../../../lib/measuring/page';
 import { deleteNote, getNote, saveNote } from '../../../repositories/notes';
 import { getProject } from '../../../repositories/projects';
 import { discardFiles } from '../../../utils/discardFiles';
 
-const PHOTO_OPTIONS = { maxSizePx: 2048, format: 'jpeg' };
+// The camera and the picker name a file after its format.
+const OPAQUE_IMAGE_URI = /\.(jpe?g|hei[cf])$|^data:image\/jpeg/i;
+
+/**
+ * Stores the image at sourceUri, and resolves to the note's { photoPath, page }. One that may be
+ * transparent stays a PNG, because the JPEG encoders turn transparency black.
+ */
+async function importPhoto({ files, images }, sourceUri) {
+  const isOpaque = OPAQUE_IMAGE_URI.test(sourceUri);
+  const image = await images.normalizeImage(sourceUri, {
+    maxSizePx: MAX_PHOTO_SIZE_PX,
+    format: isOpaque ? 'jpeg' : 'png',
+  });
+  const photoPath = await files.importFile(
+    image.uri,
+    isOpaque ? FILE_TYPES.photo : FILE_TYPES.transparentPhoto,
+  );
+  return { photoPath, page: getPhotoPage(image) };
+}
 
 /** If no note has noteId yet, starts one titled newTitle, which is stored with its first change. */
 export async function readNoteDocument(connection, { projectId, noteId, newTitle }) {
@@ -18,7 +36,15 @@ export async function readNoteDocument(connection, { projectId, noteId, newTitle
   return { content: notes.createNote({ id: noteId, projectId, title: newTitle }), isStored: false };
 }
 
-function createEditorState({ createId, database, files, images }, set, get) {
+/** Writes photo into the note as it is stored now. A note that has been deleted stays deleted. */
+async function savePhoto(connection, { note, isNew, photo }) {
+  const storedNote = await getNote(connection, note.id);
+  if (storedNote || isNew)
+    await saveNote(connection, { storedNote, note: { ...(storedNote ?? note), ...photo } });
+}
+
+function createEditorState(services, isStored, set, get) {
+  const { createId, database, files } = services;
   // Undo needs the file of a replaced photo, so it is deleted only when the note closes.
   const photoPaths = new Set();
 
@@ -44,6 +70,7 @@ function createEditorState({ createId, database, files, images }, set, get) {
 
     discardUnusedPhotos,
     renameNote: (title) => applyEdit((note) => ({ ...note, title })),
+    changeRoom: (roomId) => applyEdit((note) => ({ ...note, roomId })),
     removePhoto: () => changePhoto({ photoPath: null }),
     activateDimension: (dimension) => set({ activeId: dimension?.id ?? null }),
     changeDimension: (id, changes) => applyEdit(notes.changeDimension, id, changes),
@@ -62,10 +89,16 @@ function createEditorState({ createId, database, files, images }, set, get) {
       applyEdit(notes.fillDimension, id, { valueMm, source, capturedAt });
     },
 
-    async replacePhoto(sourceUri) {
-      const image = await images.normalizeImage(sourceUri, PHOTO_OPTIONS);
-      const photoPath = await files.importFile(image.uri, FILE_TYPES.photo);
-      await changePhoto({ photoPath, page: getPhotoPage(image) });
+    /** The import outlives the editor, whose content is stale once the note has been reopened. */
+    async replacePhoto(sourceUri, { isEditorFocused }) {
+      const photo = await importPhoto(services, sourceUri);
+      if (isEditorFocused()) return changePhoto(photo);
+      const { content: note, undoSteps } = get();
+      await database.runTransaction(savePhoto, {
+        note,
+        isNew: !isStored && undoSteps.length === 0,
+        photo,
+      });
     },
 
     async removeNote() {
@@ -85,7 +118,7 @@ export function createNoteStore(services, { content, isStored }) {
     isStored,
     writeContent: (note, storedNote) =>
       services.database.runTransaction(saveNote, { storedNote, note }),
-    createEditorState: (set, get) => createEditorState(services, set, get),
+    createEditorState: (set, get) => createEditorState(services, isStored, set, get),
   });
   // An undo activates the dimension that it changes, so that the joiner sees its value.
   store.subscribe((state, previous) => {

@@ -76,6 +76,12 @@ test('offers the prompt for restored appointments on a phone that was never aske
   expect(notifications.listPendingReminders()).toHaveLength(1);
 });
 
+test('shows no banner with every permission granted', async () => {
+  await openAgenda(seedAppointment);
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 describe('with exact alarms denied', () => {
   let notifications;
 

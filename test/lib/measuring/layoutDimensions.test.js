@@ -6,6 +6,7 @@ const VIEW = { viewport: { scale: 1, offsetX: 0, offsetY: 0 }, size: { width: 32
 function layoutLines(...lines) {
   const dimensions = lines.map(([x1, y1, x2, y2], index) => ({
     number: index + 1,
+    label: '',
     valueMm: 10000,
     line: { start: { x: x1, y: y1 }, end: { x: x2, y: y2 } },
   }));

@@ -1,4 +1,9 @@
-import { fillDimension, findNextEmptyDimension } from '../../../lib/measuring/notes';
+import {
+  addDimension,
+  fillDimension,
+  findNextEmptyDimension,
+  removeDimension,
+} from '../../../lib/measuring/notes';
 import { buildTestNote } from '../../support/seedNote';
 
 const LASER_VALUE = { valueMm: 900, source: 'laser', capturedAt: '2027-01-11T11:00:00.000Z' };
@@ -44,5 +49,25 @@ describe('fillDimension', () => {
 
   test('ignores a dimension that has been deleted', () => {
     expect(fillDimension(note, 'deleted', LASER_VALUE)).toBe(note);
+  });
+});
+
+describe('a dimension that is added without a line', () => {
+  const listHeights = (note) => note.dimensions.map(({ line }) => line.start.y);
+
+  test.each([3000, 40])('never lies on another, on a page %i high', (height) => {
+    const note = buildTestNote({ page: { width: 4000, height }, dimensions: Array(60).fill({}) });
+
+    expect(new Set(listHeights(note)).size).toBe(60);
+  });
+
+  test('takes the position of a deleted one', () => {
+    const note = buildTestNote({ dimensions: [{}, {}, {}] });
+
+    const { dimensions } = addDimension(removeDimension(note, note.dimensions[1].id), {
+      id: 'new',
+    });
+
+    expect(dimensions.at(-1).line).toEqual(note.dimensions[1].line);
   });
 });

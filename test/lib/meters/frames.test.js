@@ -118,6 +118,7 @@ describe('Mileseey', () => {
     [[' 2.450m\r\n\0\0'], [2450]],
     [['2.4', '50m'], [2450]],
     [['1.234m2.345m'], [1234, 2345]],
+    [['4.05ft', '2.450m'], [2450]],
   ])('reads %j as %j', (texts, expectedLengthsMm) => {
     expect(readTexts(texts)).toEqual(expectedLengthsMm);
   });
@@ -128,4 +129,13 @@ describe('Mileseey', () => {
       expect(readTexts([text])).toEqual([]);
     },
   );
+});
+
+test('buffers at most 64 bytes of a stream that ends no frame', () => {
+  const splitFrames = jest.fn((bytes) => ({ frames: [], remainder: bytes }));
+  const appendPacket = createFrameAssembler({ splitFrames });
+
+  for (const index of range(100)) appendPacket(new Uint8Array(20), index);
+
+  expect(splitFrames.mock.lastCall[0]).toHaveLength(64 + 20);
 });
