@@ -5,6 +5,7 @@ import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { getModuleTraits } from '../furniture/traits';
 import { mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
@@ -46,8 +47,8 @@ const CENTERED = { x: 0, y: 0 };
 const BELOW = { x: 0, y: 1 };
 
 // From the wall to its chains, as multiples of the font size. The lower one runs behind the labels.
-const CHAIN_DISTANCES_EM = { top: 0.6, right: 0.2, bottom: 1.05 };
-const BOTTOM_LABEL_GAP_EM = 0.6;
+const CHAIN_DISTANCES_EM = { top: 0.6, right: 0.2, bottom: 0.95 };
+const BOTTOM_LABEL_GAP_EM = 0.55;
 
 /** The room around each view for its labels and dimensions, as multiples of the font size. */
 export const VIEW_MARGINS_EM = {
@@ -118,11 +119,27 @@ function isOnBottomChain(item) {
 
 function createFrontLabel(entry) {
   if (!isOnBottomChain(entry.item))
-    return createWidthLabel(entry, { isHidden: isPoint(entry.item) });
+    return createWidthLabel(entry, { isHidden: isObstacle(entry.item) });
   return createWidthLabel(entry, {
     anchor: { x: getRectCenter(entry.rect).x, y: 0 },
     direction: BELOW,
   });
+}
+
+/** Returns a label for each entry. Wall modules of one width, one above the other, share one. */
+function listLabels(entries, createLabel) {
+  const hungModules = entries
+    .map(({ item }) => item)
+    .filter((item) => isHung(item) && !isObstacle(item));
+  const labelledModules = uniqBy(sortBy(hungModules, 'yMm'), (module) =>
+    String([module.rotationDeg, ...listCarcassEnds(module)]),
+  );
+  const stackedModules = new Set(difference(hungModules, labelledModules));
+  return entries.map((entry) =>
+    stackedModules.has(entry.item)
+      ? createWidthLabel(entry, { isHidden: true })
+      : createLabel(entry),
+  );
 }
 
 function createWallShape(roomBox, wall, fill) {
@@ -162,7 +179,7 @@ export function buildPlanView(design, currentWall) {
       ),
     ],
     entries,
-    labels: entries.map(createPlanLabel),
+    labels: listLabels(entries, createPlanLabel),
     dimensions: null,
   };
 }
@@ -173,9 +190,10 @@ function listCarcassEnds(item) {
   return [minX, maxX];
 }
 
-/** Returns the heights of the underside and the top of item, other than the floor. */
+/** Returns the heights of the underside and the top of item, other than the floor. A point has one. */
 function listLevels(item) {
   const { minY, maxY } = getItemBox(item);
+  if (isPoint(item)) return [minY];
   return minY > 0 ? [minY, maxY] : [maxY];
 }
 
@@ -206,7 +224,7 @@ export function buildWallView(design, wall) {
       ...worktopRects.map((rect) => createShape(rect, DRAWING_COLORS.worktopEdge)),
     ],
     entries,
-    labels: entries.map(createFrontLabel),
+    labels: listLabels(entries, createFrontLabel),
     dimensions: {
       rect: getBounds(wallRect, entries),
       wallEndsX,

@@ -18,7 +18,7 @@ export const MAX_FONT_SCALE = 1.3;
 // Sizes in points, for 12-point Inter with tabular figures.
 const DIGIT_WIDTH = 7.8;
 const TEXT_HEIGHT = 15;
-const PADDING = { x: 4, y: 2 };
+const PADDING = { x: 2, y: 1 };
 const ANCHOR_DISTANCE = 3;
 const SCREEN_MARGIN = 2;
 const LABEL_GAP = 1;

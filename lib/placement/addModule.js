@@ -174,7 +174,9 @@ export function addFittedModule(design, module, placement) {
 /** Returns design with a copy of a module beside it, on a side that has room if possible. */
 export function duplicateModule(design, moduleId, copyId) {
   const module = findModule(design, moduleId);
-  const space = addClearances(design, getItemSpace(design, module), module);
+  const space = addClearances(design, getItemSpace(design, module), module, {
+    avoidsFronts: false,
+  });
   const copy = { ...removeFillers(module), id: copyId };
   const hasFreeSpace = (direction) =>
     getSideGapMm(space, getWallBox(module), direction) >= getOuterWidthMm(copy);

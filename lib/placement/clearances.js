@@ -1,6 +1,7 @@
 // A clearance is room outside an item that it needs to have free: { type, box }. That of something
 // hinged also has a hingeBox and a radiusMm, and is then only the quarter circle within its box.
 // Adding a module avoids clearances; a drag may enter one, and gets a warning.
+import memoize from 'lodash/memoize';
 import { getPartBox } from '../furniture/partGeometry';
 import { getModuleTraits } from '../furniture/traits';
 import {
@@ -17,7 +18,13 @@ import {
 import { getObstacleTraits, isObstacle, isSolid } from '../rooms/obstacleTypes';
 import { listFittedAppliances } from '../rooms/worktops';
 import { listItems } from './designModules';
-import { convertToRoomBox, getCarcassBox, getLocalBox, memoizeByParts } from './moduleBox';
+import {
+  convertToRoomBox,
+  getCarcassBox,
+  getLocalBox,
+  memoizeByItem,
+  memoizeByParts,
+} from './moduleBox';
 import { convertToWallBox, getWallBox } from './walls';
 
 /** The free height over a cooktop or stove that their makers require. */
@@ -100,15 +107,20 @@ function convertClearance(item, clearance, wall) {
   };
 }
 
+function memoizeByItemAndWall(computeValue) {
+  const getItemFunction = memoizeByItem((item) => memoize((wall) => computeValue(item, wall)));
+  return (item, wall) => getItemFunction(item)(wall);
+}
+
 // The functions below return occupants (see space.js) in the coordinates of wall.
 
 /** Returns the clearances of item other than those of a module's fronts. */
-export function listClearances(item, wall) {
+export const listClearances = memoizeByItemAndWall((item, wall) => {
   const clearances = isObstacle(item)
     ? listLocalObstacleClearances(item)
     : listLocalHobClearances(item);
   return clearances.map((clearance) => convertClearance(item, clearance, wall));
-}
+});
 
 export function listHobClearances(design, wall) {
   return listItems(design)
@@ -121,10 +133,10 @@ export function listFrontClearances(module, wall) {
 }
 
 /** Returns one clearance around those of all the fronts of item, or null if it has none. */
-export function findMergedFrontClearance(item, wall) {
+export const findMergedFrontClearance = memoizeByItemAndWall((item, wall) => {
   const box = isObstacle(item) ? null : getLocalSweepBox(item);
   return box && convertClearance(item, { type: 'front', box }, wall);
-}
+});
 
 /** Returns the bounds of an obstacle with the air gaps around it. Closing those gives no warning. */
 export function getAirGapClearance(obstacle, wall) {

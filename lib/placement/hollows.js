@@ -77,6 +77,7 @@ export function listSolidBoxes({ item, box, isFixed }, wall) {
 
 /** Columns and beams run into each other. */
 export function canCollide(item, other) {
+  if (!isObstacle(item)) return isSolid(other);
   return isSolid(item) && isSolid(other) && !(isStructure(item) && isStructure(other));
 }
 
@@ -103,7 +104,10 @@ export function isColliding(item, other) {
 
 /** Returns the solid items of design whose bounds overlap those of item. */
 export function listSharingItems(design, item) {
-  return listItems(design).filter((other) => isSharingBounds(item, other));
+  const box = getItemBox(item);
+  return listItems(design).filter(
+    (other) => isOverlapping(box, getItemBox(other)) && isSharingBounds(item, other),
+  );
 }
 
 /** Returns the modules and appliances of design that stand in the hollows of item. */

@@ -16,6 +16,10 @@ function memoizeWeakly(computeValue, getKey) {
   };
 }
 
+export function memoizeByItem(computeValue) {
+  return memoizeWeakly(computeValue, (item) => item);
+}
+
 /** Returns computeValue(module) memoized until the module is rebuilt. A move keeps the value. */
 export function memoizeByParts(computeValue) {
   return memoizeWeakly(computeValue, (module) => module.parts);
@@ -38,15 +42,14 @@ export const getLocalBox = memoizeByParts((module) =>
 );
 
 /** getLocalBox in room coordinates. */
-export const getModuleBox = memoizeWeakly(
-  (module) => convertToRoomBox(module, getLocalBox(module)),
-  (module) => module,
+export const getModuleBox = memoizeByItem((module) =>
+  convertToRoomBox(module, getLocalBox(module)),
 );
 
 /** Returns the bounds of obstacle in room coordinates. */
-export function getObstacleBox(obstacle) {
-  return convertToRoomBox(obstacle, getCarcassBox(obstacle));
-}
+export const getObstacleBox = memoizeByItem((obstacle) =>
+  convertToRoomBox(obstacle, getCarcassBox(obstacle)),
+);
 
 export function getItemBox(item) {
   return isObstacle(item) ? getObstacleBox(item) : getModuleBox(item);

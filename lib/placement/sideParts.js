@@ -23,9 +23,16 @@ import { attemptEdit } from './finishEdit';
 import { getCarcassBox, memoizeByParts } from './moduleBox';
 import { getAllowedPushMm } from './pushing';
 import { replaceModule } from './replaceModule';
-import { getItemSpace, getSideGapMm, getWallGapMm, listTouchingOccupants } from './space';
+import {
+  getItemSpace,
+  getSideGapMm,
+  getWallGapMm,
+  getWallSpace,
+  listTouchingOccupants,
+} from './space';
 import {
   alignFace,
+  getModuleWall,
   getOuterWidthMm,
   getSide,
   getWallBox,
@@ -185,13 +192,17 @@ export function addCover(design, moduleId, direction) {
 
 /** Returns design with the fillers that a module needs, as far as there is room for them. */
 export function addNeededFillers(design, moduleId) {
-  return [-1, 1].reduce((result, direction) => {
-    const module = findModule(result, moduleId);
-    if (!needsFiller(getItemSpace(result, module), module, direction)) return result;
-    const filledDesign = attemptEdit(() => addFiller(result, moduleId, direction)) ?? result;
-    const isNarrowed = findModule(filledDesign, moduleId).widthMm < module.widthMm;
-    return isNarrowed && getModuleTraits(module).isCenteredInSlot ? result : filledDesign;
-  }, design);
+  const module = findModule(design, moduleId);
+  const space = getWallSpace(design, getModuleWall(module), module);
+  const direction = [-1, 1].find((side) => needsFiller(space, module, side));
+  const filledDesign = direction && attemptEdit(() => addFiller(design, moduleId, direction));
+  if (!filledDesign) return design;
+  const isNarrowed = findModule(filledDesign, moduleId).widthMm < module.widthMm;
+  if (isNarrowed && getModuleTraits(module).isCenteredInSlot) return design;
+  // The first filler may have moved the other side into a corner.
+  return getFillerMm(module, direction) === 0
+    ? addNeededFillers(filledDesign, moduleId)
+    : filledDesign;
 }
 
 /**

@@ -204,7 +204,8 @@ export function raiseModulesAbove(design, modules, boxes) {
 /** Returns design with a new item clear of the hobs below it, and the modules clear of its own. */
 export function clearHobs(design, itemId) {
   const item = findItem(design, itemId);
-  const isNear = (other) => isInPath(getItemBox(item), getItemBox(other), 'y');
+  const itemBox = getItemBox(item);
+  const isNear = (other) => isInPath(itemBox, getItemBox(other), 'y');
   const modules = design.modules.filter(isNear);
   const hobs = listHobClearances({ modules, obstacles: design.obstacles.filter(isNear) }, 'back');
   const isHob = hobs.some((hob) => hob.item === item);

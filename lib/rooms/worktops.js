@@ -10,6 +10,7 @@ import {
   getGap,
   getLength,
   isInPath,
+  isOverlapping,
   mergeBoxes,
   rotateBox,
   translateBox,
@@ -91,16 +92,21 @@ function listRuns({ obstacles }, wall, modules) {
 
 /** Returns the box of run with each end brought to the wall or the box of stopBoxes that is near. */
 function fitEnds({ wall, box }, roomBox, stopBoxes) {
-  const boxesInPath = stopBoxes
-    .map((stopBox) => convertToWallBox(stopBox, wall))
-    .filter((stopBox) => isInPath(box, stopBox, 'x'));
+  const reachMm = MAX_SPANNED_GAP_MM + 1;
+  const nearBox = rotateBox(
+    { ...box, minX: box.minX - reachMm, maxX: box.maxX + reachMm },
+    WALL_ROTATIONS[wall],
+  );
+  const nearBoxes = stopBoxes
+    .filter((stopBox) => isOverlapping(nearBox, stopBox))
+    .map((stopBox) => convertToWallBox(stopBox, wall));
   return [-1, 1].reduce((fittedBox, direction) => {
     const wallX = getFace(convertToWallBox(roomBox, wall), 'x', direction);
     // The gap to the overhang of an adjoining worktop is negative.
     const gapMm = Math.min(
       ...[
         direction * (wallX - getFace(box, 'x', direction)),
-        ...boxesInPath.map((stopBox) => getGap(box, stopBox, 'x', direction)),
+        ...nearBoxes.map((stopBox) => getGap(box, stopBox, 'x', direction)),
       ].filter((distanceMm) => distanceMm >= -OVERHANG_MM),
     );
     return gapMm <= MAX_SPANNED_GAP_MM ? extendBox(fittedBox, 'x', direction, gapMm) : fittedBox;

@@ -1,15 +1,22 @@
 import * as fc from 'fast-check';
 import differenceBy from 'lodash/differenceBy';
-import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
-import { getLabelRect, isLabelVisible, layOutLabels } from '../../../lib/drawing/labels';
-import { containsRect } from '../../../lib/drawing/shapes';
+import mapValues from 'lodash/mapValues';
+import { buildPlanView, buildWallView, VIEW_MARGINS_EM } from '../../../lib/drawing/editorViews';
+import {
+  getLabelRect,
+  isLabelVisible,
+  LABEL_FONT_SIZE,
+  layOutLabels,
+} from '../../../lib/drawing/labels';
+import { containsPoint, containsRect, getRectCenter } from '../../../lib/drawing/shapes';
 import {
   clampViewport,
+  convertToScreenRect,
   fitViewport,
   panViewport,
   zoomViewport,
 } from '../../../lib/drawing/viewport';
-import { buildTestDesign, OPEN_ROOM } from '../../support/buildDesigns';
+import { buildTestDesign, OPEN_ROOM, SQUARE_ROOM } from '../../support/buildDesigns';
 
 const SIZE = { width: 320, height: 250 };
 const SCREEN_RECT = { minX: 0, minY: 0, maxX: SIZE.width, maxY: SIZE.height };
@@ -97,4 +104,27 @@ test('labels are wholly on screen at rest and throughout the next gesture', () =
 
     expect(rects.filter((rect) => !containsRect(SCREEN_RECT, rect))).toEqual([]);
   });
+});
+
+test('no label of a U kitchen stands on the floor between its runs', () => {
+  const design = buildTestDesign(SQUARE_ROOM, [
+    ...['cornerBase', 'sinkBase', 'cornerBase', 'cornerWall', 'wall', 'cornerWall'].map(
+      (presetKey) => ({ presetKey, widthMm: 1000 }),
+    ),
+    ...['left', 'right'].flatMap((wall) =>
+      ['base', 'base', 'base', 'wall', 'wall'].map((kind) => ({ kind, wall })),
+    ),
+  ]);
+  const view = buildPlanView(design, 'back');
+  const viewport = fitViewport(
+    view.bounds,
+    SIZE,
+    mapValues(VIEW_MARGINS_EM.plan, (marginEm) => marginEm * LABEL_FONT_SIZE),
+  );
+  const floorRect = convertToScreenRect(viewport, { minX: 568, maxX: 2432, minY: 568, maxY: 3000 });
+
+  const labels = layOutLabels(view.labels, { viewport, size: SIZE });
+
+  const centers = labels.map((label) => getRectCenter(getLabelRect(label, viewport, SIZE)));
+  expect(centers.filter((center) => !containsPoint(floorRect, center))).toHaveLength(16);
 });
