@@ -13,6 +13,7 @@ const LINE_HEIGHT_EM = 1.1;
 const LABEL_GAP_EM = 0.4;
 const TICK_RADIUS_EM = 0.3;
 const LEADER_LENGTH_EM = 0.7;
+const MAX_SHIFT_EM = 2;
 
 /** How far a width chain reaches from its line, and height marks from their x. */
 export const WIDTH_CHAIN_EXTENT_EM = TICK_RADIUS_EM + LINE_HEIGHT_EM;
@@ -33,9 +34,10 @@ function appendCluster(previous, cluster) {
 
 /**
  * Returns labels, which are [{ center, length }] in ascending order, moved apart until none
- * overlaps. One that would move any label by more than maxShift is left out.
+ * overlaps. Unless keepsAllLabels, one that would move any by more than MAX_SHIFT_EM is left out.
  */
-function spreadLabels(labels, maxShift) {
+function spreadLabels(labels, { fontSizeMm, keepsAllLabels }) {
+  const maxShift = keepsAllLabels ? Infinity : MAX_SHIFT_EM * fontSizeMm;
   const packedLabels = [];
   let packedLength = 0;
   let lastCluster = null;
@@ -72,7 +74,7 @@ function spreadLabels(labels, maxShift) {
  */
 export function buildWidthChain(
   positionsMm,
-  { y, fontSizeMm, isLabelBelow, labelGapMm = 0, hasLabel = () => true },
+  { y, fontSizeMm, isLabelBelow, labelGapMm = 0, hasLabel = () => true, keepsAllLabels },
 ) {
   const ticksX = sortBy(uniq(positionsMm));
   if (ticksX.length < 2) return { lines: [], labels: [] };
@@ -94,13 +96,15 @@ export function buildWidthChain(
       { x1: ticksX[0], y1: y, x2: ticksX.at(-1), y2: y },
       ...ticksX.map((x) => ({ x1: x, y1: y - tickRadius, x2: x, y2: y + tickRadius })),
     ],
-    labels: spreadLabels(labels, 1.5 * fontSizeMm).map(({ center, length, ...label }) => ({
-      ...label,
-      x: center,
-      y: minY + (height + DIGIT_HEIGHT_EM * fontSizeMm) / 2,
-      textAnchor: 'middle',
-      rect: { minX: center - length / 2, maxX: center + length / 2, minY, maxY: minY + height },
-    })),
+    labels: spreadLabels(labels, { fontSizeMm, keepsAllLabels }).map(
+      ({ center, length, ...label }) => ({
+        ...label,
+        x: center,
+        y: minY + (height + DIGIT_HEIGHT_EM * fontSizeMm) / 2,
+        textAnchor: 'middle',
+        rect: { minX: center - length / 2, maxX: center + length / 2, minY, maxY: minY + height },
+      }),
+    ),
   };
 }
 
@@ -108,7 +112,7 @@ export function buildWidthChain(
  * Returns a mark to the right of x for each of heightsMm, which count up from the floor at y = 0.
  * A line leads from each height to its label, which also has its heightMm.
  */
-export function buildHeightMarks(heightsMm, { x, fontSizeMm }) {
+export function buildHeightMarks(heightsMm, { x, fontSizeMm, keepsAllLabels }) {
   const length = LINE_HEIGHT_EM * fontSizeMm;
   const textX = x + LEADER_LENGTH_EM * fontSizeMm;
   const unspreadMarks = uniq(heightsMm).map((heightMm) => ({
@@ -116,7 +120,7 @@ export function buildHeightMarks(heightsMm, { x, fontSizeMm }) {
     center: -heightMm,
     length,
   }));
-  const marks = spreadLabels(sortBy(unspreadMarks, 'center'), 2 * fontSizeMm);
+  const marks = spreadLabels(sortBy(unspreadMarks, 'center'), { fontSizeMm, keepsAllLabels });
   return {
     lines: marks.map(({ heightMm, center }) => ({
       x1: x,
