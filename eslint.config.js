@@ -23,8 +23,8 @@ const layerZones = LAYERS.map((layer, layerIndex) => ({
 const featureZones = readdirSync(`${__dirname}/features`).map((feature) => ({
   target: `features/${feature}`,
   from: 'features',
-  except: [...new Set([feature, 'cutPlan'])],
-  message: 'Features import only cutPlan from each other; screens compose the rest.',
+  except: [...new Set([feature, 'cutPlan', 'pictures'])],
+  message: 'Features import only cutPlan and pictures from each other; screens compose the rest.',
 }));
 const entryPointZones = [
   { target: ENTRY_POINT_ONLY, from: [...LAYERS.slice(0, 4).flat(), ...TOOLING] },

@@ -3,6 +3,10 @@ const { findChromium } = require('./scripts/findChromium');
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 
+const origin = `http://localhost:${port}`;
+// A quote draws its pictures in the background, which would take every core in software GL.
+const LOW_PICTURE_QUALITY = { name: 'fakes.graphics', value: JSON.stringify({ mode: 'low' }) };
+
 module.exports = defineConfig({
   testDir: 'test/e2e',
   timeout: 300000,
@@ -11,7 +15,8 @@ module.exports = defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${port}`,
+    baseURL: origin,
+    storageState: { cookies: [], origins: [{ origin, localStorage: [LOW_PICTURE_QUALITY] }] },
     viewport: { width: 360, height: 740 },
     hasTouch: true,
     isMobile: true,

@@ -15,6 +15,7 @@ import { createFakeDeviceServices } from './fakes';
 import { createFakeBackupFiles } from './fakes/createFakeBackupFiles';
 import { createFakeBilling } from './fakes/createFakeBilling';
 import { createFakeFiles } from './fakes/createFakeFiles';
+import { createFakeGraphics } from './fakes/createFakeGraphics';
 import { createFakeNotifications } from './fakes/createFakeNotifications';
 import { createPersistentFake } from './fakes/createPersistentFake';
 
@@ -29,6 +30,7 @@ export async function createPreviewServices() {
       onWrite: indexedDb.set,
       onDelete: indexedDb.del,
     }),
+    graphics: await createPersistentFake('graphics', createFakeGraphics),
     notifications: await createPersistentFake('notifications', createFakeNotifications),
     secureStore: AsyncStorage,
   };

@@ -1,5 +1,7 @@
 export const FILE_COLUMNS = [
   { table: 'measurementNotes', column: 'photoPath' },
+  { table: 'presentations', column: 'picturePath' },
+  { table: 'quotePictures', column: 'path' },
   { table: 'quotes', column: 'logoPath' },
   { table: 'quotes', column: 'pdfPath' },
   { table: 'settings', column: 'logoPath' },
@@ -30,6 +32,8 @@ export async function listOwnedFilePaths(connection, { projectId = null, clientI
     `WITH owned AS (SELECT id FROM projects WHERE id = ? OR clientId = ?)
      SELECT path FROM (
        SELECT photoPath AS path FROM measurementNotes WHERE projectId IN owned
+       UNION SELECT picturePath FROM presentations JOIN rooms ON id = roomId WHERE projectId IN owned
+       UNION SELECT path FROM quotePictures JOIN quotes ON id = quoteId WHERE projectId IN owned
        UNION SELECT pdfPath FROM quotes WHERE projectId IN owned
        UNION SELECT logoPath FROM quotes WHERE projectId IN owned)
      WHERE path IS NOT NULL`,

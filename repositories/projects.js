@@ -90,6 +90,8 @@ export function countProjectRecords(connection, projectId) {
        (SELECT count(*) FROM modules WHERE projectId = ?1) AS moduleCount,
        (SELECT count(*) FROM obstacles JOIN rooms ON rooms.id = roomId WHERE projectId = ?1)
          AS obstacleCount,
+       (SELECT count(picturePath) FROM presentations JOIN rooms ON id = roomId WHERE projectId = ?1)
+         AS pictureCount,
        (SELECT count(*) FROM quotes WHERE projectId = ?1) AS quoteCount`,
     [projectId],
   );

@@ -11,12 +11,14 @@ export const RECORD_TABLES = [
   'projects',
   'rooms',
   'obstacles',
+  'presentations',
   'measurementNotes',
   'dimensions',
   'modules',
   'parts',
   'sheetLayouts',
   'quotes',
+  'quotePictures',
   'appointments',
 ];
 

@@ -19,7 +19,8 @@ export function deleteRoom(connection, roomId) {
 export function countRoomRecords(connection, roomId) {
   return connection.getFirstAsync(
     `SELECT (SELECT count(*) FROM modules WHERE roomId = ?1) AS moduleCount,
-       (SELECT count(*) FROM obstacles WHERE roomId = ?1) AS obstacleCount`,
+       (SELECT count(*) FROM obstacles WHERE roomId = ?1) AS obstacleCount,
+       (SELECT count(picturePath) FROM presentations WHERE roomId = ?1) AS pictureCount`,
     [roomId],
   );
 }

@@ -9,6 +9,7 @@ import * as camera from './camera';
 import { createDeviceDatabase } from './database';
 import DateTimePicker from './DateTimePicker';
 import * as files from './files';
+import * as graphics from './graphics';
 import * as images from './images';
 import { createMeter } from './meter';
 import { createNotifications } from './notifications';
@@ -36,6 +37,7 @@ export function createDeviceServices() {
     DateTimePicker,
     documentPicker,
     files,
+    graphics,
     haptics,
     images,
     linking: { openUrl: openURL, openSystemSettings: openSettings },

@@ -9,6 +9,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const MAX_AGES_MS = {
   [OWN_DIRECTORY]: 0,
   Camera: 0,
+  GLView: 0,
   ImageManipulator: 0,
   ImagePicker: 0,
   Print: 0,

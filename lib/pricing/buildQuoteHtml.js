@@ -63,9 +63,17 @@ function renderDrawing(drawing) {
   </figure>`;
 }
 
-function renderDrawings({ labels, drawings }) {
+function renderPicture({ base64 }, caption) {
+  return html`<figure>
+    <img alt="" width="100%" src="data:image/jpeg;base64,${base64}" />
+    <figcaption class="muted note">${caption}</figcaption>
+  </figure>`;
+}
+
+function renderDrawings({ labels, drawings }, pictures) {
   return html`<section>
     <h2>${labels.drawings}</h2>
+    ${pictures.map((picture) => renderPicture(picture, labels.pictureCaption))}
     <p class="muted note">${labels.drawingNote}</p>
     ${drawings.map(renderDrawing)}
   </section>`;
@@ -160,13 +168,16 @@ function renderAgreement({ labels, terms, workshop, client }) {
   </div>`;
 }
 
-/** Returns the HTML source of a result of buildClientDocument. logoBase64 is a PNG, or null. */
-export function buildQuoteHtml(clientDocument, logoBase64) {
+/**
+ * Returns the HTML source of a result of buildClientDocument. logoBase64 is a PNG, or null. pictures
+ * is [{ roomId, base64 }], each a JPEG.
+ */
+export function buildQuoteHtml(clientDocument, logoBase64, pictures = []) {
   const hasFurniture = clientDocument.furniture.length > 0;
   const sections = [
     renderHeader(clientDocument, logoBase64),
     renderSummary(clientDocument),
-    hasFurniture && renderDrawings(clientDocument),
+    hasFurniture && renderDrawings(clientDocument, pictures),
     hasFurniture && renderFurniture(clientDocument),
     renderPrice(clientDocument),
     renderAgreement(clientDocument),

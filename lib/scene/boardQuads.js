@@ -3,6 +3,7 @@ import { SCENE_COLORS } from '../../constants/sceneColors';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
 import { getFace, getRange, isInPath, setRange } from '../geometry/boxes';
 import { AXIS_INDICES, UNIT_VECTORS } from '../geometry/points';
+import { getSurfaceColor } from '../materials/surfaces';
 import { BOX_FACES, buildPieceQuads, createFaceQuad, CROSS_AXES, getFaceRectangle } from './quads';
 import { createSurface } from './surfaces';
 
@@ -19,12 +20,16 @@ function findEdge(part, { axis, direction }) {
   return null;
 }
 
+/** Returns the surface of a board or band of { finish, decor }, with any grain along grainAxis. */
+function createDecorSurface(decorOwner, grainAxis) {
+  const grain = { material: 'veneer', grainDirection: UNIT_VECTORS[grainAxis] };
+  return createSurface(getSurfaceColor(decorOwner), decorOwner.finish === 'woodgrain' ? grain : {});
+}
+
 // Banding is the surface of the edge face itself. With no second layer, it cannot z-fight.
-function getFaceSurface(part, edge, decorSurface) {
-  if (edge && !part.bandEdges[edge.name]) return CORE_SURFACE;
-  if (part.finish !== 'woodgrain') return decorSurface;
-  const grainAxis = PLANE_AXES[part.plane][edge ? edge.lengthDimension : part.grainAxis];
-  return { ...decorSurface, material: 'veneer', grainDirection: UNIT_VECTORS[grainAxis] };
+function getEdgeSurface(part, { name, lengthDimension }, band) {
+  if (!part.bandEdges[name]) return CORE_SURFACE;
+  return createDecorSurface(band, PLANE_AXES[part.plane][lengthDimension]);
 }
 
 function isFaceCovered(boardBox, { axis, direction }, { box, hasPriority }) {
@@ -87,16 +92,18 @@ function bevelGrooveEdge(part, quads) {
 }
 
 /**
- * Returns the quads of a board part. A banded edge shows the decor, and a bare one the board's core.
+ * Returns the quads of a board part. A banded edge shows band, which is { finish, decor }, and a
+ * bare one the board's core.
  *
  * intersectingBoards is [{ box, hasPriority }]. Nothing is drawn inside them, and where two faces
  * are coplanar only the board with priority draws its own.
  */
-export function buildBoardQuads(part, hexColor, intersectingBoards) {
+export function buildBoardQuads(part, band, intersectingBoards) {
   const box = getPartBox(part);
-  const decorSurface = createSurface(hexColor);
+  const decorSurface = createDecorSurface(part, PLANE_AXES[part.plane][part.grainAxis]);
   const quads = BOX_FACES.flatMap((face) => {
-    const surface = getFaceSurface(part, findEdge(part, face), decorSurface);
+    const edge = findEdge(part, face);
+    const surface = edge ? getEdgeSurface(part, edge, band) : decorSurface;
     return buildFaceQuads(box, face, surface, intersectingBoards);
   });
   return part.grooveEdge ? bevelGrooveEdge(part, quads) : quads;

@@ -1,14 +1,21 @@
-// A camera is { target, distanceMm, azimuthRad, elevationRad } and orbits target. At azimuth 0 it
-// faces the back wall. A viewport is { width, height } and a screen point { x, y }, in points.
-import { vec3 } from 'gl-matrix';
+// A camera is { target, distanceMm, azimuthRad, elevationRad, lens? } and orbits target. At azimuth 0
+// it faces the back wall. lens is { width, height, shiftX, shiftY }: the size and the centre, at a
+// depth of 1, of the region that any viewport shows whole. A viewport is { width, height } and a
+// screen point { x, y }, in points.
+import { mat4, vec3 } from 'gl-matrix';
 import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 import min from 'lodash/min';
-import { AXIS_INDICES, enclosePoints, getCenterPoint, listCorners } from '../geometry/points';
+import {
+  AXIS_INDICES,
+  enclosePoints,
+  getCenterPoint,
+  listCorners,
+  UNIT_VECTORS,
+} from '../geometry/points';
 
-export const VERTICAL_FOV_DEG = 36;
-
-const TAN_HALF_FOV = Math.tan((VERTICAL_FOV_DEG * Math.PI) / 360);
+// A vertical field of view of 36°.
+const DEFAULT_LENS = { width: 0, height: 0.65, shiftX: 0, shiftY: 0 };
 const ORBIT_RAD_PER_POINT = 0.008;
 const MIN_ELEVATION_RAD = -0.35;
 const MAX_ELEVATION_RAD = 1.5;
@@ -41,8 +48,14 @@ function moveAlongBasis(point, { right, up, backward }, offset) {
   return vec3.scaleAndAdd(result, result, backward, offset[2]);
 }
 
-function getPointsPerMm(viewport, depthMm) {
-  return viewport.height / (2 * TAN_HALF_FOV * depthMm);
+/** Returns { focalLength, x, y }, in points: the scale at a depth of 1, and where the target shows. */
+function getProjection({ lens = DEFAULT_LENS }, { width, height }) {
+  const focalLength = Math.min(width / lens.width, height / lens.height);
+  return {
+    focalLength,
+    x: width / 2 - lens.shiftX * focalLength,
+    y: height / 2 + lens.shiftY * focalLength,
+  };
 }
 
 export function getCameraPosition(camera) {
@@ -53,23 +66,20 @@ export function getCameraPosition(camera) {
 export function projectPoint(camera, viewport, point) {
   const offset = convertToBasis(getBasis(camera), vec3.subtract([], point, camera.target));
   const depthMm = camera.distanceMm - offset[2];
-  const pointsPerMm = getPointsPerMm(viewport, depthMm);
+  const { focalLength, x, y } = getProjection(camera, viewport);
+  const pointsPerMm = focalLength / depthMm;
   return {
-    x: viewport.width / 2 + offset[0] * pointsPerMm,
-    y: viewport.height / 2 - offset[1] * pointsPerMm,
+    x: x + offset[0] * pointsPerMm,
+    y: y - offset[1] * pointsPerMm,
     depthMm,
     pointsPerMm,
   };
 }
 
 /** Returns the { origin, direction } of the room points at a screen point, scaled to mm of depth. */
-export function getScreenRay(camera, viewport, { x, y }) {
-  const pointsPerMm = getPointsPerMm(viewport, 1);
-  const offset = [
-    (x - viewport.width / 2) / pointsPerMm,
-    (viewport.height / 2 - y) / pointsPerMm,
-    -1,
-  ];
+export function getScreenRay(camera, viewport, screenPoint) {
+  const { focalLength, x, y } = getProjection(camera, viewport);
+  const offset = [(screenPoint.x - x) / focalLength, (y - screenPoint.y) / focalLength, -1];
   return {
     origin: getCameraPosition(camera),
     direction: moveAlongBasis([0, 0, 0], getBasis(camera), offset),
@@ -100,7 +110,7 @@ export function orbitCamera(camera, drag) {
 
 /** Moves the camera so that whatever is at the target's depth follows drag. */
 export function panCamera(camera, viewport, drag) {
-  const pointsPerMm = getPointsPerMm(viewport, camera.distanceMm);
+  const pointsPerMm = getProjection(camera, viewport).focalLength / camera.distanceMm;
   const offset = [-drag.x / pointsPerMm, drag.y / pointsPerMm, 0];
   return { ...camera, target: moveAlongBasis(camera.target, getBasis(camera), offset) };
 }
@@ -108,10 +118,11 @@ export function panCamera(camera, viewport, drag) {
 /** Magnifies by scale around the screen point focalPoint. */
 export function zoomCamera(camera, viewport, scale, focalPoint) {
   const distanceMm = clamp(camera.distanceMm / scale, MIN_DISTANCE_MM, MAX_DISTANCE_MM);
+  const { x, y } = getProjection(camera, viewport);
   const growth = camera.distanceMm / distanceMm - 1;
   return panCamera({ ...camera, distanceMm }, viewport, {
-    x: (viewport.width / 2 - focalPoint.x) * growth,
-    y: (viewport.height / 2 - focalPoint.y) * growth,
+    x: (x - focalPoint.x) * growth,
+    y: (y - focalPoint.y) * growth,
   });
 }
 
@@ -122,11 +133,9 @@ function fitAxis(offsets, axisIndex, slope) {
   return { offsetMm: (startMm + endMm) / 2, distanceMm: (endMm - startMm) / (2 * slope) };
 }
 
-/** Returns the nearest camera at the given angles that shows all of points, with a margin. */
-export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
+/** Returns the nearest camera at the given angles for which no point exceeds slopeX or slopeY. */
+export function fitFrustum({ azimuthRad, elevationRad }, { slopeX, slopeY }, points) {
   const basis = getBasis({ azimuthRad, elevationRad });
-  const slopeY = TAN_HALF_FOV * FIT_HEIGHT_FRACTION;
-  const slopeX = (TAN_HALF_FOV * FIT_WIDTH_FRACTION * viewport.width) / viewport.height;
   const center = getCenterPoint(enclosePoints(points));
   const offsets = points.map((point) => convertToBasis(basis, vec3.subtract([], point, center)));
   const horizontal = fitAxis(offsets, AXIS_INDICES.x, slopeX);
@@ -139,9 +148,17 @@ export function fitCamera({ azimuthRad, elevationRad }, viewport, points) {
   };
 }
 
+/** Returns the nearest camera at the given angles that shows all of points, with a margin. */
+export function fitCamera(angles, { width, height }, points) {
+  const slope = DEFAULT_LENS.height / 2;
+  const slopeX = (slope * FIT_WIDTH_FRACTION * width) / height;
+  return fitFrustum(angles, { slopeX, slopeY: slope * FIT_HEIGHT_FRACTION }, points);
+}
+
 export function interpolateCamera(from, to, fraction) {
   const interpolateField = (field) => from[field] + (to[field] - from[field]) * fraction;
   return {
+    ...to,
     target: vec3.lerp([], from.target, to.target, fraction),
     distanceMm: interpolateField('distanceMm'),
     azimuthRad: interpolateField('azimuthRad'),
@@ -160,4 +177,18 @@ export function getClipDistances(camera, box) {
   );
   const nearMm = Math.max(Math.min(...depthsMm) * 0.99, camera.distanceMm * MIN_NEAR_FRACTION);
   return { nearMm, farMm: Math.max(...depthsMm, nearMm) * 1.01 };
+}
+
+export function getViewMatrix(camera) {
+  return mat4.lookAt([], getCameraPosition(camera), camera.target, UNIT_VECTORS.y);
+}
+
+/** Returns the projection that agrees with projectPoint, clipped to sceneBox. */
+export function getProjectionMatrix(camera, viewport, sceneBox) {
+  const { nearMm, farMm } = getClipDistances(camera, sceneBox);
+  const { focalLength, x, y } = getProjection(camera, viewport);
+  const [left, right, bottom, top] = [-x, viewport.width - x, y - viewport.height, y].map(
+    (offset) => (offset * nearMm) / focalLength,
+  );
+  return mat4.frustum([], left, right, bottom, top, nearMm, farMm);
 }

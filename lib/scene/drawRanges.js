@@ -1,4 +1,5 @@
-// A range is { groupKey, start, end }: consecutive quads of a module's mesh, drawn with one call.
+// A range is { groupKey, isGlass, start, end }: consecutive quads of a module's mesh, drawn with
+// one call.
 import { getOpenFraction } from './frontStates';
 import { FIXTURE_GROUP_KEY, getModuleMesh } from './moduleMeshes';
 import { findFront } from './motion';
@@ -11,10 +12,10 @@ export function isModuleClosed(frontStates, module) {
 
 function mergeAdjacentRanges(ranges) {
   const mergedRanges = [];
-  for (const { start, end } of ranges) {
+  for (const { isGlass, start, end } of ranges) {
     const lastRange = mergedRanges.at(-1);
-    if (lastRange?.end === start) lastRange.end = end;
-    else mergedRanges.push({ groupKey: null, start, end });
+    if (lastRange?.end === start && lastRange.isGlass === isGlass) lastRange.end = end;
+    else mergedRanges.push({ groupKey: null, isGlass, start, end });
   }
   return mergedRanges;
 }

@@ -2,7 +2,7 @@ import { glMatrix } from 'gl-matrix';
 import sumBy from 'lodash/sumBy';
 import { mergeBoxes } from '../geometry/boxes';
 import { listCorners } from '../geometry/points';
-import { convertToRoomBox, getModuleBox } from '../placement/moduleBox';
+import { convertToRoomBox, getModuleBox, getObstacleBox } from '../placement/moduleBox';
 import { getRoomBox } from '../placement/walls';
 import { getOpenBox, listFronts } from './motion';
 
@@ -26,9 +26,14 @@ export function getOpenModuleBox(module) {
   return openBoxesByModule.get(module);
 }
 
+function listItemBoxes({ modules, obstacles }) {
+  return [...modules.map(getOpenModuleBox), ...obstacles.map(getObstacleBox)];
+}
+
 /** Returns the box of the drawn floor and walls. */
-export function getDrawnRoomBox({ room, modules }) {
-  const { maxX, maxY, maxZ } = modules.map(getOpenModuleBox).reduce(mergeBoxes, MIN_FURNISHED_BOX);
+export function getDrawnRoomBox(design) {
+  const { room } = design;
+  const { maxX, maxY, maxZ } = listItemBoxes(design).reduce(mergeBoxes, MIN_FURNISHED_BOX);
   return getRoomBox({
     widthMm: room.widthMm ?? maxX + ROOM_MARGIN_MM,
     heightMm: room.heightMm ?? maxY + ROOM_MARGIN_MM,
@@ -38,18 +43,20 @@ export function getDrawnRoomBox({ room, modules }) {
 
 /** Returns the box of all that can be drawn, including modules outside a shrunken room. */
 export function getSceneBox(design) {
-  return design.modules.map(getOpenModuleBox).reduce(mergeBoxes, getDrawnRoomBox(design));
+  return listItemBoxes(design).reduce(mergeBoxes, getDrawnRoomBox(design));
 }
 
 /**
  * Lists the points that a fitted camera shows: those of the module with focusModuleId, or else of
- * all modules. They allow for open fronts, so opening one never needs a camera move.
+ * all modules and obstacles. They allow for open fronts, so opening one never needs a camera move.
  */
 export function listFramedPoints(design, focusModuleId) {
   const { modules } = design;
   if (modules.length === 0) return listCorners(getDrawnRoomBox(design));
   const focusModule = modules.find((module) => module.id === focusModuleId);
-  return (focusModule ? [focusModule] : modules).map(getOpenModuleBox).flatMap(listCorners);
+  return (focusModule ? [getOpenModuleBox(focusModule)] : listItemBoxes(design)).flatMap(
+    listCorners,
+  );
 }
 
 /** Returns the camera angles that face most of the fronts; a straight run is seen from one side. */
@@ -60,7 +67,11 @@ export function getInitialAngles(modules) {
   const isStraight = modules.every(
     (module) => module.rotationDeg % 180 === modules[0].rotationDeg % 180,
   );
-  const facingRad = Math.atan2(Math.round(facingX), Math.round(facingZ));
+  // The two runs of a galley can cancel out.
+  const isBalanced = modules.length > 0 && Math.hypot(facingX, facingZ) < 1;
+  const facingRad = isBalanced
+    ? getAngleRad(modules[0])
+    : Math.atan2(Math.round(facingX), Math.round(facingZ));
   return {
     azimuthRad: facingRad + (isStraight ? THREE_QUARTER_TURN_RAD : 0),
     elevationRad: INITIAL_ELEVATION_RAD,

@@ -126,6 +126,11 @@ export function advanceFronts(frontStates, progressStep) {
   });
 }
 
+/** Returns frontStates at the end of the animation. */
+export function finishFronts(frontStates) {
+  return mapValues(frontStates, (state) => ({ ...state, progress: state.isOpen ? 1 : 0 }));
+}
+
 export function getOpenFraction(frontStates, module, groupKey) {
   return easeProgress(frontStates[getGroupId(module, groupKey)]?.progress ?? 0);
 }

@@ -7,8 +7,8 @@ import { getCenterPoint } from '../geometry/points';
 import { buildBoxQuads, buildCylinderQuads } from './quads';
 import { createSurface } from './surfaces';
 
-const METAL_GLOSS = 1;
-const HANDLE_SURFACE = createSurface(SCENE_COLORS.handle, { gloss: METAL_GLOSS });
+const METAL_SURFACE = createSurface(SCENE_COLORS.chrome, { gloss: 1 });
+const HANDLE_SURFACE = createSurface(SCENE_COLORS.handle, { gloss: 1 });
 const HANDLE_POST_OFFSET_FRACTIONS = [-0.35, 0.35];
 const FOOT_PAD = { y: [0, 0.12] };
 const FOOT_STEM = { x: [0.12, 0.88], y: [0.12, 1], z: [0.12, 0.88] };
@@ -44,9 +44,9 @@ const BUILDERS_BY_ROLE = {
   dishShelf: buildWireRackQuads,
 };
 
-export function buildMetalQuads(part, hexColor) {
+export function buildMetalQuads(part) {
   const buildQuads = BUILDERS_BY_ROLE[part.role] ?? buildBoxQuads;
-  return buildQuads(getPartBox(part), createSurface(hexColor, { gloss: METAL_GLOSS }));
+  return buildQuads(getPartBox(part), METAL_SURFACE);
 }
 
 /** Returns a round bar on two posts. It fills box, whose minZ is on the front. */

@@ -1,12 +1,13 @@
 import { vec3 } from 'gl-matrix';
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import { getHandleBox, isFrontPart, listDrawnParts } from '../furniture/drawnParts';
-import { getPartColor } from '../furniture/partColor';
 import { getPartBox } from '../furniture/partGeometry';
-import { isOverlapping } from '../geometry/boxes';
-import { enclosePoints, listCorners } from '../geometry/points';
+import { isInPath } from '../geometry/boxes';
+import { getBandSurface, isBoard, isGlazing } from '../materials/surfaces';
 import { buildBoardQuads } from './boardQuads';
-import { buildFixtureQuads } from './fixtureQuads';
+import { buildFixtureQuads, listFixtures } from './fixtureQuads';
+import { buildGlazingQuads, buildGluedMirrorQuads } from './glazingQuads';
 import { buildBarHandleQuads, buildMetalQuads } from './metalQuads';
 import { getBoxFace } from './quads';
 import { buildVertexArrays } from './vertexArrays';
@@ -38,30 +39,47 @@ function setFrontGap(module, quads) {
   }
 }
 
-/** Lists the boards that intersect board. An earlier one has priority on coplanar faces. */
-function listIntersectingBoards(board, boards) {
-  return boards
-    .filter((other) => other !== board && isOverlapping(board.box, other.box))
-    .map(({ box, index }) => ({ box, hasPriority: index < board.index }));
+/**
+ * Returns a Map from each board to the [{ box, hasPriority }] of those that intersect it. An earlier
+ * board has priority on coplanar faces. A sweep along x keeps a panel of many slats fast.
+ */
+function findIntersections(parts) {
+  const boards = parts
+    .filter(isBoard)
+    .map((part, index) => ({ part, index, box: getPartBox(part), intersections: [] }))
+    .sort((a, b) => a.box.minX - b.box.minX);
+  boards.forEach((board, sortedIndex) => {
+    for (let index = sortedIndex + 1; boards[index]?.box.minX < board.box.maxX; index += 1) {
+      const other = boards[index];
+      if (!isInPath(board.box, other.box, 'x')) continue;
+      board.intersections.push({ box: other.box, hasPriority: other.index < board.index });
+      other.intersections.push({ box: board.box, hasPriority: board.index < other.index });
+    }
+  });
+  return new Map(boards.map(({ part, intersections }) => [part, intersections]));
+}
+
+function buildPartQuads(module, part, intersectingBoards) {
+  if (part.finish === 'metal') return buildMetalQuads(part);
+  if (isGlazing(part)) return buildGlazingQuads(part);
+  const quads = buildBoardQuads(part, getBandSurface(module, part), intersectingBoards);
+  if (part.hasMirror) quads.push(...buildGluedMirrorQuads(part));
+  if (isFrontPart(part)) setFrontGap(module, quads);
+  return quads;
 }
 
 /** Returns the quads of parts, which are rigidly joined. Each quad has the key of its part. */
 export function buildGroupQuads(module, parts) {
-  const solids = parts.map((part, index) => ({ part, index, box: getPartBox(part) }));
-  const boards = solids.filter(({ part }) => part.finish !== 'metal');
-
-  return solids.flatMap((solid) => {
-    const { part } = solid;
-    const color = getPartColor(module, part);
-    const quads =
-      part.finish === 'metal'
-        ? buildMetalQuads(part, color)
-        : buildBoardQuads(part, color, listIntersectingBoards(solid, boards));
-    if (isFrontPart(part)) setFrontGap(module, quads);
+  const intersectionsByPart = findIntersections(parts);
+  return parts.flatMap((part) => {
+    const quads = buildPartQuads(module, part, intersectionsByPart.get(part));
     const handleBox = getHandleBox(module, part);
     if (handleBox) quads.push(...buildBarHandleQuads(handleBox));
+    // Any number serves that differs between adjacent parts.
+    const seed = module.number * 17 + part.xMm + part.yMm;
     for (const quad of quads) {
       quad.partKey = part.key;
+      quad.seed = seed;
       quad.occlusions = listOcclusions(module, quad);
     }
     return quads;
@@ -69,18 +87,18 @@ export function buildGroupQuads(module, parts) {
 }
 
 // three would compute this on the first frame, and several times more slowly.
-function getBoundingSphere({ widthMm, heightMm, depthMm }, solids) {
+function getBoundingSphere({ widthMm, heightMm, depthMm }, quads) {
   const center = [widthMm / 2, heightMm / 2, depthMm / 2];
   let squaredRadius = 0;
-  for (const { box } of solids) {
-    listCorners(box).forEach((corner) => {
+  for (const { corners } of quads) {
+    corners.forEach((corner) => {
       squaredRadius = Math.max(squaredRadius, vec3.squaredDistance(center, corner));
     });
   }
   return { center, radius: Math.sqrt(squaredRadius) };
 }
 
-function listPartSolids(module, parts) {
+function listPartTargets(module, parts) {
   return parts.flatMap((part) =>
     [getPartBox(part), getHandleBox(module, part)].filter(Boolean).map((box) => ({ part, box })),
   );
@@ -88,30 +106,39 @@ function listPartSolids(module, parts) {
 
 /**
  * Returns the closed module, in its own coordinates, as { vertexArrays, boundingSphere, ranges }.
- * ranges has { groupKey, start, end, solids } for each rigid group: start and end count quads, and
- * solids is the [{ part, box }] that a tap can hit. The carcass's groupKey is null.
+ * ranges has { groupKey, isGlass, start, end, targets } for each rigid group, and again for its glass:
+ * start and end count quads, and targets is the [{ part, box }] that a tap can hit. The carcass's
+ * groupKey is null.
  */
 export function buildModuleMesh(module) {
-  const ranges = [];
-  let quads = [];
-  function appendGroup(groupKey, groupQuads, solids) {
-    if (groupQuads.length === 0) return;
-    ranges.push({ groupKey, start: quads.length, end: quads.length + groupQuads.length, solids });
-    quads = quads.concat(groupQuads);
+  const opaqueGroups = [];
+  const glassGroups = [];
+  for (const parts of Object.values(groupBy(listDrawnParts(module), 'groupKey'))) {
+    const { groupKey } = parts[0];
+    const [glassQuads, quads] = partition(
+      buildGroupQuads(module, parts),
+      ({ surface }) => surface.material === 'glass',
+    );
+    opaqueGroups.push({ groupKey, isGlass: false, quads, targets: listPartTargets(module, parts) });
+    if (glassQuads.length > 0)
+      glassGroups.push({ groupKey, isGlass: true, quads: glassQuads, targets: [] });
+  }
+  const fixtures = listFixtures(module);
+  if (fixtures.length > 0) {
+    const quads = fixtures.flatMap(buildFixtureQuads);
+    opaqueGroups.push({ groupKey: FIXTURE_GROUP_KEY, isGlass: false, quads, targets: fixtures });
   }
 
-  for (const parts of Object.values(groupBy(listDrawnParts(module), 'groupKey'))) {
-    appendGroup(parts[0].groupKey, buildGroupQuads(module, parts), listPartSolids(module, parts));
-  }
-  const fixtureQuads = buildFixtureQuads(module);
-  const fixtureSolids = fixtureQuads.map(({ corners }) => ({ box: enclosePoints(corners) }));
-  appendGroup(FIXTURE_GROUP_KEY, fixtureQuads, fixtureSolids);
+  let allQuads = [];
+  // The carcass is drawn after the fronts, so that it is not shaded where they cover it.
+  const ranges = [...opaqueGroups.reverse(), ...glassGroups].map(({ quads, ...group }) => {
+    const start = allQuads.length;
+    allQuads = allQuads.concat(quads);
+    return { ...group, start, end: allQuads.length };
+  });
   return {
-    vertexArrays: buildVertexArrays(quads),
-    boundingSphere: getBoundingSphere(
-      module,
-      ranges.flatMap(({ solids }) => solids),
-    ),
+    vertexArrays: buildVertexArrays(allQuads),
+    boundingSphere: getBoundingSphere(module, allQuads),
     ranges,
   };
 }

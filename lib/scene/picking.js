@@ -7,6 +7,7 @@ import { getScreenRay } from './camera';
 import { listDrawRanges } from './drawRanges';
 import { getGroupPose } from './frontStates';
 import { getPoseMatrix } from './motion';
+import { isObjectVisible } from './sceneModel';
 
 /** Converts a ray from room coordinates to those of the closed group that has pose. */
 function convertToGroupRay({ origin, direction }, pose) {
@@ -17,23 +18,30 @@ function convertToGroupRay({ origin, direction }, pose) {
   return { origin: start, direction: vec3.subtract([], end, start) };
 }
 
-function listModuleHits(view, module, ray) {
-  return listDrawRanges(module, { ...view, isClosed: false }).flatMap(({ groupKey, solids }) => {
+function listModuleHits(module, view, ray) {
+  return listDrawRanges(module, { ...view, isClosed: false }).flatMap(({ groupKey, targets }) => {
     const groupRay = convertToGroupRay(ray, getGroupPose(view.frontStates, module, groupKey));
-    return solids.map(({ part, box }) => ({ module, part, depthMm: intersectRay(groupRay, box) }));
+    return targets.map(({ part, box }) => ({ module, part, depthMm: intersectRay(groupRay, box) }));
   });
 }
 
 /**
- * Returns { module, part } for what is drawn of modules at screenPoint, or undefined. part is
- * undefined on a fixture. view is { camera, viewport, frontStates, areDoorsVisible,
- * areFixturesVisible }.
+ * Returns { module, part } or { obstacle } for what model shows at screenPoint, or undefined. part
+ * is undefined on a worktop or appliance. view is { camera, viewport, frontStates, hiddenIds,
+ * areDoorsVisible, areFixturesVisible }.
  */
-export function pickPart(view, modules, screenPoint) {
+export function pickTarget({ design, objects, filledHousingIds }, view, screenPoint) {
   const ray = getScreenRay(view.camera, view.viewport, screenPoint);
-  const hits = modules.flatMap((module) => listModuleHits(view, module, ray));
-  return minBy(
-    hits.filter(({ depthMm }) => depthMm < Infinity),
-    'depthMm',
-  );
+  const moduleHits = design.modules
+    .filter(({ id }) => !view.hiddenIds.includes(id))
+    .flatMap((module) => {
+      const areFixturesVisible = view.areFixturesVisible && !filledHousingIds.includes(module.id);
+      return listModuleHits(module, { ...view, areFixturesVisible }, ray);
+    });
+  const objectHits = objects
+    .filter((object) => isObjectVisible(object, view))
+    .flatMap(({ targets }) => targets)
+    .map(({ box, ...target }) => ({ ...target, depthMm: intersectRay(ray, box) }));
+  const hits = [...moduleHits, ...objectHits].filter(({ depthMm }) => depthMm < Infinity);
+  return minBy(hits, 'depthMm');
 }

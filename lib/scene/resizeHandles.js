@@ -15,8 +15,13 @@ const MIN_FORESHORTENING = 0.25;
 export const RESIZE_FIELDS = Object.keys(DIMENSIONS_BY_FIELD);
 
 /** Returns part with field set to sizeMm, positioned as that edit would position it. */
-export function stretchPart(module, part, field, sizeMm) {
+function stretchPart(module, part, field, sizeMm) {
   return applyOverride({ ...module, partOverrides: { [part.key]: { [field]: sizeMm } } }, part);
+}
+
+/** Returns part at the size to which a handle is being dragged. resizeDrag is null if none is. */
+export function getDraggedPart(module, part, resizeDrag) {
+  return resizeDrag ? stretchPart(module, part, resizeDrag.field, resizeDrag.sizeMm) : part;
 }
 
 /**

@@ -26,10 +26,6 @@ const SHADOW_BLUR_MM = 90;
 const FLOOR_SHADOW_RANGE_MM = 700;
 const WALL_SHADOW_RANGE_MM = 150;
 
-function listWallFaces(room) {
-  return listRoomWalls(room).map((wall) => FACES_BY_WALL[wall]);
-}
-
 /**
  * Returns the vertex arrays of the floor and walls. They face inwards, so back-face culling hides
  * a wall that is between the camera and the furniture.
@@ -38,8 +34,8 @@ export function buildRoomVertexArrays(design) {
   const roomBox = getDrawnRoomBox(design);
   const floor = createInnerQuad(roomBox, FLOOR_FACE, FLOOR_SURFACE);
   const tileUvs = floor.corners.map(([xMm, , zMm]) => [xMm / FLOOR_TILE_MM, zMm / FLOOR_TILE_MM]);
-  const walls = listWallFaces(design.room).map((face) =>
-    createInnerQuad(roomBox, face, WALL_SURFACE),
+  const walls = listRoomWalls(design.room).map((wall) =>
+    createInnerQuad(roomBox, FACES_BY_WALL[wall], WALL_SURFACE),
   );
   return buildVertexArrays([{ ...floor, uvs: tileUvs }, ...walls]);
 }
@@ -75,10 +71,9 @@ function listShadowVertices(moduleBox, roomBox, face) {
 }
 
 /** Returns the vertex arrays of the soft shadows that modules cast on a nearby floor or wall. */
-export function buildShadowVertexArrays(design) {
-  const roomBox = getDrawnRoomBox(design);
-  const faces = [FLOOR_FACE, ...listWallFaces(design.room)];
-  const vertices = design.modules.flatMap((module) =>
+export function buildShadowVertexArrays(modules, roomBox) {
+  const faces = [FLOOR_FACE, ...Object.values(FACES_BY_WALL)];
+  const vertices = modules.flatMap((module) =>
     faces.flatMap((face) => listShadowVertices(getModuleBox(module), roomBox, face)),
   );
   const position = { array: new Float32Array(vertices.length * 3), itemSize: 3 };

@@ -1,3 +1,5 @@
+import { MATERIALS } from './surfaces';
+
 const VERTICES_PER_QUAD = 4;
 
 export const INDICES_PER_QUAD = 6;
@@ -23,6 +25,10 @@ function writeCorners({ array, itemSize }, quadIndex, values) {
   array.set([].concat(...values), quadIndex * VERTICES_PER_QUAD * itemSize);
 }
 
+function fillCorners({ array }, quadIndex, value) {
+  array.fill(value, quadIndex * VERTICES_PER_QUAD, (quadIndex + 1) * VERTICES_PER_QUAD);
+}
+
 function repeatForCorners(value) {
   return [value, value, value, value];
 }
@@ -40,25 +46,40 @@ export function buildVertexArrays(quads) {
   const uv = createAttribute(2);
   const baseColor = createAttribute(3);
   const grainDirection = createAttribute(3);
+  const grainSeed = createAttribute(1);
+  const material = createAttribute(1);
   const gloss = createAttribute(1);
   const occlusion = createAttribute(1);
   const frontGapMm = createAttribute(1);
 
-  quads.forEach(({ corners, normals, uvs, surface, occlusions, gapMm }, quadIndex) => {
+  quads.forEach(({ corners, normals, uvs, surface, occlusions, gapMm, seed = 0 }, quadIndex) => {
     writeCorners(position, quadIndex, corners);
     writeCorners(normal, quadIndex, normals);
     writeCorners(uv, quadIndex, uvs);
     writeCorners(baseColor, quadIndex, repeatForCorners(surface.color));
     // Most quads leave the other attributes at zero.
     if (occlusions) writeCorners(occlusion, quadIndex, occlusions);
-    if (gapMm) writeCorners(frontGapMm, quadIndex, repeatForCorners(gapMm));
-    if (surface.gloss) writeCorners(gloss, quadIndex, repeatForCorners(surface.gloss));
+    if (gapMm) fillCorners(frontGapMm, quadIndex, gapMm);
+    if (surface.gloss) fillCorners(gloss, quadIndex, surface.gloss);
+    if (surface.material !== 'plain') fillCorners(material, quadIndex, MATERIALS[surface.material]);
     if (surface.grainDirection) {
       writeCorners(grainDirection, quadIndex, repeatForCorners(surface.grainDirection));
+      fillCorners(grainSeed, quadIndex, seed);
     }
   });
   return {
     indices: buildQuadIndices(quads.length),
-    attributes: { position, normal, uv, baseColor, grainDirection, gloss, occlusion, frontGapMm },
+    attributes: {
+      position,
+      normal,
+      uv,
+      baseColor,
+      grainDirection,
+      grainSeed,
+      material,
+      gloss,
+      occlusion,
+      frontGapMm,
+    },
   };
 }

@@ -7,6 +7,7 @@ import design from './design.json';
 import furniture from './furniture.json';
 import materials from './materials.json';
 import measuring from './measuring.json';
+import presentation from './presentation.json';
 import projects from './projects.json';
 import quotes from './quotes.json';
 import rooms from './rooms.json';
@@ -24,6 +25,7 @@ export default {
   furniture,
   materials,
   measuring,
+  presentation,
   projects,
   quotes,
   rooms,

@@ -25,7 +25,7 @@ import { t } from '../support/cutListFixtures';
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import { exportTestQuote, seedSettings } from '../support/seedQuoteRecords';
 import { buildTestModule } from '../support/seedRecords';
-import { seedWorkshop } from '../support/seedWorkshop';
+import { seedRoomPicture, seedWorkshop } from '../support/seedWorkshop';
 
 const WRITE_ERROR = new Error('database or disk is full');
 
@@ -149,6 +149,10 @@ async function runOperation(operation, shouldFail = () => false) {
 describe.each([
   ['a design edit', editDesign],
   ['a photo replacement', replacePhoto],
+  [
+    'a picture replacement',
+    (services) => seedRoomPicture(services, records.project.id, PICKED_IMAGE_URI),
+  ],
   ['a quote export', (services) => exportTestQuote(services, records.draftId)],
   ['a price increase', raisePrices],
   ['a new split of boards', splitBoards],

@@ -3,6 +3,7 @@ import { clientSchema } from '../../lib/records/client';
 import { moduleSchema } from '../../lib/records/module';
 import { noteSchema } from '../../lib/records/note';
 import { obstacleSchema } from '../../lib/records/obstacle';
+import { presentationSchema, quotePictureSchema } from '../../lib/records/presentation';
 import { projectSchema } from '../../lib/records/project';
 import { quoteSchema } from '../../lib/records/quote';
 import { roomSchema } from '../../lib/records/room';
@@ -10,6 +11,7 @@ import { changeTimesSchema, settingsSchema } from '../../lib/records/settings';
 import { getDesign } from '../../repositories/designs';
 import { listProjectModules } from '../../repositories/modules';
 import { getNote } from '../../repositories/notes';
+import { getPresentation } from '../../repositories/presentations';
 import { getQuote } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
 import { createStorageServices } from '../support/createStorageServices';
@@ -54,6 +56,8 @@ test.each([
     createRecordReader('measurementNotes', getNote),
   ],
   ['Quote', quoteSchema, createRecordReader('quotes', getQuote)],
+  ['QuotePicture', quotePictureSchema, createRowReader('quotePictures')],
+  ['Presentation', presentationSchema, createRecordReader('rooms', getPresentation)],
   ['Appointment', appointmentSchema, createRowReader('appointments')],
   ['ChangeTimes', changeTimesSchema, createRowReader('changeTimes')],
   ['Settings', settingsSchema, getSettings],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PICTURE_QUALITY } from '../../constants/storage';
 import { createFakeDeviceServices } from '../../dev/fakes';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
 import { createFakeKeyValueStore } from '../../dev/fakes/createFakeKeyValueStore';
@@ -16,6 +17,11 @@ export async function createTestServices({ locale = 'en-US', ...overrides } = {}
     createId: randomUUID,
     database: await createTestDatabase(),
     files: createFakeFiles(),
+    // The context never comes, so a picture stays in progress.
+    graphics: {
+      getPictureQuality: () => PICTURE_QUALITY,
+      createContext: () => new Promise(() => {}),
+    },
     haptics: { playTick: jest.fn() },
     images: {
       pickImage: jest.fn().mockResolvedValue(PICKED_IMAGE_URI),

@@ -1,9 +1,12 @@
 import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { keepPicture } from '../../features/pictures/services/roomPictures';
 import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
 import { parseStroke } from '../../lib/measuring/strokes';
+import { resolveStyle } from '../../lib/presentation/styles';
 import { createObstacle } from '../../lib/rooms/obstacleTypes';
 import { saveDecor } from '../../repositories/decors';
+import { getDesign } from '../../repositories/designs';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
@@ -27,6 +30,12 @@ const DECOR = {
 };
 const LINE = { start: { x: -900, y: 0 }, end: { x: 900, y: 0 } };
 
+/** Keeps the JPEG at uri as the current picture of the project's first room. */
+export async function seedRoomPicture(services, projectId, uri = ROOM_PHOTO_URI) {
+  const design = await services.database.runQuery(getDesign, projectId);
+  await keepPicture(services, { design, style: resolveStyle(design, null) }, uri);
+}
+
 async function seedQuotes(services, projectId) {
   const { database } = services;
   const quoteId = await findOrCreateQuote(services, projectId);
@@ -40,7 +49,7 @@ async function seedQuotes(services, projectId) {
   return { frozenQuote, draftId: await reviseQuote(services, frozenQuote) };
 }
 
-/** Fills every table, and stores four files: a photo, two logos and the PDF of quote 1 of 2. */
+/** Fills every table, and stores six files: a photo, two logos, two pictures and the PDF of quote 1 of 2. */
 export async function seedWorkshop(services, modules = [buildTestModule('base')]) {
   const { database, files } = services;
   const logoPath = await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.logo);
@@ -55,6 +64,7 @@ export async function seedWorkshop(services, modules = [buildTestModule('base')]
     strokes: [parseStroke('M0 0L10 5 20 5')],
     dimensions: [{ valueMm: 2450, source: 'laser', line: LINE }],
   });
+  await seedRoomPicture(services, project.id);
   await seedAppointment(database, { clientId: client.id, projectId: project.id });
   return { client, project, note, ...(await seedQuotes(services, project.id)) };
 }

@@ -7,6 +7,7 @@ import { DIMENSION_ID_FIELDS } from '../../../lib/records/room';
 import { copyDesign } from '../../../lib/rooms/design';
 import { listProjectDesigns, saveDesign } from '../../../repositories/designs';
 import { copyNote, listNotes } from '../../../repositories/notes';
+import { getPresentation, savePresentation } from '../../../repositories/presentations';
 import { insertProject, updateProject } from '../../../repositories/projects';
 import { discardFiles } from '../../../utils/discardFiles';
 
@@ -25,9 +26,9 @@ export async function duplicateProject({ createId, database, files }, project, n
     return { ...room, ...mapValues(ids, getCopyId), projectId: copyId };
   }
 
-  async function copyPhoto(photoPath) {
-    if (!photoPath || !files.hasFile(photoPath)) return null;
-    const copiedPath = await files.importFile(files.getUri(photoPath), findFileType(photoPath));
+  async function copyFile(path) {
+    if (!path || !files.hasFile(path)) return null;
+    const copiedPath = await files.importFile(files.getUri(path), findFileType(path));
     copiedPaths.push(copiedPath);
     return copiedPath;
   }
@@ -43,9 +44,12 @@ export async function duplicateProject({ createId, database, files }, project, n
         storedDesign: null,
         design: copyDesign(design, room, createId),
       });
+      const presentation = await getPresentation(connection, design.room.id);
+      const picturePath = await copyFile(presentation?.picturePath);
+      await savePresentation(connection, room.id, { ...presentation, picturePath });
     }
     for (const note of await listNotes(connection, project.id)) {
-      const photoPath = await copyPhoto(note.photoPath);
+      const photoPath = await copyFile(note.photoPath);
       const roomId = getCopyId(note.roomId);
       await copyNote(connection, note.id, { projectId: copyId, roomId, photoPath, getCopyId });
     }

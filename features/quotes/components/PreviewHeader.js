@@ -4,6 +4,7 @@ import Svg, { G, Text } from 'react-native-svg';
 import AppText from '../../../components/common/AppText';
 import Shapes from '../../../components/Shapes';
 import { DRAWING_COLORS } from '../../../constants/drawing';
+import { PICTURE_QUALITY } from '../../../constants/storage';
 import { COLORS, FINISH_COLORS, FONT_SIZES, FONTS, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { fitWallDrawing } from '../../../lib/pricing/wallDrawing';
@@ -57,7 +58,7 @@ function Party({ party: { name, contacts }, style, textStyle }) {
 }
 
 /** The part of the client document above the furniture rows. */
-export default function PreviewHeader({ clientDocument, logoPath }) {
+export default function PreviewHeader({ clientDocument, logoPath, pictures }) {
   const { t } = useTranslation();
   const { files } = useServices();
   const { labels, workshop, title, projectName, dates, client, total, drawings } = clientDocument;
@@ -94,6 +95,16 @@ export default function PreviewHeader({ clientDocument, logoPath }) {
       {drawings.length > 0 && (
         <>
           <PreviewHeading title={labels.drawings} />
+          {pictures.map(({ roomId, path }) => (
+            <View key={roomId} style={styles.figure}>
+              <Image
+                alt={t('presentation.picture.title')}
+                source={{ uri: files.getUri(path) }}
+                style={styles.picture}
+              />
+              <AppText variant="caption">{labels.pictureCaption}</AppText>
+            </View>
+          ))}
           <AppText variant="caption">{labels.drawingNote}</AppText>
           {drawings.map((drawing) => (
             <View key={drawing.title} style={styles.figure}>
@@ -129,6 +140,7 @@ const styles = StyleSheet.create({
     borderColor: FINISH_COLORS.woodgrain,
     backgroundColor: COLORS.subtle,
   },
+  picture: { width: '100%', aspectRatio: PICTURE_QUALITY.width / PICTURE_QUALITY.height },
   figure: { gap: SPACING.xs },
   rightAligned: { textAlign: 'right' },
   centred: { textAlign: 'center' },

@@ -8,6 +8,7 @@ import { useServices } from '../../../contexts/ServicesContext';
 import useLoader from '../../../hooks/useLoader';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
 import { updateDraft } from '../../../repositories/quotes';
+import MissingPictures from '../../pictures/components/MissingPictures';
 import useQuoteActions from '../hooks/useQuoteActions';
 import { priceQuote } from '../services/priceQuote';
 import DraftBody from './DraftBody';
@@ -53,6 +54,7 @@ export default function QuoteDetail({ quote, project, onReload }) {
             onSetPrices={(lines) => actions.openBottomSheet('missingPrices', { lines })}
           />
         )}
+        {!quote.frozenAt && <MissingPictures projectId={project.id} />}
         <QuoteLinks
           quote={quote}
           canChangeStatus={hasTotal && !actions.isExporting}

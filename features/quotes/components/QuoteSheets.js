@@ -26,14 +26,16 @@ function renderFurnitureRow({ item: { number, name, contents, finishes, size } }
 }
 
 /** The client document in native components, with the sections of the PDF in one column. */
-function PreviewSheet({ clientDocument, logoPath, action, onClose }) {
+function PreviewSheet({ clientDocument, logoPath, pictures, action, onClose }) {
   const { t } = useTranslation();
   return (
     <BottomSheet isTall title={t('quotes.preview')} onClose={onClose}>
       <FlatList
         data={clientDocument.furniture}
         renderItem={renderFurnitureRow}
-        ListHeaderComponent={<PreviewHeader clientDocument={clientDocument} logoPath={logoPath} />}
+        ListHeaderComponent={
+          <PreviewHeader clientDocument={clientDocument} logoPath={logoPath} pictures={pictures} />
+        }
         ListFooterComponent={<PreviewFooter clientDocument={clientDocument} />}
         contentContainerStyle={styles.page}
       />
@@ -82,6 +84,7 @@ export default function QuoteSheets({ quote, actions }) {
         <PreviewSheet
           clientDocument={bottomSheet.snapshot.clientDocument}
           logoPath={bottomSheet.logoPath}
+          pictures={bottomSheet.pictures}
           action={<ExportButton actions={actions} />}
           onClose={closeBottomSheet}
         />

@@ -3,6 +3,7 @@
 import { FILE_TYPES } from '../../../constants/storage';
 import { buildQuoteHtml } from '../../../lib/pricing/buildQuoteHtml';
 import { getDocumentName } from '../../../lib/pricing/labels';
+import { insertQuotePictures } from '../../../repositories/presentations';
 import {
   getQuote,
   listAcceptedQuotes,
@@ -22,12 +23,13 @@ async function loadConfirmedDocument(services, quoteId, { i18n, confirmWarnings 
 }
 
 /** An export outlives its screen, so another action may have frozen or deleted the draft since. */
-async function freezeDraft(connection, { quote, amounts, snapshot }, logoPath) {
+async function freezeDraft(connection, { quote, amounts, snapshot }, { logoPath, pictures }) {
   const frozenAt = new Date().toISOString();
   const changes = { ...amounts, snapshot, logoPath, frozenAt };
   if (!(await updateDraft(connection, quote.id, changes))) {
     throw new UserError('quotes.errors.noLongerDraft');
   }
+  await insertQuotePictures(connection, quote.id, pictures);
 }
 
 async function rejectAcceptedQuotes(connection, projectId) {
@@ -39,18 +41,34 @@ async function rejectAcceptedQuotes(connection, projectId) {
 /** Writes changes to the quote. The same transaction freezes a draft. */
 async function freezeAndUpdate({ database, files }, quoteDocument, changes) {
   const { quote } = quoteDocument;
-  const needsLogoCopy = !quote.frozenAt && quoteDocument.logoPath;
-  const logoPath = needsLogoCopy
-    ? await files.importFile(files.getUri(quoteDocument.logoPath), FILE_TYPES.logo)
-    : null;
+  const copiedPaths = [];
+
+  async function copyFile(path, fileType) {
+    copiedPaths.push(await files.importFile(files.getUri(path), fileType));
+    return copiedPaths.at(-1);
+  }
+
+  // A frozen quote owns what it prints, so a new logo or design never changes it.
+  async function copyPrintedFiles({ logoPath, pictures }) {
+    const ownPictures = [];
+    for (const { roomId, path } of pictures) {
+      ownPictures.push({ roomId, path: await copyFile(path, FILE_TYPES.picture) });
+    }
+    return {
+      logoPath: logoPath && (await copyFile(logoPath, FILE_TYPES.logo)),
+      pictures: ownPictures,
+    };
+  }
+
   try {
+    const ownFiles = !quote.frozenAt && (await copyPrintedFiles(quoteDocument));
     await database.runTransaction(async (connection) => {
-      if (!quote.frozenAt) await freezeDraft(connection, quoteDocument, logoPath);
+      if (!quote.frozenAt) await freezeDraft(connection, quoteDocument, ownFiles);
       if (changes.status === 'accepted') await rejectAcceptedQuotes(connection, quote.projectId);
       await updateQuote(connection, quote.id, changes);
     });
   } catch (error) {
-    await discardFiles(files, [logoPath]);
+    await discardFiles(files, copiedPaths);
     throw error;
   }
 }
@@ -82,7 +100,13 @@ export async function createQuotePdf(services, quoteId, options) {
   if (!quoteDocument) return;
   const { logoPath, snapshot } = quoteDocument;
   const logoBase64 = logoPath && (await files.readBase64(logoPath));
-  const html = buildQuoteHtml(snapshot.clientDocument, logoBase64);
+  const pictures = await Promise.all(
+    quoteDocument.pictures.map(async ({ roomId, path }) => ({
+      roomId,
+      base64: await files.readBase64(path),
+    })),
+  );
+  const html = buildQuoteHtml(snapshot.clientDocument, logoBase64, pictures);
   const pdfPath = await files.importFile(await printing.printPdf(html), FILE_TYPES.quotePdf);
   try {
     await freezeAndUpdate(services, quoteDocument, { pdfPath });

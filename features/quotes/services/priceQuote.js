@@ -9,6 +9,7 @@ import { getQuoteDetails } from '../../../repositories/quotes';
 import { getSettings } from '../../../repositories/settings';
 import { UserError } from '../../../utils/UserError';
 import { planCuts } from '../../cutPlan/services/loadCutPlan';
+import { listPrintedPictures } from '../../pictures/services/roomPictures';
 
 async function readQuoteInputs(connection, quoteId) {
   const details = await getQuoteDetails(connection, quoteId);
@@ -42,8 +43,8 @@ export async function priceQuote(services, quoteId, options) {
 }
 
 /**
- * Resolves to the result of priceQuote with the { snapshot, logoPath } that its document shows, and
- * the warnings to confirm before issuing it. i18n is that of buildClientDocument.
+ * Resolves to the result of priceQuote with the { snapshot, logoPath, pictures } that its document
+ * shows, and the warnings to confirm before issuing it. i18n is that of buildClientDocument.
  */
 export async function loadQuoteDocument(services, quoteId, i18n) {
   const pricing = await priceQuote(services, quoteId);
@@ -61,5 +62,6 @@ export async function loadQuoteDocument(services, quoteId, i18n) {
     ...(quote.frozenAt ? [] : listDraftWarnings(i18n.t, pricing)),
     ...(isLogoMissing ? [{ type: 'missingLogo' }] : []),
   ];
-  return { ...pricing, snapshot, logoPath: isLogoMissing ? null : logoPath, warnings };
+  const pictures = await listPrintedPictures(services, pricing);
+  return { ...pricing, snapshot, logoPath: isLogoMissing ? null : logoPath, pictures, warnings };
 }

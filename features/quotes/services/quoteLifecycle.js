@@ -1,11 +1,13 @@
 import pick from 'lodash/pick';
+import { listQuotePictures } from '../../../repositories/presentations';
 import { deleteQuote, insertQuote, listProjectQuotes } from '../../../repositories/quotes';
 import { getSettings, updateSettings } from '../../../repositories/settings';
 import { discardFiles } from '../../../utils/discardFiles';
 
 export async function removeQuote({ database, files }, quote) {
+  const pictures = await database.runQuery(listQuotePictures, quote.id);
   await database.runTransaction(deleteQuote, quote.id);
-  await discardFiles(files, [quote.pdfPath, quote.logoPath]);
+  await discardFiles(files, [quote.pdfPath, quote.logoPath, ...pictures.map(({ path }) => path)]);
 }
 
 /** Inserts a draft under the next unused number. fields override the defaults from Settings. */

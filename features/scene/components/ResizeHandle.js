@@ -5,8 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import Icon from '../../../components/common/Icon';
 import { COLORS, TOUCH_TARGET_SIZE } from '../../../constants/theme';
-import { getDraggedSizeMm, getResizeHandle } from '../../../lib/scene/resizeHandles';
-import useDraftPart from '../hooks/useDraftPart';
+import {
+  getDraggedPart,
+  getDraggedSizeMm,
+  getResizeHandle,
+} from '../../../lib/scene/resizeHandles';
 
 const HANDLE_RADIUS = TOUCH_TARGET_SIZE / 2;
 const MIN_DRAG_DISTANCE = 2;
@@ -67,8 +70,8 @@ export default function ResizeHandle({ store, module, part, field, onResize }) {
   const { t } = useTranslation();
   const gesture = useResizeGesture({ store, module, part, field, onResize });
   const viewState = useStore(store);
-  const draftPart = useDraftPart(store, module, part);
-  const { x, y, step, isUsable } = getResizeHandle(viewState, module, draftPart, field);
+  const draggedPart = getDraggedPart(module, part, viewState.resizeDrag);
+  const { x, y, step, isUsable } = getResizeHandle(viewState, module, draggedPart, field);
 
   if (!isUsable && viewState.resizeDrag?.field !== field) return null;
   return (
@@ -77,7 +80,7 @@ export default function ResizeHandle({ store, module, part, field, onResize }) {
         accessible
         role="slider"
         aria-label={t(`scene.stretch.${field}`)}
-        aria-valuetext={`${draftPart[field]} mm`}
+        aria-valuetext={`${draggedPart[field]} mm`}
         style={[styles.handle, { transform: [{ translateX: x }, { translateY: y }] }]}
       >
         <View style={{ transform: [{ rotate: `${Math.atan2(step.y, step.x)}rad` }] }}>

@@ -5,13 +5,14 @@ import CanvasButton from '../../../components/CanvasButton';
 import Button from '../../../components/common/Button';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { hasOpenFront } from '../../../lib/scene/frontStates';
+import { listFronts } from '../../../lib/scene/motion';
 
-export default function SceneButtons({ store, modules, hasFronts, hasDoors, hasFixtures }) {
+/** The buttons along the bottom of a SceneViewport. children are further CanvasButtons. */
+export default function SceneButtons({ store, modules, children }) {
   const { t } = useTranslation();
   const isAnyOpen = useStore(store, (state) => hasOpenFront(state.frontStates));
-  const areFixturesVisible = useStore(store, (state) => state.areFixturesVisible);
-  const areDoorsVisible = useStore(store, (state) => state.areDoorsVisible);
-  const { toggleAllFronts, toggleDoors, toggleFixtures, fitView } = store.getState();
+  const hasFronts = modules.some((module) => listFronts(module).length > 0);
+  const { toggleAllFronts, fitView } = store.getState();
   return (
     <>
       {hasFronts && (
@@ -23,20 +24,7 @@ export default function SceneButtons({ store, modules, hasFronts, hasDoors, hasF
         />
       )}
       <View style={styles.iconButtons}>
-        {hasDoors && (
-          <CanvasButton
-            icon={areDoorsVisible ? 'file-tray-stacked-outline' : 'file-tray-stacked'}
-            label={t(areDoorsVisible ? 'scene.hideDoors' : 'scene.showDoors')}
-            onPress={toggleDoors}
-          />
-        )}
-        {hasFixtures && (
-          <CanvasButton
-            icon={areFixturesVisible ? 'eye-off-outline' : 'eye-outline'}
-            label={t(areFixturesVisible ? 'scene.hideFixtures' : 'scene.showFixtures')}
-            onPress={toggleFixtures}
-          />
-        )}
+        {children}
         <CanvasButton icon="scan-outline" label={t('design.fitToView')} onPress={fitView} />
       </View>
     </>

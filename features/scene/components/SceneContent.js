@@ -1,36 +1,47 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
-import { useLayoutEffect, useMemo } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { COLORS } from '../../../constants/theme';
 import { listDrawnParts } from '../../../lib/furniture/drawnParts';
 import { getPartBox } from '../../../lib/furniture/partGeometry';
-import { mergeBoxes } from '../../../lib/geometry/boxes';
-import { getCenterPoint, getDiagonal } from '../../../lib/geometry/points';
-import { getCameraPosition, getClipDistances, VERTICAL_FOV_DEG } from '../../../lib/scene/camera';
-import { getSceneBox } from '../../../lib/scene/framing';
-import { buildRoomVertexArrays, buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
-import useDraftPart from '../hooks/useDraftPart';
-import usePoseRef from '../hooks/usePoseRef';
-import FurnitureMeshes from './FurnitureMeshes';
-import OutlineMaterial from './OutlineMaterial';
-import SurfaceMaterial from './SurfaceMaterial';
+import {
+  enclosePoints,
+  getCenterPoint,
+  getDiagonal,
+  listCorners,
+} from '../../../lib/geometry/points';
+import { getObstacleBox } from '../../../lib/placement/moduleBox';
+import { getCameraPosition, getProjectionMatrix } from '../../../lib/scene/camera';
+import { isModuleClosed, listDrawRanges } from '../../../lib/scene/drawRanges';
+import { getGroupPose, getOpenFraction } from '../../../lib/scene/frontStates';
+import { getModuleMesh } from '../../../lib/scene/moduleMeshes';
+import { getPoseMatrix } from '../../../lib/scene/motion';
+import { getDraggedPart } from '../../../lib/scene/resizeHandles';
+import { buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
+import { isObjectVisible, listHiddenIds } from '../../../lib/scene/sceneModel';
+import { INDICES_PER_QUAD } from '../../../lib/scene/vertexArrays';
+import { OutlineMaterial, SurfaceMaterial } from './SceneMaterials';
 import VertexGeometry from './VertexGeometry';
 
 // A positive priority makes fiber leave the rendering to the callback.
 const MANUAL_RENDER_PRIORITY = 1;
 
-const EDGE_WIDTH = 1.25;
+const FURNITURE_EDGE_OPACITY = 0.42;
+const ROOM_EDGE_OPACITY = 0.09;
+const FAINT_OUTLINE = {
+  color: COLORS.secondaryText,
+  edgeWidth: 0.5,
+  edgeOpacity: 0.12,
+  fillOpacity: 0,
+};
+const SELECTION_OUTLINE = { color: COLORS.selection, edgeWidth: 1.25, edgeOpacity: 1 };
 const PART_FILL_OPACITY = 0.3;
 
-const EDGE_OPACITY = 0.09;
-
-function applyCamera(threeCamera, camera, sceneBox) {
-  const { nearMm, farMm } = getClipDistances(camera, sceneBox);
+function applyCamera(threeCamera, { camera, viewport }, sceneBox) {
   threeCamera.position.fromArray(getCameraPosition(camera));
   threeCamera.lookAt(...camera.target);
-  threeCamera.fov = VERTICAL_FOV_DEG;
-  threeCamera.near = nearMm;
-  threeCamera.far = farMm;
-  threeCamera.updateProjectionMatrix();
+  threeCamera.projectionMatrix.fromArray(getProjectionMatrix(camera, viewport, sceneBox));
 }
 
 /** Renders a frame after each change to store, and passes a rendering error to onError. */
@@ -42,7 +53,7 @@ function useRenderLoop(store, sceneBox, onError) {
     // No error boundary covers an animation frame: an error that escaped would close the app.
     try {
       store.getState().advanceAnimations(frameDurationS);
-      applyCamera(camera, store.getState().camera, sceneBox);
+      applyCamera(camera, store.getState(), sceneBox);
       gl.render(scene, camera);
     } catch (error) {
       onError(error);
@@ -50,43 +61,156 @@ function useRenderLoop(store, sceneBox, onError) {
   }, MANUAL_RENDER_PRIORITY);
 }
 
-/** Marks part, or all of module if there is no part. It shows through whatever is in front. */
-function SelectionHighlight({ store, module, part }) {
-  const poseRef = usePoseRef(store, module, part?.groupKey);
-  const draftPart = useDraftPart(store, module, part);
-  const box = (part ? [draftPart] : listDrawnParts(module)).map(getPartBox).reduce(mergeBoxes);
+/**
+ * Returns the ref for a three object that stands where a rigid group of module does. The object
+ * follows the group's animation without a React render.
+ */
+function usePoseRef(store, module, groupKey) {
+  const objectRef = useRef(null);
+
+  useLayoutEffect(() => {
+    const object = objectRef.current;
+    let pose = getGroupPose(store.getState().frontStates, module, groupKey);
+    object.matrixAutoUpdate = false;
+    object.matrix.fromArray(getPoseMatrix(pose));
+    if (!pose.front) return undefined;
+
+    return store.subscribe(({ frontStates }, previousState) => {
+      if (frontStates === previousState.frontStates) return;
+      const openFraction = getOpenFraction(frontStates, module, groupKey);
+      if (openFraction === pose.openFraction) return;
+      pose = { ...pose, openFraction };
+      object.matrix.fromArray(getPoseMatrix(pose));
+    });
+  }, [store, module, groupKey]);
+
+  return objectRef;
+}
+
+function RangeMesh({ store, module, range, geometry, material }) {
+  const { groupKey, start, end } = range;
+  const poseRef = usePoseRef(store, module, groupKey);
   return (
-    <group ref={poseRef}>
+    <mesh
+      ref={poseRef}
+      name={groupKey ?? 'carcass'}
+      geometry={geometry}
+      material={material}
+      onBeforeRender={() =>
+        geometry.setDrawRange(start * INDICES_PER_QUAD, (end - start) * INDICES_PER_QUAD)
+      }
+    />
+  );
+}
+
+/** One geometry for all of module, and one object for each range of it that is drawn. */
+const ModuleMesh = memo(function ModuleMesh({
+  store,
+  module,
+  isVisible,
+  material,
+  glassMaterial,
+  ...rangeOptions
+}) {
+  const { vertexArrays, boundingSphere } = getModuleMesh(module);
+  const [geometry, setGeometry] = useState(null);
+  const isClosed = useStore(store, (state) => isModuleClosed(state.frontStates, module));
+  return (
+    <group name={module.id} visible={isVisible}>
+      <VertexGeometry ref={setGeometry} vertexArrays={vertexArrays}>
+        <sphere attach="boundingSphere" {...boundingSphere} />
+      </VertexGeometry>
+      {geometry &&
+        listDrawRanges(module, { ...rangeOptions, isClosed }).map((range) => (
+          <RangeMesh
+            key={range.start}
+            store={store}
+            module={module}
+            range={range}
+            geometry={geometry}
+            material={range.isGlass ? glassMaterial : material}
+          />
+        ))}
+    </group>
+  );
+});
+
+/** The modules and objects of model. While a part is selected, hidden modules are outlined. */
+function ModelMeshes({ store, model, selected, hiddenIds }) {
+  const areFixturesVisible = useStore(store, (state) => state.areFixturesVisible) && !selected.part;
+  const areDoorsVisible = useStore(store, (state) => state.areDoorsVisible);
+  const moduleLimit = useStore(store, (state) => state.moduleLimit);
+  const { modules } = model.design;
+  useFrame(() => store.getState().raiseModuleLimit(modules.length));
+  // All the meshes share these materials, so three sets the uniforms once a frame.
+  const [surfaceMaterial, setSurfaceMaterial] = useState(null);
+  const [glassMaterial, setGlassMaterial] = useState(null);
+  const [outlineMaterial, setOutlineMaterial] = useState(null);
+
+  function renderModule(module) {
+    const isHidden = hiddenIds.includes(module.id);
+    return (
+      <ModuleMesh
+        key={module.id}
+        store={store}
+        module={module}
+        isVisible={!isHidden || Boolean(selected.part)}
+        material={isHidden ? outlineMaterial : surfaceMaterial}
+        glassMaterial={isHidden ? outlineMaterial : glassMaterial}
+        areFixturesVisible={areFixturesVisible && !model.filledHousingIds.includes(module.id)}
+        areDoorsVisible={areDoorsVisible}
+      />
+    );
+  }
+
+  function renderObject(object, index) {
+    return (
       <mesh
-        name="selection"
-        position={getCenterPoint(box)}
-        scale={getDiagonal(box)}
-        renderOrder={1}
+        key={index}
+        visible={isObjectVisible(object, { hiddenIds, areFixturesVisible })}
+        material={surfaceMaterial}
+        matrix-elements={object.matrix}
+        matrixAutoUpdate={false}
       >
-        <boxGeometry />
-        <OutlineMaterial
-          color={COLORS.selection}
-          edgeWidth={EDGE_WIDTH}
-          edgeOpacity={1}
-          fillOpacity={part ? PART_FILL_OPACITY : 0}
-          depthTest={false}
-        />
+        <VertexGeometry vertexArrays={object.vertexArrays} />
       </mesh>
+    );
+  }
+
+  return (
+    <group>
+      <SurfaceMaterial ref={setSurfaceMaterial} edgeOpacity={FURNITURE_EDGE_OPACITY} />
+      <SurfaceMaterial
+        ref={setGlassMaterial}
+        edgeOpacity={FURNITURE_EDGE_OPACITY}
+        transparent
+        depthWrite={false}
+      />
+      <OutlineMaterial ref={setOutlineMaterial} {...FAINT_OUTLINE} />
+      {surfaceMaterial && modules.slice(0, moduleLimit).map(renderModule)}
+      {surfaceMaterial && model.objects.map(renderObject)}
     </group>
   );
 }
 
-/** The room is drawn first and writes no depth, so nothing that touches it can z-fight with it. */
-function RoomMeshes({ design, hasShadows }) {
-  const roomVertexArrays = useMemo(() => buildRoomVertexArrays(design), [design]);
-  const shadowVertexArrays = useMemo(() => buildShadowVertexArrays(design), [design]);
+/** The room's depth is offset backwards, so nothing that touches it can z-fight with it. */
+function RoomMeshes({ model, hiddenIds }) {
+  const shadowVertexArrays = useMemo(() => {
+    const modules = model.design.modules.filter(({ id }) => !hiddenIds.includes(id));
+    return buildShadowVertexArrays(modules, model.roomBox);
+  }, [model, hiddenIds]);
   return (
     <>
-      <mesh renderOrder={-1}>
-        <VertexGeometry vertexArrays={roomVertexArrays} />
-        <SurfaceMaterial edgeOpacity={EDGE_OPACITY} depthWrite={false} />
+      <mesh renderOrder={1}>
+        <VertexGeometry vertexArrays={model.roomVertexArrays} />
+        <SurfaceMaterial
+          edgeOpacity={ROOM_EDGE_OPACITY}
+          polygonOffset
+          polygonOffsetFactor={1}
+          polygonOffsetUnits={4}
+        />
       </mesh>
-      <mesh visible={hasShadows}>
+      <mesh>
         <VertexGeometry vertexArrays={shadowVertexArrays} />
         <meshBasicMaterial vertexColors transparent depthWrite={false} />
       </mesh>
@@ -94,17 +218,44 @@ function RoomMeshes({ design, hasShadows }) {
   );
 }
 
-/** All that is inside the GL canvas. */
-export default function SceneContent({ store, design, selected, onError }) {
-  const focusModule = selected.part && selected.module;
-  const sceneBox = useMemo(() => getSceneBox(design), [design]);
-  useRenderLoop(store, sceneBox, onError);
+/** Marks box. It shows through whatever is in front. */
+function Highlight({ box, fillOpacity = 0 }) {
+  return (
+    <mesh name="selection" position={getCenterPoint(box)} scale={getDiagonal(box)} renderOrder={1}>
+      <boxGeometry />
+      <OutlineMaterial {...SELECTION_OUTLINE} fillOpacity={fillOpacity} depthTest={false} />
+    </mesh>
+  );
+}
 
+/** Marks part, or all of module if there is no part. */
+function ModuleHighlight({ store, module, part }) {
+  const poseRef = usePoseRef(store, module, part?.groupKey);
+  const resizeDrag = useStore(store, (state) => state.resizeDrag);
+  const parts = part ? [getDraggedPart(module, part, resizeDrag)] : listDrawnParts(module);
+  return (
+    <group ref={poseRef}>
+      <Highlight
+        box={enclosePoints(parts.map(getPartBox).flatMap(listCorners))}
+        fillOpacity={part && PART_FILL_OPACITY}
+      />
+    </group>
+  );
+}
+
+/** All that is inside the GL canvas. selected is { module?, part?, obstacle? }. */
+export default function SceneContent({ store, model, selected, onError }) {
+  const hiddenIds = useStore(
+    store,
+    useShallow(({ camera }) => listHiddenIds(model, camera, selected)),
+  );
+  useRenderLoop(store, model.box, onError);
   return (
     <>
-      <RoomMeshes design={design} hasShadows={!focusModule} />
-      <FurnitureMeshes store={store} modules={design.modules} focusModule={focusModule} />
-      {selected.module && <SelectionHighlight store={store} {...selected} />}
+      <RoomMeshes model={model} hiddenIds={hiddenIds} />
+      <ModelMeshes store={store} model={model} selected={selected} hiddenIds={hiddenIds} />
+      {selected.module && <ModuleHighlight store={store} {...selected} />}
+      {selected.obstacle && <Highlight box={getObstacleBox(selected.obstacle)} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand';
 import {
   arePointsOffScreen,
-  fitCamera,
   interpolateCamera,
   orbitCamera,
   panCamera,
@@ -32,15 +31,17 @@ function advanceTransition({ from, to, progress }, progressStep) {
 /**
  * Returns the view state of one 3D view. Every change to it requests a frame and nothing else does,
  * apart from a design edit, so an idle view renders none.
+ *
+ * getFittedCamera(camera, viewport) returns the camera that frames the scene. camera is null at first.
  */
-export function createSceneStore(initialAngles, initialFramedPoints) {
+export function createSceneStore(getFittedCamera) {
   return createStore((set, get) => {
     // The transition runs even when the camera stays put. expo-gl resizes its buffers some time
     // after the layout, so a single frame could be drawn into a buffer that is then discarded.
     function refreshCamera() {
-      const { camera, viewport, framedPoints, isAutoFitted } = get();
+      const { camera, viewport, isAutoFitted } = get();
       if (!viewport) return;
-      const to = isAutoFitted ? fitCamera(camera ?? initialAngles, viewport, framedPoints) : camera;
+      const to = isAutoFitted ? get().getFittedCamera(camera, viewport) : camera;
       const from = camera ?? to;
       set({ camera: from, transition: { from, to, progress: 0 } });
     }
@@ -55,8 +56,8 @@ export function createSceneStore(initialAngles, initialFramedPoints) {
       viewport: null,
       camera: null,
       transition: null,
-      // The camera keeps framedPoints in view until the user pans or pinches.
-      framedPoints: initialFramedPoints,
+      // The camera stays fitted until the user pans or pinches.
+      getFittedCamera,
       isAutoFitted: true,
       frontStates: {},
       hasOpenedFront: false,
@@ -74,8 +75,8 @@ export function createSceneStore(initialAngles, initialFramedPoints) {
         set({ viewport: { width, height } });
         refreshCamera();
       },
-      setFramedPoints(framedPoints) {
-        set({ framedPoints });
+      setFraming(nextGetFittedCamera) {
+        set({ getFittedCamera: nextGetFittedCamera });
         refreshCamera();
       },
       revealPoints(points) {

@@ -3,6 +3,7 @@ import addRooms from './002-rooms';
 import addSheetLayouts from './003-sheet-layouts';
 import addMaterials from './004-materials';
 import addChangeTimes from './005-change-times';
+import addPictures from './006-pictures';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
@@ -14,4 +15,5 @@ export const MIGRATIONS = [
   addSheetLayouts,
   addMaterials,
   addChangeTimes,
+  addPictures,
 ];

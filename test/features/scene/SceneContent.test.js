@@ -3,8 +3,10 @@ import { act } from 'react';
 import SceneContent from '../../../features/scene/components/SceneContent';
 import { createSceneStore } from '../../../features/scene/services/createSceneStore';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { createDesign } from '../../../lib/rooms/design';
+import { fitCamera } from '../../../lib/scene/camera';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
-import { getModuleMesh } from '../../../lib/scene/moduleMeshes';
+import { buildSceneModel } from '../../../lib/scene/sceneModel';
 import { findPart } from '../../lib/furniture/support/inspectParts';
 import { OPEN_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
@@ -18,17 +20,20 @@ let renderer;
 let store;
 
 function createContent({ modules = [base, drawerBank], selected = {} } = {}) {
-  return <SceneContent store={store} design={{ room: OPEN_ROOM, modules }} selected={selected} />;
+  return (
+    <SceneContent
+      store={store}
+      model={buildSceneModel(createDesign({ room: OPEN_ROOM, modules }))}
+      selected={selected}
+    />
+  );
 }
 
 function findMesh(module, groupKey) {
   return renderer.scene
     .findAllByType('Mesh')
     .map((node) => node.instance)
-    .find(
-      ({ parent, userData }) =>
-        parent.userData.module?.id === module.id && userData.range.groupKey === groupKey,
-    );
+    .find(({ parent, name }) => parent.name === module.id && name === (groupKey ?? 'carcass'));
 }
 
 function getHighlightSize() {
@@ -45,7 +50,8 @@ function advanceFrames(frameCount, frameDurationS = 1 / 60) {
 
 beforeEach(() => {
   const modules = [base, drawerBank];
-  store = createSceneStore(getInitialAngles(modules), listFramedPoints({ modules }));
+  const points = listFramedPoints(createDesign({ room: OPEN_ROOM, modules }));
+  store = createSceneStore((_, viewport) => fitCamera(getInitialAngles(modules), viewport, points));
   store.getState().setViewport({ width: 360, height: 480 });
 });
 
@@ -119,8 +125,16 @@ test('makes only the other modules transparent while a part is selected', async 
 test('hides the worktop while a part is selected', async () => {
   renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
 
-  const fixtureRange = getModuleMesh(base).ranges.at(-1);
-  expect(findMesh(base, null).userData.range.end).toBe(fixtureRange.start);
+  const worktop = findMesh(base, null).parent.parent.children.find(({ isMesh }) => isMesh);
+  expect(worktop.visible).toBe(false);
+});
+
+test('hides a module that stands between the camera and the others', async () => {
+  const tower = buildTestModule('tower', { xMm: 1500, zMm: 2400, rotationDeg: 180 });
+
+  renderer = await createThreeRenderer(createContent({ modules: [base, drawerBank, tower] }));
+
+  expect(findMesh(tower, null).parent.visible).toBe(false);
 });
 
 describe('a design of 20 modules', () => {

@@ -5,8 +5,11 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { editPart } from '../../../lib/furniture/partEdits';
+import { createDesign } from '../../../lib/rooms/design';
+import { listWorktops } from '../../../lib/rooms/worktops';
 import { fitCamera, projectPoint } from '../../../lib/scene/camera';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
+import { findPart } from '../../lib/furniture/support/inspectParts';
 import { buildTestDesign, OPEN_ROOM } from '../../support/buildDesigns';
 import { CANVAS_SIZE, fireGesture } from '../../support/canvasActions';
 import { changeAppState } from '../../support/changeAppState';
@@ -22,7 +25,7 @@ import {
 jest.mock('expo-gl', () => ({ GLView: jest.fn() }));
 
 const base = buildTestModule('base');
-const design = { room: OPEN_ROOM, modules: [base] };
+const design = createDesign({ room: OPEN_ROOM, modules: [base] });
 const SIDE_SELECTION = { moduleId: base.id, partKey: 'rightSide' };
 const HEIGHT_HANDLE = 'Stretch the part’s height';
 
@@ -119,7 +122,10 @@ describe('touches', () => {
 
     await touchScene(ON_DOOR, 'sceneLongPress');
 
-    expect(onSelect).toHaveBeenCalledWith({ moduleId: base.id, partKey: 'door1' });
+    expect(onSelect).toHaveBeenCalledWith({
+      moduleId: base.id,
+      partKey: findPart(base, 'door1').key,
+    });
   });
 
   test('a tap on the room clears the selection', async () => {
@@ -159,10 +165,10 @@ describe('touches', () => {
   test('an open door stays open when a part behind it is edited', async () => {
     const { onSelect, updateProps } = await renderSceneView({ design });
     await pressButton('Open all');
-    const modules = [editPart(base, 'shelf1', { thicknessMm: 25 })];
+    const modules = [editPart(base, findPart(base, 'shelf1').key, { thicknessMm: 25 })];
     await updateProps({
       design: { ...design, modules },
-      selection: { moduleId: base.id, partKey: 'shelf1' },
+      selection: { moduleId: base.id, partKey: findPart(base, 'shelf1').key },
     });
 
     await touchScene(ON_BOTTOM);
@@ -274,10 +280,11 @@ describe('rendering', () => {
     expect(context.endFrameEXP).toHaveBeenCalled();
   });
 
-  test('draws each closed module, the room and the shadows with one call a frame', async () => {
+  test('draws each closed module, each worktop, the room and the shadows with one call a frame', async () => {
     const kinds = ['base', 'wall', 'drawerBank', 'wall', 'spiceRack', 'tower'];
     const descriptions = range(30).map((index) => ({ kind: kinds[index % kinds.length] }));
-    await renderSceneView({ design: buildTestDesign(OPEN_ROOM, descriptions) });
+    const kitchen = buildTestDesign(OPEN_ROOM, descriptions);
+    await renderSceneView({ design: kitchen });
     context.drawElements.mockClear();
     context.endFrameEXP.mockClear();
 
@@ -286,7 +293,7 @@ describe('rendering', () => {
 
     const drawCallCount =
       context.drawElements.mock.calls.length / context.endFrameEXP.mock.calls.length;
-    expect(drawCallCount).toBe(32);
+    expect(drawCallCount).toBe(32 + listWorktops(kitchen).length);
   });
 
   test('deletes as many GL buffers as an edit creates', async () => {
@@ -294,7 +301,10 @@ describe('rendering', () => {
     context.createBuffer.mockClear();
 
     await updateProps({
-      design: { ...design, modules: [editPart(base, 'shelf1', { thicknessMm: 25 })] },
+      design: {
+        ...design,
+        modules: [editPart(base, findPart(base, 'shelf1').key, { thicknessMm: 25 })],
+      },
     });
 
     expect(context.createBuffer).toHaveBeenCalled();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
+import { createDesign } from '../../../lib/rooms/design';
 import { OPEN_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
 import { pressButton } from '../../support/userActions';
@@ -12,7 +13,7 @@ import {
 
 jest.mock('expo-gl', () => ({ GLView: jest.fn() }));
 
-const design = { room: OPEN_ROOM, modules: [buildTestModule('base')] };
+const design = createDesign({ room: OPEN_ROOM, modules: [buildTestModule('base')] });
 
 let context;
 

@@ -5,7 +5,6 @@ import { enclosePoints } from '../../../lib/geometry/points';
 import { buildBoardQuads } from '../../../lib/scene/boardQuads';
 import { bandEdgesArbitrary } from './support/sceneArbitraries';
 
-const DECOR_COLOR = '#FF0000';
 const BOARD = {
   plane: 'front',
   xMm: 0,
@@ -15,6 +14,7 @@ const BOARD = {
   heightMm: 700,
   thicknessMm: 18,
   finish: 'coloured',
+  decor: { color: '#FF0000' },
   grainAxis: 'height',
   grooveEdge: null,
   bandEdges: { top: true, right: true, bottom: true, left: true },
@@ -26,7 +26,8 @@ const EDGE_NORMALS_BY_PLANE = {
 };
 
 function buildQuads(fields, intersectingBoards = []) {
-  return buildBoardQuads({ ...BOARD, ...fields }, DECOR_COLOR, intersectingBoards);
+  const part = { ...BOARD, ...fields };
+  return buildBoardQuads(part, part, intersectingBoards);
 }
 
 function findQuad(quads, normal) {
@@ -56,6 +57,12 @@ describe('banding', () => {
       );
     },
   );
+
+  test('has the colour of a band that differs from the board', () => {
+    const quads = buildBoardQuads(BOARD, { finish: 'coloured', decor: { color: '#0000FF' } }, []);
+
+    expect(findQuad(quads, [0, 1, 0]).surface.color).toEqual([0, 0, 1]);
+  });
 
   test('adds no face that could z-fight with the board', () => {
     expect(buildQuads({})).toHaveLength(6);

@@ -8,14 +8,14 @@ test('draws a closed module with one call', () => {
   const module = buildTestModule('drawerBank');
 
   expect(listDrawRanges(module, ALL_VISIBLE)).toEqual([
-    { groupKey: null, start: 0, end: getModuleMesh(module).ranges.at(-1).end },
+    { groupKey: null, isGlass: false, start: 0, end: getModuleMesh(module).ranges.at(-1).end },
   ]);
 });
 
 test('draws each group of an open module with its own call', () => {
   const ranges = listDrawRanges(buildTestModule('wall'), { ...ALL_VISIBLE, isClosed: false });
 
-  expect(ranges.map(({ groupKey }) => groupKey)).toEqual([null, 'door1', 'door2']);
+  expect(ranges.map(({ groupKey }) => groupKey)).toEqual(['door2', 'door1', null]);
 });
 
 test('draws every part but the doors when areDoorsVisible is false', () => {
@@ -26,7 +26,7 @@ test('draws every part but the doors when areDoorsVisible is false', () => {
     ({ start, end }) =>
       getModuleMesh(module)
         .ranges.filter((range) => range.start >= start && range.end <= end)
-        .flatMap(({ solids }) => solids.map(({ part }) => part?.key ?? null)),
+        .flatMap(({ targets }) => targets.map(({ part }) => part?.key ?? null)),
   );
 
   expect(new Set(drawnKeys)).toEqual(new Set(expectedKeys));

@@ -1,5 +1,7 @@
 import chunk from 'lodash/chunk';
 import { enclosePoints } from '../../../lib/geometry/points';
+import { getRoomBox } from '../../../lib/placement/walls';
+import { createDesign } from '../../../lib/rooms/design';
 import {
   getDrawnRoomBox,
   getInitialAngles,
@@ -14,7 +16,7 @@ const base = buildTestModule('base');
 const distantBase = buildTestModule('base', { xMm: 4000 });
 
 function listRoomNormals(room) {
-  const { normal } = buildRoomVertexArrays({ room, modules: [] }).attributes;
+  const { normal } = buildRoomVertexArrays(createDesign({ room, modules: [] })).attributes;
   return chunk(chunk(normal.array, 3), 4).map(([firstNormal]) => firstNormal);
 }
 
@@ -34,23 +36,25 @@ test('adds the right and front walls, facing inwards, once the room has a size',
 });
 
 test('extends a room with no width beyond the furniture', () => {
-  expect(getDrawnRoomBox({ room: OPEN_ROOM, modules: [distantBase] }).maxX).toBe(5100);
+  expect(getDrawnRoomBox(createDesign({ room: OPEN_ROOM, modules: [distantBase] })).maxX).toBe(
+    5100,
+  );
 });
 
 test('includes a module that is outside the room in the scene bounds', () => {
-  expect(getSceneBox({ room: SQUARE_ROOM, modules: [distantBase] }).maxX).toBe(4600);
+  expect(getSceneBox(createDesign({ room: SQUARE_ROOM, modules: [distantBase] })).maxX).toBe(4600);
 });
 
 test('casts the shadow of a wall module only on its wall', () => {
   const modules = [buildTestModule('wall', { xMm: 1000 })];
 
-  const { position } = buildShadowVertexArrays({ room: SQUARE_ROOM, modules }).attributes;
+  const { position } = buildShadowVertexArrays(modules, getRoomBox(SQUARE_ROOM)).attributes;
 
   expect(enclosePoints(chunk(position.array, 3)).maxZ).toBe(0);
 });
 
 describe('listFramedPoints', () => {
-  const design = { room: OPEN_ROOM, modules: [base, distantBase] };
+  const design = createDesign({ room: OPEN_ROOM, modules: [base, distantBase] });
 
   test('allows for the open door', () => {
     expect(enclosePoints(listFramedPoints(design)).maxZ).toBe(550 + 597);
@@ -61,7 +65,9 @@ describe('listFramedPoints', () => {
   });
 
   test('frames the room of an empty design', () => {
-    expect(enclosePoints(listFramedPoints({ room: SQUARE_ROOM, modules: [] }))).toMatchObject({
+    expect(
+      enclosePoints(listFramedPoints(createDesign({ room: SQUARE_ROOM, modules: [] }))),
+    ).toMatchObject({
       maxX: 3000,
       maxY: 2700,
       maxZ: 3000,

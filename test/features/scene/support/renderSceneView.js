@@ -1,4 +1,5 @@
 // The real fiber Canvas and three run here. A test file that uses this mocks expo-gl's GLView.
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import { useEffect } from 'react';
@@ -47,12 +48,15 @@ export async function layOutScene(size = CANVAS_SIZE) {
 export async function renderSceneView(initialProps) {
   const callbacks = { onSelect: jest.fn(), onResizePart: jest.fn() };
   const services = { haptics: { playTick: jest.fn() } };
+  const navigation = { navigate: jest.fn() };
   const i18n = createI18n('en');
   const createElement = (changedProps) => (
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18n}>
         <ServicesContext value={services}>
-          <SceneView selection={null} {...callbacks} {...initialProps} {...changedProps} />
+          <NavigationContext value={navigation}>
+            <SceneView selection={null} {...callbacks} {...initialProps} {...changedProps} />
+          </NavigationContext>
         </ServicesContext>
       </I18nextProvider>
     </GestureHandlerRootView>

@@ -1,33 +1,32 @@
-// Edge lines are drawn by the faces themselves. GL lines would double the draw calls, z-fight with
-// the faces, and be jagged on Android, where expo-gl has no multisampling.
-const EDGE_COVERAGE_FUNCTION = /* glsl */ `
-  // Returns how much of the pixel lies within widthPx of an integer value of either coordinate.
-  float getEdgeCoverage(vec2 coordinates, float widthPx) {
-    vec2 changePerPx = max(fwidth(coordinates), 1e-6);
-    vec2 distancePx = abs(coordinates - round(coordinates)) / changePerPx;
-    vec2 coverage = clamp(widthPx + 0.5 - distancePx, 0.0, 1.0);
-    // The lines fade on a face so narrow that they would hide its colour.
-    coverage *= 0.4 + 0.6 * smoothstep(2.0 * widthPx, 8.0 * widthPx, 1.0 / changePerPx);
-    return max(coverage.x, coverage.y);
-  }
-`;
+import { useThree } from '@react-three/fiber/native';
+import { useMemo } from 'react';
+import { PixelRatio } from 'react-native';
+import {
+  EDGE_COVERAGE_FUNCTION,
+  MATERIAL_DEFINES,
+  PATTERN_FUNCTION,
+  PATTERN_POINT_FUNCTION,
+} from '../../../lib/scene/shaderChunks';
+import { parseColor } from '../../../lib/scene/surfaces';
 
 /** Draws the attributes of buildVertexArrays. Colours are sRGB throughout. */
-export const SURFACE_SHADERS = {
+const SURFACE_SHADERS = {
   vertexShader: /* glsl */ `
     uniform float viewportHeight;
     attribute vec3 baseColor;
-    attribute vec3 grainDirection;
+    attribute float material;
     attribute float gloss;
     attribute float occlusion;
     attribute float frontGapMm;
     varying vec3 litColor;
     varying float edgeBrightness;
     varying vec2 edgeCoordinates;
-    varying vec2 grainPositionMm;
-    varying float grainStrength;
+    varying vec2 patternPoint;
+    flat varying int materialNumber;
 
     const vec3 KEY_LIGHT_DIRECTION = vec3(0.3, 0.72, 0.62);
+
+    ${PATTERN_POINT_FUNCTION}
 
     // Without multisampling, a gap narrower than a pixel shows the carcass as dashes. Below one
     // point, the outer faces of the fronts grow to overlap, and their edge lines draw the joint.
@@ -43,7 +42,8 @@ export const SURFACE_SHADERS = {
       vec3 viewDirection = normalize(cameraPosition - roomPosition.xyz);
 
       // The light is mirrored in x and z, so that the runs on opposite walls are equally bright.
-      vec3 mirroredNormal = vec3(abs(roomNormal.x), roomNormal.y, abs(roomNormal.z));
+      // An underside, such as the ceiling, gets some from the floor.
+      vec3 mirroredNormal = abs(roomNormal) * (roomNormal.y < 0.0 ? 0.6 : 1.0);
       float keyLight = dot(mirroredNormal, KEY_LIGHT_DIRECTION);
       float cameraLight = max(dot(roomNormal, viewDirection), 0.0);
       float diffuse = (0.76 + 0.24 * keyLight + 0.1 * cameraLight) * (1.0 - 0.26 * occlusion);
@@ -54,8 +54,8 @@ export const SURFACE_SHADERS = {
       // Edge lines are black, except on a colour too dark to show them.
       edgeBrightness = length(baseColor) < 0.4 ? 0.55 : 0.0;
       edgeCoordinates = uv;
-      grainPositionMm = vec2(dot(position, grainDirection), dot(position, 1.0 - grainDirection));
-      grainStrength = length(grainDirection);
+      patternPoint = getPatternPoint();
+      materialNumber = int(material);
       gl_Position = projectionMatrix * viewMatrix * roomPosition;
     }
   `,
@@ -65,44 +65,28 @@ export const SURFACE_SHADERS = {
     varying vec3 litColor;
     varying float edgeBrightness;
     varying vec2 edgeCoordinates;
-    varying vec2 grainPositionMm;
-    varying float grainStrength;
+    varying vec2 patternPoint;
+    flat varying int materialNumber;
 
     ${EDGE_COVERAGE_FUNCTION}
 
-    float hashCell(vec2 cell) {
-      vec2 scrambled = 47.0 * fract(cell * vec2(0.3719, 0.6173) + vec2(0.23, 0.59));
-      return fract(scrambled.x * scrambled.y * (scrambled.x + scrambled.y)) - 0.5;
-    }
-
-    // Value noise from -0.5 to 0.5. It fades out before its cells are narrow enough to shimmer.
-    float getGrainNoise(vec2 cellSizeMm, float pixelSizeMm) {
-      vec2 cell = floor(grainPositionMm / cellSizeMm);
-      vec2 blend = smoothstep(0.0, 1.0, fract(grainPositionMm / cellSizeMm));
-      float lower = mix(hashCell(cell), hashCell(cell + vec2(1.0, 0.0)), blend.x);
-      float upper = mix(hashCell(cell + vec2(0.0, 1.0)), hashCell(cell + 1.0), blend.x);
-      return mix(lower, upper, blend.y) * (1.0 - smoothstep(0.4, 1.0, pixelSizeMm / cellSizeMm.y));
-    }
+    ${MATERIAL_DEFINES}
+    #define OCTAVE_COUNT 2
+    ${PATTERN_FUNCTION}
 
     void main() {
-      vec3 color = litColor;
-      float pixelSizeMm = fwidth(grainPositionMm.y);
-      if (grainStrength > 0.5) {
-        float grain = 0.13 * getGrainNoise(vec2(1400.0, 55.0), pixelSizeMm)
-          + 0.15 * getGrainNoise(vec2(600.0, 11.0), pixelSizeMm)
-          + 0.12 * getGrainNoise(vec2(140.0, 2.5), pixelSizeMm);
-        // Dark streaks are also warmer.
-        color *= 1.0 + grain * vec3(0.8, 1.0, 1.25);
-      }
+      vec2 pixelSize = fwidth(patternPoint);
+      // The square root brings a linear multiplier close to sRGB.
+      vec3 color = litColor * sqrt(getPattern(materialNumber, patternPoint, max(pixelSize.x, 0.5 * pixelSize.y)));
       vec3 edgeColor = vec3(edgeBrightness);
       color = mix(color, edgeColor, edgeOpacity * getEdgeCoverage(edgeCoordinates, edgeWidthPx));
-      gl_FragColor = vec4(color, 1.0);
+      gl_FragColor = vec4(color, materialNumber == GLASS ? 0.35 : 1.0);
     }
   `,
 };
 
 /** Draws each face as a translucent fill with an outline. */
-export const OUTLINE_SHADERS = {
+const OUTLINE_SHADERS = {
   vertexShader: /* glsl */ `
     varying vec2 edgeCoordinates;
 
@@ -126,3 +110,41 @@ export const OUTLINE_SHADERS = {
     }
   `,
 };
+
+// In points. Each of the two faces at an edge draws this much of its line.
+const EDGE_WIDTH = 0.5;
+
+export function SurfaceMaterial({ edgeOpacity, ...props }) {
+  const viewportHeight = useThree((state) => state.size.height);
+  const uniforms = useMemo(
+    () => ({
+      edgeWidthPx: { value: EDGE_WIDTH * PixelRatio.get() },
+      edgeOpacity: { value: edgeOpacity },
+      viewportHeight: { value: viewportHeight },
+    }),
+    [edgeOpacity, viewportHeight],
+  );
+  return <shaderMaterial {...SURFACE_SHADERS} uniforms={uniforms} {...props} />;
+}
+
+/** A see-through material of one colour. edgeWidth is in points. */
+export function OutlineMaterial({ color, edgeWidth, edgeOpacity, fillOpacity, ...props }) {
+  const uniforms = useMemo(
+    () => ({
+      outlineColor: { value: parseColor(color) },
+      edgeWidthPx: { value: edgeWidth * PixelRatio.get() },
+      edgeOpacity: { value: edgeOpacity },
+      fillOpacity: { value: fillOpacity },
+    }),
+    [color, edgeWidth, edgeOpacity, fillOpacity],
+  );
+  return (
+    <shaderMaterial
+      {...OUTLINE_SHADERS}
+      uniforms={uniforms}
+      transparent
+      depthWrite={false}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import chunk from 'lodash/chunk';
+import sumBy from 'lodash/sumBy';
+import { planPicture } from '../../../lib/presentation/picturePlan';
+import { buildPresentationModel } from '../../../lib/presentation/presentationModel';
+import { resolveStyle } from '../../../lib/presentation/styles';
+import { getModuleMesh } from '../../../lib/scene/moduleMeshes';
+import { UserError } from '../../../utils/UserError';
+import { createAccumulator } from './createAccumulator';
+import { createScreenPass, runOffscreen } from './offscreenRenderer';
+import { LOGO_SHADER } from './pictureShaders';
+
+const MODULES_PER_TASK = 6;
+// iOS stores a snapshot in whole points, at a scale of 2 or 3, so every size is a multiple of 6.
+const DRAFT = { width: 480, height: 360, passCount: 16, previewPassCounts: [4, 16] };
+const FINAL_PREVIEW_PASS_COUNTS = [16, 32];
+const FLOAT_TARGET_EXTENSIONS = ['EXT_color_buffer_half_float', 'EXT_color_buffer_float'];
+// As fractions of the picture's width.
+const LOGO = { maxWidth: 0.2, maxHeight: 0.1, padding: 0.012, margin: 0.02 };
+
+function requireNotAborted(signal) {
+  if (signal?.aborted) throw new UserError('presentation.errors.cancelled');
+}
+
+/**
+ * Draws design, which must have a module, and resolves to the URI of a temporary JPEG. style
+ * defaults to that of a room with no choices, and view ({ camera, frontStates }) to that of planPicture.
+ *
+ * signal aborts it between two passes. onProgress receives 0 to 1, and onPreview the URIs of
+ * unfinished images. quality is { width, height, passCount }.
+ */
+export function renderPicture(
+  { graphics, scheduler },
+  { design, style = resolveStyle(design, null), view },
+  { signal, onProgress, onPreview, quality = graphics.getPictureQuality() } = {},
+) {
+  const images = onPreview
+    ? [DRAFT, { ...quality, previewPassCounts: FINAL_PREVIEW_PASS_COUNTS }]
+    : [{ ...quality, previewPassCounts: [] }];
+  const totalPixelCount = sumBy(
+    images,
+    ({ width, height, passCount }) => width * height * passCount,
+  );
+
+  async function yieldControl() {
+    await scheduler.yieldControl();
+    requireNotAborted(signal);
+  }
+
+  return runOffscreen(graphics, async (offscreen) => {
+    const { renderer, context } = offscreen;
+    if (!FLOAT_TARGET_EXTENSIONS.some((name) => renderer.extensions.has(name))) {
+      throw new UserError('presentation.errors.unsupported');
+    }
+    // planPicture would build all the meshes in one task.
+    for (const modules of chunk(design.modules, MODULES_PER_TASK)) {
+      modules.forEach(getModuleMesh);
+      await yieldControl();
+    }
+    const plan = planPicture(buildPresentationModel(design, style), view);
+    const accumulator = createAccumulator(offscreen, plan);
+    let drawnPixelCount = 0;
+
+    function saveImage(image) {
+      accumulator.drawOutput();
+      return graphics.saveJpeg(context, image);
+    }
+
+    for (const image of images) {
+      accumulator.startImage(image);
+      for (let passCount = 1; passCount <= image.passCount; passCount += 1) {
+        accumulator.drawPass();
+        await graphics.submitFrame(context);
+        await yieldControl();
+        drawnPixelCount += image.width * image.height;
+        onProgress?.(drawnPixelCount / totalPixelCount);
+        if (image.previewPassCounts.includes(passCount)) onPreview(await saveImage(image));
+      }
+    }
+    return saveImage(quality);
+  });
+}
+
+/** Returns the uniforms of LOGO_SHADER that put a logo in the bottom right corner of a picture. */
+function layOutLogo(picture, logo) {
+  const scale = Math.min(LOGO.maxWidth / logo.width, LOGO.maxHeight / logo.height);
+  const aspect = picture.width / picture.height;
+  function getRectangle(padding) {
+    const inset = LOGO.margin + LOGO.padding - padding;
+    const [width, height] = [logo.width, logo.height].map((length) => length * scale + 2 * padding);
+    return [1 - inset - width, inset * aspect, width, height * aspect];
+  }
+  return { plate: getRectangle(LOGO.padding), logoRectangle: getRectangle(0) };
+}
+
+/** Resolves to the URI of a temporary copy of a picture, with the logo on a white plate. */
+export function addLogo({ graphics }, pictureUri, logoUri) {
+  return runOffscreen(graphics, async (offscreen) => {
+    const { three, context } = offscreen;
+    // On a phone, fiber makes this loader hand a file's URI to expo-gl.
+    const [picture, logo] = await Promise.all(
+      [pictureUri, logoUri].map((uri) => new three.TextureLoader().loadAsync(uri)),
+    );
+    const { width, height } = picture.image;
+    createScreenPass(offscreen, { fragmentShader: LOGO_SHADER })(
+      new three.WebGLRenderTarget(width, height, { depthBuffer: false }),
+      { picture, logo, ...layOutLogo(picture.image, logo.image) },
+    );
+    return graphics.saveJpeg(context, { width, height });
+  });
+}

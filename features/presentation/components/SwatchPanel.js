@@ -1,0 +1,122 @@
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import TextTabs from '../../../components/common/TextTabs';
+import { DecorSwatch } from '../../../components/DecorPicker';
+import { COLORS, SPACING } from '../../../constants/theme';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { getModuleTraits } from '../../../lib/furniture/traits';
+import { listOfferedDecors, toPartDecor } from '../../../lib/materials/decors';
+import { getSurfaceKey } from '../../../lib/materials/surfaces';
+import { STYLE_CHOICES } from '../../../lib/presentation/styles';
+import { getDecorGroup } from '../../../lib/presentation/trialDecors';
+
+const WHITE_BOARD = { finish: 'white', decor: null };
+
+/** surface is the { finish, decor } on trial, or undefined for that of module. */
+function DecorSwatches({ module, surface, onChange }) {
+  const { t } = useTranslation();
+  const { frontFinish, frontDecor } = module.constructionOptions;
+  const decors = listOfferedDecors(useSettings().decors).map(toPartDecor);
+  const [woods, colours] = partition(decors, { finish: 'woodgrain' });
+  const options = [
+    WHITE_BOARD,
+    ...[...woods, ...colours].map((decor) => ({ finish: decor.finish, decor })),
+  ];
+  return (
+    <>
+      <DecorSwatch
+        surface={{ finish: frontFinish, decor: frontDecor }}
+        label={t('presentation.asDesigned')}
+        isSelected={!surface}
+        style={styles.swatch}
+        onPress={() => onChange(undefined)}
+      />
+      {options.map((option) => (
+        <DecorSwatch
+          key={getSurfaceKey(option)}
+          surface={option}
+          isSelected={Boolean(surface) && getSurfaceKey(surface) === getSurfaceKey(option)}
+          style={styles.swatch}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </>
+  );
+}
+
+function StyleSwatches({ choices, value, onChange }) {
+  const { t } = useTranslation();
+  return Object.entries(choices).map(([key, { color, material }]) => (
+    <DecorSwatch
+      key={key}
+      surface={{
+        finish: material === 'planks' ? 'woodgrain' : 'coloured',
+        decor: { name: t(`presentation.choices.${key}`), color },
+      }}
+      label={t(`presentation.choices.${key}`)}
+      isSelected={key === value}
+      style={styles.swatch}
+      onPress={() => onChange(key)}
+    />
+  ));
+}
+
+/**
+ * A row of swatches for each group of modules and each surface of the room. onTrialChange and
+ * onStyleChange receive the changed fields of trialSurfaces and of roomStyle.
+ */
+export default function SwatchPanel({
+  modules,
+  trialSurfaces,
+  roomStyle,
+  onTrialChange,
+  onStyleChange,
+}) {
+  const { t } = useTranslation();
+  const groups = uniq(modules.map(getDecorGroup)).sort();
+  const hasWorktop = modules.some((module) => getModuleTraits(module).hasWorktop);
+  const fields = [...groups, 'wall', 'floor', ...(hasWorktop ? ['worktop'] : [])];
+  const [field, setField] = useState(fields[0]);
+  const getLabel = (value) => t(`presentation.tabs.${value === groups[0] ? 'decor' : value}`);
+  return (
+    <View style={styles.panel}>
+      <TextTabs
+        tabs={fields.map((value) => ({ value, label: getLabel(value) }))}
+        value={field}
+        onChange={setField}
+      />
+      <ScrollView
+        key={field}
+        horizontal
+        role="radiogroup"
+        aria-label={getLabel(field)}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.swatches}
+      >
+        {groups.includes(field) ? (
+          <DecorSwatches
+            module={modules.find((module) => getDecorGroup(module) === field)}
+            surface={trialSurfaces[field]}
+            onChange={(surface) => onTrialChange({ [field]: surface })}
+          />
+        ) : (
+          <StyleSwatches
+            choices={STYLE_CHOICES[field]}
+            value={roomStyle[field]}
+            onChange={(key) => onStyleChange({ [field]: key })}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: COLORS.card },
+  // Two lines of a label fit, so the canvas above keeps its size from tab to tab.
+  swatches: { minHeight: 84, padding: SPACING.xs },
+  swatch: { width: 72 },
+});

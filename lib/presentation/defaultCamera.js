@@ -1,0 +1,139 @@
+// The default camera is level, so that verticals stay parallel. A lens shift centres the furniture.
+import { glMatrix, vec3 } from 'gl-matrix';
+import clamp from 'lodash/clamp';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { getCenter, getLength, mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
+import { enclosePoints, getCenterPoint, getDiagonal, listCorners } from '../geometry/points';
+import { getItemBox, getModuleBox } from '../placement/moduleBox';
+import { getWallBox } from '../placement/walls';
+import { getObstacleTraits, isObstacle } from '../rooms/obstacleTypes';
+import { fitFrustum, getCameraPosition, getViewMatrix } from '../scene/camera';
+
+export const EYE_HEIGHT_MM = 1350;
+
+const WALL_CLEARANCE_MM = 200;
+// Even a single low unit is shown with this much of its wall.
+const MIN_FRAMED_HEIGHT_MM = 1900;
+const STRAIGHT_RUN_ANGLE_RAD = 0.2;
+const CORNER_ANGLE_RANGE_RAD = [0.45, 0.78];
+// slopeX and slopeY limit a sight line, and the frame is margin times the furniture. Opposite runs
+// show their fronts only from close by.
+const NORMAL_FRAMING = { slopeX: 0.55, slopeY: 0.37, margin: 1.16 };
+const WIDE_FRAMING = { slopeX: 0.9, slopeY: 0.82, margin: 1.03 };
+
+function getFrontArea(item) {
+  return item.widthMm * item.heightMm;
+}
+
+/** Returns [{ rotationDeg, modules, frontArea }] for up to three furnished walls, largest first. */
+export function listMainRuns(modules) {
+  const runs = Object.values(groupBy(modules, 'rotationDeg')).map((runModules) => ({
+    rotationDeg: runModules[0].rotationDeg,
+    modules: runModules,
+    frontArea: sumBy(runModules, getFrontArea),
+  }));
+  return sortBy(runs, ({ frontArea }) => -frontArea).slice(0, 3);
+}
+
+function listFrontCorners(item) {
+  const box = getWallBox(item);
+  const frontBox = {
+    ...box,
+    minY: 0,
+    maxY: Math.max(box.maxY, MIN_FRAMED_HEIGHT_MM),
+    minZ: box.maxZ,
+  };
+  return listCorners(rotateBox(isObstacle(item) ? box : frontBox, item.rotationDeg));
+}
+
+/** Returns 1 or -1: the end of a galley, along x in the coordinates of run, with less in the way. */
+function findOpenEnd(run, items) {
+  const boxes = items.map((item) => rotateBox(getItemBox(item), -run.rotationDeg));
+  const centerX = getCenter(boxes.reduce(mergeBoxes), 'x');
+  const tallBoxes = boxes.filter((box) => getLength(box, 'y') > EYE_HEIGHT_MM);
+  return sumBy(tallBoxes, (box) => getCenter(box, 'x') - centerX) > 0 ? -1 : 1;
+}
+
+/**
+ * Returns { rotationDeg, angleRad, flankingRuns }. The camera faces the wall of rotationDeg, from
+ * angleRad to its right, and stands between any flankingRuns.
+ */
+function chooseViewpoint(runs, items, roomBox) {
+  const [mainRun, sideRun] = runs;
+  const flankingRuns = runs.filter((run) =>
+    runs.some((other) => Math.abs(other.rotationDeg - run.rotationDeg) === 180),
+  );
+  if (flankingRuns.length > 0) {
+    const endRun = runs.find((run) => !flankingRuns.includes(run));
+    const galleyRotationDeg = (mainRun.rotationDeg + 360 + 90 * findOpenEnd(mainRun, items)) % 360;
+    return { rotationDeg: endRun?.rotationDeg ?? galleyRotationDeg, angleRad: 0, flankingRuns };
+  }
+  const { rotationDeg, modules, frontArea } = mainRun;
+  if (sideRun) {
+    const isOnLeft = sideRun.rotationDeg === (rotationDeg + 90) % 360;
+    const angleRad = clamp(Math.atan2(sideRun.frontArea, frontArea), ...CORNER_ANGLE_RANGE_RAD);
+    return { rotationDeg, angleRad: isOnLeft ? angleRad : -angleRad, flankingRuns };
+  }
+  const runCenterX = getCenter(modules.map(getWallBox).reduce(mergeBoxes), 'x');
+  const isOnLeft = runCenterX <= getCenter(rotateBox(roomBox, -rotationDeg), 'x');
+  return { rotationDeg, angleRad: (isOnLeft ? 1 : -1) * STRAIGHT_RUN_ANGLE_RAD, flankingRuns };
+}
+
+/** Returns the [min, max] of the camera's x, in the coordinates of the wall that it faces. */
+function getLateralRange({ rotationDeg, flankingRuns }, roomBox) {
+  if (flankingRuns.length === 0) {
+    const { minX, maxX } = rotateBox(roomBox, -rotationDeg);
+    return [minX + WALL_CLEARANCE_MM, maxX - WALL_CLEARANCE_MM];
+  }
+  const runBoxes = flankingRuns.map(({ modules }) =>
+    rotateBox(modules.map(getModuleBox).reduce(mergeBoxes), -rotationDeg),
+  );
+  const [leftBox, rightBox] = sortBy(runBoxes, 'minX');
+  return Array(2).fill((leftBox.maxX + rightBox.minX) / 2);
+}
+
+/** Returns the level camera at position that faces points, with a lens that just holds them. */
+function aimCamera(position, points, margin) {
+  const [centerX, , centerZ] = getCenterPoint(enclosePoints(points));
+  const target = [centerX, EYE_HEIGHT_MM, centerZ];
+  const camera = {
+    target,
+    distanceMm: vec3.distance(position, target),
+    azimuthRad: Math.atan2(position[0] - centerX, position[2] - centerZ),
+    elevationRad: 0,
+  };
+  const viewMatrix = getViewMatrix(camera);
+  const slopes = enclosePoints(
+    points.map((point) => {
+      const [x, y, z] = vec3.transformMat4([], point, viewMatrix);
+      return [x / -z, y / -z, 0];
+    }),
+  );
+  const [width, height] = vec3.scale([], getDiagonal(slopes), margin);
+  const [shiftX, shiftY] = getCenterPoint(slopes);
+  return { ...camera, lens: { width, height, shiftX, shiftY } };
+}
+
+/** Returns the camera that presents a scene model, which must have a module. */
+export function getDefaultCamera({ design: { modules, obstacles }, roomBox }) {
+  const runs = listMainRuns(modules);
+  const appliances = obstacles.filter(
+    (obstacle) =>
+      getObstacleTraits(obstacle).group === 'appliances' &&
+      runs.some(({ rotationDeg }) => rotationDeg === obstacle.rotationDeg),
+  );
+  const items = [...runs.flatMap((run) => run.modules), ...appliances];
+  const points = items.flatMap(listFrontCorners);
+  const viewpoint = chooseViewpoint(runs, items, roomBox);
+  const { rotationDeg, angleRad, flankingRuns } = viewpoint;
+
+  const angles = { azimuthRad: glMatrix.toRadian(rotationDeg) + angleRad, elevationRad: 0 };
+  const framing = flankingRuns.length > 0 ? WIDE_FRAMING : NORMAL_FRAMING;
+  const [fittedX, , fittedZ] = getCameraPosition(fitFrustum(angles, framing, points));
+  const wallPosition = rotateVector({ x: fittedX, z: fittedZ }, -rotationDeg);
+  wallPosition.x = clamp(wallPosition.x, ...getLateralRange(viewpoint, roomBox));
+  const { x, z } = rotateVector(wallPosition, rotationDeg);
+  return aimCamera([x, EYE_HEIGHT_MM, z], points, framing.margin);
+}

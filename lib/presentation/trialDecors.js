@@ -1,0 +1,44 @@
+// A trial decor is shown to the client, and never stored. trialSurfaces is { lower?, upper? }: the
+// { finish, decor } on trial for each group of modules.
+import { UserError } from '../../utils/UserError';
+import { changeOptions } from '../furniture/changeOptions';
+import { isFrontPart } from '../furniture/drawnParts';
+import { getModuleTraits } from '../furniture/traits';
+import { getSurfaceKey } from '../materials/surfaces';
+
+/** Wall cabinets often differ from the rest of a kitchen, so they are tried apart. */
+export function getDecorGroup(module) {
+  return getModuleTraits(module).runGroup === 'upper' ? 'upper' : 'lower';
+}
+
+/** Returns whether the carcass is what the client sees, or is made to match the fronts. */
+function hasVisibleCarcass({ parts, constructionOptions: options }) {
+  const front = { finish: options.frontFinish, decor: options.frontDecor };
+  const carcass = { finish: options.carcassFinish, decor: options.carcassDecor };
+  const isMatched = carcass.finish !== 'white' && getSurfaceKey(carcass) === getSurfaceKey(front);
+  return isMatched || !parts.some(isFrontPart);
+}
+
+function applyTrialSurface(module, { finish, decor }) {
+  try {
+    return changeOptions(module, {
+      frontFinish: finish,
+      frontDecor: decor,
+      ...(hasVisibleCarcass(module) && { carcassFinish: finish, carcassDecor: decor }),
+    });
+  } catch (error) {
+    // The editor would refuse this decor for the module too, as it does for a damaged one.
+    if (error instanceof UserError) return module;
+    throw error;
+  }
+}
+
+/** Returns design as it would look in trialSurfaces, or design itself if that changes nothing. */
+export function applyTrialSurfaces(design, trialSurfaces) {
+  const modules = design.modules.map((module) => {
+    const surface = trialSurfaces[getDecorGroup(module)];
+    return surface ? applyTrialSurface(module, surface) : module;
+  });
+  const isUnchanged = modules.every((module, index) => module === design.modules[index]);
+  return isUnchanged ? design : { ...design, modules };
+}
