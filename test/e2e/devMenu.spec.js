@@ -52,7 +52,7 @@ test.describe('on the smallest phone, the Dev menu', () => {
   test("covers none of a selected module's fields and tools", async ({ page }) => {
     await openEmptyDesign(page);
     await addModule(page, 'Base cabinet');
-    await findControl(page, 'button', 'Rotate').waitFor();
+    await findControl(page, 'textbox', 'Width').waitFor();
 
     expect(await listCoveredControls(page)).toEqual([]);
   });
