@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '../constants/theme';
 import { createEmitter } from '../utils/createEmitter';
 
+// A screen reader presses without a touch, so a touch affects only the presses within this time.
+const TOUCH_LIFETIME_MS = 2000;
+
 function createDoubleTapGuard() {
   const touches = createEmitter();
   let previousTouch = null;
-  // The control that the current series of taps has already pressed.
-  let pressedControlKey = null;
+  // The controls that the current series of taps has pressed, and until when only they respond.
+  const pressedControlKeys = new Set();
+  let guardEndMs = 0;
 
   function continuesSeries({ pageX, pageY, timestamp }) {
     return (
@@ -21,17 +25,16 @@ function createDoubleTapGuard() {
     // timestamp is the time of the touch itself, however long a render delays its handler.
     recordTouch({ pageX, pageY, timestamp }) {
       const touch = { pageX, pageY, timestamp };
-      if (!continuesSeries(touch)) pressedControlKey = null;
-      previousTouch = { ...touch, isHandled: false };
+      if (!continuesSeries(touch)) pressedControlKeys.clear();
+      guardEndMs = pressedControlKeys.size > 0 ? Date.now() + TOUCH_LIFETIME_MS : 0;
+      previousTouch = touch;
       touches.emit();
     },
 
     acceptTap(controlKey = Symbol()) {
-      // A screen reader or a keyboard presses a control without a touch.
-      if (previousTouch === null || previousTouch.isHandled) return true;
-      previousTouch.isHandled = true;
-      pressedControlKey ??= controlKey;
-      return controlKey === pressedControlKey;
+      if (Date.now() < guardEndMs) return pressedControlKeys.has(controlKey);
+      pressedControlKeys.add(controlKey);
+      return true;
     },
 
     subscribeToTouches: touches.subscribe,

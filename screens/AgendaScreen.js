@@ -1,18 +1,37 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ActionBar from '../components/common/ActionBar';
 import Button from '../components/common/Button';
 import LoadingState from '../components/common/LoadingState';
 import TextTabs from '../components/common/TextTabs';
+import { useServices } from '../contexts/ServicesContext';
+import { useToast } from '../contexts/ToastContext';
 import AgendaCalendar from '../features/agenda/components/AgendaCalendar';
 import AppointmentList from '../features/agenda/components/AppointmentList';
 import ReminderBanner from '../features/agenda/components/ReminderBanner';
-import usePreference from '../features/agenda/hooks/usePreference';
 import useToday from '../hooks/useToday';
 import { AGENDA_VIEWS, getViewRange } from '../lib/agenda/views';
 
 const DEFAULT_VIEW = 'list';
+
+/** Returns [value, storeValue]. value is undefined while loading, then a string or null. */
+function usePreference(key) {
+  const { preferences } = useServices();
+  const { showError } = useToast();
+  const [value, setValue] = useState();
+
+  useEffect(() => {
+    preferences.getItem(key).then(setValue, () => setValue(null));
+  }, [preferences, key]);
+
+  function storeValue(newValue) {
+    setValue(newValue);
+    preferences.setItem(key, newValue).catch(showError);
+  }
+
+  return [value, storeValue];
+}
 
 function Agenda({ day, today, onSelectDay }) {
   const { t } = useTranslation();

@@ -54,7 +54,10 @@ test.each([
   expect(onPress).toHaveBeenCalledWith(name);
 });
 
-test('a press without a touch, as from a screen reader, always acts', () => {
+test('a press without a touch, as from a screen reader, acts after an ignored tap', () => {
+  tapButton('Delete', { timestamp: 200 });
+  jest.advanceTimersByTime(2000);
+
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
 
   expect(onPress).toHaveBeenCalledWith('Delete');

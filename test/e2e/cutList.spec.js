@@ -2,7 +2,14 @@ import { expect, test } from '@playwright/test';
 import { buildModuleWithParts } from '../support/cutListFixtures';
 import { seedProject } from '../support/seedRecords';
 import { connectPreviewDatabase } from './support/connectPreviewDatabase';
-import { dragTouches, findControl, findText, tapButton, tapTab } from './support/previewActions';
+import {
+  dragTouches,
+  findControl,
+  findText,
+  tapButton,
+  tapElement,
+  tapTab,
+} from './support/previewActions';
 import { printLastDocument } from './support/printLastDocument';
 
 async function openCutList(page, partFields) {
@@ -11,7 +18,7 @@ async function openCutList(page, partFields) {
     modules: [buildModuleWithParts(partFields)],
   });
   await tapTab(page, 'Projects');
-  await findText(page, 'Kitchen').tap();
+  await tapElement(findText(page, 'Kitchen'));
   await tapButton(page, 'Cut list');
   await expect(page.getByRole('heading', { name: /White 15 mm · \d+ sheet/ })).toBeVisible();
 }
@@ -24,7 +31,7 @@ test('prints each of 120 table rows whole and once', async ({ page }, testInfo) 
   await openCutList(page, parts);
 
   await tapButton(page, 'Export');
-  await findText(page, 'Workshop PDF').tap();
+  await tapElement(findText(page, 'Workshop PDF'));
   await page.waitForFunction(() => globalThis.previewServices.sharing.sharedFiles.length > 0);
   const { pageTexts } = await printLastDocument(page, testInfo.outputPath('cut-list.pdf'));
 

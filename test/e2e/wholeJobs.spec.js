@@ -25,6 +25,7 @@ import {
   findText,
   goBack,
   tapButton,
+  tapElement,
   tapTab,
 } from './support/previewActions';
 import { printLastDocument } from './support/printLastDocument';
@@ -77,7 +78,7 @@ test('an L-shaped kitchen with one decor below and another above', async ({ page
     await addModule(page, 'Corner base');
     await setFronts(page, { handles: 'Handle groove', finish: 'Coloured', decorName: 'Sálvia' });
     for (const name of ['Sink base', 'Drawer bank', 'Oven tower']) await addModule(page, name);
-    await findWarningsButton(page).tap();
+    await tapElement(findWarningsButton(page));
     await tapButton(page, 'Add filler');
     await addModule(page, 'Corner wall cabinet');
     await setFronts(page, { finish: 'Woodgrain', decorName: 'Freijó' });

@@ -1,6 +1,7 @@
 // A failure here means that data which a released version stored no longer opens. Add a migration.
 import { isDamaged } from '../../lib/furniture/damage';
-import { describeSchema } from '../../repositories/backups';
+import { describeSchema, getChangeTimes } from '../../repositories/backups';
+import { listClients } from '../../repositories/clients';
 import { getDesign } from '../../repositories/designs';
 import { listFilePaths } from '../../repositories/filePaths';
 import { getNote, listNotes } from '../../repositories/notes';
@@ -13,7 +14,11 @@ import { MIGRATIONS } from '../../services/database/migrations';
 import { readStoredState } from '../support/backupActions';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { openSqliteConnection } from '../support/openSqliteConnection';
-import { openDatabaseFixture, restoreBackupFixture } from '../support/releasedFixtures';
+import {
+  openDatabaseFixture,
+  openFixtureConnection,
+  restoreBackupFixture,
+} from '../support/releasedFixtures';
 
 describe.each([
   ['database', openDatabaseFixture],
@@ -93,4 +98,27 @@ test('a later version migrates the backup before it restores it', async () => {
   );
 
   expect(rowsByTable.clients).toMatchObject([{ name: 'Casa Ipê', initial: 'C' }]);
+});
+
+describe('a version 1 database with a client named D’Ávila', () => {
+  let database;
+
+  beforeEach(async () => {
+    const connection = await openFixtureConnection('version-1');
+    await connection.execAsync(
+      "UPDATE clients SET name = 'D’Ávila', searchText = 'd’avila' || char(10)",
+    );
+    database = createDatabase(async () => connection);
+    await database.openConnection();
+  });
+
+  test('finds the client without the apostrophe', async () => {
+    expect(await database.runQuery(listClients, { query: 'davila' })).toHaveLength(1);
+  });
+
+  test('dates its last change from its records', async () => {
+    const [{ updatedAt }] = await database.runQuery(listProjects);
+
+    expect(await database.runQuery(getChangeTimes)).toMatchObject({ lastChangedAt: updatedAt });
+  });
 });

@@ -9,14 +9,36 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import useAction from '../../../hooks/useAction';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { APPOINTMENT_TYPES, getDefaultStartsAt } from '../../../lib/agenda/appointments';
+import {
+  APPOINTMENT_TYPES,
+  getDefaultStartsAt,
+  isDoneAfterMove,
+} from '../../../lib/agenda/appointments';
 import { toDay } from '../../../lib/agenda/days';
 import { fitLeadTime } from '../../../lib/agenda/leadTimes';
-import { listClientProjects } from '../../../repositories/projects';
+import { getAppointment, saveAppointment } from '../../../repositories/appointments';
+import { getClient } from '../../../repositories/clients';
+import { getProject, listClientProjects } from '../../../repositories/projects';
+import { UserError } from '../../../utils/UserError';
 import { useEnableReminders } from '../hooks/useReminders';
-import { submitAppointment } from '../services/submitAppointment';
 import AppointmentFields from './AppointmentFields';
 import AppointmentPicker from './AppointmentPicker';
+
+/**
+ * Stores the values of the appointment form. A tapped reminder can open other screens over that
+ * form, so its appointment, client or project may have been deleted or moved since it opened.
+ */
+async function submitAppointment(connection, { isNew, ...appointment }) {
+  const { id, clientId, projectId, startsAt } = appointment;
+  const storedAppointment = await getAppointment(connection, id);
+  if (!isNew && !storedAppointment) throw new UserError('agenda.errors.appointmentDeleted');
+  if (!(await getClient(connection, clientId))) throw new UserError('agenda.errors.clientDeleted');
+  if (projectId && (await getProject(connection, projectId))?.clientId !== clientId) {
+    throw new UserError('agenda.errors.projectGone');
+  }
+  const isDone = storedAppointment !== null && isDoneAfterMove(storedAppointment, startsAt);
+  await saveAppointment(connection, { ...appointment, done: Number(isDone) });
+}
 
 function createFieldSchemas(t) {
   return {

@@ -117,14 +117,14 @@ export default function NoteEditor() {
   const { activateDimension, addDimension, discardUnusedPhotos } = useDocumentStore().getState();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [tool, setTool] = useState(note.isSketchDamaged ? 'list' : 'dimension');
-  const [sheetName, setSheetName] = useState(null);
+  const [bottomSheetName, setBottomSheetName] = useState(null);
   const valueInputRef = useRef(null);
   const commitFields = useCommitFields();
 
   const activeDimension = findDimension(note, activeId);
   const photoUri = usePhotoUri(note.photoPath);
   const placeReading = useReadingPlacement(activeDimension?.id);
-  useMeterReconnection(sheetName !== 'meter');
+  useMeterReconnection(bottomSheetName !== 'meter');
   useEffect(
     () => () => {
       // After a failure, the next start deletes them.
@@ -149,11 +149,11 @@ export default function NoteEditor() {
   // The shared picture must show a value that is still being typed.
   function openMenu() {
     commitFields();
-    setSheetName('menu');
+    setBottomSheetName('menu');
   }
 
   function startManualEntry() {
-    setSheetName(null);
+    setBottomSheetName(null);
     if (activeDimension) valueInputRef.current.focus();
     else if (nextDimension) activateNextDimension();
     else if (!note.isSketchDamaged) addDefaultDimension();
@@ -170,7 +170,7 @@ export default function NoteEditor() {
   return (
     <ProjectFrame projectId={note.projectId} title={note.title} actions={headerActions}>
       {keyboardHeight === 0 && (
-        <MeterBar onOpenPairing={() => setSheetName('meter')} onPlaceReading={placeReading} />
+        <MeterBar onOpenPairing={() => setBottomSheetName('meter')} onPlaceReading={placeReading} />
       )}
       <SaveFailure />
       {note.isSketchDamaged && <Banner message={t('measuring.damagedSketch')} />}
@@ -189,7 +189,7 @@ export default function NoteEditor() {
           tool={tool}
           canSketch={!note.isSketchDamaged}
           onSelectTool={selectTool}
-          onOpenPhoto={() => setSheetName('photo')}
+          onOpenPhoto={() => setBottomSheetName('photo')}
         />
       )}
       {activeDimension ? (
@@ -209,8 +209,8 @@ export default function NoteEditor() {
       )}
       <NoteSheets
         note={note}
-        sheetName={sheetName}
-        onChangeSheet={setSheetName}
+        bottomSheetName={bottomSheetName}
+        onChangeBottomSheet={setBottomSheetName}
         onManualEntry={startManualEntry}
       />
       <UnsavedChangesGuard />

@@ -31,19 +31,20 @@ function NoteTitleSheet({ initialTitle, onRename, onClose }) {
   );
 }
 
-/** Renders the bottom sheet named sheetName, which may be null. */
-export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEntry }) {
+/** Renders the bottom sheet named bottomSheetName, which may be null. */
+export default function NoteSheets({ note, bottomSheetName, onChangeBottomSheet, onManualEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: rooms = [] } = useQuery(listRooms, note.projectId);
   const { changeRoom, removeNote, removePhoto, renameNote, replacePhoto } =
     useDocumentStore().getState();
-  // A slow action can finish after the user has opened another sheet, which stays open.
-  const closeSheet = () => onChangeSheet((openName) => (openName === sheetName ? null : openName));
+  // A slow action can finish after the user has opened another bottom sheet, which stays open.
+  const closeBottomSheet = () =>
+    onChangeBottomSheet((openName) => (openName === bottomSheetName ? null : openName));
 
   async function removePhotoAndClose() {
     await removePhoto();
-    closeSheet();
+    closeBottomSheet();
   }
 
   const roomItems = [...rooms, { id: null, name: t('measuring.noRoom') }].map(({ id, name }) => ({
@@ -52,51 +53,59 @@ export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEnt
     onPress: () => changeRoom(id),
   }));
   const menuItems = [
-    { icon: 'share-outline', label: t('measuring.share'), onPress: () => onChangeSheet('share') },
+    {
+      icon: 'share-outline',
+      label: t('measuring.share'),
+      onPress: () => onChangeBottomSheet('share'),
+    },
     {
       icon: 'create-outline',
       label: t('measuring.rename'),
-      onPress: () => onChangeSheet('rename'),
+      onPress: () => onChangeBottomSheet('rename'),
     },
     rooms.length > 1 && {
       icon: 'home-outline',
       label: t('measuring.room'),
       subtitle: roomItems.find((item) => item.isSelected)?.label,
-      onPress: () => onChangeSheet('room'),
+      onPress: () => onChangeBottomSheet('room'),
     },
     note.photoPath && {
       icon: 'image-outline',
       label: t('measuring.photo.remove'),
-      onPress: () => onChangeSheet('removePhoto'),
+      onPress: () => onChangeBottomSheet('removePhoto'),
     },
     {
       icon: 'trash-outline',
       label: t('measuring.delete'),
       color: COLORS.danger,
-      onPress: () => onChangeSheet('delete'),
+      onPress: () => onChangeBottomSheet('delete'),
     },
   ].filter(Boolean);
 
-  switch (sheetName) {
+  switch (bottomSheetName) {
     case 'meter':
-      return <MeterSheet onManualEntry={onManualEntry} onClose={closeSheet} />;
+      return <MeterSheet onManualEntry={onManualEntry} onClose={closeBottomSheet} />;
     case 'photo':
       return (
         <PhotoSheet
           hasPhoto={note.photoPath !== null}
           onPhoto={(uri) => replacePhoto(uri, { isEditorFocused: navigation.isFocused })}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     case 'menu':
-      return <MenuSheet title={note.title} items={menuItems} onClose={closeSheet} />;
+      return <MenuSheet title={note.title} items={menuItems} onClose={closeBottomSheet} />;
     case 'share':
-      return <ShareNoteSheet note={note} onClose={closeSheet} />;
+      return <ShareNoteSheet note={note} onClose={closeBottomSheet} />;
     case 'room':
-      return <MenuSheet title={t('measuring.room')} items={roomItems} onClose={closeSheet} />;
+      return <MenuSheet title={t('measuring.room')} items={roomItems} onClose={closeBottomSheet} />;
     case 'rename':
       return (
-        <NoteTitleSheet initialTitle={note.title} onRename={renameNote} onClose={closeSheet} />
+        <NoteTitleSheet
+          initialTitle={note.title}
+          onRename={renameNote}
+          onClose={closeBottomSheet}
+        />
       );
     case 'removePhoto':
       return (
@@ -105,7 +114,7 @@ export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEnt
           message={t('measuring.photo.removeMessage')}
           confirmLabel={t('common.delete')}
           onConfirm={removePhotoAndClose}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     case 'delete':
@@ -114,7 +123,7 @@ export default function NoteSheets({ note, sheetName, onChangeSheet, onManualEnt
           title={t('measuring.delete')}
           message={t('common.deleteMessage', { name: note.title })}
           onDelete={removeNote}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     default:

@@ -90,7 +90,7 @@ function createEditorState(services, isStored, set, get) {
     },
 
     /** The import outlives the editor, whose content is stale once the note has been reopened. */
-    async replacePhoto(sourceUri, { isEditorFocused }) {
+    async replacePhoto(sourceUri, { isEditorFocused = () => true } = {}) {
       const photo = await importPhoto(services, sourceUri);
       if (isEditorFocused()) return changePhoto(photo);
       const { content: note, undoSteps } = get();
