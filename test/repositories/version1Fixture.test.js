@@ -116,9 +116,10 @@ describe('a version 1 database with a client named D’Ávila', () => {
     expect(await database.runQuery(listClients, { query: 'davila' })).toHaveLength(1);
   });
 
-  test('dates its last change from its records', async () => {
-    const [{ updatedAt }] = await database.runQuery(listProjects);
+  test('dates its last change from its newest record, a quote', async () => {
+    const [project] = await database.runQuery(listProjects);
+    const [{ createdAt }] = await database.runQuery(listProjectQuotes, project.id);
 
-    expect(await database.runQuery(getChangeTimes)).toMatchObject({ lastChangedAt: updatedAt });
+    expect(await database.runQuery(getChangeTimes)).toMatchObject({ lastChangedAt: createdAt });
   });
 });
