@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { FILE_TYPES } from '../../constants/storage';
 import { restoreBackup } from '../../features/backup/services/restoreBackup';
 import { shareBackup } from '../../features/backup/services/shareBackup';
+import { addLogo, renderPicture } from '../../features/pictures/services/renderPicture';
 import { layoutSheets } from '../../lib/cutting/layoutSheets';
 import { createNote } from '../../lib/measuring/notes';
 import { createMoveDrag } from '../../lib/placement/moveDrag';
@@ -14,8 +15,8 @@ import { listProjectModules } from '../../repositories/modules';
 import { saveNote } from '../../repositories/notes';
 import { createLengthSchema, createTextSchema } from '../../utils/fieldSchemas';
 import { createFormatters } from '../../utils/formatters';
+import { loadSampleImages } from '../sample/loadSampleImages';
 import { assertEqual, waitForEvent } from './assertions';
-import { checkGlPicture } from './checkGlPicture';
 import { buildScratchDocument, loadRotatedPhoto, saveScratchProject } from './scratchData';
 
 const REMINDER_ID = 'device-check';
@@ -23,6 +24,9 @@ const REMINDER_DELAY_MS = 3000;
 // Without the exact alarm permission, Android may deliver much later than this.
 const DELIVERY_TIMEOUT_MS = 30000;
 const HOUR_MS = 60 * 60 * 1000;
+const PICTURE_QUALITY = { width: 480, height: 360, passCount: 8 };
+// A JPEG of that size in one colour is smaller.
+const MIN_PICTURE_BYTES = 6000;
 
 async function countParts(connection) {
   const { partCount } = await connection.getFirstAsync('SELECT count(*) AS partCount FROM parts');
@@ -239,6 +243,25 @@ async function timeDragStep(services) {
   return { detail: `${meanMs.toFixed(2)} ms a step among ${design.modules.length} modules` };
 }
 
+async function checkGlPicture(services) {
+  const { database, files } = services;
+  const { projectId } = await saveScratchProject(services, 3);
+  const design = await database.runQuery(getDesign, projectId);
+
+  const startMs = performance.now();
+  const uri = await renderPicture(services, { design }, { quality: PICTURE_QUALITY });
+  const durationMs = performance.now() - startMs;
+
+  const sizeBytes = files.getFileSize(await files.importFile(uri, FILE_TYPES.picture));
+  if (sizeBytes < MIN_PICTURE_BYTES) {
+    throw new Error(`sizeBytes must be at least ${MIN_PICTURE_BYTES}, got ${sizeBytes}`);
+  }
+  return {
+    detail: `${durationMs.toFixed(0)} ms, ${sizeBytes} bytes. Three cabinets and a logo must be upright`,
+    imageUri: await addLogo(services, uri, (await loadSampleImages()).logo),
+  };
+}
+
 export const AUTOMATIC_CHECKS = [
   { title: 'SQLite cascade', serviceNames: ['database'], performCheck: checkCascade },
   { title: 'SQLite rollback', serviceNames: ['database'], performCheck: checkRollback },
@@ -260,5 +283,5 @@ export const AUTOMATIC_CHECKS = [
   },
   { title: 'Sheet layout time', serviceNames: [], performCheck: timeLayout },
   { title: 'Drag step time', serviceNames: [], performCheck: timeDragStep },
-  { title: 'GL picture', serviceNames: [], performCheck: checkGlPicture },
+  { title: 'GL picture', serviceNames: ['graphics'], performCheck: checkGlPicture },
 ];
