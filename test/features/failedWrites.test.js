@@ -4,9 +4,11 @@ import { act, renderHook } from '@testing-library/react-native';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
 import { removeClient } from '../../features/clients/services/removeClient';
+import { loadCutPlan } from '../../features/cutPlan/services/loadCutPlan';
 import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
+import { changeQuoteStatus } from '../../features/quotes/services/issueQuote';
 import { saveRaisedPrices } from '../../features/settings/services/priceList';
 import useStartup from '../../hooks/useStartup';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
@@ -14,8 +16,11 @@ import { listRaisedPrices, PRICE_GROUPS } from '../../lib/pricing/listRaisedPric
 import { getDesign } from '../../repositories/designs';
 import { FILE_COLUMNS } from '../../repositories/filePaths';
 import { listProjectModules } from '../../repositories/modules';
+import { moveProject } from '../../repositories/projects';
+import { updateQuote } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
 import { createDatabase } from '../../services/database/createDatabase';
+import { createFormatters } from '../../utils/formatters';
 import { readStoredState, restoreBackupFile } from '../support/backupActions';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
@@ -24,7 +29,7 @@ import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServi
 import { t } from '../support/cutListFixtures';
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import { exportTestQuote, seedSettings } from '../support/seedQuoteRecords';
-import { buildTestModule } from '../support/seedRecords';
+import { buildTestModule, seedClient } from '../support/seedRecords';
 import { seedRoomPicture, seedWorkshop } from '../support/seedWorkshop';
 
 const WRITE_ERROR = new Error('database or disk is full');
@@ -44,6 +49,12 @@ beforeEach(async () => {
   });
   records = await seedWorkshop(seededServices);
   await seedSettings(seededServices.database, { trimMm: 10 });
+  // The new trim needs new layouts, which a failed export would otherwise leave behind.
+  await loadCutPlan(seededServices, records.project.id);
+  await seedClient(seededServices.database, { id: 'otherClient' });
+  await seededServices.database.runTransaction(updateQuote, records.frozenQuote.id, {
+    status: 'accepted',
+  });
   await seededServices.database.closeConnection();
 });
 
@@ -78,6 +89,15 @@ async function splitBoards(services) {
   const projectId = records.project.id;
   const modules = await services.database.runQuery(listProjectModules, projectId);
   await splitModuleBoards(services, { projectId, moduleIds: modules.map(({ id }) => id) });
+}
+
+function acceptSecondQuote(services) {
+  return changeQuoteStatus(services, records.draftId, {
+    status: 'accepted',
+    i18n: { t, ...createFormatters({ locale: 'en', currency: 'BRL' }) },
+    confirmWarnings: () => true,
+    confirmReplacement: () => true,
+  });
 }
 
 function interceptMethods(target, methodNames, beforeCall) {
@@ -156,6 +176,11 @@ describe.each([
   ['a quote export', (services) => exportTestQuote(services, records.draftId)],
   ['a price increase', raisePrices],
   ['a new split of boards', splitBoards],
+  ['a second accepted quote', acceptSecondQuote],
+  [
+    'a move to another client',
+    ({ database }) => database.runTransaction(moveProject, records.project.id, 'otherClient'),
+  ],
   ['a client delete', (services) => removeClient(services, records.client.id)],
   ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
 ])('%s', (_, operation) => {
