@@ -4,9 +4,10 @@ import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
+import { markDamaged } from '../lib/furniture/damage';
 import { constructionOptionsSchema } from '../lib/furniture/schemas';
 import { listModuleDecors } from '../lib/materials/decors';
-import { partOverridesSchema } from '../lib/records/module';
+import { moduleSchema, partOverridesSchema } from '../lib/records/module';
 import { hardwareItemsSchema, motionSchema } from '../lib/records/part';
 import {
   createDecorReviver,
@@ -21,6 +22,8 @@ const PLAIN_MODULE_FIELDS = [
   'id',
   'number',
   'kind',
+  'presetKey',
+  'name',
   'xMm',
   'yMm',
   'zMm',
@@ -30,13 +33,15 @@ const PLAIN_MODULE_FIELDS = [
   'depthMm',
   'railClearanceMm',
 ];
-const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'partOverridesJson'];
+const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'interiorJson', 'partOverridesJson'];
 const PART_JSON_COLUMNS = ['motionJson', 'hardwareItemsJson'];
 
 // Likewise for a part. A literal is several times faster than pick over thousands of parts.
 function pickPlainPartFields(source) {
   return {
     key: source.key,
+    label: source.label,
+    type: source.type,
     role: source.role,
     name: source.name ?? null,
     widthMm: source.widthMm,
@@ -82,6 +87,7 @@ function buildModuleRow(room, module) {
     leftCover: module.leftCover,
     rightCover: module.rightCover,
     constructionOptionsJson: stringifyWithDecorIds(module.constructionOptions),
+    interiorJson: JSON.stringify(module.interior),
     partOverridesJson: stringifyWithDecorIds(module.partOverrides),
     ...module.unreadableJson?.moduleColumns,
   };
@@ -129,18 +135,20 @@ function parseModuleRow(row, partRows, { parsePartRow, reviveDecor }) {
     row.constructionOptionsJson,
     reviveDecor,
   );
+  const interior = parseJsonColumn(moduleSchema.shape.interior, row.interiorJson);
   const partOverrides = parseJsonColumn(partOverridesSchema, row.partOverridesJson, reviveDecor);
   const module = {
     ...pick(row, PLAIN_MODULE_FIELDS),
     leftCover: row.leftCover === 1,
     rightCover: row.rightCover === 1,
-    constructionOptions: options ?? constructionOptionsSchema.parse({ variant: null }),
-    partOverrides: partOverrides ?? {},
+    constructionOptions: options,
+    interior,
+    partOverrides,
     parts,
   };
-  if (options && partOverrides && isEmpty(columnsByPartKey)) return module;
-  const moduleColumns = pick(row, MODULE_JSON_COLUMNS);
-  return { ...module, unreadableJson: { moduleColumns, columnsByPartKey } };
+  const isReadable = options && interior !== undefined && partOverrides;
+  if (isReadable && isEmpty(columnsByPartKey)) return module;
+  return markDamaged(module, { moduleColumns: pick(row, MODULE_JSON_COLUMNS), columnsByPartKey });
 }
 
 /** Returns the modules whose ownerColumn holds ownerId, by number, with their parts. */

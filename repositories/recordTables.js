@@ -7,6 +7,7 @@ export const RECORD_TABLES = [
   'changeTimes',
   'sheetPrices',
   'decors',
+  'moduleTemplates',
   'clients',
   'projects',
   'rooms',

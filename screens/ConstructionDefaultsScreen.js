@@ -38,9 +38,17 @@ export default function ConstructionDefaultsScreen() {
       <Section title={t('furniture.defaults.assembly')}>
         <Card>
           <OptionField name="backStyle" />
+          <OptionField name="stretcherWidthMm" />
           <OptionField name="doorGapMm" />
           <OptionField name="slideClearanceMm" />
           <OptionField name="isSoftClose" />
+        </Card>
+      </Section>
+      <Section title={t('furniture.defaults.machining')}>
+        <Card>
+          <OptionField name="grooveDepthMm" />
+          <OptionField name="grooveDistanceMm" />
+          <OptionField name="cupDistanceMm" />
         </Card>
       </Section>
     </FormScreen>

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../components/common/Banner';
 import BottomSheet from '../components/common/BottomSheet';
@@ -34,12 +34,17 @@ import {
   selectShownDesign,
 } from '../features/design/services/createDesignStore';
 import EditPartSheet from '../features/furniture/components/EditPartSheet';
+import {
+  RenameModuleSheet,
+  SaveTemplateSheet,
+} from '../features/furniture/components/ModuleNameSheets';
 import ModuleOptionsSheet from '../features/furniture/components/ModuleOptionsSheet';
 import PartListSheet from '../features/furniture/components/PartListSheet';
+import InsideEditor from '../features/inside/components/InsideEditor';
 import EditorRoomSheets from '../features/rooms/components/EditorRoomSheets';
 import SceneView from '../features/scene/components/SceneView';
 import useQuery from '../hooks/useQuery';
-import { listDamageWarnings } from '../lib/furniture/damage';
+import { isDamaged, listDamageWarnings } from '../lib/furniture/damage';
 import { getModuleName } from '../lib/furniture/labels';
 import { changePart } from '../lib/placement/partDrags';
 import { replaceModules } from '../lib/placement/replaceModule';
@@ -48,8 +53,9 @@ import { getProject } from '../repositories/projects';
 import { listRooms } from '../repositories/rooms';
 
 const DESIGN_DOCUMENT = { readDocument: readDesignDocument, createStore: createDesignStore };
+const FURNITURE_SHEET_NAMES = ['inside', 'options', 'parts', 'renameModule', 'template'];
 
-/** The Options, Parts or Edit part sheet of the selected module, if one is open. */
+/** The open sheet, if any, that changes the selected module or one of its parts. */
 function FurnitureSheet() {
   const { t } = useTranslation();
   const modules = useDocumentState((state) => state.content.modules);
@@ -58,7 +64,7 @@ function FurnitureSheet() {
   const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
   const { closeBottomSheet, setSelection, setHasUnsavedPartEdit } = useDocumentStore().getState();
   const { editDesign } = useDesignEdits();
-  if (!module || !(partKey || ['options', 'parts'].includes(bottomSheetName))) return null;
+  if (!module || !(partKey || FURNITURE_SHEET_NAMES.includes(bottomSheetName))) return null;
 
   function selectPart(key) {
     closeBottomSheet();
@@ -80,6 +86,8 @@ function FurnitureSheet() {
       </BottomSheet>
     );
   }
+  if (bottomSheetName === 'renameModule') return <RenameModuleSheet {...sharedProps} />;
+  if (bottomSheetName === 'template') return <SaveTemplateSheet {...sharedProps} />;
   if (bottomSheetName === 'options')
     return <ModuleOptionsSheet {...sharedProps} modules={modules} />;
   if (bottomSheetName === 'parts')
@@ -146,6 +154,36 @@ function DesignScene() {
   );
 }
 
+/** Shows the Inside editor while it is open, and otherwise children. Both edit one document. */
+function InsideEditorSwitch({ children }) {
+  const { t } = useTranslation();
+  const isOpen = useDocumentState((state) => state.bottomSheetName === 'inside');
+  const module = useDocumentState((state) => (isOpen ? selectModule(state) : undefined));
+  const { content, closeBottomSheet } = useDocumentStore().getState();
+  const { editDesign } = useDesignEdits();
+
+  // An undo can remove the module.
+  useEffect(() => {
+    if (isOpen && !module) closeBottomSheet();
+  }, [isOpen, module, closeBottomSheet]);
+
+  if (!module || isDamaged(module)) return children;
+  return (
+    <Screen
+      title={getModuleName(t, module)}
+      subtitle={`${content.room.name} · ${t('inside.title')}`}
+      actions={<UndoButtons />}
+    >
+      <SaveFailure />
+      <InsideEditor
+        module={module}
+        onSave={(changedModules) => editDesign(replaceModules, changedModules)}
+        onClose={closeBottomSheet}
+      />
+    </Screen>
+  );
+}
+
 function RoomEditor({ parameters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -164,25 +202,28 @@ function RoomEditor({ parameters }) {
   // setParams merges, so moduleId is always given.
   const openRoom = ({ roomId, moduleId }) => navigation.setParams({ roomId, moduleId });
 
+  const screen = (
+    <Screen
+      title={showsRooms ? store.getState().content.room.name : t('design.title')}
+      subtitle={project?.name}
+      actions={store && <UndoButtons />}
+      onTitlePress={showsRooms ? openRoomMenu : undefined}
+    >
+      <QueryResult result={result}>
+        {() => (
+          <>
+            <SaveFailure />
+            <EditorLayout sceneView={<DesignScene />} />
+            <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={openRoom} />
+            <UnsavedChangesGuard />
+          </>
+        )}
+      </QueryResult>
+    </Screen>
+  );
   return (
     <DocumentContext value={store}>
-      <Screen
-        title={showsRooms ? store.getState().content.room.name : t('design.title')}
-        subtitle={project?.name}
-        actions={store && <UndoButtons />}
-        onTitlePress={showsRooms ? openRoomMenu : undefined}
-      >
-        <QueryResult result={result}>
-          {() => (
-            <>
-              <SaveFailure />
-              <EditorLayout sceneView={<DesignScene />} />
-              <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={openRoom} />
-              <UnsavedChangesGuard />
-            </>
-          )}
-        </QueryResult>
-      </Screen>
+      {store ? <InsideEditorSwitch>{screen}</InsideEditorSwitch> : screen}
     </DocumentContext>
   );
 }

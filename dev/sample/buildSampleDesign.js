@@ -1,5 +1,7 @@
+import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { changeOptions } from '../../lib/furniture/changeOptions';
-import { MODULE_PRESETS } from '../../lib/furniture/presets';
+import { getPreset } from '../../lib/furniture/traits';
+import { createInterior } from '../../lib/furniture/zones/zoneTree';
 import { addFittedModule } from '../../lib/placement/addModule';
 import { fillGap } from '../../lib/placement/fillGap';
 import { positionItem } from '../../lib/placement/moveModule';
@@ -24,8 +26,10 @@ function setModuleSize(design, moduleId, size) {
 /** Makes the edits that a joiner would make in the editor. side is relative to the last module. */
 function addSampleModule(previousDesign, description, { id, settings }) {
   const { presetKey, wall, side, fillsGap, size = {}, options = {}, position = {} } = description;
-  const preset = MODULE_PRESETS.find(({ key }) => key === presetKey);
-  const module = { ...buildPresetModule(previousDesign, preset, settings), id };
+  const module = rebuildModule(buildPresetModule(previousDesign, getPreset(presetKey), settings), {
+    id,
+    ...(description.rootZone && { interior: createInterior(description.rootZone) }),
+  });
   const neighbourId = previousDesign.modules.at(-1)?.id;
 
   let design = addFittedModule(previousDesign, module, { wall, side, neighbourId });

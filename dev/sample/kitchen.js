@@ -1,3 +1,4 @@
+import { createDoors, createShelves, createZone } from '../../lib/furniture/zones/zoneTree';
 import { SAMPLE_DECORS } from './workshop';
 
 const LOWER_MATERIALS = {
@@ -7,13 +8,18 @@ const LOWER_MATERIALS = {
 };
 const UPPER_MATERIALS = { frontFinish: 'woodgrain', frontDecor: SAMPLE_DECORS.freijo };
 
+const DISH_RACK_ZONE = createZone({
+  front: createDoors('bottom'),
+  contents: { ...createShelves(1), style: 'steelDishRack' },
+});
+
 const MODULES = [
   { presetKey: 'cornerBase', options: { ...LOWER_MATERIALS, support: 'plinth' } },
   { presetKey: 'sinkBase' },
   { presetKey: 'drawerBank', size: { widthMm: 482 } },
   { presetKey: 'tower', size: { widthMm: 650 }, options: { rightFillerMm: 50 } },
   { presetKey: 'spiceRack', wall: 'left' },
-  { presetKey: 'cooktopBase', wall: 'left', options: { hasTopDrawer: true } },
+  { presetKey: 'cooktopBase', wall: 'left', options: { drawerCount: 1 } },
   {
     presetKey: 'fridge',
     wall: 'left',
@@ -22,7 +28,7 @@ const MODULES = [
   },
   { presetKey: 'cornerWall', size: { widthMm: 1000 }, options: UPPER_MATERIALS },
   { presetKey: 'wall', size: { widthMm: 1200 }, options: { doorCount: 3 } },
-  { presetKey: 'wall', options: { shelfStyle: 'steelDishRack' } },
+  { presetKey: 'wall', rootZone: DISH_RACK_ZONE },
   {
     presetKey: 'wall',
     wall: 'left',

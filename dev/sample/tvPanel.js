@@ -1,8 +1,20 @@
+import {
+  createDrawers,
+  createShelves,
+  createSplit,
+  createZone,
+} from '../../lib/furniture/zones/zoneTree';
 import { SAMPLE_DECORS } from './workshop';
 
+const LOW_UNIT_ZONE = createZone({
+  split: createSplit(
+    'x',
+    [createDrawers(1), createShelves(1), createDrawers(1)].map((contents) =>
+      createZone({ contents }),
+    ),
+  ),
+});
 const LOW_UNIT_OPTIONS = {
-  bayFronts: ['drawer', 'open', 'drawer'],
-  shelfCount: 1,
   handleStyle: 'groove',
   frontFinish: 'coloured',
   frontDecor: SAMPLE_DECORS.graphite,
@@ -40,7 +52,7 @@ export function describeTvPanel({ tvPanel: texts, labels }) {
         options: { frontFinish: 'woodgrain', frontDecor: SAMPLE_DECORS.freijo },
         position: { alongWallMm: 700, aboveFloorMm: 0 },
       },
-      { presetKey: 'lowUnit', side: 'front', options: LOW_UNIT_OPTIONS },
+      { presetKey: 'lowUnit', side: 'front', rootZone: LOW_UNIT_ZONE, options: LOW_UNIT_OPTIONS },
     ],
     quotes: [{ labourCents: 180000, status: 'sent' }],
     schedule: { startInDays: 7, deliveryInDays: 21 },

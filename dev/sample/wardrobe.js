@@ -1,9 +1,31 @@
+import {
+  createDrawers,
+  createShelves,
+  createSplit,
+  createZone,
+} from '../../lib/furniture/zones/zoneTree';
 import { SAMPLE_DECORS } from './workshop';
 
-const EMPTY_BAY = { hangerCount: 0, shelfCount: 0, drawerCount: 0, shoeShelfCount: 0 };
-const SHIRT_BAY = { ...EMPTY_BAY, hangerCount: 2, shelfCount: 1 };
-const DRAWER_BAY = { ...EMPTY_BAY, hangerCount: 1, shelfCount: 1, drawerCount: 3 };
-const SHOE_BAY = { ...EMPTY_BAY, shelfCount: 3, shoeShelfCount: 4 };
+function stackZones(...zoneFields) {
+  return createZone({ split: createSplit('y', zoneFields.map(createZone), { styles: ['plain'] }) });
+}
+
+const BAYS = [
+  stackZones({ sizeMm: 400 }, { contents: { type: 'hanger', count: 2 } }),
+  stackZones(
+    { sizeMm: 400 },
+    { contents: { type: 'hanger', count: 1 } },
+    { sizeMm: 540, contents: createDrawers(3, { isInset: true }) },
+  ),
+  stackZones(
+    { contents: createShelves(3) },
+    { sizeMm: 885, contents: { ...createShelves(3), style: 'shoe' } },
+  ),
+];
+const ROOT_ZONE = createZone({
+  front: { type: 'sliding', count: null },
+  split: createSplit('x', BAYS),
+});
 
 export function describeWardrobe({ wardrobe: texts, labels }) {
   return {
@@ -33,8 +55,8 @@ export function describeWardrobe({ wardrobe: texts, labels }) {
         presetKey: 'slidingWardrobe',
         fillsGap: true,
         size: { heightMm: 2550 },
+        rootZone: ROOT_ZONE,
         options: {
-          bays: [SHIRT_BAY, DRAWER_BAY, SHOE_BAY],
           frontFinish: 'woodgrain',
           frontDecor: SAMPLE_DECORS.oak,
         },
@@ -45,7 +67,7 @@ export function describeWardrobe({ wardrobe: texts, labels }) {
       {
         labourCents: 280000,
         status: 'accepted',
-        changedOptions: { bays: [SHIRT_BAY, { ...DRAWER_BAY, drawerCount: 5 }, SHOE_BAY] },
+        changedOptions: { drawerCount: 5 },
       },
     ],
     schedule: { startInDays: 0, deliveryInDays: 4 },

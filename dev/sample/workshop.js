@@ -28,6 +28,7 @@ const HARDWARE_PRICES = {
   slidingKit: 11900,
   slidingTrack: 4500,
   straightener: 7900,
+  shelfBracket: 1400,
   doorFrame: 5500,
   dishRack: 18900,
 };

@@ -1,39 +1,42 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
+import { canBuild } from './builders/buildBody';
+import { canHaveSupport } from './builders/buildSupport';
 import { rebuildModule } from './buildModuleParts';
-import { buildDrafts } from './kinds';
-import { findPreset } from './presets';
+import { isDamaged } from './damage';
 import { LENGTH_RANGES } from './schemas';
-
-const RUN_GROUPS = ['lower', 'upper'];
-
-function clampOption(name, lengthMm) {
-  return clamp(lengthMm, LENGTH_RANGES[name].minMm, LENGTH_RANGES[name].maxMm);
-}
+import { getModuleTraits } from './traits';
+import { hasPullOut, mapZones } from './zones/zoneTree';
 
 /** The tallest module is the typical one: a shorter one makes room for a cooker hood or a seat. */
-function findTypicalModule(modules, group) {
-  const runModules = modules.filter((module) => findPreset(module)?.group === group);
+function findTypicalModule(modules, runGroup) {
+  const runModules = modules.filter(
+    (module) => getModuleTraits(module).runGroup === runGroup && !isDamaged(module),
+  );
   return maxBy(runModules.reverse(), 'heightMm');
 }
 
-function getRunChanges(module, { heightMm, depthMm, yMm, constructionOptions }) {
-  const { support, supportHeightMm } = constructionOptions;
-  const runYMm = support === 'none' ? yMm : supportHeightMm;
-  // A tower keeps its depth and the level of its top.
-  const size =
-    module.kind === 'tower'
-      ? { heightMm: module.heightMm + module.yMm - runYMm }
-      : { heightMm, depthMm };
+/** A tower keeps its depth and the level of its top, and its drawers end level with the run. */
+function getTowerChanges({ heightMm, yMm, interior }, run) {
+  const alignDrawers = (zone) => (hasPullOut(zone) ? { ...zone, sizeMm: run.heightMm } : zone);
   return {
-    ...size,
+    heightMm: heightMm + yMm - run.yMm,
+    interior: { ...interior, rootZone: mapZones(interior.rootZone, alignDrawers) },
+  };
+}
+
+function getRunChanges(module, { heightMm, depthMm, yMm, constructionOptions }, isTower) {
+  const { support, supportHeightMm } = constructionOptions;
+  const { minMm, maxMm } = LENGTH_RANGES.adjoiningDepthMm;
+  const runYMm = support === 'none' ? yMm : supportHeightMm;
+  return {
+    ...(isTower ? getTowerChanges(module, { heightMm, yMm: runYMm }) : { heightMm, depthMm }),
     yMm: runYMm,
     constructionOptions: {
       ...module.constructionOptions,
       support,
       supportHeightMm,
-      adjoiningDepthMm: clampOption('adjoiningDepthMm', depthMm),
-      drawerSectionHeightMm: clampOption('drawerSectionHeightMm', heightMm),
+      adjoiningDepthMm: clamp(depthMm, minMm, maxMm),
     },
   };
 }
@@ -44,9 +47,11 @@ function getRunChanges(module, { heightMm, depthMm, yMm, constructionOptions }) 
  * follows the run under the worktop.
  */
 export function alignWithRun(module, modules) {
-  const group = module.kind === 'tower' ? 'lower' : findPreset(module).group;
-  const typicalModule = RUN_GROUPS.includes(group) && findTypicalModule(modules, group);
+  const { runGroup } = getModuleTraits(module);
+  const isTower = runGroup === 'tall';
+  if (!runGroup || (isTower && !canHaveSupport(module.constructionOptions))) return module;
+  const typicalModule = findTypicalModule(modules, isTower ? 'lower' : runGroup);
   if (!typicalModule) return module;
-  const changes = getRunChanges(module, typicalModule);
-  return buildDrafts({ ...module, ...changes }) ? rebuildModule(module, changes) : module;
+  const changes = getRunChanges(module, typicalModule, isTower);
+  return canBuild({ ...module, ...changes }) ? rebuildModule(module, changes) : module;
 }

@@ -1,5 +1,7 @@
-import { listOvenOpenings } from './builders/buildOvenOpenings';
-import { centerSpan, getWholeFace } from './builders/drafts';
+import { getApplianceOpening } from './builders/buildContents';
+import { centerSpan, getWholeFace } from './builders/partSpecs';
+import { listLayouts } from './zones/layOutZones';
+import { containsZone, hasAppliance } from './zones/zoneTree';
 
 const FRIDGE_CLEARANCE = { sideMm: 50, topMm: 100 };
 const REAR_CLEARANCE_MM = 50;
@@ -10,15 +12,16 @@ const WORKTOP_APPLIANCE = {
   heightMm: 12,
 };
 
-function getFridgeBox({ widthMm, depthMm, constructionOptions }) {
-  const insetMm = Math.min(FRIDGE_CLEARANCE.sideMm, Math.floor(widthMm / 4));
+function getFridgeFace({ zone, parent, opening, face }) {
+  const insetMm = Math.min(FRIDGE_CLEARANCE.sideMm, Math.floor((face.maxX - face.minX) / 4));
+  // Without its upper cabinet, a housing is taller inside than its typed opening.
+  const typedMm = parent?.zone.split.axis === 'y' ? zone.sizeMm : null;
+  const heightMm = Math.min(typedMm ?? Infinity, opening.maxY - opening.minY);
   return {
-    minX: insetMm,
-    maxX: widthMm - insetMm,
-    minY: 0,
-    maxY: constructionOptions.fridgeHeightMm - FRIDGE_CLEARANCE.topMm,
-    minZ: REAR_CLEARANCE_MM,
-    maxZ: depthMm,
+    minX: face.minX + insetMm,
+    maxX: face.maxX - insetMm,
+    minY: opening.minY,
+    maxY: opening.minY + Math.max(heightMm - FRIDGE_CLEARANCE.topMm, Math.floor(heightMm / 2)),
   };
 }
 
@@ -35,16 +38,27 @@ function getWorktopApplianceBox(module) {
   };
 }
 
+/** Returns the layouts of the zones that hold an appliance. */
+export function listApplianceLayouts(module) {
+  if (!module.interior || !containsZone(module.interior.rootZone, hasAppliance)) return [];
+  return listLayouts(module).filter(({ zone }) => hasAppliance(zone));
+}
+
 /** Returns the [{ type, box }] to draw with module. Appliances are never cut, priced or collided. */
 export function listAppliances(module) {
-  if (module.kind === 'fridge') return [{ type: 'fridge', box: getFridgeBox(module) }];
-  const { variant } = module.constructionOptions;
-  if (variant === 'sink' || variant === 'cooktop') {
-    return [{ type: variant, box: getWorktopApplianceBox(module) }];
-  }
-  if (variant !== 'oven') return [];
-  return listOvenOpenings(module).map(({ type, face }) => ({
-    type,
-    box: { ...face, minZ: REAR_CLEARANCE_MM, maxZ: module.depthMm },
-  }));
+  const { fixtureType } = module.constructionOptions;
+  const builtIns = listApplianceLayouts(module)
+    .filter(({ isCovered }) => !isCovered)
+    .map((layout) => {
+      const { contents } = layout.zone;
+      const face =
+        contents.type === 'fridge'
+          ? getFridgeFace(layout)
+          : getApplianceOpening(contents, layout.opening);
+      const box = { ...face, minZ: REAR_CLEARANCE_MM, maxZ: module.depthMm };
+      return { type: contents.type, box };
+    });
+  return fixtureType
+    ? [...builtIns, { type: fixtureType, box: getWorktopApplianceBox(module) }]
+    : builtIns;
 }

@@ -2,12 +2,12 @@ import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
 import { getDecorOfFinish } from '../materials/decors';
-import { applyMaterialRules, applyOverride, createPart, CUSTOM_DRAFT } from './createPart';
+import { buildBody, getBoardSize, getThicknessField } from './builders/buildBody';
+import { applyEdits, createCustomSpec, createPart } from './createPart';
 import { requireUndamaged } from './damage';
 import { addSizedHardware } from './hardware';
-import { buildDrafts } from './kinds';
 import { createTooSmallError, SIZE_FIELDS } from './minimumSize';
-import { isCustomKey } from './partKeys';
+import { isCustomKey, isWithinKey } from './partKeys';
 import { MAX_THICKNESS_MM } from './schemas';
 import { splitPart } from './splitPart';
 
@@ -15,27 +15,29 @@ function isRemoved(module, part) {
   return module.partOverrides[part.key]?.isRemoved === true;
 }
 
-function buildDraftParts(module, draft) {
-  const applyEdits = (part) => applyMaterialRules(applyOverride(module, part));
-  const part = addSizedHardware(applyEdits(createPart(module, draft)));
-  if (isRemoved(module, part)) return [part];
-  const pieces = splitPart(module, part, draft);
-  return pieces.length === 1 ? pieces : pieces.map(applyEdits);
-}
-
-/** Returns every part of module, including those that the joiner removed. */
-function buildAllParts(module) {
-  const drafts = buildDrafts(module);
-  if (!drafts) throw createTooSmallError(module);
-  const customDrafts = Object.keys(module.partOverrides)
+/** Returns { module, allParts }: unfitted with its bays fitted, and its parts, removed ones too. */
+function buildAllParts(unfitted) {
+  const { module, specs, spaceError } = buildBody(unfitted);
+  if (spaceError) throw createTooSmallError(unfitted, spaceError);
+  const customSpecs = Object.keys(module.partOverrides)
     .filter(isCustomKey)
-    .map((key) => ({ ...CUSTOM_DRAFT, key }));
-  return [...drafts, ...customDrafts].flatMap((draft) => buildDraftParts(module, draft));
+    .map((key) => createCustomSpec(key, module.partOverrides[key]));
+  const allParts = [...specs, ...customSpecs].flatMap((spec) =>
+    splitPart(module, addSizedHardware(applyEdits(module, createPart(module, spec))), spec),
+  );
+  return { module, allParts };
 }
 
 /** Returns the parts of module. Throws a UserError that names the minimum if it is too small. */
 export function buildModuleParts(module) {
-  return buildAllParts(module).filter((part) => !isRemoved(module, part));
+  const { module: fitted, allParts } = buildAllParts(module);
+  return allParts.filter((part) => !isRemoved(fitted, part));
+}
+
+/** Returns the parts that the joiner removed from module. */
+export function listRemovedParts(module) {
+  if (!Object.values(module.partOverrides).some((override) => override.isRemoved)) return [];
+  return buildAllParts(module).allParts.filter((part) => isRemoved(module, part));
 }
 
 function requireValidSize(module) {
@@ -43,20 +45,20 @@ function requireValidSize(module) {
     if (!Number.isInteger(module[field])) {
       throw new RangeError(`${field} must be an integer, got ${module[field]}`);
     }
-    const isThickness = module.kind === 'panel' && field === 'depthMm';
-    const maxMm = isThickness ? MAX_THICKNESS_MM : MAX_LENGTH_MM;
+    const maxMm =
+      field === getThicknessField(module.constructionOptions) ? MAX_THICKNESS_MM : MAX_LENGTH_MM;
     if (module[field] > maxMm) throw new UserError('common.validation.lengthTooLarge', { maxMm });
   }
 }
 
 /** Returns the module fields that follow when its options become options. */
-function getDependentFields({ kind, constructionOptions: previous }, options) {
+function getDependentFields({ constructionOptions: previous }, options) {
   const hasNewSupport =
     options.support !== previous.support || options.supportHeightMm !== previous.supportHeightMm;
-  const hasNewBoard = kind === 'panel' && options.frontThicknessMm !== previous.frontThicknessMm;
+  const hasNewBoard = options.frontThicknessMm !== previous.frontThicknessMm;
   return {
     ...(hasNewSupport && options.support !== 'none' && { yMm: options.supportHeightMm }),
-    ...(hasNewBoard && { depthMm: options.frontThicknessMm }),
+    ...(hasNewBoard && getBoardSize(options)),
   };
 }
 
@@ -87,12 +89,12 @@ export function rebuildModule(module, changes = {}) {
   };
   requireValidSize(changed);
 
-  const allParts = buildAllParts(changed);
-  const parts = allParts.filter((part) => !isRemoved(changed, part));
+  const { module: fitted, allParts } = buildAllParts(changed);
+  const parts = allParts.filter((part) => !isRemoved(fitted, part));
   if (parts.every((part) => part.role === 'custom'))
     throw new UserError('furniture.errors.lastPart');
-  const partOverrides = pickBy(changed.partOverrides, (_, key) =>
-    allParts.some((part) => part.key === key || part.key === `${key}.piece1`),
+  const partOverrides = pickBy(fitted.partOverrides, (_, key) =>
+    allParts.some((part) => isWithinKey(part.key, key)),
   );
-  return { ...changed, partOverrides, parts };
+  return { ...fitted, partOverrides, parts };
 }

@@ -1,18 +1,35 @@
-// "Option values" are one flat object: a module's construction options and its MODULE_OPTIONS.
+// "Option values" are one flat object: a module's construction options, its MODULE_OPTIONS, its
+// presetKey and its quick counts.
 import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { UserError } from '../../utils/UserError';
+import { canHaveSupport } from './builders/buildSupport';
 import { rebuildModule } from './buildModuleParts';
 import { requireUndamaged } from './damage';
+import { mirrorCarcass } from './mirrorModule';
+import { switchPreset } from './presets';
 import { APPEARANCE_OPTIONS } from './schemas';
+import { getModuleTraits } from './traits';
+import { getQuickCounts, setQuickCounts } from './zones/quickCounts';
 
 const MODULE_OPTIONS = ['leftCover', 'rightCover', 'railClearanceMm'];
 // Drawings and lists read these beside the stored parts.
 const PART_INDEPENDENT_OPTIONS = ['railClearanceMm', 'isSoftClose', 'hasFrontBandOnCarcass'];
 
-export function getOptionValues({ constructionOptions, leftCover, rightCover, railClearanceMm }) {
-  return { ...constructionOptions, leftCover, rightCover, railClearanceMm: railClearanceMm ?? 0 };
+/** Returns the option values of module, apart from its quick counts. */
+export function getOptionValues(module) {
+  return {
+    ...module.constructionOptions,
+    ...pick(module, ['presetKey', ...MODULE_OPTIONS]),
+    railClearanceMm: module.railClearanceMm ?? 0,
+  };
+}
+
+/** The other blind side takes the other hand of the whole carcass. */
+function followBlindSide(module, blindSide) {
+  const previousSide = module.constructionOptions.blindSide;
+  return previousSide && blindSide && blindSide !== previousSide ? mirrorCarcass(module) : module;
 }
 
 /**
@@ -21,24 +38,35 @@ export function getOptionValues({ constructionOptions, leftCover, rightCover, ra
  */
 export function changeOptions(module, values) {
   requireUndamaged(module);
-  const currentValues = getOptionValues(module);
-  const changedNames = Object.keys(values).filter(
-    (name) => !isEqual(values[name], currentValues[name]),
+  const switched = switchPreset(module, values.presetKey ?? module.presetKey);
+  const currentValues = getOptionValues(switched);
+  const changedValues = pickBy(
+    values,
+    (value, name) => name in currentValues && !isEqual(value, currentValues[name]),
   );
+  const currentCounts = getQuickCounts(switched);
+  const changedCounts = pickBy(
+    values,
+    (count, name) => name in currentCounts && count !== currentCounts[name].value,
+  );
+  const changedNames = Object.keys({ ...changedValues, ...changedCounts });
+  if (switched !== module) changedNames.push('presetKey');
   if (changedNames.length === 0) return module;
 
-  const changedValues = pick(values, changedNames);
-  const changes = {
-    ...pick(changedValues, MODULE_OPTIONS),
-    constructionOptions: { ...module.constructionOptions, ...omit(changedValues, MODULE_OPTIONS) },
+  const arranged = setQuickCounts(
+    followBlindSide(switched, changedValues.blindSide),
+    changedCounts,
+  );
+  const options = {
+    ...arranged.constructionOptions,
+    ...pick(changedValues, Object.keys(module.constructionOptions)),
   };
+  if (canHaveSupport(module.constructionOptions) && !canHaveSupport(options)) {
+    options.support = 'none';
+  }
+  const changes = { ...pick(changedValues, MODULE_OPTIONS), constructionOptions: options };
   const keepsParts = changedNames.every((name) => PART_INDEPENDENT_OPTIONS.includes(name));
-  return keepsParts ? { ...module, ...changes } : rebuildModule(module, changes);
-}
-
-/** Returns 'upper' for what hangs on the wall, and 'lower' for everything else. */
-export function getModuleLevel({ kind }) {
-  return kind === 'wall' || kind === 'panel' ? 'upper' : 'lower';
+  return keepsParts ? { ...module, ...changes } : rebuildModule(arranged, changes);
 }
 
 function changeAppearance(module, values) {
@@ -61,7 +89,8 @@ function changeAppearance(module, values) {
  */
 export function listChangedModules({ module, modules, values, scope }) {
   const others = modules.filter(
-    (other) => other.id !== module.id && (scope === 'all' || scope === getModuleLevel(other)),
+    (other) =>
+      other.id !== module.id && (scope === 'all' || scope === getModuleTraits(other).level),
   );
   const unchangedModules = new Set([module, ...others]);
   return [

@@ -2,19 +2,23 @@ import clamp from 'lodash/clamp';
 import { DOUBLED_THICKNESSES_MM } from '../../constants/materials';
 import { getDecorOfFinish } from '../materials/decors';
 import { isBoard, isGlazing } from '../materials/surfaces';
+import { ROLES_BY_TYPE } from '../records/part';
 import { getMaxYMm, getResizeDirection, PLANE_AXES } from './partGeometry';
-
-// A custom part has no position in the module, and its override gives its size.
-export const CUSTOM_DRAFT = {
-  role: 'custom',
-  plane: 'front',
-  box: { minX: 0, maxX: 1, minY: 0, maxY: 1, minZ: 0, maxZ: 1 },
-};
 
 const NO_BAND_EDGES = { top: false, right: false, bottom: false, left: false };
 
-/** Returns the { finish, decor } that the module's options give draft. */
-function getSurface(options, { material, role }) {
+function createBandEdges(edges) {
+  if (!edges) return NO_BAND_EDGES;
+  return {
+    top: edges.includes('top'),
+    right: edges.includes('right'),
+    bottom: edges.includes('bottom'),
+    left: edges.includes('left'),
+  };
+}
+
+/** Returns the { finish, decor } that the module's options give spec. */
+function getSurface(options, { material }, role) {
   if (material === 'metal') return { finish: 'metal', decor: null };
   if (role === 'door' && options.frontStyle === 'glass') return { finish: 'glass', decor: null };
   return material === 'front'
@@ -22,15 +26,18 @@ function getSurface(options, { material, role }) {
     : { finish: options.carcassFinish, decor: options.carcassDecor };
 }
 
-/** Returns the part that draft describes (see builders/drafts.js), before any override. */
-export function createPart(module, draft) {
-  const { box, plane, bandedEdges = [] } = draft;
-  const { finish, decor } = getSurface(module.constructionOptions, draft);
+/** Returns the part that spec describes (see builders/partSpecs.js), before any override. */
+export function createPart(module, spec) {
+  const { box, plane } = spec;
+  const role = ROLES_BY_TYPE[spec.type];
+  const { finish, decor } = getSurface(module.constructionOptions, spec, role);
   const size = { x: box.maxX - box.minX, y: box.maxY - box.minY, z: box.maxZ - box.minZ };
   const axes = PLANE_AXES[plane];
   return {
-    key: draft.key,
-    role: draft.role,
+    key: spec.key,
+    label: spec.label ?? spec.key,
+    type: spec.type,
+    role,
     name: null,
     widthMm: size[axes.width],
     heightMm: size[axes.height],
@@ -41,23 +48,24 @@ export function createPart(module, draft) {
     plane,
     finish,
     decor,
-    hasMirror: draft.role === 'door' && module.constructionOptions.frontStyle === 'mirror',
-    isDoubled: false,
+    hasMirror: role === 'door' && module.constructionOptions.frontStyle === 'mirror',
+    isDoubled: spec.isDoubled ?? false,
     hingeCount: null,
     grainLocked: finish === 'woodgrain',
-    grainAxis: draft.grainAxis ?? (plane === 'horizontal' ? 'width' : 'height'),
-    bandEdges: {
-      top: bandedEdges.includes('top'),
-      right: bandedEdges.includes('right'),
-      bottom: bandedEdges.includes('bottom'),
-      left: bandedEdges.includes('left'),
-    },
+    grainAxis: spec.grainAxis ?? (plane === 'horizontal' ? 'width' : 'height'),
+    bandEdges: createBandEdges(spec.bandedEdges),
     qty: 1,
-    groupKey: draft.groupKey ?? null,
-    motion: draft.motion ?? null,
-    grooveEdge: draft.grooveEdge ?? null,
-    hardwareItems: draft.hardwareItems ?? [],
+    groupKey: spec.groupKey ?? null,
+    motion: spec.motion ?? null,
+    grooveEdge: spec.grooveEdge ?? null,
+    hardwareItems: spec.hardwareItems ?? [],
   };
+}
+
+/** Returns the spec of an added part. Its override gives its size and, with a plane, its position. */
+export function createCustomSpec(key, { plane } = {}) {
+  const box = { minX: 0, maxX: 1, minY: 0, maxY: 1, minZ: 0, maxZ: 1 };
+  return { key, type: plane ? 'positionedCustom' : 'custom', plane: plane ?? 'front', box };
 }
 
 /** Returns part with the fields that the joiner edited. */
@@ -74,7 +82,9 @@ export function applyOverride(module, part) {
   };
   if (getResizeDirection(part, 'x') < 0) editedPart.xMm += part.widthMm - editedPart.widthMm;
   if (getResizeDirection(part, 'y') < 0) editedPart.yMm += part.heightMm - editedPart.heightMm;
-  if ('yMm' in fields) editedPart.yMm = clamp(fields.yMm, 0, getMaxYMm(module, editedPart));
+  if ('yMm' in fields && part.role !== 'custom') {
+    editedPart.yMm = clamp(fields.yMm, 0, getMaxYMm(module, editedPart));
+  }
   return editedPart;
 }
 
@@ -93,4 +103,8 @@ export function applyMaterialRules(part) {
   return decor === part.decor && isDoubled === part.isDoubled
     ? part
     : { ...part, decor, isDoubled };
+}
+
+export function applyEdits(module, part) {
+  return applyMaterialRules(applyOverride(module, part));
 }

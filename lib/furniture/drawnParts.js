@@ -11,10 +11,14 @@ export function isFrontPart(part) {
   return part.role === 'door' || part.role === 'drawerFront';
 }
 
+export function hasRails({ parts }) {
+  return parts.some((part) => part.role === 'rail');
+}
+
 /** Returns the parts that have a position, with the rails raised by the rail clearance. */
 export function listDrawnParts({ parts, railClearanceMm }) {
   return parts
-    .filter((part) => part.role !== 'custom')
+    .filter((part) => part.type !== 'custom')
     .map((part) =>
       part.role === 'rail' ? { ...part, yMm: part.yMm + (railClearanceMm ?? 0) } : part,
     );

@@ -5,6 +5,7 @@ const HINGE_LIMITS_MM = [900, 1600, 2000, 2400];
 const MAX_HEIGHT_WITHOUT_STRAIGHTENER_MM = 2000;
 const MIN_WIDTH_FOR_TWO_STRAIGHTENERS_MM = 700;
 const MAX_ROD_ON_TWO_SUPPORTS_MM = 1000;
+const MAX_BRACKET_PITCH_MM = 400;
 
 function createHingeItem({ hingeCount }, edgeLengthMm) {
   const usualCount = 2 + HINGE_LIMITS_MM.filter((limitMm) => edgeLengthMm > limitMm).length;
@@ -35,8 +36,13 @@ function listBoughtItems(part, item) {
   return part.finish === 'metal' ? [{ ...item, qty: 1 }] : [];
 }
 
-const ITEM_LISTERS_BY_ROLE = {
+const ITEM_LISTERS_BY_TYPE = {
   door: listDoorItems,
+  flapDoor: listDoorItems,
+  slidingDoor: listDoorItems,
+  floatingShelf: ({ widthMm }) => [
+    { type: 'shelfBracket', qty: Math.max(2, Math.ceil(widthMm / MAX_BRACKET_PITCH_MM)) },
+  ],
   foot: (part) => listBoughtItems(part, { type: 'foot' }),
   dishShelf: (part) => listBoughtItems(part, { type: 'dishRack' }),
   hanger: (part) => [
@@ -47,6 +53,6 @@ const ITEM_LISTERS_BY_ROLE = {
 
 /** Returns part with the hardware that depends on its final, possibly edited, size and finish. */
 export function addSizedHardware(part) {
-  const items = ITEM_LISTERS_BY_ROLE[part.role]?.(part);
+  const items = ITEM_LISTERS_BY_TYPE[part.type]?.(part);
   return items ? { ...part, hardwareItems: [...items, ...part.hardwareItems] } : part;
 }

@@ -1,6 +1,4 @@
 // Names that the user sees. t is the i18next translation function.
-import { getPartType, parsePartKey } from './partKeys';
-import { findPreset } from './presets';
 
 // Where the edges of a part face in the assembled module, if their own names do not say it.
 const EDGE_DIRECTIONS = {
@@ -9,9 +7,9 @@ const EDGE_DIRECTIONS = {
   horizontal: { top: 'front', bottom: 'back' },
 };
 
-/** Returns the name of the module's palette entry: "Sink base" rather than "Base cabinet". */
-export function getKindName(t, module) {
-  return t(`furniture.presets.${findPreset(module)?.key ?? module.kind}`);
+/** Returns the joiner's name for module, or else that of its palette entry. */
+export function getKindName(t, { name, presetKey }) {
+  return name ?? t(`furniture.presets.${presetKey}`);
 }
 
 export function getModuleName(t, module) {
@@ -20,16 +18,16 @@ export function getModuleName(t, module) {
 
 /** Returns the name that identical parts share in the part table: "Side", not "Left side". */
 export function getPartName(t, part) {
-  return part.name ?? t(`furniture.partTypes.${getPartType(part)}`);
+  return part.name ?? t(`furniture.partTypes.${part.type}`);
 }
 
 /** Returns the name that identifies a part within its module: "Drawer 2 · Left side". */
-export function getPartTitle(t, { key, name }) {
-  if (name) return name;
-  // Portuguese has different words for the bottom of a drawer and that of a carcass.
-  return parsePartKey(key.replace(/\.bottom$/, '.drawerBottom'))
-    .map((segment) => `${t(`furniture.keySegments.${segment.name}`)} ${segment.number}`.trim())
-    .join(' · ');
+export function getPartTitle(t, { label, name }) {
+  const translateSegment = (segment) => {
+    const [, segmentName, number] = segment.match(/^(\D*)(.*)$/);
+    return `${t(`furniture.labelSegments.${segmentName}`)} ${number}`.trim();
+  };
+  return name ?? label.split('.').map(translateSegment).join(' · ');
 }
 
 export function getEdgeName(t, part, edge) {

@@ -1,6 +1,6 @@
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
-import { buildDrafts } from './kinds';
+import { canBuild } from './builders/buildBody';
 
 export const SIZE_FIELDS = ['widthMm', 'heightMm', 'depthMm'];
 const LARGEST_SIZE = { widthMm: MAX_LENGTH_MM, heightMm: MAX_LENGTH_MM, depthMm: MAX_LENGTH_MM };
@@ -14,25 +14,30 @@ export function findMinimumMm(module, field) {
   let acceptedMm = module[field];
   while (acceptedMm - refusedMm > 1) {
     const middleMm = Math.floor((refusedMm + acceptedMm) / 2);
-    if (buildDrafts({ ...module, [field]: middleMm })) acceptedMm = middleMm;
+    if (canBuild({ ...module, [field]: middleMm })) acceptedMm = middleMm;
     else refusedMm = middleMm;
   }
   return acceptedMm;
 }
 
-/** Returns the UserError that names the minimum which an unbuildable module is under. */
-export function createTooSmallError(module) {
+/** Returns the UserError that says what a SpaceError found no room for. */
+export function createNoRoomError({ subject }) {
+  return new UserError(`furniture.errors.noRoomFor.${subject}`);
+}
+
+/** Returns the UserError that names the minimum which module is under, if any size would do. */
+export function createTooSmallError(module, spaceError) {
   // The sizes return from the largest to their own values one at a time, until one fails.
   let buildable = { ...module, ...LARGEST_SIZE };
-  if (buildDrafts(buildable)) {
+  if (canBuild(buildable)) {
     for (const field of ['heightMm', 'depthMm', 'widthMm']) {
       const candidate = { ...buildable, [field]: module[field] };
-      if (!buildDrafts(candidate)) {
+      if (!canBuild(candidate)) {
         const minimumMm = findMinimumMm(buildable, field);
         return new UserError(`furniture.errors.tooSmall.${field}`, { minimumMm });
       }
       buildable = candidate;
     }
   }
-  return new UserError('furniture.errors.optionsDoNotFit');
+  return createNoRoomError(spaceError);
 }

@@ -1,13 +1,13 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { MAX_LENGTH_MM, MIN_LENGTH_MM } from '../../constants/limits';
 import { BOARD_FINISHES, GLAZING_FINISHES } from '../../constants/materials';
 import { UserError } from '../../utils/UserError';
-import { rebuildModule } from './buildModuleParts';
-import { getBoardKey, getPartType, isCustomKey } from './partKeys';
+import { canBuild, getThicknessField } from './builders/buildBody';
+import { listRemovedParts, rebuildModule } from './buildModuleParts';
+import { getBoardKey, isCustomKey, isWithinKey, swapSides } from './partKeys';
 
 const HEIGHT_ADJUSTABLE_TYPES = ['shelf', 'shoeShelf', 'dishShelf', 'hanger'];
 const METAL_ROLES = ['foot', 'hanger', 'dishShelf'];
@@ -21,20 +21,22 @@ const GLAZING_TYPES = [
   'shoeShelf',
   'panel',
   'custom',
+  'positionedCustom',
 ];
 // A new finish resets these fields, so they count as edited even if they keep their values.
 const FINISH_FIELDS = ['decor', 'grainLocked'];
 // The pieces of a split board share these.
 const BOARD_FIELDS = ['thicknessMm', 'isDoubled'];
+const POSITION_FIELDS = ['plane', 'xMm', 'yMm', 'zMm'];
 
 export function isHeightAdjustable(part) {
-  return HEIGHT_ADJUSTABLE_TYPES.includes(getPartType(part));
+  return HEIGHT_ADJUSTABLE_TYPES.includes(part.type);
 }
 
 /** Metal is offered for what can be bought as hardware, and glazing for what takes no screws. */
 export function listPartFinishes(part) {
   if (METAL_ROLES.includes(part.role)) return ['metal', ...BOARD_FINISHES];
-  return GLAZING_TYPES.includes(getPartType(part))
+  return GLAZING_TYPES.includes(part.type)
     ? [...BOARD_FINISHES, ...GLAZING_FINISHES]
     : BOARD_FINISHES;
 }
@@ -45,7 +47,7 @@ export function canHaveMirror(part) {
 }
 
 function listOverrideKeys(module, partKey) {
-  return [partKey, getBoardKey(partKey)].filter((key) => key in module.partOverrides);
+  return Object.keys(module.partOverrides).filter((key) => isWithinKey(partKey, key));
 }
 
 export function isPartEdited(module, part) {
@@ -62,39 +64,69 @@ function requireValidSizes({ widthMm, heightMm, thicknessMm }) {
   }
 }
 
-function mergeOverride(partOverrides, key, fields) {
-  if (Object.keys(fields).length === 0) return partOverrides;
-  return { ...partOverrides, [key]: { ...partOverrides[key], ...fields } };
+/** Returns partOverrides with override for key, or without key if override is empty. */
+export function setOverride(partOverrides, key, override) {
+  return pickBy({ ...partOverrides, [key]: override }, (fields) => !isEmpty(fields));
+}
+
+/** Returns partOverrides with one field of a part set, or dropped if value is undefined. */
+function setField(partOverrides, partKey, field, value) {
+  const key = BOARD_FIELDS.includes(field) ? getBoardKey(partKey) : partKey;
+  const override = { ...partOverrides[key], [field]: value };
+  return setOverride(partOverrides, key, value === undefined ? omit(override, field) : override);
+}
+
+/** Returns module without the override of one field, if its parts are the same without it. */
+function dropIdleField(module, partKey, field) {
+  const partOverrides = setField(module.partOverrides, partKey, field, undefined);
+  if (!canBuild({ ...module, partOverrides })) return module;
+  const plainModule = rebuildModule(module, { partOverrides });
+  return isEqual(plainModule.parts, module.parts) ? plainModule : module;
+}
+
+/** The override of an added part holds all its fields. Without a plane, it has no position. */
+function setCustomPart(module, key, fields) {
+  requireValidSizes(fields);
+  const override = fields.plane ? fields : omit(fields, POSITION_FIELDS);
+  return rebuildModule(module, { partOverrides: { ...module.partOverrides, [key]: override } });
+}
+
+/** Adds a part. fields hold its name and sizes and, if it is to be drawn, its plane and position. */
+export function addCustomPart(module, fields) {
+  let number = 1;
+  while (`custom${number}` in module.partOverrides) number += 1;
+  return setCustomPart(module, `custom${number}`, fields);
 }
 
 /**
- * Returns module rebuilt with those of changes that differ from the part as an override.
- * changes.yMm is in module coordinates.
+ * Returns module rebuilt with those of changes that differ from the calculated part as an override.
+ * Positions are in module coordinates.
  */
 export function editPart(module, partKey, changes) {
+  if (isCustomKey(partKey)) {
+    return setCustomPart(module, partKey, { ...module.partOverrides[partKey], ...changes });
+  }
   requireValidSizes(changes);
   const part = module.parts.find(({ key }) => key === partKey);
   const hasNewFinish = 'finish' in changes && changes.finish !== part.finish;
-  const changedFields = pickBy(
-    changes,
-    (value, field) =>
-      !isEqual(value, part[field]) || (hasNewFinish && FINISH_FIELDS.includes(field)),
+  const changedFields = Object.keys(changes).filter(
+    (field) =>
+      !isEqual(changes[field], part[field]) || (hasNewFinish && FINISH_FIELDS.includes(field)),
   );
-  if (isEmpty(changedFields)) return module;
+  if (changedFields.length === 0) return module;
 
-  const boardKey = getBoardKey(partKey);
-  // The thickness of a panel's board is the depth of its module.
-  const setsDepth = boardKey === 'panel' && 'thicknessMm' in changedFields;
-  const boardFields = pick(changedFields, setsDepth ? ['isDoubled'] : BOARD_FIELDS);
-  const partOverrides = mergeOverride(
-    mergeOverride(module.partOverrides, partKey, omit(changedFields, BOARD_FIELDS)),
-    boardKey,
-    boardFields,
-  );
-  return rebuildModule(module, {
-    partOverrides,
-    ...(setsDepth && { depthMm: changes.thicknessMm }),
+  // The thickness of a panel or a single board is a size of its module.
+  const options = module.constructionOptions;
+  const setsSize = getBoardKey(partKey) === options.body && changedFields.includes('thicknessMm');
+  const fields = changedFields.filter((field) => !setsSize || field !== 'thicknessMm');
+  const editedModule = rebuildModule(module, {
+    partOverrides: fields.reduce(
+      (partOverrides, field) => setField(partOverrides, partKey, field, changes[field]),
+      module.partOverrides,
+    ),
+    ...(setsSize && { [getThicknessField(options)]: changes.thicknessMm }),
   });
+  return fields.reduce((result, field) => dropIdleField(result, partKey, field), editedModule);
 }
 
 function dropOverrides(module, keys) {
@@ -107,40 +139,47 @@ export function resetPart(module, partKey) {
   return dropOverrides(module, listOverrideKeys(module, partKey));
 }
 
+/** A removed part keeps its edits, so the parts around it stay as they are. */
 export function removePart(module, partKey) {
   // Placement reads the module's cover fields, so a cover is removed through them.
   if (partKey === 'leftCover' || partKey === 'rightCover') {
     return rebuildModule(module, { [partKey]: false });
   }
   if (isCustomKey(partKey)) return dropOverrides(module, [partKey]);
-  const partOverrides = { ...module.partOverrides, [partKey]: { isRemoved: true } };
+  const partOverrides = setField(module.partOverrides, partKey, 'isRemoved', true);
   return rebuildModule(module, { partOverrides });
 }
 
 export function restorePart(module, partKey) {
-  return dropOverrides(module, [partKey]);
+  const partOverrides = setField(module.partOverrides, partKey, 'isRemoved', undefined);
+  return rebuildModule(module, { partOverrides });
 }
 
-export function listRemovedPartKeys({ partOverrides }) {
-  return Object.keys(partOverrides).filter((key) => partOverrides[key].isRemoved);
-}
-
-/** Adds a loose part, which is cut and priced but not drawn. fields hold its name and sizes. */
-export function addCustomPart(module, fields) {
-  requireValidSizes(fields);
-  let number = 1;
-  while (`custom${number}` in module.partOverrides) number += 1;
-  return rebuildModule(module, {
-    partOverrides: { ...module.partOverrides, [`custom${number}`]: fields },
-  });
-}
-
-/** Returns the edited parts of the module before that its change into after removed. */
-export function listRemovedEditedParts(before, after) {
-  return before.parts.filter(
-    (part) =>
-      part.role !== 'custom' &&
-      listOverrideKeys(before, part.key).some((key) => !(key in after.partOverrides)) &&
-      !after.parts.some(({ key }) => key === part.key),
+/**
+ * Returns what changing the module before into after undid: { editedParts, returnedParts }, the
+ * edited parts that are gone, and the removed pieces whose board is now split in another way.
+ */
+export function listLostEdits(before, after) {
+  // Mirroring moves an edit to the key of the other side.
+  const isMirrored = (key) =>
+    swapSides(key) in after.partOverrides && !(swapSides(key) in before.partOverrides);
+  const lostKeys = Object.keys(before.partOverrides).filter(
+    (key) =>
+      !(key in after.partOverrides || isCustomKey(key) || isMirrored(key)) &&
+      !after.parts.some((part) => isWithinKey(part.key, key)),
   );
+  if (lostKeys.length === 0) return { editedParts: [], returnedParts: [] };
+
+  const isLost = (part) => lostKeys.some((key) => isWithinKey(part.key, key));
+  const hasReturned = (part) =>
+    after.parts.some(
+      ({ key }) =>
+        getBoardKey(key) === getBoardKey(part.key) &&
+        !before.parts.some((other) => other.key === key),
+    );
+  return {
+    editedParts: before.parts.filter(isLost),
+    returnedParts:
+      after.parts.length > 0 ? listRemovedParts(before).filter(isLost).filter(hasReturned) : [],
+  };
 }

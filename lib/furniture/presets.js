@@ -1,34 +1,27 @@
+// Makes modules from the palette's presets and from the joiner's templates.
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { UserError } from '../../utils/UserError';
 import { splitAtSheetSize } from '../materials/splitAtSheetSize';
 import { createModule } from './createModule';
+import { MODULE_PRESETS } from './presetCatalogue';
 import { APPEARANCE_OPTIONS } from './schemas';
+import { fitBays } from './zones/automaticCounts';
+import { changeSplit, listZones, removeFronts, setRootZone } from './zones/zoneTree';
 
-/** The entries of the palette, named by furniture.presets.<key> and furniture.presetGroups.<group>. */
-export const MODULE_PRESETS = [
-  { key: 'base', group: 'lower', kind: 'base', variant: 'standard' },
-  { key: 'drawerBank', group: 'lower', kind: 'drawerBank', variant: 'standard' },
-  { key: 'sinkBase', group: 'lower', kind: 'base', variant: 'sink' },
-  { key: 'cooktopBase', group: 'lower', kind: 'base', variant: 'cooktop' },
-  { key: 'cornerBase', group: 'lower', kind: 'base', variant: 'blindCorner' },
-  { key: 'spiceRack', group: 'lower', kind: 'spiceRack', variant: 'standard' },
-  { key: 'wall', group: 'upper', kind: 'wall', variant: 'hinged' },
-  { key: 'flapWall', group: 'upper', kind: 'wall', variant: 'flap' },
-  { key: 'openWall', group: 'upper', kind: 'wall', variant: 'open' },
-  { key: 'cornerWall', group: 'upper', kind: 'wall', variant: 'blindCorner' },
-  { key: 'tower', group: 'tall', kind: 'tower', variant: 'oven' },
-  { key: 'pantryTower', group: 'tall', kind: 'tower', variant: 'pantry' },
-  { key: 'fridge', group: 'tall', kind: 'fridge', variant: 'standard' },
-  { key: 'wardrobe', group: 'bedroom', kind: 'wardrobe', variant: 'hinged' },
-  { key: 'slidingWardrobe', group: 'bedroom', kind: 'wardrobe', variant: 'sliding' },
-  { key: 'panel', group: 'livingRoom', kind: 'panel', variant: 'plain' },
-  { key: 'slattedPanel', group: 'livingRoom', kind: 'panel', variant: 'slatted' },
-  { key: 'lowUnit', group: 'livingRoom', kind: 'base', variant: 'low' },
-];
+export { MODULE_PRESETS };
 
-/** Returns the palette entry of a module's kind and variant, or undefined. */
-export function findPreset({ kind, constructionOptions }) {
-  return MODULE_PRESETS.find(
-    (preset) => preset.kind === kind && preset.variant === constructionOptions?.variant,
+export const PRESETS_BY_KEY = keyBy(MODULE_PRESETS, 'key');
+
+/** A handle style that a preset imposes, as a mirror door does, is not passed on. */
+function getSharedAppearance(module) {
+  if (!module) return {};
+  const imposedOptions = PRESETS_BY_KEY[module.presetKey].options;
+  return pickBy(
+    pick(module.constructionOptions, APPEARANCE_OPTIONS),
+    (value, name) => value !== imposedOptions[name],
   );
 }
 
@@ -37,12 +30,66 @@ export function findPreset({ kind, constructionOptions }) {
  * and with the materials and handle style of previousModule.
  */
 export function createPresetModule(preset, { settings, previousModule }) {
-  const module = createModule(preset.kind, {
-    constructionOptions: {
-      ...settings.constructionDefaults,
-      ...pick(previousModule?.constructionOptions, APPEARANCE_OPTIONS),
-      variant: preset.variant,
-    },
-  });
+  const constructionOptions = {
+    ...settings.constructionDefaults,
+    ...getSharedAppearance(previousModule),
+    ...preset.options,
+  };
+  const module = createModule(preset.kind, { presetKey: preset.key, constructionOptions });
   return splitAtSheetSize(module, settings);
+}
+
+/** Returns a module as template saved it, but in the materials and handles of previousModule. */
+export function createTemplateModule({ name, module: fields }, { settings, previousModule }) {
+  if (!fields) throw new UserError('furniture.templates.damaged');
+  const imposedOptions = PRESETS_BY_KEY[fields.presetKey].options;
+  const constructionOptions = {
+    ...fields.constructionOptions,
+    ...pickBy(getSharedAppearance(previousModule), (_, option) => !(option in imposedOptions)),
+  };
+  const module = createModule(fields.kind, { ...fields, name, constructionOptions });
+  return splitAtSheetSize(module, settings);
+}
+
+/** Returns the presets that module can be turned into, its own included. */
+export function listRelatedPresets({ presetKey }) {
+  const { family } = PRESETS_BY_KEY[presetKey];
+  return MODULE_PRESETS.filter((preset) => family && preset.family === family);
+}
+
+/** Returns the root zone of a module that turns from one preset's root into another's. */
+function switchRootZone(rootZone, previousRoot, nextRoot) {
+  if (isEqual(previousRoot, nextRoot)) return rootZone;
+  const listContents = (root) => listZones(root).map((zone) => zone.contents);
+  const keepsContents =
+    rootZone.split?.axis === 'x' && isEqual(listContents(previousRoot), listContents(nextRoot));
+  if (!keepsContents) return nextRoot;
+
+  const { distribution, maxBayWidthMm, childZones: nextBays } = nextRoot.split;
+  const bareRoot = removeFronts(rootZone);
+  return changeSplit(
+    { ...bareRoot, front: nextRoot.front },
+    {
+      ...(rootZone.split.maxBayWidthMm && { distribution, maxBayWidthMm }),
+      childZones: bareRoot.split.childZones.map((bay) => ({ ...bay, front: nextBays[0].front })),
+    },
+  );
+}
+
+/**
+ * Returns module, not yet rebuilt, with whatever tells the preset presetKey from its own. Where the
+ * two differ only in their fronts, it keeps what its zones hold.
+ */
+export function switchPreset(module, presetKey) {
+  if (presetKey === module.presetKey) return module;
+  const [previous, next] = [module.presetKey, presetKey].map((key) => PRESETS_BY_KEY[key]);
+  const nextOptions = createModule(next.kind, { presetKey }).constructionOptions;
+  const constructionOptions = {
+    ...module.constructionOptions,
+    ...pickBy(nextOptions, (_, name) => next.options[name] !== previous.options[name]),
+  };
+  const switched = { ...module, presetKey, constructionOptions };
+  if (!module.interior) return switched;
+  const rootZone = switchRootZone(module.interior.rootZone, previous.rootZone, next.rootZone);
+  return fitBays(setRootZone(switched, rootZone));
 }

@@ -3,11 +3,9 @@ import { BOARD_FINISHES, DEFAULT_SHEET_SIZE } from '../../constants/materials';
 import { partDecorSchema } from '../records/decor';
 
 export const MAX_THICKNESS_MM = 100;
-export const MAX_BAY_COUNT = 6;
 
 const THICKNESS_RANGE = { minMm: 1, maxMm: MAX_THICKNESS_MM };
 const FILLER_RANGE = { minMm: 0, maxMm: 600 };
-const OPENING_RANGE = { minMm: 200, maxMm: 1500 };
 
 /** The limits of each typed option, for the stored JSON and for the forms. */
 export const LENGTH_RANGES = {
@@ -16,60 +14,32 @@ export const LENGTH_RANGES = {
   backThicknessMm: THICKNESS_RANGE,
   doorGapMm: { minMm: 0, maxMm: 10 },
   slideClearanceMm: { minMm: 0, maxMm: 30 },
+  grooveDepthMm: { minMm: 4, maxMm: 12 },
+  grooveDistanceMm: { minMm: 5, maxMm: 50 },
+  stretcherWidthMm: { minMm: 50, maxMm: 150 },
+  cupDistanceMm: { minMm: 3, maxMm: 7 },
   leftFillerMm: FILLER_RANGE,
   rightFillerMm: FILLER_RANGE,
   supportHeightMm: { minMm: 20, maxMm: 400 },
   adjoiningDepthMm: { minMm: 100, maxMm: 1000 },
-  drawerSectionHeightMm: OPENING_RANGE,
-  ovenWidthMm: OPENING_RANGE,
-  ovenHeightMm: OPENING_RANGE,
-  microwaveWidthMm: OPENING_RANGE,
-  microwaveHeightMm: OPENING_RANGE,
-  fridgeHeightMm: { minMm: 500, maxMm: 2600 },
+  ventilationGapMm: { minMm: 0, maxMm: 150 },
   slatWidthMm: { minMm: 10, maxMm: 300 },
   slatGapMm: { minMm: 1, maxMm: 300 },
   railClearanceMm: { minMm: 0, maxMm: 100 },
 };
 
-/** The limits of each counted item in a wardrobe bay. */
-export const BAY_ITEM_RANGES = {
-  hangerCount: { min: 0, max: 2 },
-  shelfCount: { min: 0, max: 10 },
-  drawerCount: { min: 0, max: 6 },
-  shoeShelfCount: { min: 0, max: 8 },
-};
-
-export const COUNT_RANGES = {
-  shelfCount: BAY_ITEM_RANGES.shelfCount,
-  drawerCount: { min: 1, max: 6 },
-  trayCount: { min: 2, max: 3 },
-};
-
 export const OPTION_CHOICES = {
   backStyle: ['grooved', 'applied'],
-  hingeSide: ['left', 'right'],
+  topStyle: ['betweenSides', 'overSides', 'stretchers', 'stretchersOnEdge'],
   blindSide: ['left', 'right'],
   handleStyle: ['bar', 'groove', 'none'],
   frontStyle: ['board', 'mirror', 'glass'],
   isSoftClose: [false, true],
   support: ['feet', 'plinth', 'none'],
-  shelfStyle: ['plain', 'steelDishRack', 'boardDishRack'],
+  frontGrain: ['usual', 'vertical', 'horizontal'],
 };
 
 export const HINGE_COUNTS = [2, 3, 4, 5, 6, 7];
-
-export const BAY_FRONTS = ['door', 'flap', 'drawer', 'open'];
-
-export const VARIANTS_BY_KIND = {
-  base: ['standard', 'sink', 'cooktop', 'blindCorner', 'low'],
-  wall: ['hinged', 'flap', 'open', 'blindCorner'],
-  tower: ['oven', 'pantry'],
-  wardrobe: ['hinged', 'sliding', 'open'],
-  panel: ['plain', 'slatted'],
-  fridge: ['standard'],
-  spiceRack: ['standard'],
-  drawerBank: ['standard'],
-};
 
 /** The options that the modules of one room usually share. */
 export const APPEARANCE_OPTIONS = [
@@ -80,6 +50,7 @@ export const APPEARANCE_OPTIONS = [
   'frontThicknessMm',
   'frontFinish',
   'frontDecor',
+  'frontGrain',
   'handleStyle',
   'isSoftClose',
 ];
@@ -88,23 +59,8 @@ function defineLength(name) {
   return z.int().min(LENGTH_RANGES[name].minMm).max(LENGTH_RANGES[name].maxMm);
 }
 
-function defineCount({ min, max }) {
-  return z.int().min(min).max(max);
-}
-
-function defineBays(baySchema) {
-  return z.array(baySchema).min(1).max(MAX_BAY_COUNT);
-}
-
 const finishSchema = z.enum(BOARD_FINISHES).default('white');
 const optionalDecorSchema = partDecorSchema.nullable().default(null);
-
-const wardrobeBaySchema = z.object({
-  hangerCount: defineCount(BAY_ITEM_RANGES.hangerCount).default(0),
-  shelfCount: defineCount(BAY_ITEM_RANGES.shelfCount).default(0),
-  drawerCount: defineCount(BAY_ITEM_RANGES.drawerCount).default(0),
-  shoeShelfCount: defineCount(BAY_ITEM_RANGES.shoeShelfCount).default(0),
-});
 
 export const constructionDefaultsSchema = z.object({
   carcassThicknessMm: defineLength('carcassThicknessMm').default(15),
@@ -113,14 +69,20 @@ export const constructionDefaultsSchema = z.object({
   backStyle: z.enum(OPTION_CHOICES.backStyle).default('grooved'),
   doorGapMm: defineLength('doorGapMm').default(3),
   slideClearanceMm: defineLength('slideClearanceMm').default(13),
+  // Of the grooves for backs and drawer bottoms.
+  grooveDepthMm: defineLength('grooveDepthMm').default(8),
+  // From the rear edge to the groove of the back.
+  grooveDistanceMm: defineLength('grooveDistanceMm').default(15),
+  stretcherWidthMm: defineLength('stretcherWidthMm').default(80),
+  // From a door's edge to the rim of its hinge cups. It changes the machining only.
+  cupDistanceMm: defineLength('cupDistanceMm').default(4),
   // Of the hinges and slides.
   isSoftClose: z.boolean().default(false),
 });
 
-// Every module stores every option; a kind ignores those that do not apply to it.
+// Every module stores every option; its body ignores those that do not apply to it.
 export const constructionOptionsSchema = constructionDefaultsSchema.extend({
-  // null in a damaged module.
-  variant: z.enum(Object.values(VARIANTS_BY_KIND).flat()).nullable(),
+  body: z.enum(['cabinet', 'panel', 'board']).default('cabinet'),
   // The usable sheet size that splitAtSheetSize last set. A larger board is split.
   maxPieceLengthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetWidthMm),
   maxPieceWidthMm: z.int().positive().default(DEFAULT_SHEET_SIZE.sheetHeightMm),
@@ -133,36 +95,35 @@ export const constructionOptionsSchema = constructionDefaultsSchema.extend({
   frontStyle: z.enum(OPTION_CHOICES.frontStyle).default('board'),
   hasFrontBandOnCarcass: z.boolean().default(false),
 
-  // A null doorCount, shelfCount or bays follows the module's size.
-  doorCount: defineCount({ min: 1, max: MAX_BAY_COUNT }).nullable().default(null),
-  shelfCount: defineCount(COUNT_RANGES.shelfCount).nullable().default(null),
-  bays: defineBays(wardrobeBaySchema).nullable().default(null),
-  bayFronts: defineBays(z.enum(BAY_FRONTS)).default(['door', 'drawer', 'door']),
-  drawerCount: defineCount(COUNT_RANGES.drawerCount).default(4),
-  trayCount: defineCount(COUNT_RANGES.trayCount).default(3),
-  hasTopDrawer: z.boolean().default(false),
-  hingeSide: z.enum(OPTION_CHOICES.hingeSide).default('left'),
+  // 'usual' is vertical on doors and horizontal on drawers.
+  frontGrain: z.enum(OPTION_CHOICES.frontGrain).default('usual'),
   handleStyle: z.enum(OPTION_CHOICES.handleStyle).default('bar'),
-  shelfStyle: z.enum(OPTION_CHOICES.shelfStyle).default('plain'),
+
+  topStyle: z.enum(OPTION_CHOICES.topStyle).default('betweenSides'),
+  hasBottom: z.boolean().default(true),
+  hasBack: z.boolean().default(true),
+  hasBackPerBay: z.boolean().default(false),
+  hasHangingRail: z.boolean().default(false),
+  // Whether the upper and lower ends of the sides are banded.
+  hasBandedEnds: z.boolean().default(false),
+  // A flue between the sides, from the floor to the top: everything else stops this far from the wall.
+  ventilationGapMm: defineLength('ventilationGapMm').default(0),
+  // What the worktop holds above this module.
+  fixtureType: z.enum(['sink', 'basin', 'cooktop']).nullable().default(null),
 
   support: z.enum(OPTION_CHOICES.support).default('none'),
   supportHeightMm: defineLength('supportHeightMm').default(150),
   leftFillerMm: defineLength('leftFillerMm').default(0),
   rightFillerMm: defineLength('rightFillerMm').default(0),
 
-  blindSide: z.enum(OPTION_CHOICES.blindSide).default('left'),
+  blindSide: z.enum(OPTION_CHOICES.blindSide).nullable().default(null),
   adjoiningDepthMm: defineLength('adjoiningDepthMm').default(550),
 
-  // Appliance sizes are those of the openings. A null width is the whole inner width, and a null
-  // microwaveHeightMm leaves that opening out.
-  drawerSectionHeightMm: defineLength('drawerSectionHeightMm').default(720),
-  ovenWidthMm: defineLength('ovenWidthMm').nullable().default(null),
-  ovenHeightMm: defineLength('ovenHeightMm').default(600),
-  microwaveWidthMm: defineLength('microwaveWidthMm').nullable().default(null),
-  microwaveHeightMm: defineLength('microwaveHeightMm').nullable().default(400),
-  fridgeHeightMm: defineLength('fridgeHeightMm').default(1900),
-
   hasBattens: z.boolean().default(true),
+  hasSlats: z.boolean().default(false),
   slatWidthMm: defineLength('slatWidthMm').default(30),
   slatGapMm: defineLength('slatGapMm').default(15),
+
+  boardPlane: z.enum(['horizontal', 'side']).default('horizontal'),
+  hasBrackets: z.boolean().default(false),
 });

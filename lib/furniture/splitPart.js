@@ -1,7 +1,9 @@
 import minBy from 'lodash/minBy';
 import { isGlazing } from '../materials/surfaces';
-import { divideLength } from './builders/drafts';
+import { divideLength, MIN_OPENING_MM } from './builders/partSpecs';
+import { applyEdits } from './createPart';
 import { PLANE_AXES } from './partGeometry';
+import { getPieceKey } from './partKeys';
 
 // These carry no load across a joint, so they can be split anywhere.
 const FREELY_SPLIT_ROLES = ['back', 'cover', 'filler', 'plinth', 'batten', 'slat'];
@@ -43,35 +45,65 @@ function splitEvenly(part, options) {
   );
 }
 
-function splitAtJoints(part, { jointsMm, isSplitAtEveryJoint }, options) {
+/** Returns the bays that part crosses. Each but the last ends at a joint. */
+function listCrossedBays({ xMm, widthMm }, bays = []) {
+  const laterBays = bays.filter(({ maxX }) => maxX >= xMm + MIN_OPENING_MM);
+  const lastIndex = laterBays.findIndex(({ maxX }) => maxX > xMm + widthMm - MIN_OPENING_MM);
+  return laterBays.slice(0, lastIndex + 1);
+}
+
+/** Cuts part at each joint of bays where needsCut accepts the width that it would otherwise reach. */
+function cutAtJoints(part, bays, needsCut) {
   const endMm = part.xMm + part.widthMm;
   const lengthsMm = [];
   let startMm = part.xMm;
-  jointsMm.forEach((jointMm, index) => {
-    const widthMm = (jointsMm[index + 1] ?? endMm) - startMm;
-    if (isSplitAtEveryJoint || getSmallestGrid({ ...part, widthMm }, options).columnCount > 1) {
-      lengthsMm.push(jointMm - startMm);
-      startMm = jointMm;
-    }
+  bays.slice(0, -1).forEach(({ maxX }, index) => {
+    if (!needsCut(Math.min(bays[index + 1].maxX, endMm) - startMm)) return;
+    lengthsMm.push(maxX - startMm);
+    startMm = maxX;
   });
   return cutPart(part, 'width', [...lengthsMm, endMm - startMm]);
 }
 
-/**
- * Returns [part], or its pieces if it exceeds the module's sheet size. A part that cannot take a
- * joint, or whose size the joiner typed, stays whole, and the cut list flags it.
- */
-export function splitPart(module, part, draft) {
-  if (isGlazing(part)) return [part];
-  const isFreelySplit = FREELY_SPLIT_ROLES.includes(part.role);
+/** A part whose size the joiner typed stays whole, and the cut list flags it if it is too large. */
+function staysWhole(module, part) {
   const override = module.partOverrides[part.key];
-  if ((!isFreelySplit && !draft.jointsMm) || override?.widthMm || override?.heightMm) return [part];
+  return isGlazing(part) || Boolean(override?.isRemoved || override?.widthMm || override?.heightMm);
+}
+
+function splitToFitSheet(module, part, bays) {
+  if (staysWhole(module, part)) return [part];
 
   const options = module.constructionOptions;
-  const columns = draft.jointsMm ? splitAtJoints(part, draft, options) : [part];
-  const pieces = isFreelySplit
+  const isOversize = (widthMm) => getSmallestGrid({ ...part, widthMm }, options).columnCount > 1;
+  const columns = bays ? cutAtJoints(part, listCrossedBays(part, bays), isOversize) : [part];
+  const pieces = FREELY_SPLIT_ROLES.includes(part.role)
     ? columns.flatMap((column) => splitEvenly(column, options))
     : columns;
   if (pieces.length === 1) return [part];
-  return pieces.map((piece, index) => ({ ...piece, key: `${part.key}.piece${index + 1}` }));
+
+  const [{ xMm, zMm }] = pieces;
+  const rowCount = pieces.filter((piece) => piece.xMm === xMm && piece.zMm === zMm).length;
+  return pieces.map((piece, index) =>
+    applyEdits(module, {
+      ...piece,
+      key: getPieceKey(part.key, { index, pieceCount: pieces.length, rowCount }),
+      label: `${part.label}.piece${index + 1}`,
+    }),
+  );
+}
+
+/** Returns [part], or its pieces: one for each bay if its spec says so, and none over a sheet. */
+export function splitPart(module, part, { bays, isSplitPerBay }) {
+  if (!bays && !FREELY_SPLIT_ROLES.includes(part.role)) return [part];
+  if (!isSplitPerBay || !bays || staysWhole(module, part)) {
+    return splitToFitSheet(module, part, bays);
+  }
+  const crossedBays = listCrossedBays(part, bays);
+  return cutAtJoints(part, crossedBays, () => true).flatMap((column, index) => {
+    const bay = crossedBays[index];
+    const label = bays.length > 1 ? `bay${bays.indexOf(bay) + 1}.${part.label}` : part.label;
+    const section = applyEdits(module, { ...column, key: `${part.key}/${bay.id}`, label });
+    return splitToFitSheet(module, section);
+  });
 }

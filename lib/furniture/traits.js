@@ -1,50 +1,119 @@
 // What placement, drawing and pricing may ask of a module. They never test its kind.
+import { getFrontFace } from './builders/buildCarcass';
 import { rebuildModule } from './buildModuleParts';
-import { findPreset, MODULE_PRESETS } from './presets';
+import { mirrorCarcass } from './mirrorModule';
+import { PRESETS_BY_KEY } from './presets';
+import { fitBays } from './zones/automaticCounts';
+import {
+  changeSplit,
+  containsZone,
+  hasAppliance,
+  hasPullOut,
+  mapZones,
+  setRootZone,
+} from './zones/zoneTree';
 
-const RUN_GROUPS = ['lower', 'upper', 'tall'];
-const WORKTOP_KINDS = ['base', 'drawerBank', 'spiceRack'];
+const DEFAULT_TRAITS = {
+  mountingType: 'floor',
+  level: 'lower',
+  runGroup: null,
+  isCenteredInSlot: false,
+  sharesCovers: false,
+  showsInterior: false,
+};
 
 export function getPreset(key) {
-  return MODULE_PRESETS.find((preset) => preset.key === key);
+  return PRESETS_BY_KEY[key];
 }
 
 /**
  * body: 'cabinet', 'panel' or 'board'.
  * mountingType: 'floor' or 'wall'.
+ * level: 'lower' or 'upper'. The modules of a level usually share their materials.
  * runGroup: the kitchen run that the module lines up with: 'lower', 'upper', 'tall' or null.
- * hasWorktop: whether stone covers it. fixtureType: the 'sink' or 'cooktop' in that stone, or null.
+ * hasWorktop: whether stone covers it. fixtureType: its 'sink', 'basin' or 'cooktop', or null.
  * blindSide, adjoiningDepthMm: the end that another run stands in front of, and its depth, or null.
  * isCenteredInSlot: it is never narrowed, and stands in the middle of its free width.
  * sharesCovers: it has a cover on each free side, and none where it meets another such module.
  * showsInterior: the client's document also draws it without doors.
  */
-export function getModuleTraits(module) {
-  const { kind, constructionOptions: options } = module;
-  const { variant } = options;
-  const isBlind = variant === 'blindCorner';
-  const isHung = kind === 'wall' || kind === 'panel' || variant === 'low';
-  const group = findPreset(module)?.group;
+export function getModuleTraits({ presetKey, constructionOptions: options }) {
   return {
-    body: kind === 'panel' ? 'panel' : 'cabinet',
-    mountingType: isHung && options.support === 'none' ? 'wall' : 'floor',
-    runGroup: RUN_GROUPS.includes(group) ? group : null,
-    hasWorktop: WORKTOP_KINDS.includes(kind) && variant !== 'low',
-    fixtureType: variant === 'sink' || variant === 'cooktop' ? variant : null,
-    blindSide: isBlind ? options.blindSide : null,
-    adjoiningDepthMm: isBlind ? options.adjoiningDepthMm : null,
-    isCenteredInSlot: kind === 'fridge',
-    sharesCovers: kind === 'tower' || kind === 'wardrobe',
-    showsInterior: kind === 'wardrobe',
+    ...DEFAULT_TRAITS,
+    ...PRESETS_BY_KEY[presetKey].traits,
+    ...(options.support !== 'none' && { mountingType: 'floor' }),
+    body: options.body,
+    hasWorktop: options.topStyle === 'stretchers' || options.topStyle === 'stretchersOnEdge',
+    fixtureType: options.fixtureType,
+    blindSide: options.blindSide,
+    adjoiningDepthMm: options.blindSide && options.adjoiningDepthMm,
   };
 }
 
+/** Returns whether doors cover every pull-out and appliance of zone. */
+function isClosedByDoors(zone) {
+  if (zone.front) return zone.front.type === 'doors';
+  if (zone.split) return zone.split.childZones.every(isClosedByDoors);
+  return !hasPullOut(zone) && !hasAppliance(zone);
+}
+
 /** Returns whether setBlindCorner accepts module. */
-export function canHaveBlindCorner(module) {
-  return module.constructionOptions.variant === 'blindCorner';
+export function canHaveBlindCorner({ interior, constructionOptions }) {
+  if (constructionOptions.blindSide) return true;
+  return (
+    interior !== null &&
+    isClosedByDoors(interior.rootZone) &&
+    containsZone(interior.rootZone, (zone) => zone.front !== null)
+  );
+}
+
+/** Returns zone without the pull-outs on its side, which could not pass a blind panel. */
+function clearBlindEnd(zone, side) {
+  const front = zone.front && { ...zone.front, hingeSide: side };
+  if (!zone.split) {
+    const isBlocked = hasPullOut(zone) || hasAppliance(zone);
+    return { ...zone, front, contents: isBlocked ? null : zone.contents };
+  }
+  const { axis, childZones } = zone.split;
+  const endZone = childZones.at(side === 'left' ? 0 : -1);
+  return changeSplit(
+    { ...zone, front },
+    {
+      childZones: childZones.map((child) => {
+        if (axis === 'y') return clearBlindEnd(child, side);
+        return child === endZone ? clearBlindEnd({ ...child, sizeMm: null }, side) : child;
+      }),
+    },
+  );
+}
+
+/** Returns the root zone of a module that has just become blind, without the bays that it hides. */
+function dropHiddenBays(module) {
+  const { rootZone } = module.interior;
+  if (rootZone.split?.axis !== 'x' || rootZone.split.maxBayWidthMm) {
+    return fitBays(module).interior.rootZone;
+  }
+  const { childZones, dividers } = rootZone.split;
+  const { minX, maxX } = getFrontFace(module);
+  const count = Math.max(1, Math.round((childZones.length * (maxX - minX)) / module.widthMm));
+  const start = module.constructionOptions.blindSide === 'left' ? childZones.length - count : 0;
+  return changeSplit(rootZone, {
+    childZones: childZones.slice(start, start + count),
+    dividers: dividers.slice(start, start + count - 1),
+  });
 }
 
 /** Returns module with a fixed panel on side, wide enough for a run of adjoiningDepthMm. */
 export function setBlindCorner(module, { side, adjoiningDepthMm }) {
-  return rebuildModule(module, { constructionOptions: { blindSide: side, adjoiningDepthMm } });
+  const { blindSide } = module.constructionOptions;
+  const handed = blindSide && blindSide !== side ? mirrorCarcass(module) : module;
+  const constructionOptions = { ...handed.constructionOptions, blindSide: side, adjoiningDepthMm };
+  const blind = { ...handed, constructionOptions };
+  if (blindSide) return rebuildModule(blind);
+
+  const rootZone = dropHiddenBays(blind);
+  // The bays differ once the blind one has lost its drawers, so their number stays as it is.
+  const fixBays = (zone) => (zone.split ? changeSplit(zone, { maxBayWidthMm: null }) : zone);
+  const keptZone = containsZone(rootZone, hasPullOut) ? mapZones(rootZone, fixBays) : rootZone;
+  return rebuildModule(setRootZone(blind, clearBlindEnd(keptZone, side)));
 }

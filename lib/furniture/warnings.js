@@ -1,24 +1,22 @@
 import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { getBlankThicknessMm, isBoard } from '../materials/surfaces';
-import { MAX_DOOR_WIDTH_MM } from './builders/buildDoors';
-import { listOvenOpenings } from './builders/buildOvenOpenings';
+import { listApplianceLayouts } from './appliances';
 import { listDamageWarnings } from './damage';
-import { findCollidingPart } from './partCollisions';
-import { isPartEdited } from './partEdits';
-import { getBoardKey, getPartType } from './partKeys';
+import { listFitProblems } from './partFit';
+import { getBoardKey } from './partKeys';
+import { MAX_DOOR_WIDTH_MM } from './zones/automaticCounts';
 
 const MAX_SHELF_SPAN_MM = 900;
 const MIN_SLIDING_DOOR_WIDTH_MM = 500;
 const USUAL_OVEN_OPENING_MM = 560;
-const SHELF_ROLES = ['shelf', 'shoeShelf', 'dishShelf'];
+const SHELF_TYPES = ['shelf', 'fixedShelf', 'shoeShelf', 'dishShelf'];
 
 const DOOR_WIDTH_RULES = [
   {
     name: 'wideDoor',
     limitMm: MAX_DOOR_WIDTH_MM,
-    isViolatedBy: (part) =>
-      part.widthMm > MAX_DOOR_WIDTH_MM && part.role === 'door' && getPartType(part) === 'door',
+    isViolatedBy: (part) => part.widthMm > MAX_DOOR_WIDTH_MM && part.type === 'door',
   },
   {
     name: 'narrowSlidingDoor',
@@ -46,9 +44,9 @@ function getShelfSpanMm(shelf, upright) {
 }
 
 function listShelfWarnings({ parts }) {
-  const upright = parts.find(({ key }) => key === 'upright');
+  const upright = parts.find(({ type }) => type === 'upright');
   const spansMm = parts
-    .filter((part) => SHELF_ROLES.includes(part.role) && part.finish !== 'metal')
+    .filter((part) => SHELF_TYPES.includes(part.type) && part.finish !== 'metal')
     .map((shelf) => getShelfSpanMm(shelf, upright));
   const widthMm = Math.max(0, ...spansMm);
   if (widthMm <= MAX_SHELF_SPAN_MM) return [];
@@ -57,12 +55,11 @@ function listShelfWarnings({ parts }) {
 
 /** A typed oven width comes from the oven's manual, so only an automatic one is checked. */
 function listOvenWarnings(module) {
-  const { variant, ovenWidthMm } = module.constructionOptions;
-  if (variant !== 'oven' || ovenWidthMm !== null) return [];
-  const [{ face }] = listOvenOpenings(module);
-  const widthMm = face.maxX - face.minX;
-  if (widthMm >= USUAL_OVEN_OPENING_MM) return [];
-  return [createWarning('narrowOven', { widthMm, limitMm: USUAL_OVEN_OPENING_MM })];
+  return listApplianceLayouts(module)
+    .filter(({ zone: { contents } }) => contents.type === 'oven' && contents.widthMm === null)
+    .map(({ opening }) => opening.maxX - opening.minX)
+    .filter((widthMm) => widthMm < USUAL_OVEN_OPENING_MM)
+    .map((widthMm) => createWarning('narrowOven', { widthMm, limitMm: USUAL_OVEN_OPENING_MM }));
 }
 
 /** Only boards have a standard thickness. That of a doubled board is the one of its blanks. */
@@ -72,8 +69,9 @@ export function hasNonStandardThickness(part, { standardThicknesses }) {
 
 function hasEditedThickness(module, part) {
   const boardKey = getBoardKey(part.key);
-  if (boardKey === 'panel') return part.thicknessMm !== module.constructionOptions.frontThicknessMm;
-  return [part.key, boardKey].some((key) => module.partOverrides[key]?.thicknessMm !== undefined);
+  const { body, frontThicknessMm } = module.constructionOptions;
+  if (boardKey === body) return part.thicknessMm !== frontThicknessMm;
+  return module.partOverrides[boardKey]?.thicknessMm !== undefined;
 }
 
 export function listThicknessWarnings(module, settings) {
@@ -81,7 +79,7 @@ export function listThicknessWarnings(module, settings) {
     .filter((part) => hasNonStandardThickness(part, settings) && hasEditedThickness(module, part))
     .map((part) =>
       createWarning(part.name === null ? 'editedThickness' : 'customThickness', {
-        partType: getPartType(part),
+        partType: part.type,
         partName: part.name,
         thicknessMm: part.thicknessMm,
         standardThicknesses: settings.standardThicknesses.join(', '),
@@ -89,21 +87,13 @@ export function listThicknessWarnings(module, settings) {
     );
 }
 
-/** The builders leave no collisions, so only the edited parts are checked. */
-function listCollisionWarnings(module) {
-  if (Object.keys(module.partOverrides).length === 0) return [];
-  return module.parts
-    .filter((part) => isPartEdited(module, part))
-    .flatMap((part) => {
-      const otherPart = findCollidingPart(module, part);
-      if (!otherPart) return [];
-      return [
-        createWarning('collision', {
-          partType: getPartType(part),
-          otherPartType: getPartType(otherPart),
-        }),
-      ];
-    });
+export function describeFitProblem({ name, part, otherPart, gapMm }) {
+  return createWarning(name, { partType: part.type, otherPartType: otherPart?.type, gapMm });
+}
+
+/** Returns the warnings about edited parts that no longer fit, reach or serve. */
+export function listFitWarnings(module) {
+  return listFitProblems(module).map(describeFitProblem);
 }
 
 /** Returns [{ messageKey, messageValues }] for what the joiner should check in module. */
@@ -111,7 +101,7 @@ export function listModuleWarnings(module, settings) {
   return uniqBy(
     [
       ...listDamageWarnings(module),
-      ...listCollisionWarnings(module),
+      ...listFitWarnings(module),
       ...listThicknessWarnings(module, settings),
       ...listDoorWarnings(module),
       ...listShelfWarnings(module),

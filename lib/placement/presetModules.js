@@ -1,8 +1,8 @@
 import findLast from 'lodash/findLast';
 import { alignWithRun } from '../furniture/alignWithRun';
 import { rebuildModule } from '../furniture/buildModuleParts';
-import { createPresetModule } from '../furniture/presets';
-import { getModuleTraits } from '../furniture/traits';
+import { createPresetModule, createTemplateModule } from '../furniture/presets';
+import { getModuleTraits, getPreset } from '../furniture/traits';
 import { getLength } from '../geometry/boxes';
 import { getNextModuleNumber } from '../rooms/design';
 import { getModuleBox } from './moduleBox';
@@ -46,4 +46,14 @@ export function buildPresetModule(
   const { room, modules } = design;
   const module = alignWithRun(createPresetModule(preset, { settings, previousModule }), modules);
   return fitUnderCeiling({ ...module, number: getNextModuleNumber(design) }, getRoomBox(room).maxY);
+}
+
+/** buildPresetModule for a template, which keeps its own sizes where the ceiling allows. */
+export function buildTemplateModule(design, template, settings) {
+  const previousModule = findPreviousModule(design.modules, getPreset(template.module.presetKey));
+  const module = createTemplateModule(template, { settings, previousModule });
+  return fitUnderCeiling(
+    { ...module, number: getNextModuleNumber(design) },
+    getRoomBox(design.room).maxY,
+  );
 }

@@ -1,6 +1,12 @@
 import { z } from 'zod';
-import { constructionOptionsSchema, VARIANTS_BY_KIND } from '../furniture/schemas';
+import { constructionOptionsSchema } from '../furniture/schemas';
 import { partSchema } from './part';
+import { interiorSchema } from './zone';
+
+export const MODULE_KINDS = [
+  ['base', 'wall', 'tower', 'wardrobe', 'panel', 'fridge', 'spiceRack', 'drawerBank'],
+  ['desk', 'board'],
+].flat();
 
 /** The joiner's edits, by part key. The override of a custom part holds all its fields. */
 export const partOverridesSchema = z.record(
@@ -11,7 +17,10 @@ export const partOverridesSchema = z.record(
       widthMm: true,
       heightMm: true,
       thicknessMm: true,
+      plane: true,
+      xMm: true,
       yMm: true,
+      zMm: true,
       finish: true,
       decor: true,
       hasMirror: true,
@@ -29,7 +38,11 @@ export const moduleSchema = z.object({
   id: z.string(),
   // Unique in the project. It names the module on screen and on paper.
   number: z.int().positive(),
-  kind: z.enum(Object.keys(VARIANTS_BY_KIND)),
+  kind: z.enum(MODULE_KINDS),
+  // The palette entry that it came from, which gives its traits and its default name.
+  presetKey: z.string(),
+  // The joiner's own name for it.
+  name: z.string().nullable(),
   // The origin, which is the back bottom left corner of the carcass, in room coordinates.
   xMm: z.int(),
   yMm: z.int(),
@@ -45,6 +58,8 @@ export const moduleSchema = z.object({
   // Raises a spice rack's rails in drawings only. null counts as 0.
   railClearanceMm: z.int().nonnegative().nullable(),
   constructionOptions: constructionOptionsSchema,
+  // null for a panel or a single board.
+  interior: interiorSchema.nullable(),
   partOverrides: partOverridesSchema,
   // The stored result of buildModuleParts.
   parts: z.array(partSchema),
@@ -56,4 +71,20 @@ export const moduleSchema = z.object({
       columnsByPartKey: z.record(z.string(), z.record(z.string(), z.string().nullable())),
     })
     .optional(),
+});
+
+/** A module that the joiner saved to the palette, without its place in a room or its parts. */
+export const moduleTemplateSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  module: moduleSchema.omit({
+    id: true,
+    number: true,
+    name: true,
+    xMm: true,
+    zMm: true,
+    rotationDeg: true,
+    parts: true,
+    unreadableJson: true,
+  }),
 });

@@ -15,6 +15,7 @@ export const HARDWARE_TYPES = [
   'handle',
   'foot',
   'shelfPin',
+  'shelfBracket',
   'flapStay',
   'rod',
   'rodSupport',
@@ -30,16 +31,44 @@ export const hardwareItemsSchema = z.array(
 );
 
 // In the order of the part table: carcass, interior, fronts, then outer panels.
-export const PART_ROLES = [
-  ['side', 'divider', 'bottom', 'top', 'stretcher', 'back'],
-  ['shelf', 'shoeShelf', 'dishShelf', 'hanger', 'drawerBox', 'drawerBottom', 'rail'],
-  ['door', 'drawerFront'],
-  ['cover', 'filler', 'plinth', 'batten', 'slat', 'foot', 'custom'],
-].flat();
+const TYPES_BY_ROLE = {
+  side: ['side'],
+  divider: ['divider', 'upright', 'spacer'],
+  bottom: ['bottom'],
+  top: ['top'],
+  stretcher: ['stretcher', 'hangingRail', 'modestyPanel'],
+  back: ['back'],
+  shelf: ['shelf', 'fixedShelf', 'floatingShelf'],
+  shoeShelf: ['shoeShelf'],
+  dishShelf: ['dishShelf'],
+  hanger: ['hanger'],
+  drawerBox: ['drawerSide', 'drawerEnd', 'rackUpright'],
+  drawerBottom: ['drawerBottom', 'tray'],
+  rail: ['rail'],
+  door: ['door', 'flapDoor', 'slidingDoor'],
+  drawerFront: ['drawerFront'],
+  cover: ['cover', 'panel', 'board'],
+  filler: ['filler', 'blindPanel', 'fixedPanel', 'spacerStrip'],
+  plinth: ['plinth', 'crossMember'],
+  batten: ['batten'],
+  slat: ['slat'],
+  foot: ['foot'],
+  // Added by the joiner. Only a positioned one is drawn.
+  custom: ['custom', 'positionedCustom'],
+};
+
+export const PART_ROLES = Object.keys(TYPES_BY_ROLE);
+export const ROLES_BY_TYPE = Object.fromEntries(
+  PART_ROLES.flatMap((role) => TYPES_BY_ROLE[role].map((type) => [type, role])),
+);
 
 export const partSchema = z.object({
   // Unique in the module. It ties the part to its override through every rebuild.
   key: z.string(),
+  // Its title in the module, as a path of names with optional numbers: bay2.drawer1.front.
+  label: z.string(),
+  // What a joiner calls it. Identical parts share a type.
+  type: z.enum(Object.keys(ROLES_BY_TYPE)),
   role: z.enum(PART_ROLES),
   // The joiner's name for a custom part.
   name: z.string().nullable(),

@@ -5,6 +5,7 @@ import common from './common.json';
 import cutting from './cutting.json';
 import design from './design.json';
 import furniture from './furniture.json';
+import inside from './inside.json';
 import materials from './materials.json';
 import measuring from './measuring.json';
 import presentation from './presentation.json';
@@ -23,6 +24,7 @@ export default {
   cutting,
   design,
   furniture,
+  inside,
   materials,
   measuring,
   presentation,

@@ -12,6 +12,7 @@ import { seedWorkshop } from '../support/seedWorkshop';
 const JSON_COLUMNS = [
   ['measurementNotes', 'sketchJson', 'sketch'],
   ['modules', 'constructionOptionsJson', 'module 1'],
+  ['modules', 'interiorJson', 'module 1'],
   ['modules', 'partOverridesJson', 'module 1'],
   ['parts', 'motionJson', 'module 1'],
   ['parts', 'hardwareItemsJson', 'module 1'],

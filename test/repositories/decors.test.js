@@ -7,7 +7,7 @@ import { listDecors, saveDecor } from '../../repositories/decors';
 import { listProjectModules } from '../../repositories/modules';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { buildTestDecor, t } from '../support/cutListFixtures';
-import { CATALOGUE_PROJECTS, describePart, openDatabaseFixture } from '../support/releasedFixtures';
+import { CATALOGUE_PROJECTS, openDatabaseFixture } from '../support/releasedFixtures';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 
 const FREIJO = buildTestDecor('Freijó');
@@ -110,7 +110,10 @@ describe('the version 1 catalogue', () => {
     async (projectName) => {
       const modules = await readModules(projectName);
       const listSurfaces = ({ parts }) =>
-        parts.map((part) => `${describePart(part)} ${part.decor?.id}`).sort();
+        parts
+          .filter((part) => part.decor)
+          .map((part) => `${part.key} ${part.decor.id}`)
+          .sort();
 
       expect(modules.map((module) => listSurfaces(rebuildModule(module)))).toEqual(
         modules.map(listSurfaces),

@@ -13,6 +13,7 @@ import { getKindName } from '../../lib/furniture/labels';
 import { buildQuoteHtml } from '../../lib/pricing/buildQuoteHtml';
 import { createI18n } from '../../locales';
 import { getDesign } from '../../repositories/designs';
+import { listProjectModules } from '../../repositories/modules';
 import { getProject } from '../../repositories/projects';
 import { getQuote } from '../../repositories/quotes';
 import { readStoredState } from '../support/backupActions';
@@ -46,6 +47,24 @@ const UNNAMED_COLOURS = {
   draftNumber: 15,
   draftAmounts: { materialCents: 176129, totalCents: 332274 },
 };
+
+// What version 1 built wrongly: [project name, module number, the fault, its doors once rebuilt].
+const CORRECTIONS = [
+  ['Options', 2, 'two 797 mm doors', Array(4).fill({ widthMm: 397 })],
+  ['Options', 17, 'a slot beside its grooved door', [{ widthMm: 497 }]],
+  ['Options', 21, 'slots between grooved doors', Array(4).fill({ widthMm: 397 })],
+  ['Random options', 14, 'slots between grooved doors', Array(4).fill({ widthMm: 281 })],
+  [
+    'Part edits',
+    8,
+    'no tracks',
+    [{ hardwareItems: expect.arrayContaining([{ type: 'slidingTrack', lengthMm: 1800, qty: 2 }]) }],
+  ],
+];
+
+function describeByKey({ parts }) {
+  return Object.fromEntries(parts.map((part) => [part.key, describePart(part)]));
+}
 
 /** Returns { [description]: total } for entries of [description, qty]. */
 function sumQuantities(entries) {
@@ -107,12 +126,23 @@ describe.each([
       expect(descriptions).toMatchObject(expected.modules);
     });
 
-    test('rebuilds each readable module to the same parts', () => {
-      const isReadable = (module, index) => !expected.modules[index].isDamaged;
-      const rebuiltModules = modules.filter(isReadable).map((module) => rebuildModule(module));
+    test('rebuilds each readable module to the same parts, under the same keys', () => {
+      const unchangedModules = modules.filter(
+        (module) =>
+          !isDamaged(module) &&
+          !CORRECTIONS.some(([name, number]) => name === expected.name && number === module.number),
+      );
 
-      expect(rebuiltModules.map(({ parts }) => parts.map(describePart).sort())).toEqual(
-        expected.modules.filter(isReadable).map(({ parts }) => parts),
+      expect(unchangedModules.map((module) => describeByKey(rebuildModule(module)))).toEqual(
+        unchangedModules.map(describeByKey),
+      );
+    });
+
+    test('keeps each part edit through a rebuild', () => {
+      const readableModules = modules.filter((module) => !isDamaged(module));
+
+      expect(readableModules.map((module) => rebuildModule(module).partOverrides)).toEqual(
+        readableModules.map((module) => module.partOverrides),
       );
     });
 
@@ -142,6 +172,18 @@ describe.each([
       expect(describeHardware(countHardware(modules))).toEqual(expected.cutList.hardware);
     });
   });
+
+  test.each(CORRECTIONS)(
+    'project %s, module %i, no longer has %s once rebuilt',
+    async (projectName, number, _, expectedDoors) => {
+      const { id } = CATALOGUE_PROJECTS.find(({ name }) => name === projectName);
+      const modules = await services.database.runQuery(listProjectModules, id);
+
+      const { parts } = rebuildModule(modules.find((module) => module.number === number));
+
+      expect(parts.filter(({ role }) => role === 'door')).toMatchObject(expectedDoors);
+    },
+  );
 
   const quotes = CATALOGUE_PROJECTS.flatMap((project) => project.quotes);
 

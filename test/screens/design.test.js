@@ -83,6 +83,7 @@ describe('the selection panel', () => {
     const { readStoredDesign } = await openWithFirstBaseSelected();
     fireEvent.changeText(screen.getByLabelText('Width'), '450');
 
+    await pressButton('More');
     await pressButton('Duplicate');
 
     expect((await readStoredDesign()).modules.map(({ widthMm }) => widthMm)).toEqual([
@@ -108,7 +109,7 @@ describe('the selection panel', () => {
 
     expect(screen.getByLabelText('Width')).toBeOnTheScreen();
     expect(screen.queryByRole('tab', { name: 'Plan' })).toBeNull();
-    expect(screen.queryByRole('button', { name: 'Duplicate' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Options' })).toBeNull();
   });
 
   test.each([

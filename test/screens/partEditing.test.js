@@ -5,20 +5,25 @@ import { openModuleTool } from '../support/furnitureActions';
 import { buildTestModule } from '../support/seedRecords';
 import { fillField, pressButton, pressControl } from '../support/userActions';
 
+const SHALLOW_SHELF = { [findPart(buildTestModule('base'), 'shelf1').key]: { heightMm: 300 } };
+
 async function openBaseParts(partOverrides = {}) {
   const { services, readStoredModules } = await openModuleTool({
     modules: [buildTestModule('base', { partOverrides })],
     moduleName: '1 Base cabinet',
     toolLabel: 'Parts',
   });
-  return { services, readStoredPart: async (key) => findPart((await readStoredModules())[0], key) };
+  return {
+    services,
+    readStoredPart: async (label) => findPart((await readStoredModules())[0], label),
+  };
 }
 
-test("stores a shelf's height, finish, decor and banding", async () => {
+test("stores a shelf's height from the floor, finish, decor and banding", async () => {
   const { readStoredPart } = await openBaseParts();
 
   await pressButton(/^Shelf 1/);
-  await fillField('Mounting height', '25 cm');
+  await fillField('Mounting height', '40 cm');
   await pressControl('radio', 'Woodgrain');
   await pressControl('radio', 'Walnut');
   await pressControl('checkbox', 'Back');
@@ -39,7 +44,7 @@ test('warns about a collision while a size is typed', async () => {
   await pressButton(/^Shelf 1/);
   await fillField('Width', '580');
 
-  expect(screen.getByText('This part runs into another: Right side.')).toBeOnTheScreen();
+  expect(screen.getByText('Parts collide: Shelf and Side.')).toBeOnTheScreen();
 });
 
 test('adds a typed thickness to the standard list', async () => {
@@ -68,13 +73,13 @@ test('an undo updates the open sheet and keeps the typed text', async () => {
 });
 
 test('marks an edited part in the list', async () => {
-  await openBaseParts({ shelf1: { heightMm: 300 } });
+  await openBaseParts(SHALLOW_SHELF);
 
   expect(screen.getByRole('button', { name: /Edited/ })).toHaveTextContent(/^Shelf 1/);
 });
 
 test('resets an edited part', async () => {
-  const { readStoredPart } = await openBaseParts({ shelf1: { heightMm: 300 } });
+  const { readStoredPart } = await openBaseParts(SHALLOW_SHELF);
 
   await pressButton(/^Shelf 1/);
   await pressButton('Reset part');
@@ -99,14 +104,17 @@ test('restores a removed part', async () => {
   expect(await readStoredPart('back')).toMatchObject({ widthMm: 584 });
 });
 
-test('adds a named custom part', async () => {
-  await openBaseParts();
+test('adds a named custom part at a height from the floor', async () => {
+  const { readStoredPart } = await openBaseParts();
 
   await pressButton('Add part');
   await fillField('Name', 'Worktop');
   await fillField('Width', '2 m');
   await fillField('Height', '600');
+  await pressControl('radio', 'Flat');
+  await fillField('From the floor', '870');
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: /^Worktop/ })).toHaveTextContent(/2000 × 600 × 15/);
+  expect(await readStoredPart('custom1')).toMatchObject({ plane: 'horizontal', yMm: 720 });
 });

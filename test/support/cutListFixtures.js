@@ -50,6 +50,8 @@ function buildPart({ bandedEdges = [], ...fields }, partIndex) {
   return {
     ...SHELF,
     key: `shelf${partIndex + 1}`,
+    label: `shelf${partIndex + 1}`,
+    type: fields.role ?? SHELF.role,
     bandEdges: Object.fromEntries(edgeEntries),
     ...fields,
   };

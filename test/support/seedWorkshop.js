@@ -7,6 +7,7 @@ import { resolveStyle } from '../../lib/presentation/styles';
 import { createObstacle } from '../../lib/rooms/obstacleTypes';
 import { saveDecor } from '../../repositories/decors';
 import { getDesign } from '../../repositories/designs';
+import { insertModuleTemplate } from '../../repositories/moduleTemplates';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
@@ -58,6 +59,8 @@ export async function seedWorkshop(services, modules = [buildTestModule('base')]
   const client = await seedClient(database, CLIENT);
   const obstacles = [createObstacle('door', { id: 'door' })];
   const project = await seedProject(database, { clientId: client.id, modules, obstacles });
+  const template = { id: 'template', name: 'Bar base', module: modules[0] };
+  await database.runTransaction(insertModuleTemplate, template);
   const note = await seedNote(database, {
     projectId: project.id,
     photoPath: await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.photo),

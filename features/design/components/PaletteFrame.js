@@ -13,11 +13,18 @@ import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentCo
 const PALETTE_NAMES = ['palette', 'obstacles'];
 const TILE_DRAWING_HEIGHT = 52;
 
-export function PaletteTile({ name, drawing, onPress }) {
+/** Without a drawing, it shows warning in that place. */
+export function PaletteTile({ name, drawing, warning, onPress }) {
   return (
     <View style={styles.cell}>
       <Touchable style={styles.tile} onPress={onPress}>
-        <ShapeDrawing drawing={drawing} height={TILE_DRAWING_HEIGHT} />
+        {drawing ? (
+          <ShapeDrawing drawing={drawing} height={TILE_DRAWING_HEIGHT} />
+        ) : (
+          <AppText variant="caption" color={COLORS.statusAmber} style={styles.warning}>
+            {warning}
+          </AppText>
+        )}
         <AppText variant="caption" weight="medium" color={COLORS.text} style={styles.name}>
           {name}
         </AppText>
@@ -70,5 +77,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     borderRadius: RADII.card,
   },
+  warning: { minHeight: TILE_DRAWING_HEIGHT, textAlign: 'center' },
   name: { textAlign: 'center' },
 });

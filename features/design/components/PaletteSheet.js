@@ -4,31 +4,102 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Choice from '../../../components/common/Choice';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import IconButton from '../../../components/common/IconButton';
 import ScrollBody from '../../../components/common/ScrollBody';
-import { SPACING } from '../../../constants/theme';
+import Section from '../../../components/common/Section';
+import Touchable from '../../../components/common/Touchable';
+import ShapeDrawing from '../../../components/ShapeDrawing';
+import { COLORS, SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
+import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
+import useQuery from '../../../hooks/useQuery';
 import { buildModuleDrawing } from '../../../lib/drawing/frontView';
-import { createPresetModule, MODULE_PRESETS } from '../../../lib/furniture/presets';
-import { buildPresetModule } from '../../../lib/placement/presetModules';
+import {
+  createPresetModule,
+  createTemplateModule,
+  MODULE_PRESETS,
+} from '../../../lib/furniture/presets';
+import { buildPresetModule, buildTemplateModule } from '../../../lib/placement/presetModules';
 import { getItemName } from '../../../lib/rooms/labels';
+import { deleteModuleTemplate, listModuleTemplates } from '../../../repositories/moduleTemplates';
+import { getErrorMessage, UserError } from '../../../utils/UserError';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { selectItem } from '../services/createDesignStore';
 import PaletteFrame, { PaletteGroup, PaletteTile } from './PaletteFrame';
 
 const PRESETS_BY_GROUP = groupBy(MODULE_PRESETS, 'group');
 const SIDES = [null, 'left', 'right', 'above', 'below', 'front'];
+const THUMBNAIL_SIZE = 44;
+
+/** Returns { drawing } for the result of buildModule, or { error } if that is refused. */
+function tryDrawing(buildModule) {
+  try {
+    return { drawing: buildModuleDrawing(buildModule()) };
+  } catch (error) {
+    if (error instanceof UserError) return { error };
+    throw error;
+  }
+}
 
 function PresetTile({ preset, onPress }) {
   const { t } = useTranslation();
   const settings = useSettings();
-  const drawing = useMemo(
-    () => buildModuleDrawing(createPresetModule(preset, { settings })),
+  const { showError } = useToast();
+  const name = t(`furniture.presets.${preset.key}`);
+  const { drawing, error } = useMemo(
+    () => tryDrawing(() => createPresetModule(preset, { settings })),
     [preset, settings],
   );
+  const showCause = () =>
+    showError(
+      new UserError('furniture.unbuildableCause', { name, cause: getErrorMessage(t, error) }),
+    );
   return (
-    <PaletteTile name={t(`furniture.presets.${preset.key}`)} drawing={drawing} onPress={onPress} />
+    <PaletteTile
+      name={name}
+      drawing={drawing}
+      warning={t('furniture.unbuildable')}
+      onPress={error ? showCause : onPress}
+    />
+  );
+}
+
+function TemplateRow({ template, onPress, onDelete }) {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { name, module } = template;
+  const { drawing, error } = useMemo(
+    () => tryDrawing(() => createTemplateModule(template, { settings })),
+    [template, settings],
+  );
+  return (
+    <View style={styles.template}>
+      <Touchable style={styles.templateButton} disabled={!drawing} onPress={onPress}>
+        <View style={styles.thumbnail}>
+          {drawing && <ShapeDrawing drawing={drawing} height={THUMBNAIL_SIZE} />}
+        </View>
+        <View style={styles.templateTexts}>
+          <AppText weight="medium" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="secondary">
+            {error
+              ? getErrorMessage(t, error)
+              : [module.widthMm, module.heightMm, module.depthMm].join(' × ')}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="trash-outline"
+        label={t('furniture.templates.delete', { name })}
+        color={COLORS.danger}
+        onPress={onDelete}
+      />
+    </View>
   );
 }
 
@@ -74,13 +145,32 @@ export default function PaletteSheet() {
   const { closeBottomSheet } = useDocumentStore().getState();
   const { addNewModule } = useDesignEdits();
   const [placement, setPlacement] = useState({ side: null, fillsToCeiling: false });
+  const { database } = useServices();
+  const { data: templates = [] } = useQuery(listModuleTemplates);
+  const [templateToDelete, setTemplateToDelete] = useState(null);
 
-  const [addPreset] = useAction((preset) => {
-    const module = buildPresetModule(design, preset, settings);
+  const [addEntry] = useAction((buildModule, entry) => {
+    const module = buildModule(design, entry, settings);
     if (addNewModule(module, { ...placement, wall, neighbourId: neighbour?.id }))
       closeBottomSheet();
   });
 
+  async function deleteTemplate() {
+    await database.runTransaction(deleteModuleTemplate, templateToDelete.id);
+    setTemplateToDelete(null);
+  }
+
+  if (templateToDelete) {
+    return (
+      <ConfirmSheet
+        title={t('furniture.templates.delete', { name: templateToDelete.name })}
+        message={t('furniture.templates.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={deleteTemplate}
+        onClose={() => setTemplateToDelete(null)}
+      />
+    );
+  }
   return (
     <PaletteFrame>
       <ScrollBody>
@@ -92,10 +182,26 @@ export default function PaletteSheet() {
             onChange={setPlacement}
           />
         )}
+        {templates.length > 0 && (
+          <Section title={t('furniture.templates.title')}>
+            {templates.map((template) => (
+              <TemplateRow
+                key={template.id}
+                template={template}
+                onPress={() => addEntry(buildTemplateModule, template)}
+                onDelete={() => setTemplateToDelete(template)}
+              />
+            ))}
+          </Section>
+        )}
         {Object.entries(PRESETS_BY_GROUP).map(([group, presets]) => (
           <PaletteGroup key={group} title={t(`furniture.presetGroups.${group}`)}>
             {presets.map((preset) => (
-              <PresetTile key={preset.key} preset={preset} onPress={() => addPreset(preset)} />
+              <PresetTile
+                key={preset.key}
+                preset={preset}
+                onPress={() => addEntry(buildPresetModule, preset)}
+              />
             ))}
           </PaletteGroup>
         ))}

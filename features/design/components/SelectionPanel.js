@@ -9,10 +9,12 @@ import { COLORS, SPACING } from '../../../constants/theme';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { getModuleName } from '../../../lib/furniture/labels';
+import { mirrorModule } from '../../../lib/furniture/mirrorModule';
 import { duplicateModule } from '../../../lib/placement/addModule';
 import { duplicateObstacle, setDoorHinge } from '../../../lib/placement/addObstacle';
 import { canFillGap, fillGap } from '../../../lib/placement/fillGap';
 import { rotateItem } from '../../../lib/placement/moveModule';
+import { replaceModule } from '../../../lib/placement/replaceModule';
 import { getItemName } from '../../../lib/rooms/labels';
 import { isInWall, isObstacle } from '../../../lib/rooms/obstacleTypes';
 import useDesignEdits from '../hooks/useDesignEdits';
@@ -60,9 +62,26 @@ function useModuleTools(module) {
 export function ModuleMenuSheet({ module, hasOtherRooms }) {
   const { t } = useTranslation();
   const { closeBottomSheet, openBottomSheet } = useDocumentStore().getState();
-  const { rotate } = useModuleTools(module);
+  const { tryEdit } = useDesignEdits();
+  const { duplicate, rotate } = useModuleTools(module);
   const items = [
+    module.interior && duplicate,
     rotate,
+    {
+      icon: 'swap-horizontal-outline',
+      label: t('furniture.mirror'),
+      onPress: () => tryEdit((design) => replaceModule(design, mirrorModule(module))),
+    },
+    {
+      icon: 'create-outline',
+      label: t('furniture.rename'),
+      onPress: () => openBottomSheet('renameModule'),
+    },
+    {
+      icon: 'bookmark-outline',
+      label: t('furniture.templates.save'),
+      onPress: () => openBottomSheet('template'),
+    },
     {
       icon: 'resize-outline',
       label: t('design.measurement.use'),
@@ -156,9 +175,15 @@ function ModulePanel({ item: module, ...panelProps }) {
       fieldRows={[showsPosition ? listPositionFields(module, design.room) : listSizeFields(module)]}
       tools={[
         add,
+        module.interior
+          ? {
+              icon: 'grid-outline',
+              label: t('inside.title'),
+              onPress: () => openBottomSheet('inside'),
+            }
+          : duplicate,
         createSheetTool('options', 'options-outline'),
         createSheetTool('parts', 'layers-outline'),
-        duplicate,
         createSheetTool('more', 'ellipsis-horizontal'),
         remove,
       ]}

@@ -1,13 +1,8 @@
 import { useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand/vanilla';
 import { useServices } from '../../../contexts/ServicesContext';
-import { TOUCH_SLOP } from '../../../hooks/usePanZoom';
-import { containsPoint } from '../../../lib/drawing/shapes';
+import useDragGesture from '../../../hooks/useDragGesture';
 import { listDragRects, startDrag } from '../../../lib/drawing/touchTargets';
-import { convertToContentPoint } from '../../../lib/drawing/viewport';
 
 const SNAP_DISTANCE = 8;
 const IDLE_STATE = { drag: null, startDesign: null, step: null };
@@ -19,9 +14,7 @@ const IDLE_STATE = { drag: null, startDesign: null, step: null };
  */
 export default function useCanvasDrag({ design, canvas, panZoom, isEnabled, onDrop }) {
   const { haptics } = useServices();
-  const { liveViewport, isPanSuspended } = panZoom;
   const [dragStore] = useState(() => createStore(() => IDLE_STATE));
-  const downPoint = useSharedValue(null);
   const dragRects = isEnabled ? listDragRects(canvas) : [];
 
   function moveDrag(from, to) {
@@ -44,35 +37,6 @@ export default function useCanvasDrag({ design, canvas, panZoom, isEnabled, onDr
     if (isReleased && startDesign === design) onDrop(drag, step);
   }
 
-  const handlePointerMove = ({ x, y }) => {
-    'worklet';
-    if (!downPoint.get()) return;
-    scheduleOnRN(moveDrag, downPoint.get(), convertToContentPoint(liveViewport.get(), { x, y }));
-  };
-  const handlePointerEnd = (isReleased) => {
-    'worklet';
-    if (!downPoint.get()) return;
-    downPoint.set(null);
-    isPanSuspended.set(false);
-    scheduleOnRN(endDrag, isReleased);
-  };
-
-  // Travel is measured from the touch-down point, since translationX omits the activation distance.
-  const gesture = Gesture.Pan()
-    .withTestId('drag')
-    .minDistance(TOUCH_SLOP)
-    .onBegin(({ x, y, numberOfPointers }) => {
-      const point = convertToContentPoint(liveViewport.get(), { x, y });
-      if (numberOfPointers > 1 || !dragRects.some((rect) => containsPoint(rect, point))) return;
-      downPoint.set(point);
-      isPanSuspended.set(true);
-    })
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) handlePointerEnd(false);
-    })
-    .onStart(handlePointerMove)
-    .onUpdate(handlePointerMove)
-    .onFinalize((_, isSuccessful) => handlePointerEnd(isSuccessful));
-
+  const gesture = useDragGesture({ panZoom, dragRects, onMove: moveDrag, onEnd: endDrag });
   return { gesture, dragStore };
 }

@@ -5,9 +5,9 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { createSelection } from '../../../lib/drawing/touchTargets';
 import { getPartName } from '../../../lib/furniture/labels';
+import { listLostEdits } from '../../../lib/furniture/partEdits';
 import { addFittedModule } from '../../../lib/placement/addModule';
 import { deleteItem, findItem, indexModules } from '../../../lib/placement/designModules';
-import { listLostPartEdits } from '../../../lib/placement/listLostPartEdits';
 import { getItemName } from '../../../lib/rooms/labels';
 
 /** Returns a sentence for each size of module that an edit changed without being asked to. */
@@ -26,11 +26,25 @@ function listResizedModuleNotes(t, modules, nextDesign) {
 }
 
 function listLostEditNotes(t, design, nextDesign) {
-  const lostParts = listLostPartEdits(design, nextDesign);
-  const names = uniq(lostParts.map((part) => getPartName(t, part))).join(', ');
-  return lostParts.length > 0
-    ? [t('design.editedPartsRemoved', { count: lostParts.length, names })]
-    : [];
+  const nextModulesById = indexModules(nextDesign.modules);
+  const losses = design.modules.flatMap((module) => {
+    const nextModule = nextModulesById.get(module.id) ?? { parts: [], partOverrides: {} };
+    return nextModule.parts === module.parts ? [] : listLostEdits(module, nextModule);
+  });
+  const listNotes = (messageKey, parts) => {
+    const names = uniq(parts.map((part) => getPartName(t, part))).join(', ');
+    return parts.length > 0 ? [t(messageKey, { count: parts.length, names })] : [];
+  };
+  return [
+    ...listNotes(
+      'design.editedPartsRemoved',
+      losses.flatMap((loss) => loss.editedParts),
+    ),
+    ...listNotes(
+      'furniture.returnedParts',
+      losses.flatMap((loss) => loss.returnedParts),
+    ),
+  ];
 }
 
 /** Returns the functions that apply an edit of lib/placement and tell the joiner what it did. */

@@ -7,24 +7,32 @@ import Columns from '../../../components/common/Columns';
 import FormSheet from '../../../components/common/FormSheet';
 import TextTabs from '../../../components/common/TextTabs';
 import { SPACING } from '../../../constants/theme';
-import { canHaveSupport } from '../../../lib/furniture/availableOptions';
-import {
-  getModuleLevel,
-  getOptionValues,
-  listChangedModules,
-} from '../../../lib/furniture/changeOptions';
+import { listAppliances } from '../../../lib/furniture/appliances';
+import { canHaveSupport } from '../../../lib/furniture/builders/buildSupport';
+import { getOptionValues, listChangedModules } from '../../../lib/furniture/changeOptions';
 import { getModuleName } from '../../../lib/furniture/labels';
+import { getModuleTraits } from '../../../lib/furniture/traits';
 import useOptionsForm from '../hooks/useOptionsForm';
 import LayoutFields from './LayoutFields';
 import OptionField from './OptionField';
 import SurfaceFields from './SurfaceFields';
 import ThicknessWarning from './ThicknessWarning';
 
-/** The covers, fillers, feet or plinth, and back of a module. */
+const TABS_BY_BODY = {
+  cabinet: ['layout', 'carcass', 'materials'],
+  panel: ['layout', 'materials'],
+  board: ['materials'],
+};
+
+/** The covers, fillers and support of a cabinet, the boards of its carcass, and its clearances. */
 function CarcassFields({ module }) {
   const { t } = useTranslation();
   const { errors } = useFormState();
-  const support = useWatch({ name: 'support' });
+  const values = useWatch();
+  const hasSupport = canHaveSupport(values) && values.support !== 'none';
+  const isVentilated =
+    module.constructionOptions.ventilationGapMm > 0 ||
+    listAppliances(module).some(({ type }) => type === 'oven');
   return (
     <>
       <OptionField name="leftCover" />
@@ -33,9 +41,17 @@ function CarcassFields({ module }) {
         <OptionField name="leftFillerMm" placeholder={t('furniture.noFiller')} />
         <OptionField name="rightFillerMm" placeholder={t('furniture.noFiller')} />
       </Columns>
-      {canHaveSupport(module) && <OptionField name="support" />}
-      {(support !== 'none' || errors.supportHeightMm) && <OptionField name="supportHeightMm" />}
-      <OptionField name="backStyle" />
+      {canHaveSupport(values) && <OptionField name="support" />}
+      {(hasSupport || errors.supportHeightMm) && <OptionField name="supportHeightMm" />}
+      <OptionField name="topStyle" />
+      <OptionField name="hasBottom" />
+      <OptionField name="hasHangingRail" />
+      <OptionField name="hasBack" />
+      {values.hasBack && <OptionField name="backStyle" />}
+      <OptionField name="backThicknessMm" />
+      {isVentilated && <OptionField name="ventilationGapMm" />}
+      <OptionField name="doorGapMm" />
+      <OptionField name="slideClearanceMm" />
     </>
   );
 }
@@ -59,16 +75,16 @@ function MaterialFields({ material, modules }) {
 /** The materials and handle style of module, and which of modules take them too. */
 function AppearanceFields({ module, modules }) {
   const scope = useWatch({ name: 'scope' });
-  const affectsCabinets = module.kind !== 'panel' || scope !== 'module';
+  const { body, level } = getModuleTraits(module);
+  const affectsCabinets = body === 'cabinet' || scope !== 'module';
   return (
     <>
-      {modules.length > 1 && (
-        <OptionField name="scope" choices={['module', getModuleLevel(module), 'all']} />
-      )}
+      {modules.length > 1 && <OptionField name="scope" choices={['module', level, 'all']} />}
       {affectsCabinets && <OptionField name="handleStyle" />}
       <Card>
         <MaterialFields material="front" modules={modules} />
-        {module.kind !== 'panel' && <OptionField name="frontStyle" />}
+        {body !== 'board' && <OptionField name="frontGrain" />}
+        {body === 'cabinet' && <OptionField name="frontStyle" />}
       </Card>
       <Card>
         <MaterialFields material="carcass" modules={modules} />
@@ -82,17 +98,17 @@ function AppearanceFields({ module, modules }) {
 /** modules is the whole design. onSave receives the changed modules, and may throw a UserError. */
 export default function ModuleOptionsSheet({ module, modules, onSave, onClose }) {
   const { t } = useTranslation();
-  const form = useOptionsForm({ ...getOptionValues(module), scope: 'module' });
-  const [tab, setTab] = useState('layout');
-  const tabNames =
-    module.kind === 'panel' ? ['layout', 'materials'] : ['layout', 'carcass', 'materials'];
+  const form = useOptionsForm({ ...getOptionValues(module), counts: {}, scope: 'module' });
+  const tabNames = TABS_BY_BODY[getModuleTraits(module).body];
+  const [tab, setTab] = useState(tabNames[0]);
 
   // A field's error must stay in view, so a tab with an invalid field cannot be left.
   async function changeTab(nextTab) {
     if (await form.trigger()) setTab(nextTab);
   }
 
-  async function saveOptions({ scope, ...values }) {
+  async function saveOptions({ scope, counts, ...options }) {
+    const values = { ...options, ...counts };
     const changedModules = listChangedModules({ module, modules, values, scope });
     if (changedModules.length > 0) await onSave(changedModules);
     onClose();

@@ -1,9 +1,10 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
 import ChoiceField from '../../../components/common/ChoiceField';
 import Columns from '../../../components/common/Columns';
 import FormField from '../../../components/common/FormField';
+import { useDocumentState } from '../../../contexts/DocumentContext';
 import { canBeDoubled } from '../../../lib/furniture/createPart';
 import { getEdgeName } from '../../../lib/furniture/labels';
 import {
@@ -28,13 +29,50 @@ const EDGE_ORDERS = {
   horizontal: ['top', 'bottom', 'left', 'right'],
 };
 
+/** How an added part lies in its module, if it is drawn at all. */
+function PositionFields({ isPositioned }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState();
+  const names = ['xMm', 'yMm', 'zMm'];
+  return (
+    <>
+      <ChoiceField
+        name="plane"
+        label={t('furniture.part.plane')}
+        options={[null, 'horizontal', 'side', 'front'].map((plane) => ({
+          value: plane,
+          label: t(`furniture.part.planes.${plane ?? 'none'}`),
+        }))}
+      />
+      {(isPositioned || names.some((name) => errors[name])) && (
+        <>
+          <Columns>
+            {names.map((name) => (
+              <FormField
+                key={name}
+                name={name}
+                label={t(`furniture.part.position.${name}`)}
+                unit="mm"
+                isNumeric
+              />
+            ))}
+          </Columns>
+          <AppText variant="caption">{t('furniture.part.positionHint')}</AppText>
+        </>
+      )}
+    </>
+  );
+}
+
 /** The fields of a usePartForm form. sizeBanner shows below the sizes. */
 export default function PartFields({ module, part, sizeBanner }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
-  const [finish, thicknessText, isDoubled] = useWatch({
-    name: ['finish', 'thicknessMm', 'isDoubled'],
+  const modules = useDocumentState((state) => state.content.modules);
+  const [finish, thicknessText, isDoubled, chosenPlane] = useWatch({
+    name: ['finish', 'thicknessMm', 'isDoubled', 'plane'],
   });
+  const plane = chosenPlane ?? 'front';
   const thicknessMm = parseLengthMm(thicknessText).lengthMm;
   const offersDoubling = canBeDoubled({ finish, thicknessMm });
 
@@ -42,7 +80,7 @@ export default function PartFields({ module, part, sizeBanner }) {
     setValue('grainLocked', nextFinish === 'woodgrain', { shouldDirty: true });
     // A stored pane has no banding, which the board that replaces it needs.
     if (isGlazing(part) && isGlazing({ finish })) {
-      const edges = part.plane === 'front' ? EDGES : EDGE_ORDERS[part.plane].slice(0, 1);
+      const edges = plane === 'front' ? EDGES : EDGE_ORDERS[plane].slice(0, 1);
       setValue('bandEdges', edges, { shouldDirty: true });
     }
   }
@@ -62,6 +100,7 @@ export default function PartFields({ module, part, sizeBanner }) {
         />
       )}
       {!(offersDoubling && isDoubled) && <ThicknessWarning name="thicknessMm" finish={finish} />}
+      {part.role === 'custom' && <PositionFields isPositioned={chosenPlane !== null} />}
       {sizeBanner}
       {isHeightAdjustable(part) && (
         <FormField
@@ -77,7 +116,7 @@ export default function PartFields({ module, part, sizeBanner }) {
         finishFieldName="finish"
         decorFieldName="decor"
         finishes={listPartFinishes(part)}
-        modules={[module]}
+        modules={modules}
         onFinishChange={resetFinishFields}
       />
       {isFramed({ ...part, finish }) && (
@@ -89,9 +128,9 @@ export default function PartFields({ module, part, sizeBanner }) {
             isMultiple
             name="bandEdges"
             label={t('furniture.part.bandEdges')}
-            options={EDGE_ORDERS[part.plane].map((edge) => ({
+            options={EDGE_ORDERS[plane].map((edge) => ({
               value: edge,
-              label: getEdgeName(t, part, edge),
+              label: getEdgeName(t, { plane }, edge),
             }))}
           />
           <CheckboxField

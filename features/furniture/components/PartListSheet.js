@@ -2,22 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import ActionBar from '../../../components/common/ActionBar';
-import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Button from '../../../components/common/Button';
 import FormSheet from '../../../components/common/FormSheet';
 import ListRow from '../../../components/common/ListRow';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import useAction from '../../../hooks/useAction';
-import { createPart, CUSTOM_DRAFT } from '../../../lib/furniture/createPart';
+import { listRemovedParts } from '../../../lib/furniture/buildModuleParts';
+import { createCustomSpec, createPart } from '../../../lib/furniture/createPart';
 import { getModuleName, getPartTitle, getSurfaceName } from '../../../lib/furniture/labels';
 import { getPartColor } from '../../../lib/furniture/partColor';
-import {
-  addCustomPart,
-  isPartEdited,
-  listRemovedPartKeys,
-  restorePart,
-} from '../../../lib/furniture/partEdits';
+import { addCustomPart, isPartEdited, restorePart } from '../../../lib/furniture/partEdits';
 import usePartForm from '../hooks/usePartForm';
 import PartFields from './PartFields';
 
@@ -39,7 +34,7 @@ export function PartRow({ module, part, onPress }) {
 function AddPartSheet({ module, onSave, onClose }) {
   const { t } = useTranslation();
   const [part] = useState({
-    ...createPart(module, CUSTOM_DRAFT),
+    ...createPart(module, createCustomSpec('custom')),
     widthMm: null,
     heightMm: null,
     thicknessMm: module.constructionOptions.carcassThicknessMm,
@@ -59,7 +54,6 @@ function AddPartSheet({ module, onSave, onClose }) {
       onSubmit={addPart}
       onClose={onClose}
     >
-      <AppText variant="secondary">{t('furniture.part.customHint')}</AppText>
       <PartFields module={module} part={part} />
     </FormSheet>
   );
@@ -75,15 +69,15 @@ export default function PartListSheet({ module, onSelectPart, onSave, onClose })
     return <AddPartSheet module={module} onSave={onSave} onClose={() => setIsAddingPart(false)} />;
   }
 
-  const removedRows = listRemovedPartKeys(module).map((key) => (
+  const removedRows = listRemovedParts(module).map((part) => (
     <ListRow
-      key={key}
-      title={getPartTitle(t, { key })}
+      key={part.key}
+      title={getPartTitle(t, part)}
       titleColor={COLORS.secondaryText}
       subtitle={t('furniture.part.removed')}
       status={t('furniture.part.restore')}
       trailing={null}
-      onPress={() => saveRestoredPart(key)}
+      onPress={() => saveRestoredPart(part.key)}
     />
   ));
   return (

@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { constructionOptionsSchema, LENGTH_RANGES } from '../../../lib/furniture/schemas';
+import { LENGTH_RANGES } from '../../../lib/furniture/schemas';
 import { createLengthSchema } from '../../../utils/fieldSchemas';
 
 // A width of 0 means no filler, and shows as an empty field.
@@ -17,11 +17,10 @@ function createOptionSchema(t, name) {
       (widthMm) => widthMm ?? 0,
     );
   }
-  const isOptional = constructionOptionsSchema.shape[name]?.safeParse(null).success;
-  return createLengthSchema(t, { ...range, isOptional });
+  return createLengthSchema(t, range);
 }
 
-function getFieldValue(value, name) {
+export function getFieldValue(value, name) {
   if (FILLER_OPTIONS.includes(name) && value === 0) return '';
   return name in LENGTH_RANGES ? String(value ?? '') : value;
 }

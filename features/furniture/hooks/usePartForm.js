@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import useSchemaForm from '../../../hooks/useSchemaForm';
+import { hasRails } from '../../../lib/furniture/drawnParts';
 import { isHeightAdjustable } from '../../../lib/furniture/partEdits';
 import { EDGES, getMaxYMm } from '../../../lib/furniture/partGeometry';
 import { LENGTH_RANGES, MAX_THICKNESS_MM } from '../../../lib/furniture/schemas';
@@ -14,10 +15,13 @@ const bandEdgesSchema = z
   .transform((edges) => Object.fromEntries(EDGES.map((edge) => [edge, edges.includes(edge)])));
 
 export function hasRailClearanceField(module, part) {
-  return module.kind === 'spiceRack' && part.role !== 'custom';
+  return hasRails(module) && part.role !== 'custom';
 }
 
 function createFieldSchemas(t, module, part) {
+  // A height is typed from the floor, and stored from the underside of the carcass.
+  const createHeightSchema = (range) =>
+    createLengthSchema(t, range).transform((heightMm) => heightMm - module.yMm);
   return {
     widthMm: createLengthSchema(t),
     heightMm: createLengthSchema(t),
@@ -29,9 +33,15 @@ function createFieldSchemas(t, module, part) {
     hingeCount: z.int().nullable(),
     grainLocked: z.boolean(),
     bandEdges: bandEdgesSchema,
-    ...(part.role === 'custom' && { name: createTextSchema(t) }),
+    ...(part.role === 'custom' && {
+      name: createTextSchema(t),
+      plane: z.string().nullable(),
+      xMm: createLengthSchema(t, { minMm: 0 }),
+      yMm: createHeightSchema({ minMm: 0 }),
+      zMm: createLengthSchema(t, { minMm: 0 }),
+    }),
     ...(isHeightAdjustable(part) && {
-      yMm: createLengthSchema(t, { minMm: 0, maxMm: getMaxYMm(module, part) }),
+      yMm: createHeightSchema({ minMm: module.yMm, maxMm: module.yMm + getMaxYMm(module, part) }),
     }),
     ...(hasRailClearanceField(module, part) && {
       railClearanceMm: createLengthSchema(t, LENGTH_RANGES.railClearanceMm),
@@ -39,7 +49,7 @@ function createFieldSchemas(t, module, part) {
   };
 }
 
-function getFieldValues(part, railClearanceMm) {
+function getFieldValues(part, { moduleYMm, railClearanceMm }) {
   return {
     widthMm: String(part.widthMm ?? ''),
     heightMm: String(part.heightMm ?? ''),
@@ -52,7 +62,10 @@ function getFieldValues(part, railClearanceMm) {
     grainLocked: part.grainLocked,
     bandEdges: EDGES.filter((edge) => part.bandEdges[edge]),
     name: part.name ?? '',
-    yMm: String(part.yMm),
+    plane: part.type === 'custom' ? null : part.plane,
+    xMm: String(part.xMm),
+    yMm: String(moduleYMm + part.yMm),
+    zMm: String(part.zMm),
     railClearanceMm: String(railClearanceMm ?? 0),
   };
 }
@@ -60,9 +73,12 @@ function getFieldValues(part, railClearanceMm) {
 /** Returns the form of a part, and its parsed values, which are undefined while a field is invalid. */
 export default function usePartForm(module, part) {
   const { t } = useTranslation();
-  const { railClearanceMm } = module;
+  const { yMm: moduleYMm, railClearanceMm } = module;
   const fieldSchemas = useMemo(() => createFieldSchemas(t, module, part), [t, module, part]);
-  const fieldValues = useMemo(() => getFieldValues(part, railClearanceMm), [part, railClearanceMm]);
+  const fieldValues = useMemo(
+    () => getFieldValues(part, { moduleYMm, railClearanceMm }),
+    [part, moduleYMm, railClearanceMm],
+  );
   const form = useSchemaForm(fieldSchemas, fieldValues);
   const { control, reset } = form;
 

@@ -1,10 +1,23 @@
-import { getBackThicknessMm, getThicknessMm, requireSpace, STRIP_WIDTH_MM } from './drafts';
+import { EDGES } from '../partGeometry';
+import { hasAppliedBack, listBacks } from './buildBacks';
+import {
+  centerSpan,
+  getBackThicknessMm,
+  getFrontGrainAxis,
+  getFrontThicknessMm,
+  getThicknessMm,
+  getWholeFace,
+  MIN_OPENING_MM,
+  requireSpace,
+  STRIP_WIDTH_MM,
+  subtractDoorGap,
+} from './partSpecs';
 
-export const MIN_OPENING_MM = 80;
 const MIN_INNER_DEPTH_MM = 70;
-const GROOVE_OFFSET_MM = 15;
+// Lets the door of a blind corner open past the handles of the adjoining run.
+const CORNER_CLEARANCE_MM = 50;
 
-// Each takes the box between the sides and returns the drafts that close it at the top, rear first.
+// Each takes the box between the sides and returns the specs that close it at the top, rear first.
 const TOP_BUILDERS = {
   betweenSides: (module, span) => [buildTop(module, span, ['top'])],
   overSides: (module, span) => [
@@ -16,35 +29,37 @@ const TOP_BUILDERS = {
 
 function buildTop(module, span, bandedEdges) {
   const box = { ...span, minY: span.maxY - getThicknessMm(module, 'top') };
-  return { key: 'top', role: 'top', plane: 'horizontal', box, bandedEdges };
+  return { key: 'top', type: 'top', plane: 'horizontal', box, bandedEdges };
 }
 
 function buildFlatStretchers(module, span) {
-  requireSpace(span.maxZ - span.minZ, 2 * STRIP_WIDTH_MM);
+  const { stretcherWidthMm } = module.constructionOptions;
+  requireSpace(span.maxZ - span.minZ, 2 * stretcherWidthMm, 'depth');
   const buildStretcher = (key, minZ, bandedEdges) => ({
     key,
-    role: 'stretcher',
+    type: 'stretcher',
     plane: 'horizontal',
     box: {
       ...span,
       minY: span.maxY - getThicknessMm(module, key),
       minZ,
-      maxZ: minZ + STRIP_WIDTH_MM,
+      maxZ: minZ + stretcherWidthMm,
     },
     bandedEdges,
   });
   return [
     buildStretcher('rearStretcher', span.minZ, []),
-    buildStretcher('frontStretcher', span.maxZ - STRIP_WIDTH_MM, ['top']),
+    buildStretcher('frontStretcher', span.maxZ - stretcherWidthMm, ['top']),
   ];
 }
 
 function buildStretchersOnEdge(module, span) {
+  const { stretcherWidthMm } = module.constructionOptions;
   const rearMaxZ = span.minZ + getThicknessMm(module, 'rearStretcher');
   const frontMinZ = span.maxZ - getThicknessMm(module, 'frontStretcher');
-  requireSpace(frontMinZ - rearMaxZ, MIN_OPENING_MM);
-  const stretcher = { role: 'stretcher', plane: 'front', grainAxis: 'width' };
-  const box = { ...span, minY: span.maxY - STRIP_WIDTH_MM };
+  requireSpace(frontMinZ - rearMaxZ, MIN_OPENING_MM, 'depth');
+  const stretcher = { type: 'stretcher', plane: 'front', grainAxis: 'width' };
+  const box = { ...span, minY: span.maxY - stretcherWidthMm };
   return [
     { ...stretcher, key: 'rearStretcher', box: { ...box, maxZ: rearMaxZ } },
     {
@@ -56,27 +71,90 @@ function buildStretchersOnEdge(module, span) {
   ];
 }
 
-/** Returns the z at which the sides start (outerMinZ) and that of the backs' front face (innerMinZ). */
-function getRearPlanes(module, backKeys) {
-  if (backKeys.length === 0) return { outerMinZ: 0, innerMinZ: 0 };
-  const backMm = Math.max(...backKeys.map((key) => getBackThicknessMm(module, key)));
-  if (module.constructionOptions.backStyle === 'applied') {
-    return { outerMinZ: backMm, innerMinZ: backMm };
-  }
-  const hangingRailMm = module.kind === 'wall' ? getThicknessMm(module, 'hangingRail') : 0;
-  return { outerMinZ: 0, innerMinZ: Math.max(GROOVE_OFFSET_MM, hangingRailMm) + backMm };
+/** Returns the face that the zones share: all of the module's, less its blind panel. */
+export function getFrontFace(module) {
+  const { blindSide, adjoiningDepthMm, frontThicknessMm } = module.constructionOptions;
+  const face = getWholeFace(module);
+  if (!blindSide) return face;
+  const panelWidthMm = adjoiningDepthMm + frontThicknessMm + CORNER_CLEARANCE_MM;
+  return blindSide === 'left'
+    ? { ...face, minX: panelWidthMm }
+    : { ...face, maxX: face.maxX - panelWidthMm };
+}
+
+/** Returns the upright on which the door of a blind corner hangs, and the panel that it backs. */
+function buildBlindCorner(module, opening) {
+  const { widthMm, depthMm, constructionOptions } = module;
+  const face = getFrontFace(module);
+  const isLeft = constructionOptions.blindSide === 'left';
+  const jointXMm = isLeft ? face.minX : face.maxX;
+  const uprightBox = {
+    ...opening,
+    ...centerSpan({ minX: jointXMm, maxX: jointXMm }, STRIP_WIDTH_MM),
+    minZ: depthMm - getThicknessMm(module, 'upright'),
+  };
+  requireSpace(uprightBox.minZ - opening.minZ, MIN_OPENING_MM, 'depth');
+  const panelBox = {
+    ...subtractDoorGap(module, face),
+    minX: isLeft ? 0 : jointXMm,
+    maxX: isLeft ? jointXMm : widthMm,
+    minZ: depthMm,
+    maxZ: depthMm + getFrontThicknessMm(module, 'blindPanel'),
+  };
+  return [
+    {
+      key: 'upright',
+      type: 'upright',
+      plane: 'front',
+      box: uprightBox,
+      bandedEdges: ['left', 'right'],
+    },
+    {
+      key: 'blindPanel',
+      type: 'blindPanel',
+      plane: 'front',
+      material: 'front',
+      grainAxis: getFrontGrainAxis(module),
+      box: panelBox,
+      bandedEdges: EDGES,
+    },
+  ];
+}
+
+/** Returns the rail from which a wall cabinet hangs, across the top of opening. */
+export function buildHangingRail(module, names, opening) {
+  const maxZ = opening.minZ + getThicknessMm(module, names.key);
+  const box = { ...opening, minY: opening.maxY - STRIP_WIDTH_MM, maxZ };
+  return { ...names, type: 'hangingRail', plane: 'front', grainAxis: 'width', box };
+}
+
+/** Returns the z at which the sides, the bottom and top, and the opening start. */
+function getRearPlanes(module, backs, hasRailBehind) {
+  const { ventilationGapMm: gapMm, grooveDistanceMm } = module.constructionOptions;
+  if (backs.length === 0) return { sideMinZ: 0, outerMinZ: gapMm, innerMinZ: gapMm };
+  const backMm = Math.max(...backs.map(({ key }) => getBackThicknessMm(module, key)));
+  if (hasAppliedBack(module)) return { sideMinZ: backMm, outerMinZ: backMm, innerMinZ: backMm };
+  const railMm = hasRailBehind ? getThicknessMm(module, 'hangingRail') : 0;
+  const innerMinZ = gapMm + Math.max(grooveDistanceMm, railMm) + backMm;
+  return { sideMinZ: 0, outerMinZ: gapMm, innerMinZ };
+}
+
+function listBandedSideEdges({ hasBandedEnds, topStyle }) {
+  if (!hasBandedEnds) return ['right'];
+  return topStyle === 'overSides' ? ['right', 'bottom'] : ['right', 'top', 'bottom'];
 }
 
 /**
- * Returns { drafts, opening, frame } for the sides, bottom and top. frame holds the boxes of the
- * four boards around the back. topStyle is a key of TOP_BUILDERS; backKeys names the backs to leave
- * room for; bottomYMm is the underside of the bottom, or null for none.
+ * Returns { specs, opening, frame, uprightBox, hasRailsInside } for what surrounds rootZone. frame
+ * holds the boxes of the four boards around the opening; a missing bottom has no thickness.
  */
-export function buildCarcass(
-  module,
-  { topStyle = 'betweenSides', backKeys = ['back'], bottomYMm = 0 } = {},
-) {
-  const { outerMinZ, innerMinZ } = getRearPlanes(module, backKeys);
+export function buildCarcass(module, rootZone) {
+  const options = module.constructionOptions;
+  const backs = listBacks(module, rootZone);
+  // Only a whole back in a groove leaves room for a hanging rail behind it.
+  const hasRailBehind =
+    options.hasHangingRail && backs[0]?.key === 'back' && !hasAppliedBack(module);
+  const { sideMinZ, outerMinZ, innerMinZ } = getRearPlanes(module, backs, hasRailBehind);
   const span = {
     minX: getThicknessMm(module, 'leftSide'),
     maxX: module.widthMm - getThicknessMm(module, 'rightSide'),
@@ -85,32 +163,35 @@ export function buildCarcass(
     minZ: outerMinZ,
     maxZ: module.depthMm,
   };
-  const tops = TOP_BUILDERS[topStyle](module, span);
+  const tops = TOP_BUILDERS[options.topStyle](module, span);
   const topMinY = Math.min(...tops.map(({ box }) => box.minY));
-  const sideMaxY = topStyle === 'overSides' ? topMinY : span.maxY;
+  const sideMaxY = options.topStyle === 'overSides' ? topMinY : span.maxY;
+  const sideBox = { ...span, maxY: sideMaxY, minZ: sideMinZ };
   const frame = {
-    left: { ...span, minX: 0, maxX: span.minX, maxY: sideMaxY },
-    right: { ...span, minX: span.maxX, maxX: module.widthMm, maxY: sideMaxY },
+    left: { ...sideBox, minX: 0, maxX: span.minX },
+    right: { ...sideBox, minX: span.maxX, maxX: module.widthMm },
     top: tops[0].box,
-    bottom:
-      bottomYMm === null
-        ? null
-        : { ...span, minY: bottomYMm, maxY: bottomYMm + getThicknessMm(module, 'bottom') },
+    bottom: { ...span, maxY: options.hasBottom ? getThicknessMm(module, 'bottom') : 0 },
   };
+  const opening = { ...span, minY: frame.bottom.maxY, maxY: topMinY, minZ: innerMinZ };
+  requireSpace(opening.maxZ - opening.minZ, MIN_INNER_DEPTH_MM, 'depth');
 
-  const opening = { ...span, minY: frame.bottom?.maxY ?? 0, maxY: topMinY, minZ: innerMinZ };
-  requireSpace(opening.maxX - opening.minX, MIN_OPENING_MM);
-  requireSpace(opening.maxY - opening.minY, MIN_OPENING_MM);
-  requireSpace(opening.maxZ - opening.minZ, MIN_INNER_DEPTH_MM);
-
-  const bandedEdges = module.kind === 'wall' ? ['right', 'top', 'bottom'] : ['right'];
-  const side = { role: 'side', plane: 'side', bandedEdges };
-  const bottom = { key: 'bottom', role: 'bottom', plane: 'horizontal', bandedEdges: ['top'] };
-  const drafts = [
+  const side = { type: 'side', plane: 'side', bandedEdges: listBandedSideEdges(options) };
+  const bottom = { key: 'bottom', type: 'bottom', plane: 'horizontal', bandedEdges: ['top'] };
+  const blindCorner = options.blindSide ? buildBlindCorner(module, opening) : [];
+  const specs = [
     { ...side, key: 'leftSide', box: frame.left },
     { ...side, key: 'rightSide', box: frame.right },
-    ...(frame.bottom ? [{ ...bottom, box: frame.bottom }] : []),
+    options.hasBottom && { ...bottom, box: frame.bottom },
     ...tops,
-  ];
-  return { drafts, opening, frame };
+    hasRailBehind && buildHangingRail(module, { key: 'hangingRail' }, { ...opening, minZ: 0 }),
+    ...blindCorner,
+  ].filter(Boolean);
+  return {
+    specs,
+    opening,
+    frame,
+    uprightBox: blindCorner[0]?.box ?? null,
+    hasRailsInside: options.hasHangingRail && !hasRailBehind,
+  };
 }

@@ -1,4 +1,4 @@
-import { getFrontThicknessMm } from './drafts';
+import { getFrontThicknessMm } from './partSpecs';
 
 /** Returns the { minX, maxX } of widthMm that starts offsetMm outside one side of the carcass. */
 function getOuterSpan(module, side, offsetMm, widthMm) {
@@ -17,7 +17,7 @@ function buildCover(module, side) {
     maxZ: module.depthMm + frontThicknessMm,
   };
   const bandedEdges = ['right', 'top', 'bottom'];
-  return { key, role: 'cover', plane: 'side', material: 'front', box, bandedEdges };
+  return { key, type: 'cover', plane: 'side', material: 'front', box, bandedEdges };
 }
 
 function buildFiller(module, side) {
@@ -33,7 +33,7 @@ function buildFiller(module, side) {
   };
   // The outer edge stays bare, to be scribed to the wall.
   const bandedEdges = [side === 'left' ? 'right' : 'left', 'top', 'bottom'];
-  return { key, role: 'filler', plane: 'front', material: 'front', box, bandedEdges };
+  return { key, type: 'filler', plane: 'front', material: 'front', box, bandedEdges };
 }
 
 /** Returns the covers and, outside them, the fillers. */

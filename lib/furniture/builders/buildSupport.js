@@ -1,4 +1,4 @@
-import { centerSpan, getFrontThicknessMm, getThicknessMm, requireSpace } from './drafts';
+import { centerSpan, getFrontThicknessMm, getThicknessMm, requireSpace } from './partSpecs';
 
 const FRONT_SETBACK_MM = 60;
 const FOOT_SIZE_MM = 40;
@@ -28,11 +28,11 @@ function buildFeet(module) {
         minZ,
         maxZ: minZ + thicknessMm,
       };
-      return { key, role: 'foot', plane: 'front', material: 'metal', box };
+      return { key, type: 'foot', plane: 'front', material: 'metal', box };
     });
 }
 
-function buildPlinth(module, jointsMm) {
+function buildPlinth(module, innerBays) {
   const { widthMm, depthMm, constructionOptions: options } = module;
   const inner = {
     minX: 0,
@@ -44,16 +44,21 @@ function buildPlinth(module, jointsMm) {
   };
   requireSpace(inner.maxZ - inner.minZ, MIN_CROSS_MEMBER_MM);
 
-  const board = { role: 'plinth', plane: 'front', grainAxis: 'width' };
-  const crossMembers = [0, ...jointsMm, widthMm].map((xMm, index) => {
-    const key = `crossMember${index + 1}`;
+  const board = { type: 'plinth', plane: 'front', grainAxis: 'width' };
+  const crossMembers = [
+    { key: 'leftCrossMember', xMm: 0 },
+    ...innerBays.map(({ id, maxX }) => ({ key: `${id}.crossMember`, xMm: maxX })),
+    { key: 'rightCrossMember', xMm: widthMm },
+  ].map(({ key, xMm }, index) => {
     const thicknessMm = getThicknessMm(module, key);
     // The end members are flush with the sides; the others are centred under their dividers.
     const span = {
       minX: Math.max(0, xMm - thicknessMm),
       maxX: Math.min(widthMm, xMm + thicknessMm),
     };
-    return { ...board, key, plane: 'side', box: { ...inner, ...centerSpan(span, thicknessMm) } };
+    const box = { ...inner, ...centerSpan(span, thicknessMm) };
+    const label = `crossMember${index + 1}`;
+    return { ...board, key, label, type: 'crossMember', plane: 'side', box };
   });
   crossMembers
     .slice(1)
@@ -73,9 +78,14 @@ function buildPlinth(module, jointsMm) {
   ];
 }
 
-/** Returns the feet or the board plinth under carcass. */
-export function buildSupport(module, carcass) {
+/** Feet and plinths need a bottom to stand under, and a wall cabinet has neither. */
+export function canHaveSupport({ body, hasBottom, hasHangingRail }) {
+  return body === 'cabinet' && hasBottom && !hasHangingRail;
+}
+
+/** Returns the feet or the board plinth. innerBays are the bays that end at a divider. */
+export function buildSupport(module, innerBays) {
   const { support } = module.constructionOptions;
-  if (support === 'none') return [];
-  return support === 'feet' ? buildFeet(module) : buildPlinth(module, carcass.jointsMm ?? []);
+  if (support === 'none' || !canHaveSupport(module.constructionOptions)) return [];
+  return support === 'feet' ? buildFeet(module) : buildPlinth(module, innerBays);
 }

@@ -4,6 +4,7 @@ import addSheetLayouts from './003-sheet-layouts';
 import addMaterials from './004-materials';
 import addChangeTimes from './005-change-times';
 import addPictures from './006-pictures';
+import addZones from './007-zones';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
@@ -16,4 +17,5 @@ export const MIGRATIONS = [
   addMaterials,
   addChangeTimes,
   addPictures,
+  addZones,
 ];

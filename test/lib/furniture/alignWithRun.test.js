@@ -1,6 +1,7 @@
 import { alignWithRun } from '../../../lib/furniture/alignWithRun';
+import { listAppliances } from '../../../lib/furniture/appliances';
 import { buildTestModule } from '../../support/seedRecords';
-import { buildWithOptions, getSize } from './support/inspectParts';
+import { buildPreset, buildWithOptions, getSize } from './support/inspectParts';
 
 const PLINTH = { support: 'plinth', supportHeightMm: 100 };
 const deepBase = buildWithOptions('base', PLINTH, { heightMm: 780, depthMm: 600, yMm: 100 });
@@ -24,13 +25,13 @@ test('a tower takes the plinth of the bases and keeps its top at 2200 mm', () =>
 });
 
 test("a tower's oven stands level with the top of the bases", () => {
-  const { constructionOptions } = alignWithRun(buildTestModule('tower'), [deepBase]);
+  const tower = alignWithRun(buildTestModule('tower'), [deepBase]);
 
-  expect(constructionOptions.drawerSectionHeightMm).toBe(780);
+  expect(listAppliances(tower).at(-1)).toMatchObject({ type: 'oven', box: { minY: 780 } });
 });
 
 test('the panel of a blind corner suits the depth of the bases', () => {
-  const corner = alignWithRun(buildWithOptions('base', { variant: 'blindCorner' }), [deepBase]);
+  const corner = alignWithRun(buildPreset('cornerBase'), [deepBase]);
 
   expect(getSize(corner, 'blindPanel')).toEqual([668, 777]);
 });
@@ -55,7 +56,7 @@ test('a drawer bank keeps its own size beside bases that are too shallow for sli
 });
 
 test('a low unit does not follow the kitchen bases', () => {
-  const lowUnit = buildWithOptions('base', { variant: 'low' });
+  const lowUnit = buildPreset('lowUnit');
 
   expect(alignWithRun(lowUnit, [deepBase])).toBe(lowUnit);
 });

@@ -1,8 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import { buildModuleParts, rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { createModule } from '../../../lib/furniture/createModule';
 import { buildTestModule } from '../../support/seedRecords';
 import {
+  buildPreset,
   buildWithOptions,
   countHardwareType,
   findPart,
@@ -54,26 +56,23 @@ describe('an 800 mm base', () => {
 
 test.each([
   [600, 1],
-  [601, 2],
+  [602, 2],
+  [1207, 2],
+  [1208, 4],
+  [1600, 4],
 ])('a base %i mm wide has %i door(s)', (widthMm, expectedCount) => {
   expect(listRoleParts(buildTestModule('base', { widthMm }), 'door')).toHaveLength(expectedCount);
 });
 
-test('a single door hangs on the chosen side', () => {
-  const base = buildWithOptions('base', { hingeSide: 'right' });
-
-  expect(findPart(base, 'door1').motion).toEqual({ type: 'hinge', edge: 'right' });
-});
-
-test('three doors are equal, and get a divider behind the gap after the single one', () => {
-  const base = buildWithOptions('base', { doorCount: 3 }, { widthMm: 1200 });
+test('three doors are equal, and get a divider behind the gap after the pair', () => {
+  const base = changeOptions(buildTestModule('base', { widthMm: 1200 }), { doorCount: 3 });
 
   expect(listSizes(base, 'door')).toEqual(Array(3).fill([397, 717]));
-  expect(findPart(base, 'divider1')).toMatchObject({ xMm: 392, widthMm: 529, heightMm: 690 });
+  expect(findPart(base, 'divider1')).toMatchObject({ xMm: 792, widthMm: 529, heightMm: 690 });
 });
 
 test('a top drawer takes 180 mm from the door', () => {
-  const base = buildWithOptions('base', { hasTopDrawer: true });
+  const base = changeOptions(buildTestModule('base'), { drawerCount: 1 });
 
   expect(getSize(base, 'drawer1.front')).toEqual([597, 177]);
   expect(getSize(base, 'door1')).toEqual([597, 537]);
@@ -135,7 +134,7 @@ test('a base stays on the floor when its feet get shorter', () => {
 });
 
 describe('a sink base', () => {
-  const sink = buildWithOptions('base', { variant: 'sink' });
+  const sink = buildPreset('sinkBase');
 
   test.each(['back', 'shelf'])('has no %s', (role) => {
     expect(listRoleParts(sink, role)).toEqual([]);
@@ -147,7 +146,7 @@ describe('a sink base', () => {
 });
 
 test('the drawer of a cooktop base stops 78 mm under the worktop', () => {
-  const cooktop = buildWithOptions('base', { variant: 'cooktop', hasTopDrawer: true });
+  const cooktop = changeOptions(buildPreset('cooktopBase'), { drawerCount: 1 });
   const { yMm, heightMm } = findPart(cooktop, 'drawer1.leftSide');
 
   expect(cooktop.heightMm - yMm - heightMm).toBe(78);
@@ -160,7 +159,7 @@ describe('a blind corner', () => {
   ])(
     'on the %s has a 618 mm panel and a 379 mm door hung beside it',
     (blindSide, panelXMm, doorXMm) => {
-      const corner = buildWithOptions('base', { variant: 'blindCorner', blindSide });
+      const corner = changeOptions(buildPreset('cornerBase'), { blindSide });
 
       expect(findPart(corner, 'blindPanel')).toMatchObject({ xMm: panelXMm, widthMm: 618 });
       expect(findPart(corner, 'door1')).toMatchObject({
@@ -172,29 +171,20 @@ describe('a blind corner', () => {
   );
 
   test('has an 80 mm upright', () => {
-    expect(getSize(buildWithOptions('base', { variant: 'blindCorner' }), 'upright')).toEqual([
-      80, 690,
-    ]);
+    expect(getSize(buildPreset('cornerBase'), 'upright')).toEqual([80, 690]);
   });
 
   test('has a fifth shelf pin, for the upright', () => {
-    expect(
-      countHardwareType(buildWithOptions('base', { variant: 'blindCorner' }), 'shelfPin'),
-    ).toBe(5);
+    expect(countHardwareType(buildPreset('cornerBase'), 'shelfPin')).toBe(5);
   });
 
   test('is refused when it leaves no room for the door', () => {
-    expect(() => buildWithOptions('base', { variant: 'blindCorner' }, { widthMm: 600 })).toThrow(
-      matchMinimum('widthMm', 753),
-    );
+    expect(() => buildPreset('cornerBase', { widthMm: 600 })).toThrow(matchMinimum('widthMm', 753));
   });
 });
 
 describe('a low unit', () => {
-  const lowUnit = buildWithOptions('base', {
-    variant: 'low',
-    bayFronts: ['flap', 'open', 'drawer'],
-  });
+  const lowUnit = buildPreset('lowUnit');
 
   test('has its top over the sides', () => {
     expect(getSize(lowUnit, 'top')).toEqual([1800, 400]);
@@ -202,18 +192,30 @@ describe('a low unit', () => {
   });
 
   test('has the chosen shelves in each bay without a drawer', () => {
-    const shelved = buildWithOptions('base', { ...lowUnit.constructionOptions, shelfCount: 1 });
+    const shelved = changeOptions(lowUnit, { shelfCount: 1 });
 
     expect(shelved.parts.filter((part) => part.role === 'shelf')).toMatchObject([
-      { key: 'bay1.shelf1', widthMm: 579, heightMm: 359 },
-      { key: 'bay2.shelf1', widthMm: 579, heightMm: 359 },
+      { label: 'bay1.shelf1', widthMm: 579, heightMm: 359 },
+      { label: 'bay3.shelf1', widthMm: 579, heightMm: 359 },
     ]);
   });
 
-  test('has the chosen front on each bay', () => {
+  test('has equal fronts on equal bays', () => {
     expect(lowUnit.parts.filter((part) => part.motion)).toMatchObject([
-      { key: 'bay1.door1', widthMm: 597, heightMm: 347, motion: { edge: 'bottom' } },
-      { key: 'bay3.drawer1.front', widthMm: 597, heightMm: 347 },
+      { label: 'bay1.door1', widthMm: 597, heightMm: 347, motion: { edge: 'left' } },
+      { label: 'bay2.drawer1.front', widthMm: 597, heightMm: 347 },
+      { label: 'bay3.door1', widthMm: 597, heightMm: 347, motion: { edge: 'right' } },
     ]);
   });
+});
+
+test("a base follows the workshop's grooves and stretcher width", () => {
+  const base = buildWithOptions('base', {
+    grooveDepthMm: 10,
+    grooveDistanceMm: 20,
+    stretcherWidthMm: 100,
+  });
+
+  expect(findPart(base, 'back')).toMatchObject({ widthMm: 588, heightMm: 708, zMm: 20 });
+  expect(listSizes(base, 'stretcher')).toEqual(Array(2).fill([570, 100]));
 });

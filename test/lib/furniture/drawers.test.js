@@ -1,3 +1,4 @@
+import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { listDrawnParts } from '../../../lib/furniture/drawnParts';
 import { buildTestModule } from '../../support/seedRecords';
 import {
@@ -20,7 +21,7 @@ describe('a drawer bank', () => {
     ['rightSide', [500, 137]],
     ['frontEnd', [414, 137]],
     ['rearEnd', [414, 137]],
-    ['bottom', [428, 484]],
+    ['drawerBottom', [428, 484]],
   ])('has a %s of %j in each of its four drawers', (name, expectedSize) => {
     const bank = buildTestModule('drawerBank');
 
@@ -48,7 +49,9 @@ describe('a drawer bank', () => {
   });
 
   test('has equal fronts when the height does not divide evenly', () => {
-    const bank = buildWithOptions('drawerBank', { drawerCount: 6 }, { heightMm: 725 });
+    const bank = changeOptions(buildTestModule('drawerBank', { heightMm: 725 }), {
+      drawerCount: 6,
+    });
 
     expect(listSizes(bank, 'drawerFront')).toEqual(Array(6).fill([497, 117]));
   });
@@ -73,8 +76,8 @@ describe('a spice rack', () => {
     ['frontUpright', [144, 660]],
     ['tray1', [144, 470]],
     ['tray1.leftRail', [470, 50]],
-  ])('has a %s of %j', (key, expectedSize) => {
-    expect(getSize(buildTestModule('spiceRack'), key)).toEqual(expectedSize);
+  ])('has a %s of %j', (name, expectedSize) => {
+    expect(getSize(buildTestModule('spiceRack'), `rack.${name}`)).toEqual(expectedSize);
   });
 
   test.each([
@@ -85,9 +88,11 @@ describe('a spice rack', () => {
     'with railClearanceMm %p draws its rails %i mm above the tray',
     (railClearanceMm, expectedMm) => {
       const drawn = { parts: listDrawnParts(buildTestModule('spiceRack', { railClearanceMm })) };
-      const tray = findPart(drawn, 'tray1');
+      const tray = findPart(drawn, 'rack.tray1');
 
-      expect(findPart(drawn, 'tray1.leftRail').yMm - tray.yMm - tray.thicknessMm).toBe(expectedMm);
+      expect(findPart(drawn, 'rack.tray1.leftRail').yMm - tray.yMm - tray.thicknessMm).toBe(
+        expectedMm,
+      );
     },
   );
 

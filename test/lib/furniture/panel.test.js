@@ -1,7 +1,12 @@
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
-import { editPart } from '../../../lib/furniture/partEdits';
 import { buildTestModule } from '../../support/seedRecords';
-import { buildWithOptions, findPart, listRoleParts, listSizes } from './support/inspectParts';
+import {
+  buildWithOptions,
+  editLabelledPart,
+  findPart,
+  listRoleParts,
+  listSizes,
+} from './support/inspectParts';
 
 test.each([
   [30, 15, 40],
@@ -12,7 +17,7 @@ test.each([
   (slatWidthMm, slatGapMm, expectedCount) => {
     const panel = buildWithOptions(
       'panel',
-      { variant: 'slatted', slatWidthMm, slatGapMm },
+      { hasSlats: true, slatWidthMm, slatGapMm },
       { heightMm: 2400 },
     );
 
@@ -63,7 +68,7 @@ test('the board follows the front thickness', () => {
 });
 
 test('the depth follows an edit of the thickness of the board', () => {
-  expect(editPart(buildTestModule('panel'), 'panel', { thicknessMm: 25 }).depthMm).toBe(25);
+  expect(editLabelledPart(buildTestModule('panel'), 'panel', { thicknessMm: 25 }).depthMm).toBe(25);
 });
 
 test('a depth that no board has is refused', () => {

@@ -1,125 +1,166 @@
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { listDrawnParts } from '../../../lib/furniture/drawnParts';
 import {
   addCustomPart,
-  editPart,
-  listRemovedEditedParts,
-  removePart,
+  listLostEdits,
   resetPart,
   restorePart,
 } from '../../../lib/furniture/partEdits';
+import { getPartBox } from '../../../lib/furniture/partGeometry';
 import { buildTestModule } from '../../support/seedRecords';
 import {
+  buildPreset,
   countHardwareType,
+  editLabelledPart,
   findPart,
   getSize,
   listRoleParts,
+  listSizes,
   matchMinimum,
+  removeLabelledPart,
 } from './support/inspectParts';
 
 const base = buildTestModule('base', { widthMm: 800 });
+const WOODGRAIN = { finish: 'woodgrain' };
 const WORKTOP = { name: 'Worktop', widthMm: 2000, heightMm: 600, thicknessMm: 18 };
 
 test('one 25 mm side makes the bottom of an 800 mm base 760 wide', () => {
-  expect(getSize(editPart(base, 'rightSide', { thicknessMm: 25 }), 'bottom')).toEqual([760, 550]);
+  expect(getSize(editLabelledPart(base, 'rightSide', { thicknessMm: 25 }), 'bottom')).toEqual([
+    760, 550,
+  ]);
 });
 
 test('a thicker drawer side shortens the ends and the bottom of that drawer only', () => {
-  const bank = editPart(buildTestModule('drawerBank'), 'drawer1.leftSide', { thicknessMm: 18 });
+  const bank = editLabelledPart(buildTestModule('drawerBank'), 'drawer1.leftSide', {
+    thicknessMm: 18,
+  });
 
   expect(
-    ['drawer1.rearEnd', 'drawer1.bottom', 'drawer2.rearEnd'].map(
-      (key) => findPart(bank, key).widthMm,
+    ['drawer1.rearEnd', 'drawer1.drawerBottom', 'drawer2.rearEnd'].map(
+      (label) => findPart(bank, label).widthMm,
     ),
   ).toEqual([411, 425, 414]);
 });
 
 test('an override holds only the fields that changed', () => {
-  const { partOverrides } = editPart(base, 'shelf1', { widthMm: 769, heightMm: 400 });
+  const { partOverrides } = editLabelledPart(base, 'shelf1', { widthMm: 769, heightMm: 400 });
 
-  expect(partOverrides).toEqual({ shelf1: { heightMm: 400 } });
+  expect(Object.values(partOverrides)).toEqual([{ heightMm: 400 }]);
+});
+
+test.each([
+  [{ heightMm: 400 }, { heightMm: 509 }],
+  [{ thicknessMm: 25 }, { thicknessMm: 15 }],
+  [{ finish: 'woodgrain' }, { finish: 'white', decor: null, grainLocked: false }],
+])('after the edit %j, typing %j back removes the override', (changes, calculatedValues) => {
+  const edited = editLabelledPart(base, 'shelf1', changes);
+
+  expect(editLabelledPart(edited, 'shelf1', calculatedValues)).toEqual(base);
 });
 
 test('an edit survives resizing, while the other fields follow', () => {
-  const resized = rebuildModule(editPart(base, 'shelf1', { heightMm: 400 }), { widthMm: 900 });
+  const resized = rebuildModule(editLabelledPart(base, 'shelf1', { heightMm: 400 }), {
+    widthMm: 900,
+  });
 
   expect(getSize(resized, 'shelf1')).toEqual([869, 400]);
 });
 
 test('a moved shelf stays within a module that gets lower', () => {
-  const resized = rebuildModule(editPart(base, 'shelf1', { yMm: 650 }), { heightMm: 600 });
+  const resized = rebuildModule(editLabelledPart(base, 'shelf1', { yMm: 650 }), { heightMm: 600 });
 
   expect(findPart(resized, 'shelf1').yMm).toBe(585);
 });
 
 test('a part edited to woodgrain is grain-locked', () => {
-  expect(findPart(editPart(base, 'door1', { finish: 'woodgrain' }), 'door1').grainLocked).toBe(
-    true,
-  );
+  expect(
+    findPart(editLabelledPart(base, 'door1', { finish: 'woodgrain' }), 'door1').grainLocked,
+  ).toBe(true);
 });
 
 test('a part can be edited to woodgrain and left unlocked', () => {
-  const edited = editPart(base, 'door1', { finish: 'woodgrain', grainLocked: false });
+  const edited = editLabelledPart(base, 'door1', { finish: 'woodgrain', grainLocked: false });
 
   expect(findPart(edited, 'door1').grainLocked).toBe(false);
 });
 
 test('a door edited to be taller gets another hinge', () => {
-  expect(countHardwareType(editPart(base, 'door1', { heightMm: 950 }), 'hinge')).toBe(5);
+  expect(countHardwareType(editLabelledPart(base, 'door1', { heightMm: 950 }), 'hinge')).toBe(5);
 });
 
 test('a narrowed door keeps its hinged edge in position', () => {
-  const door = findPart(editPart(base, 'door2', { widthMm: 300 }), 'door2');
+  const door = findPart(editLabelledPart(base, 'door2', { widthMm: 300 }), 'door2');
 
   expect(door.xMm + door.widthMm).toBe(798);
 });
 
 test('a shortened foot stays attached to the carcass', () => {
-  expect(findPart(editPart(base, 'foot1', { heightMm: 100 }), 'foot1').yMm).toBe(-100);
+  expect(findPart(editLabelledPart(base, 'foot1', { heightMm: 100 }), 'foot1').yMm).toBe(-100);
 });
 
 test('a foot edited to a board is no longer hardware', () => {
-  expect(countHardwareType(editPart(base, 'foot1', { finish: 'white' }), 'foot')).toBe(3);
+  expect(countHardwareType(editLabelledPart(base, 'foot1', { finish: 'white' }), 'foot')).toBe(3);
 });
 
 test('the pieces of a split back share an edited thickness', () => {
-  const wardrobe = editPart(buildTestModule('wardrobe'), 'back.piece2', { thicknessMm: 15 });
+  const wardrobe = editLabelledPart(buildTestModule('wardrobe'), 'bay2.back', { thicknessMm: 15 });
 
   expect(listRoleParts(wardrobe, 'back').map((part) => part.thicknessMm)).toEqual([15, 15]);
 });
 
 test('a part under 1 mm is refused', () => {
-  expect(() => editPart(base, 'shelf1', { widthMm: 0 })).toThrow('lengthTooSmall');
+  expect(() => editLabelledPart(base, 'shelf1', { widthMm: 0 })).toThrow('lengthTooSmall');
 });
 
 test('a thickness that leaves no room is refused with the minimum named', () => {
-  expect(() => editPart(buildTestModule('spiceRack'), 'leftSide', { thicknessMm: 100 })).toThrow(
-    matchMinimum('widthMm', 211),
-  );
+  expect(() =>
+    editLabelledPart(buildTestModule('spiceRack'), 'leftSide', { thicknessMm: 100 }),
+  ).toThrow(matchMinimum('widthMm', 211));
 });
 
 test('a reset part is as it was built', () => {
-  expect(resetPart(editPart(base, 'leftSide', { thicknessMm: 25 }), 'leftSide')).toEqual(base);
+  expect(resetPart(editLabelledPart(base, 'leftSide', { thicknessMm: 25 }), 'leftSide')).toEqual(
+    base,
+  );
 });
 
 test('a removed part stays removed after resizing', () => {
-  const resized = rebuildModule(removePart(base, 'shelf1'), { widthMm: 900 });
+  const resized = rebuildModule(removeLabelledPart(base, 'shelf1'), { widthMm: 900 });
 
   expect(listRoleParts(resized, 'shelf')).toEqual([]);
 });
 
-test('a removed part can be restored', () => {
-  expect(restorePart(removePart(base, 'back'), 'back')).toEqual(base);
+describe('a removed 25 mm side', () => {
+  const edited = editLabelledPart(base, 'leftSide', { thicknessMm: 25 });
+  const removed = removeLabelledPart(edited, 'leftSide');
+
+  test('leaves the other parts as they were', () => {
+    expect(removed.parts).toEqual(edited.parts.filter(({ key }) => key !== 'leftSide'));
+  });
+
+  test('is restored at 25 mm', () => {
+    expect(restorePart(removed, 'leftSide')).toEqual(edited);
+  });
+});
+
+test.each([
+  ['slidingWardrobe', 'slidingDoor1', 'slidingTrack', 2],
+  ['drawerBank', 'drawer1.leftSide', 'slide', 4],
+])('a %s without its %s keeps each %s', (presetKey, label, type, expectedCount) => {
+  const edited = removeLabelledPart(buildPreset(presetKey), label);
+
+  expect(countHardwareType(edited, type)).toBe(expectedCount);
 });
 
 test("removing a cover clears the module's cover field", () => {
-  expect(removePart(buildTestModule('tower'), 'leftCover').leftCover).toBe(false);
+  expect(removeLabelledPart(buildTestModule('tower'), 'leftCover').leftCover).toBe(false);
 });
 
 test('the last part cannot be removed', () => {
   const panel = buildTestModule('panel', { constructionOptions: { hasBattens: false } });
 
-  expect(() => removePart(panel, 'panel')).toThrow('lastPart');
+  expect(() => removeLabelledPart(panel, 'panel')).toThrow('lastPart');
 });
 
 test('custom parts are listed with their names and sizes', () => {
@@ -132,16 +173,38 @@ test('a custom part is not drawn', () => {
   expect(listDrawnParts(addCustomPart(base, WORKTOP))).toEqual(base.parts);
 });
 
+describe('a custom part with a position', () => {
+  const position = { plane: 'horizontal', xMm: 0, yMm: 720, zMm: 10 };
+  const edited = addCustomPart(base, { ...WORKTOP, ...position });
+
+  test('is drawn there', () => {
+    expect(getPartBox(listDrawnParts(edited).at(-1))).toEqual({
+      minX: 0,
+      maxX: 2000,
+      minY: 720,
+      maxY: 738,
+      minZ: 10,
+      maxZ: 610,
+    });
+  });
+
+  test('can lose its position again', () => {
+    expect(editLabelledPart(edited, 'custom1', { plane: null })).toEqual(
+      addCustomPart(base, WORKTOP),
+    );
+  });
+});
+
 test('a removed custom part leaves no override', () => {
-  expect(removePart(addCustomPart(base, WORKTOP), 'custom1')).toEqual(base);
+  expect(removeLabelledPart(addCustomPart(base, WORKTOP), 'custom1')).toEqual(base);
 });
 
 describe('narrowing a base to one door, after its second door was edited', () => {
-  const edited = editPart(base, 'door2', { finish: 'woodgrain' });
+  const edited = editLabelledPart(base, 'door2', { finish: 'woodgrain' });
   const narrowed = rebuildModule(edited, { widthMm: 500 });
 
   test('reports that door', () => {
-    expect(listRemovedEditedParts(edited, narrowed)).toMatchObject([{ key: 'door2' }]);
+    expect(listLostEdits(edited, narrowed).editedParts).toMatchObject([{ label: 'door2' }]);
   });
 
   test('drops the edit', () => {
@@ -153,4 +216,72 @@ test('a damaged module is not rebuilt', () => {
   expect(() => rebuildModule({ ...base, unreadableJson: {} }, { widthMm: 900 })).toThrow(
     'furniture.errors.damaged',
   );
+});
+
+function listWoodgrainLabels({ parts }) {
+  return parts.filter(({ finish }) => finish === 'woodgrain').map(({ label }) => label);
+}
+
+test('a fifth drawer is added below an edited fourth, which keeps its edit', () => {
+  const bank = editLabelledPart(buildTestModule('drawerBank'), 'drawer4.front', WOODGRAIN);
+
+  expect(listWoodgrainLabels(changeOptions(bank, { drawerCount: 5 }))).toEqual(['drawer4.front']);
+});
+
+describe('a third door on a base with an edited door and no shelf', () => {
+  const edited = removeLabelledPart(editLabelledPart(base, 'door2', WOODGRAIN), 'shelf1');
+  const widened = changeOptions(edited, { doorCount: 3 });
+
+  test('leaves the edit on the second door', () => {
+    expect(listWoodgrainLabels(widened)).toEqual(['bay1.door2']);
+  });
+
+  test('brings no shelf back', () => {
+    expect(listRoleParts(widened, 'shelf')).toEqual([]);
+  });
+});
+
+describe('the backs of a wardrobe', () => {
+  const wardrobe = buildTestModule('wardrobe');
+
+  test.each([
+    [{ widthMm: 2700 }, ['bay2.back']],
+    [{ heightMm: 2900 }, ['bay2.back.piece1', 'bay2.back.piece2']],
+  ])('keep the woodgrain in bay 2 through %j', (size, expectedLabels) => {
+    const edited = editLabelledPart(wardrobe, 'bay2.back', WOODGRAIN);
+
+    expect(listWoodgrainLabels(rebuildModule(edited, size))).toEqual(expectedLabels);
+  });
+
+  test.each([{ widthMm: 2700 }, { widthMm: 900 }, { heightMm: 2900 }])(
+    'stay removed through %j',
+    (size) => {
+      const backless = ['bay1.back', 'bay2.back'].reduce(removeLabelledPart, wardrobe);
+
+      expect(listRoleParts(rebuildModule(backless, size), 'back')).toEqual([]);
+    },
+  );
+});
+
+describe('a 2000 mm square panel that grows to 2800 mm, and is then split the other way', () => {
+  const panel = buildTestModule('panel', { widthMm: 2000, heightMm: 2000 });
+  const edited = editLabelledPart(panel, 'panel.piece2', { heightMm: 1800 });
+  const resized = rebuildModule(edited, { heightMm: 2800 });
+
+  test('drops the height typed for a piece', () => {
+    expect(listSizes(resized, 'cover')).toEqual(Array(2).fill([2000, 1400]));
+  });
+
+  test('reports that piece', () => {
+    expect(listLostEdits(edited, resized).editedParts).toMatchObject([{ label: 'panel.piece2' }]);
+  });
+
+  test('reports that a removed piece is back', () => {
+    const halved = removeLabelledPart(panel, 'panel.piece2');
+
+    expect(listLostEdits(halved, rebuildModule(halved, { heightMm: 2800 }))).toMatchObject({
+      editedParts: [],
+      returnedParts: [{ label: 'panel.piece2' }],
+    });
+  });
 });

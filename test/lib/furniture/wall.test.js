@@ -1,6 +1,9 @@
+import { createShelves } from '../../../lib/furniture/zones/zoneTree';
 import { buildTestModule } from '../../support/seedRecords';
 import {
+  buildPreset,
   buildWithOptions,
+  buildWithZone,
   countHardwareType,
   findPart,
   listRoleParts,
@@ -29,24 +32,22 @@ test('a handle groove is on the bottom edge of the doors', () => {
 });
 
 test('a flap door spans the width, on top hinges and two stays', () => {
-  const wall = buildWithOptions('wall', { variant: 'flap' });
+  const wall = buildPreset('flapWall');
 
   expect(listRoleParts(wall, 'door')).toMatchObject([{ widthMm: 797, motion: { edge: 'top' } }]);
   expect(countHardwareType(wall, 'flapStay')).toBe(2);
 });
 
 test('an open module has no doors', () => {
-  expect(listRoleParts(buildWithOptions('wall', { variant: 'open' }), 'door')).toEqual([]);
+  expect(listRoleParts(buildPreset('openWall'), 'door')).toEqual([]);
 });
 
 test('a blind panel covers an adjoining wall module', () => {
-  expect(findPart(buildWithOptions('wall', { variant: 'blindCorner' }), 'blindPanel').widthMm).toBe(
-    418,
-  );
+  expect(findPart(buildPreset('cornerWall'), 'blindPanel').widthMm).toBe(418);
 });
 
 test('a steel dish rack is hardware', () => {
-  const wall = buildWithOptions('wall', { shelfStyle: 'steelDishRack' });
+  const wall = buildWithZone('wall', { contents: { ...createShelves(), style: 'steelDishRack' } });
 
   expect(listRoleParts(wall, 'dishShelf')).toMatchObject([
     { finish: 'metal', hardwareItems: [{ type: 'dishRack', qty: 1 }] },
@@ -54,7 +55,7 @@ test('a steel dish rack is hardware', () => {
 });
 
 test('a board dish rack is a shelf banded all round', () => {
-  const wall = buildWithOptions('wall', { shelfStyle: 'boardDishRack' });
+  const wall = buildWithZone('wall', { contents: { ...createShelves(), style: 'boardDishRack' } });
 
   expect(listRoleParts(wall, 'dishShelf')).toMatchObject([
     {

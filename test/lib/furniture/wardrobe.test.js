@@ -1,6 +1,10 @@
+import { changeOptions } from '../../../lib/furniture/changeOptions';
+import { createDoors, createDrawers, createShelves } from '../../../lib/furniture/zones/zoneTree';
 import { buildTestModule } from '../../support/seedRecords';
 import {
+  buildPreset,
   buildWithOptions,
+  buildWithZone,
   countHardwareType,
   findPart,
   getSize,
@@ -8,30 +12,30 @@ import {
   listSizes,
 } from './support/inspectParts';
 
-function buildSingleBay(bay, { widthMm = 900, ...options } = {}) {
-  return buildWithOptions('wardrobe', { bays: [bay], ...options }, { widthMm });
+function buildSingleBay(zoneFields, widthMm = 900) {
+  return buildWithZone('wardrobe', zoneFields, { widthMm });
 }
 
-test('2700 mm with five 18 mm uprights gives bays of 653, 653, 652 and 652', () => {
-  const wardrobe = buildWithOptions(
-    'wardrobe',
-    { carcassThicknessMm: 18, bays: Array(4).fill({ drawerCount: 1 }) },
-    { widthMm: 2700 },
-  );
+const HANGER_ZONE = { contents: { type: 'hanger', count: 1 } };
 
+test('2700 mm with five 18 mm uprights gives bays of 653, 653, 652 and 652', () => {
+  const wardrobe = changeOptions(buildTestModule('wardrobe', { widthMm: 2700 }), {
+    carcassThicknessMm: 18,
+    bayCount: 4,
+  });
   // The fixed shelf over the drawers fills its bay.
-  expect(listRoleParts(wardrobe, 'shelf').map((shelf) => shelf.widthMm)).toEqual([
-    653, 653, 652, 652,
-  ]);
+  const shelves = wardrobe.parts.filter(({ type }) => type === 'fixedShelf');
+
+  expect(shelves.map((shelf) => shelf.widthMm)).toEqual([653, 653, 652, 652]);
 });
 
 describe('a 2694 mm sliding wardrobe', () => {
-  const wardrobe = buildWithOptions('wardrobe', { variant: 'sliding' }, { widthMm: 2694 });
+  const wardrobe = buildPreset('slidingWardrobe', { widthMm: 2694 });
 
   test('has three bays of 878 mm', () => {
-    expect([1, 2, 3].map((number) => findPart(wardrobe, `bay${number}.drawerTop`).widthMm)).toEqual(
-      [878, 878, 878],
-    );
+    expect(
+      [1, 2, 3].map((number) => findPart(wardrobe, `bay${number}.fixedShelf1`).widthMm),
+    ).toEqual([878, 878, 878]);
   });
 
   test('has three doors of 918 × 2397', () => {
@@ -59,7 +63,7 @@ describe('a 2694 mm sliding wardrobe', () => {
   });
 
   test('has a plinth cross member at each end and under each divider', () => {
-    const crossMembers = wardrobe.parts.filter(({ key }) => key.startsWith('crossMember'));
+    const crossMembers = wardrobe.parts.filter(({ type }) => type === 'crossMember');
 
     expect(crossMembers).toMatchObject(
       [0, 893, 1786, 2679].map((xMm) => ({ xMm, widthMm: 490, heightMm: 100 })),
@@ -89,51 +93,50 @@ test('a top longer than the sheet is split over a divider', () => {
   expect(findPart(wardrobe, 'top.piece2').xMm - findPart(wardrobe, 'divider3').xMm).toBe(8);
 });
 
-test('each bay has its own contents', () => {
-  const { parts } = buildWithOptions('wardrobe', {
-    variant: 'open',
-    bays: [{ hangerCount: 2 }, { shelfCount: 1, shoeShelfCount: 1 }],
-  });
+test('paired doors with a handle groove keep their width and close the wardrobe', () => {
+  const wardrobe = buildWithOptions('wardrobe', { handleStyle: 'groove' });
 
-  expect(parts.map((part) => part.key).filter((key) => key.startsWith('bay'))).toEqual([
-    'bay1.hanger1',
-    'bay1.hanger2',
-    'bay2.shelf1',
-    'bay2.shoeShelf1',
-  ]);
-});
-
-test('a rod is 5 mm shorter than its bay', () => {
-  expect(findPart(buildSingleBay({ hangerCount: 1 }), 'bay1.hanger1').hardwareItems).toContainEqual(
-    { type: 'rod', lengthMm: 865, qty: 1 },
+  expect(listRoleParts(wardrobe, 'door')).toMatchObject(
+    [1, 451, 901, 1351].map((xMm) => ({ xMm, widthMm: 447, heightMm: 2397 })),
   );
 });
 
+test('a rod is 5 mm shorter than its bay', () => {
+  expect(findPart(buildSingleBay(HANGER_ZONE), 'hanger1').hardwareItems).toContainEqual({
+    type: 'rod',
+    lengthMm: 865,
+    qty: 1,
+  });
+});
+
 test('a rod hangs 60 mm below the upper shelf', () => {
-  const wardrobe = buildSingleBay({ hangerCount: 1, shelfCount: 1 });
+  const wardrobe = buildTestModule('wardrobe');
   const rod = findPart(wardrobe, 'bay1.hanger1');
 
   expect(findPart(wardrobe, 'bay1.shelf1').yMm - rod.yMm - rod.heightMm).toBe(60);
 });
 
 test('a rod over 1000 mm has a third support', () => {
-  expect(
-    countHardwareType(buildSingleBay({ hangerCount: 1 }, { widthMm: 1036 }), 'rodSupport'),
-  ).toBe(3);
+  expect(countHardwareType(buildSingleBay(HANGER_ZONE, 1036), 'rodSupport')).toBe(3);
 });
 
 test('a shoe shelf is 300 mm deep', () => {
-  expect(getSize(buildSingleBay({ shoeShelfCount: 1 }), 'bay1.shoeShelf1')).toEqual([869, 300]);
+  const wardrobe = buildSingleBay({ contents: { ...createShelves(1), style: 'shoe' } });
+
+  expect(getSize(wardrobe, 'shoeShelf1')).toEqual([869, 300]);
 });
 
 test('drawers behind a single door have a 50 mm spacer on the hinge side only', () => {
-  const wardrobe = buildSingleBay({ drawerCount: 1 }, { widthMm: 600, hingeSide: 'right' });
+  const wardrobe = buildSingleBay(
+    { front: createDoors(null, 'right'), contents: createDrawers(1) },
+    600,
+  );
 
-  expect(findPart(wardrobe, 'bay1.drawer1.front')).toMatchObject({ xMm: 16, widthMm: 517 });
+  expect(findPart(wardrobe, 'drawer1.front')).toMatchObject({ xMm: 16, widthMm: 517 });
 });
 
 test('drawers in a single bay behind sliding doors are refused', () => {
-  expect(() => buildSingleBay({ drawerCount: 1 }, { variant: 'sliding' })).toThrow(
-    'drawersBehindSlidingDoors',
-  );
+  expect(() =>
+    buildSingleBay({ front: { type: 'sliding', count: null }, contents: createDrawers(1) }),
+  ).toThrow('drawersBehindSlidingDoors');
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { getPartBox } from '../../../lib/furniture/partGeometry';
 import { isOverlapping, mergeBoxes } from '../../../lib/geometry/boxes';
 import {
@@ -12,12 +13,12 @@ import {
 } from '../../../lib/scene/frontStates';
 import { getOpenBox, listFronts } from '../../../lib/scene/motion';
 import { buildTestModule } from '../../support/seedRecords';
-import { buildWithOptions, listRoleParts } from '../furniture/support/inspectParts';
+import { buildPreset, listRoleParts } from '../furniture/support/inspectParts';
 import { createModuleArbitrary } from '../furniture/support/moduleArbitraries';
 
 const wall = buildTestModule('wall');
-const slidingWardrobe = buildWithOptions('wardrobe', { variant: 'sliding', bays: [{}, {}] });
-const wardrobe = buildWithOptions('wardrobe', { bays: [{ drawerCount: 1 }] }, { widthMm: 550 });
+const slidingWardrobe = changeOptions(buildPreset('slidingWardrobe'), { drawerCount: 0 });
+const wardrobe = changeOptions(buildPreset('wardrobe', { widthMm: 550 }), { drawerCount: 1 });
 const DOOR_KEY = listRoleParts(wardrobe, 'door')[0].groupKey;
 const DRAWER_KEY = listRoleParts(wardrobe, 'drawerFront')[0].groupKey;
 
@@ -62,7 +63,7 @@ test('closes a sliding door when the one that covers it opens', () => {
 test('never leaves two fronts of a wardrobe intersecting', () => {
   fc.assert(
     fc.property(
-      createModuleArbitrary('wardrobe', ['hinged', 'sliding']),
+      createModuleArbitrary('wardrobe', ['wardrobe', 'slidingWardrobe']),
       fc.array(fc.nat()),
       (module, indices) => {
         const fronts = listFronts(module);

@@ -1,5 +1,7 @@
 import sumBy from 'lodash/sumBy';
+import { editPart, removePart } from '../../../../lib/furniture/partEdits';
 import { getPreset } from '../../../../lib/furniture/traits';
+import { createInterior, createZone, listZones } from '../../../../lib/furniture/zones/zoneTree';
 import { buildTestModule } from '../../../support/seedRecords';
 
 /** Returns a built module with constructionOptions, and with properties as its other fields. */
@@ -8,13 +10,32 @@ export function buildWithOptions(kind, constructionOptions, properties) {
 }
 
 /** Returns a built module of a palette entry. properties override any field. */
-export function buildPreset(presetKey, properties = {}) {
-  const { kind, variant } = getPreset(presetKey);
-  return buildWithOptions(kind, { variant, ...properties.constructionOptions }, properties);
+export function buildPreset(presetKey, properties) {
+  return buildTestModule(getPreset(presetKey).kind, { ...properties, presetKey });
 }
 
-export function findPart(module, key) {
-  return module.parts.find((part) => part.key === key);
+/** Returns a built module of kind whose interior is the zone of zoneFields. */
+export function buildWithZone(kind, zoneFields, properties) {
+  return buildTestModule(kind, { ...properties, interior: createInterior(createZone(zoneFields)) });
+}
+
+export function findPart(module, label) {
+  return module.parts.find((part) => part.label === label);
+}
+
+export function editLabelledPart(module, label, changes) {
+  return editPart(module, findPart(module, label).key, changes);
+}
+
+export function removeLabelledPart(module, label) {
+  return removePart(module, findPart(module, label).key);
+}
+
+/** Returns the ids of the zones whose contents or front are of type. */
+export function listZoneIds(module, type) {
+  return listZones(module.interior.rootZone)
+    .filter(({ contents, front }) => contents?.type === type || front?.type === type)
+    .map(({ id }) => id);
 }
 
 export function listRoleParts(module, role) {
@@ -22,13 +43,13 @@ export function listRoleParts(module, role) {
 }
 
 /** Returns [widthMm, heightMm]. */
-export function getSize(module, key) {
-  const { widthMm, heightMm } = findPart(module, key);
+export function getSize(module, label) {
+  const { widthMm, heightMm } = findPart(module, label);
   return [widthMm, heightMm];
 }
 
 export function listSizes(module, role) {
-  return listRoleParts(module, role).map((part) => getSize(module, part.key));
+  return listRoleParts(module, role).map((part) => getSize(module, part.label));
 }
 
 export function countHardwareType({ parts }, type) {

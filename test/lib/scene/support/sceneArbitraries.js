@@ -1,10 +1,8 @@
 import * as fc from 'fast-check';
-import { VARIANTS_BY_KIND } from '../../../../lib/furniture/schemas';
+import { MODULE_KINDS } from '../../../../lib/records/module';
 import { createModuleArbitrary } from '../../furniture/support/moduleArbitraries';
 
-export const moduleArbitrary = fc.oneof(
-  ...Object.keys(VARIANTS_BY_KIND).map((kind) => createModuleArbitrary(kind)),
-);
+export const moduleArbitrary = fc.oneof(...MODULE_KINDS.map((kind) => createModuleArbitrary(kind)));
 
 export const bandEdgesArbitrary = fc.record({
   top: fc.boolean(),

@@ -1,0 +1,191 @@
+import minBy from 'lodash/minBy';
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { G, Path } from 'react-native-svg';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import AppText from '../../../components/common/AppText';
+import DimensionMarks from '../../../components/DimensionMarks';
+import PanZoomView from '../../../components/PanZoomView';
+import Shapes from '../../../components/Shapes';
+import ViewportSvg from '../../../components/ViewportSvg';
+import { DRAWING_COLORS } from '../../../constants/drawing';
+import { COLORS, FONT_SIZES, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import useDragGesture from '../../../hooks/useDragGesture';
+import usePanZoom from '../../../hooks/usePanZoom';
+import { createShape, expandRect } from '../../../lib/drawing/shapes';
+import { convertToScreenPoint, convertToScreenRect } from '../../../lib/drawing/viewport';
+import { getLength } from '../../../lib/geometry/boxes';
+import {
+  addDragLimits,
+  buildInsideMarks,
+  getDragStep,
+  listInsideHandles,
+  projectBox,
+} from '../../../lib/inside/insideView';
+
+const HANDLE_RADIUS = 10;
+const SNAP_DISTANCE = 6;
+// The drawing leaves room for the width chain above it and the heights on its right.
+const PADDING = { top: 32, right: 52, bottom: 12, left: 12 };
+
+const Drawing = memo(function Drawing({ view, selected, viewport, size }) {
+  const fontSizeMm = FONT_SIZES.caption / viewport.scale;
+  const pointMm = 1 / viewport.scale;
+  const { widths, heights } = buildInsideMarks(view, selected, fontSizeMm);
+  const { module, shapes, swingPath } = view;
+  const { opening } = selected;
+  return (
+    <ViewportSvg panZoom={{ viewport, size }}>
+      <G stroke={DRAWING_COLORS.outline} strokeWidth={0.6 * pointMm}>
+        <Shapes shapes={shapes} />
+        {swingPath !== '' && (
+          <Path d={swingPath} fill="none" strokeDasharray={[4 * pointMm, 4 * pointMm]} />
+        )}
+      </G>
+      <G stroke={COLORS.selection} strokeWidth={2 * pointMm}>
+        <Shapes shapes={[createShape(projectBox(module, opening), DRAWING_COLORS.selectionFill)]} />
+      </G>
+      <DimensionMarks
+        marks={widths}
+        fontSizeMm={fontSizeMm}
+        isHighlighted={({ minX, maxX }) => minX === opening.minX && maxX === opening.maxX}
+      />
+      <DimensionMarks
+        marks={heights}
+        fontSizeMm={fontSizeMm}
+        isHighlighted={({ heightMm }) => heightMm === module.yMm + opening.maxY}
+      />
+    </ViewportSvg>
+  );
+});
+
+function Handle({ handle: { side, point }, liveViewport }) {
+  const { t } = useTranslation();
+  const position = useAnimatedStyle(() => {
+    const { x, y } = convertToScreenPoint(liveViewport.get(), point);
+    return { transform: [{ translateX: x - HANDLE_RADIUS }, { translateY: y - HANDLE_RADIUS }] };
+  });
+  const label = t(`inside.handles.${side ?? 'shelf'}`);
+  return <Animated.View role="img" aria-label={label} style={[styles.handle, position]} />;
+}
+
+/** The handles or, during a drag, the moving board and its value. Only this renders meanwhile. */
+function HandleLayer({ view, selected, handles, panZoom, dragStore }) {
+  const { t } = useTranslation();
+  const drag = useStore(dragStore);
+  if (!drag) {
+    return handles.map((handle, index) => (
+      <Handle key={index} handle={handle} liveViewport={panZoom.liveViewport} />
+    ));
+  }
+
+  const { handle, step } = drag;
+  const { minX, minY, maxX, maxY } = convertToScreenRect(panZoom.viewport, step.rect);
+  const growthMm = (step.positionMm - handle.positionMm) * (handle.side === 'left' ? -1 : 1);
+  const [label, valueMm] =
+    handle.axis === 'x'
+      ? [t('common.sizes.widthMm'), getLength(selected.opening, 'x') + growthMm]
+      : [t('inside.fromFloor'), view.module.yMm + step.positionMm];
+  return (
+    <>
+      <View
+        style={[styles.board, { left: minX, top: minY, width: maxX - minX, height: maxY - minY }]}
+      />
+      <View style={styles.readout}>
+        <AppText variant="secondary" weight="medium" color={COLORS.onPrimary}>
+          {`${label} ${valueMm} mm`}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+/**
+ * Draws view with the layout selected. onTap receives a point, and onDrop a handle and its new
+ * position.
+ */
+export default function InsideCanvas({ view, selected, onTap, onDrop }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  // null, or { view, handle, step }.
+  const [dragStore] = useState(() => createStore(() => null));
+  const panZoom = usePanZoom({
+    bounds: view.bounds,
+    padding: PADDING,
+    onTap: (point) => (Keyboard.isVisible() ? Keyboard.dismiss() : onTap(point)),
+  });
+  const { viewport, size } = panZoom;
+  const handles = useMemo(() => listInsideHandles(view, selected), [view, selected]);
+
+  function moveDrag(from, to) {
+    const previous = dragStore.getState();
+    const getDistance = ({ point }) => Math.hypot(point.x - from.x, point.y - from.y);
+    const handle = previous?.handle ?? addDragLimits(view, minBy(handles, getDistance));
+    const travel = { x: to.x - from.x, y: to.y - from.y };
+    const step = getDragStep(view, handle, travel, SNAP_DISTANCE / viewport.scale);
+    if (step.isSnapped && step.positionMm !== previous?.step.positionMm) haptics.playTick();
+    dragStore.setState({ view: previous?.view ?? view, handle, step }, true);
+  }
+
+  function endDrag(isReleased) {
+    const drag = dragStore.getState();
+    dragStore.setState(null, true);
+    // An undo during the drag may have removed its divider.
+    if (isReleased && drag?.view === view) onDrop(drag.handle, drag.step.positionMm);
+  }
+
+  const gesture = useDragGesture({
+    panZoom,
+    dragRects: handles.map(({ point: { x, y } }) =>
+      expandRect({ minX: x, maxX: x, minY: y, maxY: y }, TOUCH_TARGET_SIZE / 2 / viewport.scale),
+    ),
+    onMove: moveDrag,
+    onEnd: endDrag,
+  });
+
+  return (
+    <PanZoomView
+      panZoom={panZoom}
+      label={t('inside.canvas')}
+      gesture={gesture}
+      overlay={
+        <View style={styles.overlay}>
+          <HandleLayer
+            view={view}
+            selected={selected}
+            handles={handles}
+            panZoom={panZoom}
+            dragStore={dragStore}
+          />
+        </View>
+      }
+    >
+      <Drawing view={view} selected={selected} viewport={viewport} size={size} />
+    </PanZoomView>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  handle: {
+    position: 'absolute',
+    width: 2 * HANDLE_RADIUS,
+    height: 2 * HANDLE_RADIUS,
+    borderWidth: 2,
+    borderColor: COLORS.selection,
+    borderRadius: HANDLE_RADIUS,
+    backgroundColor: COLORS.card,
+  },
+  board: { position: 'absolute', minWidth: 3, minHeight: 3, backgroundColor: COLORS.selection },
+  readout: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.selection,
+  },
+});
