@@ -53,7 +53,7 @@ export default function ProjectScreen({ route }) {
   const result = useQuery(readProjectWithRooms, projectId);
   const [sheetName, setSheetName] = useState(null);
   const { project, rooms } = result.data ?? {};
-  // The open bottom sheet of a room: { bottomSheetName, room }.
+  // The open bottom sheet of a room: { bottomSheetName, room, hasModules }.
   const [roomMenu, setRoomMenu] = useState(null);
   const showsRooms = project && !isImplicitRoom(rooms, project);
   const openNewRoomSheet = () => setSheetName('newRoom');
@@ -95,7 +95,7 @@ export default function ProjectScreen({ route }) {
                 <RoomList
                   rooms={rooms}
                   onAddPress={openNewRoomSheet}
-                  onMenuPress={(room) => setRoomMenu({ bottomSheetName: 'menu', room })}
+                  onMenuPress={(row) => setRoomMenu({ ...row, bottomSheetName: 'menu' })}
                 />
               ) : (
                 <View style={styles.addRoom}>

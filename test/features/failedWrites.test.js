@@ -9,6 +9,7 @@ import { splitModuleBoards } from '../../features/cutting/services/splitModuleBo
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
 import { changeQuoteStatus } from '../../features/quotes/services/issueQuote';
+import { duplicateRoom } from '../../features/rooms/services/roomActions';
 import { saveRaisedPrices } from '../../features/settings/services/priceList';
 import useStartup from '../../hooks/useStartup';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
@@ -18,6 +19,7 @@ import { FILE_COLUMNS } from '../../repositories/filePaths';
 import { listProjectModules } from '../../repositories/modules';
 import { moveProject } from '../../repositories/projects';
 import { updateQuote } from '../../repositories/quotes';
+import { listRooms } from '../../repositories/rooms';
 import { getSettings } from '../../repositories/settings';
 import { createDatabase } from '../../services/database/createDatabase';
 import { createFormatters } from '../../utils/formatters';
@@ -71,6 +73,12 @@ async function editDesign({ database }) {
   const addedModule = buildTestModule('base', { number: 2, xMm: 950 });
   await store.getState().commitContent({ ...design, modules: [resizedModule, addedModule] });
   throwSaveError(store);
+}
+
+async function duplicateFirstRoom({ database }) {
+  const [room] = await database.runQuery(listRooms, records.project.id);
+  let idCount = 0;
+  await duplicateRoom({ database, createId: () => `id${(idCount += 1)}` }, room);
 }
 
 async function replacePhoto(services) {
@@ -168,6 +176,7 @@ async function runOperation(operation, shouldFail = () => false) {
 
 describe.each([
   ['a design edit', editDesign],
+  ['a room duplication', duplicateFirstRoom],
   ['a photo replacement', replacePhoto],
   [
     'a picture replacement',

@@ -113,7 +113,7 @@ function RoomRow({ room, onMenuPress }) {
         icon="ellipsis-vertical"
         label={t('rooms.menu', { name: room.name })}
         color={COLORS.secondaryText}
-        onPress={onMenuPress}
+        onPress={() => onMenuPress({ room, hasModules: summary?.design.modules.length > 0 })}
       />
     </View>
   );
@@ -167,7 +167,7 @@ export default function RoomList({ rooms, onAddPress, onMenuPress }) {
       </View>
       <Card isList>
         {rooms.map((room) => (
-          <RoomRow key={room.id} room={room} onMenuPress={() => onMenuPress(room)} />
+          <RoomRow key={room.id} room={room} onMenuPress={onMenuPress} />
         ))}
       </Card>
     </View>

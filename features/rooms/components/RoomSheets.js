@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../../../components/common/ChoiceGroup';
@@ -75,8 +76,9 @@ function DeleteRoomSheet({ room, onClose }) {
 }
 
 /** The menu of room, one of rooms, and the sheets that it leads to. */
-export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
+export function RoomMenuSheet({ room, hasModules, rooms, bottomSheetName, onChangeSheet }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const [runRoomAction] = useAction((action, ...parameters) =>
     action(services, room, ...parameters),
@@ -101,6 +103,11 @@ export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
   if (bottomSheetName === 'delete') return <DeleteRoomSheet room={room} onClose={closeSheet} />;
 
   const items = [
+    hasModules && {
+      icon: 'easel-outline',
+      label: t('presentation.open'),
+      onPress: () => navigation.navigate('Present', { projectId: room.projectId, roomId: room.id }),
+    },
     { icon: 'create-outline', label: t('rooms.rename'), onPress: () => onChangeSheet('rename') },
     room.id !== rooms[0].id && {
       icon: 'arrow-up-outline',

@@ -6,9 +6,11 @@ import { addModuleCopy } from '../../../lib/placement/addModule';
 import { isImplicitRoom, ROOM_SIZE_FIELDS } from '../../../lib/records/room';
 import { copyDesign, getNextModuleNumber, requireProjectLimits } from '../../../lib/rooms/design';
 import { getDesign, saveDesign } from '../../../repositories/designs';
+import { getPresentation, savePresentation } from '../../../repositories/presentations';
 import { updateProject } from '../../../repositories/projects';
 import { trackProjectStatus } from '../../../repositories/projectStatus';
 import { countRoomRecords, deleteRoom, listRooms, saveRoom } from '../../../repositories/rooms';
+import { discardFiles } from '../../../utils/discardFiles';
 import { foldText } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
 
@@ -106,17 +108,22 @@ export function duplicateRoom({ createId, database }, { id, projectId }) {
     };
     requireProjectLimits(emptyDesign, copy);
     await saveDesign(connection, { storedDesign: emptyDesign, design: copy });
+    const presentation = await getPresentation(connection, id);
+    await savePresentation(connection, room.id, { ...presentation, picturePath: null });
   });
 }
 
-/** Deletes a room with its modules and obstacles. Its notes stay in the project. */
-export function removeRoom({ database }, { id, projectId }) {
-  return database.runTransaction(async (connection) => {
+/** Deletes a room with its modules, obstacles and picture. Its notes stay in the project. */
+export async function removeRoom({ database, files }, { id, projectId }) {
+  const picturePath = await database.runTransaction(async (connection) => {
     const rooms = await listRooms(connection, projectId);
     if (rooms.every((room) => room.id === id)) throw new UserError('rooms.errors.lastRoom');
+    const presentation = await getPresentation(connection, id);
     await trackProjectStatus(connection, projectId, () => deleteRoom(connection, id));
     await updateProject(connection, projectId);
+    return presentation?.picturePath;
   });
+  await discardFiles(files, [picturePath]);
 }
 
 /** Puts a copy of module into another room, and returns the id of the copy. */
