@@ -1,6 +1,6 @@
 export const SCENE_COLORS = {
-  floor: '#E3DBCF',
-  wall: '#F5F1EA',
+  floor: '#CEC7BC',
+  wall: '#DFDBD5',
   shadow: '#2B2620',
   boardCore: '#B79B73',
   handle: '#62676E',

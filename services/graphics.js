@@ -40,7 +40,10 @@ export function submitFrame(context) {
   return waitUntilActive();
 }
 
-/** Writes the bound RGBA8 framebuffer to the cache and returns its URI. It changes the binding. */
+/**
+ * Writes the bound RGBA8 framebuffer to the cache and returns its URI. It changes the binding. iOS
+ * truncates to whole points, at a scale of 2 or 3, so width and height must be multiples of 6.
+ */
 export async function saveJpeg(context, { width, height }) {
   // On iOS a snapshot needs a framebuffer object, and three does not expose its own.
   const { COLOR_ATTACHMENT0, COLOR_BUFFER_BIT, DRAW_FRAMEBUFFER, NEAREST, RENDERBUFFER } = context;

@@ -4,7 +4,7 @@ import * as three from 'three';
 import { PICTURE_JPEG_QUALITY, PICTURE_QUALITY } from '../../constants/storage';
 
 // Without a GPU, a full picture keeps every core busy for many seconds.
-const LOW_QUALITY = { width: 240, height: 180, passCount: 4 };
+const LOW_QUALITY = { width: 216, height: 162, passCount: 4 };
 const FENCE_POLL_INTERVAL_MS = 4;
 const MODE_LABELS = {
   full: 'Pictures: full quality',

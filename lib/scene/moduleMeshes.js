@@ -131,11 +131,13 @@ export function buildModuleMesh(module) {
 
   let allQuads = [];
   // The carcass is drawn after the fronts, so that it is not shaded where they cover it.
-  const ranges = [...opaqueGroups.reverse(), ...glassGroups].map(({ quads, ...group }) => {
-    const start = allQuads.length;
-    allQuads = allQuads.concat(quads);
-    return { ...group, start, end: allQuads.length };
-  });
+  const ranges = [...opaqueGroups.reverse(), ...glassGroups.reverse()].map(
+    ({ quads, ...group }) => {
+      const start = allQuads.length;
+      allQuads = allQuads.concat(quads);
+      return { ...group, start, end: allQuads.length };
+    },
+  );
   return {
     vertexArrays: buildVertexArrays(allQuads),
     boundingSphere: getBoundingSphere(module, allQuads),

@@ -9,6 +9,7 @@ import {
 } from '../../../lib/presentation/picturePlan';
 import { getCameraPosition } from '../../../lib/scene/camera';
 import { INDICES_PER_QUAD } from '../../../lib/scene/vertexArrays';
+import { UserError } from '../../../utils/UserError';
 import { createScreenPass, createUniforms, setUniforms } from './offscreenRenderer';
 import {
   ADD_SHADER,
@@ -115,7 +116,7 @@ function createShadowTarget(three) {
  * Returns { startImage, drawPass, drawOutput } for plan. After startImage({ width, height,
  * passCount }), each drawPass adds a pass, and drawOutput leaves their average in the bound framebuffer.
  */
-export function createAccumulator({ three, renderer }, plan) {
+export function createAccumulator({ three, renderer, context }, plan) {
   const [skyTarget, spotTarget] = times(2, () => createShadowTarget(three));
   const createTarget = (options) =>
     new three.WebGLRenderTarget(1, 1, { type: three.HalfFloatType, ...options });
@@ -152,6 +153,15 @@ export function createAccumulator({ three, renderer }, plan) {
     renderer.clear();
   }
 
+  // GL ignores draws to a target that the driver or the memory cannot provide, which gives a black picture.
+  function allocateTarget(target, width, height) {
+    target.setSize(width, height);
+    clearTarget(target);
+    if (context.checkFramebufferStatus(context.FRAMEBUFFER) !== context.FRAMEBUFFER_COMPLETE) {
+      throw new UserError('presentation.errors.unsupported');
+    }
+  }
+
   function drawScene(scene, viewProjection, target) {
     camera.projectionMatrix.fromArray(viewProjection);
     clearTarget(target);
@@ -175,11 +185,11 @@ export function createAccumulator({ three, renderer }, plan) {
       image = { width, height, passCount };
       passIndex = 0;
       const shadowMapSize = Math.min(width, MAX_SHADOW_MAP_SIZE);
-      [skyTarget, spotTarget].forEach((target) => target.setSize(shadowMapSize, shadowMapSize));
-      for (const target of [frameTarget, mirrorTarget, lightSum, patternSum, outputTarget]) {
-        target.setSize(width, height);
-      }
-      [lightSum, patternSum].forEach(clearTarget);
+      for (const target of [skyTarget, spotTarget])
+        allocateTarget(target, shadowMapSize, shadowMapSize);
+      for (const target of [frameTarget, lightSum, patternSum, outputTarget])
+        allocateTarget(target, width, height);
+      if (plan.mirrorPlane) allocateTarget(mirrorTarget, width, height);
       setUniforms(uniforms, { frameSize: [width, height] });
     },
 

@@ -10,15 +10,23 @@ import { createScreenPass, runOffscreen } from './offscreenRenderer';
 import { LOGO_SHADER } from './pictureShaders';
 
 const MODULES_PER_TASK = 6;
-// iOS stores a snapshot in whole points, at a scale of 2 or 3, so every size is a multiple of 6.
-const DRAFT = { width: 480, height: 360, passCount: 16, previewPassCounts: [4, 16] };
-const FINAL_PREVIEW_PASS_COUNTS = [16, 32];
+
 const FLOAT_TARGET_EXTENSIONS = ['EXT_color_buffer_half_float', 'EXT_color_buffer_float'];
 // As fractions of the picture's width.
 const LOGO = { maxWidth: 0.2, maxHeight: 0.1, padding: 0.012, margin: 0.02 };
 
-function requireNotAborted(signal) {
-  if (signal?.aborted) throw new UserError('presentation.errors.cancelled');
+/** Returns the images to draw in turn. With previews, a small one comes first, which shows sooner. */
+function listImages({ width, height, passCount }, hasPreviews) {
+  if (!hasPreviews) return [{ width, height, passCount, previewPassCounts: [] }];
+  return [
+    {
+      width: width / 3,
+      height: height / 3,
+      passCount: Math.min(passCount, 16),
+      previewPassCounts: [4, 16],
+    },
+    { width, height, passCount, previewPassCounts: [16, 32] },
+  ];
 }
 
 /**
@@ -26,16 +34,14 @@ function requireNotAborted(signal) {
  * defaults to that of a room with no choices, and view ({ camera, frontStates }) to that of planPicture.
  *
  * signal aborts it between two passes. onProgress receives 0 to 1, and onPreview the URIs of
- * unfinished images. quality is { width, height, passCount }.
+ * unfinished images. quality is like PICTURE_QUALITY; its passCount is a power of 2, and at least 4.
  */
 export function renderPicture(
   { graphics, scheduler },
   { design, style = resolveStyle(design, null), view },
   { signal, onProgress, onPreview, quality = graphics.getPictureQuality() } = {},
 ) {
-  const images = onPreview
-    ? [DRAFT, { ...quality, previewPassCounts: FINAL_PREVIEW_PASS_COUNTS }]
-    : [{ ...quality, previewPassCounts: [] }];
+  const images = listImages(quality, Boolean(onPreview));
   const totalPixelCount = sumBy(
     images,
     ({ width, height, passCount }) => width * height * passCount,
@@ -43,7 +49,7 @@ export function renderPicture(
 
   async function yieldControl() {
     await scheduler.yieldControl();
-    requireNotAborted(signal);
+    if (signal?.aborted) throw new UserError('presentation.errors.cancelled');
   }
 
   return runOffscreen(graphics, async (offscreen) => {

@@ -64,7 +64,8 @@ export default function PictureSheet({ subject, isTrial, onClose }) {
           <View style={styles.frame}>
             {uri ? (
               <Image
-                alt={t('presentation.picture.description', { roomName })}
+                accessible
+                aria-label={t('presentation.picture.description', { roomName })}
                 source={{ uri }}
                 fadeDuration={0}
                 style={StyleSheet.absoluteFill}

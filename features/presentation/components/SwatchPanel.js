@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import TextTabs from '../../../components/common/TextTabs';
+import Toolbar from '../../../components/common/Toolbar';
 import { DecorSwatch } from '../../../components/DecorPicker';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
@@ -13,6 +13,13 @@ import { getSurfaceKey } from '../../../lib/materials/surfaces';
 import { STYLE_CHOICES } from '../../../lib/presentation/styles';
 import { getDecorGroup } from '../../../lib/presentation/trialDecors';
 
+const FIELD_ICONS = {
+  lower: 'color-palette-outline',
+  upper: 'albums-outline',
+  wall: 'brush-outline',
+  floor: 'grid-outline',
+  worktop: 'layers-outline',
+};
 const WHITE_BOARD = { finish: 'white', decor: null };
 
 /** surface is the { finish, decor } on trial, or undefined for that of module. */
@@ -83,10 +90,13 @@ export default function SwatchPanel({
   const getLabel = (value) => t(`presentation.tabs.${value === groups[0] ? 'decor' : value}`);
   return (
     <View style={styles.panel}>
-      <TextTabs
-        tabs={fields.map((value) => ({ value, label: getLabel(value) }))}
-        value={field}
-        onChange={setField}
+      <Toolbar
+        tools={fields.map((name) => ({
+          icon: FIELD_ICONS[name],
+          label: getLabel(name),
+          isSelected: name === field,
+          onPress: () => setField(name),
+        }))}
       />
       <ScrollView
         key={field}
@@ -116,7 +126,7 @@ export default function SwatchPanel({
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: COLORS.card },
-  // Two lines of a label fit, so the canvas above keeps its size from tab to tab.
+  // Two lines of a label fit, so the canvas above keeps its size from row to row.
   swatches: { minHeight: 84, padding: SPACING.xs },
   swatch: { width: 72 },
 });

@@ -28,7 +28,7 @@ import VertexGeometry from './VertexGeometry';
 const MANUAL_RENDER_PRIORITY = 1;
 
 const FURNITURE_EDGE_OPACITY = 0.42;
-const ROOM_EDGE_OPACITY = 0.09;
+const ROOM_SHADING = { edgeOpacity: 0.09, brightness: 1.1 };
 const FAINT_OUTLINE = {
   color: COLORS.secondaryText,
   edgeWidth: 0.5,
@@ -204,7 +204,7 @@ function RoomMeshes({ model, hiddenIds }) {
       <mesh renderOrder={1}>
         <VertexGeometry vertexArrays={model.roomVertexArrays} />
         <SurfaceMaterial
-          edgeOpacity={ROOM_EDGE_OPACITY}
+          {...ROOM_SHADING}
           polygonOffset
           polygonOffsetFactor={1}
           polygonOffsetUnits={4}

@@ -13,6 +13,7 @@ import { parseColor } from '../../../lib/scene/surfaces';
 const SURFACE_SHADERS = {
   vertexShader: /* glsl */ `
     uniform float viewportHeight;
+    uniform float brightness;
     attribute vec3 baseColor;
     attribute float material;
     attribute float gloss;
@@ -49,7 +50,7 @@ const SURFACE_SHADERS = {
       float diffuse = (0.76 + 0.24 * keyLight + 0.1 * cameraLight) * (1.0 - 0.26 * occlusion);
       vec3 reflection = reflect(-viewDirection, roomNormal);
       float sheen = 0.82 + 0.26 * cos(4.0 * (reflection.x + reflection.y));
-      litColor = baseColor * diffuse * mix(1.0, sheen, gloss);
+      litColor = baseColor * brightness * diffuse * mix(1.0, sheen, gloss);
 
       // Edge lines are black, except on a colour too dark to show them.
       edgeBrightness = length(baseColor) < 0.4 ? 0.55 : 0.0;
@@ -114,15 +115,16 @@ const OUTLINE_SHADERS = {
 // In points. Each of the two faces at an edge draws this much of its line.
 const EDGE_WIDTH = 0.5;
 
-export function SurfaceMaterial({ edgeOpacity, ...props }) {
+export function SurfaceMaterial({ edgeOpacity, brightness = 1, ...props }) {
   const viewportHeight = useThree((state) => state.size.height);
   const uniforms = useMemo(
     () => ({
       edgeWidthPx: { value: EDGE_WIDTH * PixelRatio.get() },
       edgeOpacity: { value: edgeOpacity },
       viewportHeight: { value: viewportHeight },
+      brightness: { value: brightness },
     }),
-    [edgeOpacity, viewportHeight],
+    [edgeOpacity, viewportHeight, brightness],
   );
   return <shaderMaterial {...SURFACE_SHADERS} uniforms={uniforms} {...props} />;
 }

@@ -227,8 +227,8 @@ describe('glazed doors', () => {
     const { ranges } = buildModuleMesh(buildWithOptions('wall', { frontStyle: 'glass' }));
 
     expect(ranges.filter(({ isGlass }) => isGlass)).toMatchObject([
-      { groupKey: 'door1' },
       { groupKey: 'door2' },
+      { groupKey: 'door1' },
     ]);
   });
 });
