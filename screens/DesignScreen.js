@@ -141,7 +141,11 @@ function DesignScene() {
   const design = useDocumentState(selectShownDesign);
   const moduleId = useDocumentState((state) => selectModule(state)?.id);
   const partKey = useDocumentState(selectPartKey);
-  const selection = useMemo(() => (moduleId ? { moduleId, partKey } : null), [moduleId, partKey]);
+  const obstacleId = useDocumentState((state) => state.selection?.obstacleId);
+  const selection = useMemo(() => {
+    if (obstacleId) return { obstacleId };
+    return moduleId ? { moduleId, partKey } : null;
+  }, [moduleId, partKey, obstacleId]);
   const { requestSelection } = useDocumentStore().getState();
   const { tryEdit } = useDesignEdits();
   return (

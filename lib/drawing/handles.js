@@ -1,10 +1,10 @@
 // selected is { item, part }, in which part is undefined when a whole module or obstacle is selected.
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
-import { getModuleTraits } from '../furniture/traits';
 import { rotateVector } from '../geometry/boxes';
 import { convertToRoomBox, getItemBox } from '../placement/moduleBox';
-import { isInWall, isObstacle, isPoint } from '../rooms/obstacleTypes';
+import { isStretchable } from '../placement/resizeModule';
+import { isPoint } from '../rooms/obstacleTypes';
 import { expandRect, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';
 
@@ -23,14 +23,13 @@ function listStretchableFaces({ item, part }) {
     return [width, height].map((axis) => ({ axis, direction: getResizeDirection(part, axis) }));
   }
   if (isPoint(item)) return [];
-  const isFlat = isObstacle(item) ? isInWall(item) : getModuleTraits(item).body === 'panel';
   return [
     { axis: 'x', direction: -1 },
     { axis: 'x', direction: 1 },
     { axis: 'y', direction: 1 },
     getItemBox(item).minY > 0 && { axis: 'y', direction: -1 },
-    !isFlat && { axis: 'z', direction: 1 },
-  ].filter(Boolean);
+    { axis: 'z', direction: 1 },
+  ].filter((face) => face && isStretchable(item, face.axis));
 }
 
 function getSquare({ x, y }, radius) {

@@ -28,6 +28,7 @@ const BURNERS = [
   [0.14, 0.58, 0.4, 0.86, GLASS],
   [0.6, 0.58, 0.86, 0.86, GLASS],
 ];
+const DRAIN_HOLE = [[0.46, 0.44, 0.54, 0.56, GLASS]];
 const FRONT_DETAILS = {
   fridge: [
     [0, 0, 1, 0.32, STEEL],
@@ -63,7 +64,8 @@ const FRONT_DETAILS = {
   socket: [[0.25, 0.38, 0.75, 0.62, GLASS]],
 };
 const PLAN_DETAILS = {
-  sink: [[0.46, 0.44, 0.54, 0.56, GLASS]],
+  sink: DRAIN_HOLE,
+  basin: DRAIN_HOLE,
   cooktop: BURNERS,
   stove: BURNERS,
   fridge: [[0, 0.9, 1, 1, STEEL]],

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import { UserError } from '../../utils/UserError';
 import { getModuleTraits } from '../furniture/traits';
-import { isOverlapping } from '../geometry/boxes';
+import { isOverlapping, isOverlappingOnAxis } from '../geometry/boxes';
 import { getNextModuleNumber } from '../rooms/design';
 import { addClearances } from './clearances';
 import { findItem, findModule, insertItem, setItems } from './designModules';
@@ -17,7 +17,7 @@ import {
   removeHiddenCovers,
 } from './slots';
 import { findNearestFreeItem, getItemSpace, getSideGapMm, getWallSpace } from './space';
-import { clearHobs, placeAbove, placeBelow } from './stacking';
+import { clearHobs, placeAbove, placeBelow, placeOverhead } from './stacking';
 import {
   centerOn,
   getModuleWall,
@@ -28,6 +28,12 @@ import {
   listRoomWalls,
   SIDE_DIRECTIONS,
 } from './walls';
+
+const POINT_TYPES_BY_FIXTURE = {
+  sink: ['water', 'drain'],
+  basin: ['water', 'drain'],
+  cooktop: ['gas'],
+};
 
 // The functions that place a module return it followed by the items that it pushed.
 
@@ -62,11 +68,34 @@ function placeAroundFridge(space, module) {
   return housing && isOverlapping(getWallBox(housing), fridge.box) ? housing : null;
 }
 
+/** Returns a module with a sink or cooktop moved onto the point that serves it, if that is free. */
+function moveToServicePoint(design, space, module) {
+  const pointTypes = POINT_TYPES_BY_FIXTURE[getModuleTraits(module).fixtureType] ?? [];
+  const point = design.obstacles.find(
+    ({ type, rotationDeg }) => pointTypes.includes(type) && rotationDeg === module.rotationDeg,
+  );
+  const isAtPoint = (placed) =>
+    placed && isOverlappingOnAxis(getWallBox(placed), getWallBox(point), 'x');
+  if (!point) return module;
+  // A gap in a run is worse than a point off its centre.
+  if (getModuleTraits(module).runGroup && isAtPoint(module)) return module;
+  const movedModule = findNearestFreeItem(space, centerOn(module, getWallBox(point)));
+  return isAtPoint(movedModule) ? movedModule : module;
+}
+
 function placeInFirstSlot(design, space, newModule, options) {
   const module = orientItem(space, newModule);
   const placeInSpace = (clearSpace) =>
-    fitIntoBestSlot(clearSpace, module, listSlots(clearSpace, module), options);
-  return [placeAroundFridge(space, module) ?? placeClear(design, space, module, placeInSpace)];
+    moveToServicePoint(
+      design,
+      clearSpace,
+      fitIntoBestSlot(clearSpace, module, listSlots(clearSpace, module), options),
+    );
+  return [
+    (options.canAdapt && placeOverhead(design, space, newModule)) ||
+      placeAroundFridge(space, module) ||
+      placeClear(design, space, module, placeInSpace),
+  ];
 }
 
 /** Inserts a module by pushing the run ahead of it and, once that is blocked, the run behind it. */

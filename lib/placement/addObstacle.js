@@ -67,8 +67,8 @@ function centerOnWall({ roomBox }, obstacle) {
 // The things on its wall that a type lines up with, in order of preference.
 const ALIGNMENT_TYPES = {
   window: ['sink', 'water'],
-  water: ['drain', 'sink', 'window'],
-  drain: ['water', 'sink', 'window'],
+  water: ['drain', 'sink', 'basin', 'window'],
+  drain: ['water', 'sink', 'basin', 'window'],
   gas: ['stove', 'cooktop'],
   stove: ['gas'],
   hood: ['stove', 'cooktop', 'gas'],

@@ -3,6 +3,7 @@ import { extendBox, getLength } from '../geometry/boxes';
 import { addClearances } from './clearances';
 import { findModule } from './designModules';
 import { replaceModule } from './replaceModule';
+import { isStretchable } from './resizeModule';
 import { setCover } from './sideParts';
 import { getItemSpace, getSideGapMm, getWallGapMm } from './space';
 import { alignFace, getOuterWidthMm, getWallBox } from './walls';
@@ -22,7 +23,7 @@ function getGapBox(space, module) {
 
 export function canFillGap(design, module) {
   const gapMm = getLength(getGapBox(getClearSpace(design, module), module), 'x');
-  return Number.isFinite(gapMm) && gapMm > getOuterWidthMm(module);
+  return isStretchable(module, 'x') && Number.isFinite(gapMm) && gapMm > getOuterWidthMm(module);
 }
 
 /**

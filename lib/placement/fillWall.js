@@ -2,7 +2,6 @@
 // a context to its spans (see kitchenRuns.js). The context is { wall, options, buildModule(presetKey),
 // getClearSpace(design, module) }.
 import differenceBy from 'lodash/differenceBy';
-import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import uniqBy from 'lodash/uniqBy';
@@ -18,13 +17,13 @@ import { addClearances } from './clearances';
 import { deleteItem, findModule, insertItem } from './designModules';
 import { attemptEdit, finishEdit, measureCorner } from './finishEdit';
 import { makeCornerBlind } from './fixes';
-import { listBaseSpans, listWallCabinetSpans } from './kitchenRuns';
-import { getModuleBox } from './moduleBox';
+import { listBaseSpans, listWallCabinetSpans, MAX_PAIRED_DOOR_MM } from './kitchenRuns';
 import { buildPresetModule } from './presetModules';
 import { listTouchingModules } from './pushing';
 import { FILLER_MM, getFillerMm, isInCorner, isSideExposed, needsCover } from './sideParts';
 import { orientItem } from './slots';
 import { getWallSpace, listFreeRanges } from './space';
+import { listHighCabinets } from './stacking';
 import {
   alignFace,
   getModuleWall,
@@ -40,7 +39,6 @@ const MIN_WARDROBE_MM = 500;
 // A wider carcass would need a top that is longer than a sheet.
 const MAX_WARDROBE_MM = 2700;
 const OVERHEAD_BOX_MM = 400;
-const MIN_OVERHEAD_LEVEL_MM = 1900;
 
 const BARE_END = { fillerMm: 0, isCovered: false };
 
@@ -138,16 +136,17 @@ function addSpans(design, spans, { wall, createId }) {
 /** Returns design without a narrow corner module, and with its neighbour blind over its width. */
 function absorbCorner(design, moduleId) {
   const module = findModule(design, moduleId);
-  const direction = SIDE_DIRECTIONS[measureCorner(design, module).side];
+  const corner = measureCorner(design, module);
+  const direction = SIDE_DIRECTIONS[corner.side];
   const neighbour = listTouchingModules(design, module, -direction).find(
     (other) => other.yMm === module.yMm && other.heightMm === module.heightMm,
   );
   const isPlain = canHaveBlindCorner(module) && !getModuleTraits(module).fixtureType;
   if (!neighbour || !isPlain || getModuleTraits(neighbour).fixtureType === 'cooktop') return null;
-  return makeCornerBlind(deleteItem(design, moduleId), neighbour.id, {
-    growthMm: getOuterWidthMm(module),
-    direction,
-  });
+  const growthMm = getOuterWidthMm(module);
+  const doorsMm = neighbour.widthMm + module.widthMm - corner.adjoiningDepthMm - FILLER_MM;
+  if (doorsMm > 2 * MAX_PAIRED_DOOR_MM) return null;
+  return makeCornerBlind(deleteItem(design, moduleId), neighbour.id, { growthMm, direction });
 }
 
 /** Returns nextDesign with a blind corner for each front that it newly blocks, or null. */
@@ -181,14 +180,9 @@ function addRow(design, listSpans, context) {
 
 /** Returns design with a box up to the ceiling on each high module of the wall that has room. */
 function addOverheadBoxes(design, { wall, buildModule, createId }) {
-  const isHigh = (module) =>
-    getModuleWall(module) === wall &&
-    getModuleTraits(module).body === 'cabinet' &&
-    getModuleBox(module).maxY >= MIN_OVERHEAD_LEVEL_MM;
-  const modules = sortBy(design.modules.filter(isHigh), (module) => getWallBox(module).minX);
-  return modules.reduce((result, module) => {
+  return listHighCabinets(design, wall).reduce((result, module) => {
     const placement = { side: 'above', neighbourId: module.id, fillsToCeiling: true };
-    const box = { ...buildModule('wall', module), id: createId() };
+    const box = { ...buildModule('overheadBox', module), id: createId() };
     return (
       attemptEdit(() => freeBlockedFronts(result, addFittedModule(result, box, placement))) ??
       result

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { canHaveBlindCorner, getModuleTraits, setBlindCorner } from '../furniture/traits';
-import { getLength, isOverlapping } from '../geometry/boxes';
+import { getFace, getLength, isOverlapping } from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import { addClearances, findMergedFrontClearance } from './clearances';
@@ -15,7 +15,7 @@ import { moveItem } from './moveModule';
 import { getMaxStandingHeightMm } from './presetModules';
 import { replaceModule } from './replaceModule';
 import { resizeModule } from './resizeModule';
-import { addCover, addFiller, addNeededFillers } from './sideParts';
+import { addCover, addFiller, addNeededFillers, getFillerMm, setFiller } from './sideParts';
 import { canShrinkTo } from './slots';
 import { getItemSpace, getWallSpace, listFreeRanges, listNearestShifts } from './space';
 import { raiseUnderside } from './stacking';
@@ -45,6 +45,14 @@ function buildBlindCorner(module, corner) {
   return doors && getLength(doors.box, 'x') >= MIN_BLIND_DOOR_MM ? blindModule : null;
 }
 
+/** Returns module widened over the filler in its corner, which the adjoining run would hide. */
+function absorbFiller(design, module) {
+  const direction = SIDE_DIRECTIONS[measureCorner(design, module).side];
+  const widthMm = module.widthMm + getFillerMm(module, direction);
+  const wideModule = rebuildModule(setFiller(module, direction, 0), { widthMm });
+  return alignFace(wideModule, direction, getFace(getWallBox(module), 'x', direction));
+}
+
 /**
  * Returns design with a module blind in its corner, or null. It first grows by growthMm in
  * direction, which by default leads away from that corner.
@@ -57,7 +65,7 @@ export function makeCornerBlind(design, moduleId, { growthMm = 0, direction } = 
     direction: direction ?? -SIDE_DIRECTIONS[measureCorner(design, module).side],
     sizeMm: module.widthMm + growthMm,
   });
-  const wideModule = findModule(wideDesign, moduleId);
+  const wideModule = absorbFiller(wideDesign, findModule(wideDesign, moduleId));
   const corner = measureCorner(wideDesign, wideModule);
   const blindModule = corner.adjoiningDepthMm !== null && buildBlindCorner(wideModule, corner);
   return blindModule ? replaceModule(wideDesign, blindModule) : null;

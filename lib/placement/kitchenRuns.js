@@ -18,7 +18,9 @@ import { getModuleBox } from './moduleBox';
 import { listFreeRanges } from './space';
 import { convertToWallBox, getModuleWall, getWallBox } from './walls';
 
-const USUAL_DOOR_MM = 450;
+// Behind a pair of wider doors, a shelf would sag.
+export const MAX_PAIRED_DOOR_MM = 455;
+const MAX_SINGLE_DOOR_MM = 600;
 const MIN_BASE_MM = 300;
 const MIN_WALL_CABINET_MM = 250;
 const MIN_SPICE_RACK_MM = 150;
@@ -51,7 +53,7 @@ function divideIntoDoors(range, [leftCorner, rightCorner]) {
     module ? getBlindWidthMm(module) : 0,
   );
   const lengthMm = getRangeLength(range) - leftMm - rightMm;
-  const doorCount = Math.max(1, Math.round(lengthMm / USUAL_DOOR_MM));
+  const doorCount = lengthMm <= MAX_SINGLE_DOOR_MM ? 1 : Math.ceil(lengthMm / MAX_PAIRED_DOOR_MM);
   const doorMm = Math.floor(lengthMm / doorCount);
   const cells = Array(doorCount).fill(null);
   if (leftCorner) cells[0] = { module: leftCorner, widthMm: leftMm + doorMm };

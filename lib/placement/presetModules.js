@@ -13,7 +13,7 @@ import { getRoomBox } from './walls';
 // Kitchens often have one decor below and another above, so each level continues its own.
 function findPreviousModule(modules, preset) {
   const isSameLevel = (module) =>
-    (getModuleTraits(module).runGroup === 'upper') === (preset.group === 'upper');
+    (getModuleTraits(module).level === 'upper') === (preset.traits?.level === 'upper');
   return findLast(modules, isSameLevel) ?? modules.at(-1);
 }
 

@@ -20,10 +20,17 @@ import {
 } from './designModules';
 import { finishEdit } from './finishEdit';
 import { isColliding, listNestedItems } from './hollows';
-import { getModuleBox, translateModule } from './moduleBox';
+import { getItemBox, translateModule } from './moduleBox';
 import { findPushBlocker, getAllowedPushMm, listPushedItems, slideRun } from './pushing';
-import { findNearestFreeBox, getWallSpace, splitHollowOccupants } from './space';
-import { getModuleWall, getWallBox, translateOnWall } from './walls';
+import { findNearestFreeItem, getWallSpace, moveIntoRoom, splitHollowOccupants } from './space';
+import {
+  alignFace,
+  centerOn,
+  getModuleWall,
+  getWallBox,
+  getWallCarcassBox,
+  translateOnWall,
+} from './walls';
 
 const NO_ROOM_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };
 
@@ -100,15 +107,20 @@ function closeCornerGap(design, item, previousBox) {
     }, design);
 }
 
-/** Returns design with a module moved sideways clear of host, in whose hollow it stood. */
-function keepInHollow(design, module, host) {
-  if (!isColliding(module, host)) return design;
-  const box = getWallBox(module);
-  const space = getWallSpace(design, getModuleWall(module), module);
-  const freeBox = findNearestFreeBox(space, { item: module, box }, ['x']) ?? box;
-  const movedModule = translateOnWall(module, { x: freeBox.minX - box.minX });
-  const isInHollow = isOverlapping(getModuleBox(movedModule), getModuleBox(host));
-  return isInHollow ? setItems(design, [movedModule]) : design;
+/** Returns design with an item moved sideways clear of host, in whose hollow it stood. */
+function keepInHollow(design, item, host) {
+  if (item.rotationDeg !== host.rotationDeg || !isColliding(item, host)) return design;
+  const hostBox = getWallCarcassBox(host);
+  // An appliance needs air on both sides.
+  const preferredItem = isObstacle(item)
+    ? centerOn(item, hostBox)
+    : alignFace(item, -1, moveIntoRoom(getWallBox(item), hostBox, ['x']).minX);
+  const movedItem = findNearestFreeItem(
+    getWallSpace(design, getModuleWall(item), item),
+    preferredItem,
+  );
+  const isInHollow = movedItem && isOverlapping(getItemBox(movedItem), getItemBox(host));
+  return isInHollow ? setItems(design, [movedItem]) : design;
 }
 
 function fitItem(design, changedItem) {
@@ -136,12 +148,10 @@ function fitItem(design, changedItem) {
     y: fitted.box.minY - targetBox.minY,
     z: fitted.box.minZ - targetBox.minZ,
   });
-  return listNestedItems(design, previousItem)
-    .filter((nested) => !isObstacle(nested))
-    .reduce(
-      (result, { id }) => keepInHollow(result, findModule(result, id), movedItem),
-      closeCornerGap(setItems(fitted.design, [movedItem]), movedItem, previousBox),
-    );
+  return listNestedItems(design, previousItem).reduce(
+    (result, { id }) => keepInHollow(result, findItem(result, id), movedItem),
+    closeCornerGap(setItems(fitted.design, [movedItem]), movedItem, previousBox),
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
+import { getThicknessField } from '../furniture/builders/buildBody';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { getModuleTraits } from '../furniture/traits';
-import { isObstacle } from '../rooms/obstacleTypes';
+import { isInWall, isObstacle } from '../rooms/obstacleTypes';
 import { findItem, getMountingType } from './designModules';
 import { replaceModule } from './replaceModule';
 import { getItemSpace, getSideGapMm } from './space';
@@ -8,6 +9,12 @@ import { getRunDirection, getWallBox, translateOnWall } from './walls';
 
 /** The size of an item along each axis of wall coordinates. */
 export const SIZE_FIELDS_BY_AXIS = { x: 'widthMm', y: 'heightMm', z: 'depthMm' };
+
+/** Returns false for the thickness of a panel or board, and of what is part of a wall. */
+export function isStretchable(item, axis) {
+  if (isObstacle(item)) return axis !== 'z' || !isInWall(item);
+  return getThicknessField(item.constructionOptions) !== SIZE_FIELDS_BY_AXIS[axis];
+}
 
 // A typed width keeps the side that touches something, and keeps a centred fridge housing centred.
 function chooseWidthDirection(design, item) {

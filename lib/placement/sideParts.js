@@ -181,8 +181,9 @@ function fitSidePart(design, changedModule, direction) {
   return replaceModule(design, alignFace(fittedModule, direction, faceX));
 }
 
+/** The filler replaces a cover on that side, which it would hide. */
 export function addFiller(design, moduleId, direction) {
-  const module = findModule(design, moduleId);
+  const module = setCover(findModule(design, moduleId), direction, false);
   return fitSidePart(design, setFiller(module, direction, FILLER_MM), direction);
 }
 

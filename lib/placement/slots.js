@@ -1,6 +1,7 @@
 // A slot is free width along a wall, over the whole height and depth of a module: { start,
 // direction, widthMm }. It runs from the x coordinate start, and widthMm is Infinity if it is open.
 import { UserError } from '../../utils/UserError';
+import { getThicknessField } from '../furniture/builders/buildBody';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { findMinimumMm } from '../furniture/minimumSize';
 import { getModuleTraits } from '../furniture/traits';
@@ -24,7 +25,12 @@ const MIN_SHRINKING_RATIO = 0.5;
 
 /** Returns whether module is still useful, and can be built, with field reduced to sizeMm. */
 export function canShrinkTo(module, field, sizeMm) {
-  return sizeMm >= module[field] * MIN_SHRINKING_RATIO && sizeMm >= findMinimumMm(module, field);
+  if (sizeMm >= module[field]) return true;
+  return (
+    field !== getThicknessField(module.constructionOptions) &&
+    sizeMm >= module[field] * MIN_SHRINKING_RATIO &&
+    sizeMm >= findMinimumMm(module, field)
+  );
 }
 
 /**

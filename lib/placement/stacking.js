@@ -2,6 +2,7 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { changeOptions } from '../furniture/changeOptions';
@@ -24,9 +25,9 @@ import { listHollows } from './hollows';
 import { convertToRoomBox, getItemBox, getModuleBox } from './moduleBox';
 import { positionItem } from './moveModule';
 import { createInsufficientSpaceError } from './replaceModule';
-import { resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
+import { isStretchable, resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
 import { canShrinkTo, orientItem } from './slots';
-import { findNearestFreeBox, listFreeRanges } from './space';
+import { findNearestFreeBox, findNearestFreeItem, listFreeRanges } from './space';
 import {
   convertToWallBox,
   getModuleWall,
@@ -37,8 +38,8 @@ import {
 
 // The top of something up to this height is worked on, so what goes above it keeps its own height.
 const MAX_WORK_SURFACE_MM = 1000;
-// A cabinet on top of one that ends this high also takes its depth.
-const MIN_OVERHEAD_MM = 2000;
+// A cabinet that starts this high is an overhead box, and also takes the depth of the one below.
+const MIN_OVERHEAD_MM = 1900;
 const SHELF_SPACING_MM = 300;
 const MIN_SHORTENED_HEIGHT_MM = 300;
 
@@ -54,23 +55,6 @@ function getOuterHeightMm(module) {
   return getLength(getWallBox(module), 'y');
 }
 
-/** Returns module with the width of neighbour and in line with it. */
-function matchNeighbour(module, neighbour, { isStacked, isOverhead = false }) {
-  const neighbourBox = isObstacle(neighbour)
-    ? getAirGapClearance(neighbour, getModuleWall(neighbour)).box
-    : getWallCarcassBox(neighbour);
-  const continuesCabinet =
-    isStacked && [module, neighbour].every((item) => hasBody(item, 'cabinet'));
-  const sizedModule = rebuildModule(module, {
-    widthMm: getLength(neighbourBox, 'x'),
-    depthMm: continuesCabinet && isOverhead ? neighbour.depthMm : module.depthMm,
-  });
-  const matchedModule = continuesCabinet ? matchSides(sizedModule, neighbour) : sizedModule;
-  return translateOnWall(matchedModule, {
-    x: neighbourBox.minX - getWallCarcassBox(matchedModule).minX,
-  });
-}
-
 /** Returns module with the covers, fillers and blind corner of the cabinet that it continues. */
 function matchSides(module, neighbour) {
   const sidedModule = changeOptions(module, {
@@ -81,6 +65,33 @@ function matchSides(module, neighbour) {
   return side && canHaveBlindCorner(sidedModule)
     ? setBlindCorner(sidedModule, { side, adjoiningDepthMm })
     : sidedModule;
+}
+
+/** Returns the range of x that a module above or below neighbour takes. */
+function getMatchedRange({ wall, roomBox }, neighbour) {
+  const box = isObstacle(neighbour)
+    ? getAirGapClearance(neighbour, wall).box
+    : getWallCarcassBox(neighbour);
+  return { min: Math.max(box.minX, roomBox.minX), max: Math.min(box.maxX, roomBox.maxX) };
+}
+
+/** Returns module with the width of neighbour and in line with it, as far as the walls allow. */
+function matchNeighbour(space, module, neighbour, { isStacked, isOverhead = false }) {
+  const range = getMatchedRange(space, neighbour);
+  const continuesCabinet = isStacked && hasBody(module, 'cabinet') && hasBody(neighbour, 'cabinet');
+  const sizedModule = rebuildModule(module, {
+    widthMm: isStretchable(module, 'x') ? getRangeLength(range) : module.widthMm,
+    depthMm: continuesCabinet && isOverhead ? neighbour.depthMm : module.depthMm,
+  });
+  const matchedModule = continuesCabinet ? matchSides(sizedModule, neighbour) : sizedModule;
+  const x = range.min - getWallCarcassBox(matchedModule).minX;
+  const innerModule = findNearestFreeItem(
+    { ...space, occupants: [] },
+    translateOnWall(matchedModule, { x }),
+  );
+  if (!innerModule)
+    throw createInsufficientSpaceError(matchedModule, 'x', getLength(space.roomBox, 'x'));
+  return innerModule;
 }
 
 /**
@@ -105,7 +116,7 @@ function fitIntoFreeHeight(space, module, { startY, direction, fillsHeight, isAn
     throw createInsufficientSpaceError(module, 'y', freeMm, blocker?.item);
   }
 
-  const isFilled = fillsHeight && Number.isFinite(range.max);
+  const isFilled = fillsHeight && Number.isFinite(range.max) && isStretchable(module, 'y');
   const heightMm = Math.min(getHeightMm(range), isFilled ? Infinity : module.heightMm);
   const sizedModule = rebuildModule(module, { heightMm });
   const minY = direction > 0 ? range.min : range.max - getOuterHeightMm(sizedModule);
@@ -119,7 +130,7 @@ export function placeAbove(design, space, newModule, { neighbour, fillsToCeiling
     ? changeOptions(newModule, { support: 'none' })
     : newModule;
   const isStacked = maxY > MAX_WORK_SURFACE_MM || newModule.yMm <= maxY;
-  const module = matchNeighbour(orientItem(space, hungModule, minZ), neighbour, {
+  const module = matchNeighbour(space, orientItem(space, hungModule, minZ), neighbour, {
     isStacked,
     isOverhead: maxY >= MIN_OVERHEAD_MM,
   });
@@ -128,6 +139,29 @@ export function placeAbove(design, space, newModule, { neighbour, fillsToCeiling
     direction: 1,
     fillsHeight: fillsToCeiling,
   });
+}
+
+/** Returns the cabinets of wall that end high enough for an overhead box, from left to right. */
+export function listHighCabinets(design, wall) {
+  const modules = design.modules.filter(
+    (module) =>
+      getModuleWall(module) === wall &&
+      getModuleBox(module).maxY >= MIN_OVERHEAD_MM &&
+      hasBody(module, 'cabinet'),
+  );
+  return sortBy(modules, (module) => getWallBox(module).minX);
+}
+
+/** Returns an overhead box on the first high cabinet that has room for it. Any other module gives null. */
+export function placeOverhead(design, space, module) {
+  if (module.yMm < MIN_OVERHEAD_MM) return null;
+  for (const neighbour of listHighCabinets(design, space.wall)) {
+    const placedModule =
+      neighbour.yMm < MIN_OVERHEAD_MM &&
+      attemptEdit(() => placeAbove(design, space, module, { neighbour }));
+    if (placedModule && placedModule.yMm === getModuleBox(neighbour).maxY) return placedModule;
+  }
+  return null;
 }
 
 /** Returns module on the floor in hollowBox, at its right end or as near to that as is free. */
@@ -172,7 +206,7 @@ export function placeBelow(design, space, newModule, { neighbour }) {
 
   const usualMaxY = getWallBox(orientedModule).maxY;
   const isStacked = !isOnFloor && (usualMaxY > MAX_WORK_SURFACE_MM || usualMaxY >= minY);
-  const module = matchNeighbour(orientedModule, neighbour, { isStacked });
+  const module = matchNeighbour(space, orientedModule, neighbour, { isStacked });
   return fitIntoFreeHeight(
     addClearances(design, space, module, { avoidsFronts: false }),
     module,

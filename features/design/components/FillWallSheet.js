@@ -21,6 +21,7 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { buildFrontView } from '../../../lib/drawing/frontView';
 import { getModuleName } from '../../../lib/furniture/labels';
+import { getModuleTraits } from '../../../lib/furniture/traits';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
 import { foldText } from '../../../utils/text';
 import { getErrorMessage, UserError } from '../../../utils/UserError';
@@ -50,30 +51,37 @@ function getInitialOptions(t, design, wall) {
   return isBedroom ? { ...options, layout: 'wardrobe' } : options;
 }
 
-/** Returns { design, newModuleCount, changedNames }, or { error } if nothing can be proposed. */
+/** Returns the sentences that say what the preview does not show. */
+function listNotes(t, design, filledDesign, { layout, hasSink, hasCooktop }) {
+  const newModules = differenceBy(filledDesign.modules, design.modules, 'id');
+  const names = difference(design.modules, filledDesign.modules).map((module) =>
+    getModuleName(t, module),
+  );
+  const isMissing = (type) =>
+    layout === 'kitchen' &&
+    !newModules.some((module) => getModuleTraits(module).fixtureType === type);
+  return [
+    t('design.fill.newModules', { count: newModules.length }),
+    hasSink && isMissing('sink') && t('design.fill.noSink'),
+    hasCooktop && isMissing('cooktop') && t('design.fill.noCooktop'),
+    names.length > 0 && t('design.fill.changedModules', { names: names.join(', ') }),
+  ].filter(Boolean);
+}
+
+/** Returns { design, notes }, or { error } if nothing can be proposed. */
 function buildProposal(t, design, wall, options, services) {
   try {
     const filledDesign = fillWall(design, wall, options, services);
-    return {
-      design: filledDesign,
-      newModuleCount: differenceBy(filledDesign.modules, design.modules, 'id').length,
-      changedNames: difference(design.modules, filledDesign.modules).map((module) =>
-        getModuleName(t, module),
-      ),
-    };
+    return { design: filledDesign, notes: listNotes(t, design, filledDesign, options) };
   } catch (error) {
     if (error instanceof UserError) return { error };
     throw error;
   }
 }
 
-function Preview({ proposal: { design, newModuleCount, changedNames, error }, wall }) {
+function Preview({ proposal: { design, notes, error }, wall }) {
   const { t } = useTranslation();
   const height = Math.round(useWindowDimensions().height * PREVIEW_HEIGHT_SHARE);
-  const notes = design && [
-    t('design.fill.newModules', { count: newModuleCount }),
-    changedNames.length > 0 && t('design.fill.changedModules', { names: changedNames.join(', ') }),
-  ];
   return (
     <View style={styles.preview}>
       {error ? (
@@ -88,7 +96,7 @@ function Preview({ proposal: { design, newModuleCount, changedNames, error }, wa
         />
       )}
       <AppText variant="caption" style={styles.note}>
-        {notes?.filter(Boolean).join(' ')}
+        {notes?.join(' ')}
       </AppText>
     </View>
   );

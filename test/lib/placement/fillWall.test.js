@@ -4,6 +4,7 @@ import differenceBy from 'lodash/differenceBy';
 import without from 'lodash/without';
 import { isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getModuleTraits } from '../../../lib/furniture/traits';
+import { listModuleWarnings } from '../../../lib/furniture/warnings';
 import { isInside } from '../../../lib/geometry/boxes';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
 import { attemptEdit } from '../../../lib/placement/finishEdit';
@@ -83,11 +84,14 @@ test('a room with a stove gets no cooktop', () => {
   ).toBeUndefined();
 });
 
-test('a side run starts at the blind corners of the first wall', () => {
-  const design = fillTestWall(buildTestDesign(SQUARE_ROOM, []), 'back', { cornerSides: ['left'] });
+test.each([[['left']], [[]]])(
+  'a side run leaves no gap after a wall with the corners %j',
+  (cornerSides) => {
+    const design = fillTestWall(buildTestDesign(SQUARE_ROOM, []), 'back', { cornerSides });
 
-  expect(getFreeWidthMm(fillTestWall(design, 'left'), 'left')).toBe(0);
-});
+    expect(getFreeWidthMm(fillTestWall(design, 'left'), 'left')).toBe(0);
+  },
+);
 
 test('a wardrobe is as wide as the wall less its two fillers', () => {
   const { modules } = fillTestWall(buildTestDesign({ ...GALLEY, widthMm: 2500 }, []), 'back', {
@@ -138,6 +142,9 @@ test('filling any walls of any room causes no warning but a suggested cover', ()
           ({ type }) => type,
         );
         expect(without(newTypes, 'cover')).toEqual([]);
+        expect(
+          filledDesign.modules.flatMap((module) => listModuleWarnings(module, settings)),
+        ).toEqual([]);
       },
     ),
     { numRuns: 30 },

@@ -48,6 +48,14 @@ describe('a front that cannot open', () => {
 });
 
 test.each([
+  [
+    'blockedFront',
+    [
+      { kind: 'wardrobe', widthMm: 2400 },
+      { kind: 'wardrobe', widthMm: 1000, wall: 'left', position: { alongWallMm: 598 } },
+    ],
+    'blindCorner',
+  ],
   ['blockedFront', [{ kind: 'drawerBank' }, IN_CORNER, { wall: 'left' }], 'moveModule'],
   [
     'blockedFront',
