@@ -36,6 +36,7 @@ import {
 import { getWarningKey, listPlacementWarnings } from './warnings';
 
 const MIN_WARDROBE_MM = 500;
+const MIN_SLIDING_SPAN_MM = 1300;
 // A wider carcass would need a top that is longer than a sheet.
 const MAX_WARDROBE_MM = 2700;
 const OVERHEAD_BOX_MM = 400;
@@ -43,18 +44,26 @@ const OVERHEAD_BOX_MM = 400;
 const BARE_END = { fillerMm: 0, isCovered: false };
 
 function listWardrobeSpans(design, { options, buildModule, getClearSpace }) {
-  const preset = buildModule(options.hasSlidingDoors ? 'slidingWardrobe' : 'wardrobe');
   const topMm = options.hasOverheadBoxes ? design.room.heightMm - OVERHEAD_BOX_MM : Infinity;
-  const module = rebuildModule(preset, { heightMm: Math.min(preset.heightMm, topMm - preset.yMm) });
+  function buildWardrobe(presetKey) {
+    const module = buildModule(presetKey);
+    return rebuildModule(module, { heightMm: Math.min(module.heightMm, topMm - module.yMm) });
+  }
+  const hinged = buildWardrobe('wardrobe');
+  const chosen = options.hasSlidingDoors ? buildWardrobe('slidingWardrobe') : hinged;
 
-  function planUnits(range) {
-    const count = Math.ceil(getRangeLength(range) / MAX_WARDROBE_MM);
-    return times(count, () => ({ module, widthMm: Math.floor(getRangeLength(range) / count) }));
+  function createSpan(range) {
+    const module = getRangeLength(range) >= MIN_SLIDING_SPAN_MM ? chosen : hinged;
+    function planUnits(inner) {
+      const count = Math.ceil(getRangeLength(inner) / MAX_WARDROBE_MM);
+      return times(count, () => ({ module, widthMm: Math.floor(getRangeLength(inner) / count) }));
+    }
+    return { ...range, planUnits };
   }
 
-  return listFreeRanges(getClearSpace(design, module), getWallBox(module), 'x')
+  return listFreeRanges(getClearSpace(design, chosen), getWallBox(chosen), 'x')
     .filter((range) => getRangeLength(range) >= MIN_WARDROBE_MM)
-    .map((range) => ({ ...range, planUnits }));
+    .map(createSpan);
 }
 
 /**

@@ -3,11 +3,11 @@ import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
 import { UserError } from '../../utils/UserError';
 import { getModuleTraits, setBlindCorner } from '../furniture/traits';
-import { extendBox, getGap, isOverlapping } from '../geometry/boxes';
+import { extendBox, getGap, isInside, isOverlapping } from '../geometry/boxes';
 import { requireProjectLimits } from '../rooms/design';
 import { describeBlocker, findItem, findModule, listItems, setItems } from './designModules';
 import { hasHollows, isColliding, listSharingItems } from './hollows';
-import { getItemBox } from './moduleBox';
+import { getItemBox, getModuleBox } from './moduleBox';
 import { getWallGapMm, getWallSpace, isBetweenWalls } from './space';
 import { getModuleWall, getRoomBox, getSide, getWallCarcassBox } from './walls';
 
@@ -49,11 +49,13 @@ function followCorner(design, nextDesign, module) {
   const hasNewDepth = side === measured.side && !isEqual(measured, previous);
   const depthMm = (hasNewDepth ? measured.adjoiningDepthMm : null) ?? adjoiningDepthMm;
   if (side === blindSide && depthMm === adjoiningDepthMm) return module;
-  return (
+  const blindModule =
     attemptEdit(() => setBlindCorner(module, { side, adjoiningDepthMm: depthMm })) ??
-    attemptEdit(() => setBlindCorner(module, { side, adjoiningDepthMm })) ??
-    module
-  );
+    attemptEdit(() => setBlindCorner(module, { side, adjoiningDepthMm }));
+  // A part with an edited size could come to reach into a neighbour.
+  return blindModule && isInside(getModuleBox(blindModule), getModuleBox(module))
+    ? blindModule
+    : module;
 }
 
 /** Pushing and moving treat a hollow module as one box, so what stands in it is checked here. */

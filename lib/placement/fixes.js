@@ -3,12 +3,14 @@
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { rebuildModule } from '../furniture/buildModuleParts';
+import { changeOptions } from '../furniture/changeOptions';
 import { canHaveBlindCorner, getModuleTraits, setBlindCorner } from '../furniture/traits';
+import { getQuickCounts } from '../furniture/zones/quickCounts';
 import { getFace, getLength, isOverlapping } from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import { addClearances, findMergedFrontClearance } from './clearances';
-import { findModule } from './designModules';
+import { deleteItem, findModule } from './designModules';
 import { attemptEdit, measureCorner } from './finishEdit';
 import { getModuleBox } from './moduleBox';
 import { moveItem } from './moveModule';
@@ -36,7 +38,8 @@ const MAX_FIX_COUNT = 2;
 // A fix may cause these, which are about finish and have fixes of their own.
 const MINOR_TYPES = ['filler', 'cover'];
 
-// A proposal is { labelKey, labelValues, edits }. The first of its edits that works is its fix.
+// A proposal is { labelKey, labelValues, edits }. The first of its edits that works is its fix. One
+// with isLastResort is offered only if no other works.
 
 /** Returns module blind where the adjoining run stands, or null if too narrow a door would remain. */
 function buildBlindCorner(module, corner) {
@@ -140,6 +143,25 @@ function proposeLowering(design, module) {
   return { labelKey: 'design.fixes.lower', edits: isObstacle(module) ? [] : [lowerModule] };
 }
 
+/** Narrower doors need less room to swing. */
+function proposeMoreDoors(design, module) {
+  const count = module.parts.filter(({ role }) => role === 'door').length;
+  const createEdit = (doorCount) => () =>
+    replaceModule(design, changeOptions(module, { doorCount, doorsPerBay: 2 }));
+  const { choices = [null] } = getQuickCounts(module).doorCount ?? {};
+  const doorCounts = choices.filter((choice) => choice === null || choice > count).slice(0, 3);
+  return { labelKey: 'design.fixes.moreDoors', edits: doorCounts.map(createEdit) };
+}
+
+function proposeDeletion(design, module) {
+  return {
+    labelKey: 'design.fixes.delete',
+    labelValues: { number: module.number },
+    isLastResort: true,
+    edits: [() => deleteItem(design, module.id)],
+  };
+}
+
 function proposeClearing(design, { item }) {
   return [proposeMove(design, item), proposeNarrowing(design, item)];
 }
@@ -149,7 +171,9 @@ function proposeFrontFixes(design, { item, other }) {
   return [
     proposeBlindCorner(design, item),
     ...(canOtherMove ? proposeClearing(design, { item: other }) : []),
+    proposeMoreDoors(design, item),
     ...proposeClearing(design, { item }),
+    proposeDeletion(design, other && !isObstacle(other) ? other : item),
   ];
 }
 
@@ -200,8 +224,12 @@ export function listFixes(design, warning, warnings = listPlacementWarnings(desi
   }
 
   const fixes = [];
-  for (const { edits, ...label } of PROPOSERS_BY_TYPE[warning.type](design, warning)) {
-    const fixedDesign = fixes.length < MAX_FIX_COUNT && findWorkingDesign(edits);
+  for (const { edits, isLastResort, ...label } of PROPOSERS_BY_TYPE[warning.type](
+    design,
+    warning,
+  )) {
+    const fixedDesign =
+      fixes.length < (isLastResort ? 1 : MAX_FIX_COUNT) && findWorkingDesign(edits);
     if (fixedDesign) fixes.push({ ...label, design: fixedDesign });
   }
   return fixes;

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { MIN_ROOM_SIZE_MM } from '../../constants/limits';
@@ -5,8 +6,9 @@ import { UserError } from '../../utils/UserError';
 import { getFace, getGap, getRange, isInPath, rotateVector } from '../geometry/boxes';
 import { DIMENSION_ID_FIELDS, ROOM_SIZE_FIELDS } from '../records/room';
 import { isStructure, USUAL_CEILING_MM } from '../rooms/obstacleTypes';
-import { listItems, setItems } from './designModules';
+import { findItem, listItems, setItems } from './designModules';
 import { followCorners } from './finishEdit';
+import { isColliding } from './hollows';
 import { getItemBox, translateModule } from './moduleBox';
 import { getWallSpace } from './space';
 import { getModuleWall } from './walls';
@@ -70,6 +72,22 @@ function moveFollowers(design, items, { axis, previousMm, sizeMm }) {
   return setItems(design, items.map(moveItem));
 }
 
+/** moveFollowers. In a room that grows, one that would run into something that stays also stays. */
+function moveUnblockedFollowers(design, items, sizes) {
+  const movedDesign = moveFollowers(design, items, sizes);
+  if (sizes.sizeMm < sizes.previousMm) return movedDesign;
+  const stayingItems = difference(listItems(design), items);
+  const freeItems = items.filter((item) => {
+    const movedItem = findItem(movedDesign, item.id);
+    return !stayingItems.some(
+      (other) => isColliding(movedItem, other) && !isColliding(item, other),
+    );
+  });
+  return freeItems.length < items.length
+    ? moveUnblockedFollowers(design, freeItems, sizes)
+    : movedDesign;
+}
+
 /**
  * Returns design with changes applied to its room. What stands on a wall, or hangs from the ceiling,
  * goes with it. A size is a fact, so no item refuses it: what no longer fits gets a warning.
@@ -84,7 +102,7 @@ export function resizeRoom(design, changes) {
     const { field, axis } = farWall;
     const sizes = { axis, previousMm: design.room[field], sizeMm: room[field] };
     if (!sizes.previousMm || !sizes.sizeMm || sizes.previousMm === sizes.sizeMm) continue;
-    movedDesign = moveFollowers(movedDesign, listFollowers(movedDesign, farWall), sizes);
+    movedDesign = moveUnblockedFollowers(movedDesign, listFollowers(movedDesign, farWall), sizes);
   }
 
   const previousMm = design.room.heightMm ?? USUAL_CEILING_MM;

@@ -22,7 +22,9 @@ function listSizeNotes(t, module, nextModule) {
 
 function listResizedModuleNotes(t, modules, nextDesign) {
   const nextModulesById = indexModules(nextDesign.modules);
-  return modules.flatMap((module) => listSizeNotes(t, module, nextModulesById.get(module.id)));
+  return modules
+    .filter(({ id }) => nextModulesById.has(id))
+    .flatMap((module) => listSizeNotes(t, module, nextModulesById.get(module.id)));
 }
 
 function listLostEditNotes(t, design, nextDesign) {

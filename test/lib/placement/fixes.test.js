@@ -1,3 +1,4 @@
+import { isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getModuleTraits, setBlindCorner } from '../../../lib/furniture/traits';
 import { listFixes } from '../../../lib/placement/fixes';
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
@@ -81,6 +82,14 @@ test.each([
   expect(listPlacementWarnings(fix.design).map(getWarningKey)).not.toContain(
     getWarningKey(warning),
   );
+});
+
+test('a door that would hit the opposite wall becomes two by the fix', () => {
+  const design = buildTestDesign({ ...SQUARE_ROOM, depthMm: 1100 }, [{}]);
+
+  const [fix] = listFixes(design, findWarning(design, 'blockedFront'));
+
+  expect(fix.design.modules[0].parts.filter(isFrontPart)).toHaveLength(2);
 });
 
 test('a run that a smaller room leaves outside is narrowed by the fix', () => {
