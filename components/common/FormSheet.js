@@ -5,12 +5,16 @@ import BottomSheet from './BottomSheet';
 import DiscardSheet from './DiscardSheet';
 import FormBody from './FormBody';
 
-/** A BottomSheet around a useSchemaForm form. onSubmit receives the parsed values and closes it. */
+/**
+ * A BottomSheet around a useSchemaForm form. onSubmit receives the parsed values and closes it.
+ * Pass onDiscard while there are changes outside the form, which discarding must also take back.
+ */
 export default function FormSheet({
   form,
   submitLabel,
   onSubmit,
   onClose,
+  onDiscard,
   onDirtyChange,
   children,
   ...sheetProps
@@ -18,10 +22,17 @@ export default function FormSheet({
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   useReportedValue(isDirty, onDirtyChange);
-  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const requestClose = () => (isDirty || onDiscard ? setIsConfirmingDiscard(true) : onClose());
+
+  function discardChanges() {
+    onDiscard?.();
+    onClose();
+  }
 
   if (isConfirmingDiscard)
-    return <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
+    return (
+      <DiscardSheet onDiscard={discardChanges} onClose={() => setIsConfirmingDiscard(false)} />
+    );
   return (
     <BottomSheet onClose={requestClose} {...sheetProps}>
       <FormBody form={form} submitLabel={submitLabel} onSubmit={onSubmit} onCancel={requestClose}>

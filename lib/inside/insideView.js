@@ -7,7 +7,7 @@ import sortBy from 'lodash/sortBy';
 import { buildHeightMarks, buildWidthChain } from '../drawing/dimensionChains';
 import { listFrontShapes } from '../drawing/moduleShapes';
 import { listApplianceFrontShapes } from '../drawing/obstacleShapes';
-import { createShape } from '../drawing/shapes';
+import { containsPoint, createShape } from '../drawing/shapes';
 import { listAppliances } from '../furniture/appliances';
 import { MIN_OPENING_MM } from '../furniture/builders/partSpecs';
 import { listDrawnParts } from '../furniture/drawnParts';
@@ -28,6 +28,7 @@ const FILLS = {
   drawerFront: '#F1EADC',
   hanger: '#475569',
   clothes: '#E2E8F0',
+  blindPanel: 'rgba(100, 116, 139, 0.25)',
 };
 const CLOTHES = { pitchMm: 130, widthMm: 44, maxHeightMm: 1200, dropRatio: 0.75 };
 const SHELF_ROLES = ['shelf', 'shoeShelf', 'dishShelf', 'bottom'];
@@ -69,8 +70,11 @@ function listInteriorShapes(module, layouts) {
     ...sortBy(parts, (part) => getPartBox(part).maxZ).map((part) =>
       createBoxShape(getPartBox(part), FILLS[part.role] ?? FILLS.board),
     ),
-    ...listAppliances(module).flatMap(({ type, box }) =>
-      listApplianceFrontShapes(type, projectBox(module, box)),
+    ...module.parts
+      .filter(({ type }) => type === 'blindPanel')
+      .map((part) => createBoxShape(getPartBox(part), FILLS.blindPanel)),
+    ...listAppliances(module).flatMap((appliance) =>
+      listApplianceFrontShapes(appliance, (box) => projectBox(module, box)),
     ),
   ];
 }
@@ -91,12 +95,22 @@ function buildSwingPath(module) {
   return paths.join('');
 }
 
-/** Returns { module, layouts, bounds, shapes, swingPath }, with or without the fronts. */
+/** Returns the horizontal boards that no front among layouts hides. */
+function listVisibleShelves({ parts }, layouts) {
+  const isHidden = ({ xMm, yMm }) =>
+    layouts.some(
+      ({ zone, opening }) => zone.front && containsPoint(opening, { x: xMm, y: yMm + 1 }),
+    );
+  return parts.filter((part) => SHELF_ROLES.includes(part.role) && !isHidden(part));
+}
+
+/** Returns { module, layouts, shelves, bounds, shapes, swingPath }, with or without the fronts. */
 export function buildInsideView(module, { showsFronts }) {
   const layouts = listLayouts(module);
   return {
     module,
     layouts,
+    shelves: listVisibleShelves(module, showsFronts ? layouts : []),
     bounds: projectBox(module, listDrawnParts(module).map(getPartBox).reduce(mergeBoxes)),
     shapes: showsFronts
       ? listFrontShapes({ ...module, xMm: 0, zMm: 0, rotationDeg: 0 })
@@ -126,7 +140,7 @@ export function getDividerBox({ parts }, { key, box }) {
  * Returns the { widths, heights } marks for the selected layout: the openings of its row, and the
  * undersides of the shelves in its column.
  */
-export function buildInsideMarks({ module, layouts, bounds }, selected, fontSizeMm) {
+export function buildInsideMarks({ module, layouts, shelves, bounds }, selected, fontSizeMm) {
   const row = findSiblingLevel(selected, 'x')?.parent ?? findBayRow(layouts[0]);
   const openings = (row?.children ?? [layouts[0]]).map(({ opening }) => opening);
   const widths = buildWidthChain(
@@ -138,11 +152,9 @@ export function buildInsideMarks({ module, layouts, bounds }, selected, fontSize
     },
   );
   const { minX, maxX } = selected.opening;
-  const shelves = module.parts.filter(
-    ({ role, xMm, widthMm }) => SHELF_ROLES.includes(role) && xMm < maxX && xMm + widthMm > minX,
-  );
+  const column = shelves.filter(({ xMm, widthMm }) => xMm < maxX && xMm + widthMm > minX);
   const heights = buildHeightMarks(
-    [0, module.heightMm, ...shelves.map(({ yMm }) => yMm)].map((yMm) => module.yMm + yMm),
+    [0, module.heightMm, ...column.map(({ yMm }) => yMm)].map((yMm) => module.yMm + yMm),
     { x: bounds.maxX + fontSizeMm * 0.2, fontSizeMm },
   );
   return { widths, heights };

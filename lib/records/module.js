@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MODULE_PRESETS } from '../furniture/presetCatalogue';
 import { constructionOptionsSchema } from '../furniture/schemas';
 import { partSchema } from './part';
 import { interiorSchema } from './zone';
@@ -40,7 +41,7 @@ export const moduleSchema = z.object({
   number: z.int().positive(),
   kind: z.enum(MODULE_KINDS),
   // The palette entry that it came from, which gives its traits and its default name.
-  presetKey: z.string(),
+  presetKey: z.enum(MODULE_PRESETS.map(({ key }) => key)),
   // The joiner's own name for it.
   name: z.string().nullable(),
   // The origin, which is the back bottom left corner of the carcass, in room coordinates.

@@ -7,7 +7,7 @@ import {
   pickRoomSize,
   selectModule,
   setFronts,
-  stepBayCounts,
+  getCenter,
 } from './support/designActions';
 import {
   acceptQuote,
@@ -20,12 +20,15 @@ import {
   setUpWorkshop,
 } from './support/jobActions';
 import {
+  dragTouches,
   fillField,
   findControl,
   findText,
   goBack,
   tapButton,
   tapElement,
+  tapPoint,
+  tapRadio,
   tapTab,
 } from './support/previewActions';
 import { printLastDocument } from './support/printLastDocument';
@@ -54,6 +57,35 @@ async function acceptAndBookDelivery(page, projectName) {
   await expect(findText(page, 'Approved')).toBeVisible();
   await bookDelivery(page, projectName, DELIVERY_DAY);
   await expect.poll(() => listReminderTimes(page)).toEqual([REMINDER_TIME]);
+}
+
+/** Gives bay 1 of the selected wardrobe two hangers and bay 3 shoe shelves, for their drawers. */
+async function arrangeWardrobe(page) {
+  await tapButton(page, 'Inside');
+  const locateHandle = (name) => getCenter(findControl(page, 'img', `Drag the ${name}`));
+  const left = await locateHandle('left divider');
+  const right = await locateHandle('right divider');
+  const drawersY = (await locateHandle('lower shelf')).y + 30;
+
+  await dragTouches(page, [{ from: right, to: { ...right, x: right.x - 20 } }]);
+  await expect(findControl(page, 'textbox', 'Width')).toHaveValue(/^[67]\d\d$/);
+  await tapButton(page, 'Undo');
+
+  await tapPoint(page, { x: left.x - 40, y: drawersY });
+  await tapButton(page, 'Remove');
+  await tapButton(page, 'More');
+  await tapButton(page, 'Hangers: one more');
+  await tapButton(page, 'Close');
+
+  await tapPoint(page, { x: right.x + 40, y: drawersY });
+  await fillField(page, 'Height', '885');
+  await tapRadio(page, 'Shelves');
+  await tapButton(page, 'More');
+  await tapButton(page, 'Shelves: one more');
+  await tapButton(page, 'Shelves: one more');
+  await tapRadio(page, 'Shoe shelf');
+  await tapRadio(page, 'For shoes');
+  await goBack(page);
 }
 
 test.describe.configure({ mode: 'parallel' });
@@ -136,10 +168,7 @@ test('a sliding wardrobe that fills a recess, revised after its quote is sent', 
     await addModule(page, 'Sliding wardrobe');
     await tapButton(page, 'Fill gap');
     await fillField(page, 'Height', '2550');
-    await tapButton(page, 'Options');
-    await stepBayCounts(page, 'Bay 1', { Drawers: -3, Hangers: 1 });
-    await stepBayCounts(page, 'Bay 3', { Drawers: -3, 'Shoe shelves': 4 });
-    await tapButton(page, 'Save');
+    await arrangeWardrobe(page);
     await expect(findWarningsButton(page)).toBeHidden();
     await goBack(page);
   });
@@ -182,7 +211,8 @@ test('a sliding wardrobe that fills a recess, revised after its quote is sent', 
     await tapButton(page, 'Design');
     await selectModule(page, 1);
     await tapButton(page, 'Options');
-    await stepBayCounts(page, 'Bay 2', { Drawers: 2 });
+    await tapButton(page, 'Drawers: one more');
+    await tapButton(page, 'Drawers: one more');
     await tapButton(page, 'Save');
     await goBack(page);
     await tapButton(page, 'Quote');

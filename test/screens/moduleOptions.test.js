@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { findPart, listRoleParts } from '../lib/furniture/support/inspectParts';
+import { buildPreset, findPart, listRoleParts } from '../lib/furniture/support/inspectParts';
+import { openDesignEditor } from '../support/designActions';
 import { openModuleTool } from '../support/furnitureActions';
 import { buildTestModule } from '../support/seedRecords';
 import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
@@ -82,4 +83,16 @@ test('a stored null rail clearance shows as 0', async () => {
   await openOptions('1 Spice rack', [buildTestModule('spiceRack', { railClearanceMm: null })]);
 
   expect(screen.getByLabelText('Rail clearance')).toHaveDisplayValue('0');
+});
+
+test('saving during the preview of a joint stores the options and not the preview', async () => {
+  const { readStoredDesign } = await openDesignEditor({ modules: [buildPreset('pantryTower')] });
+  for (const name of ['Add module', 'Pantry tower', 'Preview', 'Options']) await pressButton(name);
+
+  await pressControl('radio', '1');
+  await pressButton('Save');
+
+  const { modules } = await readStoredDesign();
+  expect(modules[0].rightCover).toBe(true);
+  expect(listRoleParts(modules[1], 'door')).toHaveLength(1);
 });

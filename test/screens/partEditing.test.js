@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { getSettings } from '../../repositories/settings';
 import { findPart } from '../lib/furniture/support/inspectParts';
+import { fireGesture, layOutCanvas } from '../support/canvasActions';
+import { findCanvasPoint } from '../support/designActions';
 import { openModuleTool } from '../support/furnitureActions';
 import { buildTestModule } from '../support/seedRecords';
 import { fillField, pressButton, pressControl } from '../support/userActions';
@@ -70,6 +73,24 @@ test('an undo updates the open sheet and keeps the typed text', async () => {
 
   expect(screen.getByLabelText('Width')).toHaveDisplayValue('569');
   expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('18');
+});
+
+test("Cancel discards a drag of the part's handle", async () => {
+  const { readStoredPart } = await openBaseParts();
+  await pressButton(/^Door 1/);
+  await layOutCanvas('Front view of the wall', { width: 320, height: 200 });
+  const { x, y } = await findCanvasPoint('Right handle');
+  const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
+  await fireGesture(
+    'drag',
+    states.map((state, index) => ({ state, x: x - 20 * index, y })),
+  );
+  expect((await readStoredPart('door1')).widthMm).toBeLessThan(597);
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  expect(await readStoredPart('door1')).toMatchObject({ widthMm: 597 });
 });
 
 test('marks an edited part in the list', async () => {

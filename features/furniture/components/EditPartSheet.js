@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import Columns from '../../../components/common/Columns';
 import FormSheet from '../../../components/common/FormSheet';
+import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import useAction from '../../../hooks/useAction';
 import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { getModuleName, getPartTitle } from '../../../lib/furniture/labels';
@@ -33,9 +35,25 @@ function getOutcomeBanner(t, module, partKey, values) {
   }
 }
 
+/**
+ * A drag of the part's handles is stored at once. Returns the function that undoes every step since
+ * the caller mounted, or undefined if there is none.
+ */
+function useUndoSinceMount() {
+  const { getState } = useDocumentStore();
+  const [initialContent] = useState(() => getState().content);
+  const hasSteps = (state) => state.undoSteps.includes(initialContent);
+
+  function undoSteps() {
+    while (hasSteps(getState())) getState().undoStep();
+  }
+  return useDocumentState(hasSteps) ? undoSteps : undefined;
+}
+
 function EditPartForm({ module, part, onSave, ...sheetProps }) {
   const { t } = useTranslation();
   const { form, parsedValues } = usePartForm(module, part);
+  const undoDrags = useUndoSinceMount();
   const banner = parsedValues && getOutcomeBanner(t, module, part.key, parsedValues);
 
   async function saveModule(changedModule) {
@@ -48,6 +66,7 @@ function EditPartForm({ module, part, onSave, ...sheetProps }) {
     <FormSheet
       form={form}
       onSubmit={(values) => saveModule(applyFormValues(module, part.key, values))}
+      onDiscard={undoDrags}
       {...sheetProps}
     >
       <PartFields module={module} part={part} sizeBanner={banner && <Banner {...banner} />} />

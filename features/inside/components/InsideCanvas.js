@@ -2,22 +2,21 @@ import minBy from 'lodash/minBy';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
-import AppText from '../../../components/common/AppText';
 import DimensionMarks from '../../../components/DimensionMarks';
+import { DragHandle, DragReadout } from '../../../components/DragOverlay';
 import PanZoomView from '../../../components/PanZoomView';
 import Shapes from '../../../components/Shapes';
 import ViewportSvg from '../../../components/ViewportSvg';
 import { DRAWING_COLORS } from '../../../constants/drawing';
-import { COLORS, FONT_SIZES, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { COLORS, FONT_SIZES, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import useDragGesture from '../../../hooks/useDragGesture';
 import usePanZoom from '../../../hooks/usePanZoom';
 import { createShape, expandRect } from '../../../lib/drawing/shapes';
-import { convertToScreenPoint, convertToScreenRect } from '../../../lib/drawing/viewport';
+import { convertToScreenRect } from '../../../lib/drawing/viewport';
 import { getLength } from '../../../lib/geometry/boxes';
 import {
   addDragLimits,
@@ -27,7 +26,6 @@ import {
   projectBox,
 } from '../../../lib/inside/insideView';
 
-const HANDLE_RADIUS = 10;
 const SNAP_DISTANCE = 6;
 // The drawing leaves room for the width chain above it and the heights on its right.
 const PADDING = { top: 32, right: 52, bottom: 12, left: 12 };
@@ -63,23 +61,18 @@ const Drawing = memo(function Drawing({ view, selected, viewport, size }) {
   );
 });
 
-function Handle({ handle: { side, point }, liveViewport }) {
-  const { t } = useTranslation();
-  const position = useAnimatedStyle(() => {
-    const { x, y } = convertToScreenPoint(liveViewport.get(), point);
-    return { transform: [{ translateX: x - HANDLE_RADIUS }, { translateY: y - HANDLE_RADIUS }] };
-  });
-  const label = t(`inside.handles.${side ?? 'shelf'}`);
-  return <Animated.View role="img" aria-label={label} style={[styles.handle, position]} />;
-}
-
 /** The handles or, during a drag, the moving board and its value. Only this renders meanwhile. */
 function HandleLayer({ view, selected, handles, panZoom, dragStore }) {
   const { t } = useTranslation();
   const drag = useStore(dragStore);
   if (!drag) {
-    return handles.map((handle, index) => (
-      <Handle key={index} handle={handle} liveViewport={panZoom.liveViewport} />
+    return handles.map(({ side = 'shelf', point }, index) => (
+      <DragHandle
+        key={index}
+        label={t(`inside.handles.${side}`)}
+        point={point}
+        liveViewport={panZoom.liveViewport}
+      />
     ));
   }
 
@@ -95,11 +88,7 @@ function HandleLayer({ view, selected, handles, panZoom, dragStore }) {
       <View
         style={[styles.board, { left: minX, top: minY, width: maxX - minX, height: maxY - minY }]}
       />
-      <View style={styles.readout}>
-        <AppText variant="secondary" weight="medium" color={COLORS.onPrimary}>
-          {`${label} ${valueMm} mm`}
-        </AppText>
-      </View>
+      <DragReadout text={`${label} ${valueMm} mm`} />
     </>
   );
 }
@@ -171,21 +160,5 @@ export default function InsideCanvas({ view, selected, onTap, onDrop }) {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  handle: {
-    position: 'absolute',
-    width: 2 * HANDLE_RADIUS,
-    height: 2 * HANDLE_RADIUS,
-    borderWidth: 2,
-    borderColor: COLORS.selection,
-    borderRadius: HANDLE_RADIUS,
-    backgroundColor: COLORS.card,
-  },
   board: { position: 'absolute', minWidth: 3, minHeight: 3, backgroundColor: COLORS.selection },
-  readout: {
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.control,
-    backgroundColor: COLORS.selection,
-  },
 });

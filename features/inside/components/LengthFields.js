@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Columns from '../../../components/common/Columns';
 import CommitField from '../../../components/common/CommitField';
@@ -25,6 +26,7 @@ export default function LengthFields({ fields, editZone }) {
             unit={isAutomatic ? t('inside.automatic') : 'mm'}
             isNumeric
             readOnly={!edit}
+            inputStyle={(!edit || isAutomatic) && styles.calculated}
             storedText={String(valueMm)}
             schema={createLengthSchema(t, { isOptional })}
             onErrorChange={(message) =>
@@ -42,3 +44,5 @@ export default function LengthFields({ fields, editZone }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ calculated: { color: COLORS.secondaryText } });

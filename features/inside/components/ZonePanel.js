@@ -113,7 +113,8 @@ export default function ZonePanel({ module, layout, editZone, tryEdit, isTyping,
           </View>
         )}
       </View>
-      {!isTyping && <Toolbar tools={tools} />}
+      {/* The key makes the second tap of a double tap meet a new control, which ignores it. */}
+      {!isTyping && <Toolbar key={`${layout.zone.id} ${module.parts.length}`} tools={tools} />}
     </>
   );
 }
@@ -124,7 +125,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.xs,
-    marginHorizontal: -SPACING.sm,
   },
   choice: { paddingHorizontal: 1 },
 });

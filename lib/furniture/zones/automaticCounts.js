@@ -31,10 +31,13 @@ export function getSlidingDoorCount(zone) {
 /** Returns module with as many automatic bays as suit its width, and with an id on every node. */
 export function fitBays(module) {
   const { minX, maxX } = getFrontFace(module);
+  const hasSink = module.constructionOptions.fixtureType === 'sink';
   const rootZone = mapZones(module.interior.rootZone, (zone) => {
     if (!zone.split?.maxBayWidthMm) return zone;
     const minCount = zone.front?.type === 'sliding' ? COUNT_RANGES.slidingDoors.min : 1;
-    const count = Math.ceil((maxX - minX) / zone.split.maxBayWidthMm);
+    const neededCount = Math.ceil((maxX - minX) / zone.split.maxBayWidthMm);
+    // An odd count leaves no divider under the middle of a sink.
+    const count = hasSink && neededCount % 2 === 0 ? neededCount + 1 : neededCount;
     return setChildCount(zone, clamp(count, minCount, COUNT_RANGES.bays.max));
   });
   return assignIds(setRootZone(module, rootZone));

@@ -56,16 +56,6 @@ export async function setFronts(page, { handles, finish, decorName }) {
   await tapButton(page, 'Save');
 }
 
-/** In the open Options sheet, changes each count of a bay, by label, by that many steps. */
-export async function stepBayCounts(page, bayName, stepCountsByLabel) {
-  await tapRadio(page, bayName);
-  for (const [label, stepCount] of Object.entries(stepCountsByLabel)) {
-    for (let stepIndex = 0; stepIndex < Math.abs(stepCount); stepIndex += 1) {
-      await tapButton(page, `${label}: one ${stepCount > 0 ? 'more' : 'fewer'}`);
-    }
-  }
-}
-
 export function findWarningsButton(page) {
   return findControl(page, 'button', /^\d+ warnings?$/);
 }

@@ -140,6 +140,12 @@ describe('a sink base', () => {
     expect(listRoleParts(sink, role)).toEqual([]);
   });
 
+  test('1600 mm wide has no divider under its middle', () => {
+    const wideSink = rebuildModule(sink, { widthMm: 1600 });
+
+    expect(listRoleParts(wideSink, 'divider')).toMatchObject([{ xMm: 525 }, { xMm: 1058 }]);
+  });
+
   test('has its stretchers on edge', () => {
     expect(listRoleParts(sink, 'stretcher').map((part) => part.plane)).toEqual(['front', 'front']);
   });
