@@ -6,7 +6,7 @@ import { fireGesture, layOutCanvas } from '../support/canvasActions';
 import { findCanvasPoint } from '../support/designActions';
 import { openModuleTool } from '../support/furnitureActions';
 import { buildTestModule } from '../support/seedRecords';
-import { fillField, pressButton, pressControl } from '../support/userActions';
+import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
 
 const SHALLOW_SHELF = { [findPart(buildTestModule('base'), 'shelf1').key]: { heightMm: 300 } };
 
@@ -78,7 +78,10 @@ test('an undo updates the open sheet and keeps the typed text', async () => {
 test("Cancel discards a drag of the part's handle", async () => {
   const { readStoredPart } = await openBaseParts();
   await pressButton(/^Door 1/);
-  await layOutCanvas('Front view of the wall', { width: 320, height: 200 });
+  // A new canvas starts at the close-up, which Jest's animated styles would not follow.
+  await pressTab('Plan');
+  await pressTab('Front');
+  await layOutCanvas('Front view of the wall');
   const { x, y } = await findCanvasPoint('Right handle');
   const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
   await fireGesture(
