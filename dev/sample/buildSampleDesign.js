@@ -4,10 +4,10 @@ import { getPreset } from '../../lib/furniture/traits';
 import { createInterior } from '../../lib/furniture/zones/zoneTree';
 import { addFittedModule } from '../../lib/placement/addModule';
 import { fillGap } from '../../lib/placement/fillGap';
-import { positionItem } from '../../lib/placement/moveModule';
+import { positionItem } from '../../lib/placement/moveItem';
 import { buildPresetModule } from '../../lib/placement/presetModules';
 import { replaceModule } from '../../lib/placement/replaceModule';
-import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeModule';
+import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeItem';
 import { createDesign } from '../../lib/rooms/design';
 
 export function changeLastModule(design, options) {
@@ -18,7 +18,7 @@ function setModuleSize(design, moduleId, size) {
   return Object.entries(SIZE_FIELDS_BY_AXIS)
     .filter(([, field]) => field in size)
     .reduce(
-      (resized, [axis, field]) => resizeModule(resized, moduleId, { axis, sizeMm: size[field] }),
+      (resized, [axis, field]) => resizeItem(resized, moduleId, { axis, sizeMm: size[field] }),
       design,
     );
 }

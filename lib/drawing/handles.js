@@ -3,7 +3,7 @@ import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
 import { rotateVector } from '../geometry/boxes';
 import { convertToRoomBox, getItemBox } from '../placement/moduleBox';
-import { isStretchable } from '../placement/resizeModule';
+import { isStretchable } from '../placement/resizeItem';
 import { isPoint } from '../rooms/obstacleTypes';
 import { expandRect, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';

@@ -6,12 +6,11 @@ import { getFace, getLength, isOverlapping } from '../geometry/boxes';
 import {
   createObstacle,
   getObstacleTraits,
-  isPoint,
   isSolid,
   isStructure,
   USUAL_CEILING_MM,
 } from '../rooms/obstacleTypes';
-import { addClearances, listHobClearances } from './clearances';
+import { addClearances, listHobClearances, listOwnClearanceConflicts } from './clearances';
 import { findItem, insertItem, listItems, setItems } from './designModules';
 import { finishEdit } from './finishEdit';
 import { getObstacleBox } from './moduleBox';
@@ -139,9 +138,14 @@ function listCandidateSpaces(design, space, obstacle) {
   // Something in the wall avoids others of its kind and, if it is an opening, whatever would cover it.
   const inWall = design.obstacles.filter((other) => !isSolid(other) || isStructure(other));
   const occupants = widenOccupants(listOccupants(inWall, space.wall), IN_WALL_GAP_MM);
-  const coveringOccupants = isPoint(obstacle) ? [] : getWallSpace(design, space.wall).occupants;
   return [
-    { ...space, occupants: [...occupants, ...coveringOccupants] },
+    {
+      ...space,
+      occupants: [
+        ...occupants,
+        ...listOwnClearanceConflicts(getWallSpace(design, space.wall), obstacle),
+      ],
+    },
     { ...space, occupants },
     space,
   ];

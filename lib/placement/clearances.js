@@ -160,7 +160,7 @@ export function isInClearance(box, { box: clearanceBox, hingeBox, radiusMm }) {
 }
 
 /** Returns, as clearances in the path of item, the stretches of wall where its own are occupied. */
-function listOwnClearanceConflicts({ wall, occupants }, item) {
+export function listOwnClearanceConflicts({ wall, occupants }, item) {
   // The adjoining run is meant to stand in front of a blind corner.
   const isBlind = !isObstacle(item) && getModuleTraits(item).blindSide !== null;
   const ownClearances = [

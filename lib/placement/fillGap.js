@@ -3,7 +3,7 @@ import { extendBox, getLength } from '../geometry/boxes';
 import { addClearances } from './clearances';
 import { findModule } from './designModules';
 import { replaceModule } from './replaceModule';
-import { isStretchable } from './resizeModule';
+import { isStretchable } from './resizeItem';
 import { setCover } from './sideParts';
 import { getItemSpace, getSideGapMm, getWallGapMm } from './space';
 import { alignFace, getOuterWidthMm, getWallBox } from './walls';

@@ -13,10 +13,10 @@ import { addClearances, findMergedFrontClearance } from './clearances';
 import { deleteItem, findModule } from './designModules';
 import { attemptEdit, measureCorner } from './finishEdit';
 import { getModuleBox } from './moduleBox';
-import { moveItem } from './moveModule';
+import { moveItem } from './moveItem';
 import { getMaxStandingHeightMm } from './presetModules';
 import { replaceModule } from './replaceModule';
-import { resizeModule } from './resizeModule';
+import { resizeItem } from './resizeItem';
 import { addCover, addFiller, addNeededFillers, getFillerMm, setFiller } from './sideParts';
 import { canShrinkTo } from './slots';
 import { getItemSpace, getWallSpace, listFreeRanges, listNearestShifts } from './space';
@@ -63,7 +63,7 @@ function absorbFiller(design, module) {
 export function makeCornerBlind(design, moduleId, { growthMm = 0, direction } = {}) {
   const module = findModule(design, moduleId);
   if (!canHaveBlindCorner(module)) return null;
-  const wideDesign = resizeModule(design, moduleId, {
+  const wideDesign = resizeItem(design, moduleId, {
     axis: 'x',
     direction: direction ?? -SIDE_DIRECTIONS[measureCorner(design, module).side],
     sizeMm: module.widthMm + growthMm,
@@ -138,7 +138,7 @@ function proposeLowering(design, module) {
       module.heightMm - Math.max(0, getModuleBox(module).maxY - ceilingMm),
     );
     const isUsable = canShrinkTo(module, 'heightMm', sizeMm);
-    return isUsable ? resizeModule(design, module.id, { axis: 'y', sizeMm }) : null;
+    return isUsable ? resizeItem(design, module.id, { axis: 'y', sizeMm }) : null;
   }
   return { labelKey: 'design.fixes.lower', edits: isObstacle(module) ? [] : [lowerModule] };
 }

@@ -25,9 +25,9 @@ export function memoizeByParts(computeValue) {
   return memoizeWeakly(computeValue, (module) => module.parts);
 }
 
-/** Converts box from the coordinates of module to room coordinates. */
-export function convertToRoomBox(module, box) {
-  const { xMm, yMm, zMm, rotationDeg } = module;
+/** Converts box from the coordinates of item to room coordinates. */
+export function convertToRoomBox(item, box) {
+  const { xMm, yMm, zMm, rotationDeg } = item;
   return translateBox(rotateBox(box, rotationDeg), { x: xMm, y: yMm, z: zMm });
 }
 
@@ -55,8 +55,8 @@ export function getItemBox(item) {
   return isObstacle(item) ? getObstacleBox(item) : getModuleBox(item);
 }
 
-/** Returns module moved by an offset in room coordinates, or module itself for a zero offset. */
-export function translateModule(module, { x = 0, y = 0, z = 0 }) {
-  if (x === 0 && y === 0 && z === 0) return module;
-  return { ...module, xMm: module.xMm + x, yMm: module.yMm + y, zMm: module.zMm + z };
+/** Returns item moved by an offset in room coordinates, or item itself for a zero offset. */
+export function translateItem(item, { x = 0, y = 0, z = 0 }) {
+  if (x === 0 && y === 0 && z === 0) return item;
+  return { ...item, xMm: item.xMm + x, yMm: item.yMm + y, zMm: item.zMm + z };
 }

@@ -20,7 +20,7 @@ import {
 } from '../geometry/boxes';
 import { isInWall, isObstacle } from '../rooms/obstacleTypes';
 import { findItem, getMountingType, listItems } from './designModules';
-import { getItemBox, translateModule } from './moduleBox';
+import { getItemBox, translateItem } from './moduleBox';
 import {
   FLOOR_AXES,
   getItemPosition,
@@ -28,7 +28,7 @@ import {
   moveItem,
   moveToBox,
   setItemRotation,
-} from './moveModule';
+} from './moveItem';
 import { findSnapShift, listFaces } from './snapping';
 import {
   findNearestFreeBox,
@@ -167,7 +167,7 @@ export function createMoveDrag(design, itemId, { isOnWall = false } = {}) {
 
   function getStep(fingerOffset, snapDistanceMm) {
     const offset = removeDrift({ ...fingerOffset, ...lockedOffset }, axes, snapDistanceMm);
-    const draggedItem = translateModule(item, offset);
+    const draggedItem = translateItem(item, offset);
     const attachedItem = isOnWall ? null : attachItem(draggedItem, backings, snapDistanceMm);
     const target = attachedItem ?? draggedItem;
     const freeAxes = attachedItem

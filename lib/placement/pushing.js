@@ -5,7 +5,7 @@ import { AXES, getFace, isInPath, rotateVector, translateBox } from '../geometry
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import { findItem, findModule, setItems } from './designModules';
 import { listNestedItems } from './hollows';
-import { getItemBox, translateModule } from './moduleBox';
+import { getItemBox, translateItem } from './moduleBox';
 import { getItemSpace, getSideGapMm, listTouchingOccupants } from './space';
 import { getWallBox, translateOnWall, WALL_ROTATIONS } from './walls';
 
@@ -83,7 +83,7 @@ export function findPushBlocker(space, box, push) {
 export function listPushedItems(space, box, push) {
   return listDisplacements(space, box, push).map(({ occupant, distanceMm }) => {
     const offset = { [push.axis]: push.direction * distanceMm };
-    return translateModule(occupant.item, rotateVector(offset, WALL_ROTATIONS[space.wall]));
+    return translateItem(occupant.item, rotateVector(offset, WALL_ROTATIONS[space.wall]));
   });
 }
 

@@ -20,7 +20,7 @@ import {
 } from './designModules';
 import { finishEdit } from './finishEdit';
 import { isColliding, listNestedItems } from './hollows';
-import { getItemBox, translateModule } from './moduleBox';
+import { getItemBox, translateItem } from './moduleBox';
 import { findPushBlocker, getAllowedPushMm, listPushedItems, slideRun } from './pushing';
 import { findNearestFreeItem, getWallSpace, moveIntoRoom, splitHollowOccupants } from './space';
 import {
@@ -168,10 +168,7 @@ export function replaceModules(design, modules) {
   function fitModule(fittedDesign, module) {
     const start = findModule(design, module.id);
     const { xMm, zMm } = findModule(fittedDesign, module.id);
-    return fitItem(
-      fittedDesign,
-      translateModule(module, { x: xMm - start.xMm, z: zMm - start.zMm }),
-    );
+    return fitItem(fittedDesign, translateItem(module, { x: xMm - start.xMm, z: zMm - start.zMm }));
   }
   return finishEdit(design, modules.reduce(fitModule, design));
 }

@@ -7,7 +7,7 @@ import { isObstacle, MIN_OBSTACLE_SIZE_MM } from '../rooms/obstacleTypes';
 import { findItem, listItems } from './designModules';
 import { canCollide } from './hollows';
 import { getAllowedPushMm, listPushedBoxes } from './pushing';
-import { resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
+import { resizeItem, SIZE_FIELDS_BY_AXIS } from './resizeItem';
 import { findSnapShift, listFaces } from './snapping';
 import { getItemSpace, listOccupants } from './space';
 import { getWallBox } from './walls';
@@ -60,6 +60,6 @@ export function createResizeDrag(design, itemId, { axis, direction }) {
   return {
     getStep,
     applyStep: (step) =>
-      resizeModule(design, itemId, { axis, direction, sizeMm: step.values[field] }),
+      resizeItem(design, itemId, { axis, direction, sizeMm: step.values[field] }),
   };
 }

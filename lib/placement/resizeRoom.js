@@ -9,7 +9,7 @@ import { isStructure, USUAL_CEILING_MM } from '../rooms/obstacleTypes';
 import { findItem, listItems, setItems } from './designModules';
 import { followCorners } from './finishEdit';
 import { isColliding } from './hollows';
-import { getItemBox, translateModule } from './moduleBox';
+import { getItemBox, translateItem } from './moduleBox';
 import { getWallSpace } from './space';
 import { getModuleWall } from './walls';
 
@@ -59,7 +59,7 @@ function stretchStructure(obstacle, axis, sizeMm) {
   const isAlongWidth = rotateVector({ x: 1 }, obstacle.rotationDeg)[axis] !== 0;
   const horizontalField = isAlongWidth ? 'widthMm' : 'depthMm';
   const stretched = { ...obstacle, [axis === 'y' ? 'heightMm' : horizontalField]: sizeMm };
-  return translateModule(stretched, { [axis]: 0 - getFace(getItemBox(stretched), axis, -1) });
+  return translateItem(stretched, { [axis]: 0 - getFace(getItemBox(stretched), axis, -1) });
 }
 
 function moveFollowers(design, items, { axis, previousMm, sizeMm }) {
@@ -67,7 +67,7 @@ function moveFollowers(design, items, { axis, previousMm, sizeMm }) {
     const { min, max } = getRange(getItemBox(item), axis);
     return isStructure(item) && min === 0 && max === previousMm
       ? stretchStructure(item, axis, sizeMm)
-      : translateModule(item, { [axis]: sizeMm - previousMm });
+      : translateItem(item, { [axis]: sizeMm - previousMm });
   };
   return setItems(design, items.map(moveItem));
 }

@@ -23,9 +23,9 @@ import { describeBlocker, findItem, getMountingType, hasSupport } from './design
 import { attemptEdit } from './finishEdit';
 import { listHollows } from './hollows';
 import { convertToRoomBox, getItemBox, getModuleBox } from './moduleBox';
-import { positionItem } from './moveModule';
+import { positionItem } from './moveItem';
 import { createInsufficientSpaceError } from './replaceModule';
-import { isStretchable, resizeModule, SIZE_FIELDS_BY_AXIS } from './resizeModule';
+import { isStretchable, resizeItem, SIZE_FIELDS_BY_AXIS } from './resizeItem';
 import { canShrinkTo, orientItem } from './slots';
 import { findNearestFreeBox, findNearestFreeItem, listFreeRanges } from './space';
 import {
@@ -221,7 +221,7 @@ export function raiseUnderside(design, itemId, minY) {
   const item = findItem(design, itemId);
   const sizeMm = item.heightMm - (minY - getItemBox(item).minY);
   return !isObstacle(item) && sizeMm >= MIN_SHORTENED_HEIGHT_MM
-    ? resizeModule(design, itemId, { axis: 'y', direction: -1, sizeMm })
+    ? resizeItem(design, itemId, { axis: 'y', direction: -1, sizeMm })
     : positionItem(design, itemId, { aboveFloorMm: minY });
 }
 

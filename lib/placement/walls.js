@@ -1,7 +1,7 @@
 // Wall coordinates are room coordinates turned to face one wall: x runs right along it, y up and
 // z out into the room. The placement rules use them, so each is written once for all four walls.
 import { getCenter, getFace, getLength, rotateBox, rotateVector } from '../geometry/boxes';
-import { convertToRoomBox, getCarcassBox, getItemBox, translateModule } from './moduleBox';
+import { convertToRoomBox, getCarcassBox, getItemBox, translateItem } from './moduleBox';
 
 /** The rotationDeg of a module whose back faces each wall. The walls are in clockwise order. */
 export const WALL_ROTATIONS = { back: 0, right: 270, front: 180, left: 90 };
@@ -45,13 +45,13 @@ export function getWallBox(item) {
   return rotateBox(getItemBox(item), -item.rotationDeg);
 }
 
-export function getWallCarcassBox(module) {
-  return rotateBox(convertToRoomBox(module, getCarcassBox(module)), -module.rotationDeg);
+export function getWallCarcassBox(item) {
+  return rotateBox(convertToRoomBox(item, getCarcassBox(item)), -item.rotationDeg);
 }
 
-/** Returns module moved by an offset in the coordinates of its own wall. */
-export function translateOnWall(module, offset) {
-  return translateModule(module, rotateVector(offset, module.rotationDeg));
+/** Returns item moved by an offset in the coordinates of its own wall. */
+export function translateOnWall(item, offset) {
+  return translateItem(item, rotateVector(offset, item.rotationDeg));
 }
 
 export function listRoomWalls(room) {

@@ -1,12 +1,35 @@
 import { expect, test } from '@playwright/test';
 import { addModule, findWarningsButton, pickRoomSize, setRoomSize } from './support/designActions';
-import { addClientAndProject, measureRoom } from './support/jobActions';
+import { addClientAndProject, measureRoom, setUpWorkshop, tapAndShare } from './support/jobActions';
 import { openEmptyDesign } from './support/openEmptyDesign';
-import { findControl, findText, goBack, tapButton, tapRadio } from './support/previewActions';
+import {
+  fillField,
+  findControl,
+  findText,
+  goBack,
+  tapButton,
+  tapRadio,
+} from './support/previewActions';
 
 function sendReading(page, readingMm) {
   return page.evaluate((mm) => globalThis.previewServices.meter.sendReading(mm), readingMm);
 }
+
+test('a one-wall kitchen goes from a new client to the shared quote in 12 taps', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await setUpWorkshop(page);
+
+  await addClientAndProject(page, 'Casa Ipê', 'Kitchen');
+  for (const name of ['Design', 'Fill wall']) await tapButton(page, name);
+  await fillField(page, 'Width (back wall)', '3120');
+  for (const name of ['Save', 'Add these']) await tapButton(page, name);
+  await goBack(page);
+  await tapButton(page, 'Quote');
+
+  expect((await tapAndShare(page, 'Export PDF')).fileName).toBe('Quote-1-Casa-Ipê.pdf');
+});
 
 test('fills a wall around its obstacles in one undo step', async ({ page }) => {
   await openEmptyDesign(page);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { changePart } from '../../lib/placement/partDrags';
+import { listRooms, saveRoom } from '../../repositories/rooms';
 import {
   buildTestDesign,
   listWallDistances,
@@ -138,7 +139,27 @@ describe('the room sheet', () => {
     for (const name of ['Room size', 'Width (back wall): use a measurement', /2694 mm/, 'Save'])
       await pressButton(name);
 
-    expect((await readStoredDesign()).room).toMatchObject({ ...OPEN_ROOM, widthMm: 2694 });
+    expect((await readStoredDesign()).room).toMatchObject({
+      ...OPEN_ROOM,
+      widthMm: 2694,
+      widthDimensionId: expect.any(String),
+    });
+  });
+
+  test('offers the new value of a dimension that was corrected', async () => {
+    async function seedCorrectedDimension({ database, project }) {
+      const note = await seedNote(database, {
+        projectId: project.id,
+        dimensions: [{ valueMm: 3050 }],
+      });
+      const [room] = await database.runQuery(listRooms, project.id);
+      await database.runTransaction(saveRoom, { ...room, widthDimensionId: note.dimensions[0].id });
+    }
+    const { readStoredDesign } = await openDesignEditor(TWO_BASES, seedCorrectedDimension);
+
+    await pressButton('Use 3050');
+
+    expect((await readStoredDesign()).room.widthMm).toBe(3050);
   });
 
   test('flags the modules outside a smaller room, and moves nothing', async () => {
@@ -237,7 +258,7 @@ test('changing the view, the wall and the selection writes nothing', async () =>
   const handleCommit = jest.fn();
   services.database.subscribe(handleCommit);
 
-  await pressControl('checkbox', 'Inside');
+  await pressControl('checkbox', 'Open');
   await pressButton('Wall to the right');
   await pressTab('Plan');
   await layOutCanvas('Plan of the room');

@@ -3,8 +3,8 @@ import { createModule } from '../../lib/furniture/createModule';
 import { addModule } from '../../lib/placement/addModule';
 import { addObstacle } from '../../lib/placement/addObstacle';
 import { findItem } from '../../lib/placement/designModules';
-import { getItemPosition, positionItem } from '../../lib/placement/moveModule';
-import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeModule';
+import { getItemPosition, positionItem } from '../../lib/placement/moveItem';
+import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeItem';
 import { createDesign, getNextModuleNumber } from '../../lib/rooms/design';
 import { buildPreset } from '../lib/furniture/support/inspectParts';
 
@@ -25,7 +25,7 @@ function addTestObstacle(design, { type, wall = 'back', size = {} }) {
   const sizedDesign = Object.entries(SIZE_FIELDS_BY_AXIS)
     .filter(([, field]) => field in size)
     .reduce(
-      (result, [axis, field]) => resizeModule(result, id, { axis, sizeMm: size[field] }),
+      (result, [axis, field]) => resizeItem(result, id, { axis, sizeMm: size[field] }),
       addObstacle(design, type, { id, wall }),
     );
   return [sizedDesign, id];

@@ -7,11 +7,11 @@ import { deleteItem, listItems } from '../../lib/placement/designModules';
 import { fillGap } from '../../lib/placement/fillGap';
 import { findJoint, removeJointCovers } from '../../lib/placement/joint';
 import { createMoveDrag } from '../../lib/placement/moveDrag';
-import { positionItem, rotateItem } from '../../lib/placement/moveModule';
+import { positionItem, rotateItem } from '../../lib/placement/moveItem';
 import { changePart } from '../../lib/placement/partDrags';
 import { replaceModule } from '../../lib/placement/replaceModule';
 import { createResizeDrag } from '../../lib/placement/resizeDrag';
-import { resizeModule } from '../../lib/placement/resizeModule';
+import { resizeItem } from '../../lib/placement/resizeItem';
 import { WALLS } from '../../lib/placement/walls';
 import { OBSTACLE_TYPES } from '../../lib/rooms/obstacleTypes';
 import { UserError } from '../../utils/UserError';
@@ -37,7 +37,7 @@ const EDITS = {
   delete: (design, { id }) => deleteItem(design, id),
   rotate: (design, { id }) => rotateItem(design, id),
   fillGap: (design, { id }) => fillGap(design, id),
-  resize: (design, { id }, { axis, sizeMm }) => resizeModule(design, id, { axis, sizeMm }),
+  resize: (design, { id }, { axis, sizeMm }) => resizeItem(design, id, { axis, sizeMm }),
   position: (design, { id }, { sizeMm }) => positionItem(design, id, { alongWallMm: sizeMm }),
   resizePart: (design, { id, parts }, { index, sizeMm }) =>
     changePart(

@@ -25,6 +25,7 @@ import {
 } from '../../../lib/furniture/presets';
 import { buildPresetModule, buildTemplateModule } from '../../../lib/placement/presetModules';
 import { getItemName } from '../../../lib/rooms/labels';
+import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { deleteModuleTemplate, listModuleTemplates } from '../../../repositories/moduleTemplates';
 import { getErrorMessage, UserError } from '../../../utils/UserError';
 import useDesignEdits from '../hooks/useDesignEdits';
@@ -174,7 +175,7 @@ export default function PaletteSheet() {
   return (
     <PaletteFrame>
       <ScrollBody>
-        {neighbour && (
+        {neighbour && !isPoint(neighbour) && (
           <PlacementChoices
             neighbour={neighbour}
             hasCeiling={design.room.heightMm !== null}
@@ -211,6 +212,10 @@ export default function PaletteSheet() {
 }
 
 const styles = StyleSheet.create({
+  template: { flexDirection: 'row', alignItems: 'center' },
+  templateButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  thumbnail: { width: 1.5 * THUMBNAIL_SIZE },
+  templateTexts: { flex: 1 },
   placement: { gap: SPACING.xs },
   sides: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   side: { flexBasis: '30%' },

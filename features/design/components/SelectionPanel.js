@@ -13,7 +13,7 @@ import { mirrorModule } from '../../../lib/furniture/mirrorModule';
 import { duplicateModule } from '../../../lib/placement/addModule';
 import { duplicateObstacle, setDoorHinge } from '../../../lib/placement/addObstacle';
 import { canFillGap, fillGap } from '../../../lib/placement/fillGap';
-import { rotateItem } from '../../../lib/placement/moveModule';
+import { rotateItem } from '../../../lib/placement/moveItem';
 import { replaceModule } from '../../../lib/placement/replaceModule';
 import { getItemName } from '../../../lib/rooms/labels';
 import { isInWall, isObstacle } from '../../../lib/rooms/obstacleTypes';

@@ -1,8 +1,8 @@
 // A field is a size or distance of an item that can be typed: { name, valueMm, minMm, edit }.
 // edit(design, valueMm) returns the design with that value.
 import { MIN_LENGTH_MM } from '../../../constants/limits';
-import { getItemPosition, positionItem } from '../../../lib/placement/moveModule';
-import { resizeModule, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeModule';
+import { getItemPosition, positionItem } from '../../../lib/placement/moveItem';
+import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeItem';
 import { getModuleWall, getRunDirection, getSide } from '../../../lib/placement/walls';
 import { isInWall, isObstacle, MIN_OBSTACLE_SIZE_MM } from '../../../lib/rooms/obstacleTypes';
 
@@ -19,7 +19,7 @@ export function listSizeFields(item) {
       name,
       valueMm: item[name],
       minMm: isObstacle(item) ? MIN_OBSTACLE_SIZE_MM : MIN_LENGTH_MM,
-      edit: (design, sizeMm) => resizeModule(design, item.id, { axis, sizeMm }),
+      edit: (design, sizeMm) => resizeItem(design, item.id, { axis, sizeMm }),
     }));
 }
 

@@ -3,7 +3,7 @@ import { getModuleTraits, setBlindCorner } from '../../../lib/furniture/traits';
 import { listFixes } from '../../../lib/placement/fixes';
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
 import { replaceModule } from '../../../lib/placement/replaceModule';
-import { resizeModule } from '../../../lib/placement/resizeModule';
+import { resizeItem } from '../../../lib/placement/resizeItem';
 import { resizeRoom } from '../../../lib/placement/resizeRoom';
 import { addFiller } from '../../../lib/placement/sideParts';
 import { getWarningKey, listPlacementWarnings } from '../../../lib/placement/warnings';
@@ -113,7 +113,7 @@ describe('a blind corner', () => {
   test('follows the depth of the adjoining run', () => {
     const design = buildTestDesign(SQUARE_ROOM, [CORNER_BASE, { wall: 'left' }]);
 
-    const { modules } = resizeModule(design, 'm2', { axis: 'z', sizeMm: 620 });
+    const { modules } = resizeItem(design, 'm2', { axis: 'z', sizeMm: 620 });
 
     expect(getModuleTraits(modules[0]).adjoiningDepthMm).toBe(620);
   });

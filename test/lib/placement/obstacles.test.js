@@ -1,8 +1,8 @@
 import { findModule } from '../../../lib/placement/designModules';
 import { getModuleBox } from '../../../lib/placement/moduleBox';
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
-import { positionItem } from '../../../lib/placement/moveModule';
-import { resizeModule } from '../../../lib/placement/resizeModule';
+import { positionItem } from '../../../lib/placement/moveItem';
+import { resizeItem } from '../../../lib/placement/resizeItem';
 import { WALLS } from '../../../lib/placement/walls';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';
 import { OBSTACLE_TYPES } from '../../../lib/rooms/obstacleTypes';
@@ -146,7 +146,7 @@ test('a widened module does not push a stove', () => {
     {},
   ]);
 
-  expect(() => resizeModule(design, 'm1', { axis: 'x', sizeMm: 701 })).toThrow(
+  expect(() => resizeItem(design, 'm1', { axis: 'x', sizeMm: 701 })).toThrow(
     matchUserError('design.errors.noWidth', { freeMm: 700, blockerKey: 'design.subjects.stove' }),
   );
 });

@@ -1,6 +1,6 @@
 import { addFittedModule, duplicateModule } from '../../../lib/placement/addModule';
 import { deleteItem } from '../../../lib/placement/designModules';
-import { positionItem } from '../../../lib/placement/moveModule';
+import { positionItem } from '../../../lib/placement/moveItem';
 import { addFiller } from '../../../lib/placement/sideParts';
 import { SIDE_DIRECTIONS } from '../../../lib/placement/walls';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';

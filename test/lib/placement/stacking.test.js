@@ -1,6 +1,6 @@
 import { getModuleBox } from '../../../lib/placement/moduleBox';
-import { positionItem } from '../../../lib/placement/moveModule';
-import { resizeModule } from '../../../lib/placement/resizeModule';
+import { positionItem } from '../../../lib/placement/moveItem';
+import { resizeItem } from '../../../lib/placement/resizeItem';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';
 import { listWorktops } from '../../../lib/rooms/worktops';
 import {
@@ -89,7 +89,7 @@ describe('a pedestal under a desk', () => {
   });
 
   test('cannot grow through the top', () => {
-    expect(() => resizeModule(design, 'm2', { axis: 'y', sizeMm: 700 })).toThrow(
+    expect(() => resizeItem(design, 'm2', { axis: 'y', sizeMm: 700 })).toThrow(
       matchUserError('design.errors.noHeight', { blockerNumber: 1 }),
     );
   });
@@ -101,13 +101,13 @@ describe('a pedestal under a desk', () => {
   });
 
   test('stays under the desk when that is narrowed', () => {
-    expect(listWallDistances(resizeModule(design, 'm1', { axis: 'x', sizeMm: 1200 }))).toEqual([
+    expect(listWallDistances(resizeItem(design, 'm1', { axis: 'x', sizeMm: 1200 }))).toEqual([
       0, 685,
     ]);
   });
 
   test('keeps the desk from being lowered onto it', () => {
-    expect(() => resizeModule(design, 'm1', { axis: 'y', sizeMm: 700 })).toThrow(
+    expect(() => resizeItem(design, 'm1', { axis: 'y', sizeMm: 700 })).toThrow(
       matchUserError('design.errors.overlap', { blockerNumber: 2 }),
     );
   });

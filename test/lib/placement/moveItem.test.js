@@ -1,5 +1,5 @@
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
-import { positionItem, rotateItem } from '../../../lib/placement/moveModule';
+import { positionItem, rotateItem } from '../../../lib/placement/moveItem';
 import { getModuleWall } from '../../../lib/placement/walls';
 import {
   buildTestDesign,

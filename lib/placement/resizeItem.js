@@ -37,7 +37,7 @@ function chooseDirection(design, item, axis) {
  * face that moves; without it, the item grows forwards, towards its free side, or upwards unless it
  * hangs from the ceiling.
  */
-export function resizeModule(design, itemId, { axis, sizeMm, direction }) {
+export function resizeItem(design, itemId, { axis, sizeMm, direction }) {
   const item = findItem(design, itemId);
   const growthMm = sizeMm - item[SIZE_FIELDS_BY_AXIS[axis]];
   if (growthMm === 0) return design;

@@ -4,7 +4,7 @@ import { findMinimumMm } from '../../../lib/furniture/minimumSize';
 import { changePart } from '../../../lib/placement/partDrags';
 import { replaceModule, replaceModules } from '../../../lib/placement/replaceModule';
 import { createResizeDrag } from '../../../lib/placement/resizeDrag';
-import { resizeModule } from '../../../lib/placement/resizeModule';
+import { resizeItem } from '../../../lib/placement/resizeItem';
 import { WALLS } from '../../../lib/placement/walls';
 import {
   buildTestDesign,
@@ -15,7 +15,7 @@ import {
 } from '../../support/buildDesigns';
 
 function setWidth(design, moduleId, sizeMm) {
-  return resizeModule(design, moduleId, { axis: 'x', sizeMm });
+  return resizeItem(design, moduleId, { axis: 'x', sizeMm });
 }
 
 describe('a typed width', () => {
@@ -71,14 +71,14 @@ describe('a typed height', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{ kind: 'panel' }]);
 
     expect(
-      getPosition(resizeModule(design, 'm1', { axis: 'y', sizeMm: 2400 }), 'm1').aboveFloorMm,
+      getPosition(resizeItem(design, 'm1', { axis: 'y', sizeMm: 2400 }), 'm1').aboveFloorMm,
     ).toBe(300);
   });
 
   test('is refused when a wall module hangs above', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{}, { kind: 'wall' }]);
 
-    expect(() => resizeModule(design, 'm1', { axis: 'y', sizeMm: 1400 })).toThrow(
+    expect(() => resizeItem(design, 'm1', { axis: 'y', sizeMm: 1400 })).toThrow(
       matchUserError('design.errors.noHeight', { neededMm: 1550, freeMm: 1500 }),
     );
   });

@@ -4,7 +4,7 @@ import { isObstacle } from '../rooms/obstacleTypes';
 import { describeBlocker, findItem, hasSupport, setItems } from './designModules';
 import { finishEdit } from './finishEdit';
 import { isColliding, listNestedItems } from './hollows';
-import { getItemBox, translateModule } from './moduleBox';
+import { getItemBox, translateItem } from './moduleBox';
 import { listMovedItems } from './pushing';
 import { removeStrandedFillers } from './sideParts';
 import { findNearestFreeBox, getWallSpace, isBetweenWalls, moveIntoRoom } from './space';
@@ -22,7 +22,7 @@ export const FLOOR_AXES = ['x', 'z'];
 /** Returns item moved so that its bounds are box, in room coordinates. */
 export function moveToBox(item, box) {
   const { minX, minY, minZ } = getItemBox(item);
-  return translateModule(item, { x: box.minX - minX, y: box.minY - minY, z: box.minZ - minZ });
+  return translateItem(item, { x: box.minX - minX, y: box.minY - minY, z: box.minZ - minZ });
 }
 
 /** Returns item turned to rotationDeg about its centre. */
@@ -31,7 +31,7 @@ export function setItemRotation(item, rotationDeg) {
   const rotatedItem = { ...item, rotationDeg };
   const measureShift = (axis) =>
     Math.trunc(getCenter(getItemBox(item), axis) - getCenter(getItemBox(rotatedItem), axis));
-  return translateModule(rotatedItem, { x: measureShift('x'), z: measureShift('z') });
+  return translateItem(rotatedItem, { x: measureShift('x'), z: measureShift('z') });
 }
 
 /** Returns the space, in room coordinates, in which item moves with what stands in its hollows. */
