@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 /**
  * Opens the share sheet on a copy of uri named fileName. It resolves on send and on cancel alike.
@@ -13,4 +14,9 @@ export async function shareFile({ uri, fileName, mimeType, shouldMove = false })
   if (shouldMove) await sourceFile.move(namedFile, { overwrite: true });
   else await sourceFile.copy(namedFile, { overwrite: true });
   await shareAsync(namedFile.uri, { mimeType, dialogTitle: fileName });
+}
+
+/** Opens the share sheet on a message. It resolves on send and on cancel alike. */
+export async function shareText(message) {
+  await Share.share({ message });
 }

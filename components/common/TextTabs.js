@@ -3,6 +3,9 @@ import { COLORS } from '../../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+// More tabs than this share the width by the length of their labels.
+const MAX_EQUAL_TAB_COUNT = 3;
+
 /** Underlined tabs within a screen. tabs is [{ value, label }]. */
 export default function TextTabs({ tabs, value, onChange }) {
   return (
@@ -14,7 +17,11 @@ export default function TextTabs({ tabs, value, onChange }) {
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              tabs.length > MAX_EQUAL_TAB_COUNT && styles.fittedTab,
+              isSelected && styles.selected,
+            ]}
             onPress={() => onChange(tab.value)}
           >
             <AppText weight="medium" color={isSelected ? COLORS.text : COLORS.secondaryText}>
@@ -35,11 +42,14 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  fittedTab: { flexBasis: 'auto' },
   selected: { borderColor: COLORS.selection },
 });

@@ -20,6 +20,7 @@ function createFakeLinking() {
 
 function createFakeSharing() {
   const sharedFiles = [];
+  const sharedTexts = [];
 
   // Browsers refuse to navigate to a data: URI, but open a blob: URL.
   async function openLastFile() {
@@ -30,8 +31,12 @@ function createFakeSharing() {
 
   return {
     sharedFiles,
+    sharedTexts,
     async shareFile(file) {
       sharedFiles.push(file);
+    },
+    async shareText(text) {
+      sharedTexts.push(text);
     },
     menuItems: [{ label: 'Sharing: open the last shared file', onPress: openLastFile }],
   };

@@ -1,5 +1,14 @@
 // Texts that the screens and the documents share. t is the i18next translation function.
-import { getMaterialName, getModuleName, getPartName, getSurfaceName } from '../furniture/labels';
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
+import {
+  getMaterialName,
+  getModuleName,
+  getPartName,
+  getPartTitle,
+  getSurfaceName,
+} from '../furniture/labels';
+import { formatRowMachining } from '../machining/labels';
 import { isStandardBand } from '../materials/bands';
 import { getBandName } from '../materials/labels';
 import { getBlankThicknessMm } from '../materials/surfaces';
@@ -34,8 +43,25 @@ export function formatOverlength(t, overlengthMm) {
   });
 }
 
+/** Returns the names of modules, after that of their room if it has one: "Kitchen: 1 Base, 2 Base". */
 export function formatModuleNames(t, modules) {
-  return modules.map((module) => getModuleName(t, module)).join(', ');
+  return Object.values(groupBy(modules, 'roomId'))
+    .map((roomModules) => {
+      const [{ roomName }] = roomModules;
+      const names = roomModules.map((module) => getModuleName(t, module)).join(', ');
+      return roomName ? `${roomName}: ${names}` : names;
+    })
+    .join(' · ');
+}
+
+function listRoomNames(modules) {
+  return uniq(modules.map(({ roomName }) => roomName).filter(Boolean));
+}
+
+/** Returns the project's name, followed by the named rooms of modules. */
+export function formatJobName({ project, modules }) {
+  const roomNames = listRoomNames(modules);
+  return [project.name, roomNames.join(', ')].filter(Boolean).join(' · ');
 }
 
 /** Returns the material's name, followed by its finish if a decor has replaced that in the name. */
@@ -45,9 +71,11 @@ export function getMaterialTitle(t, material) {
 }
 
 /** sheet is an entry of listSheets. */
-export function getSheetTitle(t, { material, number }) {
-  return t('cutting.sheet.title', {
+export function getSheetTitle(t, sheet) {
+  const { material, number, offcutId } = sheet;
+  return t(offcutId ? 'cutting.sheet.offcutTitle' : 'cutting.sheet.title', {
     material: getMaterialName(t, material),
+    size: formatPieceSize(sheet),
     number,
     sheetCount: material.sheets.length,
   });
@@ -93,19 +121,31 @@ export function formatRowNotes(t, { part, band }) {
 /** Returns what a glazier needs to know about an entry of glassRows. */
 export function describePane(t, row) {
   const { part } = row;
-  return `${getSurfaceName(t, part)} ${formatPartSize(part)} mm · ${getPartName(t, part)} · ${formatRowNotes(t, row)}`;
+  return [
+    `${getSurfaceName(t, part)} ${formatPartSize(part)} mm`,
+    getPartName(t, part),
+    formatRowNotes(t, row),
+    ...listRoomNames(row.modules),
+  ].join(' · ');
 }
 
 /** Returns the order for the glazier, as the text of a message. */
 export function formatGlazierList(t, { glassRows }, project) {
   return [
     t('cutting.export.glazier.heading', { projectName: project.name }),
-    ...glassRows.map((row) => `${row.qty} × ${describePane(t, row)}`),
-  ].join('\n');
+    ...glassRows.flatMap((row) => [
+      `${row.qty} × ${describePane(t, row)}`,
+      // The maker of an aluminium frame drills it for the hinges.
+      row.part.mounting === 'framed' && formatRowMachining(t, row),
+    ]),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
-/** Returns what the joiner sets up before the first cut of a sheet of job. */
-export function formatSawSetup(t, { sheet, kerfMm }, trimMm) {
+/** Returns what the joiner sets up before the first cut of sheet. */
+export function formatSawSetup(t, sheet) {
+  const { kerfMm, trimMm } = sheet;
   const values = { size: formatPieceSize(sheet), kerfMm, trimMm };
   return t(trimMm > 0 ? 'cutting.sheet.trimmedSetup' : 'cutting.sheet.setup', values);
 }
@@ -121,17 +161,23 @@ export function formatPartNumbers(placedParts) {
   return placedParts.map(({ row }) => row.number).join(', ');
 }
 
-/** Returns the part table as [{ key, title, rows, oversizeRows? }], for a cut list or a cut plan. */
+/** Returns the part table as [{ key, name, title, rows, oversizeRows? }], for a cut list or a cut plan. */
 export function listPartSections(t, { materials, glassRows, metalRows }) {
   const boardSections = materials.map((material) => {
     const { key, rows, oversizeRows, sheets } = material;
     const name = getMaterialTitle(t, material);
     const title = sheets ? `${name} · ${t('cutting.sheetCount', { count: sheets.length })}` : name;
-    return { key, title, rows, oversizeRows };
+    return { key, name, title, rows, oversizeRows };
   });
+  const createSection = (key, name, rows) => ({ key, name, title: name, rows });
   return [
     ...boardSections,
-    { key: 'glass', title: t('cutting.glassParts'), rows: glassRows },
-    { key: 'metal', title: t('cutting.metalParts'), rows: metalRows },
+    createSection('glass', t('cutting.glassParts'), glassRows),
+    createSection('metal', t('cutting.metalParts'), metalRows),
   ].filter(({ rows }) => rows.length > 0);
+}
+
+/** Names a row of one module. A single part has its title there, such as "Left side". */
+export function getModuleRowName(t, { part, units }) {
+  return units.length === 1 ? getPartTitle(t, units[0].part) : getPartName(t, part);
 }

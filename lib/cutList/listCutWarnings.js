@@ -1,7 +1,8 @@
 import { listDamageWarnings } from '../furniture/damage';
 import { getMaterialName, getModuleName, getPartName } from '../furniture/labels';
-import { listThicknessWarnings } from '../furniture/warnings';
+import { listFitWarnings, listThicknessWarnings } from '../furniture/warnings';
 import { formatFaceSize, formatModuleNames, formatPieceSize } from './labels';
+import { hasChangedSincePinning } from './pinnedSheets';
 
 function listOversizeWarnings(t, material) {
   return material.oversizeRows.map(({ number, part, modules }) =>
@@ -17,7 +18,11 @@ function listOversizeWarnings(t, material) {
 }
 
 function formatModuleWarnings(t, module, settings) {
-  return [...listDamageWarnings(module), ...listThicknessWarnings(module, settings)].map(
+  return [
+    ...listDamageWarnings(module),
+    ...listFitWarnings(module),
+    ...listThicknessWarnings(module, settings),
+  ].map(
     ({ messageKey, messageValues }) =>
       `${getModuleName(t, module)} · ${t(messageKey, messageValues)}`,
   );
@@ -26,6 +31,7 @@ function formatModuleWarnings(t, module, settings) {
 /** Returns the messages to read before cutting, with oversize parts first. */
 export function listCutWarnings(t, { modules, cutPlan, settings }) {
   const warnings = [
+    ...(hasChangedSincePinning(cutPlan) ? [t('cutting.warnings.changedSinceCutting')] : []),
     ...cutPlan.materials.flatMap((material) => listOversizeWarnings(t, material)),
     ...modules.flatMap((module) => formatModuleWarnings(t, module, settings)),
   ];

@@ -25,3 +25,9 @@ export function countBandedEdges({ top, right, bottom, left }) {
     heightEdgeCount: Number(left) + Number(right),
   };
 }
+
+/** Returns a row of the part table as layoutSheets takes it: its cut size, length along the grain. */
+export function getJobPart({ part, cutSize, qty }) {
+  const { lengthMm, widthMm } = orientPart({ ...part, ...cutSize }, part.grainAxis);
+  return { lengthMm, widthMm, qty, grainLocked: part.grainLocked };
+}

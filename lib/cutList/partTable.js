@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import { BOARD_FINISHES } from '../../constants/materials';
 import { foldText } from '../../utils/text';
 import { applyMaterialRules } from '../furniture/createPart';
-import { getPartType } from '../furniture/partKeys';
 import { getBandingMm, getBandKey, getCutSize, getPartBand } from '../materials/bands';
 import {
   countBlanks,
@@ -38,7 +38,7 @@ function getRowKey({ part, band }) {
   const { name, widthMm, heightMm, thicknessMm, grainLocked, grainAxis, grooveEdge } = part;
   const size = `${widthMm}x${heightMm}x${thicknessMm}`;
   const shape = [
-    getPartType(part),
+    part.type,
     name,
     size,
     grainLocked,
@@ -56,20 +56,19 @@ function getRowKey({ part, band }) {
   return `${shape.join('|')} ${materials.join('|')}`;
 }
 
-/** entries is the [{ module, part, band }] of identical parts. */
+/** Returns row with these units, and the fields that follow from them. */
+export function setRowUnits(row, units) {
+  const unitModules = units.map(({ module }) => module);
+  return { ...row, units, qty: units.length, modules: uniq(unitModules), unitModules };
+}
+
+/** entries is the [{ module, part, band, storedPart }] of identical parts. */
 function buildRow(entries) {
   const [{ part, band }] = entries;
-  const unitModules = entries.flatMap((entry) =>
-    Array(entry.part.qty * countBlanks(part)).fill(entry.module),
+  const units = entries.flatMap(({ module, storedPart }) =>
+    times(storedPart.qty * countBlanks(part), () => ({ module, part: storedPart })),
   );
-  return {
-    part,
-    band,
-    cutSize: getCutSize(part, band),
-    qty: unitModules.length,
-    modules: uniq(unitModules),
-    unitModules,
-  };
+  return setRowUnits({ part, band, cutSize: getCutSize(part, band) }, units);
 }
 
 function buildRows(entries) {
@@ -84,49 +83,70 @@ function buildRows(entries) {
   ]);
 }
 
+/** Parts are cut from the same sheets and offcuts only if their materials have the same key. */
+export function getMaterialKey({ thicknessMm, finish, decor }) {
+  return `${thicknessMm}|${getSurfaceKey({ finish, decor })}`;
+}
+
+function getBlankMaterial(part) {
+  return { thicknessMm: getBlankThicknessMm(part), finish: part.finish, decor: part.decor };
+}
+
 function listMaterials(entries) {
-  const entriesByKey = groupBy(
-    entries,
-    ({ part }) => `${getBlankThicknessMm(part)}|${getSurfaceKey(part)}`,
-  );
-  const materials = Object.entries(entriesByKey).map(([key, materialEntries]) => {
-    const { part } = materialEntries[0];
-    const { finish, decor } = part;
-    return {
-      key,
-      thicknessMm: getBlankThicknessMm(part),
-      finish,
-      decor,
-      rows: buildRows(materialEntries),
-    };
-  });
+  const entriesByKey = groupBy(entries, ({ part }) => getMaterialKey(getBlankMaterial(part)));
+  const materials = Object.entries(entriesByKey).map(([key, materialEntries]) => ({
+    key,
+    ...getBlankMaterial(materialEntries[0].part),
+    rows: buildRows(materialEntries),
+  }));
   return sortBy(materials, [...SURFACE_ORDER, ({ thicknessMm }) => -thicknessMm]);
 }
 
 /**
  * Returns { materials, glassRows, metalRows }, the same for any order of modules. A material is a
  * board: { key, thicknessMm, finish, decor, rows }. A row merges identical parts:
- * { number, part, band, cutSize, qty, modules, unitModules }. qty counts both blanks of a doubled
- * part, and unitModules has the module of each of the qty. Numbers run from 1 through all rows.
- * project gives the band thicknesses.
+ * { number, part, band, cutSize, qty, modules, units, unitModules }. qty counts both blanks of a
+ * doubled part. For each of the qty, units has its { module, part } and unitModules its module.
+ * Numbers run from 1 through all rows. project gives the band thicknesses.
  */
 export function buildPartTable(modules, project) {
   const entries = sortBy(modules, 'number').flatMap((module) =>
-    module.parts.map((part) => ({ module, part, band: getPartBand(module, part, project) })),
+    module.parts.map((part) => ({
+      module,
+      part,
+      storedPart: part,
+      band: getPartBand(module, part, project),
+    })),
   );
   const materials = listMaterials(entries.filter(({ part }) => isBoard(part)));
   const glassRows = buildRows(
     entries
       .filter(({ part }) => part.hasMirror || isGlazing(part))
-      .map(({ module, part }) => ({ module, part: getPane(part), band: null })),
+      .map((entry) => ({ ...entry, part: getPane(entry.part), band: null })),
   );
   const metalRows = buildRows(entries.filter(({ part }) => part.finish === 'metal'));
-  [...materials.flatMap(({ rows }) => rows), ...glassRows, ...metalRows].forEach(
-    (row, rowIndex) => {
-      row.number = rowIndex + 1;
-    },
-  );
-  return { materials, glassRows, metalRows };
+  const partTable = { materials, glassRows, metalRows };
+  listRows(partTable).forEach((row, rowIndex) => {
+    row.number = rowIndex + 1;
+  });
+  return partTable;
+}
+
+export function listRows({ materials, glassRows, metalRows }) {
+  return [...materials.flatMap(({ rows }) => rows), ...glassRows, ...metalRows];
+}
+
+/** Returns partTable with each row's units replaced by getUnits(row). What has none is left out. */
+export function mapUnits(partTable, getUnits) {
+  const mapRows = (rows) =>
+    rows.map((row) => setRowUnits(row, getUnits(row))).filter(({ qty }) => qty > 0);
+  return {
+    materials: partTable.materials
+      .map((material) => ({ ...material, rows: mapRows(material.rows) }))
+      .filter(({ rows }) => rows.length > 0),
+    glassRows: mapRows(partTable.glassRows),
+    metalRows: mapRows(partTable.metalRows),
+  };
 }
 
 /** Returns each band of materials with the lengthMm to buy, which has overlengthMm for each edge. */

@@ -1,4 +1,4 @@
-// A label is { x, y, rotationDeg, fontSize, lines } in sheet millimetres, centred on x and y.
+// A label is { x, y, rotationDeg, fontSize, lines, rect } in sheet millimetres, centred on x and y.
 // A line is { text, isBold, baselineY }, with baselineY relative to that centre.
 
 // Proportions of the font size. They are upper bounds for Inter, Helvetica and Roboto.
@@ -8,14 +8,30 @@ const DIGIT_HEIGHT = 0.73;
 const LINE_HEIGHT = 1.2;
 const CLEARANCE = 0.4;
 
-/** Returns the largest font size at which lines fit in a box of the given width and height. */
-function getFittingFontSize(lines, width, height) {
+/** Returns the { width, height } of lines, in multiples of the font size. */
+function measureLines(lines) {
   const lineWidths = lines.map(({ text }) => {
     const spaceCount = text.split(' ').length - 1;
     return (text.length - spaceCount) * CHARACTER_WIDTH + spaceCount * SPACE_WIDTH;
   });
-  const textHeight = (lines.length - 1) * LINE_HEIGHT + DIGIT_HEIGHT;
-  return Math.min(width / (Math.max(...lineWidths) + CLEARANCE), height / (textHeight + CLEARANCE));
+  return {
+    width: Math.max(...lineWidths),
+    height: (lines.length - 1) * LINE_HEIGHT + DIGIT_HEIGHT,
+  };
+}
+
+/** Returns the largest font size at which lines fit in a box of the given width and height. */
+function getFittingFontSize(lines, width, height) {
+  const text = measureLines(lines);
+  return Math.min(width / (text.width + CLEARANCE), height / (text.height + CLEARANCE));
+}
+
+function getLabelRect({ x, y, rotationDeg, fontSize, lines }) {
+  const { width, height } = measureLines(lines);
+  const [halfX, halfY] = (rotationDeg === 0 ? [width, height] : [height, width]).map(
+    (size) => (size * fontSize) / 2,
+  );
+  return { minX: x - halfX, maxX: x + halfX, minY: y - halfY, maxY: y + halfY };
 }
 
 /**
@@ -32,7 +48,7 @@ export function fitLabel(piece, lines, { fontSize, minFontSize = fontSize }) {
   if (fittedSize < minFontSize) return null;
 
   const firstBaseline = (DIGIT_HEIGHT - (lines.length - 1) * LINE_HEIGHT) / 2;
-  return {
+  const label = {
     x: xMm + lengthMm / 2,
     y: yMm + widthMm / 2,
     rotationDeg: verticalSize > horizontalSize ? -90 : 0,
@@ -43,4 +59,5 @@ export function fitLabel(piece, lines, { fontSize, minFontSize = fontSize }) {
       baselineY: (firstBaseline + lineIndex * LINE_HEIGHT) * fittedSize,
     })),
   };
+  return { ...label, rect: getLabelRect(label) };
 }

@@ -1,3 +1,6 @@
+import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
+import { placeCallouts } from './callouts';
 import { formatPieceSize } from './labels';
 import { listBandedEdges } from './partOrientation';
 import { fitLabel } from './pieceLabels';
@@ -9,8 +12,10 @@ const MAX_BAND_SHARE = 0.08;
 const BAND_GAP_SHARE = 0.75;
 const ALL_EDGES = { top: true, right: true, bottom: true, left: true };
 const GRAIN_LINE_SPACING_MM = 60;
-// A part number that stands alone may shrink to this share of the font size.
-const MIN_NUMBER_FONT_SHARE = 0.55;
+// A part number that stands alone may shrink to this share of the font size. Below that it is a callout.
+const MIN_NUMBER_FONT_SHARE = 0.85;
+// One callout serves the parts of one number within this many font sizes of it.
+const CALLOUT_REACH_EM = 3;
 
 export function buildPiecePath({ xMm, yMm, lengthMm, widthMm }) {
   return `M${xMm} ${yMm}h${lengthMm}v${widthMm}h${-lengthMm}z`;
@@ -78,6 +83,28 @@ function fitSizeLabel(piece, titleLine, { region, fontSize }) {
   );
 }
 
+/** Returns the callouts of parts, which are clipped to area. Each number is served before any repeats. */
+function buildCallouts(parts, { fontSize, labels, area }) {
+  const requests = [];
+  for (const part of parts) {
+    const { xMm, yMm, lengthMm, widthMm } = clipPiece(part, area);
+    const text = String(part.row.number);
+    const anchor = { x: xMm + lengthMm / 2, y: yMm + widthMm / 2 };
+    const isServed = requests.some(
+      (other) =>
+        other.text === text &&
+        Math.hypot(other.anchor.x - anchor.x, other.anchor.y - anchor.y) <
+          CALLOUT_REACH_EM * fontSize,
+    );
+    if (lengthMm > 0 && widthMm > 0 && !isServed) requests.push({ text, anchor });
+  }
+  return placeCallouts(union(uniqBy(requests, 'text'), requests), {
+    fontSizeMm: fontSize,
+    takenRects: labels.map(({ rect }) => rect),
+    area,
+  });
+}
+
 export function getSheetBounds({ lengthMm, widthMm }) {
   return { minX: 0, minY: 0, maxX: lengthMm, maxY: widthMm };
 }
@@ -85,7 +112,8 @@ export function getSheetBounds({ lengthMm, widthMm }) {
 /**
  * Returns diagram as SVG path data and labels in sheet millimetres, for a view that shows
  * visibleArea at pointsPerMm: { partsPath, grainPath, bandingPath, offcutsPath, labels,
- * legendParts }. legendParts are too small for their number and size at fontSizePt.
+ * callouts, legendParts }. legendParts are too small for their number and size at fontSizePt, and
+ * callouts number those that are too small for their number alone.
  */
 export function buildSheetDrawing(
   diagram,
@@ -113,12 +141,23 @@ export function buildSheetDrawing(
     ),
   );
 
+  const labels = [...partLabels, ...offcutLabels].filter(Boolean);
+  const unlabelledParts = parts.filter((_, partIndex) => !partLabels[partIndex]);
+  const sheet = clipPiece({ ...diagram, xMm: 0, yMm: 0 }, visibleArea);
+  const area = {
+    minX: sheet.xMm,
+    minY: sheet.yMm,
+    maxX: sheet.xMm + sheet.lengthMm,
+    maxY: sheet.yMm + sheet.widthMm,
+  };
+
   return {
     partsPath: parts.map(buildPiecePath).join(''),
     grainPath: parts.map(buildGrainPath).join(''),
     bandingPath: bandLayouts.flatMap(({ bands }) => bands.map(buildPiecePath)).join(''),
     offcutsPath: offcuts.map(buildPiecePath).join(''),
-    labels: [...partLabels, ...offcutLabels].filter(Boolean),
+    labels,
+    callouts: buildCallouts(unlabelledParts, { fontSize, labels, area }),
     legendParts,
   };
 }

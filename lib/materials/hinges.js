@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy';
 import { getPartBox } from '../furniture/partGeometry';
 
 export const HINGE_ARMS = ['straight', 'cranked', 'inset', 'blindCorner'];
@@ -19,13 +18,14 @@ const HINGED_EDGES = {
   top: { near: 'maxY', far: 'minY', direction: -1, axis: 'X', carrierPlane: 'horizontal' },
 };
 
-/** Returns the { part, overlayMm } of the board in plane that is nearest to the door's hinged edge. */
-function findCarrier(module, door, plane) {
+/** Returns the [{ part, box, overlayMm }] of the boards in plane nearest to the door's hinged edge. */
+function listNearestBoards(module, door, plane) {
   const { near, far, direction, axis } = HINGED_EDGES[door.motion.edge];
   const doorBox = getPartBox(door);
   const candidates = module.parts
     .filter((part) => part.plane === plane && CARRIER_ROLES.includes(part.role))
     .map((part) => ({ part, box: getPartBox(part) }))
+    .filter(({ box }) => plane !== 'front' || doorBox.minZ - box.maxZ <= MAX_REACH_MM)
     .filter(
       ({ box }) =>
         box[`min${axis}`] < doorBox[`max${axis}`] && box[`max${axis}`] > doorBox[`min${axis}`],
@@ -33,17 +33,25 @@ function findCarrier(module, door, plane) {
     .map(({ part, box }) => {
       const overlayMm = direction * (box[far] - doorBox[near]);
       const distanceMm = Math.max(0, -overlayMm, direction * (box[near] - doorBox[near]));
-      return { part, overlayMm, distanceMm };
+      return { part, box, overlayMm, distanceMm };
     })
     .filter(({ distanceMm }) => distanceMm <= MAX_REACH_MM);
-  return minBy(candidates, 'distanceMm');
+  const minDistanceMm = Math.min(...candidates.map(({ distanceMm }) => distanceMm));
+  return candidates.filter(({ distanceMm }) => distanceMm === minDistanceMm);
+}
+
+/** Returns the [{ part, box, overlayMm }] of the boards that can take the hinge plates of door. */
+export function listHingeCarriers(module, door) {
+  const carriers = listNearestBoards(module, door, HINGED_EDGES[door.motion.edge].carrierPlane);
+  return carriers.length > 0 ? carriers : listNearestBoards(module, door, 'front');
 }
 
 /** Returns the entry of HINGE_ARMS that a hinged door needs, from how much of its carrier it covers. */
 export function getHingeArm(module, door) {
-  const carrier = findCarrier(module, door, HINGED_EDGES[door.motion.edge].carrierPlane);
+  const [carrier] = listHingeCarriers(module, door);
+  if (!carrier) return 'straight';
   // The upright of a blind corner is parallel to its door, and takes a hinge of its own.
-  if (!carrier) return findCarrier(module, door, 'front') ? 'blindCorner' : 'straight';
+  if (carrier.part.plane === 'front') return 'blindCorner';
   if (carrier.overlayMm >= MIN_STRAIGHT_OVERLAY_MM) return 'straight';
   return carrier.overlayMm >= MIN_CRANKED_OVERLAY_MM ? 'cranked' : 'inset';
 }

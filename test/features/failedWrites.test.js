@@ -5,6 +5,8 @@ import { ServicesContext } from '../../contexts/ServicesContext';
 import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
 import { removeClient } from '../../features/clients/services/removeClient';
 import { loadCutPlan } from '../../features/cutPlan/services/loadCutPlan';
+import { removeOffcut } from '../../features/cutting/services/offcutStock';
+import { markAsCut } from '../../features/cutting/services/sawProgress';
 import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
@@ -108,6 +110,13 @@ function acceptSecondQuote(services) {
   });
 }
 
+function markJobAsCut(services) {
+  return markAsCut(
+    { ...services, createId: () => 'leftover' },
+    { projectId: records.project.id, leftoverKeys: ['0.0'] },
+  );
+}
+
 function interceptMethods(target, methodNames, beforeCall) {
   const methods = methodNames.map((name) => [
     name,
@@ -190,6 +199,8 @@ describe.each([
     'a move to another client',
     ({ database }) => database.runTransaction(moveProject, records.project.id, 'otherClient'),
   ],
+  ['marking a job as cut', markJobAsCut],
+  ['an offcut delete', (services) => removeOffcut(services, 'offcut')],
   ['a client delete', (services) => removeClient(services, records.client.id)],
   ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
 ])('%s', (_, operation) => {

@@ -3,6 +3,8 @@ import { clientSchema } from '../../lib/records/client';
 import { moduleSchema } from '../../lib/records/module';
 import { noteSchema } from '../../lib/records/note';
 import { obstacleSchema } from '../../lib/records/obstacle';
+import { offcutSchema } from '../../lib/records/offcut';
+import { pinnedSheetSchema } from '../../lib/records/pinnedSheet';
 import { presentationSchema, quotePictureSchema } from '../../lib/records/presentation';
 import { projectSchema } from '../../lib/records/project';
 import { quoteSchema } from '../../lib/records/quote';
@@ -11,6 +13,8 @@ import { changeTimesSchema, settingsSchema } from '../../lib/records/settings';
 import { getDesign } from '../../repositories/designs';
 import { listProjectModules } from '../../repositories/modules';
 import { getNote } from '../../repositories/notes';
+import { listStockedOffcuts } from '../../repositories/offcuts';
+import { listPinnedSheets } from '../../repositories/pinnedSheets';
 import { getPresentation } from '../../repositories/presentations';
 import { getQuote } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
@@ -58,6 +62,12 @@ test.each([
   ['Quote', quoteSchema, createRecordReader('quotes', getQuote)],
   ['QuotePicture', quotePictureSchema, createRowReader('quotePictures')],
   ['Presentation', presentationSchema, createRecordReader('rooms', getPresentation)],
+  ['Offcut', offcutSchema, async (connection) => (await listStockedOffcuts(connection))[0]],
+  [
+    'PinnedSheet',
+    pinnedSheetSchema,
+    async (connection) => (await listPinnedSheets(connection, projectId))[0],
+  ],
   ['Appointment', appointmentSchema, createRowReader('appointments')],
   ['ChangeTimes', changeTimesSchema, createRowReader('changeTimes')],
   ['Settings', settingsSchema, getSettings],

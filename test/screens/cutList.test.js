@@ -186,6 +186,17 @@ describe('Sheets', () => {
     expect(screen.getByText('Fence at 2000 mm')).toBeVisible();
   });
 
+  test('returns to the cut that was jumped to after the sheet is reopened', async () => {
+    await openSheet([SHELVES]);
+    await pressButton('Go to a cut');
+    await pressButton(/^3\. Rip/);
+
+    await pressButton('Back');
+    await pressButton(FIRST_SHEET);
+
+    expect(await screen.findByText('Cut 3 of 3 · Rip')).toBeVisible();
+  });
+
   test('opens the next sheet after the last cut', async () => {
     await openSheet([{ widthMm: 2750, heightMm: 1500, qty: 2 }], 'White 15 mm · 1 of 2');
     await pressButton('Step through the cuts');
@@ -194,6 +205,21 @@ describe('Sheets', () => {
 
     expect(screen.getByRole('heading', { name: 'Sheet 2 of 2' })).toBeVisible();
   });
+});
+
+test("lists a module's drilling with its assembly drawing", async () => {
+  const services = await createTestServices();
+  await seedProject(services.database, { modules: [buildTestModule('base')] });
+  await renderApp(services);
+  await openProject();
+  await pressButton('Cut list');
+  await pressTab('Assembly');
+
+  await pressButton('1 Base cabinet');
+  await layOutCanvas('Drawing: Inside');
+  await pressControl('radio', 'Parts');
+
+  expect(screen.getByText(/hinge plates 101 \/ 618; shelves 352/)).toBeVisible();
 });
 
 describe('Export', () => {
@@ -210,7 +236,9 @@ describe('Export', () => {
   test('adds labels to the PDF on request', async () => {
     const { printing } = await openCutList([SHELVES]);
 
-    await selectExport('Workshop PDF with labels');
+    await selectExport('Labels or chosen sections');
+    await pressControl('checkbox', 'Labels');
+    await pressButton('Create PDF');
 
     expect(printing.printedDocuments).toEqual([expect.stringContaining('class="label"')]);
   });
@@ -218,6 +246,7 @@ describe('Export', () => {
   test.each([
     ['Spreadsheet', 'Parts-Kitchen-Casa-Ipê.csv', '1;Shelf;1 Base cabinet;2000;900;15;2;'],
     ['Cortecloud file', 'Cortecloud-Kitchen-Casa-Ipê.txt', '2\t2000\t900\tShelf (1)'],
+    ['Cortecloud with machining', 'Cortecloud-Kitchen-Casa-Ipê.json', '"c":2000,"l":900'],
     ['Leo Madeiras file', 'Leo-Madeiras-Kitchen-Casa-Ipê.csv', 'White 15;White 22x0.45;;;;Kitchen'],
     ['CutList Optimizer file', 'CutList-Optimizer-Kitchen-Casa-Ipê.csv', '2000,900,2,White 15'],
   ])('shares the part list for "%s" as %s', async (label, expectedName, expectedText) => {
@@ -228,6 +257,22 @@ describe('Export', () => {
     const [{ fileName, uri }] = sharing.sharedFiles;
     expect(fileName).toBe(expectedName);
     expect(Buffer.from(decodeUriBytes(uri)).toString()).toContain(expectedText);
+  });
+
+  test('shares the purchase list as text', async () => {
+    const { sharing } = await openCutList([SHELVES]);
+
+    await selectExport('Send the purchase list');
+
+    expect(sharing.sharedTexts).toEqual([expect.stringContaining('1 × White 15 mm 2750 × 1840')]);
+  });
+
+  test('names the parts that a cutting service may refuse', async () => {
+    await openCutList([SHELVES, RAIL, { heightMm: 65 }]);
+
+    await pressButton('Export');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/under 65 mm wide: 3 Rail 470 × 40\.$/);
   });
 
   test('copies the Cortecloud list to the clipboard', async () => {

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { shareFile } from '../../services/sharing';
+import { Share } from 'react-native';
+import { shareFile, shareText } from '../../services/sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -50,4 +51,12 @@ test('replaces an earlier copy of the same name', async () => {
   await shareFile({ uri: writeStoredFile('second').uri, ...PDF_OPTIONS });
 
   expect(await getSharedFile().text()).toBe('second');
+});
+
+test('shares a text as a message', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await shareText('2 × White 15 mm');
+
+  expect(Share.share).toHaveBeenCalledWith({ message: '2 × White 15 mm' });
 });

@@ -1,5 +1,10 @@
-import { buildWorkshopHtml } from '../../lib/cutList/pdf/buildWorkshopHtml';
+import noop from 'lodash/noop';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { listRows } from '../../lib/cutList/partTable';
+import { buildWorkshopHtml, DEFAULT_PDF_SECTIONS } from '../../lib/cutList/pdf/buildWorkshopHtml';
 import { createModule } from '../../lib/furniture/createModule';
+import { createDesign } from '../../lib/rooms/design';
 import { createI18n } from '../../locales';
 import { createFormatters } from '../../utils/formatters';
 import { buildCutPlan } from './buildCutPlan';
@@ -69,15 +74,28 @@ export function buildPlanOfParts(partFields, settings) {
   return buildCutPlan([buildModuleWithParts(partFields)], { ...CUTTING_SETTINGS, ...settings });
 }
 
-export function buildTestWorkshopHtml(cutPlan, options) {
-  return buildWorkshopHtml(cutPlan, {
+export const FORMATTERS = createFormatters({ locale: 'en-GB', currency: 'BRL' });
+
+/** Returns what loadCutPlan gives for the cutPlan of one room that is not stored. */
+export function buildPlanData(
+  cutPlan,
+  { project = { name: 'Kitchen', clientName: 'Casa Ipê' }, design } = {},
+) {
+  const modules = sortBy(uniq(listRows(cutPlan).flatMap((row) => row.modules)), 'number');
+  const room = { name: project.name, ...design?.room };
+  const designs = [createDesign({ ...design, room, modules })];
+  return { project, settings: CUTTING_SETTINGS, designs, modules, cutList: cutPlan, cutPlan };
+}
+
+export function buildTestWorkshopHtml(
+  cutPlan,
+  { sections = DEFAULT_PDF_SECTIONS, yieldControl = noop, ...options } = {},
+) {
+  return buildWorkshopHtml(buildPlanData(cutPlan, options), {
     t,
-    formatters: createFormatters({ locale: 'en-GB', currency: 'BRL' }),
-    project: { name: 'Kitchen', clientName: 'Casa Ipê' },
+    formatters: FORMATTERS,
     date: '2027-01-11T12:00:00Z',
-    warnings: [],
-    hasLabels: false,
-    yieldControl: () => Promise.resolve(),
-    ...options,
+    sections,
+    yieldControl,
   });
 }

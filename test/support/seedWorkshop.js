@@ -1,13 +1,16 @@
 import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { saveSheetProgress } from '../../features/cutting/services/sawProgress';
 import { keepPicture } from '../../features/pictures/services/roomPictures';
 import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
 import { parseStroke } from '../../lib/measuring/strokes';
 import { resolveStyle } from '../../lib/presentation/styles';
 import { createObstacle } from '../../lib/rooms/obstacleTypes';
+import { saveCutListRoomIds } from '../../repositories/cutListRooms';
 import { saveDecor } from '../../repositories/decors';
 import { getDesign } from '../../repositories/designs';
 import { insertModuleTemplate } from '../../repositories/moduleTemplates';
+import { saveOffcut } from '../../repositories/offcuts';
 import { getQuote, updateDraft } from '../../repositories/quotes';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
@@ -50,6 +53,25 @@ async function seedQuotes(services, projectId) {
   return { frozenQuote, draftId: await reviseQuote(services, frozenQuote) };
 }
 
+async function seedProduction(services, projectId) {
+  const { database } = services;
+  const offcut = {
+    id: 'offcut',
+    thicknessMm: 15,
+    finish: 'white',
+    decor: null,
+    lengthMm: 900,
+    widthMm: 600,
+  };
+  await database.runTransaction(saveOffcut, { ...offcut, projectId });
+  await database.runTransaction(saveCutListRoomIds, projectId, []);
+  await saveSheetProgress(
+    services,
+    { projectId, sheetId: null, sheetIndex: 0 },
+    { cutNumber: 1, isFinished: false },
+  );
+}
+
 /** Fills every table, and stores six files: a photo, two logos, two pictures and the PDF of quote 1 of 2. */
 export async function seedWorkshop(services, modules = [buildTestModule('base')]) {
   const { database, files } = services;
@@ -68,6 +90,7 @@ export async function seedWorkshop(services, modules = [buildTestModule('base')]
     dimensions: [{ valueMm: 2450, source: 'laser', line: LINE }],
   });
   await seedRoomPicture(services, project.id);
+  await seedProduction(services, project.id);
   await seedAppointment(database, { clientId: client.id, projectId: project.id });
   return { client, project, note, ...(await seedQuotes(services, project.id)) };
 }

@@ -1,12 +1,19 @@
 import sumBy from 'lodash/sumBy';
 import zip from 'lodash/zip';
-import { applyLayouts, buildCutList, listJobs } from '../../../lib/cutList/cutPlan';
+import { applyLayouts, buildWorkshopCutList, listJobs } from '../../../lib/cutList/cutPlan';
 import { layoutSheets } from '../../../lib/cutting/layoutSheets';
 import { validateJob } from '../../../lib/cutting/validateJob';
-import { listProjectModules } from '../../../repositories/modules';
+import { assignOffcuts } from '../../../lib/offcuts/stock';
+import { isImplicitRoom } from '../../../lib/records/room';
+import { listCutListRoomIds } from '../../../repositories/cutListRooms';
+import { listProjectDesigns } from '../../../repositories/designs';
+import { listStockedOffcuts } from '../../../repositories/offcuts';
+import { listPinnedSheets } from '../../../repositories/pinnedSheets';
 import { getProject } from '../../../repositories/projects';
 import { getSettings } from '../../../repositories/settings';
 import { getSheetLayout, saveSheetLayout } from '../../../repositories/sheetLayouts';
+
+const EMPTY_LAYOUT = { sheets: [], offcutLayouts: [], oversizePartIndexes: [] };
 
 function countParts(job) {
   return sumBy(job.parts, 'qty');
@@ -50,19 +57,64 @@ export async function planCuts(services, { projectId, cutList }, { signal, onPro
 
   const layouts = [];
   for (const [job, jobHash] of zip(jobs, currentHashes)) {
-    const storedLayout = await database.runQuery(getSheetLayout, { projectId, jobHash });
-    layouts.push(storedLayout ?? (await searchAndStoreLayout(job, jobHash)));
+    const knownLayout =
+      countParts(job) === 0
+        ? EMPTY_LAYOUT
+        : await database.runQuery(getSheetLayout, { projectId, jobHash });
+    layouts.push(knownLayout ?? (await searchAndStoreLayout(job, jobHash)));
     finishedPartCount += countParts(job);
   }
   return applyLayouts(cutList, layouts);
 }
 
-/** Returns { project, settings, modules, cutList } for all the rooms of a project. */
+/** Returns the designs of project, with a roomId and a roomName in each module. */
+async function readDesigns(connection, project) {
+  const designs = await listProjectDesigns(connection, project.id);
+  const hasNamedRooms = !isImplicitRoom(
+    designs.map(({ room }) => room),
+    project,
+  );
+  return designs.map((design) => {
+    const roomFields = {
+      roomId: design.room.id,
+      roomName: hasNamedRooms ? design.room.name : null,
+    };
+    return { ...design, modules: design.modules.map((module) => ({ ...module, ...roomFields })) };
+  });
+}
+
+/**
+ * Returns { project, settings, rooms, designs, modules, offcuts, cutList }. rooms are all those of the
+ * project; designs, modules and cutList cover the chosen ones. offcuts are those that the joiner can
+ * reserve for the project or release from it, and cutList has the reserved ones.
+ */
 export async function readCutList(connection, projectId) {
   const project = await getProject(connection, projectId);
   const settings = await getSettings(connection);
-  const modules = await listProjectModules(connection, projectId);
-  return { project, settings, modules, cutList: buildCutList(modules, settings, project) };
+  const projectDesigns = project ? await readDesigns(connection, project) : [];
+  const roomIds = await listCutListRoomIds(connection, projectId);
+  const designs = projectDesigns.filter(({ room }) => roomIds.includes(room.id));
+  const modules = designs.flatMap((design) => design.modules);
+  const cutList = buildWorkshopCutList(modules, settings, {
+    project,
+    projectModules: projectDesigns.flatMap((design) => design.modules),
+    pinnedSheets: await listPinnedSheets(connection, projectId),
+  });
+  const offcuts = (await listStockedOffcuts(connection)).filter(
+    (offcut) =>
+      [null, projectId].includes(offcut.projectId) &&
+      !cutList.pinnedSheets.some(({ offcutId }) => offcutId === offcut.id),
+  );
+  const reservedOffcuts = offcuts.filter((offcut) => offcut.projectId === projectId);
+  return {
+    project,
+    settings,
+    rooms: projectDesigns.map(({ room }) => room),
+    designs,
+    modules,
+    offcuts,
+    cutList: assignOffcuts(cutList, reservedOffcuts),
+  };
 }
 
 /**

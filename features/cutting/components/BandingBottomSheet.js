@@ -21,7 +21,7 @@ import { updateProject } from '../../../repositories/projects';
 import TableRow from './TableRow';
 
 /** The metres of each band of a project, and its band thicknesses, which the metres follow at once. */
-export default function BandingBottomSheet({ project, modules, onClose }) {
+export default function BandingBottomSheet({ data: { project, modules }, onClose }) {
   const { t } = useTranslation();
   const { database } = useServices();
   const { bandOverlengthMm } = useSettings();

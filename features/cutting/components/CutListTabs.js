@@ -1,18 +1,20 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
 import Icon from '../../../components/common/Icon';
+import ListRow from '../../../components/common/ListRow';
 import ProgressBar from '../../../components/common/ProgressBar';
 import TextTabs from '../../../components/common/TextTabs';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useEntitlement from '../../../hooks/useEntitlement';
+import { listAssemblyRooms } from '../../../lib/assembly/assemblyPages';
 import { listSheets } from '../../../lib/cutList/sheetDiagram';
 import { getHardwareName } from '../../../lib/furniture/labels';
 import { getErrorMessage, UserError } from '../../../utils/UserError';
@@ -20,10 +22,17 @@ import CutWarnings from './CutWarnings';
 import DiagramGate from './DiagramGate';
 import DiagramKey from './DiagramKey';
 import PartList from './PartList';
+import { HardwareRow } from './PartRow';
+import SawStatus, { OffcutBanner } from './SawStatus';
 import SheetCard from './SheetCard';
-import TableRow from './TableRow';
+import { TableHeading } from './TableRow';
 
-const TABS = ['parts', 'sheets', 'hardware'];
+const TABS = ['parts', 'sheets', 'hardware', 'assembly'];
+const PAGE_ICONS = {
+  plan: 'map-outline',
+  wall: 'tablet-landscape-outline',
+  module: 'cube-outline',
+};
 
 function Total({ value, label }) {
   return (
@@ -71,7 +80,7 @@ function LayoutStatus({ result: { data, error, progress, reloadData, cancelLoadi
       <Banner
         message={getErrorMessage(t, error)}
         actionLabel={t('common.retry')}
-        style={styles.banner}
+        style={styles.block}
         onAction={reloadData}
       />
     );
@@ -91,8 +100,7 @@ function LayoutStatus({ result: { data, error, progress, reloadData, cancelLoadi
   );
 }
 
-function SheetList({ data, onOpenSheet }) {
-  const { cutPlan } = data;
+function SheetList({ cutPlan, header, onOpenSheet }) {
   const insets = useSafeAreaInsets();
   const cardWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const sheets = useMemo(() => listSheets(cutPlan), [cutPlan]);
@@ -104,15 +112,17 @@ function SheetList({ data, onOpenSheet }) {
       maxToRenderPerBatch={2}
       windowSize={5}
       keyExtractor={({ material, number }) => `${material.key} ${number}`}
-      contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
+      contentContainerStyle={{ paddingBottom: SPACING.lg + insets.bottom }}
       ListHeaderComponent={
         <>
-          <CutWarnings data={data} style={styles.warnings} />
-          <DiagramKey marks={['banding', 'grain']} />
+          {header}
+          <DiagramKey marks={['banding', 'grain']} style={styles.block} />
         </>
       }
       renderItem={({ item, index }) => (
-        <SheetCard sheet={item} width={cardWidth} onPress={() => onOpenSheet(index)} />
+        <View style={styles.block}>
+          <SheetCard sheet={item} width={cardWidth} onPress={() => onOpenSheet(index)} />
+        </View>
       )}
     />
   );
@@ -136,27 +146,79 @@ function HardwareList({ hardwareItems }) {
       initialNumToRender={20}
       keyExtractor={(item) => getHardwareName(t, item)}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      renderItem={({ item, index }) => (
-        <TableRow rowIndex={index}>
-          <AppText style={styles.name}>{getHardwareName(t, item)}</AppText>
-          <AppText weight="medium">×{item.qty}</AppText>
-        </TableRow>
+      renderItem={({ item, index }) => <HardwareRow item={item} rowIndex={index} />}
+    />
+  );
+}
+
+function AssemblyList({ data: { designs, cutList }, onOpenPage }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sections = useMemo(
+    () =>
+      listAssemblyRooms(t, { designs, cutList }).map(({ room, pages }) => ({
+        key: room.id,
+        room,
+        data: pages,
+      })),
+    [t, designs, cutList],
+  );
+  return (
+    <SectionList
+      stickySectionHeadersEnabled
+      sections={sections}
+      initialNumToRender={15}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      renderSectionHeader={({ section }) => <TableHeading title={section.room.name} />}
+      renderItem={({ item: page }) => (
+        <ListRow
+          title={page.title}
+          subtitle={page.subtitle}
+          leading={<Icon name={PAGE_ICONS[page.type]} />}
+          onPress={() => onOpenPage(page.key)}
+        />
       )}
     />
   );
 }
 
-/** result is the useLoader result of loadCutPlan. Parts and Hardware can be read while the layout runs. */
-export default function CutListTabs({ result, onOpenSheet, onOpenBanding }) {
+/**
+ * result is the useLoader result of loadCutPlanWithOffer. All but Sheets can be read while the layout
+ * runs. notice stands above the warnings. onOpenBottomSheet receives the name of one.
+ */
+export default function CutListTabs({
+  result,
+  notice,
+  onOpenSheet,
+  onOpenPage,
+  onOpenBottomSheet,
+}) {
   const { t } = useTranslation();
-  const { requireEntitlement } = useEntitlement();
+  const { isEntitled, requireEntitlement } = useEntitlement();
   const [tab, setTab] = useState('parts');
-  const cutList = result.data.cutPlan ?? result.data.cutList;
+  const { data } = result;
+  const { cutPlan } = data;
+  const cutList = cutPlan ?? data.cutList;
 
   function selectTab(nextTab) {
     setTab(nextTab);
     if (nextTab === 'sheets') requireEntitlement();
   }
+
+  const notices = (
+    <>
+      {notice}
+      {cutPlan && <CutWarnings data={data} style={styles.block} />}
+      <OffcutBanner
+        offer={data.offcutOffer}
+        style={styles.block}
+        onPress={() => onOpenBottomSheet('offcuts')}
+      />
+    </>
+  );
+  const sawStatus = cutPlan && (
+    <SawStatus cutPlan={cutPlan} onOpenBottomSheet={onOpenBottomSheet} />
+  );
 
   return (
     <>
@@ -165,15 +227,28 @@ export default function CutListTabs({ result, onOpenSheet, onOpenBanding }) {
         value={tab}
         onChange={selectTab}
       />
-      <CutListTotals cutList={cutList} onOpenBanding={onOpenBanding} />
+      <CutListTotals cutList={cutList} onOpenBanding={() => onOpenBottomSheet('banding')} />
       <LayoutStatus result={result} />
-      {tab === 'parts' && <PartList data={result.data} />}
+      {tab === 'parts' && <PartList data={data} header={notices} />}
+      {tab === 'sheets' && !isEntitled && sawStatus}
       {tab === 'sheets' && (
         <DiagramGate>
-          {result.data.cutPlan && <SheetList data={result.data} onOpenSheet={onOpenSheet} />}
+          {cutPlan && (
+            <SheetList
+              cutPlan={cutPlan}
+              header={
+                <>
+                  {sawStatus}
+                  {notices}
+                </>
+              }
+              onOpenSheet={onOpenSheet}
+            />
+          )}
         </DiagramGate>
       )}
       {tab === 'hardware' && <HardwareList hardwareItems={cutList.hardwareItems} />}
+      {tab === 'assembly' && <AssemblyList data={data} onOpenPage={onOpenPage} />}
     </>
   );
 }
@@ -188,7 +263,6 @@ const styles = StyleSheet.create({
   },
   total: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
   link: { flexDirection: 'row', alignItems: 'center' },
-  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -197,7 +271,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   progress: { flex: 1, gap: SPACING.sm },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  warnings: { marginBottom: SPACING.md },
-  name: { flex: 1 },
+  block: { marginHorizontal: SPACING.lg, marginVertical: 6 },
 });

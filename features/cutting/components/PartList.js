@@ -1,15 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../../../components/common/AppText';
-import { COLORS, SPACING } from '../../../constants/theme';
 import { listPartSections } from '../../../lib/cutList/labels';
-import CutWarnings from './CutWarnings';
 import PartRow from './PartRow';
+import { TableHeading } from './TableRow';
 
 /** data is a result of loadCutPlan, which has no cutPlan while the layout runs. */
-export default function PartList({ data }) {
+export default function PartList({ data, header }) {
   const { t } = useTranslation();
   const cutList = data.cutPlan ?? data.cutList;
   const insets = useSafeAreaInsets();
@@ -25,26 +23,11 @@ export default function PartList({ data }) {
       windowSize={5}
       keyExtractor={(row) => String(row.number)}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      ListHeaderComponent={data.cutPlan && <CutWarnings data={data} style={styles.warnings} />}
-      renderSectionHeader={({ section }) => (
-        <AppText role="heading" variant="section" style={styles.sectionHeader}>
-          {section.title}
-        </AppText>
-      )}
+      ListHeaderComponent={header}
+      renderSectionHeader={({ section }) => <TableHeading title={section.title} />}
       renderItem={({ item, index, section }) => (
         <PartRow row={item} rowIndex={index} isOversize={section.oversizeRows?.includes(item)} />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  warnings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  sectionHeader: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.tableHeader,
-  },
-});

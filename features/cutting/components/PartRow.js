@@ -9,10 +9,12 @@ import {
   formatModuleNames,
   formatPartSize,
   formatRowNotes,
+  getModuleRowName,
   hasBandDeduction,
 } from '../../../lib/cutList/labels';
 import { listBandedEdges } from '../../../lib/cutList/partOrientation';
-import { getPartName } from '../../../lib/furniture/labels';
+import { getHardwareName, getPartName, getSurfaceName } from '../../../lib/furniture/labels';
+import { listMachiningLines, summarizeRowMachining } from '../../../lib/machining/labels';
 import TableRow from './TableRow';
 
 /** A square whose thick sides are the banded edges of part. */
@@ -27,18 +29,22 @@ function BandingMark({ part }) {
   );
 }
 
+/** row is one of the part table or, with a variant, one of a single module, which gives its drilling. */
 function PartRow({ row, rowIndex, isOversize, style }) {
   const { t } = useTranslation();
-  const { number, part, qty, modules } = row;
-  const notes = formatRowNotes(t, row);
+  const { number, part, qty, modules, variant } = row;
+  const machiningLines = variant ? listMachiningLines(t, variant) : [summarizeRowMachining(t, row)];
+  const notes = [formatRowNotes(t, row), ...machiningLines].filter(Boolean).join('\n');
   return (
     <TableRow rowIndex={rowIndex} style={[styles.row, style]}>
       <AppText variant="secondary" style={styles.number}>
-        {number}
+        {variant?.label ?? number}
       </AppText>
       <View style={styles.description}>
         <View style={styles.firstLine}>
-          <AppText style={styles.name}>{getPartName(t, part)}</AppText>
+          <AppText style={styles.name}>
+            {variant ? getModuleRowName(t, row) : getPartName(t, part)}
+          </AppText>
           <AppText variant="secondary" weight="medium" color={COLORS.text}>
             {formatPartSize(part)}
           </AppText>
@@ -49,7 +55,7 @@ function PartRow({ row, rowIndex, isOversize, style }) {
           )}
         </View>
         <AppText variant="caption" numberOfLines={3}>
-          {formatModuleNames(t, modules)}
+          {variant ? getSurfaceName(t, part) : formatModuleNames(t, modules)}
         </AppText>
         {notes !== '' && (
           <AppText variant="caption" color={COLORS.sectionText}>
@@ -72,6 +78,17 @@ function PartRow({ row, rowIndex, isOversize, style }) {
 
 export default memo(PartRow);
 
+/** item is an entry of countHardware. */
+export function HardwareRow({ item, rowIndex }) {
+  const { t } = useTranslation();
+  return (
+    <TableRow rowIndex={rowIndex}>
+      <AppText style={styles.description}>{getHardwareName(t, item)}</AppText>
+      <AppText weight="medium">×{item.qty}</AppText>
+    </TableRow>
+  );
+}
+
 const styles = StyleSheet.create({
   mark: { width: 18, height: 18, borderWidth: 1, borderColor: COLORS.controlBorder },
   top: { borderTopWidth: 3, borderTopColor: COLORS.banding },
@@ -79,7 +96,7 @@ const styles = StyleSheet.create({
   bottom: { borderBottomWidth: 3, borderBottomColor: COLORS.banding },
   left: { borderLeftWidth: 3, borderLeftColor: COLORS.banding },
   row: { alignItems: 'flex-start' },
-  number: { minWidth: 18, lineHeight: 20 },
+  number: { minWidth: 24, lineHeight: 20 },
   description: { flex: 1 },
   // A size moves under a name that leaves it no room.
   firstLine: {

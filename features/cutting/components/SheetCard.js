@@ -8,6 +8,7 @@ import Icon from '../../../components/common/Icon';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, FONT_SIZES, SPACING } from '../../../constants/theme';
 import { formatFaceSize, formatOffcuts, getSheetTitle } from '../../../lib/cutList/labels';
+import { isSheetDone } from '../../../lib/cutList/pinnedSheets';
 import { buildSheetDiagram, listPlacedRows } from '../../../lib/cutList/sheetDiagram';
 import { buildSheetDrawing } from '../../../lib/cutList/sheetDrawing';
 import SheetShapes from './SheetShapes';
@@ -30,6 +31,12 @@ function Legend({ parts }) {
   );
 }
 
+function formatProgress(t, sheet, cutCount) {
+  if (isSheetDone(sheet)) return t('cutting.progress.sheetDone');
+  if (sheet.cutNumber === 0) return t('cutting.cutCount', { count: cutCount });
+  return t('cutting.progress.atCut', { cutNumber: sheet.cutNumber, cutCount });
+}
+
 /** sheet is an entry of listSheets, and width the card's outer width in points. */
 export default function SheetCard({ sheet, width, onPress }) {
   const { t } = useTranslation();
@@ -43,9 +50,15 @@ export default function SheetCard({ sheet, width, onPress }) {
   );
   const title = getSheetTitle(t, sheet);
   const usedText = t('cutting.sheet.used', { percent: usedPercent });
+  const progressText = formatProgress(t, sheet, cuts.length);
+  const progressColor = isSheetDone(sheet) ? COLORS.statusGreen : COLORS.statusBlue;
 
   return (
-    <Touchable aria-label={title} accessibilityHint={usedText} onPress={onPress}>
+    <Touchable
+      aria-label={title}
+      accessibilityHint={`${usedText}. ${progressText}`}
+      onPress={onPress}
+    >
       <Card>
         <View style={styles.line}>
           <AppText weight="medium" style={styles.leadingText}>
@@ -65,10 +78,14 @@ export default function SheetCard({ sheet, width, onPress }) {
           <AppText variant="caption" style={styles.leadingText}>
             {formatOffcuts(t, offcuts)}
           </AppText>
-          <AppText variant="secondary" weight="medium" color={COLORS.statusBlue}>
-            {t('cutting.cutCount', { count: cuts.length })}
+          <AppText variant="secondary" weight="medium" color={progressColor}>
+            {progressText}
           </AppText>
-          <Icon name="chevron-forward" size={16} color={COLORS.statusBlue} />
+          <Icon
+            name={isSheetDone(sheet) ? 'checkmark' : 'chevron-forward'}
+            size={16}
+            color={progressColor}
+          />
         </View>
       </Card>
     </Touchable>

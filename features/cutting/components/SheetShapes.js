@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
+import DimensionMarks from '../../../components/DimensionMarks';
+import Shapes from '../../../components/Shapes';
 import { DIAGRAM_COLORS } from '../../../constants/diagramColors';
-import { COLORS, FONTS } from '../../../constants/theme';
+import { COLORS, FONT_SIZES, FONTS } from '../../../constants/theme';
 
 function PieceLabel({ label: { x, y, rotationDeg, fontSize, lines } }) {
   return (
@@ -39,6 +41,13 @@ function SheetShapes({ diagram, drawing, pointsPerMm }) {
       {drawing.labels.map((label, labelIndex) => (
         <PieceLabel key={labelIndex} label={label} />
       ))}
+      <G stroke={COLORS.text}>
+        <Shapes shapes={drawing.callouts.shapes} />
+      </G>
+      <DimensionMarks
+        marks={{ lines: [], labels: drawing.callouts.labels }}
+        fontSizeMm={FONT_SIZES.caption / pointsPerMm}
+      />
     </G>
   );
 }

@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import CanvasButton from '../../../components/CanvasButton';
 import ActionBar from '../../../components/common/ActionBar';
 import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import Choice from '../../../components/common/Choice';
+import MenuSheet from '../../../components/common/MenuSheet';
 import { COLORS, SPACING } from '../../../constants/theme';
 import {
   formatFaceSize,
@@ -13,6 +15,7 @@ import {
   formatPieceSize,
   formatSawSetup,
 } from '../../../lib/cutList/labels';
+import { isSheetDone } from '../../../lib/cutList/pinnedSheets';
 import { buildSheetDiagram, listPlacedRows } from '../../../lib/cutList/sheetDiagram';
 import DiagramKey from './DiagramKey';
 import PartRow from './PartRow';
@@ -41,9 +44,17 @@ function PartPicker({ rows, selectedNumber, onSelectNumber }) {
   );
 }
 
+function formatCutResult(t, { piece, finishedParts }) {
+  return t('cutting.cut.result', {
+    size: formatPieceSize(piece),
+    count: finishedParts.length,
+    numbers: formatPartNumbers(finishedParts),
+  });
+}
+
 function CutInstruction({ cut, cutNumber, cutCount }) {
   const { t } = useTranslation();
-  const { direction, fenceMm, piece, finishedParts } = cut;
+  const { direction, fenceMm } = cut;
   return (
     <>
       <AppText variant="section">
@@ -54,26 +65,35 @@ function CutInstruction({ cut, cutNumber, cutCount }) {
         })}
       </AppText>
       <AppText variant="total">{t('cutting.cut.fence', { fenceMm })}</AppText>
-      <AppText variant="secondary">
-        {t('cutting.cut.result', {
-          size: formatPieceSize(piece),
-          count: finishedParts.length,
-          numbers: formatPartNumbers(finishedParts),
-        })}
-      </AppText>
+      <AppText variant="secondary">{formatCutResult(t, cut)}</AppText>
     </>
   );
 }
 
-/** One sheet at the saw. onFinish is called when the joiner confirms its last cut. */
-export default function SheetViewer({ sheet, trimMm, onFinish }) {
+function CutMenu({ cuts, cutNumber, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const items = cuts.map((cut, cutIndex) => ({
+    label: `${cutIndex + 1}. ${t(`cutting.cut.directions.${cut.direction}`)} · ${t('cutting.cut.fence', { fenceMm: cut.fenceMm })}`,
+    subtitle: formatCutResult(t, cut),
+    isSelected: cutIndex + 1 === cutNumber,
+    onPress: () => onSelect(cutIndex + 1),
+  }));
+  return <MenuSheet title={t('cutting.cut.goTo')} items={items} onClose={onClose} />;
+}
+
+/**
+ * One sheet at the saw. progress is { cutNumber, isFinished }, where cutNumber 0 shows the overview.
+ * onProgress receives the fields to change, and onFinish is called when the sheet is done.
+ */
+export default function SheetViewer({ sheet, progress, onProgress, onFinish }) {
   const { t } = useTranslation();
   const diagram = useMemo(() => buildSheetDiagram(sheet), [sheet]);
   const rows = useMemo(() => listPlacedRows(diagram.parts), [diagram]);
   const [selectedNumber, setSelectedNumber] = useState(null);
-  // 0 is the overview that precedes the first cut.
-  const [cutNumber, setCutNumber] = useState(0);
+  const [isChoosingCut, setIsChoosingCut] = useState(false);
 
+  const { cutNumber, isFinished } = progress;
+  const isDone = isSheetDone({ ...sheet, isFinished });
   const cutCount = diagram.cuts.length;
   const cut = diagram.cuts[cutNumber - 1];
   const selectedRow = rows.find(({ number }) => number === selectedNumber);
@@ -85,7 +105,7 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
 
   function showCut(nextCutNumber) {
     setSelectedNumber(null);
-    setCutNumber(nextCutNumber);
+    onProgress({ cutNumber: nextCutNumber });
   }
 
   function renderDetails() {
@@ -93,11 +113,11 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
     if (cut) return <CutInstruction cut={cut} cutNumber={cutNumber} cutCount={cutCount} />;
     return (
       <>
-        <AppText weight="medium">
+        <AppText weight="medium" color={isDone ? COLORS.statusGreen : COLORS.text}>
           {t('cutting.sheet.used', { percent: diagram.usedPercent })} ·{' '}
-          {t('cutting.cutCount', { count: cutCount })}
+          {isDone ? t('cutting.progress.sheetDone') : t('cutting.cutCount', { count: cutCount })}
         </AppText>
-        <AppText variant="secondary">{formatSawSetup(t, sheet.material.job, trimMm)}</AppText>
+        <AppText variant="secondary">{formatSawSetup(t, sheet)}</AppText>
         <AppText variant="secondary" numberOfLines={2}>
           {formatOffcuts(t, diagram.offcuts)}
         </AppText>
@@ -105,6 +125,19 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
     );
   }
 
+  function getSecondaryAction() {
+    if (cut) return { label: t('cutting.cut.previous'), onPress: () => showCut(cutNumber - 1) };
+    if (sheet.cutAt) return null;
+    if (isFinished) {
+      return {
+        label: t('cutting.sheet.notDone'),
+        onPress: () => onProgress({ isFinished: false }),
+      };
+    }
+    return cutCount > 0 ? { label: t('cutting.sheet.done'), onPress: onFinish } : null;
+  }
+
+  const secondaryAction = getSecondaryAction();
   return (
     <>
       <PartPicker rows={rows} selectedNumber={selectedNumber} onSelectNumber={togglePart} />
@@ -118,17 +151,20 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
         marks={highlightedCut ? ['fence', 'blade'] : ['banding', 'grain']}
         style={styles.key}
       />
-      <View aria-live="polite" style={styles.details}>
-        {renderDetails()}
-      </View>
-      <ActionBar>
-        {cut && (
-          <Button
-            variant="secondary"
-            label={t('cutting.cut.previous')}
-            onPress={() => showCut(cutNumber - 1)}
+      <View style={styles.details}>
+        <View aria-live="polite" style={styles.detailText}>
+          {renderDetails()}
+        </View>
+        {cutCount > 1 && !selectedRow && (
+          <CanvasButton
+            icon="list-outline"
+            label={t('cutting.cut.goTo')}
+            onPress={() => setIsChoosingCut(true)}
           />
         )}
+      </View>
+      <ActionBar>
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         {cutNumber < cutCount ? (
           <Button
             label={t(cut ? 'cutting.cut.next' : 'cutting.cut.start')}
@@ -138,6 +174,14 @@ export default function SheetViewer({ sheet, trimMm, onFinish }) {
           <Button variant="save" label={t('cutting.sheet.done')} onPress={onFinish} />
         )}
       </ActionBar>
+      {isChoosingCut && (
+        <CutMenu
+          cuts={diagram.cuts}
+          cutNumber={cutNumber}
+          onSelect={showCut}
+          onClose={() => setIsChoosingCut(false)}
+        />
+      )}
     </>
   );
 }
@@ -147,12 +191,15 @@ const styles = StyleSheet.create({
   key: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   details: {
     minHeight: 96,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.card,
   },
+  detailText: { flex: 1 },
   partRow: { paddingHorizontal: 0, paddingVertical: 0, borderBottomWidth: 0 },
 });

@@ -1,5 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+
+export function TableHeading({ title }) {
+  return (
+    <AppText role="heading" variant="section" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
 
 export default function TableRow({ rowIndex = 0, style, children }) {
   return (
@@ -20,6 +29,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.card,
+  },
+  heading: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.tableHeader,
   },
   alternate: { backgroundColor: COLORS.subtle },
 });

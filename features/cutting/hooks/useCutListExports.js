@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../contexts/SettingsContext';
@@ -8,55 +9,40 @@ import {
   copyCortecloudText,
   copyGlazierList,
   sharePartList,
+  sharePurchaseList,
   shareWorkshopPdf,
 } from '../services/exportCutList';
 
-/** Returns { menuItems, isExporting }. */
-export default function useCutListExports(projectId, { hasGlazing }) {
+/** Returns { exportActions, isExporting }. Only one of the actions runs at a time. */
+export default function useCutListExports(projectId) {
   const { t } = useTranslation();
   const services = useServices();
   const formatters = useFormatters();
   const { showMessage } = useToast();
   const { requireEntitlement } = useEntitlement();
-  const [runExport, isExporting] = useAction((exportData) => exportData());
+  const [runExport, isExporting] = useAction((exportData, parameter) => exportData(parameter));
+  const options = { t, formatters, projectId };
 
-  async function exportPdf({ hasLabels }) {
-    if (!(await requireEntitlement())) return;
-    await shareWorkshopPdf(services, { t, formatters, projectId, hasLabels });
-  }
-
-  async function copyPartList() {
-    await copyCortecloudText(services, { t, projectId });
-    showMessage(t('cutting.export.copied'));
-  }
-
-  async function copyGlazierOrder() {
-    await copyGlazierList(services, { t, projectId });
-    showMessage(t('cutting.export.glazier.copied'));
-  }
-
-  function createItem(name, icon, exportData) {
-    return {
-      icon,
-      label: t(`cutting.export.${name}.label`),
-      subtitle: t(`cutting.export.${name}.description`),
-      onPress: () => runExport(exportData),
-    };
-  }
-
-  function createFileItem(format, icon) {
-    return createItem(format, icon, () => sharePartList(services, { t, projectId, format }));
-  }
-
-  const menuItems = [
-    createItem('pdf', 'document-text-outline', () => exportPdf({ hasLabels: false })),
-    createItem('pdfWithLabels', 'pricetags-outline', () => exportPdf({ hasLabels: true })),
-    ...(hasGlazing ? [createItem('glazier', 'copy-outline', copyGlazierOrder)] : []),
-    createFileItem('spreadsheet', 'grid-outline'),
-    createItem('cortecloudCopy', 'copy-outline', copyPartList),
-    createFileItem('cortecloud', 'document-outline'),
-    createFileItem('leoMadeiras', 'document-outline'),
-    createFileItem('cutListOptimizer', 'document-outline'),
-  ];
-  return { menuItems, isExporting };
+  const exporters = {
+    async sharePdf(sections) {
+      if (await requireEntitlement()) await shareWorkshopPdf(services, { ...options, sections });
+    },
+    sharePurchases: () => sharePurchaseList(services, options),
+    shareParts: (format) => sharePartList(services, { ...options, format }),
+    async copyParts() {
+      await copyCortecloudText(services, options);
+      showMessage(t('cutting.export.copied'));
+    },
+    async copyPanes() {
+      await copyGlazierList(services, options);
+      showMessage(t('cutting.export.glazier.copied'));
+    },
+  };
+  return {
+    exportActions: mapValues(
+      exporters,
+      (exportData) => (parameter) => runExport(exportData, parameter),
+    ),
+    isExporting,
+  };
 }

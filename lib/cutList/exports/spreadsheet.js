@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { memoizeTranslations } from '../../../utils/memoizeTranslations';
 import { foldText } from '../../../utils/text';
 import { getPartName, getSurfaceName } from '../../furniture/labels';
+import { formatRowMachining } from '../../machining/labels';
 import { getBandName } from '../../materials/labels';
 import { getBlankThicknessMm, getSurfaceKey } from '../../materials/surfaces';
 import { formatModuleNames, formatRowNotes } from '../labels';
@@ -30,6 +31,7 @@ const COLUMNS = [
   'banding',
   'cutWidthMm',
   'cutHeightMm',
+  'machining',
 ];
 
 /**
@@ -71,6 +73,7 @@ function buildCells(t, row, materialName) {
     band ? getBandName(t, band) : '',
     cutSize.widthMm,
     cutSize.heightMm,
+    formatRowMachining(t, row),
   ];
 }
 

@@ -1,11 +1,10 @@
 // The formats that board suppliers import: finished sizes of the board parts, length along the grain.
 import { memoizeTranslations } from '../../../utils/memoizeTranslations';
-import { getPartName } from '../../furniture/labels';
-import { formatModuleNames } from '../labels';
-import { orientPart } from '../partOrientation';
+import { getModuleName, getPartName } from '../../furniture/labels';
+import { listOrderLines } from './orderLines';
 import { createSurfaceNamer, FORMULA_PATTERN } from './spreadsheet';
 
-// Each format maps its column titles, which the importer fixes, to a value of buildRecord.
+// Each format maps its column titles, which the importer fixes, to a value of listRecords.
 const CORTECLOUD_COLUMNS = {
   Quantidade: (record) => record.qty,
   Comprimento: (record) => record.lengthMm,
@@ -30,7 +29,7 @@ const LEO_MADEIRAS_COLUMNS = {
   FITA_COMPRIMENTO_BAIXO: (record) => record.bottomBand,
   FITA_LARGURA_ESQUERDA: (record) => record.leftBand,
   FITA_LARGURA_DIREITA: (record) => record.rightBand,
-  NOME_AMBIENTE: (record) => record.projectName,
+  NOME_AMBIENTE: (record) => record.roomName,
 };
 
 const CUTLIST_OPTIMIZER_COLUMNS = {
@@ -38,7 +37,7 @@ const CUTLIST_OPTIMIZER_COLUMNS = {
   Width: (record) => record.widthMm,
   Qty: (record) => record.qty,
   Material: (record) => record.materialName,
-  Label: (record) => record.name,
+  Label: (record) => `${record.name} - ${record.roomName}`,
   Enabled: () => true,
   'Grain direction': (record) => (record.grainLocked ? 'h' : ''),
   'Top band': (record) => record.topBand,
@@ -47,28 +46,57 @@ const CUTLIST_OPTIMIZER_COLUMNS = {
   'Right band': (record) => record.rightBand,
 };
 
-function buildRecord(material, row, { t, projectName, getUniqueName }) {
-  const { number, part, band, cutSize, qty, modules } = row;
-  // A doubled part is banded in the workshop, after gluing, so its blanks are ordered bare and to size.
-  const orderedPart = part.isDoubled ? { ...cutSize, bandEdges: {} } : part;
-  const { lengthMm, widthMm, bandEdges } = orientPart(orderedPart, part.grainAxis);
-  const getEdgeBand = (edge) =>
-    bandEdges[edge] ? `${getUniqueName(band)} ${band.widthMm}x${band.thicknessMm}` : '';
-  return {
-    qty,
-    lengthMm,
-    widthMm,
-    grainLocked: part.grainLocked,
-    // The number lets the joiner find a delivered part in the part table.
-    name: `${getPartName(t, part)} (${number})`,
-    materialName: `${getUniqueName(material)} ${material.thicknessMm}`,
-    moduleNames: formatModuleNames(t, modules),
-    projectName,
-    topBand: getEdgeBand('top'),
-    rightBand: getEdgeBand('right'),
-    bottomBand: getEdgeBand('bottom'),
-    leftBand: getEdgeBand('left'),
-  };
+// Each format's names for the edges of a panel, after its banding columns.
+export const CORTECLOUD_EDGES = { top: 'C1', bottom: 'C2', left: 'L1', right: 'L2' };
+const LEO_MADEIRAS_EDGES = { top: 'CIMA', bottom: 'BAIXO', left: 'ESQUERDA', right: 'DIREITA' };
+const CUTLIST_OPTIMIZER_EDGES = { top: 'Top', bottom: 'Bottom', left: 'Left', right: 'Right' };
+
+/** Returns what is routed along the edges of panel: ["groove 6.7x8 at 15 from C2"]. */
+function listGrooveTexts(t, panel, edgeNames) {
+  return Object.entries(panel.edges).flatMap(([edge, { grooves, hasHandleGroove }]) => [
+    ...grooves.map(({ isOnUpperFace, ...sizes }) =>
+      t(`cutting.order.${isOnUpperFace ? 'groove' : 'oppositeGroove'}`, {
+        ...sizes,
+        edge: edgeNames[edge],
+      }),
+    ),
+    ...(hasHandleGroove ? [t('cutting.order.handleGroove', { edge: edgeNames[edge] })] : []),
+  ]);
+}
+
+/** Returns the values of each order line. edgeNames are what the format calls a panel's edges. */
+export function listRecords(cutList, { t, projectName }, { edgeNames, operationTypes }) {
+  const translate = memoizeTranslations(t);
+  const getUniqueName = createSurfaceNamer(t, cutList);
+  return listOrderLines(cutList, operationTypes).map((line) => {
+    const { material, part, band, panel, label, qty, modules } = line;
+    const getEdgeBand = (edge) =>
+      panel.edges[edge].isBanded
+        ? `${getUniqueName(band)} ${band.widthMm}x${band.thicknessMm}`
+        : '';
+    const roomName = modules[0].roomName ?? projectName;
+    const moduleNames = modules.map((module) => getModuleName(translate, module)).join(', ');
+    return {
+      qty,
+      panel,
+      lengthMm: panel.lengthMm,
+      widthMm: panel.widthMm,
+      thicknessMm: material.thicknessMm,
+      grainLocked: part.grainLocked,
+      // The label lets the joiner find a delivered part in the part table.
+      name: [
+        `${getPartName(translate, part)} (${label})`,
+        ...listGrooveTexts(translate, panel, edgeNames),
+      ].join(' '),
+      materialName: `${getUniqueName(material)} ${material.thicknessMm}`,
+      roomName,
+      moduleNames: `${roomName}: ${moduleNames}`,
+      topBand: getEdgeBand('top'),
+      rightBand: getEdgeBand('right'),
+      bottomBand: getEdgeBand('bottom'),
+      leftBand: getEdgeBand('left'),
+    };
+  });
 }
 
 // These importers are not known to read quoted fields, so what would need quoting becomes a space.
@@ -80,25 +108,22 @@ function formatCell(value, delimiter) {
   return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
-function createTextBuilder(columns, delimiter) {
+function createTextBuilder(columns, edgeNames, delimiter) {
   const formatRecord = (record) =>
     Object.values(columns).map((getValue) => formatCell(getValue(record), delimiter));
 
-  return (cutList, { t, projectName }) => {
-    const context = {
-      t: memoizeTranslations(t),
-      projectName,
-      getUniqueName: createSurfaceNamer(t, cutList),
-    };
-    const records = cutList.materials.flatMap((material) =>
-      material.rows.map((row) => buildRecord(material, row, context)),
-    );
+  return (cutList, options) => {
+    const records = listRecords(cutList, options, { edgeNames, operationTypes: ['groove'] });
     const lines = [Object.keys(columns), ...records.map(formatRecord)];
     return lines.map((cells) => cells.join(delimiter)).join('\r\n');
   };
 }
 
 // Each takes (cutList, { t, projectName }) and returns the text of the file.
-export const buildCortecloudText = createTextBuilder(CORTECLOUD_COLUMNS, '\t');
-export const buildLeoMadeirasCsv = createTextBuilder(LEO_MADEIRAS_COLUMNS, ';');
-export const buildCutListOptimizerCsv = createTextBuilder(CUTLIST_OPTIMIZER_COLUMNS, ',');
+export const buildCortecloudText = createTextBuilder(CORTECLOUD_COLUMNS, CORTECLOUD_EDGES, '\t');
+export const buildLeoMadeirasCsv = createTextBuilder(LEO_MADEIRAS_COLUMNS, LEO_MADEIRAS_EDGES, ';');
+export const buildCutListOptimizerCsv = createTextBuilder(
+  CUTLIST_OPTIMIZER_COLUMNS,
+  CUTLIST_OPTIMIZER_EDGES,
+  ',',
+);

@@ -1,5 +1,7 @@
 import { html } from '../../../utils/html';
 import { getPartName } from '../../furniture/labels';
+import { listMachiningLines, summarizeRowMachining } from '../../machining/labels';
+import { isMachined, splitByVariant } from '../../machining/variants';
 import {
   formatBandedEdges,
   formatFaceSize,
@@ -12,7 +14,7 @@ import { renderBandingMark } from './renderBandingMark';
 import { renderTable } from './renderTable';
 
 function renderName(t, row) {
-  const notes = formatRowNotes(t, row);
+  const notes = [formatRowNotes(t, row), summarizeRowMachining(t, row)].filter(Boolean).join(' · ');
   return html`${getPartName(t, row.part)}${notes && html`<br /><small>${notes}</small>`}`;
 }
 
@@ -25,17 +27,17 @@ export function renderPartTable(section, { t }) {
     columns: [
       {
         title: t('cutting.columns.number'),
-        widthPct: 6,
+        widthPct: 5,
         renderCell: ({ number }) => html`<b>${number}</b>`,
       },
       {
         title: t('cutting.columns.part'),
-        widthPct: 24,
+        widthPct: hasCutSizes ? 27 : 30,
         renderCell: (row) => renderName(t, row),
       },
       {
         title: t('cutting.columns.modules'),
-        widthPct: hasCutSizes ? 15 : 28,
+        widthPct: hasCutSizes ? 14 : 24,
         renderCell: ({ modules }) => html`<small>${formatModuleNames(t, modules)}</small>`,
       },
       {
@@ -59,11 +61,53 @@ export function renderPartTable(section, { t }) {
       },
       {
         title: t('cutting.columns.banding'),
-        widthPct: 20,
+        widthPct: 19,
         isNumeric: true,
         renderCell: ({ part }) =>
           html`<small>${formatBandedEdges(part)}</small> ${renderBandingMark(part.bandEdges)}`,
       },
     ].filter(Boolean),
   });
+}
+
+/** Returns the table of every machined variant in section, or false if it has none. */
+export function renderMachiningTable(section, { t }) {
+  const variantRows = section.rows.flatMap(splitByVariant).filter(isMachined);
+  return (
+    variantRows.length > 0 &&
+    renderTable({
+      heading: `${t('cutting.columns.machining')} · ${section.name}`,
+      items: variantRows,
+      columns: [
+        {
+          title: t('cutting.columns.number'),
+          widthPct: 7,
+          renderCell: ({ variant }) => html`<b>${variant.label}</b>`,
+        },
+        {
+          title: t('cutting.columns.part'),
+          widthPct: 16,
+          renderCell: ({ part }) =>
+            html`${getPartName(t, part)}<br /><small>${formatFaceSize(part)}</small>`,
+        },
+        {
+          title: t('cutting.columns.modules'),
+          widthPct: 19,
+          renderCell: ({ modules }) => html`<small>${formatModuleNames(t, modules)}</small>`,
+        },
+        {
+          title: t('cutting.columns.qty'),
+          widthPct: 6,
+          isNumeric: true,
+          renderCell: ({ qty }) => qty,
+        },
+        {
+          title: t('cutting.columns.machining'),
+          widthPct: 52,
+          renderCell: ({ variant }) =>
+            listMachiningLines(t, variant).map((line) => html`<div>${line}</div>`),
+        },
+      ],
+    })
+  );
 }

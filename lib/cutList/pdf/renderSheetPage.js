@@ -1,8 +1,10 @@
 import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../../utils/html';
+import { renderShape } from '../../drawing/shapes';
 import { getPartName } from '../../furniture/labels';
 import { formatFaceSize, formatOffcuts, formatSawSetup, getSheetTitle } from '../labels';
 import { buildSheetDiagram, listPlacedRows } from '../sheetDiagram';
 import { buildSheetDrawing } from '../sheetDrawing';
+import { renderTexts } from './renderAssemblyPage';
 import { renderCutTables } from './renderCutTables';
 
 const MAX_DIAGRAM_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
@@ -46,6 +48,8 @@ function renderDiagram(diagram, t) {
     <path d="${drawing.grainPath}" stroke="#ccc" />
     <path d="${drawing.bandingPath}" />
     ${drawing.labels.map(renderLabel)}
+    <g stroke="#000">${drawing.callouts.shapes.map(renderShape)}</g>
+    ${renderTexts(drawing.callouts.labels, LABEL_FONT_SIZE_PT / pointsPerMm)}
   </svg>`;
 }
 
@@ -55,7 +59,7 @@ function renderLegendEntry({ number, part, cutSize, qty }, t) {
 }
 
 /** Returns the page of an entry of listSheets: its diagram, its parts and its cuts in order. */
-export function renderSheetPage(sheet, { t, project, trimMm }) {
+export function renderSheetPage(sheet, { t, jobName }) {
   const diagram = buildSheetDiagram(sheet);
   const sheetTitle = getSheetTitle(t, sheet);
   return html`<section class="page">
@@ -63,7 +67,7 @@ export function renderSheetPage(sheet, { t, project, trimMm }) {
       <span>${sheetTitle}</span>
       <span>${t('cutting.sheet.used', { percent: diagram.usedPercent })}</span>
     </h2>
-    <p>${project.name} · ${formatSawSetup(t, sheet.material.job, trimMm)}</p>
+    <p>${jobName} · ${formatSawSetup(t, sheet)}</p>
     ${renderDiagram(diagram, t)}
     <p><small>${t('cutting.pdf.diagramKey')}</small></p>
     <p>${listPlacedRows(diagram.parts).map((row) => renderLegendEntry(row, t))}</p>

@@ -113,16 +113,53 @@ export const WORKSHOP_STYLE = html`<style>
     font-size: 8pt;
     vertical-align: top;
   }
+  .lead {
+    break-after: avoid;
+  }
+  .block {
+    margin-bottom: 10pt;
+    break-inside: avoid;
+  }
+  .block h2 {
+    margin-top: 0;
+    padding-top: 3pt;
+    border-top: 1.5pt solid #000;
+  }
+  .block p {
+    margin: 1pt 0;
+  }
+  .figures {
+    text-align: center;
+  }
+  figure {
+    display: inline-block;
+    margin: 3pt 0;
+    vertical-align: top;
+  }
+  figure + figure {
+    margin-left: 6pt;
+  }
+  figcaption {
+    font-weight: bold;
+  }
+  .halves table {
+    width: 49%;
+    margin: 0;
+  }
+  .dense {
+    font-size: 6.5pt;
+  }
   .label-row {
     display: flex;
     break-inside: avoid;
   }
   .label {
     width: 33.33%;
-    height: 88pt;
-    padding: 5pt 7pt;
+    height: 107pt;
+    padding: 4pt 6pt;
     overflow: hidden;
     border: 0.5pt dashed #000;
+    line-height: 1.15;
   }
   .label b {
     font-size: 11pt;

@@ -5,6 +5,7 @@ import addMaterials from './004-materials';
 import addChangeTimes from './005-change-times';
 import addPictures from './006-pictures';
 import addZones from './007-zones';
+import addProduction from './008-production';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   addChangeTimes,
   addPictures,
   addZones,
+  addProduction,
 ];

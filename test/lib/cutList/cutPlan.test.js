@@ -8,7 +8,7 @@ import {
   CUTTING_SETTINGS,
   t,
 } from '../../support/cutListFixtures';
-import { seedProject } from '../../support/seedRecords';
+import { buildTestModule, seedProject } from '../../support/seedRecords';
 
 const FULL_LENGTH_SHELF = { widthMm: 2750, heightMm: 400 };
 const SIDE = { role: 'side', widthMm: 550, heightMm: 720 };
@@ -17,7 +17,7 @@ function buildModuleWithEditedSide(thicknessMm) {
   return buildModuleWithParts(
     [
       { ...SIDE, key: 'leftSide' },
-      { ...SIDE, key: 'rightSide', thicknessMm },
+      { ...SIDE, key: 'rightSide', xMm: 584, thicknessMm },
     ],
     { partOverrides: { rightSide: { thicknessMm } } },
   );
@@ -102,5 +102,16 @@ test('names a module whose stored data is damaged', async () => {
 
   expect(await listModuleCutWarnings(module)).toEqual([
     expect.stringMatching(/^1 Base cabinet · .* cannot be read/),
+  ]);
+});
+
+test('names a typed bottom that no longer reaches its side in a warning', async () => {
+  const base = buildTestModule('base', {
+    widthMm: 800,
+    partOverrides: { bottom: { widthMm: 469 } },
+  });
+
+  expect(await listModuleCutWarnings(base)).toEqual([
+    '1 Base cabinet · Parts no longer meet: Bottom stops 301 mm short of Side.',
   ]);
 });
