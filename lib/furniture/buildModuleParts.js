@@ -9,7 +9,7 @@ import { addSizedHardware } from './hardware';
 import { createTooSmallError, SIZE_FIELDS } from './minimumSize';
 import { isCustomKey, isWithinKey } from './partKeys';
 import { MAX_THICKNESS_MM } from './schemas';
-import { splitPart } from './splitPart';
+import { canBeSplit, splitPart } from './splitPart';
 
 function isRemoved(module, part) {
   return module.partOverrides[part.key]?.isRemoved === true;
@@ -22,9 +22,12 @@ function buildAllParts(unfitted) {
   const customSpecs = Object.keys(module.partOverrides)
     .filter(isCustomKey)
     .map((key) => createCustomSpec(key, module.partOverrides[key]));
-  const allParts = [...specs, ...customSpecs].flatMap((spec) =>
-    splitPart(module, addSizedHardware(applyEdits(module, createPart(module, spec))), spec),
-  );
+  const allParts = [];
+  for (const spec of specs.concat(customSpecs)) {
+    const part = addSizedHardware(applyEdits(module, createPart(module, spec)));
+    if (canBeSplit(part, spec)) allParts.push(...splitPart(module, part, spec));
+    else allParts.push(part);
+  }
   return { module, allParts };
 }
 

@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy';
 import { isGlazing } from '../materials/surfaces';
 import { divideLength, MIN_OPENING_MM } from './builders/partSpecs';
 import { applyEdits } from './createPart';
@@ -9,18 +8,20 @@ import { getPieceKey } from './partKeys';
 const FREELY_SPLIT_ROLES = ['back', 'cover', 'filler', 'plinth', 'batten', 'slat'];
 const END_EDGES = { width: ['left', 'right'], height: ['bottom', 'top'] };
 
+function countPieces({ columnCount, rowCount }) {
+  return columnCount * rowCount;
+}
+
 /** Returns the { columnCount, rowCount } with the fewest pieces of part that each fit a sheet. */
 function getSmallestGrid(part, { maxPieceLengthMm, maxPieceWidthMm }) {
   const getGrid = (maxWidthMm, maxHeightMm) => ({
     columnCount: Math.ceil(part.widthMm / maxWidthMm),
     rowCount: Math.ceil(part.heightMm / maxHeightMm),
   });
-  const gridsByGrainAxis = {
-    height: getGrid(maxPieceWidthMm, maxPieceLengthMm),
-    width: getGrid(maxPieceLengthMm, maxPieceWidthMm),
-  };
-  if (part.grainLocked) return gridsByGrainAxis[part.grainAxis];
-  return minBy(Object.values(gridsByGrainAxis), (grid) => grid.columnCount * grid.rowCount);
+  const upright = getGrid(maxPieceWidthMm, maxPieceLengthMm);
+  const turned = getGrid(maxPieceLengthMm, maxPieceWidthMm);
+  if (part.grainLocked) return part.grainAxis === 'height' ? upright : turned;
+  return countPieces(turned) < countPieces(upright) ? turned : upright;
 }
 
 /** Cuts the width or height of part into lengthsMm. The cut edges get no banding. */
@@ -39,7 +40,6 @@ function cutPart(part, dimension, lengthsMm) {
 
 function splitEvenly(part, options) {
   const { columnCount, rowCount } = getSmallestGrid(part, options);
-  if (columnCount * rowCount === 1) return [part];
   return cutPart(part, 'width', divideLength(part.widthMm, columnCount)).flatMap((column) =>
     cutPart(column, 'height', divideLength(part.heightMm, rowCount)),
   );
@@ -72,9 +72,9 @@ function staysWhole(module, part) {
 }
 
 function splitToFitSheet(module, part, bays) {
-  if (staysWhole(module, part)) return [part];
-
   const options = module.constructionOptions;
+  if (countPieces(getSmallestGrid(part, options)) === 1 || staysWhole(module, part)) return [part];
+
   const isOversize = (widthMm) => getSmallestGrid({ ...part, widthMm }, options).columnCount > 1;
   const columns = bays ? cutAtJoints(part, listCrossedBays(part, bays), isOversize) : [part];
   const pieces = FREELY_SPLIT_ROLES.includes(part.role)
@@ -93,9 +93,12 @@ function splitToFitSheet(module, part, bays) {
   );
 }
 
+export function canBeSplit(part, { bays }) {
+  return bays !== undefined || FREELY_SPLIT_ROLES.includes(part.role);
+}
+
 /** Returns [part], or its pieces: one for each bay if its spec says so, and none over a sheet. */
 export function splitPart(module, part, { bays, isSplitPerBay }) {
-  if (!bays && !FREELY_SPLIT_ROLES.includes(part.role)) return [part];
   if (!isSplitPerBay || !bays || staysWhole(module, part)) {
     return splitToFitSheet(module, part, bays);
   }

@@ -127,11 +127,11 @@ function appendZoneSpecs(specs, cabinet, layout, scope) {
   });
 }
 
-/** Returns the [{ id, maxX }] of the bays. Each ends at the centre of the divider on its right. */
+/** Returns the [{ id, dividerId, maxX }] of the bays. Each ends at the centre of its divider. */
 function listBays({ children, dividers }) {
   return children.map(({ zone }, index) => {
-    const box = dividers[index]?.box;
-    return { id: zone.id, maxX: box ? Math.ceil((box.minX + box.maxX) / 2) : Infinity };
+    const { id: dividerId, box } = dividers[index] ?? {};
+    return { id: zone.id, dividerId, maxX: box ? Math.ceil((box.minX + box.maxX) / 2) : Infinity };
   });
 }
 

@@ -164,7 +164,7 @@ export function buildDrawers(module, compartment) {
     label: createLabel('drawer'),
   }));
   const { specs: spacers, opening, face, innerZMm } = preparePullOuts(module, compartment, groups);
-  const drawers = listDrawerFaces(contents.heightsMm, face).flatMap((drawerFace, index) => {
+  const drawers = listDrawerFaces(contents.heightsMm, face).map((drawerFace, index) => {
     const placement = { opening, face: drawerFace, innerZMm };
     const { front, box } = buildPullOut(module, groups[index], placement, 'width');
     const body = buildDrawerBody(module, groups[index], {
@@ -174,7 +174,7 @@ export function buildDrawers(module, compartment) {
     });
     return [front, ...addSlides(module, front, body)];
   });
-  return [...spacers, ...drawers];
+  return spacers.concat(...drawers);
 }
 
 /** Returns the tray on the floor of space, and its two rails. */

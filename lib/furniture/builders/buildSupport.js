@@ -47,7 +47,7 @@ function buildPlinth(module, innerBays) {
   const board = { type: 'plinth', plane: 'front', grainAxis: 'width' };
   const crossMembers = [
     { key: 'leftCrossMember', xMm: 0 },
-    ...innerBays.map(({ id, maxX }) => ({ key: `${id}.crossMember`, xMm: maxX })),
+    ...innerBays.map(({ dividerId, maxX }) => ({ key: `${dividerId}.crossMember`, xMm: maxX })),
     { key: 'rightCrossMember', xMm: widthMm },
   ].map(({ key, xMm }, index) => {
     const thicknessMm = getThicknessMm(module, key);

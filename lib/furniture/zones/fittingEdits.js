@@ -6,7 +6,7 @@ import { getLength } from '../../geometry/boxes';
 import { COUNT_RANGES } from '../../records/zone';
 import { DEFAULT_RAIL_CLEARANCE_MM, OVEN_VENTILATION_GAP_MM } from '../presetCatalogue';
 import { getShelfCount } from './automaticCounts';
-import { findSiblingLevel, listAncestry } from './layOutZones';
+import { findSiblingLevel, listAncestry, listLayouts } from './layOutZones';
 import { editZone, mergeInside } from './zoneEdits';
 import {
   changeSplit,
@@ -18,8 +18,10 @@ import {
   DRAWER_PITCH_MM,
   hasAppliance,
   hasPullOut,
+  mapZones,
   removeFronts,
   setDrawerCount,
+  setRootZone,
 } from './zoneTree';
 
 // A front that ends below this height above the floor is gripped at its top, and one that starts
@@ -31,6 +33,29 @@ const STACKED_DRAWER_COUNT = 4;
 /** Returns the layout whose front covers layout, which may be layout itself, or undefined. */
 export function findCover(layout) {
   return listAncestry(layout).find(({ zone }) => zone.front);
+}
+
+/** Returns module with the present size on all but the last bay of each row of equal fronts. */
+function pinDoorBays(module) {
+  const layouts = listLayouts(module);
+  const rootZone = mapZones(layouts[0].zone, (zone) => {
+    if (zone.split?.axis !== 'x' || zone.split.distribution !== 'fronts') return zone;
+    const { children } = layouts.find((layout) => layout.zone.id === zone.id);
+    const childZones = zone.split.childZones.map((bay, index) => ({
+      ...bay,
+      sizeMm: index < children.length - 1 ? children[index].lengthMm : null,
+    }));
+    return changeSplit(zone, { childZones });
+  });
+  return setRootZone(module, rootZone);
+}
+
+/** editZone for a change of fronts, which must not move the dividers between equal fronts. */
+function editFronts(module, zoneId, change) {
+  const edited = editZone(module, zoneId, change);
+  const hasMoved = ({ type, key, xMm }) =>
+    type === 'divider' && module.parts.some((part) => part.key === key && part.xMm !== xMm);
+  return edited.parts.some(hasMoved) ? editZone(pinDoorBays(module), zoneId, change) : edited;
 }
 
 function getGrooveEdge(module, { face }) {
@@ -112,7 +137,7 @@ function uncoverZone(module, layout, zone) {
 
 /** Gives a zone a front of type, or none with null. It replaces the fronts inside that zone. */
 export function setFront(module, zoneId, type) {
-  return editZone(module, zoneId, (layout) => {
+  return editFronts(module, zoneId, (layout) => {
     const front = type && { ...createFront(module, layout, type), id: layout.zone.front?.id };
     return uncoverZone(module, layout, { ...removeFronts(layout.zone), front });
   });
@@ -130,7 +155,7 @@ export function canExtendFront(layout, step) {
 }
 
 export function extendFront(module, zoneId, step) {
-  return editZone(module, zoneId, (layout) => {
+  return editFronts(module, zoneId, (layout) => {
     const level = findSiblingLevel(layout);
     const { parent } = level;
     const start = parent.children.indexOf(level) + Math.min(step, 0);
@@ -151,7 +176,7 @@ function giveOwnFront(module, layout, { id, type }) {
 
 /** Replaces the front of a split zone with one for each of its children. */
 export function divideFront(module, zoneId) {
-  return editZone(module, zoneId, ({ zone, children }) =>
+  return editFronts(module, zoneId, ({ zone, children }) =>
     changeSplit(
       { ...zone, front: null },
       { childZones: children.map((child) => giveOwnFront(module, child, zone.front)) },
@@ -197,7 +222,7 @@ function prepareFor(module, type) {
  * front before it. So do drawers, except behind the doors of a tall cabinet.
  */
 export function setContents(module, zoneId, type) {
-  return editZone(prepareFor(module, type), zoneId, (layout) => {
+  return editFronts(prepareFor(module, type), zoneId, (layout) => {
     const merged = mergeInside(layout);
     const cover = findCover(layout) ?? (merged.front && { ...layout, zone: merged });
     const isBehindTallDoors =

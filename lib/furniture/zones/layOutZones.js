@@ -7,7 +7,7 @@
  * isBlind: it continues behind a blind panel. Each of dividers is { id, key, style, styles, box }.
  */
 import maxBy from 'lodash/maxBy';
-import { listBackRuns } from '../builders/buildBacks';
+import { hasOpenRear, listBackRuns } from '../builders/buildBacks';
 import { buildCarcass, getFrontFace } from '../builders/buildCarcass';
 import { getThicknessMm, MIN_OPENING_MM, requireSpace } from '../builders/partSpecs';
 import { getBayCount, getBuiltRootZone } from './automaticCounts';
@@ -17,17 +17,18 @@ import { containsZone, hasAppliance, hasPullOut } from './zoneTree';
 // Two backs that end in one board each take this much of it, so that their grooves do not meet.
 const SHARED_BOARD_RATIO = 0.4;
 
-// Children run from the left and from the top, so a range along y is negated.
+// Children run from the left and from the top, so a range along y is negated. Subtracting from 0
+// undoes that without giving −0.
 const AXES = {
   x: {
     sides: ['left', 'right'],
     getRange: ({ minX, maxX }) => [minX, maxX],
-    setRange: (box, [minX, maxX]) => ({ ...box, minX, maxX }),
+    setRange: (box, range) => ({ ...box, minX: range[0], maxX: range[1] }),
   },
   y: {
     sides: ['top', 'bottom'],
     getRange: ({ minY, maxY }) => [-maxY, -minY],
-    setRange: (box, [startMm, endMm]) => ({ ...box, minY: 0 - endMm, maxY: 0 - startMm }),
+    setRange: (box, range) => ({ ...box, minY: 0 - range[1], maxY: 0 - range[0] }),
   },
 };
 
@@ -57,8 +58,9 @@ function getReachableRange(module, { opening, face }) {
 
 /** Returns what the backs [before, after] a divider may take of its box. */
 function divideBoard({ axis, childZones }, index, box) {
-  const runLists = childZones.slice(index, index + 2).map(listBackRuns);
-  if (runLists.some((runs) => runs.length === 0)) return [box, box];
+  const zones = childZones.slice(index, index + 2);
+  const isShared = zones.some(hasOpenRear) && zones.every((zone) => listBackRuns(zone).length > 0);
+  if (!isShared) return [box, box];
   const { getRange, setRange } = AXES[axis];
   const [startMm, endMm] = getRange(box);
   const shareMm = Math.floor((endMm - startMm) * SHARED_BOARD_RATIO);

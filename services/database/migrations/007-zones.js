@@ -422,12 +422,11 @@ function convertLayout(row, oldOptions, parts) {
   const overrides = parseObject(row.partOverridesJson);
   const tree = createTreeBuilder();
   const rootZone = createRootZone?.(tree, { ...row, options });
-  const bays = rootZone?.split?.axis === 'x' ? rootZone.split.childZones : [rootZone];
-  [
-    'leftCrossMember',
-    ...bays.slice(0, -1).map(({ id }) => `${id}.crossMember`),
-    'rightCrossMember',
-  ].forEach((key, index) => (tree.keysByOldKey[`crossMember${index + 1}`] = key));
+  const { childZones: bays, dividers = [] } = rootZone?.split?.axis === 'x' ? rootZone.split : {};
+  const innerKeys = dividers.map(({ id }) => `${id}.crossMember`);
+  ['leftCrossMember', ...innerKeys, 'rightCrossMember'].forEach((key, index) => {
+    tree.keysByOldKey[`crossMember${index + 1}`] = key;
+  });
 
   const module = { ...row, options, overrides: overrides ?? {}, parts, bays };
   function convertKey(oldKey) {

@@ -209,6 +209,13 @@ describe('contents and fronts', () => {
     expect(listRoleParts(closed, 'shelf').map(({ yMm }) => yMm)).toEqual([1970, 555]);
   });
 
+  test('drawers in the place of a pair of doors leave the divider where it was', () => {
+    const wideBase = buildTestModule('base', { widthMm: 1600 });
+    const edited = setContents(wideBase, listLeafIds(wideBase)[0], 'drawers');
+
+    expect(findPart(edited, 'divider1').xMm).toBe(792);
+  });
+
   test('a fixed panel over drawers is refused', () => {
     expect(() => setFront(wardrobe, bayIds[0], 'fixed')).toThrow('drawersBehindPanel');
   });
