@@ -2,6 +2,7 @@ export const MIN_LENGTH_MM = 1;
 export const MAX_LENGTH_MM = 10000;
 export const MAX_AMOUNT_CENTS = 9999999999;
 export const MAX_PERCENT = 1000;
+export const MAX_QUANTITY = 100000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 5000;
 export const MIN_ROOM_SIZE_MM = 400;

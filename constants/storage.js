@@ -5,6 +5,7 @@ export const FILE_TYPES = {
   logo: { directory: 'logos', extension: 'png' },
   picture: { directory: 'pictures', extension: 'jpg' },
   quotePdf: { directory: 'quotes', extension: 'pdf' },
+  receiptPdf: { directory: 'receipts', extension: 'pdf' },
 };
 
 // A picture is about 150 kB, and prints at over 200 dpi across an A4 page. Fewer passes show bands.

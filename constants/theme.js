@@ -44,7 +44,14 @@ export const FONTS = {
   semibold: 'Inter_600SemiBold',
 };
 
-export const FONT_SIZES = { total: 22, title: 17, body: 15, secondary: 13, caption: 12 };
+export const FONT_SIZES = {
+  headline: 28,
+  total: 22,
+  title: 17,
+  body: 15,
+  secondary: 13,
+  caption: 12,
+};
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

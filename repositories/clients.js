@@ -1,12 +1,19 @@
 import { foldSearchQuery, foldSearchText } from '../utils/searchText';
 import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 
-function buildClientColumns({ name, phone = null, address = null, city = null, notes = null }) {
+function buildClientColumns({
+  name,
+  phone = null,
+  address = null,
+  city = null,
+  taxId = null,
+  notes = null,
+}) {
   // The line feed sorts before a space, so "Ana" precedes "Ana Maria" whatever their cities.
   const searchText = [name, city ?? '', phone ?? '', phone?.replace(/\D/g, '') ?? '']
     .map(foldSearchText)
     .join('\n');
-  return { name, phone, address, city, notes, searchText };
+  return { name, phone, address, city, taxId, notes, searchText };
 }
 
 export function insertClient(connection, client) {
@@ -61,6 +68,7 @@ export function countClientRecords(connection, clientId) {
      SELECT (SELECT count(*) FROM owned) AS projectCount,
        (SELECT count(*) FROM measurementNotes WHERE projectId IN owned) AS noteCount,
        (SELECT count(*) FROM quotes WHERE projectId IN owned) AS quoteCount,
+       (SELECT count(*) FROM payments WHERE projectId IN owned) AS paymentCount,
        (SELECT count(*) FROM appointments WHERE clientId = ?1) AS appointmentCount`,
     [clientId],
   );

@@ -1,7 +1,8 @@
 export const FILE_COLUMNS = [
   { table: 'measurementNotes', column: 'photoPath' },
+  { table: 'payments', column: 'receiptPath' },
   { table: 'presentations', column: 'picturePath' },
-  { table: 'quotePictures', column: 'path' },
+  { table: 'quotePictures', column: 'picturePath' },
   { table: 'quotes', column: 'logoPath' },
   { table: 'quotes', column: 'pdfPath' },
   { table: 'settings', column: 'logoPath' },
@@ -33,7 +34,8 @@ export async function listOwnedFilePaths(connection, { projectId = null, clientI
      SELECT path FROM (
        SELECT photoPath AS path FROM measurementNotes WHERE projectId IN owned
        UNION SELECT picturePath FROM presentations JOIN rooms ON id = roomId WHERE projectId IN owned
-       UNION SELECT path FROM quotePictures JOIN quotes ON id = quoteId WHERE projectId IN owned
+       UNION SELECT picturePath FROM quotePictures JOIN quotes ON id = quoteId WHERE projectId IN owned
+       UNION SELECT receiptPath FROM payments WHERE projectId IN owned
        UNION SELECT pdfPath FROM quotes WHERE projectId IN owned
        UNION SELECT logoPath FROM quotes WHERE projectId IN owned)
      WHERE path IS NOT NULL`,

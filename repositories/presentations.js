@@ -23,12 +23,13 @@ export async function replaceRoomPicture(connection, roomId, picture) {
 
 /** pictures is [{ roomId, path }]. */
 export function insertQuotePictures(connection, quoteId, pictures) {
-  const rows = pictures.map(({ roomId, path }) => ({ quoteId, roomId, path }));
+  const rows = pictures.map(({ roomId, path }) => ({ quoteId, roomId, picturePath: path }));
   return insertRows(connection, 'quotePictures', rows);
 }
 
 export function listQuotePictures(connection, quoteId) {
-  return connection.getAllAsync('SELECT * FROM quotePictures WHERE quoteId = ? ORDER BY rowid', [
-    quoteId,
-  ]);
+  return connection.getAllAsync(
+    'SELECT roomId, picturePath AS path FROM quotePictures WHERE quoteId = ? ORDER BY rowid',
+    [quoteId],
+  );
 }

@@ -4,6 +4,18 @@ import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 const SELECT_PROJECTS = `SELECT projects.*, clients.name AS clientName
   FROM projects JOIN clients ON clients.id = clientId`;
 
+// Adds the totalCents and currency of the accepted quote or else the newest open one, or nulls.
+const SELECT_LISTED_PROJECTS = `SELECT projects.*, clients.name AS clientName,
+    ${selectCurrentQuote('totalCents')}, ${selectCurrentQuote('currency')}
+  FROM projects JOIN clients ON clients.id = clientId`;
+
+/** Only a frozen quote has a currency. Unlike frozenAt, that is in the index quotesByProject. */
+function selectCurrentQuote(column) {
+  return `(SELECT ${column} FROM quotes
+    WHERE projectId = projects.id AND currency IS NOT NULL AND status != 'rejected'
+    ORDER BY status = 'accepted' DESC, number DESC) AS ${column}`;
+}
+
 /** The project takes the band thicknesses of the settings, unless it has its own. */
 export async function insertProject(connection, project) {
   const bandThicknesses = await connection.getFirstAsync(
@@ -63,16 +75,17 @@ export function listProjects(connection, { query = '', status = null, limit = -1
     foldSearchQuery(query),
   );
   return connection.getAllAsync(
-    `${SELECT_PROJECTS} WHERE status = coalesce(?, status) AND ${search.sql}
+    `${SELECT_LISTED_PROJECTS} WHERE status = coalesce(?, status) AND ${search.sql}
      ORDER BY updatedAt DESC LIMIT ?`,
     [status, ...search.parameters, limit],
   );
 }
 
 export function listClientProjects(connection, clientId) {
-  return connection.getAllAsync(`${SELECT_PROJECTS} WHERE clientId = ? ORDER BY updatedAt DESC`, [
-    clientId,
-  ]);
+  return connection.getAllAsync(
+    `${SELECT_LISTED_PROJECTS} WHERE clientId = ? ORDER BY updatedAt DESC`,
+    [clientId],
+  );
 }
 
 export async function countProjects(connection) {
@@ -92,7 +105,8 @@ export function countProjectRecords(connection, projectId) {
          AS obstacleCount,
        (SELECT count(picturePath) FROM presentations JOIN rooms ON id = roomId WHERE projectId = ?1)
          AS pictureCount,
-       (SELECT count(*) FROM quotes WHERE projectId = ?1) AS quoteCount`,
+       (SELECT count(*) FROM quotes WHERE projectId = ?1) AS quoteCount,
+       (SELECT count(*) FROM payments WHERE projectId = ?1) AS paymentCount`,
     [projectId],
   );
 }

@@ -23,6 +23,11 @@ export const RECORD_TABLES = [
   'pinnedSheets',
   'quotes',
   'quotePictures',
+  'quoteRooms',
+  'quoteItems',
+  'rememberedItems',
+  'instalments',
+  'payments',
   'appointments',
 ];
 

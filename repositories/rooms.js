@@ -20,7 +20,9 @@ export function countRoomRecords(connection, roomId) {
   return connection.getFirstAsync(
     `SELECT (SELECT count(*) FROM modules WHERE roomId = ?1) AS moduleCount,
        (SELECT count(*) FROM obstacles WHERE roomId = ?1) AS obstacleCount,
-       (SELECT count(picturePath) FROM presentations WHERE roomId = ?1) AS pictureCount`,
+       (SELECT count(picturePath) FROM presentations WHERE roomId = ?1) AS pictureCount,
+       (SELECT count(*) FROM quoteItems JOIN quotes ON quotes.id = quoteId
+         WHERE roomId = ?1 AND frozenAt IS NULL) AS draftItemCount`,
     [roomId],
   );
 }

@@ -11,6 +11,8 @@ const JSON_FIELDS = [
   'bandPrices',
   'hardwarePrices',
   'defaultTerms',
+  'defaultPaymentPlan',
+  'pixAccount',
   'constructionDefaults',
 ];
 

@@ -34,7 +34,9 @@ function DeleteClientSheet({ client, onClose }) {
 
 function ClientDetails({ client }) {
   const { t } = useTranslation();
-  const filledFields = ['name', 'phone', 'address', 'notes'].filter((field) => client[field]);
+  const filledFields = ['name', 'phone', 'address', 'taxId', 'notes'].filter(
+    (field) => client[field],
+  );
 
   return (
     <Card>

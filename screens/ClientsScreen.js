@@ -7,7 +7,10 @@ export default function ClientsScreen({ navigation }) {
   const { t } = useTranslation();
   return (
     <>
-      <ClientList onSelect={(clientId) => navigation.navigate('Client', { clientId })} />
+      <ClientList
+        onSelect={(clientId) => navigation.navigate('Client', { clientId })}
+        onSetUp={() => navigation.navigate('Setup')}
+      />
       <ActionBar>
         <Button
           icon="add"

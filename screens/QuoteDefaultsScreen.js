@@ -5,8 +5,7 @@ import FormScreen from '../components/common/FormScreen';
 import DamagedSettingBanner from '../components/DamagedSettingBanner';
 import { useServices } from '../contexts/ServicesContext';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
-import TermsFields from '../features/quotes/components/TermsFields';
-import useTermsForm from '../features/quotes/hooks/useTermsForm';
+import TermsFields, { useTermsForm } from '../features/quotes/components/TermsFields';
 import { updateSettings } from '../repositories/settings';
 import { createPercentSchema } from '../utils/fieldSchemas';
 

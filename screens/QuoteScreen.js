@@ -8,9 +8,8 @@ import { getQuoteDetails } from '../repositories/quotes';
 function StoredQuote({ projectId, quoteId }) {
   const { t } = useTranslation();
   const result = useQuery(getQuoteDetails, quoteId);
-  const { quote, project } = result.data ?? {};
 
-  if (quote) return <QuoteDetail quote={quote} project={project} onReload={result.reloadData} />;
+  if (result.data) return <QuoteDetail {...result.data} onReload={result.reloadData} />;
   return (
     <ProjectFrame projectId={projectId} title={t('quotes.tile')}>
       <QueryResult result={result} />

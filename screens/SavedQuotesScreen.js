@@ -5,18 +5,15 @@ import ListRow from '../components/common/ListRow';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
 import { QUOTE_STATUS_COLORS } from '../constants/quoteStatuses';
-import { useFormatters } from '../contexts/SettingsContext';
-import useMoneyFormatter from '../features/quotes/hooks/useMoneyFormatter';
 import { priceQuote } from '../features/quotes/services/priceQuote';
+import useI18n from '../hooks/useI18n';
 import useLoader from '../hooks/useLoader';
 import useQuery from '../hooks/useQuery';
 import { getQuoteStatusName } from '../lib/pricing/labels';
 import { listProjectQuotes } from '../repositories/quotes';
 
 function SavedQuoteRow({ quote, onPress }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const formatMoney = useMoneyFormatter(quote.frozenCurrency);
+  const { t, formatDate, formatMoney } = useI18n(quote.currency);
   const { data: pricing } = useLoader(priceQuote, quote.id);
   return (
     <ListRow
@@ -41,7 +38,6 @@ export default function SavedQuotesScreen({ navigation, route }) {
     return (
       <SavedQuoteRow
         quote={quote}
-
         onPress={() => navigation.popTo('Quote', { projectId, quoteId: quote.id })}
       />
     );

@@ -11,6 +11,7 @@ import { useFormatters, useSettings } from '../contexts/SettingsContext';
 import SubscriptionRow from '../features/subscription/components/SubscriptionRow';
 import useAction from '../hooks/useAction';
 import { formatLeadTime, listLeadTimeOptions } from '../lib/agenda/leadTimes';
+import { PIX_CURRENCY } from '../lib/payments/pix';
 import { HARDWARE_TYPES } from '../lib/records/part';
 import { updateSettings } from '../repositories/settings';
 
@@ -80,6 +81,10 @@ export default function SettingsScreen({ navigation }) {
               subtitle={t('materials.raise.summary')}
               onPress={() => navigation.navigate('RaisePrices')}
             />
+          </Card>
+        </Section>
+        <Section title={t('settings.sections.quotes')}>
+          <Card isList>
             <SettingsRow
               icon="document-text-outline"
               title={t('settings.quoteDefaults.title')}
@@ -89,6 +94,26 @@ export default function SettingsScreen({ navigation }) {
               })}
               onPress={() => navigation.navigate('QuoteDefaults')}
             />
+            <SettingsRow
+              icon="cash-outline"
+              title={t('payments.plan.title')}
+              subtitle={t('payments.plan.forNewQuotes')}
+              onPress={() => navigation.navigate('PaymentPlan')}
+            />
+            <SettingsRow
+              icon="reader-outline"
+              title={t('quotes.clauses.title')}
+              subtitle={t('quotes.clauses.summary')}
+              onPress={() => navigation.navigate('Clauses')}
+            />
+            {settings.currency === PIX_CURRENCY && (
+              <SettingsRow
+                icon="qr-code-outline"
+                title={t('payments.pix.key')}
+                subtitle={settings.pixAccount?.pixKey ?? t('payments.pix.summary')}
+                onPress={() => navigation.navigate('PixAccount')}
+              />
+            )}
           </Card>
         </Section>
         <Section title={t('settings.sections.production')}>
@@ -101,6 +126,12 @@ export default function SettingsScreen({ navigation }) {
                 trimMm: settings.trimMm,
               })}
               onPress={() => navigation.navigate('CuttingSettings')}
+            />
+            <SettingsRow
+              icon="albums-outline"
+              title={t('cutting.offcuts.title')}
+              subtitle={t('cutting.offcuts.summary')}
+              onPress={() => navigation.navigate('Offcuts')}
             />
             <SettingsRow
               icon="cube-outline"

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import ChoiceField from '../components/common/ChoiceField';
 import FormField from '../components/common/FormField';
 import FormScreen from '../components/common/FormScreen';
+import TaxIdField from '../components/TaxIdField';
 import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../constants/settings';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
@@ -53,12 +54,7 @@ export default function WorkshopScreen() {
       <FormField name="workshopName" label={t('settings.workshop.name')} autoCapitalize="words" />
       <FormField name="phone" label={t('settings.workshop.phone')} inputMode="tel" />
       <FormField name="address" label={t('settings.workshop.address')} autoCapitalize="words" />
-      <FormField
-        name="taxId"
-        label={t('settings.workshop.taxId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <TaxIdField />
       <ChoiceField
         name="currency"
         label={t('settings.workshop.currency')}

@@ -1,7 +1,19 @@
 // zod schemas that turn the text of a field into its value, with messages in the user's language.
 import { z } from 'zod';
-import { MAX_LENGTH_MM, MAX_NAME_LENGTH, MAX_PERCENT, MIN_LENGTH_MM } from '../constants/limits';
-import { parseKerfMm, parseLengthMm, parseMoneyCents, parsePercent } from './parseNumbers';
+import {
+  MAX_LENGTH_MM,
+  MAX_NAME_LENGTH,
+  MAX_PERCENT,
+  MAX_QUANTITY,
+  MIN_LENGTH_MM,
+} from '../constants/limits';
+import {
+  parseKerfMm,
+  parseLengthMm,
+  parseMoneyCents,
+  parsePercent,
+  parseQuantity,
+} from './parseNumbers';
 
 /** parseText returns { value, errorCode }. Blank text becomes null when isOptional is true. */
 function createFieldSchema(t, parseText, { isOptional = false, ...messageValues }) {
@@ -52,6 +64,14 @@ export function createMoneySchema(t, { isOptional, decimalSeparator }) {
     return { value: amountCents, errorCode };
   }
   return createFieldSchema(t, parseText, { isOptional });
+}
+
+export function createQuantitySchema(t, { decimalSeparator }) {
+  function parseText(text) {
+    const { quantity, errorCode } = parseQuantity(text, decimalSeparator);
+    return { value: quantity, errorCode };
+  }
+  return createFieldSchema(t, parseText, { maxQuantity: MAX_QUANTITY });
 }
 
 export function createPercentSchema(t, { isOptional } = {}) {

@@ -11,6 +11,10 @@ export function createFormatters({ locale, currency }) {
     maximumFractionDigits: 2,
     useGrouping: false,
   });
+  const quantityFormat = new Intl.NumberFormat(locale, {
+    maximumFractionDigits: 3,
+    useGrouping: false,
+  });
   // Metres and square metres print exactly, so that a cost can be checked by hand.
   const measureFormat = new Intl.NumberFormat(locale, {
     minimumFractionDigits: 2,
@@ -29,6 +33,7 @@ export function createFormatters({ locale, currency }) {
     formatMoney: (amountCents) => moneyFormat.format(amountCents / 100),
     formatAmount: (amountCents) => amountFormat.format(amountCents / 100),
     formatNumber: (value) => numberFormat.format(value),
+    formatQuantity: (quantity) => quantityFormat.format(quantity),
     formatMetres: (lengthMm) => `${measureFormat.format(lengthMm / 1e3)} m`,
     formatSquareMetres: (areaMm2) => `${measureFormat.format(areaMm2 / 1e6)} m²`,
     formatDate: createDateFormatter({ day: '2-digit', month: '2-digit', year: 'numeric' }),

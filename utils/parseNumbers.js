@@ -1,4 +1,10 @@
-import { MAX_AMOUNT_CENTS, MAX_LENGTH_MM, MAX_PERCENT, MIN_LENGTH_MM } from '../constants/limits';
+import {
+  MAX_AMOUNT_CENTS,
+  MAX_LENGTH_MM,
+  MAX_PERCENT,
+  MAX_QUANTITY,
+  MIN_LENGTH_MM,
+} from '../constants/limits';
 
 const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
 // The group separator repeats, and differs from the decimal separator: 1.234.567,89 or 1'234.56.
@@ -107,4 +113,21 @@ export function parsePercent(text) {
   if (basisPoints === null) return { errorCode: 'tooManyDecimals' };
   if (basisPoints > MAX_PERCENT * 100) return { errorCode: 'percentTooLarge' };
   return { percent: basisPoints / 100 };
+}
+
+/**
+ * Returns { quantity }, with at most three decimal places, or { errorCode }. With a decimal comma,
+ * 2,485 is a length in metres as the app prints it, but 2.485 may mean thousands.
+ */
+export function parseQuantity(text, decimalSeparator = ',') {
+  const numberText = normalizeText(text).replace(/ ?m[²2]?$/, '');
+  const decimal = splitDecimal(numberText);
+  const grouped = splitGroupedDecimal(numberText);
+  if (!decimal && !grouped) return { errorCode: getSyntaxErrorCode(numberText) };
+  if (decimal && grouped && !numberText.includes(decimalSeparator))
+    return { errorCode: 'ambiguousSeparator' };
+
+  const thousandths = scaleToInteger(decimal ?? grouped, 3);
+  if (!thousandths || thousandths > MAX_QUANTITY * 1000) return { errorCode: 'quantityRange' };
+  return { quantity: thousandths / 1000 };
 }

@@ -3,16 +3,22 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useIsInBottomSheet } from '../../contexts/BottomSheetContext';
+import AppText from './AppText';
 import Columns from './Columns';
 
 /** The buttons at the bottom of a screen or sheet. It stays above the home bar and the keyboard. */
-export default function ActionBar({ children }) {
+export default function ActionBar({ notice, children }) {
   const insets = useSafeAreaInsets();
   // A sheet rises above the keyboard as a whole.
   const isInBottomSheet = useIsInBottomSheet();
   return (
     <KeyboardStickyView enabled={!isInBottomSheet} offset={{ opened: insets.bottom }}>
       <View style={[styles.bar, { paddingBottom: SPACING.md + insets.bottom }]}>
+        {Boolean(notice) && (
+          <AppText variant="caption" style={styles.notice}>
+            {notice}
+          </AppText>
+        )}
         <Columns>{children}</Columns>
       </View>
     </KeyboardStickyView>
@@ -27,4 +33,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.subtle,
   },
+  notice: { marginTop: -SPACING.xs, marginBottom: SPACING.sm, textAlign: 'center' },
 });

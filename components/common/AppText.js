@@ -22,6 +22,7 @@ export default function AppText({ variant = 'body', weight, color, style, ...pro
 
 const styles = StyleSheet.create({
   base: { color: COLORS.text, fontFamily: FONTS.regular, fontVariant: ['tabular-nums'] },
+  headline: { fontSize: FONT_SIZES.headline, fontFamily: FONTS.semibold },
   total: { fontSize: FONT_SIZES.total, fontFamily: FONTS.semibold },
   title: { fontSize: FONT_SIZES.title, fontFamily: FONTS.semibold },
   body: { fontSize: FONT_SIZES.body, lineHeight: 20 },

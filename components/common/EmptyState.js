@@ -5,7 +5,7 @@ import Button from './Button';
 import Icon from './Icon';
 
 /** Omit onAction when the screen's ActionBar already holds the next action. */
-export default function EmptyState({ icon, title, message, actionLabel, onAction }) {
+export default function EmptyState({ icon, title, message, actionLabel, onAction, children }) {
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       <Icon name={icon} size={40} />
@@ -16,6 +16,7 @@ export default function EmptyState({ icon, title, message, actionLabel, onAction
         {message}
       </AppText>
       {onAction && <Button label={actionLabel} style={styles.button} onPress={onAction} />}
+      {children}
     </ScrollView>
   );
 }

@@ -84,7 +84,21 @@ export function describeKitchen({ kitchen: texts, labels }) {
     ],
     room: { widthMm: 3400, depthMm: 2600, heightMm: 2600 },
     modules: MODULES,
-    quotes: [{ labourCents: 620000, status: 'draft' }],
+    quotes: [
+      {
+        labourCents: 620000,
+        items: [
+          {
+            description: texts.ledStrip,
+            quantity: 3,
+            unit: 'metre',
+            unitCostCents: 6500,
+            hasMargin: true,
+          },
+        ],
+        status: 'draft',
+      },
+    ],
     schedule: { startInDays: 14, deliveryInDays: 35 },
     appointments: [
       { type: 'measuring', inDays: -2, hour: 9, leadMin: 60 },

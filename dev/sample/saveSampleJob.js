@@ -4,7 +4,11 @@ import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 import { FILE_TYPES } from '../../constants/storage';
 import { changeQuoteStatus, createQuotePdf } from '../../features/quotes/services/issueQuote';
-import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
+import {
+  findOrCreateQuote,
+  reviseQuote,
+  saveItem,
+} from '../../features/quotes/services/quoteLifecycle';
 import { toDay } from '../../lib/agenda/days';
 import { addDimension, createNote, fillDimension } from '../../lib/measuring/notes';
 import { parseStroke } from '../../lib/measuring/strokes';
@@ -13,8 +17,9 @@ import { saveAppointment } from '../../repositories/appointments';
 import { insertClient } from '../../repositories/clients';
 import { getDesign, saveDesign } from '../../repositories/designs';
 import { saveNote } from '../../repositories/notes';
+import { getProjectAccount, insertPayment } from '../../repositories/payments';
 import { insertProject } from '../../repositories/projects';
-import { getQuote, updateDraft } from '../../repositories/quotes';
+import { getQuote, saveDraftRoom, updateDraft } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
 import { createFormatters } from '../../utils/formatters';
 import { buildSampleDesign, changeLastModule } from './buildSampleDesign';
@@ -43,7 +48,7 @@ async function changeStoredDesign(connection, projectId, options) {
 }
 
 /** Each quote after the first is a revision of the one before. */
-async function saveSampleQuotes(services, { projectId, quotes, schedule }, language) {
+async function saveSampleQuotes(services, { projectId, roomId, quotes, schedule }, language) {
   const { database } = services;
   const { currency, defaultTerms } = await database.runQuery(getSettings);
   const i18n = { t: createI18n(language).t, ...createFormatters({ locale: language, currency }) };
@@ -54,19 +59,36 @@ async function saveSampleQuotes(services, { projectId, quotes, schedule }, langu
     deliveryDate: toDay(addDays(new Date(), schedule.deliveryInDays)),
   };
   let quote = null;
-  for (const { labourCents, status, changedOptions } of quotes) {
+  for (const { labourCents, items = [], status, changedOptions } of quotes) {
     if (changedOptions)
       await database.runTransaction(changeStoredDesign, projectId, changedOptions);
     const quoteId = quote
       ? await reviseQuote(services, quote)
       : await findOrCreateQuote(services, projectId);
-    await database.runTransaction(updateDraft, quoteId, { labourCents, terms });
+    await database.runTransaction(updateDraft, quoteId, { terms });
+    await database.runTransaction(saveDraftRoom, quoteId, { roomId, labourCents });
+    for (const item of items)
+      await saveItem(services, quoteId, { id: services.createId(), ...item });
     if (status === 'draft') return;
 
     await createQuotePdf(services, quoteId, issueOptions);
     await changeQuoteStatus(services, quoteId, { status, ...issueOptions });
     quote = await database.runQuery(getQuote, quoteId);
   }
+}
+
+/** Pays the first instalment of the accepted quote, if there is one. */
+async function saveSampleDeposit({ createId, database }, projectId) {
+  const paidOn = toDay(new Date());
+  const { currency, openInstalments } = await database.runQuery(
+    getProjectAccount,
+    projectId,
+    paidOn,
+  );
+  if (openInstalments.length === 0) return;
+  const [{ amountCents }] = openInstalments;
+  const payment = { id: createId(), projectId, amountCents, currency, paidOn, method: 'pix' };
+  await database.runTransaction(insertPayment, payment);
 }
 
 /** An appointment on a past day is stored as done. */
@@ -90,7 +112,8 @@ export async function saveSampleJob(services, job, { imageUris, language }) {
   const room = { ...job.room, id: createId(), projectId, name: job.projectName };
   const design = buildSampleDesign({ ...job, room }, { createId, settings });
   await database.runTransaction(saveDesign, { storedDesign: null, design });
-  await saveSampleQuotes(services, { ...job, projectId }, language);
+  await saveSampleQuotes(services, { ...job, projectId, roomId: room.id }, language);
+  await saveSampleDeposit(services, projectId);
   for (const appointment of job.appointments) {
     await saveSampleAppointment(services, { ...appointment, clientId, projectId });
   }

@@ -2,10 +2,14 @@
 export const SAMPLE_TEXTS = {
   en: {
     terms: {
-      paymentTerms: '50% on approval and 50% on delivery, by Pix or card',
+      paymentTerms: 'By Pix or card',
       notes:
         'Delivery and installation included, with a 2-year warranty. Stone, appliances, plumbing and wiring are not included.',
     },
+    clauses: [
+      '1. The lead time runs from the final measurement and the deposit.',
+      '2. A change after approval is quoted again before it is made.',
+    ].join('\n'),
     labels: {
       width: 'Width',
       depth: 'Depth',
@@ -20,6 +24,7 @@ export const SAMPLE_TEXTS = {
       clientNotes: 'Side gate. The stone is fitted the week after us.',
       wallNote: 'Sink wall',
       planNote: 'Floor plan',
+      ledStrip: 'LED strip',
     },
     wardrobe: {
       name: 'Main bedroom',
@@ -30,10 +35,14 @@ export const SAMPLE_TEXTS = {
   },
   'pt-BR': {
     terms: {
-      paymentTerms: '50% na aprovação e 50% na entrega, por Pix ou cartão',
+      paymentTerms: 'Por Pix ou cartão',
       notes:
         'Frete e montagem inclusos, com 2 anos de garantia. Não inclui pedra, eletrodomésticos, hidráulica e elétrica.',
     },
+    clauses: [
+      '1. O prazo conta a partir da medição final e do pagamento da entrada.',
+      '2. Alterações após a aprovação são orçadas de novo antes da execução.',
+    ].join('\n'),
     labels: {
       width: 'Largura',
       depth: 'Profundidade',
@@ -48,6 +57,7 @@ export const SAMPLE_TEXTS = {
       clientNotes: 'Portão lateral. A pedra entra na semana seguinte à montagem.',
       wallNote: 'Parede da pia',
       planNote: 'Planta',
+      ledStrip: 'Fita de LED',
     },
     wardrobe: {
       name: 'Quarto do casal',

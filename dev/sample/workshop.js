@@ -33,7 +33,7 @@ const HARDWARE_PRICES = {
   dishRack: 18900,
 };
 
-export function describeWorkshop({ terms }) {
+export function describeWorkshop({ terms, clauses }) {
   return {
     sheetPrices: SHEET_PRICES,
     settings: {
@@ -46,6 +46,13 @@ export function describeWorkshop({ terms }) {
       hardwarePrices: HARDWARE_PRICES,
       defaultMarginPct: 35,
       defaultTerms: { ...terms, validityDays: 15 },
+      clauses,
+      pixAccount: {
+        keyType: 'email',
+        pixKey: 'cedro@example.com',
+        payeeName: 'Marcenaria Cedro',
+        city: 'Campinas',
+      },
     },
   };
 }

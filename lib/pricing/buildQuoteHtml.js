@@ -2,8 +2,8 @@ import { DRAWING_COLORS } from '../../constants/drawing';
 import { COLORS } from '../../constants/theme';
 import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../utils/html';
 import { renderShape } from '../drawing/shapes';
-import { getDocumentName } from './labels';
-import { QUOTE_STYLES } from './quoteStyles';
+import { buildQrDrawing } from '../payments/pix';
+import { buildDocumentHtml, renderAmountLine, renderSignature } from './documentFrame';
 import { fitWallDrawing } from './wallDrawing';
 
 // At this height, two drawings fit below the summary on the first page.
@@ -12,38 +12,8 @@ const DRAWING_FRAME_PT = {
   maxHeight: 205,
   fontSize: 7.5,
 };
-
-function renderParty({ name, contacts }) {
-  return html`<strong>${name}</strong>
-    ${contacts.map((contact) => html`<p class="muted">${contact}</p>`)}`;
-}
-
-function renderHeader({ workshop }, logoBase64) {
-  return html`<header class="row">
-    ${logoBase64 && html`<img alt="" src="data:image/png;base64,${logoBase64}" />`}
-    <div>${renderParty(workshop)}</div>
-  </header>`;
-}
-
-function renderSummary({ labels, title, projectName, dates, client, total }) {
-  return html`<div class="row title">
-      <div>
-        <h1>${title}</h1>
-        <p class="project">${projectName}</p>
-      </div>
-      <div class="figures">${dates.map((date) => html`<p class="muted">${date}</p>`)}</div>
-    </div>
-    <div class="row summary">
-      <div>
-        <p class="label">${labels.client}</p>
-        ${renderParty(client)}
-      </div>
-      <div class="figures">
-        <p class="label">${labels.total}</p>
-        <strong>${total}</strong>
-      </div>
-    </div>`;
-}
+// A Pix text is mostly digits, which are narrower than this in each of the document's fonts.
+const MAX_CHARACTER_WIDTH_EM = 0.6;
 
 function renderDrawing(drawing) {
   const { viewBox, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(
@@ -65,18 +35,9 @@ function renderDrawing(drawing) {
 
 function renderPicture({ base64 }, caption) {
   return html`<figure>
-    <img alt="" width="100%" src="data:image/jpeg;base64,${base64}" />
+    <img alt="" src="data:image/jpeg;base64,${base64}" />
     <figcaption class="muted note">${caption}</figcaption>
   </figure>`;
-}
-
-function renderDrawings({ labels, drawings }, pictures) {
-  return html`<section>
-    <h2>${labels.drawings}</h2>
-    ${pictures.map((picture) => renderPicture(picture, labels.pictureCaption))}
-    <p class="muted note">${labels.drawingNote}</p>
-    ${drawings.map(renderDrawing)}
-  </section>`;
 }
 
 function renderFurnitureRow({ number, name, contents, finishes, size }) {
@@ -91,13 +52,15 @@ function renderFurnitureRow({ number, name, contents, finishes, size }) {
   </tr>`;
 }
 
-function renderFurniture({ labels, furniture }) {
+function renderRoom({ title, drawings, furniture, priceLines }, labels, picture) {
   return html`<section>
-    <h2>${labels.furniture}</h2>
-    <table>
+    <h2>${title}</h2>
+    ${picture && renderPicture(picture, labels.pictureCaption)} ${drawings.map(renderDrawing)}
+    <p class="muted note">${labels.drawingNote}</p>
+    <table class="furniture">
       <thead>
         <tr>
-          <th colspan="2">${labels.item}</th>
+          <th colspan="2">${labels.furniture}</th>
           <th>${labels.finishes}</th>
           <th class="figures">${labels.size}</th>
         </tr>
@@ -107,29 +70,61 @@ function renderFurniture({ labels, furniture }) {
       </tbody>
     </table>
     <p class="muted note">${labels.sizeNote}</p>
+    <table class="room-price unbroken">
+      ${priceLines.map(renderAmountLine)}
+    </table>
   </section>`;
 }
 
-function renderPriceLine({ label, detail, amount }) {
-  return html`<tr>
-    <td>
-      <strong>${label}</strong>
-      <p class="muted">${detail}</p>
-    </td>
-    <td class="figures">${amount}</td>
-  </tr>`;
-}
-
-function renderPrice({ labels, priceLines, total }) {
+function renderPrice({ labels, priceLines, discountLines, total }) {
   return html`<section class="unbroken">
     <h2>${labels.price}</h2>
     <table>
-      ${priceLines.map(renderPriceLine)}
-      <tr class="total">
-        <td>${labels.total}</td>
-        <td class="figures">${total}</td>
-      </tr>
+      <tbody>
+        ${priceLines.map(renderAmountLine)}
+      </tbody>
+      <tbody class="sums">
+        ${discountLines.map(renderAmountLine)}
+        <tr class="total">
+          <td>${labels.total}</td>
+          <td class="figures">${total}</td>
+        </tr>
+      </tbody>
     </table>
+  </section>`;
+}
+
+/** The text stays on one line, because a PDF viewer would copy a line break into the code. */
+function renderPix({ title, payee, payload }, labels) {
+  const { viewBox, path } = buildQrDrawing(payload);
+  const fontSizePt = DRAWING_FRAME_PT.width / (MAX_CHARACTER_WIDTH_EM * payload.length);
+  return html`<div class="pix">
+      <svg viewBox="${viewBox}"><path d="${path}" /></svg>
+      <div>
+        <strong>${title}</strong>
+        <p>${payee}</p>
+        <p class="muted">${labels.pixHint}</p>
+      </div>
+    </div>
+    <p class="pix-text" style="font-size: ${fontSizePt}pt">${payload}</p>`;
+}
+
+function renderPayment({ labels, paymentLines, paymentNote, pix }) {
+  if (paymentLines.length === 0 && !paymentNote) return null;
+  return html`<section class="unbroken">
+    <h2>${labels.paymentPlan}</h2>
+    <table class="instalments">
+      ${paymentLines.map(renderAmountLine)}
+    </table>
+    ${paymentNote && html`<p class="note">${paymentNote}</p>`} ${pix && renderPix(pix, labels)}
+  </section>`;
+}
+
+function renderClauses({ labels, clauses }) {
+  if (clauses.length === 0) return null;
+  return html`<section>
+    <h2>${labels.clauses}</h2>
+    ${clauses.map((clause) => html`<p class="clause">${clause}</p>`)}
   </section>`;
 }
 
@@ -137,13 +132,6 @@ function renderTerm({ label, text }) {
   return html`<div class="term">
     <strong>${label}</strong>
     <p>${text}</p>
-  </div>`;
-}
-
-function renderSignature(name, role) {
-  return html`<div class="signature">
-    <strong>${name}</strong>
-    <p class="muted">${role}</p>
   </div>`;
 }
 
@@ -173,26 +161,13 @@ function renderAgreement({ labels, terms, workshop, client }) {
  * is [{ roomId, base64 }], each a JPEG.
  */
 export function buildQuoteHtml(clientDocument, logoBase64, pictures = []) {
-  const hasFurniture = clientDocument.furniture.length > 0;
-  const sections = [
-    renderHeader(clientDocument, logoBase64),
-    renderSummary(clientDocument),
-    hasFurniture && renderDrawings(clientDocument, pictures),
-    hasFurniture && renderFurniture(clientDocument),
+  const { labels, rooms } = clientDocument;
+  const findPicture = (room) => pictures.find(({ roomId }) => roomId === room.roomId);
+  return buildDocumentHtml(clientDocument, logoBase64, [
+    rooms.map((room) => renderRoom(room, labels, findPicture(room))),
     renderPrice(clientDocument),
+    renderPayment(clientDocument),
+    renderClauses(clientDocument),
     renderAgreement(clientDocument),
-  ];
-  return String(
-    html`<!DOCTYPE html>
-      <html lang="${clientDocument.locale}">
-        <head>
-          <meta charset="utf-8" />
-          <title>${getDocumentName(clientDocument)}</title>
-          ${QUOTE_STYLES}
-        </head>
-        <body>
-          ${sections}
-        </body>
-      </html>`,
-  );
+  ]);
 }

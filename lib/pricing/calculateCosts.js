@@ -1,9 +1,13 @@
 // A cost line has a priceType, its unit priceCents and its costCents. Both are null without a price.
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
+import { countHardware } from '../cutList/countHardware';
+import { getBandingMm, getBandKey } from '../materials/bands';
+import { countBlanks, getSurfaceKey } from '../materials/surfaces';
 import { getHardwarePrice, isPricedPerMetre } from './hardwarePrices';
 import { getBandPrice, getSheetPrice, GLAZING_PRICE_FIELDS, listBandTypes } from './materialPrices';
-import { scaleHalfUp } from './quoteTotal';
+import { allocateCents, scaleHalfUp } from './quoteTotal';
 
 const MM_PER_METRE = 1000;
 
@@ -86,4 +90,57 @@ export function calculateCosts(cutPlan, priceList) {
     materialCents: sumCosts(materialLines),
     hardwareCents: sumCosts(hardwareLines),
   };
+}
+
+/** Returns the rows of the part table that the material line pays for. */
+function listLineRows({ materials, glassRows }, line) {
+  if (line.priceType === 'glazing')
+    return glassRows.filter(({ part }) => part.finish === line.finish);
+  if (line.priceType === 'banding') {
+    const bandKeys = line.bands.map(getBandKey);
+    return materials
+      .flatMap(({ rows }) => rows)
+      .filter(({ band }) => band && bandKeys.includes(getBandKey(band)));
+  }
+  const { rows, oversizeRows } = materials.find(
+    (material) =>
+      material.thicknessMm === line.thicknessMm && getSurfaceKey(material) === getSurfaceKey(line),
+  );
+  return difference(rows, oversizeRows);
+}
+
+/** Returns the cents of line for each of designs: bands by length, sheets and glass by part area. */
+function divideAmongRooms(cutPlan, line, designs) {
+  const roomIndexesByModule = new Map(
+    designs.flatMap(({ modules }, roomIndex) => modules.map((module) => [module, roomIndex])),
+  );
+  const weights = designs.map(() => 0);
+  for (const { part, unitModules } of listLineRows(cutPlan, line)) {
+    const weight =
+      line.priceType === 'banding'
+        ? getBandingMm(part, cutPlan.bandOverlengthMm) / countBlanks(part)
+        : part.widthMm * part.heightMm;
+    for (const module of unitModules) weights[roomIndexesByModule.get(module)] += weight;
+  }
+  return allocateCents(line.costCents ?? 0, weights);
+}
+
+/**
+ * Returns { materialLines, hardwareLines, rooms } for the cutPlan of designs. Each entry of rooms is
+ * { roomId, materialCents, hardwareLines, hardwareCents, hardwareQty }.
+ */
+export function calculateQuoteCosts(cutPlan, designs, priceList) {
+  const { materialLines, hardwareLines } = calculateCosts(cutPlan, priceList);
+  const lineShares = materialLines.map((line) => divideAmongRooms(cutPlan, line, designs));
+  const rooms = designs.map(({ room, modules }, roomIndex) => {
+    const roomHardwareLines = listHardwareLines(countHardware(modules), priceList);
+    return {
+      roomId: room.id,
+      materialCents: sumBy(lineShares, (shares) => shares[roomIndex]),
+      hardwareLines: roomHardwareLines,
+      hardwareCents: sumCosts(roomHardwareLines),
+      hardwareQty: sumBy(roomHardwareLines, 'qty'),
+    };
+  });
+  return { materialLines, hardwareLines, rooms };
 }

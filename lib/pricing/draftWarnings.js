@@ -1,18 +1,23 @@
+// A warning is { type, tab, messageValues? }. tab is the tab of the Quote screen that shows it.
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import { findTaxIdErrorCode } from '../../utils/taxId';
 import { isDamaged } from '../furniture/damage';
 import { getModuleName } from '../furniture/labels';
+import { listCostedRooms } from './calculatePrices';
 import { getPriceName } from './labels';
+import { calculateProfitCents } from './quoteTotal';
 
 const MAX_NAMED_HARDWARE_COUNT = 2;
 
 /** Returns one cost line for each blank entry of the price list that the total depends on. */
-export function listUnpricedLines({ materialLines, hardwareLines }, { hardwareOverrideCents }) {
-  const lines =
-    hardwareOverrideCents === null ? [...materialLines, ...hardwareLines] : materialLines;
+export function listUnpricedLines(costs, quote) {
+  const hardwareLines = listCostedRooms(costs, quote)
+    .filter((room) => room.hardwareOverrideCents === null)
+    .flatMap((room) => room.calculated.hardwareLines);
   return uniqBy(
-    lines.filter((line) => line.priceCents === null),
+    [...costs.materialLines, ...hardwareLines].filter((line) => line.priceCents === null),
     ({ priceType, thicknessMm, finish, type }) => [priceType, thicknessMm, finish, type].join(),
   );
 }
@@ -27,25 +32,63 @@ function listPriceNames(t, lines) {
   ];
 }
 
-/** Returns [{ type, messageValues? }]: the reasons why a draft's document would be incomplete. */
-export function listDraftWarnings(t, { quote, designs, cutPlan, costs }) {
+function listDesignWarnings(t, { quote, designs, cutPlan, costs }) {
   const modules = designs.flatMap((design) => design.modules);
   const unpricedLines = listUnpricedLines(costs, quote);
-  const priceNames = listPriceNames(t, unpricedLines);
   const oversizeCount = sumBy(cutPlan.materials, ({ oversizeRows }) => sumBy(oversizeRows, 'qty'));
   const damagedNames = modules.filter(isDamaged).map((module) => getModuleName(t, module));
-
   return [
     modules.length === 0 && { type: 'emptyDesign' },
-    priceNames.length > 0 && {
+    unpricedLines.length > 0 && {
       type: 'missingPrices',
-      messageValues: { count: unpricedLines.length, names: priceNames.join(', ') },
+      messageValues: {
+        count: unpricedLines.length,
+        names: listPriceNames(t, unpricedLines).join(', '),
+      },
     },
     oversizeCount > 0 && { type: 'oversizeParts', messageValues: { count: oversizeCount } },
     damagedNames.length > 0 && {
       type: 'damagedModules',
       messageValues: { names: damagedNames.join(', ') },
     },
+  ];
+}
+
+/** The count reveals a grown design even where the hardware has no prices to calculate with. */
+function isTypedHardwareLow({ hardwareOverrideCents, typedHardwareQty, calculated }) {
+  if (hardwareOverrideCents === null) return false;
+  const hasGrown = typedHardwareQty !== null && calculated.hardwareQty > typedHardwareQty;
+  return hasGrown || hardwareOverrideCents < calculated.hardwareCents;
+}
+
+function listProfitWarnings({ quote, costs, amounts }) {
+  const profitCents = calculateProfitCents(amounts);
+  return [
+    ...listCostedRooms(costs, quote)
+      .filter(isTypedHardwareLow)
+      .map(({ roomId, name }) => ({ type: 'lowHardware', roomId, messageValues: { name } })),
+    profitCents < 0 && { type: 'belowCost' },
+    // Some joiners earn by their labour alone, and use no margin.
+    profitCents === 0 && amounts.labourCents === 0 && amounts.totalCents > 0 && { type: 'atCost' },
+  ];
+}
+
+function listTermsWarnings({ quote, client, settings }, today) {
+  const { deliveryDate } = quote.terms;
+  return [
     quote.hasDamagedTerms && { type: 'damagedTerms' },
-  ].filter(Boolean);
+    deliveryDate !== null && deliveryDate < today && { type: 'pastDelivery' },
+    findTaxIdErrorCode(client.taxId, settings.currency) && { type: 'wrongTaxId' },
+  ];
+}
+
+/** Returns the reasons to check a draft before it is issued today. pricing is that of priceQuote. */
+export function listDraftWarnings(t, pricing, today) {
+  const warningsByTab = {
+    costs: [...listDesignWarnings(t, pricing), ...listProfitWarnings(pricing)],
+    terms: listTermsWarnings(pricing, today),
+  };
+  return Object.entries(warningsByTab).flatMap(([tab, warnings]) =>
+    warnings.filter(Boolean).map((warning) => ({ ...warning, tab })),
+  );
 }

@@ -1,4 +1,5 @@
 // Names that the user sees. t is the i18next translation function.
+import compact from 'lodash/compact';
 import { getHardwareName, getMaterialName, getSurfaceName } from '../furniture/labels';
 import { isPricedPerMetre } from './hardwarePrices';
 
@@ -32,4 +33,24 @@ export function getQuoteStatusName(t, { status, frozenAt }) {
 
 export function getDocumentName({ title, client }) {
   return `${title} · ${client.name}`;
+}
+
+/** Returns "2,5 m" or "3 sheets". i18n is t with the result of createFormatters. */
+export function describeQuantity({ t, formatQuantity }, { quantity, unit }) {
+  return t(`quotes.items.quantities.${unit}`, {
+    count: quantity,
+    quantity: formatQuantity(quantity),
+  });
+}
+
+/** Returns the quantity of item unless it is one unit, and the name of its room if rooms has it. */
+export function describeItem(i18n, item, rooms) {
+  const isSingle = item.quantity === 1 && item.unit === 'unit';
+  const room = rooms.find(({ roomId }) => roomId === item.roomId);
+  return compact([!isSingle && describeQuantity(i18n, item), room?.name]).join(' · ');
+}
+
+/** Returns "5% for Pix", either half of that, or ''. */
+export function describeDiscount({ formatNumber }, { discountPct, discountNote }) {
+  return compact([discountPct && `${formatNumber(discountPct)}%`, discountNote]).join(' ');
 }

@@ -2,13 +2,11 @@ import groupBy from 'lodash/groupBy';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import { memoizeTranslations } from '../../utils/memoizeTranslations';
-import { getKindName } from '../furniture/labels';
-import { getBoardKey, getPartType } from '../furniture/partKeys';
+import { getKindName, getPartName } from '../furniture/labels';
 import { describePartMaterial } from '../materials/labels';
 
-// The results of getPartType that a client counts.
+// The part types that a client counts.
 const COUNTED_TYPES = [
   'door',
   'flapDoor',
@@ -25,14 +23,17 @@ const COUNTED_TYPES = [
 const ROLES_BY_SURFACE = {
   fronts: ['door', 'drawerFront', 'slat'],
   covers: ['cover'],
+  fillers: ['filler'],
+  plinth: ['plinth'],
   carcass: ['side', 'top', 'bottom', 'divider', 'shelf'],
 };
 
-function describeContents(t, { kind, parts, constructionOptions }) {
-  const wholeParts = uniqBy(parts, (part) => getBoardKey(part.key));
-  const partsByType = groupBy(wholeParts, getPartType);
+function describeContents(t, { parts, constructionOptions }) {
   // The front of a spice rack pulls out its trays, not a drawer.
-  if (kind === 'spiceRack') delete partsByType.drawerFront;
+  const isRackFront = (part) =>
+    part.type === 'drawerFront' &&
+    parts.some(({ type, groupKey }) => type === 'tray' && groupKey === part.groupKey);
+  const partsByType = groupBy(reject(parts, isRackFront), 'type');
   const texts = COUNTED_TYPES.filter((type) => partsByType[type]).map((type) =>
     t(`quotes.document.partCounts.${type}`, { count: sumBy(partsByType[type], 'qty') }),
   );
@@ -59,13 +60,23 @@ function listFinishes(t, module) {
   });
 }
 
+/** Returns a line for each part that the joiner added: "Added: Wine rack 500 × 300, White 15 mm". */
+function listAddedParts(t, { parts }) {
+  return parts
+    .filter((part) => part.role === 'custom')
+    .map((part) => {
+      const name = `${getPartName(t, part)} ${part.widthMm} × ${part.heightMm}`;
+      return `${t('quotes.document.addedPart')}: ${name}, ${describePartMaterial(t, part)}`;
+    });
+}
+
 function describeModule(t, module) {
   return {
     number: module.number,
     name: getKindName(t, module),
     contents: describeContents(t, module),
     size: [module.widthMm, module.heightMm, module.depthMm].join(' × '),
-    finishes: listFinishes(t, module),
+    finishes: [...listFinishes(t, module), ...listAddedParts(t, module)],
   };
 }
 

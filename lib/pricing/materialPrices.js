@@ -1,5 +1,6 @@
 // priceList is the settings, or any object with their price fields. A price is cents, or null.
 import max from 'lodash/max';
+import { BOARD_FINISHES } from '../../constants/materials';
 import { STANDARD_BAND_WIDTH_MM } from '../materials/bands';
 import {
   FALLBACK_THICKNESS_BY_THICKNESS,
@@ -8,6 +9,7 @@ import {
 } from './sheetPrices';
 
 const BAND_TYPES_BY_THICKNESS = { 0.45: 'thin', 1: 'medium', 2: 'thick' };
+const FIRST_KITCHEN_HARDWARE_TYPES = ['hinge', 'slide', 'handle', 'foot', 'shelfPin'];
 
 /** The field of the settings that prices each glazing finish. */
 export const GLAZING_PRICE_FIELDS = {
@@ -53,4 +55,25 @@ export function getBandPrice(priceList, surface, bandTypes) {
   const finishCents =
     findPrice(priceList.bandPrices?.[surface.finish]) ?? priceList.bandPriceCentsPerM;
   return decorPrices?.[bandTypes[0]] ?? max([findPrice(decorPrices), finishCents]) ?? null;
+}
+
+/** Returns the entries that a kitchen of preset modules needs, as cost lines with their priceCents. */
+export function listFirstKitchenPrices(settings) {
+  const boards = [
+    ...BOARD_FINISHES.map((finish) => ({ thicknessMm: 15, finish })),
+    { thicknessMm: settings.constructionDefaults.backThicknessMm, finish: 'white' },
+  ];
+  return [
+    ...boards.map((board) => ({
+      priceType: 'sheet',
+      ...board,
+      priceCents: getSheetPrice(settings, board).priceCents,
+    })),
+    { priceType: 'banding', priceCents: settings.bandPriceCentsPerM },
+    ...FIRST_KITCHEN_HARDWARE_TYPES.map((type) => ({
+      priceType: 'hardware',
+      type,
+      priceCents: settings.hardwarePrices[type] ?? null,
+    })),
+  ];
 }

@@ -7,6 +7,8 @@ export const clientSchema = z.object({
   phone: z.string().nullable(),
   address: z.string().nullable(),
   city: z.string().nullable(),
+  // As typed, even with a wrong check digit.
+  taxId: z.string().nullable(),
   notes: z.string().nullable(),
   // The folded name, city and phone. It also gives the sort order.
   searchText: z.string(),

@@ -23,5 +23,5 @@ export const presentationSchema = z.object({
 export const quotePictureSchema = z.object({
   quoteId: z.string(),
   roomId: z.string(),
-  path: z.string(),
+  picturePath: z.string(),
 });

@@ -3,6 +3,7 @@ import { BOARD_FINISHES } from '../../constants/materials';
 import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../../constants/settings';
 import { constructionDefaultsSchema } from '../furniture/schemas';
 import { bandPricesSchema, decorSchema } from './decor';
+import { paymentPlanSchema, pixAccountSchema } from './payment';
 import { bandThicknessSchema } from './project';
 import { defaultTermsSchema } from './quote';
 
@@ -54,7 +55,12 @@ export const settingsSchema = z.object({
 
   defaultMarginPct: z.number().nonnegative(),
   defaultTerms: defaultTermsSchema.prefault({}),
+  defaultPaymentPlan: paymentPlanSchema.nullable().default(null),
+  // One on each line. Every draft prints them as they are now.
+  clauses: z.string().nullable(),
+  pixAccount: pixAccountSchema.nullable().default(null),
   nextQuoteNumber: z.int().positive(),
+  nextReceiptNumber: z.int().positive(),
 
   defaultLeadMin: z.int().nonnegative(),
   lastBackupAt: z.iso.datetime().nullable(),

@@ -8,6 +8,7 @@ import furniture from './furniture.json';
 import inside from './inside.json';
 import materials from './materials.json';
 import measuring from './measuring.json';
+import payments from './payments.json';
 import presentation from './presentation.json';
 import projects from './projects.json';
 import quotes from './quotes.json';
@@ -27,6 +28,7 @@ export default {
   inside,
   materials,
   measuring,
+  payments,
   presentation,
   projects,
   quotes,

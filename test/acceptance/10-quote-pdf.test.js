@@ -1,5 +1,5 @@
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
-import { renderQuote } from '../support/renderQuote';
+import { renderProfitableQuote, renderQuote } from '../support/renderQuote';
 import { fillField, pressButton } from '../support/userActions';
 
 test('prints the logo and the total', async () => {
@@ -15,7 +15,7 @@ test('prints the logo and the total', async () => {
 });
 
 test('opens the share sheet on a PDF named after the quote number and the client', async () => {
-  const { sharing } = await renderQuote();
+  const { sharing } = await renderProfitableQuote();
 
   await pressButton('Export PDF');
 

@@ -214,7 +214,7 @@ test('a sliding wardrobe that fills a recess, revised after its quote is sent', 
     await goBack(page);
     await tapButton(page, 'Quote');
     await tapButton(page, 'Revise');
-    const revisedFile = await sendQuote(page, { Labour: '2800' });
+    const revisedFile = await sendQuote(page, { Labour: '2800', Hardware: '1400' });
     expect(revisedFile.fileName).toBe('Quote-2-Edifício-Aurora-42.pdf');
     expect(await readPdfText(page, revisedFile)).toContain('3 sliding doors, 5 drawers');
   });

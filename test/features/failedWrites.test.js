@@ -10,7 +10,9 @@ import { markAsCut } from '../../features/cutting/services/sawProgress';
 import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
+import { removePayment } from '../../features/payments/services/paymentActions';
 import { changeQuoteStatus } from '../../features/quotes/services/issueQuote';
+import { saveItem } from '../../features/quotes/services/quoteLifecycle';
 import { duplicateRoom } from '../../features/rooms/services/roomActions';
 import { saveRaisedPrices } from '../../features/settings/services/priceList';
 import useStartup from '../../hooks/useStartup';
@@ -32,7 +34,12 @@ import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { t } from '../support/cutListFixtures';
 import { openSqliteConnection } from '../support/openSqliteConnection';
-import { exportTestQuote, seedSettings } from '../support/seedQuoteRecords';
+import {
+  buildTestItem,
+  exportTestQuote,
+  seedPayment,
+  seedSettings,
+} from '../support/seedQuoteRecords';
 import { buildTestModule, seedClient } from '../support/seedRecords';
 import { seedRoomPicture, seedWorkshop } from '../support/seedWorkshop';
 
@@ -192,6 +199,9 @@ describe.each([
     (services) => seedRoomPicture(services, records.project.id, PICKED_IMAGE_URI),
   ],
   ['a quote export', (services) => exportTestQuote(services, records.draftId)],
+  ['a new item', (services) => saveItem(services, records.draftId, buildTestItem({ id: 'item' }))],
+  ['a payment', ({ database }) => seedPayment(database, records.project.id, { id: 'payment' })],
+  ['a payment delete', (services) => removePayment(services, records.paymentId)],
   ['a price increase', raisePrices],
   ['a new split of boards', splitBoards],
   ['a second accepted quote', acceptSecondQuote],

@@ -4,10 +4,11 @@ import { moduleSchema } from '../../lib/records/module';
 import { noteSchema } from '../../lib/records/note';
 import { obstacleSchema } from '../../lib/records/obstacle';
 import { offcutSchema } from '../../lib/records/offcut';
+import { instalmentSchema, paymentSchema } from '../../lib/records/payment';
 import { pinnedSheetSchema } from '../../lib/records/pinnedSheet';
 import { presentationSchema, quotePictureSchema } from '../../lib/records/presentation';
 import { projectSchema } from '../../lib/records/project';
-import { quoteSchema } from '../../lib/records/quote';
+import { quoteSchema, rememberedItemSchema } from '../../lib/records/quote';
 import { roomSchema } from '../../lib/records/room';
 import { changeTimesSchema, settingsSchema } from '../../lib/records/settings';
 import { getDesign } from '../../repositories/designs';
@@ -16,7 +17,7 @@ import { getNote } from '../../repositories/notes';
 import { listStockedOffcuts } from '../../repositories/offcuts';
 import { listPinnedSheets } from '../../repositories/pinnedSheets';
 import { getPresentation } from '../../repositories/presentations';
-import { getQuote } from '../../repositories/quotes';
+import { getQuote, listRememberedItems } from '../../repositories/quotes';
 import { getSettings } from '../../repositories/settings';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
@@ -68,6 +69,13 @@ test.each([
     pinnedSheetSchema,
     async (connection) => (await listPinnedSheets(connection, projectId))[0],
   ],
+  [
+    'RememberedItem',
+    rememberedItemSchema,
+    async (connection) => (await listRememberedItems(connection, { query: '', limit: 1 }))[0],
+  ],
+  ['Instalment', instalmentSchema, createRowReader('instalments')],
+  ['Payment', paymentSchema, createRowReader('payments')],
   ['Appointment', appointmentSchema, createRowReader('appointments')],
   ['ChangeTimes', changeTimesSchema, createRowReader('changeTimes')],
   ['Settings', settingsSchema, getSettings],

@@ -15,7 +15,7 @@ import { createI18n } from '../../locales';
 import { getDesign } from '../../repositories/designs';
 import { listProjectModules } from '../../repositories/modules';
 import { getProject } from '../../repositories/projects';
-import { getQuote } from '../../repositories/quotes';
+import { findOutdatedQuote, getAcceptedRoomIds, getQuote } from '../../repositories/quotes';
 import { readStoredState } from '../support/backupActions';
 import {
   CATALOGUE_PROJECTS,
@@ -182,6 +182,19 @@ describe.each([
       const { parts } = rebuildModule(modules.find((module) => module.number === number));
 
       expect(parts.filter(({ role }) => role === 'door')).toMatchObject(expectedDoors);
+    },
+  );
+
+  describe.each(CATALOGUE_PROJECTS.filter(({ status }) => status === 'approved'))(
+    'accepted project $name',
+    ({ id }) => {
+      test('still has the design of its quote', async () => {
+        expect(await services.database.runQuery(findOutdatedQuote, id)).toBeNull();
+      });
+
+      test('has its room in the quote', async () => {
+        expect(await services.database.runQuery(getAcceptedRoomIds, id)).toHaveLength(1);
+      });
     },
   );
 

@@ -74,7 +74,8 @@ describe.each([
       labourCents: 5000000001,
       marginPct: 33.33,
       hasDamagedTerms: false,
-      snapshot: { currency: 'BRL' },
+      currency: 'BRL',
+      snapshot: { prices: { rooms: [{ labourCents: 5000000001 }] } },
     });
   });
 });

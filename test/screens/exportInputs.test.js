@@ -1,5 +1,5 @@
 import { getDesign, saveDesign } from '../../repositories/designs';
-import { findAmount, renderQuote, selectStatus } from '../support/renderQuote';
+import { findAmount, renderProfitableQuote, selectStatus } from '../support/renderQuote';
 import { buildOnePartModule } from '../support/seedQuoteRecords';
 import { pressButton } from '../support/userActions';
 
@@ -13,7 +13,7 @@ function changeDesignUnobserved({ database, project }) {
 }
 
 test('exports the quote of the stored design, not of the one on screen', async () => {
-  const services = await renderQuote();
+  const services = await renderProfitableQuote();
   await changeDesignUnobserved(services);
 
   await pressButton('Export PDF');
@@ -22,7 +22,7 @@ test('exports the quote of the stored design, not of the one on screen', async (
 });
 
 test('freezes the quote of the stored design, not of the one on screen', async () => {
-  await changeDesignUnobserved(await renderQuote());
+  await changeDesignUnobserved(await renderProfitableQuote());
 
   await selectStatus('Sent');
 
@@ -30,7 +30,7 @@ test('freezes the quote of the stored design, not of the one on screen', async (
 });
 
 test('exports the parts of the stored design, not of the one on screen', async () => {
-  const services = await renderQuote();
+  const services = await renderProfitableQuote();
   await pressButton('Back');
   await pressButton('Cut list');
   await changeDesignUnobserved(services);

@@ -33,7 +33,8 @@ test('filters the list by status', async () => {
   await renderWithProjects();
   await pressTab('Projects');
 
-  await pressControl('radio', 'Approved');
+  await pressControl('radio', 'More');
+  await pressButton('Approved');
 
   expect(screen.getByText('Bedroom')).toBeOnTheScreen();
   expect(screen.queryByText('Kitchen')).toBeNull();

@@ -12,15 +12,16 @@ import { openProject, restartApp } from '../support/renderApp';
 import {
   exportWithoutSending,
   findAmount,
-  renderQuote,
+  renderProfitableQuote,
+  selectQuoteMenuItem,
   selectStatus,
 } from '../support/renderQuote';
 import { runSql } from '../support/runSql';
 import { seedSettings } from '../support/seedQuoteRecords';
-import { fillField, pressButton } from '../support/userActions';
+import { fillField, pressButton, pressTab } from '../support/userActions';
 
 const DISK_FULL_ERROR = new UserError('common.errors.diskFull');
-const RAISED_PRICES = { sheetPrices: [{ thicknessMm: 15, finish: 'white', priceCents: 30000 }] };
+const RAISED_PRICES = { sheetPrices: [{ thicknessMm: 15, finish: 'white', priceCents: 24000 }] };
 
 function listPaths(files) {
   return [...files.urisByPath.keys()];
@@ -28,7 +29,7 @@ function listPaths(files) {
 
 describe('export', () => {
   test('moves the project to quoted', async () => {
-    const { database, project } = await renderQuote();
+    const { database, project } = await renderProfitableQuote();
 
     await pressButton('Export PDF');
 
@@ -36,7 +37,7 @@ describe('export', () => {
   });
 
   test('offers to mark the quote as sent', async () => {
-    await renderQuote();
+    await renderProfitableQuote();
 
     await pressButton('Export PDF');
     await pressButton('Mark as sent');
@@ -44,8 +45,36 @@ describe('export', () => {
     expect(await screen.findByText('Kitchen · Sent')).toBeOnTheScreen();
   });
 
+  test('says beforehand that it locks the quote', async () => {
+    await renderProfitableQuote();
+
+    expect(screen.getByText(/^Exporting locks this quote/)).toBeOnTheScreen();
+  });
+
+  test('shows no field while it prints', async () => {
+    const { printing } = await renderProfitableQuote();
+    await pressTab('Costs');
+    jest.spyOn(printing, 'printPdf').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByText('Making the PDF…')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Labour')).toBeNull();
+  });
+
+  test('reports the lock when only the sharing fails', async () => {
+    const { sharing } = await renderProfitableQuote();
+    jest.spyOn(sharing, 'shareFile').mockRejectedValue(new Error('No activity'));
+
+    await pressButton('Export PDF');
+
+    expect(
+      screen.getByText(/is locked and its PDF is saved, but it was not shared/),
+    ).toBeOnTheScreen();
+  });
+
   test('runs once on a double tap', async () => {
-    const { printing, sharing } = await renderQuote();
+    const { printing, sharing } = await renderProfitableQuote();
     const button = await screen.findByRole('button', { name: 'Export PDF', disabled: false });
 
     await act(async () => {
@@ -59,7 +88,7 @@ describe('export', () => {
   });
 
   test('shares no PDF of a draft that was frozen at another total while it printed', async () => {
-    const { printing, sharing } = await renderQuote();
+    const { printing, sharing } = await renderProfitableQuote();
     let finishPrinting;
     jest
       .spyOn(printing, 'printPdf')
@@ -67,7 +96,8 @@ describe('export', () => {
     await pressButton('Export PDF');
     await pressButton('Back');
     await pressButton('Quote');
-    await fillField('Labour', '50');
+    await pressTab('Costs');
+    await fillField('Labour', '40');
     await selectStatus('Sent');
 
     await act(async () => finishPrinting(PICKED_IMAGE_URI));
@@ -81,7 +111,7 @@ describe('export', () => {
     ['files', 'importFile'],
     ['database', 'runTransaction'],
   ])('leaves the draft as it was when %s.%s fails', async (serviceName, methodName) => {
-    const services = await renderQuote();
+    const services = await renderProfitableQuote();
     const expectedPaths = listPaths(services.files);
     jest.spyOn(services[serviceName], methodName).mockRejectedValueOnce(DISK_FULL_ERROR);
 
@@ -95,7 +125,9 @@ describe('export', () => {
 
 describe('without a subscription', () => {
   test('opens the paywall instead of creating a PDF', async () => {
-    const { printing } = await renderQuote({ billing: createFakeBilling({ active: false }) });
+    const { printing } = await renderProfitableQuote({
+      billing: createFakeBilling({ active: false }),
+    });
 
     await pressButton('Export PDF');
 
@@ -104,7 +136,9 @@ describe('without a subscription', () => {
   });
 
   test('resumes the export after a purchase', async () => {
-    const { sharing } = await renderQuote({ billing: createFakeBilling({ active: false }) });
+    const { sharing } = await renderProfitableQuote({
+      billing: createFakeBilling({ active: false }),
+    });
     await pressButton('Export PDF');
 
     await pressButton('Start free trial');
@@ -114,7 +148,7 @@ describe('without a subscription', () => {
   });
 
   test('shares a PDF that already exists', async () => {
-    const services = await renderQuote();
+    const services = await renderProfitableQuote();
     await exportWithoutSending();
     await restartApp({
       ...services,
@@ -133,7 +167,7 @@ describe('without a subscription', () => {
 
 describe('a frozen quote', () => {
   test('keeps its total and currency after the prices change', async () => {
-    const { database } = await renderQuote();
+    const { database } = await renderProfitableQuote();
     await selectStatus('Sent');
 
     await act(() => seedSettings(database, { ...RAISED_PRICES, currency: 'USD' }));
@@ -142,7 +176,7 @@ describe('a frozen quote', () => {
   });
 
   test('prints the same document after the prices, design, client and logo change', async () => {
-    const services = await renderQuote();
+    const services = await renderProfitableQuote();
     const { database, files, printing, project } = services;
     await exportWithoutSending();
     await files.deleteFile(listPaths(files).find((path) => path.endsWith('.pdf')));
@@ -159,7 +193,7 @@ describe('a frozen quote', () => {
   });
 
   test('moves the project to approved when it is accepted', async () => {
-    const { database, project } = await renderQuote();
+    const { database, project } = await renderProfitableQuote();
     await exportWithoutSending();
 
     await selectStatus('Accepted');
@@ -171,7 +205,7 @@ describe('a frozen quote', () => {
     ['Replace', ['accepted', 'rejected']],
     ['Cancel', ['draft', 'accepted']],
   ])('asks before a second one is accepted, and %s leaves %j', async (answer, expectedStatuses) => {
-    const { database, project } = await renderQuote();
+    const { database, project } = await renderProfitableQuote();
     await selectStatus('Accepted');
     await pressButton('Revise');
 
@@ -183,7 +217,7 @@ describe('a frozen quote', () => {
   });
 
   test('cannot be revised again while its revision loads', async () => {
-    const { database } = await renderQuote();
+    const { database } = await renderProfitableQuote();
     await selectStatus('Sent');
     jest.spyOn(database, 'runQuery').mockReturnValue(new Promise(() => {}));
 
@@ -193,8 +227,9 @@ describe('a frozen quote', () => {
   });
 
   test('is revised as a new draft with its labour and the current prices', async () => {
-    const { database } = await renderQuote();
-    await fillField('Labour', '50');
+    const { database } = await renderProfitableQuote();
+    await pressTab('Costs');
+    await fillField('Labour', '40');
     await exportWithoutSending();
     await act(() => seedSettings(database, RAISED_PRICES));
 
@@ -206,7 +241,7 @@ describe('a frozen quote', () => {
 
   describe('with an invalid snapshot', () => {
     async function renderDamagedQuote() {
-      const services = await renderQuote();
+      const services = await renderProfitableQuote();
       await exportWithoutSending();
       await runSql(services.database, `UPDATE quotes SET snapshotJson = '{"currency'`);
       await screen.findByText(/details of this quote could not be read/);
@@ -229,11 +264,11 @@ describe('a frozen quote', () => {
   });
 
   test('is deleted with its PDF and its copy of the logo', async () => {
-    const { files } = await renderQuote();
+    const { files } = await renderProfitableQuote();
     const expectedPaths = listPaths(files);
     await exportWithoutSending();
 
-    await pressButton('Delete quote');
+    await selectQuoteMenuItem('Delete quote');
     await pressButton('Delete');
 
     expect(listPaths(files)).toEqual(expectedPaths);
@@ -242,11 +277,12 @@ describe('a frozen quote', () => {
 
 describe('saved quotes', () => {
   async function renderSentQuoteAndRevision() {
-    await renderQuote();
+    await renderProfitableQuote();
     await selectStatus('Sent');
     await pressButton('Revise');
-    await fillField('Labour', '50');
-    await pressButton('Saved quotes');
+    await pressTab('Costs');
+    await fillField('Labour', '40');
+    await selectQuoteMenuItem('Saved quotes');
   }
 
   test('lists the number, date, status and total of each quote, newest first', async () => {
@@ -267,8 +303,8 @@ describe('saved quotes', () => {
   });
 
   test('never reuses the number of a deleted quote', async () => {
-    await renderQuote();
-    await pressButton('Delete quote');
+    await renderProfitableQuote();
+    await selectQuoteMenuItem('Delete quote');
     await pressButton('Delete');
 
     await pressButton('Quote');
@@ -277,8 +313,8 @@ describe('saved quotes', () => {
   });
 
   test('stays on the project screen when a deletion finishes after the user has gone back', async () => {
-    const { database } = await renderQuote();
-    await pressButton('Delete quote');
+    const { database } = await renderProfitableQuote();
+    await selectQuoteMenuItem('Delete quote');
     const resumeDatabase = pauseDatabase(database);
     await pressButton('Delete');
     await pressButton('Close');
@@ -290,7 +326,7 @@ describe('saved quotes', () => {
   });
 
   test('shows the newest quote on the project screen', async () => {
-    await renderQuote();
+    await renderProfitableQuote();
     await selectStatus('Sent');
 
     await pressButton('Back');

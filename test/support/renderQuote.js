@@ -6,7 +6,7 @@ import { buildOnePartModule, FULL_PRICE_LIST, seedSettings } from './seedQuoteRe
 import { seedProject } from './seedRecords';
 import { pressButton } from './userActions';
 
-/** Opens quote 1 of a workshop with a logo. By default it costs one sheet at 200.00. */
+/** Opens quote 1 of a workshop with a logo. By default it sells one sheet at its cost, 200.00. */
 export async function renderQuote({
   modules = [buildOnePartModule()],
   settings = FULL_PRICE_LIST,
@@ -23,6 +23,15 @@ export async function renderQuote({
   return { ...services, project };
 }
 
+/** renderQuote for a draft without warnings: one sheet of 160.00 at 25% makes the same 200.00. */
+export function renderProfitableQuote(options) {
+  const sheetPrices = [{ thicknessMm: 15, finish: 'white', priceCents: 16000 }];
+  return renderQuote({
+    settings: { ...FULL_PRICE_LIST, sheetPrices, defaultMarginPct: 25 },
+    ...options,
+  });
+}
+
 /** Finds the row that shows label and an amount in reais, such as '1,200.00'. */
 export function findAmount(label, amount) {
   return screen.findByLabelText(`${label}: R$${amount}`);
@@ -33,7 +42,12 @@ export async function exportWithoutSending() {
   await pressButton('Not yet');
 }
 
+export async function selectQuoteMenuItem(name) {
+  await pressButton('Quote menu');
+  await pressButton(name);
+}
+
 export async function selectStatus(name) {
-  await pressButton('Status');
+  await selectQuoteMenuItem('Status');
   await pressButton(name);
 }

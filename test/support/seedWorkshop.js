@@ -1,8 +1,14 @@
+import noop from 'lodash/noop';
 import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { saveSheetProgress } from '../../features/cutting/services/sawProgress';
+import { shareReceipt } from '../../features/payments/services/paymentActions';
 import { keepPicture } from '../../features/pictures/services/roomPictures';
-import { findOrCreateQuote, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
+import {
+  findOrCreateQuote,
+  reviseQuote,
+  saveItem,
+} from '../../features/quotes/services/quoteLifecycle';
 import { parseStroke } from '../../lib/measuring/strokes';
 import { resolveStyle } from '../../lib/presentation/styles';
 import { createObstacle } from '../../lib/rooms/obstacleTypes';
@@ -11,10 +17,18 @@ import { saveDecor } from '../../repositories/decors';
 import { getDesign } from '../../repositories/designs';
 import { insertModuleTemplate } from '../../repositories/moduleTemplates';
 import { saveOffcut } from '../../repositories/offcuts';
-import { getQuote, updateDraft } from '../../repositories/quotes';
+import { getQuote, saveDraftRoom, updateDraft } from '../../repositories/quotes';
+import { listRooms } from '../../repositories/rooms';
 import { seedAppointment } from './seedAppointment';
 import { seedNote } from './seedNote';
-import { exportTestQuote, FULL_PRICE_LIST, seedSettings } from './seedQuoteRecords';
+import {
+  buildTestItem,
+  createTestI18n,
+  exportTestQuote,
+  FULL_PRICE_LIST,
+  seedPayment,
+  seedSettings,
+} from './seedQuoteRecords';
 import { buildTestModule, seedClient, seedProject } from './seedRecords';
 
 const CLIENT = {
@@ -43,11 +57,11 @@ export async function seedRoomPicture(services, projectId, uri = ROOM_PHOTO_URI)
 async function seedQuotes(services, projectId) {
   const { database } = services;
   const quoteId = await findOrCreateQuote(services, projectId);
-  // labourCents exceeds 32 bits, and marginPct has no exact binary form.
-  await database.runTransaction(updateDraft, quoteId, {
-    labourCents: 5000000001,
-    marginPct: 33.33,
-  });
+  const [{ id: roomId }] = await database.runQuery(listRooms, projectId);
+  // labourCents exceeds 32 bits, and marginPct and quantity have no exact binary form.
+  await database.runTransaction(saveDraftRoom, quoteId, { roomId, labourCents: 5000000001 });
+  await database.runTransaction(updateDraft, quoteId, { marginPct: 33.33 });
+  await saveItem(services, quoteId, buildTestItem({ roomId, quantity: 2.485, unit: 'metre' }));
   await exportTestQuote(services, quoteId);
   const frozenQuote = await database.runQuery(getQuote, quoteId);
   return { frozenQuote, draftId: await reviseQuote(services, frozenQuote) };
@@ -72,7 +86,7 @@ async function seedProduction(services, projectId) {
   );
 }
 
-/** Fills every table, and stores six files: a photo, two logos, two pictures and the PDF of quote 1 of 2. */
+/** Fills every table, and stores seven files: a photo, two logos, two pictures, a receipt and the PDF of quote 1 of 2. */
 export async function seedWorkshop(services, modules = [buildTestModule('base')]) {
   const { database, files } = services;
   const logoPath = await files.importFile(ROOM_PHOTO_URI, FILE_TYPES.logo);
@@ -92,5 +106,7 @@ export async function seedWorkshop(services, modules = [buildTestModule('base')]
   await seedRoomPicture(services, project.id);
   await seedProduction(services, project.id);
   await seedAppointment(database, { clientId: client.id, projectId: project.id });
-  return { client, project, note, ...(await seedQuotes(services, project.id)) };
+  const paymentId = await seedPayment(database, project.id);
+  await shareReceipt({ ...services, sharing: { shareFile: noop } }, paymentId, createTestI18n());
+  return { client, project, note, paymentId, ...(await seedQuotes(services, project.id)) };
 }

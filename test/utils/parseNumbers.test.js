@@ -6,6 +6,7 @@ import {
   parseLengthMm,
   parseMoneyCents,
   parsePercent,
+  parseQuantity,
 } from '../../utils/parseNumbers';
 
 describe('parseLengthMm', () => {
@@ -152,3 +153,21 @@ describe('parsePercent', () => {
     expect(parsePercent(text)).toEqual({ errorCode });
   });
 });
+
+test.each([
+  ['2,5', ',', { quantity: 2.5 }],
+  ['2.5 m', ',', { quantity: 2.5 }],
+  ['2,485', ',', { quantity: 2.485 }],
+  ['2.485', '.', { quantity: 2.485 }],
+  ['1.200,5', ',', { quantity: 1200.5 }],
+  ['2.485', ',', { errorCode: 'ambiguousSeparator' }],
+  ['0', ',', { errorCode: 'quantityRange' }],
+  ['0,0001', ',', { errorCode: 'quantityRange' }],
+  ['100001', ',', { errorCode: 'quantityRange' }],
+  ['-1', ',', { errorCode: 'negative' }],
+])(
+  'parseQuantity reads "%s" with the decimal separator "%s" as %j',
+  (text, separator, expectedResult) => {
+    expect(parseQuantity(text, separator)).toEqual(expectedResult);
+  },
+);

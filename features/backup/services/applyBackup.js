@@ -1,4 +1,6 @@
 import difference from 'lodash/difference';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 import { findFileType } from '../../../lib/backup/format';
 import { getBackupFile, listBackupFiles } from '../../../repositories/backups';
 import { listFilePaths, replaceFilePath } from '../../../repositories/filePaths';
@@ -6,6 +8,8 @@ import { replaceRecords } from '../../../repositories/recordTables';
 import { getSettings, updateSettings } from '../../../repositories/settings';
 import { discardFiles } from '../../../utils/discardFiles';
 import { startStep } from './startStep';
+
+const NUMBER_COUNTERS = ['nextQuoteNumber', 'nextReceiptNumber'];
 
 /** Resolves to the path that it wrote, or to null if the phone already has the same file. */
 async function restoreFile({ computeChecksum, createId, files }, backup, path) {
@@ -25,23 +29,24 @@ async function restoreFile({ computeChecksum, createId, files }, backup, path) {
 }
 
 /** Resolves to the paths that only the replaced records named. */
-async function restoreRecords(connection, backup, { minQuoteNumber, onProgress }) {
+async function restoreRecords(connection, backup, { phoneSettings, onProgress }) {
   const previousPaths = await listFilePaths(connection);
   await replaceRecords(connection, backup, onProgress);
 
-  // Clients may hold quotes that were numbered after the backup was made.
-  const { nextQuoteNumber } = await getSettings(connection);
-  await updateSettings(connection, {
-    nextQuoteNumber: Math.max(nextQuoteNumber, minQuoteNumber),
-  });
+  // Clients may hold quotes and receipts that were numbered after the backup was made.
+  const settings = await getSettings(connection);
+  const counters = mapValues(pick(settings, NUMBER_COUNTERS), (nextNumber, field) =>
+    Math.max(nextNumber, phoneSettings?.[field] ?? 1),
+  );
+  await updateSettings(connection, counters);
   return difference(previousPaths, await listFilePaths(connection));
 }
 
 /**
  * Replaces all of the phone's data with that of a validated backup connection, or none of it.
- * minQuoteNumber is the phone's nextQuoteNumber.
+ * phoneSettings is null if the phone's database is too damaged to read them.
  */
-export async function applyBackup(services, backup, { minQuoteNumber, ...options }) {
+export async function applyBackup(services, backup, { phoneSettings, ...options }) {
   const { database, files } = services;
   const fileEntries = await listBackupFiles(backup);
   const writtenPaths = [];
@@ -53,7 +58,7 @@ export async function applyBackup(services, backup, { minQuoteNumber, ...options
       reportProgress((index + 1) / fileEntries.length);
     }
     obsoletePaths = await database.runUntrackedTransaction(restoreRecords, backup, {
-      minQuoteNumber,
+      phoneSettings,
       onProgress: startStep('copyRecords', options),
     });
   } catch (error) {

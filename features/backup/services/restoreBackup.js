@@ -65,9 +65,9 @@ export async function restoreBackup(services, { uri, sizeBytes }, { confirmResto
     const comparison = await compareWithPhone(phoneState, backupFile.connection, createdAt);
     if (!(await confirmRestore(comparison))) return false;
 
-    const minQuoteNumber = phoneState.settings?.nextQuoteNumber ?? 1;
+    const phoneSettings = phoneState.settings;
     const fillDatabase = (database) =>
-      applyBackup({ ...services, database }, backupFile.connection, { ...options, minQuoteNumber });
+      applyBackup({ ...services, database }, backupFile.connection, { ...options, phoneSettings });
     if (phoneState.isDamaged) await services.database.replaceFile(fillDatabase);
     else await fillDatabase(services.database);
     return true;

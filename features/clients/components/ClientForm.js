@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import FormField from '../../../components/common/FormField';
 import FormScreen from '../../../components/common/FormScreen';
 import SameNameSheet from '../../../components/SameNameSheet';
+import TaxIdField from '../../../components/TaxIdField';
 import { MAX_NOTES_LENGTH } from '../../../constants/limits';
 import { useServices } from '../../../contexts/ServicesContext';
 import useSchemaForm from '../../../hooks/useSchemaForm';
@@ -24,6 +25,7 @@ export default function ClientForm({ client }) {
     phone: optionalTextSchema,
     address: optionalTextSchema,
     city: optionalTextSchema,
+    taxId: optionalTextSchema,
     notes: createTextSchema(t, { isOptional: true, maxLength: MAX_NOTES_LENGTH }),
   };
   const form = useSchemaForm(
@@ -82,6 +84,7 @@ export default function ClientForm({ client }) {
       <FormField name="phone" label={t('clients.fields.phone')} inputMode="tel" />
       <FormField name="address" label={t('clients.fields.address')} autoCapitalize="words" />
       <FormField name="city" label={t('clients.fields.city')} autoCapitalize="words" />
+      <TaxIdField />
       <FormField name="notes" label={t('clients.fields.notes')} multiline />
     </FormScreen>
   );

@@ -8,6 +8,7 @@ import FilterBar from '../../../components/common/FilterBar';
 import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
 import SearchField from '../../../components/common/SearchField';
+import TextButton from '../../../components/common/TextButton';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import usePagedQuery from '../../../hooks/usePagedQuery';
 import { useDayChange } from '../../../hooks/useToday';
@@ -19,7 +20,7 @@ function formatRelativeDate(t, { formatDate, formatShortDate, formatTime }, date
   return isThisYear(date) ? formatShortDate(date) : formatDate(date);
 }
 
-export default function ClientList({ onSelect }) {
+export default function ClientList({ onSelect, onSetUp }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const [query, setQuery] = useState('');
@@ -45,7 +46,9 @@ export default function ClientList({ onSelect }) {
         icon="people-outline"
         title={t('clients.emptyTitle')}
         message={t('clients.emptyMessage')}
-      />
+      >
+        <TextButton label={t('quotes.setup.title')} onPress={onSetUp} />
+      </EmptyState>
     ) : (
       <EmptyState
         icon="search-outline"

@@ -1,57 +1,191 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import ChoiceGroup from '../../../components/common/ChoiceGroup';
+import { StyleSheet, View } from 'react-native';
+import AmountListRow from '../../../components/AmountListRow';
+import AppText from '../../../components/common/AppText';
+import Choice from '../../../components/common/Choice';
 import EmptyState from '../../../components/common/EmptyState';
 import FilterBar from '../../../components/common/FilterBar';
+import MenuSheet from '../../../components/common/MenuSheet';
 import PagedList from '../../../components/common/PagedList';
 import SearchField from '../../../components/common/SearchField';
-import { PROJECT_STATUSES } from '../../../constants/statuses';
+import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/statuses';
+import { COLORS, SPACING } from '../../../constants/theme';
+import useI18n from '../../../hooks/useI18n';
 import usePagedQuery from '../../../hooks/usePagedQuery';
+import useQuery from '../../../hooks/useQuery';
+import useToday from '../../../hooks/useToday';
+import { parseDay } from '../../../lib/agenda/days';
+import { describeDueDay } from '../../../lib/payments/instalments';
+import { AMOUNT_FILTERS, listOpenAmounts, sumOpenAmounts } from '../../../repositories/openAmounts';
 import { listProjects } from '../../../repositories/projects';
 import ProjectRow from './ProjectRow';
+
+function describeWait({ t, formatDate }, { clientName, frozenAt, expiresOn, isExpired }, today) {
+  const ageDays = Math.max(0, differenceInCalendarDays(parseDay(today), frozenAt));
+  const date = formatDate(parseDay(expiresOn));
+  return {
+    subtitle: `${clientName} · ${t('projects.quoteAge', { count: ageDays })}`,
+    detail: t(isExpired ? 'projects.expiredOn' : 'projects.validUntil', { date }),
+    detailColor: isExpired ? COLORS.danger : undefined,
+  };
+}
+
+function describeDebt(i18n, { clientName, dueDay }, today) {
+  return {
+    subtitle: clientName,
+    detail: dueDay ? describeDueDay(i18n, dueDay, today) : i18n.t('projects.awaitsDelivery'),
+    detailColor: dueDay && dueDay < today ? COLORS.danger : undefined,
+  };
+}
+
+/** project is a row of listOpenAmounts. */
+function OpenAmountRow({ filter, project, today }) {
+  const navigation = useNavigation();
+  const i18n = useI18n(project.currency);
+  const describeProject = filter === 'toReceive' ? describeDebt : describeWait;
+  return (
+    <AmountListRow
+      title={project.name}
+      amount={i18n.formatMoney(project.amountCents)}
+      {...describeProject(i18n, project, today)}
+      onPress={() => navigation.navigate('Project', { projectId: project.id })}
+    />
+  );
+}
+
+function CurrencyTotal({ currency, amountCents }) {
+  const { formatMoney } = useI18n(currency);
+  return <AppText variant="section">{formatMoney(amountCents)}</AppText>;
+}
+
+function NoMatchState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('projects.noMatchTitle')}
+      message={t('projects.noMatchMessage')}
+    />
+  );
+}
+
+function OpenAmountList({ filter, query }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const result = usePagedQuery(listOpenAmounts, { filter, query, today });
+  const { data: totals = [] } = useQuery(sumOpenAmounts, { filter, query });
+  const emptyState = (
+    <EmptyState
+      icon="checkmark-circle-outline"
+      title={t(`projects.filterEmptyTitles.${filter}`)}
+      message={t(`projects.filterEmptyMessages.${filter}`)}
+    />
+  );
+
+  return (
+    <>
+      {totals.length > 0 && (
+        <View style={styles.totals}>
+          <AppText variant="section" style={styles.count}>
+            {t('common.counts.projectCount', { count: sumBy(totals, 'projectCount') })}
+          </AppText>
+          {totals.map((total) => (
+            <CurrencyTotal key={total.currency} {...total} />
+          ))}
+        </View>
+      )}
+      <PagedList
+        result={result}
+        renderRow={(project) => <OpenAmountRow filter={filter} project={project} today={today} />}
+        emptyState={query === '' ? emptyState : <NoMatchState />}
+      />
+    </>
+  );
+}
+
+function StatusList({ status, query }) {
+  const { t } = useTranslation();
+  const result = usePagedQuery(listProjects, { query, status });
+  const emptyState = (
+    <EmptyState
+      icon="albums-outline"
+      title={t('projects.emptyTitle')}
+      message={t('projects.emptyMessage')}
+    />
+  );
+  return (
+    <PagedList
+      result={result}
+      renderRow={(project) => <ProjectRow project={project} subtitle={project.clientName} />}
+      emptyState={query === '' && status === null ? emptyState : <NoMatchState />}
+    />
+  );
+}
 
 export default function ProjectList() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const [status, setStatus] = useState(null);
-  const result = usePagedQuery(listProjects, { query, status });
-  const statusOptions = [
-    { value: null, label: t('projects.allStatuses') },
-    ...PROJECT_STATUSES.map((value) => ({ value, label: t(`projects.statuses.${value}`) })),
-  ];
-  const emptyState =
-    query === '' && status === null ? (
-      <EmptyState
-        icon="albums-outline"
-        title={t('projects.emptyTitle')}
-        message={t('projects.emptyMessage')}
-      />
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t('projects.noMatchTitle')}
-        message={t('projects.noMatchMessage')}
-      />
-    );
+  // An entry of AMOUNT_FILTERS or PROJECT_STATUSES, or null for all projects.
+  const [filter, setFilter] = useState(null);
+  const [isChoosingStatus, setIsChoosingStatus] = useState(false);
+  const hasStatusFilter = PROJECT_STATUSES.includes(filter);
+  const statusItems = PROJECT_STATUSES.map((status) => ({
+    label: t(`projects.statuses.${status}`),
+    color: PROJECT_STATUS_COLORS[status],
+    isSelected: status === filter,
+    onPress: () => setFilter(status),
+  }));
 
   return (
     <>
       <FilterBar>
         <SearchField label={t('projects.search')} value={query} onChangeText={setQuery} />
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ChoiceGroup options={statusOptions} value={status} onChange={setStatus} />
-        </ScrollView>
+        <View role="radiogroup" style={styles.filters}>
+          {[null, ...AMOUNT_FILTERS].map((value) => (
+            <Choice
+              key={value}
+              label={t(`projects.filters.${value ?? 'all'}`)}
+              isSelected={value === filter}
+              onPress={() => setFilter(value)}
+            />
+          ))}
+          <Choice
+            label={t(hasStatusFilter ? `projects.statuses.${filter}` : 'projects.filters.more')}
+            isSelected={hasStatusFilter}
+            onPress={() => setIsChoosingStatus(true)}
+          />
+        </View>
       </FilterBar>
-      <PagedList
-        result={result}
-        renderRow={(project) => <ProjectRow project={project} subtitle={project.clientName} />}
-        emptyState={emptyState}
-      />
+      {AMOUNT_FILTERS.includes(filter) ? (
+        <OpenAmountList key={filter} filter={filter} query={query} />
+      ) : (
+        <StatusList status={filter} query={query} />
+      )}
+      {isChoosingStatus && (
+        <MenuSheet
+          title={t('projects.status')}
+          items={statusItems}
+          onClose={() => setIsChoosingStatus(false)}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+  },
+  count: { flexGrow: 1 },
+});

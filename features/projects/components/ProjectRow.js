@@ -1,21 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import AmountListRow from '../../../components/AmountListRow';
 import ListRow from '../../../components/common/ListRow';
 import { PROJECT_STATUS_COLORS } from '../../../constants/statuses';
-import { useFormatters } from '../../../contexts/SettingsContext';
+import useI18n from '../../../hooks/useI18n';
 
+/** A project with an issued quote shows its total, and any other the day of its last change. */
 export default function ProjectRow({ project, subtitle }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate, formatMoney } = useI18n(project.currency);
+  const status = t(`projects.statuses.${project.status}`);
+  const statusColor = PROJECT_STATUS_COLORS[project.status];
+  const rowProps = {
+    title: project.name,
+    subtitle,
+    onPress: () => navigation.navigate('Project', { projectId: project.id }),
+  };
+
+  if (project.totalCents === null) {
+    return (
+      <ListRow
+        {...rowProps}
+        status={status}
+        statusColor={statusColor}
+        detail={formatDate(project.updatedAt)}
+      />
+    );
+  }
   return (
-    <ListRow
-      title={project.name}
-      subtitle={subtitle}
-      status={t(`projects.statuses.${project.status}`)}
-      statusColor={PROJECT_STATUS_COLORS[project.status]}
-      detail={formatDate(project.updatedAt)}
-      onPress={() => navigation.navigate('Project', { projectId: project.id })}
+    <AmountListRow
+      {...rowProps}
+      amount={formatMoney(project.totalCents)}
+      detail={status}
+      detailColor={statusColor}
     />
   );
 }

@@ -18,9 +18,7 @@ export default function MissingPricesSheet({ lines, onClose }) {
   const form = useSchemaForm({ prices: z.array(priceSchema) }, { prices: lines.map(() => '') });
 
   async function saveAndClose({ prices }) {
-    const pricedLines = lines
-      .map((line, index) => ({ ...line, priceCents: prices[index] }))
-      .filter((line) => line.priceCents !== null);
+    const pricedLines = lines.map((line, index) => ({ ...line, priceCents: prices[index] }));
     await savePrices(services, pricedLines);
     onClose();
   }

@@ -1,34 +1,90 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionBar from '../../../components/common/ActionBar';
+import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
 import IconButton from '../../../components/common/IconButton';
+import LoadingState from '../../../components/common/LoadingState';
 import Screen from '../../../components/common/Screen';
 import ScrollBody from '../../../components/common/ScrollBody';
-import { useServices } from '../../../contexts/ServicesContext';
+import TextTabs from '../../../components/common/TextTabs';
+import useAction from '../../../hooks/useAction';
 import useLoader from '../../../hooks/useLoader';
+import useToday from '../../../hooks/useToday';
+import { listDraftWarnings } from '../../../lib/pricing/draftWarnings';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
-import { updateDraft } from '../../../repositories/quotes';
+import { calculateProfitCents } from '../../../lib/pricing/quoteTotal';
+import { getErrorMessage } from '../../../utils/UserError';
 import MissingPictures from '../../pictures/components/MissingPictures';
 import useQuoteActions from '../hooks/useQuoteActions';
 import { priceQuote } from '../services/priceQuote';
-import DraftBody from './DraftBody';
-import ExportButton from './ExportButton';
-import FrozenBody from './FrozenBody';
-import QuoteLinks from './QuoteLinks';
-import QuoteSheets from './QuoteSheets';
+import CostsTab from './CostsTab';
+import PriceTab from './PriceTab';
+import { DraftWarnings } from './QuoteBanners';
+import QuoteSheets, { ExportBar } from './QuoteSheets';
+import TermsTab from './TermsTab';
 
-export default function QuoteDetail({ quote, project, onReload }) {
+const TAB_COMPONENTS = { price: PriceTab, costs: CostsTab, terms: TermsTab };
+
+/** A draft opens on Costs until its price is fit to show. */
+function chooseFirstTab({ amounts }, warnings) {
+  const needsCosts =
+    calculateProfitCents(amounts) <= 0 || warnings.some(({ tab }) => tab === 'costs');
+  return needsCosts ? 'costs' : 'price';
+}
+
+export default function QuoteDetail({ quote, project, client, onReload }) {
   const { t } = useTranslation();
-  const { database } = useServices();
-  const pricingResult = useLoader(priceQuote, quote.id);
-  const actions = useQuoteActions(quote);
-  const hasTotal = Boolean(quote.frozenAt || pricingResult.data);
-  const hasDocument = Boolean(quote.frozenAt ? quote.snapshot : pricingResult.data);
+  const today = useToday();
+  const { data, error, progress, reloadData } = useLoader(priceQuote, quote.id);
+  const actions = useQuoteActions(quote, onReload);
+  // Freezing returns to Price, which shows the lock and the status.
+  const [draftTab, setDraftTab] = useState(null);
+  const [frozenTab, setFrozenTab] = useState('price');
+  const isDraft = !quote.frozenAt;
+  // undefined for a frozen quote, and while the sheets of a draft are being counted.
+  const pricing = isDraft && data?.costs ? data : undefined;
+  const warnings = pricing ? listDraftWarnings(t, pricing, today) : [];
+  const hasDocument = Boolean(isDraft ? pricing : quote.snapshot);
+  const tab = isDraft ? (draftTab ?? 'price') : frozenTab;
+  const TabContent = TAB_COMPONENTS[tab];
 
-  async function saveChanges(changes) {
-    await database.runTransaction(updateDraft, quote.id, changes);
-    await onReload();
-  }
+  if (pricing && !draftTab) setDraftTab(chooseFirstTab(pricing, warnings));
+
+  const [selectTab] = useAction(async (nextTab) => {
+    await actions.commitAmounts();
+    if (isDraft) setDraftTab(nextTab);
+    else setFrozenTab(nextTab);
+  });
+
+  const body = (
+    <ScrollBody key={tab}>
+      {error && (
+        <Banner
+          tone="error"
+          message={getErrorMessage(t, error)}
+          actionLabel={t('common.retry')}
+          onAction={reloadData}
+        />
+      )}
+      {pricing && (
+        <DraftWarnings
+          warnings={warnings.filter((warning) => warning.tab === tab)}
+          pricing={pricing}
+          actions={actions}
+        />
+      )}
+      <TabContent
+        quote={quote}
+        client={client}
+        amounts={isDraft ? pricing?.amounts : quote}
+        prices={(pricing ?? quote.snapshot)?.prices}
+        costs={pricing?.costs}
+        warnings={warnings}
+        progress={progress ?? 0}
+        actions={actions}
+      />
+    </ScrollBody>
+  );
 
   return (
     <Screen
@@ -36,41 +92,41 @@ export default function QuoteDetail({ quote, project, onReload }) {
       subtitle={`${project.name} · ${getQuoteStatusName(t, quote)}`}
       actions={
         <IconButton
-          icon="trash-outline"
-          label={t('quotes.delete')}
+          icon="ellipsis-horizontal"
+          label={t('quotes.menu')}
           disabled={actions.isExporting}
-          onPress={() => actions.openBottomSheet('delete')}
+          onPress={() => actions.openBottomSheet('menu')}
         />
       }
     >
-      <ScrollBody>
-        {quote.frozenAt ? (
-          <FrozenBody quote={quote} onRevise={actions.openRevision} />
-        ) : (
-          <DraftBody
-            quote={quote}
-            pricingResult={pricingResult}
-            onSave={saveChanges}
-            onSetPrices={(lines) => actions.openBottomSheet('missingPrices', { lines })}
-          />
-        )}
-        {!quote.frozenAt && <MissingPictures projectId={project.id} />}
-        <QuoteLinks
-          quote={quote}
-          canChangeStatus={hasTotal && !actions.isExporting}
-          onChangeStatus={() => actions.openBottomSheet('status')}
+      <TextTabs
+        tabs={Object.keys(TAB_COMPONENTS).map((value) => ({
+          value,
+          label: t(`quotes.tabs.${value}`),
+        }))}
+        value={tab}
+        onChange={selectTab}
+      />
+      {actions.isPrinting && !actions.bottomSheet ? (
+        <LoadingState message={t('quotes.printing')} />
+      ) : (
+        body
+      )}
+      {isDraft && (
+        <MissingPictures
+          projectId={project.id}
+          roomIds={quote.rooms.filter((room) => room.isIncluded).map((room) => room.roomId)}
         />
-      </ScrollBody>
-      <ActionBar>
+      )}
+      <ExportBar quote={quote} actions={actions} disabled={!hasDocument && !actions.hasPdf}>
         <Button
           variant="secondary"
           label={t('quotes.preview')}
-          disabled={!hasDocument}
+          disabled={!hasDocument || actions.isExporting}
           onPress={actions.openPreview}
         />
-        <ExportButton actions={actions} disabled={!hasDocument && !actions.hasPdf} />
-      </ActionBar>
-      <QuoteSheets quote={quote} actions={actions} />
+      </ExportBar>
+      <QuoteSheets quote={quote} pricing={pricing} actions={actions} />
     </Screen>
   );
 }

@@ -1,54 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 import ActionBar from '../../../components/common/ActionBar';
-import BottomSheet from '../../../components/common/BottomSheet';
+import Button from '../../../components/common/Button';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
 import { QUOTE_STATUS_COLORS, QUOTE_STATUSES } from '../../../constants/quoteStatuses';
-import { COLORS, SPACING } from '../../../constants/theme';
+import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { getQuoteStatusName } from '../../../lib/pricing/labels';
 import { removeQuote } from '../services/quoteLifecycle';
-import AmountRow from './AmountRow';
-import ExportButton from './ExportButton';
+import DiscountSheet from './DiscountSheet';
+import ItemSheet from './ItemSheet';
 import MissingPricesSheet from './MissingPricesSheet';
-import PreviewFooter from './PreviewFooter';
-import PreviewHeader from './PreviewHeader';
+import PreviewSheet from './PreviewSheet';
 
-function renderFurnitureRow({ item: { number, name, contents, finishes, size } }) {
-  const detail = [contents, ...finishes].filter(Boolean).join('\n');
-  return (
-    <View style={styles.furnitureRow}>
-      <AmountRow label={`${number} ${name}`} detail={detail} amount={size} variant="secondary" />
-    </View>
-  );
-}
-
-/** The client document in native components, with the sections of the PDF in one column. */
-function PreviewSheet({ clientDocument, logoPath, pictures, action, onClose }) {
+/** The ActionBar that ends with the export button, under the notice that exporting locks a draft. */
+export function ExportBar({ quote, actions, disabled, children }) {
   const { t } = useTranslation();
   return (
-    <BottomSheet isTall title={t('quotes.preview')} onClose={onClose}>
-      <FlatList
-        data={clientDocument.furniture}
-        renderItem={renderFurnitureRow}
-        ListHeaderComponent={
-          <PreviewHeader clientDocument={clientDocument} logoPath={logoPath} pictures={pictures} />
-        }
-        ListFooterComponent={<PreviewFooter clientDocument={clientDocument} />}
-        contentContainerStyle={styles.page}
+    <ActionBar notice={!quote.frozenAt && t('quotes.exportLocks')}>
+      {children}
+      <Button
+        icon="share-outline"
+        label={t(actions.hasPdf ? 'quotes.sharePdf' : 'quotes.exportPdf')}
+        disabled={disabled}
+        isPending={actions.isExporting}
+        onPress={actions.exportPdf}
       />
-      <ActionBar>{action}</ActionBar>
-    </BottomSheet>
+    </ActionBar>
   );
 }
 
-/** Renders the sheet that actions, the result of useQuoteActions, has open. */
-export default function QuoteSheets({ quote, actions }) {
+/** Renders the open bottom sheet of actions, the result of useQuoteActions. */
+export default function QuoteSheets({ quote, pricing, actions }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
-  const { bottomSheet, closeBottomSheet } = actions;
+  const { bottomSheet, openBottomSheet, closeBottomSheet } = actions;
+  const menuItems = [
+    {
+      icon: 'flag-outline',
+      label: t('quotes.status'),
+      subtitle: getQuoteStatusName(t, quote),
+      onPress: () => openBottomSheet('status'),
+    },
+    {
+      icon: 'documents-outline',
+      label: t('quotes.saved'),
+      onPress: () => navigation.navigate('SavedQuotes', { projectId: quote.projectId }),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('quotes.delete'),
+      color: COLORS.danger,
+      onPress: () => openBottomSheet('delete'),
+    },
+  ];
 
   function buildStatusItem(status) {
     return {
@@ -77,15 +85,39 @@ export default function QuoteSheets({ quote, actions }) {
   }
 
   switch (bottomSheet?.name) {
+    case 'menu':
+      return (
+        <MenuSheet
+          title={t('quotes.title', { number: quote.number })}
+          items={menuItems}
+          onClose={closeBottomSheet}
+        />
+      );
+    case 'item':
+      return (
+        <ItemSheet
+          quote={quote}
+          item={bottomSheet.item}
+          pricing={pricing}
+          onClose={closeBottomSheet}
+        />
+      );
+    case 'discount':
+      return (
+        <DiscountSheet
+          quote={quote}
+          subtotalCents={bottomSheet.subtotalCents}
+          onSave={actions.saveDraft}
+          onClose={closeBottomSheet}
+        />
+      );
     case 'missingPrices':
       return <MissingPricesSheet lines={bottomSheet.lines} onClose={closeBottomSheet} />;
     case 'preview':
       return (
         <PreviewSheet
-          clientDocument={bottomSheet.snapshot.clientDocument}
-          logoPath={bottomSheet.logoPath}
-          pictures={bottomSheet.pictures}
-          action={<ExportButton actions={actions} />}
+          quoteDocument={bottomSheet}
+          footer={<ExportBar quote={quote} actions={actions} />}
           onClose={closeBottomSheet}
         />
       );
@@ -139,8 +171,3 @@ export default function QuoteSheets({ quote, actions }) {
       return null;
   }
 }
-
-const styles = StyleSheet.create({
-  page: { padding: SPACING.lg },
-  furnitureRow: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderColor: COLORS.border },
-});

@@ -1,20 +1,57 @@
 import pick from 'lodash/pick';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import FormScreen from '../../../components/common/FormScreen';
+import IconButton from '../../../components/common/IconButton';
+import SelectField from '../../../components/common/SelectField';
 import DateTimeSheet from '../../../components/DateTimeSheet';
+import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useFormatters } from '../../../contexts/SettingsContext';
 import { parseDay, toDay } from '../../../lib/agenda/days';
 import { termsSchema } from '../../../lib/records/quote';
 import { updateDraft } from '../../../repositories/quotes';
 import { UserError } from '../../../utils/UserError';
-import useTermsForm from '../hooks/useTermsForm';
-import TermsDateField from './TermsDateField';
-import TermsFields from './TermsFields';
+import TermsFields, { useTermsForm } from './TermsFields';
+
+// The height of SelectField's label and the gap below it.
+const LABEL_HEIGHT = 22;
 
 const DATE_FIELDS = ['startDate', 'deliveryDate'];
+
+/** Shows the optional day in the form field `name`, with a button that clears it. */
+function TermsDateField({ name, onPress }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const {
+    field: { value: day, onChange },
+  } = useController({ name });
+  const label = t(`quotes.terms.${name}`);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <SelectField
+          label={label}
+          text={day && formatDate(parseDay(day))}
+          placeholder={t('quotes.terms.noDate')}
+          onPress={onPress}
+        />
+      </View>
+      {day && (
+        <IconButton
+          icon="close"
+          label={t('quotes.terms.clearDate', { label })}
+          color={COLORS.secondaryText}
+          style={styles.clearButton}
+          onPress={() => onChange(null)}
+        />
+      )}
+    </View>
+  );
+}
 
 export default function TermsForm({ quote }) {
   const { t } = useTranslation();
@@ -66,3 +103,9 @@ export default function TermsForm({ quote }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  field: { flex: 1 },
+  clearButton: { marginTop: LABEL_HEIGHT },
+});

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useFormatters } from '../../../contexts/SettingsContext';
 import useAction from '../../../hooks/useAction';
 import useEntitlement from '../../../hooks/useEntitlement';
+import useI18n from '../../../hooks/useI18n';
+import { saveDraftRoom, updateDraft } from '../../../repositories/quotes';
 import { UserError } from '../../../utils/UserError';
 import {
   changeQuoteStatus,
@@ -17,20 +17,35 @@ import {
 import { loadQuoteDocument } from '../services/priceQuote';
 import { reviseQuote } from '../services/quoteLifecycle';
 
-/** The actions of the Quote screen, and its open bottom sheet: { name, ...data } or null. */
-export default function useQuoteActions(quote) {
-  const { t } = useTranslation();
+/**
+ * The actions of the Quote screen, and its open bottom sheet: { name, ...data } or null.
+ * reloadQuote resolves once quote has been read again.
+ */
+export default function useQuoteActions(quote, reloadQuote) {
   const navigation = useNavigation();
   const services = useServices();
-  const formatters = useFormatters();
+  const i18n = useI18n();
   const commitFields = useCommitFields();
   const { requireEntitlement } = useEntitlement();
   const [bottomSheet, setBottomSheet] = useState(null);
-  const i18n = { t, ...formatters };
+  const [isPrinting, setIsPrinting] = useState(false);
   const hasPdf = hasStoredPdf(services, quote);
 
   const openBottomSheet = (name, data) => setBottomSheet({ name, ...data });
   const closeBottomSheet = () => setBottomSheet(null);
+
+  async function writeDraft(writeChanges, changes) {
+    await services.database.runTransaction(writeChanges, quote.id, changes);
+    await reloadQuote();
+  }
+  const saveDraft = (changes) => writeDraft(updateDraft, changes);
+  const saveRoom = (room) => writeDraft(saveDraftRoom, room);
+
+  const [toggleRoom] = useAction(({ roomId, isIncluded }) => {
+    const hasOtherRoom = quote.rooms.some((room) => room.isIncluded && room.roomId !== roomId);
+    if (isIncluded && !hasOtherRoom) throw new UserError('quotes.errors.lastRoom');
+    return saveRoom({ roomId, isIncluded: !isIncluded });
+  });
 
   async function commitAmounts() {
     const [label] = await commitFields();
@@ -58,7 +73,10 @@ export default function useQuoteActions(quote) {
     closeBottomSheet();
     Keyboard.dismiss();
     if (!hasPdf && (await requireEntitlement())) {
-      await createQuotePdf(services, quote.id, createIssueOptions('confirmExport'));
+      setIsPrinting(true);
+      await createQuotePdf(services, quote.id, createIssueOptions('confirmExport')).finally(() =>
+        setIsPrinting(false),
+      );
     }
     const isShared = await shareQuotePdf(services, quote.id, { i18n });
     if (isShared && quote.status === 'draft') openBottomSheet('markSent');
@@ -83,8 +101,13 @@ export default function useQuoteActions(quote) {
     bottomSheet,
     hasPdf,
     isExporting,
+    isPrinting,
     openBottomSheet,
     closeBottomSheet,
+    saveDraft,
+    saveRoom,
+    toggleRoom,
+    commitAmounts,
     openPreview,
     exportPdf,
     changeStatus,

@@ -1,13 +1,16 @@
 // Each use case takes { i18n, confirmWarnings }. It reads the quote itself and, if there are
 // warnings, continues only if confirmWarnings(warnings) resolves to true.
+import isEqual from 'lodash/isEqual';
 import { FILE_TYPES } from '../../../constants/storage';
 import { buildQuoteHtml } from '../../../lib/pricing/buildQuoteHtml';
 import { getDocumentName } from '../../../lib/pricing/labels';
+import { replaceInstalments } from '../../../repositories/payments';
 import { insertQuotePictures } from '../../../repositories/presentations';
 import {
+  getAcceptedQuote,
   getQuote,
-  listAcceptedQuotes,
-  updateDraft,
+  includeNewRooms,
+  listProjectQuotes,
   updateQuote,
 } from '../../../repositories/quotes';
 import { discardFiles } from '../../../utils/discardFiles';
@@ -22,19 +25,22 @@ async function loadConfirmedDocument(services, quoteId, { i18n, confirmWarnings 
   return warnings.length === 0 || (await confirmWarnings(warnings)) ? quoteDocument : null;
 }
 
-/** An export outlives its screen, so another action may have frozen or deleted the draft since. */
-async function freezeDraft(connection, { quote, amounts, snapshot }, { logoPath, pictures }) {
-  const frozenAt = new Date().toISOString();
-  const changes = { ...amounts, snapshot, logoPath, frozenAt };
-  if (!(await updateDraft(connection, quote.id, changes))) {
+/** An export outlives its screen, so the draft may since have been edited, frozen or deleted. */
+async function freezeDraft(connection, { quote, frozenFields, snapshot }, { logoPath, pictures }) {
+  if (!isEqual(await getQuote(connection, quote.id), quote)) {
     throw new UserError('quotes.errors.noLongerDraft');
   }
+  const frozenAt = new Date().toISOString();
+  await includeNewRooms(connection, quote);
+  await updateQuote(connection, quote.id, { ...frozenFields, snapshot, logoPath, frozenAt });
+  await replaceInstalments(connection, { ...quote, ...frozenFields });
   await insertQuotePictures(connection, quote.id, pictures);
 }
 
 async function rejectAcceptedQuotes(connection, projectId) {
-  for (const { id } of await listAcceptedQuotes(connection, projectId)) {
-    await updateQuote(connection, id, { status: 'rejected' });
+  for (const { id, status } of await listProjectQuotes(connection, projectId)) {
+    if (status === 'accepted')
+      await updateQuote(connection, id, { status: 'rejected', acceptedAt: null });
   }
 }
 
@@ -84,13 +90,14 @@ export async function changeQuoteStatus(
 ) {
   const quote = await services.database.runQuery(getQuote, quoteId);
   if (status === quote.status) return;
-  const [acceptedQuote] = await services.database.runQuery(listAcceptedQuotes, quote.projectId);
+  const acceptedQuote = await services.database.runQuery(getAcceptedQuote, quote.projectId);
   if (status === 'accepted' && acceptedQuote && !(await confirmReplacement(acceptedQuote))) return;
   const quoteDocument = quote.frozenAt
     ? { quote }
     : await loadConfirmedDocument(services, quoteId, options);
   if (!quoteDocument) return;
-  await freezeAndUpdate(services, quoteDocument, { status });
+  const acceptedAt = status === 'accepted' ? new Date().toISOString() : null;
+  await freezeAndUpdate(services, quoteDocument, { status, acceptedAt });
 }
 
 /** Prints and stores the PDF, and freezes a draft. A failure leaves the quote unchanged. */
@@ -128,10 +135,14 @@ export async function shareQuotePdf(services, quoteId, { i18n: { t } }) {
   const title = quote.snapshot
     ? getDocumentName(quote.snapshot.clientDocument)
     : t('quotes.title', { number: quote.number });
-  await sharing.shareFile({
-    uri: files.getUri(quote.pdfPath),
-    fileName: buildFileName(title, 'pdf'),
-    mimeType: 'application/pdf',
-  });
+  try {
+    await sharing.shareFile({
+      uri: files.getUri(quote.pdfPath),
+      fileName: buildFileName(title, 'pdf'),
+      mimeType: 'application/pdf',
+    });
+  } catch (cause) {
+    throw new UserError('quotes.errors.notShared', { number: quote.number }, { cause });
+  }
   return true;
 }

@@ -1,11 +1,15 @@
+import omit from 'lodash/omit';
+import { toDay } from '../../../lib/agenda/days';
 import { buildCutList } from '../../../lib/cutList/cutPlan';
-import { buildClientDocument } from '../../../lib/pricing/buildClientDocument';
-import { calculateCosts } from '../../../lib/pricing/calculateCosts';
+import { sumPayments } from '../../../lib/payments/instalments';
+import { buildClientDocument, getExpiryDay } from '../../../lib/pricing/buildClientDocument';
+import { calculateQuoteCosts } from '../../../lib/pricing/calculateCosts';
+import { calculatePrices } from '../../../lib/pricing/calculatePrices';
 import { listDraftWarnings } from '../../../lib/pricing/draftWarnings';
-import { calculateAmounts } from '../../../lib/pricing/quoteTotal';
 import { quoteAmountsSchema } from '../../../lib/records/quote';
-import { listProjectDesigns } from '../../../repositories/designs';
-import { getQuoteDetails } from '../../../repositories/quotes';
+import { getDesign } from '../../../repositories/designs';
+import { listPayments } from '../../../repositories/payments';
+import { getQuoteDetails, summarizeDesign } from '../../../repositories/quotes';
 import { getSettings } from '../../../repositories/settings';
 import { UserError } from '../../../utils/UserError';
 import { planCuts } from '../../cutPlan/services/loadCutPlan';
@@ -14,54 +18,73 @@ import { listPrintedPictures } from '../../pictures/services/roomPictures';
 async function readQuoteInputs(connection, quoteId) {
   const details = await getQuoteDetails(connection, quoteId);
   if (!details) throw new UserError('quotes.errors.noLongerDraft');
-  if (details.quote.frozenAt) return details;
-  return {
-    ...details,
-    settings: await getSettings(connection),
-    designs: await listProjectDesigns(connection, details.project.id),
-  };
+  const { quote } = details;
+  if (quote.frozenAt) return details;
+
+  const designs = [];
+  for (const { roomId } of quote.rooms.filter((room) => room.isIncluded)) {
+    designs.push(await getDesign(connection, quote.projectId, roomId));
+  }
+  return { ...details, settings: await getSettings(connection), designs };
 }
 
 /**
  * Resolves to { quote, project, client, amounts }. A frozen quote has its stored amounts. A draft is
- * priced from the stored design and price list, and also gets { settings, designs, cutPlan, costs }.
- * options are those of planCuts.
+ * priced from the price list and the designs of its included rooms, and also gets
+ * { settings, designs, cutPlan, costs, prices }. options are those of planCuts.
  */
 export async function priceQuote(services, quoteId, options) {
   const inputs = await services.database.runQuery(readQuoteInputs, quoteId);
   const { quote, project, settings, designs } = inputs;
   if (quote.frozenAt) return { ...inputs, amounts: quoteAmountsSchema.parse(quote) };
 
-  const cutList = buildCutList(
-    designs.flatMap((design) => design.modules),
-    settings,
-    project,
-  );
+  const modules = designs.flatMap((design) => design.modules);
+  const cutList = buildCutList(modules, settings, project);
   const cutPlan = await planCuts(services, { projectId: quote.projectId, cutList }, options);
-  const costs = calculateCosts(cutPlan, settings);
-  return { ...inputs, cutPlan, costs, amounts: calculateAmounts(costs, quote) };
+  const costs = calculateQuoteCosts(cutPlan, designs, settings);
+  return { ...inputs, cutPlan, costs, ...calculatePrices(costs, quote) };
+}
+
+/** Resolves to { snapshot, warnings, frozenFields }. Freezing writes the last with the snapshot. */
+async function buildDraftDocument({ database }, pricing, i18n) {
+  const { quote, settings, costs, amounts, prices } = pricing;
+  const { currency } = settings;
+  const issuedOn = toDay(new Date());
+  const expiresOn = getExpiryDay(quote, issuedOn);
+  const receivedCents = sumPayments(
+    await database.runQuery(listPayments, quote.projectId),
+    currency,
+  );
+  const designSummary = await database.runQuery(summarizeDesign, quote);
+  const clientDocument = buildClientDocument(i18n, {
+    ...pricing,
+    issuedOn,
+    receivedCents,
+  });
+  return {
+    snapshot: { materialLines: costs.materialLines, prices: omit(prices, 'lines'), clientDocument },
+    warnings: listDraftWarnings(i18n.t, pricing, issuedOn),
+    frozenFields: { ...amounts, currency, expiresOn, designSummary },
+  };
 }
 
 /**
- * Resolves to the result of priceQuote with the { snapshot, logoPath, pictures } that its document
- * shows, and the warnings to confirm before issuing it. i18n is that of buildClientDocument.
+ * Resolves to the quote with the { snapshot, logoPath, pictures } that its document shows, and the
+ * warnings to confirm before issuing it. i18n is that of buildClientDocument.
  */
 export async function loadQuoteDocument(services, quoteId, i18n) {
   const pricing = await priceQuote(services, quoteId);
-  const { quote, settings, costs } = pricing;
+  const { quote, settings } = pricing;
+  const { warnings, ...content } = quote.frozenAt
+    ? { snapshot: quote.snapshot, warnings: [] }
+    : await buildDraftDocument(services, pricing, i18n);
   const { logoPath } = quote.frozenAt ? quote : settings;
   const isLogoMissing = logoPath !== null && !services.files.hasFile(logoPath);
-  const snapshot = quote.frozenAt
-    ? quote.snapshot
-    : {
-        currency: settings.currency,
-        materialLines: costs.materialLines,
-        clientDocument: buildClientDocument(i18n, { ...pricing, issuedAt: new Date() }),
-      };
-  const warnings = [
-    ...(quote.frozenAt ? [] : listDraftWarnings(i18n.t, pricing)),
-    ...(isLogoMissing ? [{ type: 'missingLogo' }] : []),
-  ];
-  const pictures = await listPrintedPictures(services, pricing);
-  return { ...pricing, snapshot, logoPath: isLogoMissing ? null : logoPath, pictures, warnings };
+  return {
+    ...content,
+    quote,
+    logoPath: isLogoMissing ? null : logoPath,
+    pictures: await listPrintedPictures(services, pricing),
+    warnings: isLogoMissing ? [...warnings, { type: 'missingLogo' }] : warnings,
+  };
 }

@@ -16,9 +16,12 @@ async function savePrice(connection, { priceType, thicknessMm, finish, type, pri
   return updateSettings(connection, { hardwarePrices: { ...hardwarePrices, [type]: priceCents } });
 }
 
-/** Writes the priceCents of each cost line to its entry of the price list. */
-export function savePrices({ database }, costLines) {
+/** Writes each cost line that has a priceCents to its entry of the price list, and settingChanges. */
+export function savePrices({ database }, costLines, settingChanges) {
   return database.runTransaction(async (connection) => {
-    for (const line of costLines) await savePrice(connection, line);
+    for (const line of costLines) {
+      if (line.priceCents !== null) await savePrice(connection, line);
+    }
+    if (settingChanges) await updateSettings(connection, settingChanges);
   });
 }

@@ -13,7 +13,7 @@ CREATE TABLE presentations (
 CREATE TABLE quotePictures (
   quoteId TEXT NOT NULL REFERENCES quotes ON DELETE CASCADE,
   roomId TEXT NOT NULL,
-  path TEXT NOT NULL,
+  picturePath TEXT NOT NULL,
   PRIMARY KEY (quoteId, roomId)
 ) STRICT;
 `);

@@ -6,6 +6,7 @@ import addChangeTimes from './005-change-times';
 import addPictures from './006-pictures';
 import addZones from './007-zones';
 import addProduction from './008-production';
+import addPayments from './009-payments';
 
 /**
  * MIGRATIONS[n](connection) upgrades user_version n to n + 1, with foreign keys off. A released
@@ -20,4 +21,5 @@ export const MIGRATIONS = [
   addPictures,
   addZones,
   addProduction,
+  addPayments,
 ];

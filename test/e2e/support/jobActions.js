@@ -103,6 +103,7 @@ export async function listPartRows(page, moduleName) {
 
 /** On a draft quote, types amountsByLabel, shares the PDF and marks the quote as sent. */
 export async function sendQuote(page, amountsByLabel) {
+  await tapTab(page, 'Costs');
   for (const [label, text] of Object.entries(amountsByLabel)) await fillField(page, label, text);
   const file = await tapAndShare(page, 'Export PDF');
   await tapButton(page, 'Mark as sent');

@@ -2,14 +2,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { encodeTextUri } from '../../../dev/fakes/dataUris';
 import { removeClient } from '../../../features/clients/services/removeClient';
 import { priceQuote } from '../../../features/quotes/services/priceQuote';
-import { reviseQuote } from '../../../features/quotes/services/quoteLifecycle';
+import { findOrCreateQuote } from '../../../features/quotes/services/quoteLifecycle';
 import { getNote } from '../../../repositories/notes';
 import { getQuote } from '../../../repositories/quotes';
 import { readStoredState, restoreBackupFile, writeBackupFile } from '../../support/backupActions';
 import { createStorageServices } from '../../support/createStorageServices';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { seedSettings } from '../../support/seedQuoteRecords';
-import { seedClient } from '../../support/seedRecords';
+import { seedClient, seedProject } from '../../support/seedRecords';
 import { seedWorkshop } from '../../support/seedWorkshop';
 
 let sourceCacheDirectory;
@@ -37,7 +37,7 @@ function createAbortingOptions(abortedStep) {
 }
 
 async function createQuoteNumber(services) {
-  const quoteId = await reviseQuote(services, records.frozenQuote);
+  const quoteId = await findOrCreateQuote(services, (await seedProject(services.database)).id);
   return (await services.database.runQuery(getQuote, quoteId)).number;
 }
 

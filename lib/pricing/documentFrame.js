@@ -1,8 +1,10 @@
+// What a quote and a receipt share: the styles, the letterhead and the summary.
 import { COLORS, FINISH_COLORS } from '../../constants/theme';
 import { html } from '../../utils/html';
+import { getDocumentName } from './labels';
 
 // iOS may omit backgrounds, so all text is dark. The app's fonts are unavailable to the printer.
-export const QUOTE_STYLES = html`<style>
+const STYLES = html`<style>
   * {
     box-sizing: border-box;
     margin: 0;
@@ -110,14 +112,15 @@ export const QUOTE_STYLES = html`<style>
   .note {
     padding-top: 3pt;
   }
-  h2 + .note {
-    break-after: avoid;
-  }
   figure {
     padding-top: 8pt;
     text-align: center;
   }
-  svg {
+  /* At this width, a picture and a drawing fit below the summary on the first page. */
+  figure img {
+    width: 80%;
+  }
+  figure svg {
     display: block;
     width: 100%;
     margin-bottom: 4pt;
@@ -146,6 +149,18 @@ export const QUOTE_STYLES = html`<style>
   .finishes {
     font-size: 8.5pt;
   }
+  .furniture,
+  .room-price {
+    margin-top: 6pt;
+  }
+  .room-price,
+  .sums {
+    background: ${COLORS.screen};
+  }
+  .instalments p {
+    display: inline;
+    margin-left: 6pt;
+  }
   .total td {
     padding: 8pt 6pt;
     border: 0;
@@ -154,6 +169,25 @@ export const QUOTE_STYLES = html`<style>
     background: ${COLORS.tableHeader};
   }
 
+  .pix {
+    display: flex;
+    align-items: center;
+    gap: 12pt;
+    margin-top: 4pt;
+  }
+  .pix svg {
+    flex: none;
+    width: 120pt;
+    height: 120pt;
+  }
+  .pix-text {
+    white-space: pre;
+  }
+
+  .clause {
+    padding: 4pt 6pt 0;
+    font-size: 8.5pt;
+  }
   .term {
     display: flex;
     padding: 3pt 6pt;
@@ -175,4 +209,80 @@ export const QUOTE_STYLES = html`<style>
     border-top: 0.75pt solid;
     text-align: center;
   }
+  .statement {
+    padding: 6pt 6pt 16pt;
+    font-size: 11pt;
+  }
+  .issuer {
+    margin: 64pt 25% 0;
+  }
 </style>`;
+
+function renderParty({ name, contacts }) {
+  return html`<strong>${name}</strong>
+    ${contacts.map((contact) => html`<p class="muted">${contact}</p>`)}`;
+}
+
+function renderHeader({ workshop }, logoBase64) {
+  return html`<header class="row">
+    ${logoBase64 && html`<img alt="" src="data:image/png;base64,${logoBase64}" />`}
+    <div>${renderParty(workshop)}</div>
+  </header>`;
+}
+
+function renderSummary({ labels, title, projectName, dates, client, total }) {
+  return html`<div class="row title">
+      <div>
+        <h1>${title}</h1>
+        <p class="project">${projectName}</p>
+      </div>
+      <div class="figures">${dates.map((date) => html`<p class="muted">${date}</p>`)}</div>
+    </div>
+    <div class="row summary">
+      <div>
+        <p class="label">${labels.client}</p>
+        ${renderParty(client)}
+      </div>
+      <div class="figures">
+        <p class="label">${labels.total}</p>
+        <strong>${total}</strong>
+      </div>
+    </div>`;
+}
+
+export function renderAmountLine({ label, detail, amount }) {
+  return html`<tr>
+    <td>
+      <strong>${label}</strong>
+      <p class="muted">${detail}</p>
+    </td>
+    <td class="figures">${amount}</td>
+  </tr>`;
+}
+
+export function renderSignature(name, role) {
+  return html`<div class="signature">
+    <strong>${name}</strong>
+    <p class="muted">${role}</p>
+  </div>`;
+}
+
+/**
+ * Returns the HTML source of a document that continues with sections. head is { locale, labels, title,
+ * dates, workshop, client, projectName, total }. logoBase64 is a PNG, or null.
+ */
+export function buildDocumentHtml(head, logoBase64, sections) {
+  return String(
+    html`<!DOCTYPE html>
+      <html lang="${head.locale}">
+        <head>
+          <meta charset="utf-8" />
+          <title>${getDocumentName(head)}</title>
+          ${STYLES}
+        </head>
+        <body>
+          ${renderHeader(head, logoBase64)} ${renderSummary(head)} ${sections}
+        </body>
+      </html>`,
+  );
+}

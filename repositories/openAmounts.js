@@ -1,0 +1,68 @@
+// The two money filters of the Projects list. Each source selects a projectId, an amountCents and a
+// currency, from the covering indexes alone: a row of quotes holds a whole document.
+import { foldSearchQuery } from '../utils/searchText';
+import { DUE_DAY_SQL } from './payments';
+import { buildSearchCondition } from './sql';
+
+const FILTERS = {
+  // The newest issued quote is sent, and the job has not been closed since.
+  awaitingAnswer: {
+    source: `SELECT projectId, totalCents AS amountCents, currency, frozenAt, expiresOn
+      FROM quotes AS sent WHERE status = 'sent' AND NOT EXISTS (
+        SELECT 1 FROM quotes WHERE projectId = sent.projectId AND status != 'draft'
+          AND (number > sent.number OR acceptedAt > sent.frozenAt))`,
+    condition: `(projects.status NOT IN ('approved', 'delivered')
+      OR EXISTS (SELECT 1 FROM quotes WHERE projectId = projects.id AND status = 'accepted'))`,
+    columns: 'frozenAt, expiresOn, expiresOn < ?1 AS isExpired',
+    order: 'isExpired, abs(julianday(expiresOn) - julianday(?1))',
+  },
+  // getProjectAccount gives the same balance for one project.
+  toReceive: {
+    source: `SELECT projectId, id AS acceptedQuoteId, max(number), totalCents, currency, acceptedAt,
+        totalCents - (SELECT coalesce(sum(amountCents), 0) FROM payments
+          WHERE projectId = quotes.projectId AND currency = quotes.currency) AS amountCents
+      FROM quotes WHERE status = 'accepted' GROUP BY projectId`,
+    condition: 'amountCents > 0 AND (acceptedAt IS NOT NULL OR amountCents < totalCents)',
+    columns: `(SELECT min(${DUE_DAY_SQL}) FROM instalments WHERE quoteId = acceptedQuoteId
+      AND runningTotalCents > source.totalCents - source.amountCents) AS dueDay`,
+    order: 'dueDay NULLS LAST',
+  },
+};
+
+export const AMOUNT_FILTERS = Object.keys(FILTERS);
+
+function buildSelection({ filter, query = '' }, columns) {
+  const { source, condition } = FILTERS[filter];
+  const search = buildSearchCondition(
+    "projects.searchText || ' ' || clients.searchText",
+    foldSearchQuery(query),
+  );
+  const sql = `WITH source AS MATERIALIZED (${source})
+    SELECT ${columns} FROM source CROSS JOIN projects ON projects.id = source.projectId
+      JOIN clients ON clients.id = clientId
+    WHERE ${condition} AND ${search.sql}`;
+  return { sql, parameters: search.parameters };
+}
+
+/** Returns the projects of an entry of AMOUNT_FILTERS that match query, the most urgent first. */
+export function listOpenAmounts(connection, { filter, query, today, limit = -1 }) {
+  const { columns, order } = FILTERS[filter];
+  const { sql, parameters } = buildSelection(
+    { filter, query },
+    `projects.id, projects.name, clients.name AS clientName, amountCents, currency, ${columns}`,
+  );
+  return connection.getAllAsync(`${sql} ORDER BY ${order}, updatedAt DESC LIMIT ?`, [
+    today,
+    ...parameters,
+    limit,
+  ]);
+}
+
+/** Returns [{ currency, amountCents, projectCount }] for all the rows of listOpenAmounts. */
+export function sumOpenAmounts(connection, filters) {
+  const { sql, parameters } = buildSelection(
+    filters,
+    'currency, sum(amountCents) AS amountCents, count(*) AS projectCount',
+  );
+  return connection.getAllAsync(`${sql} GROUP BY currency`, parameters);
+}
