@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addModule, findWarningsButton, pickRoomSize, setRoomSize } from './support/designActions';
-import { addClientAndProject, measureRoom, setUpWorkshop, tapAndShare } from './support/jobActions';
+import { addClientAndProject, measureRoom, sendQuote, setUpWorkshop } from './support/jobActions';
 import { openEmptyDesign } from './support/openEmptyDesign';
 import {
   fillField,
@@ -27,8 +27,9 @@ test('a one-wall kitchen goes from a new client to the shared quote in 12 taps',
   for (const name of ['Save', 'Add these']) await tapButton(page, name);
   await goBack(page);
   await tapButton(page, 'Quote');
+  const { fileName } = await sendQuote(page, { Labour: '4000', Hardware: '900' });
 
-  expect((await tapAndShare(page, 'Export PDF')).fileName).toBe('Quote-1-Casa-Ipê.pdf');
+  expect(fileName).toBe('Quote-1-Casa-Ipê.pdf');
 });
 
 test('fills a wall around its obstacles in one undo step', async ({ page }) => {
