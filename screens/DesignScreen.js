@@ -174,6 +174,7 @@ function InsideEditorSwitch({ children }) {
   if (!module || isDamaged(module)) return children;
   return (
     <Screen
+      key="inside"
       title={getModuleName(t, module)}
       subtitle={`${content.room.name} · ${t('inside.title')}`}
       actions={<UndoButtons />}

@@ -11,21 +11,38 @@ import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
 import TextButton from '../components/common/TextButton';
+import Tile from '../components/common/Tile';
 import Touchable from '../components/common/Touchable';
 import { PROJECT_STATUS_COLORS } from '../constants/statuses';
 import { SPACING } from '../constants/theme';
 import CutListTile from '../features/cutting/components/CutListTile';
-import DesignTile from '../features/design/components/DesignTile';
 import MeasureTile from '../features/measuring/components/MeasureTile';
 import NoteList from '../features/measuring/components/NoteList';
+import PaymentsRow from '../features/payments/components/PaymentsRow';
 import ProjectSheets from '../features/projects/components/ProjectSheets';
+import DesignChangedBanner from '../features/quotes/components/DesignChangedBanner';
 import QuoteTile from '../features/quotes/components/QuoteTile';
 import RoomList, { SingleRoomThumbnail } from '../features/rooms/components/RoomList';
 import { NewRoomSheet, RoomMenuSheet } from '../features/rooms/components/RoomSheets';
 import useQuery from '../hooks/useQuery';
 import { isImplicitRoom } from '../lib/records/room';
-import { getProject } from '../repositories/projects';
+import { countProjectRecords, getProject } from '../repositories/projects';
 import { listRooms } from '../repositories/rooms';
+
+/** Opens the first room. */
+function DesignTile({ projectId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: counts } = useQuery(countProjectRecords, projectId);
+  return (
+    <Tile
+      icon="cube-outline"
+      title={t('design.title')}
+      subtitle={counts && t('common.counts.moduleCount', { count: counts.moduleCount })}
+      onPress={() => navigation.navigate('Design', { projectId })}
+    />
+  );
+}
 
 function ProjectStatusButton({ status, onPress }) {
   const { t } = useTranslation();
@@ -83,6 +100,8 @@ export default function ProjectScreen({ route }) {
                   onPress={() => setSheetName('status')}
                 />
               </Card>
+              <PaymentsRow projectId={projectId} />
+              <DesignChangedBanner projectId={projectId} />
               <Columns>
                 <MeasureTile projectId={projectId} />
                 <DesignTile projectId={projectId} />

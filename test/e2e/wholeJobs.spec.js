@@ -122,6 +122,9 @@ test('an L-shaped kitchen with one decor below and another above', async ({ page
       await addModule(page, name);
     }
     await expect(findControl(page, 'heading', '11 Wall cabinet')).toBeVisible();
+    // The white sides of the fridge housing and of the wall cabinet face each other.
+    for (const name of ['2 warnings', 'Add cover panel', 'Add cover panel'])
+      await tapButton(page, name);
     await expect(findWarningsButton(page)).toBeHidden();
     await goBack(page);
   });

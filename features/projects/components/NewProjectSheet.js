@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ClientPickerSheet from '../../../components/ClientPickerSheet';
+import RoomNameSheet from '../../../components/RoomNameSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { insertProject } from '../../../repositories/projects';
 import { saveRoom } from '../../../repositories/rooms';
 import useProjectLimit from '../hooks/useProjectLimit';
-import ProjectNameSheet from './ProjectNameSheet';
 
 /** Asks for the client unless initialClient is given, then for the name, and opens the project. */
 export default function NewProjectSheet({ initialClient = null, onClose }) {
@@ -28,7 +28,8 @@ export default function NewProjectSheet({ initialClient = null, onClose }) {
 
   if (!client) return <ClientPickerSheet onSelect={setClient} onClose={onClose} />;
   return (
-    <ProjectNameSheet
+    <RoomNameSheet
+      label={t('projects.name')}
       title={t('projects.new')}
       subtitle={client.name}
       onSubmit={createProject}

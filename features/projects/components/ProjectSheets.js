@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ClientPickerSheet from '../../../components/ClientPickerSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import DeleteRecordSheet from '../../../components/DeleteRecordSheet';
+import RoomNameSheet from '../../../components/RoomNameSheet';
 import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/statuses';
 import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -11,7 +12,6 @@ import { countProjectRecords, moveProject, updateProject } from '../../../reposi
 import useProjectLimit from '../hooks/useProjectLimit';
 import { duplicateProject } from '../services/duplicateProject';
 import { removeProject } from '../services/removeProject';
-import ProjectNameSheet from './ProjectNameSheet';
 
 /** sheetName is 'menu', 'status', 'rename', 'client', 'duplicate', 'delete' or null. */
 export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
@@ -69,7 +69,8 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
       return <MenuSheet title={t('projects.status')} items={statusItems} onClose={closeSheet} />;
     case 'rename':
       return (
-        <ProjectNameSheet
+        <RoomNameSheet
+          label={t('projects.name')}
           title={t('projects.rename')}
           initialName={project.name}
           onSubmit={renameProject}
@@ -80,7 +81,8 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
       return <ClientPickerSheet onSelect={changeClient} onClose={closeSheet} />;
     case 'duplicate':
       return (
-        <ProjectNameSheet
+        <RoomNameSheet
+          label={t('projects.name')}
           title={t('projects.duplicate')}
           initialName={t('projects.copyName', { name: project.name })}
           onSubmit={openCopy}

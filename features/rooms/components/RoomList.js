@@ -7,7 +7,7 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import Icon from '../../../components/common/Icon';
 import IconButton from '../../../components/common/IconButton';
-import TextButton from '../../../components/common/TextButton';
+import Section from '../../../components/common/Section';
 import Touchable from '../../../components/common/Touchable';
 import ShapeDrawing from '../../../components/ShapeDrawing';
 import { COLORS, SPACING } from '../../../constants/theme';
@@ -158,29 +158,17 @@ export function SingleRoomThumbnail({ projectId }) {
 export default function RoomList({ rooms, onAddPress, onMenuPress }) {
   const { t } = useTranslation();
   return (
-    <View>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="section" style={styles.titles}>
-          {t('rooms.title')}
-        </AppText>
-        <TextButton label={t('rooms.add')} onPress={onAddPress} />
-      </View>
+    <Section title={t('rooms.title')} actionLabel={t('rooms.add')} onAction={onAddPress}>
       <Card isList>
         {rooms.map((room) => (
           <RoomRow key={room.id} room={room} onMenuPress={onMenuPress} />
         ))}
       </Card>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -SPACING.sm,
-    marginRight: -SPACING.sm,
-  },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: COLORS.border },
   link: {
     flex: 1,

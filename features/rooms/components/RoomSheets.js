@@ -1,43 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ChoiceGroup from '../../../components/common/ChoiceGroup';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
-import FormField from '../../../components/common/FormField';
-import FormSheet from '../../../components/common/FormSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import { DeletedRecordCounts } from '../../../components/DeleteRecordSheet';
+import RoomNameSheet, { listUsualRoomNames } from '../../../components/RoomNameSheet';
 import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import useAction from '../../../hooks/useAction';
-import useSchemaForm from '../../../hooks/useSchemaForm';
 import { countRoomRecords } from '../../../repositories/rooms';
-import { createTextSchema } from '../../../utils/fieldSchemas';
 import { addRoom, duplicateRoom, moveRoom, removeRoom, renameRoom } from '../services/roomActions';
-
-const SUGGESTED_NAME_KEYS = ['kitchen', 'bedroom', 'bathroom', 'livingRoom', 'office', 'laundry'];
-
-function listSuggestedNames(t) {
-  return SUGGESTED_NAME_KEYS.map((key) => t(`rooms.names.${key}`));
-}
-
-function RoomNameSheet({ initialName = '', onSubmit, ...sheetProps }) {
-  const { t } = useTranslation();
-  const form = useSchemaForm({ name: createTextSchema(t) }, { name: initialName });
-  const name = useWatch({ control: form.control, name: 'name' });
-  return (
-    <FormSheet form={form} onSubmit={(values) => onSubmit(values.name)} {...sheetProps}>
-      <FormField name="name" label={t('rooms.name')} />
-      <ChoiceGroup
-        options={listSuggestedNames(t).map((label) => ({ value: label, label }))}
-        value={name}
-        onChange={(value) =>
-          form.setValue('name', value, { shouldDirty: true, shouldValidate: true })
-        }
-      />
-    </FormSheet>
-  );
-}
 
 /** Asks for a name, adds the room to project, closes and calls onAdded(roomId). */
 export function NewRoomSheet({ project, onAdded, onClose }) {
@@ -45,12 +16,19 @@ export function NewRoomSheet({ project, onAdded, onClose }) {
   const services = useServices();
 
   async function submitName(name) {
-    const roomId = await addRoom(services, project, name, listSuggestedNames(t));
+    const roomId = await addRoom(services, project, name, listUsualRoomNames(t));
     onClose();
     onAdded(roomId);
   }
 
-  return <RoomNameSheet title={t('rooms.new')} onSubmit={submitName} onClose={onClose} />;
+  return (
+    <RoomNameSheet
+      label={t('rooms.name')}
+      title={t('rooms.new')}
+      onSubmit={submitName}
+      onClose={onClose}
+    />
+  );
 }
 
 function DeleteRoomSheet({ room, onClose }) {
@@ -93,6 +71,7 @@ export function RoomMenuSheet({ room, hasModules, rooms, bottomSheetName, onChan
   if (bottomSheetName === 'rename') {
     return (
       <RoomNameSheet
+        label={t('rooms.name')}
         title={t('rooms.rename')}
         initialName={room.name}
         onSubmit={submitName}
