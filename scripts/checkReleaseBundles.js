@@ -1,4 +1,5 @@
-// Exports the Android and iOS release bundles and fails if either contains development code.
+// Exports the Android and iOS release bundles and fails if either contains development code, or a
+// second copy of three.
 const { execSync } = require('node:child_process');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
@@ -34,6 +35,10 @@ for (const platform of PLATFORMS) {
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
+  }
+  const threeBuilds = sources.filter((source) => source.includes('/node_modules/three/build/'));
+  if (threeBuilds.length !== 1) {
+    throw new Error(`The ${platform} bundle needs one build of three, but has [${threeBuilds}]`);
   }
   console.log(`${platform}: ${sources.length} source files, none from dev/ or test/`);
 }

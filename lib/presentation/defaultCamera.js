@@ -11,16 +11,18 @@ import { getWallBox } from '../placement/walls';
 import { getObstacleTraits, isObstacle } from '../rooms/obstacleTypes';
 import { fitFrustum, getCameraPosition, getViewMatrix } from '../scene/camera';
 
-export const EYE_HEIGHT_MM = 1350;
+const EYE_HEIGHT_MM = 1350;
 
 const WALL_CLEARANCE_MM = 200;
-// Even a single low unit is shown with this much of its wall.
-const MIN_FRAMED_HEIGHT_MM = 1900;
+// Even a single shelf is shown with this much of its wall.
+const MIN_FRAMED_HEIGHTS_MM = { min: 400, max: 1900 };
+// The foot of a bed may leave the frame.
+const MAX_FRAMED_OBSTACLE_DEPTH_MM = 800;
 const STRAIGHT_RUN_ANGLE_RAD = 0.2;
 const CORNER_ANGLE_RANGE_RAD = [0.45, 0.78];
-// slopeX and slopeY limit a sight line, and the frame is margin times the furniture. Opposite runs
+// slopeX and slopeY limit a sight line, and margin multiplies the furniture's height. Opposite runs
 // show their fronts only from close by.
-const NORMAL_FRAMING = { slopeX: 0.55, slopeY: 0.37, margin: 1.16 };
+const NORMAL_FRAMING = { slopeX: 0.55, slopeY: 0.37, margin: 1.22 };
 const WIDE_FRAMING = { slopeX: 0.9, slopeY: 0.82, margin: 1.03 };
 
 function getFrontArea(item) {
@@ -39,13 +41,17 @@ export function listMainRuns(modules) {
 
 function listFrontCorners(item) {
   const box = getWallBox(item);
+  const frontZ = isObstacle(item)
+    ? Math.min(box.maxZ, box.minZ + MAX_FRAMED_OBSTACLE_DEPTH_MM)
+    : box.maxZ;
   const frontBox = {
     ...box,
-    minY: 0,
-    maxY: Math.max(box.maxY, MIN_FRAMED_HEIGHT_MM),
-    minZ: box.maxZ,
+    minY: Math.min(box.minY, MIN_FRAMED_HEIGHTS_MM.min),
+    maxY: Math.max(box.maxY, MIN_FRAMED_HEIGHTS_MM.max),
+    minZ: frontZ,
+    maxZ: frontZ,
   };
-  return listCorners(rotateBox(isObstacle(item) ? box : frontBox, item.rotationDeg));
+  return listCorners(rotateBox(frontBox, item.rotationDeg));
 }
 
 /** Returns 1 or -1: the end of a galley, along x in the coordinates of run, with less in the way. */
@@ -111,8 +117,11 @@ function aimCamera(position, points, margin) {
       return [x / -z, y / -z, 0];
     }),
   );
-  const [width, height] = vec3.scale([], getDiagonal(slopes), margin);
-  const [shiftX, shiftY] = getCenterPoint(slopes);
+  const width = getLength(slopes, 'x') * Math.sqrt(margin);
+  const height = getLength(slopes, 'y') * margin;
+  const [shiftX, centerY] = getCenterPoint(slopes);
+  // Most of the margin goes to the floor.
+  const shiftY = centerY - 0.18 * (height - getLength(slopes, 'y'));
   return { ...camera, lens: { width, height, shiftX, shiftY } };
 }
 

@@ -17,11 +17,12 @@ import { getDefaultCamera, listMainRuns } from './defaultCamera';
 const GOLDEN_ANGLE_RAD = 2.39996;
 const SKY_COLOR = [1, 1, 1];
 const FLOOR_BOUNCE_COLOR = [0.8, 0.77, 0.74];
-const WINDOW_COLOR = [1, 0.97, 0.92];
+const WINDOW_COLOR = [1, 0.99, 0.97];
 const DOWNLIGHT_COLOR = [0.6, 0.51, 0.42];
 
 // With the bounce light of the shader, this much on an open front shows its decor's own colour.
 const FRONT_IRRADIANCE = 0.85;
+const MIN_SKY_IRRADIANCE = 0.4;
 const WINDOW_INTENSITY = 0.5;
 // A cone is the cosines of the angles at which a light starts to fade in, and is full. The light is
 // divided by a polynomial of the distance in mm, whose coefficients are the attenuation.
@@ -121,7 +122,8 @@ export function planLighting(model, visibleModules) {
     windowSource,
     windowIntensity,
     // Averaged over the sphere, a surface gets a quarter of a directional light.
-    skyIntensity: 4 * (FRONT_IRRADIANCE - windowIntensity * meanIrradiance),
+    skyIntensity:
+      4 * Math.max(FRONT_IRRADIANCE - windowIntensity * meanIrradiance, MIN_SKY_IRRADIANCE),
     downlights: listDownlights(model.design.modules, model.roomBox),
     shadowBox: [...visibleModules, ...model.design.obstacles.filter(isSolid)]
       .map(getItemBox)

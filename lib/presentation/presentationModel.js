@@ -105,7 +105,7 @@ function listPropObjects(model, worktopSurface) {
 
 /** Returns the scene model of design, which must have a module, in style. */
 export function buildPresentationModel(design, style) {
-  const surfaces = getStyleSurfaces(style);
+  const surfaces = getStyleSurfaces(design, style);
   const model = buildSceneModel(closeRoom(design), surfaces);
   return {
     ...model,

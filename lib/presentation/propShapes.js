@@ -206,6 +206,19 @@ export const PROPS = {
     size: [2000, 12, 1400],
     solids: [{ surface: createSurface('#DAD3C7', FABRIC), buildQuads: buildCushionQuads }],
   },
+  towel: {
+    size: [400, 560, 70],
+    solids: [
+      { surface: ALUMINIUM, y: [0.95, 0.98], z: [0.45, 0.7], buildQuads: createCylinder('x') },
+      ...[0, 0.96].map((x) => ({
+        surface: ALUMINIUM,
+        x: [x, x + 0.04],
+        y: [0.95, 0.98],
+        z: [0, 0.6],
+      })),
+      { surface: getCloth(6), x: [0.12, 0.88], z: [0.25, 0.9], buildQuads: buildCushionQuads },
+    ],
+  },
   curtain: {
     solids: [{ surface: createSurface('#F7F5F0', FABRIC), buildQuads: buildCurtainQuads }],
   },

@@ -15,11 +15,12 @@ import { listWorktops } from '../rooms/worktops';
 import { getOpenModuleBox } from '../scene/framing';
 import { listMainRuns } from './defaultCamera';
 import { PROPS } from './propShapes';
+import { isBathroom } from './styles';
 
 const PLANT_GAP_MM = 80;
 const RUG_GAP_MM = 300;
-const PRINT_BASE_HEIGHT_MM = 1130;
-const PRINT_GAP_MM = 450;
+const PRINT_POSITION = { yMm: 1130, gapMm: 450 };
+const TOWEL_POSITION = { yMm: 850, gapMm: 0 };
 const CURTAIN = { widthMm: 420, overlapMm: 120, minZ: 30, maxZ: 100, gapMm: 15 };
 // Thinner than the plate of a socket, which must show through.
 const SPLASHBACK = { thicknessMm: 8, heightMm: 620, upstandHeightMm: 100, maxWallGapMm: 100 };
@@ -97,43 +98,52 @@ function listCurtains(model) {
     });
 }
 
-/** Returns lists of alternatives: a plant beside the run, a rug before it and a print near it. */
-function listRunAlternatives({ roomBox }, modules) {
-  const wall = getModuleWall(modules[0]);
-  const runBox = modules.map(getModuleBox).reduce(mergeBoxes);
-  const { minX, maxX, maxZ } = convertToWallBox(runBox, wall);
-  const { floorPlant, rug, framedPrint } = PROPS;
-  const plantZ = convertToWallBox(roomBox, wall).minZ + PLANT_GAP_MM / 2;
-  const plants = [maxX + PLANT_GAP_MM, minX - PLANT_GAP_MM - floorPlant.size[0]].map((xMm) =>
-    placeProp(wall, floorPlant, [xMm, 0, plantZ]),
-  );
-  const rugs = [placeProp(wall, rug, [(minX + maxX - rug.size[0]) / 2, 0, maxZ + RUG_GAP_MM])];
-  const prints = [1, -1].map((step) => {
-    const sideWall = WALLS.at((WALLS.indexOf(wall) + step) % WALLS.length);
-    const sideBox = convertToWallBox(runBox, sideWall);
-    const xMm =
-      step > 0 ? sideBox.maxX + PRINT_GAP_MM : sideBox.minX - PRINT_GAP_MM - framedPrint.size[0];
-    return placeProp(sideWall, framedPrint, [
-      xMm,
-      PRINT_BASE_HEIGHT_MM,
-      convertToWallBox(roomBox, sideWall).minZ,
-    ]);
+/** Returns the placement of prop on each wall beside a run, gapMm in front of the run. */
+function listSideWallPlacements(roomBox, run, prop, { yMm, gapMm }) {
+  return [1, -1].map((step) => {
+    const wall = WALLS.at((WALLS.indexOf(run.wall) + step) % WALLS.length);
+    const { minX, maxX } = convertToWallBox(run.box, wall);
+    const xMm = step > 0 ? maxX + gapMm : minX - gapMm - prop.size[0];
+    return placeProp(wall, prop, [xMm, yMm, convertToWallBox(roomBox, wall).minZ]);
   });
-  return [plants, rugs, prints];
 }
 
-/** Returns the placements for a scene model. A room with a worktop gets only a splashback. */
-export function listRoomProps(model, worktopSurface) {
-  const { modules } = model.design;
-  if (modules.some((module) => getModuleTraits(module).hasWorktop)) {
-    return listSplashbacks(model, worktopSurface);
-  }
-  const placements = listCurtains(model);
+/** Returns, for each prop that the room's main run gets, its placements in order of preference. */
+function listAlternatives({ design, roomBox }) {
+  const [{ modules }] = listMainRuns(design.modules);
+  const run = {
+    wall: getModuleWall(modules[0]),
+    box: modules.map(getModuleBox).reduce(mergeBoxes),
+  };
+  const { floorPlant, rug, framedPrint, towel } = PROPS;
+  if (isBathroom(design))
+    return [listSideWallPlacements(roomBox, run, towel, TOWEL_POSITION).reverse()];
+  if (hasWorktop(design)) return [];
 
+  const { minX, maxX, maxZ } = convertToWallBox(run.box, run.wall);
+  const plantZ = convertToWallBox(roomBox, run.wall).minZ + PLANT_GAP_MM / 2;
+  return [
+    [maxX + PLANT_GAP_MM, minX - PLANT_GAP_MM - floorPlant.size[0]].map((xMm) =>
+      placeProp(run.wall, floorPlant, [xMm, 0, plantZ]),
+    ),
+    [placeProp(run.wall, rug, [(minX + maxX - rug.size[0]) / 2, 0, maxZ + RUG_GAP_MM])],
+    listSideWallPlacements(roomBox, run, framedPrint, PRINT_POSITION),
+  ];
+}
+
+function hasWorktop({ modules }) {
+  return modules.some((module) => getModuleTraits(module).hasWorktop);
+}
+
+/** Returns the placements for a scene model. A prop for which no place is free is left out. */
+export function listRoomProps(model, worktopSurface) {
+  const placements = hasWorktop(model.design)
+    ? listSplashbacks(model, worktopSurface)
+    : listCurtains(model);
   const isAvailable = (candidate) =>
     isFree(model, candidate) &&
     !placements.some((other) => isOverlapping(getPlacementBox(other), getPlacementBox(candidate)));
-  for (const alternatives of listRunAlternatives(model, listMainRuns(modules)[0].modules)) {
+  for (const alternatives of listAlternatives(model)) {
     const placement = alternatives.find(isAvailable);
     if (placement) placements.push(placement);
   }

@@ -3,8 +3,6 @@ import mapValues from 'lodash/mapValues';
 import { getModuleTraits } from '../furniture/traits';
 import { createSurface } from '../scene/surfaces';
 
-const PLANKS = { material: 'planks' };
-
 /** The choices for each surface. Each is named by presentation.choices.<key>. */
 export const STYLE_CHOICES = {
   wall: {
@@ -20,8 +18,8 @@ export const STYLE_CHOICES = {
     greyTiles: { color: '#BDB8B0', material: 'tiles' },
     beigeTiles: { color: '#D7CDBD', material: 'tiles' },
     darkTiles: { color: '#6C6D70', material: 'tiles' },
-    lightWood: { color: '#B9A48B', ...PLANKS },
-    darkWood: { color: '#87694F', ...PLANKS },
+    lightWood: { color: '#B9A48B', material: 'planks' },
+    darkWood: { color: '#87694F', material: 'planks' },
   },
   worktop: {
     whiteMarble: { color: '#F0EFED', material: 'marble' },
@@ -46,10 +44,17 @@ export function resolveStyle({ modules }, presentation) {
   };
 }
 
-/** Returns the { wall, floor, worktop } surfaces of style. */
-export function getStyleSurfaces(style) {
-  return mapValues(STYLE_CHOICES, (choices, field) => {
+export function isBathroom({ modules }) {
+  return modules.some((module) => getModuleTraits(module).fixtureType === 'basin');
+}
+
+/** Returns the { wall, floor, worktop } surfaces of design in style. A bathroom's walls are tiled. */
+export function getStyleSurfaces(design, style) {
+  const surfaces = mapValues(STYLE_CHOICES, (choices, field) => {
     const { color, ...options } = choices[style[field]];
     return createSurface(color, options);
   });
+  return isBathroom(design)
+    ? { ...surfaces, wall: { ...surfaces.wall, material: 'tiles' } }
+    : surfaces;
 }

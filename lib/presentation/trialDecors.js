@@ -1,15 +1,10 @@
 // A trial decor is shown to the client, and never stored. trialSurfaces is { lower?, upper? }: the
-// { finish, decor } on trial for each group of modules.
+// { finish, decor } on trial for each level of modules.
 import { UserError } from '../../utils/UserError';
 import { changeOptions } from '../furniture/changeOptions';
 import { isFrontPart } from '../furniture/drawnParts';
 import { getModuleTraits } from '../furniture/traits';
 import { getSurfaceKey } from '../materials/surfaces';
-
-/** Wall cabinets often differ from the rest of a kitchen, so they are tried apart. */
-export function getDecorGroup(module) {
-  return getModuleTraits(module).runGroup === 'upper' ? 'upper' : 'lower';
-}
 
 /** Returns whether the carcass is what the client sees, or is made to match the fronts. */
 function hasVisibleCarcass({ parts, constructionOptions: options }) {
@@ -36,7 +31,7 @@ function applyTrialSurface(module, { finish, decor }) {
 /** Returns design as it would look in trialSurfaces, or design itself if that changes nothing. */
 export function applyTrialSurfaces(design, trialSurfaces) {
   const modules = design.modules.map((module) => {
-    const surface = trialSurfaces[getDecorGroup(module)];
+    const surface = trialSurfaces[getModuleTraits(module).level];
     return surface ? applyTrialSurface(module, surface) : module;
   });
   const isUnchanged = modules.every((module, index) => module === design.modules[index]);

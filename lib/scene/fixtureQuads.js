@@ -13,6 +13,7 @@ const BASIN = createSurface(SCENE_COLORS.sinkBasin, { gloss: 0.45 });
 const TRIM = createSurface(SCENE_COLORS.applianceTrim);
 const BLACK_GLASS = createSurface(SCENE_COLORS.applianceGlass, { gloss: 1 });
 const ENAMEL = createSurface(SCENE_COLORS.enamel, { gloss: 0.08 });
+const PAINT = createSurface(SCENE_COLORS.enamel);
 const DAYLIGHT = createSurface(SCENE_COLORS.daylight, { material: 'emissive' });
 const LINEN = createSurface(SCENE_COLORS.linen, { material: 'fabric' });
 const UPHOLSTERY = createSurface(SCENE_COLORS.upholstery, { material: 'fabric' });
@@ -133,21 +134,21 @@ const SOLIDS_BY_TYPE = {
   ],
   window: [
     { surface: DAYLIGHT, x: [0.035, 0.965], y: [0.04, 0.96], z: [0, 0.55] },
-    { surface: ENAMEL, y: [0, 0.04] },
-    { surface: ENAMEL, y: [0.96, 1] },
-    ...[0, 0.4825, 0.965].map((x) => ({ surface: ENAMEL, x: [x, x + 0.035], y: [0.04, 0.96] })),
+    { surface: PAINT, y: [0, 0.04] },
+    { surface: PAINT, y: [0.96, 1] },
+    ...[0, 0.4825, 0.965].map((x) => ({ surface: PAINT, x: [x, x + 0.035], y: [0.04, 0.96] })),
   ],
   door: [
-    { surface: ENAMEL, x: [0.075, 0.925], y: [0.003, 0.973], z: [0, 0.7] },
+    { surface: PAINT, x: [0.075, 0.925], y: [0.003, 0.973], z: [0, 0.7] },
     { surface: BASIN, x: [0.07, 0.93], y: [0, 0.975], z: [0, 0.55] },
-    { surface: ENAMEL, x: [0, 0.07], y: [0, 0.975] },
-    { surface: ENAMEL, x: [0.93, 1], y: [0, 0.975] },
-    { surface: ENAMEL, y: [0.975, 1] },
+    { surface: PAINT, x: [0, 0.07], y: [0, 0.975] },
+    { surface: PAINT, x: [0.93, 1], y: [0, 0.975] },
+    { surface: PAINT, y: [0.975, 1] },
     { surface: CHROME, x: [0.83, 0.87], y: [0.485, 0.5], z: [0.7, 3], ...ALONG_Z },
     { surface: CHROME, x: [0.7, 0.86], y: [0.488, 0.497], z: [2.2, 3.1], ...ALONG_X },
   ],
   socket: [
-    { surface: ENAMEL },
+    { surface: PAINT },
     { surface: BASIN, x: [0.25, 0.75], y: [0.42, 0.58], z: [1, 1.2], ...ALONG_Z },
   ],
   water: [{ surface: CHROME, ...ALONG_Z }],

@@ -96,13 +96,17 @@ export const PATTERN_FUNCTION = /* glsl */ `
     float seed = material == TILES ? hashCell(floor(point / 0.9) + 5.0) : 0.0;
     float cloud = getFractalNoise(point * (isSpeckled ? 70.0 : 2.0) + seed * 40.0);
     float shade = 1.0;
-    if (isSpeckled) shade += cloud * (material == GRANITE ? 1.1 : 0.14) * getDetailStrength(45.0, pixelSize);
+    if (isSpeckled) {
+      shade += cloud * (material == GRANITE ? 1.1 : 0.09) * getDetailStrength(45.0, pixelSize);
+    }
     if (material == MARBLE) shade = getMarble(point, cloud);
     if (material == TILES) {
-      shade = (1.0 + 0.08 * seed + 0.14 * cloud) * getJointShade(mod(point, 0.9) - 0.45, vec2(0.9), pixelSize);
+      shade += 0.08 * seed + 0.14 * cloud;
+      shade *= getJointShade(mod(point, 0.9) - 0.45, vec2(0.9), pixelSize);
     }
     // Slanted streaks stand for a reflection.
-    if (material == MIRROR) shade += 0.16 * sin(9.0 * point.x - 5.0 * point.y + 1.5 * sin(5.4 * point.x - 3.0 * point.y));
+    float slant = 9.0 * point.x - 5.0 * point.y;
+    if (material == MIRROR) shade += 0.16 * sin(slant + 1.5 * sin(0.6 * slant));
     return vec3(shade);
   }
 `;

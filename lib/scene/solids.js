@@ -70,18 +70,18 @@ export function createCylinder(axis, segmentCount = CYLINDER_SEGMENT_COUNT) {
 
 export const buildCushionQuads = createLathe({
   heights: [0, 0.2, 0.75, 0.95, 1, 1],
-  radii: [0.96, 1, 1, 0.975, 0.92, 0.01],
+  radii: [0.96, 1, 1, 0.975, 0.92, 0.001],
   roundness: 0.1,
 });
 
 export const buildSpheroidQuads = createLathe({
   heights: [0, 0.07, 0.25, 0.5, 0.75, 0.93, 1],
-  radii: [0.01, 0.5, 0.87, 1, 0.87, 0.5, 0.01],
+  radii: [0.01, 0.5, 0.87, 1, 0.87, 0.5, 0.001],
 });
 
 export const buildBowlQuads = createLathe({
   heights: [0, 0.25, 0.6, 1, 1, 0.5, 0.2, 0.15],
-  radii: [0.45, 0.75, 0.92, 1, 0.95, 0.82, 0.5, 0.01],
+  radii: [0.45, 0.75, 0.92, 1, 0.95, 0.82, 0.5, 0.001],
 });
 
 export function buildSolidQuads(box, solids) {

@@ -10,7 +10,7 @@ import { isSolid } from '../rooms/obstacleTypes';
 import { convertToRoomPoint } from './motion';
 
 // Sight lines run to these fractions of the height of a module's front.
-const TARGET_HEIGHT_FRACTIONS = [0.25, 0.75];
+const TARGET_HEIGHT_FRACTIONS = [0.1, 0.7];
 const MAX_TARGET_MODULE_COUNT = 12;
 // An obstacle that is nearer than this to a front belongs with it, as a TV does with its panel.
 const MIN_OBSTRUCTION_GAP_MM = 300;

@@ -7,6 +7,7 @@ import { buildPreset } from '../lib/furniture/support/inspectParts';
 
 const SAGE = { frontFinish: 'coloured' };
 const OAK = { frontFinish: 'woodgrain' };
+const ALL_OAK = { ...OAK, carcassFinish: 'woodgrain' };
 
 /** description is [presetKey or obstacle type, distance from the wall's left end, properties]. */
 function buildItem(room, wall, [key, alongWallMm, { fromWallMm = 0, ...properties } = {}]) {
@@ -162,6 +163,25 @@ export const FURNISHED_ROOMS = {
     left: [['@bed', 500]],
     right: [['@window', 1300]],
     front: [['@door', 200]],
+  }),
+  bathroom: buildFurnishedRoom([1300, 2200], {
+    back: [
+      ['vanity', 250, { constructionOptions: ALL_OAK }],
+      ['mirrorCabinet', 250],
+    ],
+    right: [['@window', 900, { widthMm: 600, heightMm: 600, yMm: 1500 }]],
+    front: [['@door', 400, { widthMm: 700 }]],
+  }),
+  office: buildFurnishedRoom([3200, 3000], {
+    back: [
+      ['bookcase', 100, { constructionOptions: ALL_OAK }],
+      ['desk', 950, { widthMm: 1500, constructionOptions: ALL_OAK }],
+      ['nightstand', 1950, { constructionOptions: SAGE }],
+      ['floatingShelf', 1250],
+      ['@beam', 0, { widthMm: 3200, yMm: 2300 }],
+    ],
+    right: [['@window', 1100]],
+    left: [['@door', 1300]],
   }),
   livingRoom: buildFurnishedRoom([3400, 3600], {
     back: [

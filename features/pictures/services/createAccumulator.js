@@ -83,7 +83,7 @@ function buildScenes(three, { batches, roomVertexArrays }, uniforms) {
     pattern: buildViewScenes(
       batches.filter(({ isGlass }) => !isGlass),
       () => patternMaterial,
-      patternMaterial,
+      createMaterial(PATTERN_SHADERS, { isEnclosure: true }),
     ),
     light: buildViewScenes(
       batches,
@@ -148,15 +148,16 @@ export function createAccumulator({ three, renderer, context }, plan) {
   let image;
   let passIndex;
 
-  function clearTarget(target) {
+  function clearTarget(target, color) {
     renderer.setRenderTarget(target);
+    renderer.setClearColor(color);
     renderer.clear();
   }
 
   // GL ignores draws to a target that the driver or the memory cannot provide, which gives a black picture.
   function allocateTarget(target, width, height) {
     target.setSize(width, height);
-    clearTarget(target);
+    clearTarget(target, 'black');
     if (context.checkFramebufferStatus(context.FRAMEBUFFER) !== context.FRAMEBUFFER_COMPLETE) {
       throw new UserError('presentation.errors.unsupported');
     }
@@ -164,7 +165,7 @@ export function createAccumulator({ three, renderer, context }, plan) {
 
   function drawScene(scene, viewProjection, target) {
     camera.projectionMatrix.fromArray(viewProjection);
-    clearTarget(target);
+    clearTarget(target, 'white');
     renderer.render(scene, camera);
   }
 

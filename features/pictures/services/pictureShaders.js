@@ -92,9 +92,10 @@ export const PATTERN_SHADERS = {
       vec2 pixelSize = 0.6 * fwidth(patternPoint);
       vec3 pattern = getPattern(materialNumber, patternPoint, max(pixelSize.x, 0.5 * pixelSize.y));
       if (isEnclosure) pattern *= getCornerShade();
+      if (isOnMirrorPlane()) pattern = getReflection();
       // The gap between two fronts is narrower than a texel of a shadow map, so it is drawn.
       pattern *= 1.0 - 0.6 * getEdgeCoverage(edgeCoordinates, frameSize.x / 2000.0);
-      gl_FragColor = vec4(isOnMirrorPlane() ? getReflection() : pattern, 1.0);
+      gl_FragColor = vec4(pattern, 1.0);
     }
   `,
 };
@@ -131,7 +132,7 @@ export const LIGHT_SHADERS = {
     flat varying vec4 albedoAndGloss;
     ${MIRROR_FUNCTIONS}
 
-    const vec3 BOUNCE_COLOR = vec3(1.0, 0.965, 0.92);
+    const vec3 BOUNCE_COLOR = vec3(1.0, 0.98, 0.955);
 
     // A different nearby point of the surface in each pixel and pass blurs the shadows. Shadow maps
     // hold back faces, so a point just inside the surface stops light from leaking at joints.
@@ -167,7 +168,7 @@ export const LIGHT_SHADERS = {
 
     // Indirect light grows with the albedo, which keeps shaded white boards light.
     vec3 getBounceLight(vec3 albedo, vec3 normal) {
-      float strength = isEnclosure ? 0.56 - 0.18 * abs(normal.y) - 0.14 * normal.y : 0.3;
+      float strength = isEnclosure ? 0.46 - 0.08 * abs(normal.y) - 0.16 * normal.y : 0.3;
       return BOUNCE_COLOR * strength * mix(albedo, vec3(1.0), 0.5);
     }
 

@@ -1,5 +1,5 @@
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,7 +11,6 @@ import { getModuleTraits } from '../../../lib/furniture/traits';
 import { listOfferedDecors, toPartDecor } from '../../../lib/materials/decors';
 import { getSurfaceKey } from '../../../lib/materials/surfaces';
 import { STYLE_CHOICES } from '../../../lib/presentation/styles';
-import { getDecorGroup } from '../../../lib/presentation/trialDecors';
 
 const FIELD_ICONS = {
   lower: 'color-palette-outline',
@@ -72,7 +71,7 @@ function StyleSwatches({ choices, value, onChange }) {
 }
 
 /**
- * A row of swatches for each group of modules and each surface of the room. onTrialChange and
+ * A row of swatches for each level of modules and each surface of the room. onTrialChange and
  * onStyleChange receive the changed fields of trialSurfaces and of roomStyle.
  */
 export default function SwatchPanel({
@@ -83,11 +82,13 @@ export default function SwatchPanel({
   onStyleChange,
 }) {
   const { t } = useTranslation();
-  const groups = uniq(modules.map(getDecorGroup)).sort();
+  const modulesByLevel = groupBy(modules, (module) => getModuleTraits(module).level);
+  const levels = Object.keys(modulesByLevel).sort();
   const hasWorktop = modules.some((module) => getModuleTraits(module).hasWorktop);
-  const fields = [...groups, 'wall', 'floor', ...(hasWorktop ? ['worktop'] : [])];
+  const fields = [...levels, 'wall', 'floor', ...(hasWorktop ? ['worktop'] : [])];
   const [field, setField] = useState(fields[0]);
-  const getLabel = (value) => t(`presentation.tabs.${value === groups[0] ? 'decor' : value}`);
+  const getLabel = (value) =>
+    t(`presentation.tabs.${levels.length === 1 && value === levels[0] ? 'decor' : value}`);
   return (
     <View style={styles.panel}>
       <Toolbar
@@ -106,9 +107,9 @@ export default function SwatchPanel({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.swatches}
       >
-        {groups.includes(field) ? (
+        {levels.includes(field) ? (
           <DecorSwatches
-            module={modules.find((module) => getDecorGroup(module) === field)}
+            module={modulesByLevel[field][0]}
             surface={trialSurfaces[field]}
             onChange={(surface) => onTrialChange({ [field]: surface })}
           />

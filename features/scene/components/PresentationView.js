@@ -24,7 +24,10 @@ export default function PresentationView({ ref, design, roomStyle, onToggleProps
   useImperativeHandle(ref, () => ({
     getView() {
       const { camera, transition, frontStates } = store.getState();
-      return { camera: transition?.to ?? camera, frontStates: finishFronts(frontStates) };
+      return {
+        camera: transition?.to ?? camera ?? getDefaultCamera(model),
+        frontStates: finishFronts(frontStates),
+      };
     },
   }));
 

@@ -17,7 +17,7 @@ const { bedroom, cornerKitchen, livingRoom } = FURNISHED_ROOMS;
 
 function listPlacements(design) {
   const style = resolveStyle(design, null);
-  return listRoomProps(buildSceneModel(design), getStyleSurfaces(style).worktop);
+  return listRoomProps(buildSceneModel(design), getStyleSurfaces(design, style).worktop);
 }
 
 test('no prop of any preset intersects a part', () => {

@@ -1,5 +1,6 @@
+import { getModuleTraits } from '../../../lib/furniture/traits';
 import { getSurfaceColor } from '../../../lib/materials/surfaces';
-import { applyTrialSurfaces, getDecorGroup } from '../../../lib/presentation/trialDecors';
+import { applyTrialSurfaces } from '../../../lib/presentation/trialDecors';
 import { buildFurnishedRoom, FURNISHED_ROOMS } from '../../support/furnishedRooms';
 import { listRoleParts } from '../furniture/support/inspectParts';
 
@@ -9,20 +10,20 @@ const NAVY = {
   decor: { id: 'navy', finish: 'coloured', name: null, color: '#34465F' },
 };
 
-function listColors(design, group, role) {
+function listColors(design, level, role) {
   const parts = design.modules
-    .filter((module) => getDecorGroup(module) === group)
+    .filter((module) => getModuleTraits(module).level === level)
     .flatMap((module) => listRoleParts(module, role));
   return [...new Set(parts.map(getSurfaceColor))];
 }
 
-test('gives the trial decor to the doors of its group', () => {
+test('gives the trial decor to the doors of its level', () => {
   expect(listColors(applyTrialSurfaces(cornerKitchen, { lower: NAVY }), 'lower', 'door')).toEqual([
     '#34465F',
   ]);
 });
 
-test('leaves the other group as designed', () => {
+test('leaves the other level as designed', () => {
   expect(listColors(applyTrialSurfaces(cornerKitchen, { lower: NAVY }), 'upper', 'door')).toEqual(
     listColors(cornerKitchen, 'upper', 'door'),
   );
