@@ -1,15 +1,15 @@
 // The default camera is level, so that verticals stay parallel. A lens shift centres the furniture.
 import { glMatrix, vec3 } from 'gl-matrix';
 import clamp from 'lodash/clamp';
-import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { getCenter, getLength, mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
-import { enclosePoints, getCenterPoint, getDiagonal, listCorners } from '../geometry/points';
+import { enclosePoints, getCenterPoint, listCorners } from '../geometry/points';
 import { getItemBox, getModuleBox } from '../placement/moduleBox';
 import { getWallBox } from '../placement/walls';
 import { getObstacleTraits, isObstacle } from '../rooms/obstacleTypes';
 import { fitFrustum, getCameraPosition, getViewMatrix } from '../scene/camera';
+import { listMainRuns, listOppositeRuns } from '../scene/framing';
 
 const EYE_HEIGHT_MM = 1350;
 
@@ -24,20 +24,6 @@ const CORNER_ANGLE_RANGE_RAD = [0.45, 0.78];
 // show their fronts only from close by.
 const NORMAL_FRAMING = { slopeX: 0.55, slopeY: 0.37, margin: 1.22 };
 const WIDE_FRAMING = { slopeX: 0.9, slopeY: 0.82, margin: 1.03 };
-
-function getFrontArea(item) {
-  return item.widthMm * item.heightMm;
-}
-
-/** Returns [{ rotationDeg, modules, frontArea }] for up to three furnished walls, largest first. */
-export function listMainRuns(modules) {
-  const runs = Object.values(groupBy(modules, 'rotationDeg')).map((runModules) => ({
-    rotationDeg: runModules[0].rotationDeg,
-    modules: runModules,
-    frontArea: sumBy(runModules, getFrontArea),
-  }));
-  return sortBy(runs, ({ frontArea }) => -frontArea).slice(0, 3);
-}
 
 function listFrontCorners(item) {
   const box = getWallBox(item);
@@ -68,9 +54,7 @@ function findOpenEnd(run, items) {
  */
 function chooseViewpoint(runs, items, roomBox) {
   const [mainRun, sideRun] = runs;
-  const flankingRuns = runs.filter((run) =>
-    runs.some((other) => Math.abs(other.rotationDeg - run.rotationDeg) === 180),
-  );
+  const flankingRuns = listOppositeRuns(runs);
   if (flankingRuns.length > 0) {
     const endRun = runs.find((run) => !flankingRuns.includes(run));
     const galleyRotationDeg = (mainRun.rotationDeg + 360 + 90 * findOpenEnd(mainRun, items)) % 360;

@@ -11,8 +11,9 @@ import { getItemBox } from '../placement/moduleBox';
 import { getWallBox } from '../placement/walls';
 import { isSolid } from '../rooms/obstacleTypes';
 import { getCameraPosition } from '../scene/camera';
+import { listMainRuns } from '../scene/framing';
 import { convertToRoomPoint } from '../scene/motion';
-import { getDefaultCamera, listMainRuns } from './defaultCamera';
+import { getDefaultCamera } from './defaultCamera';
 
 const GOLDEN_ANGLE_RAD = 2.39996;
 const SKY_COLOR = [1, 1, 1];

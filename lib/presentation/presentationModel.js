@@ -96,9 +96,9 @@ function listPropObjects(model, worktopSurface) {
     const quads = listModuleProps(module, design).flatMap((prop) => prop.quads);
     return quads.length > 0 ? [createSceneObject(quads, { item: module })] : [];
   });
-  const roomObjects = listRoomProps(model, worktopSurface).map(({ wall, box, solids }) =>
+  const roomObjects = listRoomProps(model, worktopSurface).map(({ wall, box, solids, ownerId }) =>
     // A prop that lies against a wall would shade the room from the light that enters through it.
-    createWallObject(wall, buildSolidQuads(box, solids), { castsShadow: box.minY === 0 }),
+    createWallObject(wall, buildSolidQuads(box, solids), { ownerId, castsShadow: box.minY === 0 }),
   );
   return [...moduleObjects, ...roomObjects];
 }

@@ -1,5 +1,5 @@
-// The props on a room's floor and walls. A placement is { wall, box, solids }, with box in the
-// coordinates of wall.
+// The props on a room's floor and walls. A placement is { wall, box, solids, ownerId }, with box in
+// the coordinates of wall.
 import uniq from 'lodash/uniq';
 import { getModuleTraits } from '../furniture/traits';
 import { isInside, isOverlapping, mergeBoxes, rotateBox } from '../geometry/boxes';
@@ -12,8 +12,7 @@ import {
   WALLS,
 } from '../placement/walls';
 import { listWorktops } from '../rooms/worktops';
-import { getOpenModuleBox } from '../scene/framing';
-import { listMainRuns } from './defaultCamera';
+import { getOpenModuleBox, listMainRuns } from '../scene/framing';
 import { PROPS } from './propShapes';
 import { isBathroom } from './styles';
 
@@ -27,7 +26,7 @@ const SPLASHBACK = { thicknessMm: 8, heightMm: 620, upstandHeightMm: 100, maxWal
 
 function placeProp(wall, { size: [width, height, depth], solids }, [minX, minY, minZ]) {
   const box = { minX, maxX: minX + width, minY, maxY: minY + height, minZ, maxZ: minZ + depth };
-  return { wall, box, solids };
+  return { wall, box, solids, ownerId: wall };
 }
 
 /** Returns the box of a placement in room coordinates. */
@@ -64,10 +63,11 @@ function listSplashbacks({ design, roomBox }, surface) {
   return uniq(worktops.map(({ wall }) => wall)).flatMap((wall) => {
     const { minZ } = convertToWallBox(roomBox, wall);
     return worktops
-      .map(({ box }) => convertToWallBox(box, wall))
-      .filter((box) => box.minZ - minZ <= SPLASHBACK.maxWallGapMm)
-      .map((box) => ({
+      .map(({ box, moduleIds }) => ({ box: convertToWallBox(box, wall), ownerId: moduleIds[0] }))
+      .filter(({ box }) => box.minZ - minZ <= SPLASHBACK.maxWallGapMm)
+      .map(({ box, ownerId }) => ({
         wall,
+        ownerId,
         box: {
           ...box,
           minY: box.maxY,
@@ -135,7 +135,7 @@ function hasWorktop({ modules }) {
   return modules.some((module) => getModuleTraits(module).hasWorktop);
 }
 
-/** Returns the placements for a scene model. A prop for which no place is free is left out. */
+/** Returns the placements for a scene model. A prop for which no placement is free is left out. */
 export function listRoomProps(model, worktopSurface) {
   const placements = hasWorktop(model.design)
     ? listSplashbacks(model, worktopSurface)

@@ -1,4 +1,7 @@
 import { glMatrix } from 'gl-matrix';
+import difference from 'lodash/difference';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { mergeBoxes } from '../geometry/boxes';
 import { listCorners } from '../geometry/points';
@@ -59,21 +62,39 @@ export function listFramedPoints(design, focusModuleId) {
   );
 }
 
-/** Returns the camera angles that face most of the fronts; a straight run is seen from one side. */
-export function getInitialAngles(modules) {
-  const getAngleRad = (module) => glMatrix.toRadian(module.rotationDeg);
-  const facingX = sumBy(modules, (module) => module.widthMm * Math.sin(getAngleRad(module)));
-  const facingZ = sumBy(modules, (module) => module.widthMm * Math.cos(getAngleRad(module)));
-  const isStraight = modules.every(
-    (module) => module.rotationDeg % 180 === modules[0].rotationDeg % 180,
+/** Returns [{ rotationDeg, modules, frontArea }] for up to three furnished walls, largest first. */
+export function listMainRuns(modules) {
+  const runs = Object.values(groupBy(modules, 'rotationDeg')).map((runModules) => ({
+    rotationDeg: runModules[0].rotationDeg,
+    modules: runModules,
+    frontArea: sumBy(runModules, ({ widthMm, heightMm }) => widthMm * heightMm),
+  }));
+  return sortBy(runs, ({ frontArea }) => -frontArea).slice(0, 3);
+}
+
+/** Returns the two of runs that face each other, or none. */
+export function listOppositeRuns(runs) {
+  return runs.filter((run) =>
+    runs.some((other) => Math.abs(other.rotationDeg - run.rotationDeg) === 180),
   );
-  // The two runs of a galley can cancel out.
-  const isBalanced = modules.length > 0 && Math.hypot(facingX, facingZ) < 1;
-  const facingRad = isBalanced
-    ? getAngleRad(modules[0])
-    : Math.atan2(Math.round(facingX), Math.round(facingZ));
+}
+
+/**
+ * Returns the editor's first camera angles. It looks into an L or a U, and sees a straight run, or
+ * the larger run of a galley, from one side.
+ */
+export function getInitialAngles(modules) {
+  const runs = listMainRuns(modules);
+  const facedRuns = difference(runs, listOppositeRuns(runs));
+  const getAngleRad = (run) => glMatrix.toRadian(run?.rotationDeg ?? 0);
+  const [facingX, facingZ] = [Math.sin, Math.cos].map((getComponent) =>
+    sumBy(facedRuns, (run) => Math.sqrt(run.frontArea) * getComponent(getAngleRad(run))),
+  );
+  const isStraight = runs.length <= 1 || facedRuns.length === 0;
   return {
-    azimuthRad: facingRad + (isStraight ? THREE_QUARTER_TURN_RAD : 0),
+    azimuthRad: isStraight
+      ? getAngleRad(runs[0]) + THREE_QUARTER_TURN_RAD
+      : Math.atan2(facingX, facingZ),
     elevationRad: INITIAL_ELEVATION_RAD,
   };
 }

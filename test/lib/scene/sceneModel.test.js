@@ -87,6 +87,12 @@ describe('hidden items', () => {
     expect(listHiddenItems(galleyKitchen)).toEqual(['front.0', 'front.1', 'front.2']);
   });
 
+  test.each(['cornerKitchen', 'uKitchen'])('the %s opens with every module', (name) => {
+    const design = { ...FURNISHED_ROOMS[name], obstacles: [] };
+
+    expect(listHiddenItems(design)).toEqual([]);
+  });
+
   test('the selected module stays visible', () => {
     const module = galleyKitchen.modules.find(({ id }) => id === 'front.1');
 
