@@ -55,13 +55,14 @@ function findCheaperInsertion(pattern, piece, bestInsertion) {
   return insertion;
 }
 
-function findBestInsertion(patterns, { shortSideMm, areaMm2, piecesByFrame }) {
+function findBestInsertion(patterns, { shortSideMm, areaMm2, piecesByFrame }, orientationIndex) {
   let insertion = null;
   for (let patternIndex = 0; patternIndex < patterns.length; patternIndex += 1) {
     const pattern = patterns[patternIndex];
     if (pattern.maxGapMm < shortSideMm || pattern.freeAreaMm2 < areaMm2) continue;
     const pieces = piecesByFrame[pattern.frame.index];
     for (let pieceIndex = 0; pieceIndex < pieces.length; pieceIndex += 1) {
+      if (orientationIndex !== undefined && pieceIndex !== orientationIndex) continue;
       insertion = findCheaperInsertion(pattern, pieces[pieceIndex], insertion);
     }
   }
@@ -78,10 +79,10 @@ function applyInsertion({ pattern, stripIndex, stackIndex, piece }) {
 
 /**
  * Adds one copy of type where it costs least, replacing that element of patterns. Returns false if
- * no pattern has room.
+ * no pattern has room. The optional orientationIndex allows only that piece of type.
  */
-export function insertBestFit(patterns, type) {
-  const insertion = findBestInsertion(patterns, type);
+export function insertBestFit(patterns, type, orientationIndex) {
+  const insertion = findBestInsertion(patterns, type, orientationIndex);
   if (!insertion) return false;
   patterns[patterns.indexOf(insertion.pattern)] = applyInsertion(insertion);
   return true;

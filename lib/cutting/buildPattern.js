@@ -7,66 +7,77 @@ import { createPattern, listStripPieces } from './patterns';
 const MAX_CANDIDATE_COUNT = 45;
 
 /** A candidate is a strip in the form of a knapsack item. Its first type limits its repeats. */
-function createCandidate(firstPiece, inventory) {
-  const strip = buildStrip(firstPiece, inventory);
+function createCandidate(firstBlock, inventory) {
+  const strip = buildStrip(firstBlock, inventory);
   const pieces = listStripPieces(strip);
-  const { type, widthMm } = firstPiece;
+  const { type, widthMm } = firstBlock;
   let value = 0;
   let count = 0;
   for (let index = 0; index < pieces.length; index += 1) {
-    value += pieces[index].type.value;
+    value += Math.ceil(pieces[index].type.value);
     if (pieces[index].type === type) count += 1;
   }
-  return { sizeMm: widthMm, value, valuePerMm: value / widthMm, type, count, strip, pieces };
-}
-
-/** Returns the cached candidate of firstPiece's width, rebuilt if any of its pieces is gone. */
-function getCandidate(firstPiece, inventory) {
-  const cachedCandidate = inventory.stripCandidatesByWidth.get(firstPiece.widthMm);
-  if (cachedCandidate && canReservePieces(cachedCandidate.pieces)) return cachedCandidate;
-  const candidate = createCandidate(firstPiece, inventory);
-  inventory.stripCandidatesByWidth.set(firstPiece.widthMm, candidate);
-  return candidate;
-}
-
-/** Returns one candidate for each width among the most valuable pieces that fit freeWidthMm. */
-function listCandidates(inventory, freeWidthMm) {
-  const { piecesByValue } = inventory;
-  const candidatesByWidth = new Map();
-  for (let index = 0; index < piecesByValue.length; index += 1) {
-    const piece = piecesByValue[index];
-    if (piece.widthMm > freeWidthMm || piece.type.remainingCount === 0) continue;
-    if (candidatesByWidth.has(piece.widthMm)) continue;
-    candidatesByWidth.set(piece.widthMm, getCandidate(piece, inventory));
-    if (candidatesByWidth.size === MAX_CANDIDATE_COUNT) break;
-  }
-  return [...candidatesByWidth.values()].sort(compareByDecreasingDensity);
+  return {
+    sizeMm: widthMm,
+    value,
+    valuePerMm: Math.ceil(value / widthMm),
+    type,
+    count,
+    strip,
+    pieces,
+  };
 }
 
 /**
- * Selects the candidates that fill freeWidthMm best, and reserves them in order. Candidates can
- * share pieces, so it stops at the first one that is no longer available. Returns those reserved.
+ * Task that returns one candidate for each width among the first blocks that fit freeWidthMm. A
+ * candidate from the cache may be stale: some of its pieces may have been placed since.
  */
-function reserveBestCandidates(inventory, freeWidthMm) {
-  const reservedCandidates = [];
-  for (const candidate of solveKnapsack(listCandidates(inventory, freeWidthMm), freeWidthMm)) {
-    if (!canReservePieces(candidate.pieces)) break;
-    reservePieces(candidate.pieces);
-    reservedCandidates.push(candidate);
+function* listCandidates(inventory, freeWidthMm) {
+  const { firstBlocks, stripCandidatesByWidth } = inventory;
+  const candidates = new Set();
+  for (let index = 0; index < firstBlocks.length; index += 1) {
+    const block = firstBlocks[index];
+    if (block.widthMm > freeWidthMm || block.type.remainingCount < block.count) continue;
+    let candidate = stripCandidatesByWidth.get(block.widthMm);
+    // The knapsack never selects a candidate whose first type has run out, so it is rebuilt here.
+    if (!candidate || candidate.type.remainingCount < candidate.count) {
+      candidate = createCandidate(block, inventory);
+      stripCandidatesByWidth.set(block.widthMm, candidate);
+      yield 0;
+    }
+    candidates.add(candidate);
+    if (candidates.size === MAX_CANDIDATE_COUNT) break;
   }
-  return reservedCandidates;
+  return [...candidates].sort(compareByDecreasingDensity);
+}
+
+/**
+ * Task that returns the candidates that fill freeWidthMm best. A stale candidate is rebuilt only
+ * once it is selected, because fewer pieces seldom make a more valuable strip.
+ */
+function* selectCandidates(inventory, freeWidthMm) {
+  for (;;) {
+    const selection = solveKnapsack(yield* listCandidates(inventory, freeWidthMm), freeWidthMm);
+    const staleCandidates = selection.filter(({ pieces }) => !canReservePieces(pieces));
+    if (staleCandidates.length === 0) return selection;
+    staleCandidates.forEach(({ sizeMm }) => inventory.stripCandidatesByWidth.delete(sizeMm));
+  }
 }
 
 /** Task that fills one sheet from inventory and returns { pattern, value }. Reserves nothing. */
 export function* buildPattern(inventory) {
   const { frame } = inventory;
   const candidates = [];
-  let addedCandidates;
+  let selection;
   do {
-    addedCandidates = reserveBestCandidates(inventory, frame.widthMm - sumBy(candidates, 'sizeMm'));
-    candidates.push(...addedCandidates);
-    yield 0;
-  } while (addedCandidates.length > 0);
+    selection = yield* selectCandidates(inventory, frame.widthMm - sumBy(candidates, 'sizeMm'));
+    // Candidates can share pieces, so the rest is selected again after the first conflict.
+    for (const candidate of selection) {
+      if (!canReservePieces(candidate.pieces)) break;
+      reservePieces(candidate.pieces);
+      candidates.push(candidate);
+    }
+  } while (selection.length > 0);
   candidates.forEach((candidate) => releasePieces(candidate.pieces));
   const strips = candidates.map((candidate) => candidate.strip);
   return { pattern: createPattern(frame, strips), value: sumBy(candidates, 'value') };

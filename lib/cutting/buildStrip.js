@@ -43,18 +43,21 @@ function completeStack(pieces, stripWidthMm, { piecesByWidth }) {
   return createStack(pieces);
 }
 
-/** Returns a valuable strip that starts with firstPiece and has its width. Reserves nothing. */
-export function buildStrip(firstPiece, inventory) {
-  const { widthMm } = firstPiece;
-  const freeLengthMm = inventory.frame.lengthMm - firstPiece.lengthMm;
-  reservePieces([firstPiece]);
+function reserveBlock({ piece, count }) {
+  piece.type.remainingCount -= count;
+  return Array(count).fill(piece);
+}
+
+/** Returns a valuable strip that starts with firstBlock and has its width. Reserves nothing. */
+export function buildStrip(firstBlock, inventory) {
+  const { widthMm } = firstBlock;
+  const freeLengthMm = inventory.frame.lengthMm - firstBlock.sizeMm;
+  const firstPieces = reserveBlock(firstBlock);
   const blocks = solveKnapsack(
     listFittingBlocks(inventory.blocks, freeLengthMm, widthMm),
     freeLengthMm,
   );
-  const piecesByBlock = blocks.map(({ piece, count }) => Array(count).fill(piece));
-  piecesByBlock.forEach(reservePieces);
-  const stacks = [[firstPiece], ...piecesByBlock].map((pieces) =>
+  const stacks = [firstPieces, ...blocks.map(reserveBlock)].map((pieces) =>
     completeStack(pieces, widthMm, inventory),
   );
   stacks.forEach((stack) => releasePieces(stack.pieces));

@@ -3,6 +3,7 @@
 import { compareByDecreasingDensity } from './knapsack';
 
 const MAX_BLOCK_PIECE_COUNT = 8;
+const MAX_FIRST_BLOCK_PIECE_COUNT = 3;
 
 /** A block is a stack of equal pieces, in the form of a knapsack item. */
 function listBlocks(pieces, frame) {
@@ -12,11 +13,11 @@ function listBlocks(pieces, frame) {
     const fittingCount = Math.floor(frame.widthMm / widthMm);
     const maxCount = Math.min(fittingCount, type.remainingCount, MAX_BLOCK_PIECE_COUNT);
     for (let count = 1; count <= maxCount; count += 1) {
-      const value = count * type.value;
+      const value = Math.ceil(count * type.value);
       blocks.push({
         sizeMm: lengthMm,
         value,
-        valuePerMm: value / lengthMm,
+        valuePerMm: Math.ceil(value / lengthMm),
         type,
         count,
         piece,
@@ -27,23 +28,31 @@ function listBlocks(pieces, frame) {
   return blocks;
 }
 
-export function createInventory(types, frame) {
+/** Task that returns the inventory of types. */
+export function* createInventory(types, frame) {
   const pieces = types.flatMap((type) => type.piecesByFrame[frame.index]);
+  const blocks = listBlocks(pieces, frame);
+  yield 0;
+  // The blocks that can start a strip and so set its width: single pieces first, then by value.
+  const firstBlocks = blocks
+    .filter((block) => block.count <= MAX_FIRST_BLOCK_PIECE_COUNT)
+    .sort((first, second) => first.count - second.count || second.value - first.value);
+  yield 0;
   return {
     frame,
-    piecesByValue: [...pieces].sort((first, second) => second.type.value - first.type.value),
-    piecesByWidth: [...pieces].sort((first, second) => first.widthMm - second.widthMm),
-    blocks: listBlocks(pieces, frame).sort(compareByDecreasingDensity),
+    firstBlocks,
+    blocks: blocks.sort(compareByDecreasingDensity),
+    piecesByWidth: pieces.sort((first, second) => first.widthMm - second.widthMm),
     stripCandidatesByWidth: new Map(),
   };
 }
 
 /** Removes the entries whose copies have all been placed, so that later scans are shorter. */
 export function pruneInventory(inventory) {
-  const isUnplaced = (piece) => piece.type.remainingCount > 0;
-  inventory.piecesByValue = inventory.piecesByValue.filter(isUnplaced);
-  inventory.piecesByWidth = inventory.piecesByWidth.filter(isUnplaced);
-  inventory.blocks = inventory.blocks.filter((block) => block.type.remainingCount >= block.count);
+  const isAvailable = (block) => block.type.remainingCount >= block.count;
+  inventory.firstBlocks = inventory.firstBlocks.filter(isAvailable);
+  inventory.blocks = inventory.blocks.filter(isAvailable);
+  inventory.piecesByWidth = inventory.piecesByWidth.filter(({ type }) => type.remainingCount > 0);
 }
 
 export function reservePieces(pieces) {

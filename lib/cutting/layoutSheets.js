@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
+import { enlargeOffcut } from './enlargeOffcut';
 import { packFirstFitDecreasing } from './firstFitDecreasing';
-import { listPlacedPieces } from './patterns';
+import { getLargestOffcutAreaMm2, listPlacedPieces } from './patterns';
 import { buildProblem } from './problem';
 import { createRandom } from './random';
-import { getInsertionBudget, runRuinAndRecreate } from './ruinAndRecreate';
+import { getInsertionBudget } from './ruinAndRecreate';
 import { createScheduler } from './scheduler';
 import { fillOffcuts, subtractOffcutParts } from './stockedOffcuts';
 import { validateJob } from './validateJob';
@@ -12,19 +13,28 @@ import { getPassCount, runValueCorrection } from './valueCorrection';
 export { MAX_PART_COUNT } from './validateJob';
 
 const DEFAULT_SEED = 1;
+const VALUE_CORRECTION_PROGRESS_SHARE = 0.7;
 
-/** Resolves to the best patterns that the search finds, which are no worse than initialPatterns. */
+/** Resolves to patterns with fewer sheets or a larger offcut, or else to initialPatterns. */
 async function searchPatterns(problem, initialPatterns, { seed, scheduler, progressRange }) {
+  if (problem.partCount === 0) return initialPatterns;
   const random = createRandom(seed);
   const [startProgress, endProgress] = progressRange;
-  const patterns = await scheduler.runTask(runValueCorrection(problem, initialPatterns, random), {
-    totalWork: getPassCount(problem) * problem.partCount,
-    endProgress: (startProgress + endProgress) / 2,
-  });
-  return scheduler.runTask(runRuinAndRecreate(problem, patterns, random), {
+  const packedPatterns = await scheduler.runTask(
+    runValueCorrection(problem, initialPatterns, random),
+    {
+      totalWork: getPassCount(problem) * problem.partCount,
+      endProgress: startProgress + VALUE_CORRECTION_PROGRESS_SHARE * (endProgress - startProgress),
+    },
+  );
+  const patterns = await scheduler.runTask(enlargeOffcut(problem, packedPatterns, random), {
     totalWork: getInsertionBudget(problem),
     endProgress,
   });
+  const isBetter =
+    patterns.length < initialPatterns.length ||
+    getLargestOffcutAreaMm2(patterns) > getLargestOffcutAreaMm2(initialPatterns);
+  return isBetter ? patterns : initialPatterns;
 }
 
 /** Resolves to { sheetPatterns, offcutPatterns }, with a pattern for each stocked offcut. */
@@ -45,6 +55,9 @@ async function solveProblem(problem, { seed, scheduler }) {
     totalWork: problem.partCount + getInsertionBudget(problem),
     endProgress: 0.6,
   });
+  if (offcutPatterns.every(({ strips }) => strips.length === 0))
+    return { sheetPatterns, offcutPatterns };
+
   // The second search starts from the layout without offcuts, so it cannot end with more sheets.
   const remainder = await scheduler.runTask(
     subtractOffcutParts(problem, sheetPatterns, offcutPatterns),
@@ -85,8 +98,8 @@ function* listPlacements(patterns, kerfMm) {
  * oversizePartIndexes }.
  */
 export async function layoutSheets(job, { seed = DEFAULT_SEED, ...schedulerOptions } = {}) {
-  validateJob(job);
   const scheduler = createScheduler(schedulerOptions);
+  validateJob(job);
   const problem = await scheduler.runTask(buildProblem(job), {
     totalWork: job.parts.length,
     endProgress: 0.02,

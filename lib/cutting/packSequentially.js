@@ -11,7 +11,7 @@ const MAX_BATCH_TYPE_COUNT = 500;
 function* packBatch(types, frames) {
   const inventories = [];
   for (const frame of frames) {
-    inventories.push(createInventory(types, frame));
+    inventories.push(yield* createInventory(types, frame));
     yield 0;
   }
   const patterns = [];

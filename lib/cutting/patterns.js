@@ -1,6 +1,7 @@
 // A pattern is the immutable cut tree of one sheet, with one level for each cutting stage: strips
 // lie side by side across the frame, stacks follow each other along a strip, and pieces lie side
 // by side across a stack. Each node has the size of its contents' bounding box.
+import max from 'lodash/max';
 
 /**
  * Returns the two frames of a board. A frame is the board as its strips see it: they run along the
@@ -65,6 +66,18 @@ export function createPattern(frame, strips) {
   }
   const maxGapMm = getMaxGapMm(frame, strips, freeWidthMm);
   return { frame, strips, freeWidthMm, freeAreaMm2, maxGapMm };
+}
+
+/** A pattern's offcut is the rectangle beside its strips, which one edge-to-edge cut releases. */
+export function getLargestOffcutAreaMm2(patterns) {
+  return max(patterns.map(({ frame, freeWidthMm }) => frame.lengthMm * freeWidthMm));
+}
+
+export function getFreeAreaMm2(patterns) {
+  let freeAreaMm2 = 0;
+  for (let index = 0; index < patterns.length; index += 1)
+    freeAreaMm2 += patterns[index].freeAreaMm2;
+  return freeAreaMm2;
 }
 
 export function listStripPieces({ stacks }) {

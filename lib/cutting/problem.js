@@ -98,6 +98,7 @@ export function* buildProblem(job) {
     while (type.partIndexes.length < type.copyCount) type.partIndexes.push(partIndex);
   }
   const types = listTypesByDecreasingKey(typesByKey);
+  yield 0;
   const createBoardFrames = ({ lengthMm, widthMm }) =>
     createFrames(lengthMm + job.kerfMm, widthMm + job.kerfMm);
   return {

@@ -1,40 +1,51 @@
-// A solution is { patterns, unplacedTypes }, with one entry in unplacedTypes for each missing copy.
-import sumBy from 'lodash/sumBy';
+// A solution is { patterns, unplacedCounts }, where unplacedCounts maps a type to its missing copies.
 import { insertBestFit } from './bestFit';
-import { createPattern, createStrip, listPatternPieces, listStripPieces } from './patterns';
+import {
+  createPattern,
+  createStrip,
+  getFreeAreaMm2,
+  listPatternPieces,
+  listStripPieces,
+} from './patterns';
 
 const MAX_INSERTION_COUNT = 10000;
 const MAX_INSERTIONS_PER_PART = 500;
-// Each insertion scans every pattern of the solution, so this bounds its time in a large job.
-const MAX_PATTERN_COUNT = 30;
-const MAX_REMOVAL_COUNT = 4;
-const TOURNAMENT_SIZE = 3;
-const SHEET_REMOVAL_PROBABILITY = 0.1;
-const STRIP_REMOVAL_PROBABILITY = 0.5;
+// The time of an insertion grows with the parts on a sheet, so above this count the budget shrinks.
+const MAX_PARTS_PER_SHEET = 50;
+const MAX_REMOVAL_COUNT = 3;
+const TOURNAMENT_SHARE = 0.2;
+const SHEET_REMOVAL_PROBABILITY = 0.05;
+const STRIP_REMOVAL_PROBABILITY = 0.3;
+const RANDOM_ORIENTATION_PROBABILITY = 0.2;
+// Divided by the part count, because a job of few parts reaches a local optimum sooner.
+const WEIGHT_GROWTH_RATE = 1;
+const FREE_AREA_REWARD = 1.4;
 
-export function getInsertionBudget({ partCount }) {
-  return Math.min(MAX_INSERTION_COUNT, MAX_INSERTIONS_PER_PART * partCount);
+export function getInsertionBudget({ partCount, minSheetCount }) {
+  const budget = Math.min(MAX_INSERTION_COUNT, MAX_INSERTIONS_PER_PART * partCount);
+  return budget * Math.min(1, (MAX_PARTS_PER_SHEET * minSheetCount) / partCount);
 }
 
-/**
- * Returns an initialSolution in which the parts of the emptiest pattern are unplaced. It holds the
- * next MAX_PATTERN_COUNT emptiest patterns; the others are the fixedPatterns.
- */
-function removeEmptiestPattern(patterns) {
-  const [emptiestPattern, ...otherPatterns] = [...patterns].sort(
-    (first, second) => second.freeAreaMm2 - first.freeAreaMm2,
-  );
-  const initialSolution = {
-    patterns: otherPatterns.slice(0, MAX_PATTERN_COUNT),
-    unplacedTypes: listPatternPieces(emptiestPattern).map((piece) => piece.type),
+/** Returns the state that consecutive calls of placeUnplacedParts share. */
+export function createSearch(problem, random, budgetShare = 1) {
+  return {
+    random,
+    remainingInsertionCount: budgetShare * getInsertionBudget(problem),
+    weightGrowthRate: WEIGHT_GROWTH_RATE / problem.partCount,
   };
-  return { initialSolution, fixedPatterns: otherPatterns.slice(MAX_PATTERN_COUNT) };
 }
 
-/** Returns the index of the emptiest of TOURNAMENT_SIZE random patterns. */
+export function addUnplacedPieces(unplacedCounts, pieces) {
+  for (let index = 0; index < pieces.length; index += 1) {
+    const { type } = pieces[index];
+    unplacedCounts.set(type, (unplacedCounts.get(type) ?? 0) + 1);
+  }
+}
+
+/** Returns the index of the emptiest pattern in a random sample of TOURNAMENT_SHARE of them. */
 function selectPatternIndex(patterns, random) {
   let selectedIndex = random.nextIndex(patterns.length);
-  for (let round = 1; round < TOURNAMENT_SIZE; round += 1) {
+  for (let round = 1; round < TOURNAMENT_SHARE * patterns.length; round += 1) {
     const index = random.nextIndex(patterns.length);
     if (patterns[index].freeAreaMm2 > patterns[selectedIndex].freeAreaMm2) selectedIndex = index;
   }
@@ -44,7 +55,8 @@ function selectPatternIndex(patterns, random) {
 /** Removes all strips, one strip or one stack. Returns { pattern, removedPieces }. */
 function removeRandomSubtree(pattern, random) {
   if (pattern.strips.length === 0 || random.nextFraction() < SHEET_REMOVAL_PROBABILITY) {
-    const frame = pattern.frame.alternatives[random.nextIndex(2)];
+    const { alternatives } = pattern.frame;
+    const frame = alternatives[random.nextIndex(alternatives.length)];
     return { pattern: createPattern(frame, []), removedPieces: listPatternPieces(pattern) };
   }
   const strips = [...pattern.strips];
@@ -60,77 +72,110 @@ function removeRandomSubtree(pattern, random) {
 
 function ruinSolution(solution, random) {
   const patterns = [...solution.patterns];
-  const unplacedTypes = [...solution.unplacedTypes];
+  const unplacedCounts = new Map(solution.unplacedCounts);
   const removalCount = 1 + random.nextIndex(MAX_REMOVAL_COUNT);
   for (let removalIndex = 0; removalIndex < removalCount; removalIndex += 1) {
     const index = selectPatternIndex(patterns, random);
     const { pattern, removedPieces } = removeRandomSubtree(patterns[index], random);
     patterns[index] = pattern;
-    removedPieces.forEach((piece) => unplacedTypes.push(piece.type));
+    addUnplacedPieces(unplacedCounts, removedPieces);
   }
-  return { patterns, unplacedTypes };
+  return { patterns, unplacedCounts };
 }
 
-/** Sorts by decreasing area, with each area multiplied by a random factor from 1 to 2. */
-function sortByNoisyArea(types, random) {
-  return types
-    .map((type) => ({ type, key: type.areaMm2 * (1 + random.nextFraction()) }))
-    .sort((first, second) => second.key - first.key)
-    .map(({ type }) => type);
+function getWeight(weights, type) {
+  return weights.get(type) ?? type.areaMm2;
+}
+
+function getUnplacedWeight({ unplacedCounts }, weights) {
+  let weight = 0;
+  unplacedCounts.forEach((count, type) => {
+    weight += count * getWeight(weights, type);
+  });
+  return weight;
 }
 
 /**
- * Task that ruins solution and reinserts the parts. Returns { solution, insertionCount }, with the
- * original solution if the new one leaves more area unplaced.
+ * Returns the unplaced weight less a reward for the Euclidean norm of the free areas. The norm rises
+ * as the free area gathers on few sheets, where an unplaced part can use it.
  */
-function* runIteration(solution, random) {
-  const { patterns, unplacedTypes: pendingTypes } = ruinSolution(solution, random);
-  const unplacedTypes = [];
-  let slackMm2 = sumBy(solution.unplacedTypes, (type) => type.areaMm2);
-  let insertionCount = 0;
-  for (const type of sortByNoisyArea(pendingTypes, random)) {
-    insertionCount += 1;
-    yield 1;
-    if (insertBestFit(patterns, type)) continue;
-    unplacedTypes.push(type);
-    slackMm2 -= type.areaMm2;
-    if (slackMm2 < 0) return { solution, insertionCount };
+function getCost(solution, weights) {
+  const { patterns } = solution;
+  let squareSum = 0;
+  for (let index = 0; index < patterns.length; index += 1) {
+    const { freeAreaMm2 } = patterns[index];
+    squareSum += freeAreaMm2 * freeAreaMm2;
   }
-  return { solution: { patterns, unplacedTypes }, insertionCount };
+  return getUnplacedWeight(solution, weights) - FREE_AREA_REWARD * Math.sqrt(squareSum);
+}
+
+/** Returns [{ type, count, weight }] by decreasing weight times a random factor from 1 to 2. */
+function listInsertionGroups(unplacedCounts, weights, random) {
+  const groups = [];
+  unplacedCounts.forEach((count, type) => {
+    const weight = getWeight(weights, type);
+    groups.push({ type, count, weight, sortKey: weight + random.nextIndex(weight) });
+  });
+  return groups.sort((first, second) => second.sortKey - first.sortKey);
+}
+
+/** Best fit alone repeats its choice of orientation, so some insertions try a random one first. */
+function insertCopy(patterns, type, random) {
+  const orientationCount = type.piecesByFrame[0].length;
+  if (orientationCount > 1 && random.nextFraction() < RANDOM_ORIENTATION_PROBABILITY) {
+    if (insertBestFit(patterns, type, random.nextIndex(orientationCount))) return true;
+  }
+  return insertBestFit(patterns, type);
 }
 
 /**
- * Task that rearranges initialSolution until no part is unplaced or insertionBudget is spent.
- * Returns { solution, insertionCount }.
+ * Task that ruins solution and reinserts the unplaced parts. Returns the new solution, or null once
+ * it leaves more weight unplaced than solution or the insertion budget is spent.
  */
-export function* placeUnplacedParts(initialSolution, insertionBudget, random) {
+function* buildNeighbour(solution, weights, search) {
+  const { random } = search;
+  const { patterns, unplacedCounts: pendingCounts } = ruinSolution(solution, random);
+  const groups = listInsertionGroups(pendingCounts, weights, random);
+  const unplacedCounts = new Map();
+  let slack = getUnplacedWeight(solution, weights);
+  for (let groupIndex = 0; groupIndex < groups.length; groupIndex += 1) {
+    const { type, count, weight } = groups[groupIndex];
+    for (let pendingCount = count; pendingCount > 0; pendingCount -= 1) {
+      if (search.remainingInsertionCount <= 0) return null;
+      search.remainingInsertionCount -= 1;
+      yield 1;
+      if (insertCopy(patterns, type, random)) continue;
+      unplacedCounts.set(type, pendingCount);
+      slack -= pendingCount * weight;
+      break;
+    }
+    if (slack < 0) return null;
+  }
+  return { patterns, unplacedCounts };
+}
+
+/**
+ * Task that rearranges initialSolution until no part is unplaced or the insertion budget of search
+ * is spent. Returns the solution with the least free area that it has seen.
+ */
+export function* placeUnplacedParts(initialSolution, search) {
+  // A type's weight starts at its area and grows in each iteration that leaves it unplaced, until
+  // it displaces parts that are easier to place.
+  const weights = new Map();
+  function raiseWeight(count, type) {
+    weights.set(type, getWeight(weights, type) + Math.ceil(search.weightGrowthRate * type.areaMm2));
+  }
+
   let solution = initialSolution;
-  let insertionCount = 0;
-  while (solution.unplacedTypes.length > 0 && insertionCount < insertionBudget) {
-    const result = yield* runIteration(solution, random);
-    solution = result.solution;
-    insertionCount += result.insertionCount;
+  let bestSolution = initialSolution;
+  while (solution.unplacedCounts.size > 0 && search.remainingInsertionCount > 0) {
+    solution.unplacedCounts.forEach(raiseWeight);
+    const neighbour = yield* buildNeighbour(solution, weights, search);
+    if (!neighbour) continue;
+    if (neighbour.unplacedCounts.size === 0) return neighbour;
+    if (getCost(neighbour, weights) <= getCost(solution, weights)) solution = neighbour;
+    if (getFreeAreaMm2(neighbour.patterns) < getFreeAreaMm2(bestSolution.patterns))
+      bestSolution = neighbour;
   }
-  return { solution, insertionCount };
-}
-
-/**
- * Task that removes the emptiest sheet and rearranges the others until its parts fit, as often as
- * the insertion budget allows. Returns the patterns of the last complete layout.
- */
-export function* runRuinAndRecreate(problem, initialPatterns, random) {
-  let patterns = initialPatterns;
-  let remainingBudget = getInsertionBudget(problem);
-  while (patterns.length > problem.minSheetCount) {
-    const { initialSolution, fixedPatterns } = removeEmptiestPattern(patterns);
-    const { solution, insertionCount } = yield* placeUnplacedParts(
-      initialSolution,
-      remainingBudget,
-      random,
-    );
-    if (solution.unplacedTypes.length > 0) break;
-    remainingBudget -= insertionCount;
-    patterns = [...fixedPatterns, ...solution.patterns.filter(({ strips }) => strips.length > 0)];
-  }
-  return patterns;
+  return bestSolution;
 }

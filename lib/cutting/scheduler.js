@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 
-const TIME_SLICE_MS = 10;
+// Half a frame at 60 Hz, which leaves room for the last step of a slice and for garbage collection.
+const TIME_SLICE_MS = 8;
 
 // React Native's AbortSignal has neither throwIfAborted() nor reason.
 function assertNotAborted(signal) {

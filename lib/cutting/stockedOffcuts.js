@@ -2,22 +2,25 @@ import sortBy from 'lodash/sortBy';
 import { insertBestFit } from './bestFit';
 import { createPattern, createStack, createStrip, listPatternPieces } from './patterns';
 import { createProblem } from './problem';
-import { getInsertionBudget, placeUnplacedParts } from './ruinAndRecreate';
+import { createSearch, placeUnplacedParts } from './ruinAndRecreate';
 
-// Each iteration of ruin and recreate sorts all unplaced parts, so a larger job gets best fit alone.
-const MAX_SEARCHED_PART_COUNT = 1000;
+// Each iteration of ruin and recreate sorts the unplaced types, so with more it does not run.
+const MAX_UNPLACED_TYPE_COUNT = 500;
 
-/** Task that inserts the copies of types in order. Returns { patterns, unplacedTypes }. */
+/** Task that inserts the copies of types in order. Returns { patterns, unplacedCounts }. */
 function* packBestFitDecreasing(types, frames) {
   const patterns = frames.map((frame) => createPattern(frame, []));
-  const unplacedTypes = [];
+  const unplacedCounts = new Map();
   for (const type of types) {
-    for (let copyIndex = 0; copyIndex < type.copyCount; copyIndex += 1) {
-      if (!insertBestFit(patterns, type)) unplacedTypes.push(type);
+    let pendingCount = type.copyCount;
+    while (pendingCount > 0 && insertBestFit(patterns, type)) {
+      pendingCount -= 1;
       yield 1;
     }
+    if (pendingCount > 0) unplacedCounts.set(type, pendingCount);
+    yield pendingCount;
   }
-  return { patterns, unplacedTypes };
+  return { patterns, unplacedCounts };
 }
 
 /** Task that puts as much part area as it can on the stocked offcuts. Returns a pattern for each. */
@@ -25,9 +28,10 @@ export function* fillOffcuts(problem, random) {
   const frames = problem.framesByOffcut.map(([frame]) => frame);
   // Sorting makes the result independent of the order of job.offcuts.
   const sortedFrames = sortBy(frames, ['lengthMm', 'widthMm']);
-  const initialSolution = yield* packBestFitDecreasing(problem.types, sortedFrames);
-  const budget = problem.partCount > MAX_SEARCHED_PART_COUNT ? 0 : getInsertionBudget(problem);
-  const { solution } = yield* placeUnplacedParts(initialSolution, budget, random);
+  let solution = yield* packBestFitDecreasing(problem.types, sortedFrames);
+  if (solution.unplacedCounts.size <= MAX_UNPLACED_TYPE_COUNT) {
+    solution = yield* placeUnplacedParts(solution, createSearch(problem, random));
+  }
   return frames.map((frame) => solution.patterns[sortedFrames.indexOf(frame)]);
 }
 

@@ -83,6 +83,23 @@ describe('search', () => {
     expect(await countSheets(job)).toBe(1);
   });
 
+  test('fits two large and two small parts on one sheet', async () => {
+    const parts = [
+      buildJobPart(2300, 800),
+      buildJobPart(1800, 880),
+      buildJobPart(540, 500, { qty: 2 }),
+    ];
+
+    expect(await countSheets(buildLayoutJob(parts))).toBe(1);
+  });
+
+  test('gathers the parts along the edge that leaves the largest offcut', async () => {
+    // A column leaves 2147 × 1840. The row of first-fit decreasing leaves 2750 × 1237.
+    const { sheets } = await layoutSheets(buildLayoutJob([buildJobPart(600, 600, { qty: 3 })]));
+
+    expect(sheets[0].placements.map(({ xMm }) => xMm)).toEqual([0, 0, 0]);
+  });
+
   test('ends when the area lower bound cannot be reached', async () => {
     expect(await countSheets(buildLayoutJob([buildJobPart(1400, 1400, { qty: 5 })]))).toBe(5);
   });

@@ -78,3 +78,17 @@ test('rejects an oversize flag on a part that fits', () => {
     }),
   ).toEqual(['part 0 has oversize flag true, expected false']);
 });
+
+test('rejects a placement that crosses the edge of its offcut', () => {
+  const job = buildLayoutJob([buildJobPart(500, 300)], {
+    offcuts: [{ lengthMm: 499, widthMm: 300 }],
+  });
+  const placements = [{ partIndex: 0, xMm: 0, yMm: 0, lengthMm: 500, widthMm: 300 }];
+  const layout = {
+    sheets: [],
+    offcutLayouts: [{ offcutIndex: 0, placements }],
+    oversizePartIndexes: [],
+  };
+
+  expect(listLayoutViolations(job, layout)).toEqual(['offcut 0 has a placement out of bounds']);
+});

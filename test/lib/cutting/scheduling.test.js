@@ -23,25 +23,31 @@ function* yieldSteps(stepCount) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('yields control once for each 10 ms of work', async () => {
+test('yields control once for each 8 ms of work', async () => {
   mockClock(1);
   const yieldControl = jest.fn();
 
-  await createScheduler({ yieldControl }).runTask(yieldSteps(55), {
-    totalWork: 55,
+  await createScheduler({ yieldControl }).runTask(yieldSteps(44), {
+    totalWork: 44,
     endProgress: 1,
   });
 
   expect(yieldControl).toHaveBeenCalledTimes(5);
 });
 
-test('yields control in a job that first-fit decreasing solves alone', async () => {
+test('yields control during first-fit decreasing', async () => {
   mockClock(1);
-  const yieldControl = jest.fn();
+  const onProgress = jest.fn();
+  const yieldedValues = [];
+  const yieldControl = () => yieldedValues.push(onProgress.mock.lastCall[0]);
 
-  await layoutSheets(buildLayoutJob([buildJobPart(100, 100, { qty: 100 })]), { yieldControl });
+  await layoutSheets(buildLayoutJob([buildJobPart(100, 100, { qty: 80 })]), {
+    yieldControl,
+    onProgress,
+  });
 
-  expect(yieldControl).toHaveBeenCalledTimes(10);
+  // First-fit decreasing takes one step for each part, and ends at a progress of 0.1.
+  expect(yieldedValues.filter((progress) => progress < 0.1)).toHaveLength(10);
 });
 
 test('returns the same layout however often it yields', async () => {
