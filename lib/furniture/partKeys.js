@@ -6,10 +6,6 @@
 
 const PIECE_PATTERN = /piece(\d+)of(\d+)rows(\d+)$/;
 
-export function getPartType(part) {
-  return part.type;
-}
-
 export function isCustomKey(key) {
   return key.startsWith('custom');
 }
