@@ -1,12 +1,14 @@
 // A cut list covers the rooms of the accepted quote, or all rooms without one. The table holds only
 // the joiner's exceptions, so a new room and a newly accepted quote take effect.
+import { getAcceptedRoomIds } from './quotes';
 import { listRooms } from './rooms';
 import { insertRows } from './sql';
 
 /** Returns [{ roomId, isIncluded }] for every room, without the joiner's exceptions. */
 async function listDefaultChoices(connection, projectId) {
+  const acceptedRoomIds = await getAcceptedRoomIds(connection, projectId);
   const rooms = await listRooms(connection, projectId);
-  return rooms.map(({ id }) => ({ roomId: id, isIncluded: true }));
+  return rooms.map(({ id }) => ({ roomId: id, isIncluded: acceptedRoomIds?.includes(id) ?? true }));
 }
 
 /** Returns the ids of the rooms that the cut list covers. If all those are deleted, it covers all. */

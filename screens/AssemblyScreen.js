@@ -86,22 +86,18 @@ function ModuleParts({ rows, hardwareItems }) {
       keyExtractor={({ variant }) => variant.label}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       renderItem={({ item, index }) => <PartRow row={item} rowIndex={index} />}
-      ListHeaderComponent={
-        rows.some(isMachined) && (
-          <AppText variant="caption" style={styles.noteList}>
-            {t('cutting.machining.key')}
-          </AppText>
-        )
-      }
       ListFooterComponent={
-        hardwareItems.length > 0 && (
-          <>
-            <TableHeading title={t('cutting.tabs.hardware')} />
-            {hardwareItems.map((item, index) => (
-              <HardwareRow key={index} item={item} rowIndex={index} />
-            ))}
-          </>
-        )
+        <>
+          {rows.some(isMachined) && (
+            <AppText variant="caption" style={styles.noteList}>
+              {t('cutting.machining.key')}
+            </AppText>
+          )}
+          {hardwareItems.length > 0 && <TableHeading title={t('cutting.tabs.hardware')} />}
+          {hardwareItems.map((item, index) => (
+            <HardwareRow key={index} item={item} rowIndex={index} />
+          ))}
+        </>
       }
     />
   );

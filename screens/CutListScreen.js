@@ -23,6 +23,7 @@ import {
 } from '../features/cutting/components/SawStatus';
 import useCutListExports from '../features/cutting/hooks/useCutListExports';
 import { loadCutPlanWithOffer } from '../features/cutting/services/offcutStock';
+import DesignChangedBanner from '../features/quotes/components/DesignChangedBanner';
 import useLoader from '../hooks/useLoader';
 import { saveCutListRoomIds } from '../repositories/cutListRooms';
 
@@ -122,6 +123,7 @@ export default function CutListScreen({ navigation, route }) {
     return (
       <CutListTabs
         result={result}
+        notice={<DesignChangedBanner projectId={projectId} style={styles.notice} />}
         onOpenBottomSheet={openBottomSheet}
         onOpenSheet={(sheetIndex) => navigation.navigate('SheetDiagram', { projectId, sheetIndex })}
         onOpenPage={(pageKey) => navigation.navigate('Assembly', { projectId, pageKey })}
@@ -163,5 +165,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     backgroundColor: COLORS.selectionSurface,
   },
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   roomNames: { flex: 1 },
 });

@@ -24,7 +24,12 @@ export default function TextTabs({ tabs, value, onChange }) {
             ]}
             onPress={() => onChange(tab.value)}
           >
-            <AppText weight="medium" color={isSelected ? COLORS.text : COLORS.secondaryText}>
+            <AppText
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              weight="medium"
+              color={isSelected ? COLORS.text : COLORS.secondaryText}
+            >
               {tab.label}
             </AppText>
           </Touchable>

@@ -194,7 +194,7 @@ function createPlanPage(t, design) {
     roomNames: room.name,
     buildContent: () => ({
       views: [createView(t, 'plan', buildPlanFigure(design))],
-      notes: [modules.map((module) => getModuleName(t, module)).join(', ')],
+      notes: [modules.map((module) => getModuleName(t, module).replace(' ', '\u00a0')).join(' · ')],
     }),
   };
 }

@@ -1,4 +1,5 @@
 // An oblique view from the front, the right and above. Depth runs down and to the left.
+import compact from 'lodash/compact';
 import meanBy from 'lodash/meanBy';
 import uniqBy from 'lodash/uniqBy';
 import { placeCallouts } from '../cutList/callouts';
@@ -130,9 +131,9 @@ export function buildExplodedFigure(parts, getVariant) {
       .map((layer) => ({
         part: layer.part,
         text: getVariant(layer.part).label,
-        anchor: findVisiblePoint(layer, layers),
+        anchors: compact([findVisiblePoint(layer, layers)]),
       }))
-      .filter(({ anchor }) => anchor)
+      .filter(({ anchors }) => anchors.length > 0)
       .reverse(),
     ({ part, text }) => (REPEATED_ROLES.includes(part.role) ? text : part),
   );

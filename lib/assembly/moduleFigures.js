@@ -221,7 +221,7 @@ export function buildFrontsFigure(module, faceParts, getVariant) {
   const layers = listLayers(module, faceParts);
   const requests = layers.map(({ part, rect }) => ({
     text: getVariant(part).label,
-    anchor: getRectCenter(rect),
+    anchors: [getRectCenter(rect)],
     mayCoverAnchor: true,
   }));
   return {

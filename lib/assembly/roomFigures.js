@@ -45,7 +45,7 @@ function convertToMonochrome(roomShapes, itemShapes) {
 function createPlanRequest(module) {
   const box = sliceBox(getCarcassBox(module), { z: isRaised(module) ? [0, 1] : [0.66, 1] });
   const anchor = getRectCenter(createItemProjector(PLAN_PROJECTION, module)(box));
-  return { text: String(module.number), anchor, mayCoverAnchor: true };
+  return { text: String(module.number), anchors: [anchor], mayCoverAnchor: true };
 }
 
 /** Returns the plan of design, with the room's size and the distance of each carcass from the walls. */
@@ -134,7 +134,7 @@ export function buildWallFigure(design, wall, cutOuts) {
   const heightsMm = [0, ...dimensions.heightsMm, ...modules.map(({ yMm }) => yMm)];
   const createRequest = (item, text) => ({
     text,
-    anchor: getRectCenter(getRect(item)),
+    anchors: [getRectCenter(getRect(item))],
     mayCoverAnchor: !isPoint(item),
   });
   const requests = [

@@ -1,4 +1,5 @@
 // Numbers in boxes, for things too small to hold them. Labels are those of dimensionChains.js.
+import overEvery from 'lodash/overEvery';
 import range from 'lodash/range';
 import { containsRect, createLineShape, createShape, expandRect } from '../drawing/shapes';
 import { isInPath } from '../geometry/boxes';
@@ -9,9 +10,10 @@ const DIGIT_HEIGHT_EM = 0.73;
 const PADDING_EM = 0.2;
 const GAP_EM = 0.15;
 const DOT_RADIUS_EM = 0.14;
-const RING_PITCH_EM = 1.8;
-const MAX_RING_COUNT = 12;
-const MAX_RING_COUNT_IN_AREA = 3;
+// A leader is short where it can be. Only a callout that must not be left out takes a long one.
+const SHORT_LEADERS_EM = [1.2, 1.8, 2.6, 3.6];
+const LONG_LEADERS_EM = range(1.8, 24, 1.8);
+const LEADER_CHECK_SHARES = [0, 0.25, 0.5, 0.75];
 
 // Diagonals come first, so that a leader does not run along an edge.
 const DIRECTIONS = [315, 225, 45, 135, 0, 180, 270, 90].map((angleDeg) => ({
@@ -35,22 +37,25 @@ export function isRectFree(rect, takenRects) {
   return !takenRects.some((takenRect) => isInPath(rect, takenRect, 'z'));
 }
 
-export function createDotShape({ x, y }, radius, fill) {
-  return createShape(expandRect({ minX: x, maxX: x, minY: y, maxY: y }, radius), fill, radius);
+function createSquare({ x, y }, radius) {
+  return { minX: x - radius, maxX: x + radius, minY: y - radius, maxY: y + radius };
 }
 
-/** Returns the { center, label } nearest to the anchor of request that is free, or null. */
-function findPosition({ text, anchor, mayCoverAnchor }, { fontSizeMm, takenRects, area }) {
-  const ringCount = area ? MAX_RING_COUNT_IN_AREA : MAX_RING_COUNT;
-  for (const ringIndex of range(mayCoverAnchor ? 0 : 1, ringCount + 1)) {
-    const radius = ringIndex * RING_PITCH_EM * fontSizeMm;
-    for (const direction of DIRECTIONS) {
-      const center = { x: anchor.x + radius * direction.x, y: anchor.y + radius * direction.y };
-      const label = createTextLabel(text, center, fontSizeMm);
-      const rect = expandRect(label.rect, PADDING_EM * fontSizeMm);
-      if (area && !containsRect(area, rect)) continue;
-      if (isRectFree(expandRect(rect, GAP_EM * fontSizeMm), takenRects)) {
-        return { center, label: { ...label, rect }, hasLeader: ringIndex > 0 };
+export function createDotShape(center, radius, fill) {
+  return createShape(createSquare(center, radius), fill, radius);
+}
+
+/** Returns the first { anchor, center, label } around anchors that isAccepted, by leader length. */
+function findCallout({ text, anchors }, leadersEm, fontSizeMm, isAccepted) {
+  for (const leaderEm of leadersEm) {
+    for (const anchor of anchors) {
+      for (const { x, y } of DIRECTIONS) {
+        const leaderMm = leaderEm * fontSizeMm;
+        const center = { x: anchor.x + leaderMm * x, y: anchor.y + leaderMm * y };
+        const label = createTextLabel(text, center, fontSizeMm);
+        label.rect = expandRect(label.rect, PADDING_EM * fontSizeMm);
+        const callout = { anchor, center, label, hasLeader: leaderEm > 0 };
+        if (isAccepted(callout)) return callout;
       }
     }
   }
@@ -58,22 +63,47 @@ function findPosition({ text, anchor, mayCoverAnchor }, { fontSizeMm, takenRects
 }
 
 /**
- * Returns { shapes, labels } with a box for each of requests, [{ text, anchor, mayCoverAnchor? }], and
- * a leader to its anchor. No box overlaps another or takenRects. With an area, boxes stay inside it,
- * and one that finds no room near its anchor is left out.
+ * Returns { shapes, labels } with a box for each of requests, [{ text, anchors, mayCoverAnchor? }], and
+ * a leader to one of its anchors. No box overlaps another or takenRects. With an area, boxes stay
+ * inside it, and one that finds no room near its anchors is left out.
  */
 export function placeCallouts(requests, { fontSizeMm, takenRects = [], area }) {
   const dotRadius = DOT_RADIUS_EM * fontSizeMm;
-  const anchorRects = requests
-    .filter(({ mayCoverAnchor }) => !mayCoverAnchor)
-    .map(({ anchor: { x, y } }) => expandRect({ minX: x, maxX: x, minY: y, maxY: y }, dotRadius));
-  const rects = [...takenRects, ...anchorRects];
+  const boxRects = [...takenRects];
+  const dotRects = requests
+    .filter(({ anchors, mayCoverAnchor }) => anchors.length === 1 && !mayCoverAnchor)
+    .map(({ anchors }) => createSquare(anchors[0], dotRadius));
+
+  function hasFreeBox({ anchor, label, hasLeader }) {
+    const rect = expandRect(label.rect, GAP_EM * fontSizeMm);
+    return (
+      (!area || containsRect(area, label.rect)) &&
+      (!hasLeader || isRectFree(rect, [createSquare(anchor, dotRadius)])) &&
+      isRectFree(rect, boxRects) &&
+      isRectFree(rect, dotRects)
+    );
+  }
+
+  function hasFreeLeader({ anchor, center }) {
+    return LEADER_CHECK_SHARES.every((share) => {
+      const point = {
+        x: anchor.x + share * (center.x - anchor.x),
+        y: anchor.y + share * (center.y - anchor.y),
+      };
+      return isRectFree(createSquare(point, dotRadius), boxRects);
+    });
+  }
+
   const callouts = [];
   for (const request of requests) {
-    const position = findPosition(request, { fontSizeMm, takenRects: rects, area });
-    if (!position) continue;
-    rects.push(position.label.rect);
-    callouts.push({ ...position, anchor: request.anchor });
+    const shortLeadersEm = request.mayCoverAnchor ? [0, ...SHORT_LEADERS_EM] : SHORT_LEADERS_EM;
+    const callout =
+      findCallout(request, shortLeadersEm, fontSizeMm, overEvery(hasFreeBox, hasFreeLeader)) ??
+      findCallout(request, area ? [] : LONG_LEADERS_EM, fontSizeMm, hasFreeBox);
+    if (!callout) continue;
+    boxRects.push(callout.label.rect);
+    dotRects.push(createSquare(callout.anchor, dotRadius));
+    callouts.push(callout);
   }
 
   const leaders = callouts.filter(({ hasLeader }) => hasLeader);

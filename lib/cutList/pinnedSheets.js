@@ -43,12 +43,15 @@ function takeUnit(entries, { partNumber }, roomIds) {
 /**
  * Returns the pinnedSheets that still apply to partTable, in their order. Each gains the units that it
  * holds, and each placement its row, which is null if no part has that size any more. A started
- * sheet always applies. Another applies while some sheet is being cut and all its parts are needed.
+ * sheet always applies. Another applies once its rooms have a started sheet, while all its parts are
+ * needed.
  */
 export function matchPinnedSheets(partTable, pinnedSheets) {
   if (pinnedSheets.length === 0) return [];
   const entriesByPieceKey = indexRows(partTable);
-  const isCutting = pinnedSheets.some((sheet) => isSheetStarted(sheet) && !sheet.cutAt);
+  const startedRoomIds = new Set(
+    pinnedSheets.filter(isSheetStarted).flatMap((sheet) => sheet.roomIds),
+  );
 
   function matchSheet(sheet) {
     const matches = sheet.placements.map((placement) => {
@@ -56,6 +59,7 @@ export function matchPinnedSheets(partTable, pinnedSheets) {
       return takeUnit(entriesByPieceKey[pieceKey], placement, sheet.roomIds);
     });
     const foundMatches = matches.filter(Boolean);
+    const isCutting = sheet.roomIds.some((roomId) => startedRoomIds.has(roomId));
     if (!isSheetStarted(sheet) && (!isCutting || foundMatches.length < matches.length)) {
       for (const { unit, freeUnits } of foundMatches) freeUnits.push(unit);
       return null;

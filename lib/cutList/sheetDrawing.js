@@ -16,6 +16,7 @@ const GRAIN_LINE_SPACING_MM = 60;
 const MIN_NUMBER_FONT_SHARE = 0.85;
 // One callout serves the parts of one number within this many font sizes of it.
 const CALLOUT_REACH_EM = 3;
+const ANCHOR_SHARES = [0.5, 0.3, 0.7, 0.1, 0.9];
 
 export function buildPiecePath({ xMm, yMm, lengthMm, widthMm }) {
   return `M${xMm} ${yMm}h${lengthMm}v${widthMm}h${-lengthMm}z`;
@@ -83,20 +84,25 @@ function fitSizeLabel(piece, titleLine, { region, fontSize }) {
   );
 }
 
+/** Returns points along the centre line of piece, from its middle outwards. */
+function listAnchors({ xMm, yMm, lengthMm, widthMm }) {
+  return ANCHOR_SHARES.map((share) => ({
+    x: xMm + lengthMm * (lengthMm > widthMm ? share : 0.5),
+    y: yMm + widthMm * (lengthMm > widthMm ? 0.5 : share),
+  }));
+}
+
 /** Returns the callouts of parts, which are clipped to area. Each number is served before any repeats. */
 function buildCallouts(parts, { fontSize, labels, area }) {
   const requests = [];
   for (const part of parts) {
-    const { xMm, yMm, lengthMm, widthMm } = clipPiece(part, area);
+    const piece = clipPiece(part, area);
     const text = String(part.row.number);
-    const anchor = { x: xMm + lengthMm / 2, y: yMm + widthMm / 2 };
-    const isServed = requests.some(
-      (other) =>
-        other.text === text &&
-        Math.hypot(other.anchor.x - anchor.x, other.anchor.y - anchor.y) <
-          CALLOUT_REACH_EM * fontSize,
-    );
-    if (lengthMm > 0 && widthMm > 0 && !isServed) requests.push({ text, anchor });
+    const anchors = listAnchors(piece);
+    const isNear = ([{ x, y }]) =>
+      Math.hypot(x - anchors[0].x, y - anchors[0].y) < CALLOUT_REACH_EM * fontSize;
+    const isServed = requests.some((other) => other.text === text && isNear(other.anchors));
+    if (piece.lengthMm > 0 && piece.widthMm > 0 && !isServed) requests.push({ text, anchors });
   }
   return placeCallouts(union(uniqBy(requests, 'text'), requests), {
     fontSizeMm: fontSize,

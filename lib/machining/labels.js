@@ -52,7 +52,7 @@ export function formatRowMachining(t, row) {
 
 /**
  * Returns the grooves and cups of row, with how many of its parts have them if not all do, and the
- * first and last of its variants: "Groove 6.7 × 8, 15 from the rear edge (4 of 6) · 1A…1F".
+ * first and last of its variants: "Groove 6.7 × 8, 15 from the rear edge (4 of 6) · kinds 1A…1F".
  */
 export function summarizeRowMachining(t, row) {
   const variantRows = splitByVariant(row);
@@ -67,7 +67,11 @@ export function summarizeRowMachining(t, row) {
     const qty = sumBy(group, 'qty');
     return qty === row.qty ? text : t('cutting.machining.share', { text, qty, rowQty: row.qty });
   });
-  const labels = variantRows.map(({ variant }) => variant.label);
+  const labels = without(
+    variantRows.map(({ variant }) => variant.label),
+    String(row.number),
+  );
   const labelText = labels.length > 2 ? `${labels[0]}…${labels.at(-1)}` : labels.join(', ');
-  return upperFirst(without([...summaries, labelText], String(row.number)).join(' · '));
+  if (labelText) summaries.push(t('cutting.machining.variants', { labels: labelText }));
+  return upperFirst(summaries.join(' · '));
 }

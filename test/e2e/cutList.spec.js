@@ -4,8 +4,10 @@ import { seedProject } from '../support/seedRecords';
 import { connectPreviewDatabase } from './support/connectPreviewDatabase';
 import {
   dragTouches,
+  fillField,
   findControl,
   findText,
+  goBack,
   tapButton,
   tapElement,
   tapTab,
@@ -62,4 +64,26 @@ test('shows the size of a narrow rail on the diagram after a pinch', async ({ pa
   ]);
 
   await expect(diagram).toContainText('1 · 470 × 40');
+});
+
+test('cuts a part from an offcut that was typed into the stock', async ({ page }) => {
+  await openCutList(page, [{ widthMm: 700, heightMm: 400 }]);
+  await goBack(page);
+  await goBack(page);
+  await tapTab(page, 'Settings');
+  await tapButton(page, /^Offcuts/);
+  await tapButton(page, 'Add offcut');
+  await fillField(page, 'Length', '90 cm');
+  await fillField(page, 'Width', '600');
+  await tapButton(page, 'Save');
+  await expect(findText(page, '900 × 600')).toBeVisible();
+  await goBack(page);
+  await tapTab(page, 'Projects');
+  await tapButton(page, /^Kitchen/);
+  await tapButton(page, 'Cut list');
+
+  await tapButton(page, 'Use offcuts');
+  await tapButton(page, 'Save');
+
+  await expect(findControl(page, 'heading', 'White 15 mm · 0 sheets')).toBeVisible();
 });

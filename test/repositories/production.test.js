@@ -26,7 +26,7 @@ import { deleteRow } from '../../repositories/sql';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { buildModuleWithParts, t } from '../support/cutListFixtures';
-import { seedSettings } from '../support/seedQuoteRecords';
+import { seedDraft, seedSettings, setTestQuoteStatus } from '../support/seedQuoteRecords';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 
 const SMALL_PART = { widthMm: 700, heightMm: 400 };
@@ -128,6 +128,33 @@ describe('rooms', () => {
     await database.runTransaction(saveCutListRoomIds, projectId, ['bedroom']);
 
     expect(await listRowTexts(projectId)).toEqual(['2 Bedroom: 2 Base cabinet']);
+  });
+
+  test('the rooms of the accepted quote are the first choice', async () => {
+    const { projectId, quoteId } = await seedDraft(services, {
+      rooms: [
+        { name: 'Hall', modules: [buildModuleWithParts([{}])], isIncluded: false },
+        { name: 'Bedroom', modules: [buildModuleWithParts([{}], { number: 2 })] },
+      ],
+    });
+
+    await setTestQuoteStatus(services, quoteId, 'accepted');
+
+    expect(await listRowTexts(projectId)).toEqual(['1 Bedroom: 2 Base cabinet']);
+  });
+
+  test("marking one room as cut leaves the other rooms' sheets pinned", async () => {
+    const projectId = await seedParts([LARGE_PART]);
+    await seedBedroom(projectId, [{ ...LARGE_PART, thicknessMm: 18 }]);
+    await startSheet(projectId);
+    await database.runTransaction(saveCutListRoomIds, projectId, ['bedroom']);
+
+    await markAsCutKeepingLeftovers(projectId);
+
+    expect((await loadCutPlan(services, projectId)).cutPlan.pinnedSheets).toMatchObject([
+      { cutAt: expect.any(String) },
+      { cutAt: null },
+    ]);
   });
 
   test('deleting the only chosen room returns to the others', async () => {

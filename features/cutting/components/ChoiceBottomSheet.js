@@ -6,11 +6,10 @@ import ActionBar from '../../../components/common/ActionBar';
 import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Button from '../../../components/common/Button';
-import Icon from '../../../components/common/Icon';
+import Checkbox from '../../../components/common/Checkbox';
 import ScrollBody from '../../../components/common/ScrollBody';
 import TextButton from '../../../components/common/TextButton';
-import Touchable from '../../../components/common/Touchable';
-import { COLORS, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import useAction from '../../../hooks/useAction';
 
 /**
@@ -36,27 +35,6 @@ export default function ChoiceBottomSheet({
   const allValues = groups.flatMap(({ options }) => options.map(({ value }) => value));
   const isComplete = values.length === allValues.length;
 
-  function renderOption({ value, label }) {
-    const isChecked = values.includes(value);
-    return (
-      <Touchable
-        key={value}
-        role="checkbox"
-        aria-label={label}
-        aria-checked={isChecked}
-        style={styles.row}
-        onPress={() => setValues(xor(values, [value]))}
-      >
-        <Icon
-          name={isChecked ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={isChecked ? COLORS.selection : COLORS.secondaryText}
-        />
-        <AppText style={styles.text}>{label}</AppText>
-      </Touchable>
-    );
-  }
-
   return (
     <BottomSheet title={title} onClose={onClose}>
       <ScrollBody>
@@ -74,7 +52,14 @@ export default function ChoiceBottomSheet({
         {groups.map((group, groupIndex) => (
           <View key={groupIndex} role="group" aria-label={group.title}>
             {group.title && <AppText variant="section">{group.title}</AppText>}
-            {group.options.map(renderOption)}
+            {group.options.map(({ value, label }) => (
+              <Checkbox
+                key={value}
+                label={label}
+                isChecked={values.includes(value)}
+                onChange={() => setValues(xor(values, [value]))}
+              />
+            ))}
           </View>
         ))}
       </ScrollBody>

@@ -271,5 +271,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   progress: { flex: 1, gap: SPACING.sm },
-  block: { marginHorizontal: SPACING.lg, marginVertical: 6 },
+  block: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

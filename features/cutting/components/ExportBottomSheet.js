@@ -19,8 +19,8 @@ function NarrowPartsBanner({ cutList }) {
   const rows = listNarrowRows(cutList);
   if (rows.length === 0) return null;
   const parts = rows
-    .map(({ number, part }) => `${number} ${getPartName(t, part)} ${formatFaceSize(part)}`)
-    .join(', ');
+    .map(({ number, part }) => `${number} · ${getPartName(t, part)} ${formatFaceSize(part)}`)
+    .join('\n');
   return (
     <Banner
       message={t('cutting.export.narrowParts', { minWidthMm: MIN_SERVICE_WIDTH_MM, parts })}

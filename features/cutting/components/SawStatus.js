@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import TextButton from '../../../components/common/TextButton';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../contexts/SettingsContext';
+import { getAreaMm2 } from '../../../lib/cutList/cutSequence';
 import { formatPieceSize } from '../../../lib/cutList/labels';
 import { getMaterialKey } from '../../../lib/cutList/partTable';
 import { isSheetDone } from '../../../lib/cutList/pinnedSheets';
@@ -26,7 +28,10 @@ import ChoiceBottomSheet from './ChoiceBottomSheet';
 function groupOffcuts(t, offcuts, valueField) {
   return Object.values(groupBy(offcuts, getMaterialKey)).map((group) => ({
     title: getMaterialName(t, group[0]),
-    options: group.map((offcut) => ({ value: offcut[valueField], label: formatPieceSize(offcut) })),
+    options: sortBy(group, (offcut) => -getAreaMm2(offcut)).map((offcut) => ({
+      value: offcut[valueField],
+      label: formatPieceSize(offcut),
+    })),
   }));
 }
 

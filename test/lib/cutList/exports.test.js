@@ -194,7 +194,7 @@ describe.each([
   test('names a handle groove', () => {
     const module = buildTestModule('base', { constructionOptions: { handleStyle: 'groove' } });
 
-    expect(exportModules([module])[1]).toMatch(/Porta \(1\) cava 45° em (L2|DIREITA|Right)/);
+    expect(exportModules([module])[1]).toMatch(/Porta \(1\) cava em (L2|DIREITA|Right)/);
   });
 
   test('gives each room its own line of a shared row', () => {
