@@ -150,12 +150,14 @@ export default function ProjectList() {
               key={value}
               label={t(`projects.filters.${value ?? 'all'}`)}
               isSelected={value === filter}
+              style={[styles.filter, value && styles.wrappingFilter]}
               onPress={() => setFilter(value)}
             />
           ))}
           <Choice
             label={t(hasStatusFilter ? `projects.statuses.${filter}` : 'projects.filters.more')}
             isSelected={hasStatusFilter}
+            style={styles.filter}
             onPress={() => setIsChoosingStatus(true)}
           />
         </View>
@@ -177,7 +179,9 @@ export default function ProjectList() {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  filters: { flexDirection: 'row', gap: SPACING.xs },
+  filter: { paddingHorizontal: SPACING.xs },
+  wrappingFilter: { flexShrink: 1 },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
