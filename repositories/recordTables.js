@@ -121,6 +121,7 @@ export function countRecords(connection) {
        (SELECT count(*) FROM measurementNotes) AS noteCount,
        (SELECT count(photoPath) FROM measurementNotes) AS photoCount,
        (SELECT count(*) FROM quotes) AS quoteCount,
+       (SELECT count(*) FROM payments) AS paymentCount,
        (SELECT count(*) FROM appointments) AS appointmentCount`,
   );
 }

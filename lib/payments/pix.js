@@ -40,8 +40,8 @@ export function parsePixKey(keyType, text) {
 /** Returns text in printable ASCII, since banks refuse a code with accents. */
 export function convertToPixText(text) {
   return deburr(text.normalize('NFKD'))
+    .replace(/[^!-~\s]/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/[^ -~]/g, '')
     .trim();
 }
 

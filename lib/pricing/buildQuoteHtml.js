@@ -6,21 +6,20 @@ import { buildQrDrawing } from '../payments/pix';
 import { buildDocumentHtml, renderAmountLine, renderSignature } from './documentFrame';
 import { fitWallDrawing } from './wallDrawing';
 
-// At this height, two drawings fit below the summary on the first page.
-const DRAWING_FRAME_PT = {
-  width: PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT,
-  maxHeight: 205,
-  fontSize: 7.5,
-};
-// A Pix text is mostly digits, which are narrower than this in each of the document's fonts.
-const MAX_CHARACTER_WIDTH_EM = 0.6;
+const CONTENT_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
+const DRAWING_FRAME_PT = { maxHeight: 205, fontSize: 7.5 };
+// A wall that is no wider than this many times its height shares its row with another.
+const MAX_HALF_ROW_ASPECT_RATIO = 1.4;
+const PIX_FONT_SIZE = 20;
+// Menlo, Droid Sans Mono and Courier are all a little narrower.
+const MONOSPACE_WIDTH_EM = 0.62;
 
 function renderDrawing(drawing) {
-  const { viewBox, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(
-    drawing,
-    DRAWING_FRAME_PT,
-  );
-  return html`<figure>
+  const { minX, maxX, minY, maxY } = drawing.bounds;
+  const isNarrow = maxX - minX <= MAX_HALF_ROW_ASPECT_RATIO * (maxY - minY);
+  const frame = { ...DRAWING_FRAME_PT, width: isNarrow ? CONTENT_WIDTH_PT / 2 : CONTENT_WIDTH_PT };
+  const { viewBox, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(drawing, frame);
+  return html`<figure class="${isNarrow && 'half'}">
     <svg viewBox="${viewBox}">
       <g stroke="${DRAWING_COLORS.outline}" stroke-width="${strokeWidthMm}">
         ${shapes.map(renderShape)}
@@ -55,7 +54,8 @@ function renderFurnitureRow({ number, name, contents, finishes, size }) {
 function renderRoom({ title, drawings, furniture, priceLines }, labels, picture) {
   return html`<section>
     <h2>${title}</h2>
-    ${picture && renderPicture(picture, labels.pictureCaption)} ${drawings.map(renderDrawing)}
+    ${picture && renderPicture(picture, labels.pictureCaption)}
+    <div class="drawings">${drawings.map(renderDrawing)}</div>
     <p class="muted note">${labels.drawingNote}</p>
     <table class="furniture">
       <thead>
@@ -94,10 +94,13 @@ function renderPrice({ labels, priceLines, discountLines, total }) {
   </section>`;
 }
 
-/** The text stays on one line, because a PDF viewer would copy a line break into the code. */
+/**
+ * The text stays on one line, because a PDF viewer would copy a line break into the code. As SVG it
+ * scales to the page, below the minimum font size of Android's WebView.
+ */
 function renderPix({ title, payee, payload }, labels) {
   const { viewBox, path } = buildQrDrawing(payload);
-  const fontSizePt = DRAWING_FRAME_PT.width / (MAX_CHARACTER_WIDTH_EM * payload.length);
+  const textWidth = Math.ceil(PIX_FONT_SIZE * MONOSPACE_WIDTH_EM * payload.length);
   return html`<div class="pix">
       <svg viewBox="${viewBox}"><path d="${path}" /></svg>
       <div>
@@ -106,7 +109,9 @@ function renderPix({ title, payee, payload }, labels) {
         <p class="muted">${labels.pixHint}</p>
       </div>
     </div>
-    <p class="pix-text" style="font-size: ${fontSizePt}pt">${payload}</p>`;
+    <svg class="pix-text" viewBox="0 0 ${textWidth} ${1.5 * PIX_FONT_SIZE}">
+      <text y="${PIX_FONT_SIZE}" font-size="${PIX_FONT_SIZE}">${payload}</text>
+    </svg>`;
 }
 
 function renderPayment({ labels, paymentLines, paymentNote, pix }) {

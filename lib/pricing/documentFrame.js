@@ -116,10 +116,14 @@ const STYLES = html`<style>
     padding-top: 8pt;
     text-align: center;
   }
-  /* At this width, a picture and a drawing fit below the summary on the first page. */
-  figure img {
-    width: 80%;
+  .drawings {
+    text-align: center;
   }
+  figure.half {
+    display: inline-block;
+    width: 50%;
+  }
+  figure img,
   figure svg {
     display: block;
     width: 100%;
@@ -181,7 +185,9 @@ const STYLES = html`<style>
     height: 120pt;
   }
   .pix-text {
-    white-space: pre;
+    width: 100%;
+    font-family: monospace;
+    text-rendering: geometricPrecision;
   }
 
   .clause {

@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import times from 'lodash/times';
 import { getDocumentProxy } from 'unpdf';
+import { buildPixPayload } from '../../lib/payments/pix';
 import { buildQuoteHtml } from '../../lib/pricing/buildQuoteHtml';
 import { PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../utils/html';
 import { buildTestDocument } from '../support/buildTestDocument';
-import { buildOnePartModule } from '../support/seedQuoteRecords';
+import { buildOnePartModule, HALF_AND_HALF_PLAN, PIX_ACCOUNT } from '../support/seedQuoteRecords';
 import { buildTestModule } from '../support/seedRecords';
 import { printHtml } from './support/printLastDocument';
 
@@ -17,6 +18,41 @@ async function printQuote(page, documentOptions, logoBase64 = null) {
   const { pdf, pageTexts } = await printHtml(page, html, test.info().outputPath('quote.pdf'));
   return { pdf, pageTexts, text: pageTexts.join('\n') };
 }
+
+/** Runs in the page. Draws a page of the PDF with PDF.js, and reads its QR code with jsQR. */
+async function scanPdfPage({ pdfJsSource, pdfBase64, pageNumber }) {
+  const pdfJsUrl = URL.createObjectURL(new Blob([pdfJsSource], { type: 'text/javascript' }));
+  const { getDocument } = await import(pdfJsUrl);
+  const pdfPage = await (await getDocument({ data: atob(pdfBase64) }).promise).getPage(pageNumber);
+  const viewport = pdfPage.getViewport({ scale: 2 });
+  const [width, height] = [viewport.width, viewport.height].map(Math.floor);
+  const canvasContext = Object.assign(document.createElement('canvas'), {
+    width,
+    height,
+  }).getContext('2d');
+  await pdfPage.render({ canvasContext, viewport }).promise;
+  return globalThis.jsQR(canvasContext.getImageData(0, 0, width, height).data, width, height)?.data;
+}
+
+test("prints the deposit's Pix code, which scans and copies as the same text", async ({ page }) => {
+  const { pdf, pageTexts } = await printQuote(page, {
+    modules: [buildOnePartModule()],
+    workshop: { pixAccount: PIX_ACCOUNT },
+    quote: { paymentPlan: HALF_AND_HALF_PLAN },
+  });
+  const pageIndex = pageTexts.findIndex((text) => text.includes('Deposit by Pix: R$1,690.00'));
+
+  await page.addScriptTag({ path: require.resolve('jsqr') });
+  const scannedText = await page.evaluate(scanPdfPage, {
+    pdfJsSource: readFileSync('node_modules/unpdf/dist/pdfjs.mjs', 'utf8'),
+    pdfBase64: pdf.toString('base64'),
+    pageNumber: pageIndex + 1,
+  });
+
+  const expectedText = buildPixPayload({ ...PIX_ACCOUNT, amountCents: 169000, reference: 'ORC1' });
+  expect(scannedText).toBe(expectedText);
+  expect(pageTexts[pageIndex].split('\n')).toContain(expectedText);
+});
 
 test('prints the logo and the total on A4', async ({ page }) => {
   const { pdf, text } = await printQuote(page, { modules: [buildOnePartModule()] }, LOGO_BASE64);
@@ -71,8 +107,15 @@ test('keeps a very wide logo and 200-character names within the page width', asy
   const clientDocument = await buildTestDocument({
     client: { name, address: name },
     projectName: name,
-    workshop: { workshopName: name, address: name },
+    workshop: {
+      workshopName: name,
+      address: name,
+      clauses: name,
+      pixAccount: { ...PIX_ACCOUNT, payeeName: name, city: name },
+    },
     terms: { notes: name },
+    items: [{ description: name }],
+    quote: { discountPct: 5, discountNote: name, paymentPlan: HALF_AND_HALF_PLAN },
   });
   const wideLogoBase64 = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 60 });

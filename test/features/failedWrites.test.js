@@ -10,8 +10,9 @@ import { markAsCut } from '../../features/cutting/services/sawProgress';
 import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
-import { removePayment } from '../../features/payments/services/paymentActions';
+import { removePayment, savePaymentPlan } from '../../features/payments/services/paymentActions';
 import { changeQuoteStatus } from '../../features/quotes/services/issueQuote';
+import { priceQuote } from '../../features/quotes/services/priceQuote';
 import { saveItem } from '../../features/quotes/services/quoteLifecycle';
 import { duplicateRoom } from '../../features/rooms/services/roomActions';
 import { saveRaisedPrices } from '../../features/settings/services/priceList';
@@ -37,6 +38,7 @@ import { openSqliteConnection } from '../support/openSqliteConnection';
 import {
   buildTestItem,
   exportTestQuote,
+  HALF_AND_HALF_PLAN,
   seedPayment,
   seedSettings,
 } from '../support/seedQuoteRecords';
@@ -62,6 +64,7 @@ beforeEach(async () => {
   await seedSettings(seededServices.database, { trimMm: 10 });
   // The new trim needs new layouts, which a failed export would otherwise leave behind.
   await loadCutPlan(seededServices, records.project.id);
+  await priceQuote(seededServices, records.draftId);
   await seedClient(seededServices.database, { id: 'otherClient' });
   await seededServices.database.runTransaction(updateQuote, records.frozenQuote.id, {
     status: 'accepted',
@@ -201,6 +204,11 @@ describe.each([
   ['a quote export', (services) => exportTestQuote(services, records.draftId)],
   ['a new item', (services) => saveItem(services, records.draftId, buildTestItem({ id: 'item' }))],
   ['a payment', ({ database }) => seedPayment(database, records.project.id, { id: 'payment' })],
+  [
+    'a new payment plan',
+    (services) =>
+      savePaymentPlan(services, records.frozenQuote.id, { ...HALF_AND_HALF_PLAN, depositPct: 30 }),
+  ],
   ['a payment delete', (services) => removePayment(services, records.paymentId)],
   ['a price increase', raisePrices],
   ['a new split of boards', splitBoards],

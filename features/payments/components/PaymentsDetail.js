@@ -140,9 +140,10 @@ export default function PaymentsDetail({ projectId, account, today }) {
   const openPlan = () =>
     navigation.navigate('PaymentPlan', { quoteId: quote.id, totalCents: quote.totalCents });
 
+  /** Without a key, its form opens first, and the code shows on return. */
   function openPixCode() {
-    if (pixAccount) setBottomSheet({ name: 'pix', amountCents: dueCents });
-    else navigation.navigate('PixAccount');
+    setBottomSheet({ name: 'pix', amountCents: dueCents });
+    if (!pixAccount) navigation.navigate('PixAccount');
   }
 
   return (
@@ -200,7 +201,9 @@ export default function PaymentsDetail({ projectId, account, today }) {
         <Button label={t('payments.add')} onPress={() => openNewPayment(dueCents)} />
       </ActionBar>
       {bottomSheet?.name === 'newPayment' && <NewPaymentSheet {...bottomSheetProps} />}
-      {bottomSheet?.name === 'pix' && <PixSheet {...bottomSheetProps} onRecord={openNewPayment} />}
+      {bottomSheet?.name === 'pix' && pixAccount && (
+        <PixSheet {...bottomSheetProps} onRecord={openNewPayment} />
+      )}
       {bottomSheet?.name === 'delete' && <DeletePaymentSheet {...bottomSheetProps} />}
     </>
   );
