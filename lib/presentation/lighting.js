@@ -159,10 +159,10 @@ function getSkyLight({ skyIntensity, shadowBox }, passIndex, passCount) {
   };
 }
 
-// The window and the downlights take turns, so each shines at twice its intensity.
+// The window and the downlights alternate, so each shines at twice its intensity.
 function getSpotSource({ windowSource, windowIntensity, downlights }, passIndex) {
-  const turnIndex = Math.floor(passIndex / 2);
-  const [u, v] = [2, 3].map((base) => getHalton(turnIndex + 1, base) - 0.5);
+  const sampleIndex = Math.floor(passIndex / 2);
+  const [u, v] = [2, 3].map((base) => getHalton(sampleIndex + 1, base) - 0.5);
   if (passIndex % 2 === 0) {
     const { center, across, heightMm, target } = windowSource;
     const position = vec3.add([], center, [u * across[0], v * heightMm, u * across[2]]);
@@ -173,7 +173,11 @@ function getSpotSource({ windowSource, windowIntensity, downlights }, passIndex)
       target,
     };
   }
-  const position = vec3.add([], downlights[turnIndex % downlights.length], [u * 100, -20, v * 100]);
+  const position = vec3.add([], downlights[sampleIndex % downlights.length], [
+    u * 100,
+    -20,
+    v * 100,
+  ]);
   const intensity = 2 * Math.min(downlights.length, MAX_FULL_DOWNLIGHT_COUNT);
   const target = vec3.subtract([], position, UNIT_VECTORS.y);
   return { ...DOWNLIGHT_BEAM, color: vec3.scale([], DOWNLIGHT_COLOR, intensity), position, target };

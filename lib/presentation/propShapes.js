@@ -264,7 +264,7 @@ export function buildHangingClothesQuads(box) {
       maxZ: 22,
     };
     const hookBox = { minX: -3, maxX: 3, minY: -45, maxY: 0, minZ: -3, maxZ: 3 };
-    // Each is turned a little out of square, so that its side shows from the front.
+    // Each is rotated a little out of square, so that its side shows from the front.
     const rotation = mat4.fromYRotation([], 1.22 + 0.12 * getHalton(index, 2));
     const origin = [xMm, box.maxY, getCenter(box, 'z')];
     const rotate = (vector) => vec3.transformMat4([], vector, rotation);

@@ -6,7 +6,7 @@ import { listRoomWalls } from '../placement/walls';
 import { getDrawnRoomBox } from './framing';
 import { createInnerQuad, getBoxFace } from './quads';
 import { createSurface, parseColor } from './surfaces';
-import { buildQuadIndices, buildVertexArrays } from './vertexArrays';
+import { buildVertexArrays } from './vertexArrays';
 
 const FLOOR_FACE = getBoxFace('y', -1);
 const FACES_BY_WALL = {
@@ -40,15 +40,26 @@ export function buildRoomVertexArrays(design) {
   return buildVertexArrays([{ ...floor, uvs: tileUvs }, ...walls]);
 }
 
-/** Returns { point, opacity } for the corners of five quads: a core and its four fading borders. */
-function listShadowVertices(moduleBox, roomBox, face) {
+// A shadow has an inner and an outer ring of four corners. Its triangles fill the inner ring, and
+// the border between the rings, in which it fades.
+const SHADOW_INDICES = [
+  [0, 1, 2, 3],
+  [0, 4, 5, 1],
+  [1, 5, 6, 2],
+  [2, 6, 7, 3],
+  [3, 7, 4, 0],
+].flatMap(([a, b, c, d]) => [a, b, c, a, c, d]);
+const SHADOW_CORNER_COUNT = 8;
+
+/** Returns { corners, opacity } of the shadow of moduleBox on a face of roomBox, or null. */
+function findShadow(moduleBox, roomBox, face) {
   const { axis, direction } = face;
   const level = getFace(roomBox, axis, direction);
   const gapMm = Math.abs(getFace(moduleBox, axis, direction) - level);
   const strength = 1 - gapMm / (face === FLOOR_FACE ? FLOOR_SHADOW_RANGE_MM : WALL_SHADOW_RANGE_MM);
-  if (strength <= 0) return [];
+  if (strength <= 0) return null;
 
-  function listRingVertices(marginMm, opacity) {
+  function listRingCorners(marginMm) {
     const box = {
       minX: clamp(moduleBox.minX - marginMm, 0, roomBox.maxX),
       maxX: clamp(moduleBox.maxX + marginMm, 0, roomBox.maxX),
@@ -58,30 +69,35 @@ function listShadowVertices(moduleBox, roomBox, face) {
       maxZ: clamp(moduleBox.maxZ + marginMm, 0, roomBox.maxZ),
     };
     const rectangle = setRange(box, axis, { min: level, max: level });
-    return createInnerQuad(rectangle, face).corners.map((point) => ({ point, opacity }));
+    return createInnerQuad(rectangle, face).corners;
   }
 
-  const inner = listRingVertices(0, SHADOW_OPACITY * strength);
-  const outer = listRingVertices(SHADOW_BLUR_MM, 0);
-  const borders = inner.flatMap((vertex, index) => {
-    const nextIndex = (index + 1) % inner.length;
-    return [vertex, outer[index], outer[nextIndex], inner[nextIndex]];
-  });
-  return inner.concat(borders);
+  return {
+    corners: [...listRingCorners(0), ...listRingCorners(SHADOW_BLUR_MM)],
+    opacity: SHADOW_OPACITY * strength,
+  };
 }
 
 /** Returns the vertex arrays of the soft shadows that modules cast on a nearby floor or wall. */
 export function buildShadowVertexArrays(modules, roomBox) {
   const faces = [FLOOR_FACE, ...Object.values(FACES_BY_WALL)];
-  const vertices = modules.flatMap((module) =>
-    faces.flatMap((face) => listShadowVertices(getModuleBox(module), roomBox, face)),
-  );
-  const position = { array: new Float32Array(vertices.length * 3), itemSize: 3 };
-  const color = { array: new Float32Array(vertices.length * 4), itemSize: 4 };
-  vertices.forEach(({ point, opacity }, index) => {
-    position.array.set(point, index * 3);
-    color.array.set(SHADOW_COLOR, index * 4);
-    color.array[index * 4 + 3] = opacity;
+  const shadows = modules
+    .flatMap((module) => faces.map((face) => findShadow(getModuleBox(module), roomBox, face)))
+    .filter(Boolean);
+  const vertexCount = shadows.length * SHADOW_CORNER_COUNT;
+  const position = { array: new Float32Array(vertexCount * 3), itemSize: 3 };
+  const color = { array: new Float32Array(vertexCount * 4), itemSize: 4 };
+  const indices = new Uint32Array(shadows.length * SHADOW_INDICES.length);
+  shadows.forEach(({ corners, opacity }, shadowIndex) => {
+    const firstVertex = shadowIndex * SHADOW_CORNER_COUNT;
+    const innerColors = Array(4).fill([...SHADOW_COLOR, opacity]);
+    const outerColors = Array(4).fill([...SHADOW_COLOR, 0]);
+    position.array.set([].concat(...corners), firstVertex * 3);
+    color.array.set([].concat(...innerColors, ...outerColors), firstVertex * 4);
+    indices.set(
+      SHADOW_INDICES.map((index) => firstVertex + index),
+      shadowIndex * SHADOW_INDICES.length,
+    );
   });
-  return { indices: buildQuadIndices(vertices.length / 4), attributes: { position, color } };
+  return { indices, attributes: { position, color } };
 }

@@ -9,6 +9,7 @@
 // An object is hidden with its owner, which is a module, an obstacle, a wall or 'ceiling'. targets
 // is the [{ box, module?, obstacle? }] that a tap on it can hit.
 import { mat4 } from 'gl-matrix';
+import keyBy from 'lodash/keyBy';
 import without from 'lodash/without';
 import { SCENE_COLORS } from '../../constants/sceneColors';
 import { getRange, isOverlapping, setRange } from '../geometry/boxes';
@@ -44,9 +45,9 @@ export function createSceneObject(quads, { item, ...fields }) {
   };
 }
 
-function buildWorktopObject(design, { box, moduleIds }, surface) {
-  const targets = design.modules
-    .filter(({ id }) => moduleIds.includes(id))
+function buildWorktopObject(modulesById, { box, moduleIds }, surface) {
+  const targets = moduleIds
+    .map((id) => modulesById[id])
     .map((module) => ({ module, box: setRange(getModuleBox(module), 'y', getRange(box, 'y')) }));
   return createSceneObject(buildBoxQuads(box, surface), {
     ownerId: moduleIds[0],
@@ -76,6 +77,7 @@ function isFilledHousing(module, obstacles) {
 /** surfaces is { wall, worktop }. */
 export function buildSceneModel(design, surfaces = EDITOR_SURFACES) {
   const { modules, obstacles } = design;
+  const modulesById = keyBy(modules, 'id');
   return {
     design,
     roomBox: getDrawnRoomBox(design),
@@ -83,7 +85,7 @@ export function buildSceneModel(design, surfaces = EDITOR_SURFACES) {
     roomVertexArrays: buildRoomVertexArrays(design),
     objects: [
       ...listWorktops(design).map((worktop) =>
-        buildWorktopObject(design, worktop, surfaces.worktop),
+        buildWorktopObject(modulesById, worktop, surfaces.worktop),
       ),
       ...obstacles.map((obstacle) => buildObstacleObject(obstacle, surfaces.wall)),
     ],

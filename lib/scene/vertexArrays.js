@@ -5,7 +5,7 @@ const VERTICES_PER_QUAD = 4;
 export const INDICES_PER_QUAD = 6;
 
 /** Returns the triangle indices of quadCount quads whose corners are stored consecutively. */
-export function buildQuadIndices(quadCount) {
+function buildQuadIndices(quadCount) {
   const indices = new Uint32Array(quadCount * INDICES_PER_QUAD);
   for (let quadIndex = 0; quadIndex < quadCount; quadIndex += 1) {
     const offset = quadIndex * INDICES_PER_QUAD;

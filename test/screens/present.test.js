@@ -2,8 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createStubGraphics } from '../support/createStubGraphics';
 import { openDesignEditor } from '../support/designActions';
 import { exportWithoutSending, renderQuote } from '../support/renderQuote';
+import { FULL_PRICE_LIST } from '../support/seedQuoteRecords';
 import { buildTestModule } from '../support/seedRecords';
 import { pressButton, pressControl, pressTab } from '../support/userActions';
+
+const SETTINGS = { ...FULL_PRICE_LIST, defaultMarginPct: 50 };
 
 async function openPresent() {
   const editor = await openDesignEditor({ modules: [buildTestModule('base')] });
@@ -25,7 +28,7 @@ test('trying a decor and dressing the room change nothing in the stored design',
 });
 
 test('a quote exports while its picture is still being drawn', async () => {
-  const { printing } = await renderQuote();
+  const { printing } = await renderQuote({ settings: SETTINGS });
   await screen.findByRole('progressbar', { name: 'Making the picture: Kitchen' });
 
   await exportWithoutSending();
@@ -38,7 +41,7 @@ test('without a GL context a quote says so, and exports with its elevations', as
     ...createStubGraphics(),
     createContext: () => Promise.reject(new Error('No EGL display')),
   };
-  const { printing } = await renderQuote({ graphics });
+  const { printing } = await renderQuote({ settings: SETTINGS, graphics });
   await screen.findByText(/could not make the picture/);
 
   await exportWithoutSending();

@@ -37,7 +37,7 @@ export function buildFurnishedRoom([widthMm, depthMm], descriptionsByWall) {
   });
 }
 
-/** Returns design turned by 90°, so that what stood on the back wall stands on the left one. */
+/** Returns design rotated by 90°, so that what stood on the back wall stands on the left one. */
 export function rotateDesign({ room, modules, obstacles }) {
   const rotateItem = (item) => ({
     ...item,

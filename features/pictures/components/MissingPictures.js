@@ -3,17 +3,15 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
-import Banner from '../../../components/common/Banner';
-import Card from '../../../components/common/Card';
 import IconButton from '../../../components/common/IconButton';
 import ProgressBar from '../../../components/common/ProgressBar';
-import { COLORS } from '../../../constants/theme';
+import { COLORS, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
-import { getErrorMessage, UserError } from '../../../utils/UserError';
+import { getErrorMessage } from '../../../utils/UserError';
 import { createMissingPictures } from '../services/roomPictures';
 
 /**
- * Runs createMissingPictures while its screen has focus, and shows the progress or the failure.
+ * Runs createMissingPictures while its screen has focus, and shows a strip with its progress or failure.
  * Unlike useLoader, it does not restart on a commit, since each typed amount is one.
  */
 export default function MissingPictures({ projectId, roomIds }) {
@@ -47,28 +45,31 @@ export default function MissingPictures({ projectId, roomIds }) {
 
   function stopRendering() {
     abortControllerRef.current.abort();
-    setStatus({ error: new UserError('presentation.errors.cancelled') });
+    setStatus(null);
   }
 
   if (!status) return null;
-  if (status.error) {
-    return (
-      <Banner
-        tone="info"
-        message={`${getErrorMessage(t, status.error)} ${t('presentation.quote.withoutPicture')}`}
-        actionLabel={t('presentation.quote.retry')}
-        onAction={startRendering}
-      />
-    );
-  }
-  const label = t('presentation.quote.progress', { roomName: status.roomName });
+  const { error, roomName, progress } = status;
+  const title = error ? getErrorMessage(t, error) : t('presentation.quote.progress', { roomName });
   return (
-    <Card>
+    <View style={styles.strip}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="section">{label}</AppText>
-          <AppText variant="caption">{t('presentation.quote.noWait')}</AppText>
+          <AppText variant="section" role={error && 'alert'}>
+            {title}
+          </AppText>
+          <AppText variant="caption">
+            {t(error ? 'presentation.quote.withoutPicture' : 'presentation.quote.noWait')}
+          </AppText>
         </View>
+        {error && (
+          <IconButton
+            icon="refresh-outline"
+            label={t('presentation.quote.retry')}
+            color={COLORS.secondaryText}
+            onPress={startRendering}
+          />
+        )}
         <IconButton
           icon="close"
           label={t('presentation.quote.stop')}
@@ -76,12 +77,18 @@ export default function MissingPictures({ projectId, roomIds }) {
           onPress={stopRendering}
         />
       </View>
-      <ProgressBar label={label} progress={status.progress} />
-    </Card>
+      {!error && <ProgressBar label={title} progress={progress} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, gap: 2 },
+  strip: { borderTopWidth: 1, borderColor: COLORS.border, backgroundColor: COLORS.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  texts: { flex: 1, paddingVertical: SPACING.xs },
 });
