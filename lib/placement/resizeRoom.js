@@ -9,12 +9,15 @@ import { isStructure, USUAL_CEILING_MM } from '../rooms/obstacleTypes';
 import { findItem, listItems, setItems } from './designModules';
 import { followCorners } from './finishEdit';
 import { isColliding } from './hollows';
-import { getItemBox, translateItem } from './moduleBox';
+import { getItemBox, getModuleBox, translateItem } from './moduleBox';
+import { getFillerMm, MIN_FRONT_GAP_MM, setFiller } from './sideParts';
 import { getWallSpace } from './space';
 import { getModuleWall } from './walls';
 
 // Items this near to each other belong to one run. It covers the air gap beside an appliance.
 const RUN_GAP_MM = 50;
+// A wider gap is better used by a module.
+const MAX_STRETCHED_FILLER_MM = 200;
 
 // A size moves the wall at the far end of its axis.
 const FAR_WALLS = [
@@ -88,6 +91,16 @@ function moveUnblockedFollowers(design, items, sizes) {
     : movedDesign;
 }
 
+/** Returns module with a filler that ended at the moved wall ending there again, if it can. */
+function stretchFiller(module, { axis, previousMm, sizeMm }) {
+  const direction = rotateVector({ [axis]: 1 }, -module.rotationDeg).x;
+  const isAtWall = direction !== 0 && getFace(getModuleBox(module), axis, 1) === previousMm;
+  if (!isAtWall || getFillerMm(module, direction) === 0) return module;
+  const fillerMm = getFillerMm(module, direction) + sizeMm - previousMm;
+  const isUsable = fillerMm >= MIN_FRONT_GAP_MM && fillerMm <= MAX_STRETCHED_FILLER_MM;
+  return isUsable ? setFiller(module, direction, fillerMm) : module;
+}
+
 /**
  * Returns design with changes applied to its room. What stands on a wall, or hangs from the ceiling,
  * goes with it. A size is a fact, so no item refuses it: what no longer fits gets a warning.
@@ -102,7 +115,11 @@ export function resizeRoom(design, changes) {
     const { field, axis } = farWall;
     const sizes = { axis, previousMm: design.room[field], sizeMm: room[field] };
     if (!sizes.previousMm || !sizes.sizeMm || sizes.previousMm === sizes.sizeMm) continue;
-    movedDesign = moveUnblockedFollowers(movedDesign, listFollowers(movedDesign, farWall), sizes);
+    const followers = listFollowers(movedDesign, farWall);
+    const scribedModules = difference(movedDesign.modules, followers).map((module) =>
+      stretchFiller(module, sizes),
+    );
+    movedDesign = setItems(moveUnblockedFollowers(movedDesign, followers, sizes), scribedModules);
   }
 
   const previousMm = design.room.heightMm ?? USUAL_CEILING_MM;

@@ -43,7 +43,7 @@ import {
 /** The width of a filler that lets a door or drawer open beside a wall or a corner. */
 export const FILLER_MM = 50;
 // A door or drawer needs this much beside it to clear a wall and its trim.
-const MIN_FRONT_GAP_MM = 30;
+export const MIN_FRONT_GAP_MM = 30;
 // A side does not show through a narrower gap, nor as a narrower strip beside a smaller neighbour.
 const MIN_VISIBLE_MM = 110;
 

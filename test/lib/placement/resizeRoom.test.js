@@ -1,4 +1,5 @@
 import { resizeRoom } from '../../../lib/placement/resizeRoom';
+import { getFillerMm } from '../../../lib/placement/sideParts';
 import {
   buildTestDesign,
   getPosition,
@@ -32,6 +33,18 @@ test('a run from wall to wall stays where it starts', () => {
   const design = buildTestDesign(SQUARE_ROOM, [{ widthMm: 1500 }, { widthMm: 1500 }]);
 
   expect(resizeRoom(design, { widthMm: 3050 }).modules).toEqual(design.modules);
+});
+
+test.each([
+  [3050, 100],
+  [2990, 40],
+])('the filler of a run from wall to wall follows a width of %i mm', (widthMm, expectedMm) => {
+  const design = buildTestDesign(SQUARE_ROOM, [
+    { widthMm: 1500 },
+    { widthMm: 1450, constructionOptions: { rightFillerMm: 50 } },
+  ]);
+
+  expect(getFillerMm(resizeRoom(design, { widthMm }).modules[1], 1)).toBe(expectedMm);
 });
 
 test('a beam and a column still span the room', () => {
