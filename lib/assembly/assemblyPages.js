@@ -14,7 +14,7 @@ import { countHardware } from '../cutList/countHardware';
 import { formatFaceSize } from '../cutList/labels';
 import { listRows, setRowUnits } from '../cutList/partTable';
 import { listWallModules } from '../drawing/frontView';
-import { isFrontPart, listDrawnParts } from '../furniture/drawnParts';
+import { hasRails, isFrontPart, listDrawnParts } from '../furniture/drawnParts';
 import { getModuleName, getPartTitle } from '../furniture/labels';
 import { splitByVariant } from '../machining/variants';
 import { convertToWallBox, getModuleWall, getRoomBox, getWallBox, WALLS } from '../placement/walls';
@@ -173,6 +173,9 @@ function listModulePages(t, rooms, { cutOuts, rowsByModule }) {
         views: listModuleViews(t, module, rows),
         notes: [
           ...listSlatNotes(t, module),
+          ...(hasRails(module)
+            ? [t('cutting.assembly.rack', { clearanceMm: module.railClearanceMm ?? 0 })]
+            : []),
           ...cutOuts
             .filter((cutOut) => modules.includes(cutOut.module))
             .map((cutOut) => formatCutOut(t, cutOut, rowsByModule)),

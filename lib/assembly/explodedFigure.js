@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import meanBy from 'lodash/meanBy';
 import uniqBy from 'lodash/uniqBy';
 import { placeCallouts } from '../cutList/callouts';
-import { mergeRects } from '../drawing/shapes';
+import { expandRect, mergeRects } from '../drawing/shapes';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
 import {
   getCenter,
@@ -25,6 +25,7 @@ const ANCHOR_POSITIONS = [
   ...FACE_SHARES.flatMap((height) => FACE_SHARES.map((width) => ({ width, height, thickness: 1 }))),
   { width: 1, height: 0.6, thickness: 0.3 },
 ];
+const ANCHOR_MARGIN_MM = 60;
 // One number stands for all the identical parts of these roles.
 const REPEATED_ROLES = ['slat', 'foot', 'plinth', 'filler'];
 
@@ -104,8 +105,8 @@ function createBoxShape({ minX, maxX, minY, maxY, minZ, maxZ }) {
   return { path: faces.map((face) => `M${corner.x} ${corner.y}${face}z`).join(''), fill: WHITE };
 }
 
-/** Returns the first of ANCHOR_POSITIONS on layer that no other layer covers, or undefined. */
-function findVisiblePoint(layer, layers) {
+/** Returns the first of ANCHOR_POSITIONS on layer that is marginMm clear of all that covers it. */
+function findVisiblePoint(layer, layers, marginMm) {
   const { part, box } = layer;
   const axes = PLANE_AXES[part.plane];
   const coveringLayers = layers.filter((other) => coversLayer(other, layer));
@@ -117,8 +118,9 @@ function findVisiblePoint(layer, layers) {
       [axes.thickness]: getLevel(axes.thickness, thickness),
     });
     const z = getDiagonal({ x, y });
-    const point = { minX: x, maxX: x, minY: y, maxY: y, minZ: z, maxZ: z };
-    if (!coveringLayers.some(({ silhouette }) => isOverlapping(silhouette, point))) return { x, y };
+    const point = expandRect({ minX: x, maxX: x, minY: y, maxY: y }, marginMm);
+    const area = { ...point, minZ: z - marginMm / 2, maxZ: z + marginMm / 2 };
+    if (!coveringLayers.some(({ silhouette }) => isOverlapping(silhouette, area))) return { x, y };
   }
   return undefined;
 }
@@ -131,7 +133,9 @@ export function buildExplodedFigure(parts, getVariant) {
       .map((layer) => ({
         part: layer.part,
         text: getVariant(layer.part).label,
-        anchors: compact([findVisiblePoint(layer, layers)]),
+        anchors: compact([
+          findVisiblePoint(layer, layers, ANCHOR_MARGIN_MM) ?? findVisiblePoint(layer, layers, 0),
+        ]),
       }))
       .filter(({ anchors }) => anchors.length > 0)
       .reverse(),

@@ -1,6 +1,7 @@
 // The figures of a module seen from the front. x is that of the module, and y is 0 at the floor.
 // getVariant(part) gives a part's number and machining.
 import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { createDotShape, createTextLabel, isRectFree, placeCallouts } from '../cutList/callouts';
 import { listHatchedShapes } from '../drawing/obstacleShapes';
@@ -17,6 +18,8 @@ import { BLACK, markHeights, stackWidthChains, WHITE } from './figures';
 const SYMBOL_RADIUS_EM = 0.25;
 const LABEL_GAP_EM = 0.15;
 
+// More would hide their panel.
+const MAX_DRAWN_SLAT_COUNT = 6;
 const SHELF_ROLES = ['shelf', 'shoeShelf', 'dishShelf', 'hanger', 'custom'];
 
 /** Returns whether part is a door, a drawer front, or a fixed panel in their plane. */
@@ -26,7 +29,11 @@ export function isFacePart(module, part) {
 
 /** Returns the parts that remain when the fronts are off and the drawers are out. */
 export function listCarcassParts(module) {
-  return listDrawnParts(module).filter((part) => !part.groupKey && !isFacePart(module, part));
+  const parts = listDrawnParts(module).filter(
+    (part) => !part.groupKey && !isFacePart(module, part),
+  );
+  const [slats, otherParts] = partition(parts, { role: 'slat' });
+  return [...otherParts, ...sortBy(slats, 'xMm').slice(0, MAX_DRAWN_SLAT_COUNT)];
 }
 
 /** Returns [{ part, box, rect }] for parts, from back to front. */

@@ -11,7 +11,8 @@ const PADDING_EM = 0.2;
 const GAP_EM = 0.15;
 const DOT_RADIUS_EM = 0.14;
 // A leader is short where it can be. Only a callout that must not be left out takes a long one.
-const SHORT_LEADERS_EM = [1.2, 1.8, 2.6, 3.6];
+const MIN_LEADER_EM = 1.2;
+const SHORT_LEADERS_EM = [1.8, 2.6, 3.6];
 const LONG_LEADERS_EM = range(1.8, 24, 1.8);
 const LEADER_CHECK_SHARES = [0, 0.25, 0.5, 0.75];
 
@@ -96,7 +97,8 @@ export function placeCallouts(requests, { fontSizeMm, takenRects = [], area }) {
 
   const callouts = [];
   for (const request of requests) {
-    const shortLeadersEm = request.mayCoverAnchor ? [0, ...SHORT_LEADERS_EM] : SHORT_LEADERS_EM;
+    const usualLeadersEm = area ? [MIN_LEADER_EM, ...SHORT_LEADERS_EM] : SHORT_LEADERS_EM;
+    const shortLeadersEm = request.mayCoverAnchor ? [0, ...usualLeadersEm] : usualLeadersEm;
     const callout =
       findCallout(request, shortLeadersEm, fontSizeMm, overEvery(hasFreeBox, hasFreeLeader)) ??
       findCallout(request, area ? [] : LONG_LEADERS_EM, fontSizeMm, hasFreeBox);

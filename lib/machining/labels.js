@@ -13,9 +13,10 @@ const DIRECTIONS_BY_PLANE = {
   horizontal: { faces: ['bottom', 'top'], edges: { bottom: 'rear', top: 'front' } },
 };
 
-function getFaceKey({ role, plane }, face) {
+function getFaceKey({ role, plane, motion }, face) {
   if (role === 'side') return face > 0 ? 'leftSide' : 'rightSide';
-  if (role === 'door' || role === 'drawerBox') return 'inner';
+  if (role === 'door') return `hinged.${motion.edge}`;
+  if (role === 'drawerBox') return 'inner';
   return DIRECTIONS_BY_PLANE[plane].faces[face > 0 ? 1 : 0];
 }
 

@@ -5,7 +5,7 @@
  * groove: { edge, distanceMm, widthMm, depthMm }, end to end; distanceMm is from edge to its near side.
  * cup: { edge, distanceMm, diameterMm, depthMm, positionsMm }; distanceMm is from edge to the centres.
  * plate, notch, slide: { positionsMm } of their centres. A slide also has setbackMm from the front.
- * shelf, fixedShelf, rod: { positionsMm } of their undersides.
+ * shelf, fixedShelf, rod, tray: { positionsMm } of their undersides.
  *
  * positionsMm count from the part's lower end or, for the hinges of a flap, its left end.
  * A "solid" is the { part, box } of a part that has a position.
@@ -14,9 +14,19 @@ import { listDrawnParts } from '../furniture/drawnParts';
 import { EDGES, getPartBox } from '../furniture/partGeometry';
 import { listGrooves } from './grooves';
 import { listHingeOperations } from './hinges';
-import { listShelfSupports, listSlides } from './supports';
+import { listShelfSupports, listSlides, listTraySupports } from './supports';
 
-const OPERATION_TYPES = ['groove', 'cup', 'plate', 'notch', 'slide', 'shelf', 'fixedShelf', 'rod'];
+const OPERATION_TYPES = [
+  'groove',
+  'cup',
+  'plate',
+  'notch',
+  'slide',
+  'shelf',
+  'fixedShelf',
+  'rod',
+  'tray',
+];
 const SIZE_FIELDS = ['distanceMm', 'widthMm', 'depthMm', 'setbackMm'];
 
 function compareOperations(a, b) {
@@ -59,6 +69,7 @@ export function deriveMachining(module) {
     ...listHingeOperations(module, solids),
     ...listSlides(solids),
     ...listShelfSupports(solids),
+    ...listTraySupports(solids),
   ];
   const stepsByPart = new Map(steps.map(({ part }) => [part, []]));
   for (const step of steps) stepsByPart.get(step.part).push(step);

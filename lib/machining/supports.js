@@ -1,4 +1,4 @@
-// Where slides, shelves and rods are fixed to the upright boards beside them.
+// Where slides, shelves, rods and trays are fixed to the upright boards beside them.
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import { isFrontPart } from '../furniture/drawnParts';
@@ -75,4 +75,18 @@ export function listShelfSupports(solids) {
     const tallerUprights = uprights.filter((upright) => upright.box.maxY > box.maxY);
     return listFixingSteps(tallerUprights, { box, yMm: box.minY }, () => ({ type }));
   });
+}
+
+export function listTraySupports(solids) {
+  return solids
+    .filter(({ part }) => part.type === 'rackUpright')
+    .flatMap((upright) =>
+      solids
+        .filter(({ part }) => part.type === 'tray' && part.groupKey === upright.part.groupKey)
+        .map(({ box }) => ({
+          part: upright.part,
+          operation: { type: 'tray', face: box.minZ > upright.box.minZ ? 1 : -1 },
+          positionMm: box.minY - upright.box.minY,
+        })),
+    );
 }

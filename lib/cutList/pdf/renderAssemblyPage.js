@@ -38,12 +38,12 @@ export function renderTexts(labels, fontSizeMm) {
   return html`<g font-size="${fontSizeMm.toFixed(1)}">${labels.map(renderText)}</g>`;
 }
 
-function renderView({ type, title, figure }, { frames, hasTitle }) {
+function renderView({ type, figure }, frames, caption) {
   const frame = { ...frames[type], fontSizePt: FONT_SIZE_PT };
   const { bounds, shapes, marks, fontSizeMm, pointsPerMm } = fitFigure(figure, frame);
   const [width, height] = [bounds.maxX - bounds.minX, bounds.maxY - bounds.minY];
   return html`<figure>
-    ${hasTitle && html`<figcaption>${title}</figcaption>`}
+    ${caption && html`<figcaption>${caption}</figcaption>`}
     <svg
       width="${width * pointsPerMm}pt"
       height="${height * pointsPerMm}pt"
@@ -101,12 +101,14 @@ export function renderAssemblyPage(page, { t, project }) {
   const isLarge =
     sumBy(rows, ({ part, qty }) => (part.role === 'slat' ? 0 : qty)) > MAX_SINGLE_PAGE_PART_COUNT;
   const frames = isLarge ? LARGE_FRAMES_BY_VIEW_TYPE : FRAMES_BY_VIEW_TYPE;
+  // The second page of a large module has no heading of its own.
+  const getCaption = ({ title }) => (isLarge ? `${title} · ${page.title}` : title);
   return html`<section class="block ${(isLarge || page.type === 'plan') && 'page'}">
     <h2 class="split"><span>${page.title}</span><span>${page.subtitle}</span></h2>
     <p>${uniq([page.roomNames, project.name, project.clientName]).join(' · ')}</p>
     <p><small>${views[0]?.caption}</small></p>
     <div class="figures">
-      ${views.map((view) => renderView(view, { frames, hasTitle: views.length > 1 }))}
+      ${views.map((view) => renderView(view, frames, views.length > 1 && getCaption(view)))}
     </div>
 
     ${notes.map((note) => html`<p>${note}</p>`)} ${rows.length > 0 && renderParts(t, rows)}

@@ -36,6 +36,14 @@ describe('grooves', () => {
     ]);
   });
 
+  test('a stretcher on edge that is thicker than the groove distance gets a rebate', () => {
+    const constructionOptions = { topStyle: 'stretchersOnEdge', carcassThicknessMm: 18 };
+
+    expect(
+      listOperations(buildPreset('base', { constructionOptions }), 'rearStretcher', 'groove'),
+    ).toMatchObject([{ face: 1, edge: 'bottom', distanceMm: 0, depthMm: 3 }]);
+  });
+
   test('an applied back needs none', () => {
     const base = buildPreset('base', { constructionOptions: { backStyle: 'applied' } });
 
@@ -128,6 +136,12 @@ describe('slides', () => {
 
     expect([0, 100].map(listSlideHeights)).toEqual([[38], [38]]);
   });
+});
+
+test("a rack's uprights have the heights of its trays", () => {
+  expect(listPositions(buildPreset('spiceRack'), 'rack.frontUpright', 'tray')).toEqual([
+    0, 220, 440,
+  ]);
 });
 
 describe('variants', () => {
