@@ -15,7 +15,7 @@ function sendReading(page, readingMm) {
   return page.evaluate((mm) => globalThis.previewServices.meter.sendReading(mm), readingMm);
 }
 
-test('a one-wall kitchen goes from a new client to the shared quote in 12 taps', async ({
+test('a one-wall kitchen goes from a new client to the shared quote in 13 taps', async ({
   page,
 }) => {
   await page.goto('/');

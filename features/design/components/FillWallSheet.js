@@ -10,12 +10,11 @@ import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Button from '../../../components/common/Button';
+import Checkbox from '../../../components/common/Checkbox';
 import ChoiceGroup from '../../../components/common/ChoiceGroup';
-import Icon from '../../../components/common/Icon';
 import ScrollBody from '../../../components/common/ScrollBody';
-import Touchable from '../../../components/common/Touchable';
 import ShapeDrawing from '../../../components/ShapeDrawing';
-import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
@@ -146,22 +145,13 @@ function ProposalSheet({ design, wall }) {
         />
         <View style={styles.switches}>
           {switches.map(({ name, isOn, changes }) => (
-            <Touchable
-              key={name}
-              role="checkbox"
-              aria-checked={isOn}
-              aria-label={t(`design.fill.options.${name}`)}
-              style={styles.switch}
-              onPress={() => setOptions({ ...options, ...changes })}
-            >
-              <Icon
-                name={isOn ? 'checkbox' : 'square-outline'}
-                color={isOn ? COLORS.selection : undefined}
+            <View key={name} style={styles.switch}>
+              <Checkbox
+                label={t(`design.fill.options.${name}`)}
+                isChecked={isOn}
+                onChange={() => setOptions({ ...options, ...changes })}
               />
-              <AppText variant="secondary" color={COLORS.text} style={styles.switchLabel}>
-                {t(`design.fill.options.${name}`)}
-              </AppText>
-            </Touchable>
+            </View>
           ))}
         </View>
       </ScrollBody>
@@ -200,6 +190,5 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     minHeight: 3 * TOUCH_TARGET_SIZE,
   },
-  switch: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  switchLabel: { flex: 1 },
+  switch: { width: '50%' },
 });
