@@ -78,7 +78,13 @@ export default function PictureSheet({ subject, isTrial, onClose }) {
         {!error && !isFinished && (
           <ProgressBar label={t('presentation.picture.refining')} progress={progress} />
         )}
-        {error && <Banner tone="error" message={getErrorMessage(t, error)} style={styles.note} />}
+        {error && (
+          <Banner
+            tone="error"
+            message={`${getErrorMessage(t, error)} ${t('presentation.picture.failureNote')}`}
+            style={styles.note}
+          />
+        )}
         {!error && (!isFinished || isTrial) && (
           <AppText variant="secondary" style={styles.note}>
             {t(isFinished ? 'presentation.picture.trialNote' : 'presentation.picture.refining')}
@@ -94,7 +100,6 @@ export default function PictureSheet({ subject, isTrial, onClose }) {
             onPress={openShareSheet}
           />
           <Button
-            icon={isKept ? 'checkmark' : undefined}
             label={t(isKept ? 'presentation.picture.kept' : 'presentation.picture.keep')}
             disabled={isTrial || isKept}
             isPending={isKeeping}
