@@ -31,38 +31,30 @@ const FILTERS = {
 
 export const AMOUNT_FILTERS = Object.keys(FILTERS);
 
-function buildSelection({ filter, query = '' }, columns) {
-  const { source, condition } = FILTERS[filter];
+/**
+ * Returns the projects of an entry of AMOUNT_FILTERS that match query, the most urgent first. Each
+ * has the same totals: [{ currency, amountCents, projectCount }] of all matches, whatever the limit.
+ */
+export async function listOpenAmounts(connection, { filter, query = '', today, limit = -1 }) {
+  const { source, condition, columns, order } = FILTERS[filter];
   const search = buildSearchCondition(
     "projects.searchText || ' ' || clients.searchText",
     foldSearchQuery(query),
   );
-  const sql = `WITH source AS MATERIALIZED (${source})
-    SELECT ${columns} FROM source CROSS JOIN projects ON projects.id = source.projectId
-      JOIN clients ON clients.id = clientId
-    WHERE ${condition} AND ${search.sql}`;
-  return { sql, parameters: search.parameters };
-}
-
-/** Returns the projects of an entry of AMOUNT_FILTERS that match query, the most urgent first. */
-export function listOpenAmounts(connection, { filter, query, today, limit = -1 }) {
-  const { columns, order } = FILTERS[filter];
-  const { sql, parameters } = buildSelection(
-    { filter, query },
-    `projects.id, projects.name, clients.name AS clientName, amountCents, currency, ${columns}`,
+  const rows = await connection.getAllAsync(
+    `WITH matches AS MATERIALIZED (
+       SELECT projects.id, projects.name, updatedAt, clients.name AS clientName, amountCents, currency,
+         ${columns}
+       FROM (${source}) AS source CROSS JOIN projects ON projects.id = source.projectId
+         JOIN clients ON clients.id = clientId
+       WHERE ${condition} AND ${search.sql}),
+     totals AS (
+       SELECT json_object('currency', currency, 'amountCents', sum(amountCents), 'projectCount', count(*))
+         AS totalJson
+       FROM matches GROUP BY currency)
+     SELECT *, (SELECT json_group_array(json(totalJson)) FROM totals) AS totalsJson
+     FROM matches ORDER BY ${order}, updatedAt DESC LIMIT ?`,
+    [today, ...search.parameters, limit],
   );
-  return connection.getAllAsync(`${sql} ORDER BY ${order}, updatedAt DESC LIMIT ?`, [
-    today,
-    ...parameters,
-    limit,
-  ]);
-}
-
-/** Returns [{ currency, amountCents, projectCount }] for all the rows of listOpenAmounts. */
-export function sumOpenAmounts(connection, filters) {
-  const { sql, parameters } = buildSelection(
-    filters,
-    'currency, sum(amountCents) AS amountCents, count(*) AS projectCount',
-  );
-  return connection.getAllAsync(`${sql} GROUP BY currency`, parameters);
+  return rows.map(({ totalsJson, ...row }) => ({ ...row, totals: JSON.parse(totalsJson) }));
 }

@@ -7,7 +7,7 @@ import {
 import { removeProject } from '../../features/projects/services/removeProject';
 import { reviseQuote, saveItem } from '../../features/quotes/services/quoteLifecycle';
 import { countClientRecords } from '../../repositories/clients';
-import { listOpenAmounts, sumOpenAmounts } from '../../repositories/openAmounts';
+import { listOpenAmounts } from '../../repositories/openAmounts';
 import { getProjectAccount } from '../../repositories/payments';
 import { countProjectRecords, getProject, listProjects } from '../../repositories/projects';
 import { deleteQuote } from '../../repositories/quotes';
@@ -269,9 +269,7 @@ describe('to receive', () => {
     await seedSale({ projectName: 'Bedroom' });
     await seedSale({ settings: { currency: 'EUR' } });
 
-    expect(
-      await database.runQuery(sumOpenAmounts, { filter: 'toReceive', query: 'kitchen' }),
-    ).toEqual([
+    expect((await listRows('toReceive', 'kitchen'))[0].totals).toEqual([
       { currency: 'BRL', amountCents: 40000, projectCount: 2 },
       { currency: 'EUR', amountCents: 20000, projectCount: 1 },
     ]);

@@ -16,11 +16,10 @@ import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/stat
 import { COLORS, SPACING } from '../../../constants/theme';
 import useI18n from '../../../hooks/useI18n';
 import usePagedQuery from '../../../hooks/usePagedQuery';
-import useQuery from '../../../hooks/useQuery';
 import useToday from '../../../hooks/useToday';
 import { parseDay } from '../../../lib/agenda/days';
 import { describeDueDay } from '../../../lib/payments/instalments';
-import { AMOUNT_FILTERS, listOpenAmounts, sumOpenAmounts } from '../../../repositories/openAmounts';
+import { AMOUNT_FILTERS, listOpenAmounts } from '../../../repositories/openAmounts';
 import { listProjects } from '../../../repositories/projects';
 import ProjectRow from './ProjectRow';
 
@@ -77,7 +76,7 @@ function OpenAmountList({ filter, query }) {
   const { t } = useTranslation();
   const today = useToday();
   const result = usePagedQuery(listOpenAmounts, { filter, query, today });
-  const { data: totals = [] } = useQuery(sumOpenAmounts, { filter, query });
+  const totals = result.data?.[0]?.totals ?? [];
   const emptyState = (
     <EmptyState
       icon="checkmark-circle-outline"

@@ -224,7 +224,7 @@ function DraftCosts({ quote, costs, progress, actions }) {
           formatMoney={formatMoney}
         />
       ) : (
-        <LoadingState message={t('quotes.calculating')} progress={progress} />
+        progress !== null && <LoadingState message={t('quotes.calculating')} progress={progress} />
       )}
     </>
   );

@@ -20,6 +20,7 @@ import { FrozenBanners, WorkshopBanner } from './QuoteBanners';
 function TotalCard({ quote, amounts, progress }) {
   const i18n = useI18n(quote.currency);
   const { t, formatMoney } = i18n;
+  if (!amounts && progress === null) return null;
   if (!amounts) {
     return (
       <Card style={styles.total}>
@@ -197,7 +198,7 @@ function FrozenPrices({ quote, prices = { rooms: [], items: [] }, actions }) {
   );
 }
 
-/** amounts and prices are undefined while the sheets of a draft are being counted. */
+/** A draft has no amounts or prices until its sheets are counted. progress is null if that failed. */
 export default function PriceTab({ progress, ...props }) {
   const { quote, amounts } = props;
   return (

@@ -80,7 +80,7 @@ export default function QuoteDetail({ quote, project, client, onReload }) {
         prices={(pricing ?? quote.snapshot)?.prices}
         costs={pricing?.costs}
         warnings={warnings}
-        progress={progress ?? 0}
+        progress={error ? null : progress}
         actions={actions}
       />
     </ScrollBody>
