@@ -54,7 +54,7 @@ function PartRow({ row, rowIndex, isOversize, style }) {
             </AppText>
           )}
         </View>
-        <AppText variant="caption" numberOfLines={3}>
+        <AppText variant="caption" numberOfLines={6}>
           {variant ? getSurfaceName(t, part) : formatModuleNames(t, modules)}
         </AppText>
         {notes !== '' && (

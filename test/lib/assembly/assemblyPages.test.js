@@ -12,7 +12,7 @@ import { createDesign } from '../../../lib/rooms/design';
 import { createObstacle } from '../../../lib/rooms/obstacleTypes';
 import { buildTestDesign, OPEN_ROOM, SQUARE_ROOM } from '../../support/buildDesigns';
 import { CUTTING_SETTINGS, t } from '../../support/cutListFixtures';
-import { listRandomModules } from '../../support/machiningSamples';
+import { listCatalogueModules, listRandomModules } from '../../support/machiningSamples';
 import { buildPreset } from '../furniture/support/inspectParts';
 
 const FRAME = { widthPt: 365, heightPt: 270, fontSizePt: 7.5 };
@@ -116,9 +116,11 @@ describe('a module', () => {
     },
   );
 
-  test('has no text that overlaps another or leaves a page or a phone screen', () => {
-    const modules = [...MODULE_PRESETS.map(({ key }) => buildPreset(key)), ...listRandomModules(3)];
-    const views = modules.flatMap((module) => listModulePages(module)[0].views);
+  test('has no text that overlaps another or leaves a page or a phone screen', async () => {
+    const modules = [...(await listCatalogueModules()), ...listRandomModules(3)];
+    const views = modules
+      .flatMap((module) => listModulePages(module))
+      .flatMap((page) => page.views);
 
     expect(views.length).toBeGreaterThan(150);
     expect(
