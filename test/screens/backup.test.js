@@ -97,9 +97,10 @@ describe('backing up', () => {
 
     await pressButton('Back up now');
 
+    // One of the seeded workshop's seven files.
     expect(
       screen.getByRole('progressbar', { name: 'Copying photos and PDFs…' }),
-    ).toHaveAccessibilityValue({ now: 25 });
+    ).toHaveAccessibilityValue({ now: 14 });
   });
 
   test('shares nothing after Cancel', async () => {
