@@ -29,9 +29,11 @@ function installTapCounter() {
 }
 
 test('takes a job from a new client to a PDF, and keeps it over a reload', async ({ page }) => {
-  // Sheets: 3 × 200.00, of which one is 18 mm, and 120.00. Banding: 36.374 m × 2.00.
-  // (792.75 + 800.00 of labour + 150.10 of hardware) × 1.15.
-  const expectedTotal = 'R$2,004.28';
+  // Sheets: 3 × 200.00, of which one is 18 mm, and 120.00.
+  // Banding: 8205 on the base, 18184 on the drawer bank, 9985 on the wall cabinet, and 720 + 100
+  // and 700 + 100 on the two fillers at the left wall, is 37.994 m × 2.00.
+  // (795.99 + 800.00 of labour + 150.10 of hardware) × 1.15.
+  const expectedTotal = 'R$2,008.00';
   await page.goto('/');
   await setUpWorkshop(page);
   await addClientAndProject(page, 'Casa Ipê', 'Kitchen');
