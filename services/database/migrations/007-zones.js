@@ -348,7 +348,7 @@ const CONVERSIONS = {
   'fridge.standard': ['fridge', { hasBottom: false }, convertFridgeHousing],
   'wardrobe.hinged': ['wardrobe', WARDROBE, convertWardrobe],
   'wardrobe.sliding': ['slidingWardrobe', WARDROBE, convertWardrobe],
-  'wardrobe.open': ['wardrobe', WARDROBE, convertWardrobe],
+  'wardrobe.open': ['openWardrobe', WARDROBE, convertWardrobe],
   'panel.plain': ['panel', { body: 'panel' }],
   'panel.slatted': ['slattedPanel', { body: 'panel', hasSlats: true }],
 };
