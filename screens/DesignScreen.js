@@ -47,7 +47,7 @@ import useQuery from '../hooks/useQuery';
 import { isDamaged, listDamageWarnings } from '../lib/furniture/damage';
 import { getModuleName } from '../lib/furniture/labels';
 import { changePart } from '../lib/placement/partDrags';
-import { replaceModules } from '../lib/placement/replaceModule';
+import { replaceModules } from '../lib/placement/replaceItem';
 import { isImplicitRoom } from '../lib/records/room';
 import { getProject } from '../repositories/projects';
 import { listRooms } from '../repositories/rooms';

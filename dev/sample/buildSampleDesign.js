@@ -6,12 +6,12 @@ import { addFittedModule } from '../../lib/placement/addModule';
 import { fillGap } from '../../lib/placement/fillGap';
 import { positionItem } from '../../lib/placement/moveItem';
 import { buildPresetModule } from '../../lib/placement/presetModules';
-import { replaceModule } from '../../lib/placement/replaceModule';
+import { replaceItem } from '../../lib/placement/replaceItem';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeItem';
 import { createDesign } from '../../lib/rooms/design';
 
 export function changeLastModule(design, options) {
-  return replaceModule(design, changeOptions(design.modules.at(-1), options));
+  return replaceItem(design, changeOptions(design.modules.at(-1), options));
 }
 
 function setModuleSize(design, moduleId, size) {

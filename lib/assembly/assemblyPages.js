@@ -17,7 +17,7 @@ import { listWallModules } from '../drawing/frontView';
 import { hasRails, isFrontPart, listDrawnParts } from '../furniture/drawnParts';
 import { getModuleName, getPartTitle } from '../furniture/labels';
 import { splitByVariant } from '../machining/variants';
-import { convertToWallBox, getModuleWall, getRoomBox, getWallBox, WALLS } from '../placement/walls';
+import { convertToWallBox, getItemWall, getRoomBox, getWallBox, WALLS } from '../placement/walls';
 import { getItemName } from '../rooms/labels';
 import { listCutOuts } from './cutOuts';
 import { buildExplodedFigure } from './explodedFigure';
@@ -61,7 +61,7 @@ function formatCutOut(t, { module, part, obstacle, ...sizes }, rowsByModule) {
 
 /** Gives the distance from the wall's left end, or from its right end while the left is not measured. */
 function formatObstacle(t, { room }, { letter, obstacle }) {
-  const roomBox = convertToWallBox(getRoomBox(room), getModuleWall(obstacle));
+  const roomBox = convertToWallBox(getRoomBox(room), getItemWall(obstacle));
   const box = getWallBox(obstacle);
   const hasLeftEnd = Number.isFinite(roomBox.minX);
   return t(`cutting.assembly.${hasLeftEnd ? 'obstacleFromLeft' : 'obstacleFromRight'}`, {
@@ -212,7 +212,7 @@ function listWallPages(t, design, { cutOuts, rowsByModule }) {
   const cutObstacles = design.obstacles.filter((item) =>
     cutOuts.some(({ obstacle }) => obstacle === item),
   );
-  const drawnWalls = [...design.modules, ...cutObstacles].map(getModuleWall);
+  const drawnWalls = [...design.modules, ...cutObstacles].map(getItemWall);
   return intersection(WALLS, drawnWalls).map((wall) => ({
     key: `${wall} ${design.room.id}`,
     type: 'wall',

@@ -9,7 +9,7 @@ import uniqBy from 'lodash/uniqBy';
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { getModuleTraits } from '../furniture/traits';
 import { mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
-import { listItems } from '../placement/designModules';
+import { listItems } from '../placement/designItems';
 import { getItemBox } from '../placement/moduleBox';
 import {
   convertToWallBox,

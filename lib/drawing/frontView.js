@@ -4,10 +4,10 @@ import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { isOverlapping } from '../geometry/boxes';
-import { listItems } from '../placement/designModules';
+import { listItems } from '../placement/designItems';
 import { getItemBox } from '../placement/moduleBox';
 import { getWallSpace } from '../placement/space';
-import { getModuleWall, getWallBox, WALLS } from '../placement/walls';
+import { getItemWall, getWallBox, WALLS } from '../placement/walls';
 import { isObstacle, isPoint, isSolid, isStructure } from '../rooms/obstacleTypes';
 import { listWorktops } from '../rooms/worktops';
 import { listFrontShapes } from './moduleShapes';
@@ -28,12 +28,12 @@ export const frontViewSchema = z.object({
 
 /** Returns the walls that have modules. Each is named by the translation of design.walls.<wall>. */
 export function listFurnishedWalls(design) {
-  return WALLS.filter((wall) => design.modules.some((module) => getModuleWall(module) === wall));
+  return WALLS.filter((wall) => design.modules.some((module) => getItemWall(module) === wall));
 }
 
 /** Returns the wall with the most modules or else the most obstacles, or undefined in an empty room. */
 export function findMainWall({ modules, obstacles }) {
-  const countsByWall = countBy(modules.length > 0 ? modules : obstacles, getModuleWall);
+  const countsByWall = countBy(modules.length > 0 ? modules : obstacles, getItemWall);
   return maxBy(WALLS, (wall) => countsByWall[wall]);
 }
 
@@ -46,7 +46,7 @@ function getPaintingDepth(item) {
 /** Returns the modules and obstacles that face away from wall, in painting order. */
 export function listWallItems(design, wall) {
   return sortBy(
-    listItems(design).filter((item) => getModuleWall(item) === wall),
+    listItems(design).filter((item) => getItemWall(item) === wall),
     getPaintingDepth,
   );
 }
@@ -61,7 +61,7 @@ export function listSideViews(design, wall) {
   return occupants
     .filter(
       ({ item, box }) =>
-        getModuleWall(item) !== wall && box.minZ - roomBox.minZ <= SIDE_VIEW_DISTANCE_MM,
+        getItemWall(item) !== wall && box.minZ - roomBox.minZ <= SIDE_VIEW_DISTANCE_MM,
     )
     .map(({ item }) => ({ item, rect: WALL_PROJECTIONS[wall].projectBox(getItemBox(item)) }));
 }
@@ -97,7 +97,7 @@ export function getFloorRect({ minX, maxX }) {
 /** Returns { bounds, shapes } for a module or obstacle alone, seen from the front. */
 export function buildModuleDrawing(item, options) {
   return {
-    bounds: WALL_PROJECTIONS[getModuleWall(item)].projectBox(getItemBox(item)),
+    bounds: WALL_PROJECTIONS[getItemWall(item)].projectBox(getItemBox(item)),
     shapes: isObstacle(item) ? listObstacleFrontShapes(item) : listFrontShapes(item, options),
   };
 }

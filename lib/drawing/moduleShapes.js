@@ -4,14 +4,13 @@ import { GLAZING_COLORS } from '../../constants/materials';
 import { FINISH_COLORS } from '../../constants/theme';
 import { listAppliances } from '../furniture/appliances';
 import { getHandleBox, isFrontPart, listDrawnParts } from '../furniture/drawnParts';
-import { getPartColor } from '../furniture/partColor';
 import { getPartBox } from '../furniture/partGeometry';
 import { getModuleTraits } from '../furniture/traits';
 import { isInPath } from '../geometry/boxes';
 import { indexByColumn } from '../geometry/boxSets';
-import { FRAME_WIDTH_MM, isFramed, isGlazing } from '../materials/surfaces';
+import { FRAME_WIDTH_MM, getSurfaceColor, isFramed, isGlazing } from '../materials/surfaces';
 import { getCarcassBox, getItemBox } from '../placement/moduleBox';
-import { getModuleWall } from '../placement/walls';
+import { getItemWall } from '../placement/walls';
 import { listFittedAppliances } from '../rooms/worktops';
 import { listApplianceFrontShapes, listAppliancePlanShapes } from './obstacleShapes';
 import { createItemProjector, PLAN_PROJECTION, WALL_PROJECTIONS } from './projections';
@@ -77,7 +76,7 @@ function listFramedShapes(part, rect, color) {
 }
 
 function listFaceShapes(module, part, rect) {
-  const color = part.hasMirror ? GLAZING_COLORS.mirror : getPartColor(module, part);
+  const color = part.hasMirror ? GLAZING_COLORS.mirror : getSurfaceColor(part);
   if (isFramed(part)) return listFramedShapes(part, rect, color);
   const shape = createShape(rect, color);
   if (part.plane === 'front' && (part.hasMirror || isGlazing(part)))
@@ -90,7 +89,7 @@ function listFaceShapes(module, part, rect) {
  * out the fridge that a housing otherwise shows.
  */
 export function listFrontShapes(module, { showsInteriors = false, hasOwnFridge = false } = {}) {
-  const projectBox = createItemProjector(WALL_PROJECTIONS[getModuleWall(module)], module);
+  const projectBox = createItemProjector(WALL_PROJECTIONS[getItemWall(module)], module);
 
   function listPartShapes({ part, box }) {
     const handleBox = getHandleBox(module, part);
@@ -120,9 +119,7 @@ export function listPlanShapes(module) {
   );
   return [
     createShape(projectBox(carcassBox), getFootprintFill(module)),
-    ...outerParts.map((part) =>
-      createShape(projectBox(getPartBox(part)), getPartColor(module, part)),
-    ),
+    ...outerParts.map((part) => createShape(projectBox(getPartBox(part)), getSurfaceColor(part))),
     ...listAppliances(module)
       .filter(({ type }) => type === getModuleTraits(module).fixtureType)
       .flatMap((fixture) => listAppliancePlanShapes(fixture, projectBox)),

@@ -4,7 +4,7 @@ import range from 'lodash/range';
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { sliceBox } from '../geometry/boxes';
 import { getCarcassBox } from '../placement/moduleBox';
-import { getModuleWall } from '../placement/walls';
+import { getItemWall } from '../placement/walls';
 import { isInWall, isStructure } from '../rooms/obstacleTypes';
 import { createItemProjector, PLAN_PROJECTION, WALL_PROJECTIONS } from './projections';
 import { createLineShape, createShape } from './shapes';
@@ -123,7 +123,7 @@ function listPointShapes(type, rect) {
 export function listObstacleFrontShapes(obstacle) {
   const { type } = obstacle;
   const box = getCarcassBox(obstacle);
-  const projectBox = createItemProjector(WALL_PROJECTIONS[getModuleWall(obstacle)], obstacle);
+  const projectBox = createItemProjector(WALL_PROJECTIONS[getItemWall(obstacle)], obstacle);
   const createSlice = (ranges, fill) => createShape(projectBox(sliceBox(box, ranges)), fill);
 
   if (isStructure(obstacle)) return listHatchedShapes(projectBox(box));

@@ -4,7 +4,7 @@ import { getModuleTraits } from '../furniture/traits';
 import { isOverlapping, isOverlappingOnAxis } from '../geometry/boxes';
 import { getNextModuleNumber } from '../rooms/design';
 import { addClearances } from './clearances';
-import { findItem, findModule, insertItem, setItems } from './designModules';
+import { findItem, findModule, insertItem, setItems } from './designItems';
 import { attemptEdit, finishEdit } from './finishEdit';
 import { getAllowedPushMm, listPushedItems } from './pushing';
 import { addNeededFillers, removeFillers, setFiller } from './sideParts';
@@ -20,7 +20,7 @@ import { findNearestFreeItem, getItemSpace, getSideGapMm, getWallSpace } from '.
 import { clearHobs, placeAbove, placeBelow, placeOverhead } from './stacking';
 import {
   centerOn,
-  getModuleWall,
+  getItemWall,
   getOuterWidthMm,
   getRunDirection,
   getSide,
@@ -179,7 +179,7 @@ export function addModule(
   { wall = 'back', side, neighbourId, canAdapt = true, fillsToCeiling = false } = {},
 ) {
   const neighbour = side && findItem(design, neighbourId);
-  const space = getWallSpace(design, side ? getModuleWall(neighbour) : wall);
+  const space = getWallSpace(design, side ? getItemWall(neighbour) : wall);
   const placeModule = side ? PLACERS_BY_SIDE[side] : placeInFirstSlot;
   const [placedModule, ...pushedItems] = placeModule(
     design,

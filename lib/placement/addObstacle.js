@@ -11,7 +11,7 @@ import {
   USUAL_CEILING_MM,
 } from '../rooms/obstacleTypes';
 import { addClearances, listHobClearances, listOwnClearanceConflicts } from './clearances';
-import { findItem, insertItem, listItems, setItems } from './designModules';
+import { findItem, insertItem, listItems, setItems } from './designItems';
 import { finishEdit } from './finishEdit';
 import { getObstacleBox } from './moduleBox';
 import { createNarrowSlotError, listSlots, orientItem } from './slots';
@@ -20,7 +20,7 @@ import { clearHobs, raiseModulesAbove } from './stacking';
 import {
   alignFace,
   centerOn,
-  getModuleWall,
+  getItemWall,
   getRunDirection,
   getWallBox,
   getWallCarcassBox,
@@ -90,9 +90,7 @@ function moveToUsualPosition(design, space, obstacle) {
 function adaptToRoom(design, { wall, roomBox }, obstacle) {
   const { type, widthMm, heightMm } = obstacle;
   if (type === 'hood') {
-    const [hob] = listHobClearances(design, wall).filter(
-      ({ item }) => getModuleWall(item) === wall,
-    );
+    const [hob] = listHobClearances(design, wall).filter(({ item }) => getItemWall(item) === wall);
     return { ...obstacle, yMm: hob?.box.maxY ?? obstacle.yMm };
   }
   if (getObstacleTraits(obstacle).group !== 'building') return obstacle;
@@ -153,7 +151,7 @@ function listCandidateSpaces(design, space, obstacle) {
 
 /** Returns design with obstacle as near to its position as is free, or throws a UserError. */
 function insertObstacle(design, obstacle) {
-  const space = getWallSpace(design, getModuleWall(obstacle), obstacle);
+  const space = getWallSpace(design, getItemWall(obstacle), obstacle);
   const placedObstacle =
     placeInHousing(design, space, obstacle) ??
     listCandidateSpaces(design, space, obstacle)

@@ -17,7 +17,7 @@ import {
 } from '../geometry/boxes';
 import { getObstacleTraits, isObstacle, isSolid } from '../rooms/obstacleTypes';
 import { listFittedAppliances } from '../rooms/worktops';
-import { listItems } from './designModules';
+import { listItems } from './designItems';
 import {
   convertToRoomBox,
   getCarcassBox,

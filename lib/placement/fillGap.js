@@ -1,8 +1,8 @@
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { extendBox, getLength } from '../geometry/boxes';
 import { addClearances } from './clearances';
-import { findModule } from './designModules';
-import { replaceModule } from './replaceModule';
+import { findModule } from './designItems';
+import { replaceItem } from './replaceItem';
 import { isStretchable } from './resizeItem';
 import { setCover } from './sideParts';
 import { getItemSpace, getSideGapMm, getWallGapMm } from './space';
@@ -39,5 +39,5 @@ export function fillGap(design, moduleId) {
     .reduce((result, direction) => setCover(result, direction, false), module);
   const growthMm = getLength(gapBox, 'x') - getOuterWidthMm(uncoveredModule);
   const wideModule = rebuildModule(uncoveredModule, { widthMm: module.widthMm + growthMm });
-  return replaceModule(design, alignFace(wideModule, -1, gapBox.minX));
+  return replaceItem(design, alignFace(wideModule, -1, gapBox.minX));
 }

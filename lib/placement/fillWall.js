@@ -14,7 +14,7 @@ import { getNextModuleNumber } from '../rooms/design';
 import { isObstacle } from '../rooms/obstacleTypes';
 import { addFittedModule } from './addModule';
 import { addClearances } from './clearances';
-import { deleteItem, findModule, insertItem } from './designModules';
+import { deleteItem, findModule, insertItem } from './designItems';
 import { attemptEdit, finishEdit, measureCorner } from './finishEdit';
 import { makeCornerBlind } from './fixes';
 import { listBaseSpans, listWallCabinetSpans, MAX_PAIRED_DOOR_MM } from './kitchenRuns';
@@ -26,7 +26,7 @@ import { getWallSpace, listFreeRanges } from './space';
 import { listHighCabinets } from './stacking';
 import {
   alignFace,
-  getModuleWall,
+  getItemWall,
   getOuterWidthMm,
   getSide,
   getWallBox,
@@ -205,7 +205,7 @@ export function getDefaultFillOptions({ modules, obstacles }, wall) {
   const hasFixture = (type) =>
     modules.some((module) => getModuleTraits(module).fixtureType === type);
   const isPointElsewhere = (type) =>
-    listOfType(type).length > 0 && listOfType(type).every((point) => getModuleWall(point) !== wall);
+    listOfType(type).length > 0 && listOfType(type).every((point) => getItemWall(point) !== wall);
   const isBedroom =
     listOfType('bed').length > 0 || modules.some((module) => getModuleTraits(module).showsInterior);
   return {

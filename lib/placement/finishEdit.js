@@ -5,11 +5,11 @@ import { UserError } from '../../utils/UserError';
 import { getModuleTraits, setBlindCorner } from '../furniture/traits';
 import { extendBox, getGap, isInside, isOverlapping } from '../geometry/boxes';
 import { requireProjectLimits } from '../rooms/design';
-import { describeBlocker, findItem, findModule, listItems, setItems } from './designModules';
+import { describeBlocker, findItem, findModule, listItems, setItems } from './designItems';
 import { hasHollows, isColliding, listSharingItems } from './hollows';
 import { getItemBox, getModuleBox } from './moduleBox';
 import { getWallGapMm, getWallSpace, isBetweenWalls } from './space';
-import { getModuleWall, getRoomBox, getSide, getWallCarcassBox } from './walls';
+import { getItemWall, getRoomBox, getSide, getWallCarcassBox } from './walls';
 
 // A run that starts within this distance of a module's front still stands in the way of its doors.
 const ADJOINING_DISTANCE_MM = 600;
@@ -19,7 +19,7 @@ const ADJOINING_DISTANCE_MM = 600;
  * the carcasses of that wall's run reach across its front, or null if none stands there.
  */
 export function measureCorner(design, module) {
-  const space = getWallSpace(design, getModuleWall(module), module);
+  const space = getWallSpace(design, getItemWall(module), module);
   const box = getWallCarcassBox(module);
   const direction = minBy([-1, 1], (side) => getWallGapMm(space, box, side));
   const frontBox = extendBox(box, 'z', 1, ADJOINING_DISTANCE_MM);

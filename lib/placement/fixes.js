@@ -10,12 +10,12 @@ import { getFace, getLength, isOverlapping } from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import { addClearances, findMergedFrontClearance } from './clearances';
-import { deleteItem, findModule } from './designModules';
+import { deleteItem, findModule } from './designItems';
 import { attemptEdit, measureCorner } from './finishEdit';
 import { getModuleBox } from './moduleBox';
 import { moveItem } from './moveItem';
 import { getMaxStandingHeightMm } from './presetModules';
-import { replaceModule } from './replaceModule';
+import { replaceItem } from './replaceItem';
 import { resizeItem } from './resizeItem';
 import { addCover, addFiller, addNeededFillers, getFillerMm, setFiller } from './sideParts';
 import { canShrinkTo } from './slots';
@@ -23,7 +23,7 @@ import { getItemSpace, getWallSpace, listFreeRanges, listNearestShifts } from '.
 import { raiseUnderside } from './stacking';
 import {
   alignFace,
-  getModuleWall,
+  getItemWall,
   getRoomBox,
   getWallBox,
   SIDE_DIRECTIONS,
@@ -44,7 +44,7 @@ const MINOR_TYPES = ['filler', 'cover'];
 /** Returns module blind where the adjoining run stands, or null if too narrow a door would remain. */
 function buildBlindCorner(module, corner) {
   const blindModule = attemptEdit(() => setBlindCorner(module, corner));
-  const doors = blindModule && findMergedFrontClearance(blindModule, getModuleWall(module));
+  const doors = blindModule && findMergedFrontClearance(blindModule, getItemWall(module));
   return doors && getLength(doors.box, 'x') >= MIN_BLIND_DOOR_MM ? blindModule : null;
 }
 
@@ -71,7 +71,7 @@ export function makeCornerBlind(design, moduleId, { growthMm = 0, direction } = 
   const wideModule = absorbFiller(wideDesign, findModule(wideDesign, moduleId));
   const corner = measureCorner(wideDesign, wideModule);
   const blindModule = corner.adjoiningDepthMm !== null && buildBlindCorner(wideModule, corner);
-  return blindModule ? replaceModule(wideDesign, blindModule) : null;
+  return blindModule ? replaceItem(wideDesign, blindModule) : null;
 }
 
 function proposeBlindCorner(design, module) {
@@ -81,7 +81,7 @@ function proposeBlindCorner(design, module) {
 
 /** Returns the shifts along its wall, smallest first, that put item clear of what isInWay accepts. */
 function listClearShifts(design, item, isInWay) {
-  const space = addClearances(design, getWallSpace(design, getModuleWall(item), item), item);
+  const space = addClearances(design, getWallSpace(design, getItemWall(item), item), item);
   const occupants = space.occupants.filter(isInWay);
   const shiftsMm = listNearestShifts({ ...space, occupants }, { item, box: getWallBox(item) }, 'x');
   return sortBy(shiftsMm, Math.abs);
@@ -94,7 +94,7 @@ function proposeMove(design, item) {
     isObstacle(other) ||
     other.rotationDeg !== item.rotationDeg ||
     isOverlapping(box, getWallBox(item));
-  const pushRun = (x) => () => replaceModule(design, translateOnWall(item, { x }));
+  const pushRun = (x) => () => replaceItem(design, translateOnWall(item, { x }));
   const moveAlone = (x) => () => moveItem(design, translateOnWall(item, { x }));
   return {
     labelKey: isObstacle(item) ? 'design.fixes.moveObstacle' : 'design.fixes.moveModule',
@@ -120,7 +120,7 @@ function proposeNarrowing(design, module) {
     const range = maxBy(ranges, getRangeLength);
     const widthMm = range && module.widthMm - getLength(box, 'x') + getRangeLength(range);
     if (!range || !canShrinkTo(module, 'widthMm', widthMm)) return null;
-    return replaceModule(design, alignFace(rebuildModule(module, { widthMm }), -1, range.min));
+    return replaceItem(design, alignFace(rebuildModule(module, { widthMm }), -1, range.min));
   }
   const isNarrowable = !isObstacle(module) && !getModuleTraits(module).isCenteredInSlot;
   return {
@@ -147,7 +147,7 @@ function proposeLowering(design, module) {
 function proposeMoreDoors(design, module) {
   const count = module.parts.filter(({ role }) => role === 'door').length;
   const createEdit = (doorCount) => () =>
-    replaceModule(design, changeOptions(module, { doorCount, doorsPerBay: 2 }));
+    replaceItem(design, changeOptions(module, { doorCount, doorsPerBay: 2 }));
   const { choices = [null] } = getQuickCounts(module).doorCount ?? {};
   const doorCounts = choices.filter((choice) => choice === null || choice > count).slice(0, 3);
   return { labelKey: 'design.fixes.moreDoors', edits: doorCounts.map(createEdit) };

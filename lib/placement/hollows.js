@@ -17,7 +17,7 @@ import {
 import { subtractBoxes } from '../geometry/boxSets';
 import { getRangeLength, subtractRanges } from '../geometry/ranges';
 import { isObstacle, isSolid, isStructure } from '../rooms/obstacleTypes';
-import { listItems } from './designModules';
+import { listItems } from './designItems';
 import { getItemBox, getLocalBox, memoizeByParts } from './moduleBox';
 import { WALL_ROTATIONS } from './walls';
 

@@ -2,7 +2,7 @@
 // direction }, with neighbour on the side of module that faces direction.
 import { getModuleTraits } from '../furniture/traits';
 import { getFace, mergeBoxes, rotateBox, setRange } from '../geometry/boxes';
-import { findModule, setItems } from './designModules';
+import { findModule, setItems } from './designItems';
 import { finishEdit } from './finishEdit';
 import { listTouchingModules, slideRun } from './pushing';
 import { hasCover, setCover } from './sideParts';

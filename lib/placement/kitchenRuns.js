@@ -16,7 +16,7 @@ import { isObstacle } from '../rooms/obstacleTypes';
 import { findMergedFrontClearance, getAirGapClearance, listHobClearances } from './clearances';
 import { getModuleBox } from './moduleBox';
 import { listFreeRanges } from './space';
-import { convertToWallBox, getModuleWall, getWallBox } from './walls';
+import { convertToWallBox, getItemWall, getWallBox } from './walls';
 
 // Behind a pair of wider doors, a shelf would sag.
 export const MAX_PAIRED_DOOR_MM = 455;
@@ -31,7 +31,7 @@ const MIN_HINGED_CABINET_MM = 450;
 
 /** Returns the width of the fixed panel of a blind corner. */
 function getBlindWidthMm(module) {
-  const doors = findMergedFrontClearance(module, getModuleWall(module));
+  const doors = findMergedFrontClearance(module, getItemWall(module));
   return module.widthMm - getLength(doors.box, 'x') - module.constructionOptions.doorGapMm;
 }
 
@@ -85,7 +85,7 @@ function fillFreeCells(division, module) {
 /** Returns the x of the middle of the first obstacle on wall that is one of types, or undefined. */
 function findObstacleX({ obstacles }, wall, types) {
   const [obstacle] = types.flatMap((type) =>
-    obstacles.filter((other) => other.type === type && getModuleWall(other) === wall),
+    obstacles.filter((other) => other.type === type && getItemWall(other) === wall),
   );
   return obstacle && getCenter(getWallBox(obstacle), 'x');
 }

@@ -19,7 +19,7 @@ import {
   translateBox,
 } from '../geometry/boxes';
 import { isInWall, isObstacle } from '../rooms/obstacleTypes';
-import { findItem, getMountingType, listItems } from './designModules';
+import { findItem, getMountingType, listItems } from './designItems';
 import { getItemBox, translateItem } from './moduleBox';
 import {
   FLOOR_AXES,
@@ -39,7 +39,7 @@ import {
 } from './space';
 import {
   convertToWallBox,
-  getModuleWall,
+  getItemWall,
   getWallBox,
   translateOnWall,
   WALL_ROTATIONS,
@@ -76,7 +76,7 @@ function listBackings({ roomBox, occupants }, item) {
       .filter((other) =>
         isObstacle(other.item)
           ? 2 * getLength(other.box, 'x') >= item.widthMm
-          : getModuleWall(other.item) === wall,
+          : getItemWall(other.item) === wall,
       )
       .map(({ box }) => box),
   }));
@@ -97,7 +97,7 @@ function measureBackGap(item, { wall, wallZ, boxes }) {
 function attachToBacking(item, backings, snapDistanceMm) {
   const reached = backings.filter((backing) => measureBackGap(item, backing) <= snapDistanceMm);
   const backing =
-    reached.find(({ wall }) => wall === getModuleWall(item)) ??
+    reached.find(({ wall }) => wall === getItemWall(item)) ??
     minBy(reached, (candidate) => measureBackGap(item, candidate));
   return backing ? moveToBacking(item, backing) : null;
 }

@@ -1,7 +1,7 @@
 import { UserError } from '../../utils/UserError';
 import { getCenter, getFace, isInside, mergeBoxes } from '../geometry/boxes';
 import { isObstacle } from '../rooms/obstacleTypes';
-import { describeBlocker, findItem, hasSupport, setItems } from './designModules';
+import { describeBlocker, findItem, hasSupport, setItems } from './designItems';
 import { finishEdit } from './finishEdit';
 import { isColliding, listNestedItems } from './hollows';
 import { getItemBox, translateItem } from './moduleBox';
@@ -10,7 +10,7 @@ import { removeStrandedFillers } from './sideParts';
 import { findNearestFreeBox, getWallSpace, isBetweenWalls, moveIntoRoom } from './space';
 import {
   convertToWallBox,
-  getModuleWall,
+  getItemWall,
   getRoomBox,
   getRunDirection,
   getWallBox,
@@ -69,7 +69,7 @@ export function rotateItem(design, itemId) {
  * floor and to the wall behind it. fromWallMm is Infinity if room has no such wall.
  */
 export function getItemPosition(room, item) {
-  const wall = getModuleWall(item);
+  const wall = getItemWall(item);
   const box = getWallBox(item);
   return {
     alongWallMm: Math.abs(getFace(box, 'x', -getRunDirection(wall))),
@@ -84,7 +84,7 @@ export function positionItem(design, itemId, position) {
   const current = getItemPosition(design.room, item);
   const measureChange = (field) => (field in position ? position[field] - current[field] : 0);
   const movedItem = translateOnWall(item, {
-    x: measureChange('alongWallMm') * getRunDirection(getModuleWall(item)),
+    x: measureChange('alongWallMm') * getRunDirection(getItemWall(item)),
     y: measureChange('aboveFloorMm'),
     z: measureChange('fromWallMm'),
   });

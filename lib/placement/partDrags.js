@@ -7,9 +7,9 @@ import { editPart } from '../furniture/partEdits';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
 import { extendBox, getRange, rotateVector, translateBox } from '../geometry/boxes';
 import { findSmallestShift } from '../geometry/ranges';
-import { findModule } from './designModules';
+import { findModule } from './designItems';
 import { convertToRoomBox, getCarcassBox } from './moduleBox';
-import { replaceModule } from './replaceModule';
+import { replaceItem } from './replaceItem';
 import { findSnapShift } from './snapping';
 import { listFreeRanges } from './space';
 
@@ -19,7 +19,7 @@ export function findDrawnPart(module, partKey) {
 
 /** Returns design with changes (widthMm, heightMm or yMm) applied to a part. */
 export function changePart(design, { moduleId, partKey }, changes) {
-  return replaceModule(design, editPart(findModule(design, moduleId), partKey, changes));
+  return replaceItem(design, editPart(findModule(design, moduleId), partKey, changes));
 }
 
 /** Returns the drag of the free edge of a part along axis, in module coordinates. */

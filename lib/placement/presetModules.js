@@ -6,7 +6,7 @@ import { getModuleTraits, getPreset } from '../furniture/traits';
 import { getLength } from '../geometry/boxes';
 import { getNextModuleNumber } from '../rooms/design';
 import { getModuleBox } from './moduleBox';
-import { createInsufficientSpaceError } from './replaceModule';
+import { createInsufficientSpaceError } from './replaceItem';
 import { canShrinkTo } from './slots';
 import { getRoomBox } from './walls';
 

@@ -3,7 +3,7 @@
 // and so are obstacles, except one that stands in the hollow of a module that moves.
 import { AXES, getFace, isInPath, rotateVector, translateBox } from '../geometry/boxes';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
-import { findItem, findModule, setItems } from './designModules';
+import { findItem, findModule, setItems } from './designItems';
 import { listNestedItems } from './hollows';
 import { getItemBox, translateItem } from './moduleBox';
 import { getItemSpace, getSideGapMm, listTouchingOccupants } from './space';

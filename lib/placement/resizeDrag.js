@@ -4,7 +4,7 @@ import { MAX_LENGTH_MM } from '../../constants/limits';
 import { findMinimumMm } from '../furniture/minimumSize';
 import { extendBox, getFace, getGap, isInPath, rotateBox, rotateVector } from '../geometry/boxes';
 import { isObstacle, MIN_OBSTACLE_SIZE_MM } from '../rooms/obstacleTypes';
-import { findItem, listItems } from './designModules';
+import { findItem, listItems } from './designItems';
 import { canCollide } from './hollows';
 import { getAllowedPushMm, listPushedBoxes } from './pushing';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from './resizeItem';

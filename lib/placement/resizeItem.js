@@ -2,8 +2,8 @@ import { getThicknessField } from '../furniture/builders/buildBody';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { getModuleTraits } from '../furniture/traits';
 import { isInWall, isObstacle } from '../rooms/obstacleTypes';
-import { findItem, getMountingType } from './designModules';
-import { replaceModule } from './replaceModule';
+import { findItem, getMountingType } from './designItems';
+import { replaceItem } from './replaceItem';
 import { getItemSpace, getSideGapMm } from './space';
 import { getRunDirection, getWallBox, translateOnWall } from './walls';
 
@@ -46,5 +46,5 @@ export function resizeItem(design, itemId, { axis, sizeMm, direction }) {
   const originShiftMm = Math.round((growthMm * (growthDirection - 1)) / 2);
   const size = { [SIZE_FIELDS_BY_AXIS[axis]]: sizeMm };
   const resizedItem = isObstacle(item) ? { ...item, ...size } : rebuildModule(item, size);
-  return replaceModule(design, translateOnWall(resizedItem, { [axis]: originShiftMm }));
+  return replaceItem(design, translateOnWall(resizedItem, { [axis]: originShiftMm }));
 }

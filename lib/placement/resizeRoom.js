@@ -6,13 +6,13 @@ import { UserError } from '../../utils/UserError';
 import { getFace, getGap, getRange, isInPath, rotateVector } from '../geometry/boxes';
 import { DIMENSION_ID_FIELDS, ROOM_SIZE_FIELDS } from '../records/room';
 import { isStructure, USUAL_CEILING_MM } from '../rooms/obstacleTypes';
-import { findItem, listItems, setItems } from './designModules';
+import { findItem, listItems, setItems } from './designItems';
 import { followCorners } from './finishEdit';
 import { isColliding } from './hollows';
 import { getItemBox, getModuleBox, translateItem } from './moduleBox';
 import { getFillerMm, MIN_FRONT_GAP_MM, setFiller } from './sideParts';
 import { getWallSpace } from './space';
-import { getModuleWall } from './walls';
+import { getItemWall } from './walls';
 
 // Items this near to each other belong to one run. It covers the air gap beside an appliance.
 const RUN_GAP_MM = 50;
@@ -50,7 +50,7 @@ function listFollowers(design, { axis, wall }) {
   const isInFarCorner = (item) =>
     isStructure(item) && getFace(getItemBox(item), axis, 1) === getFace(space.roomBox, axis, 1);
   return union(
-    listItems(design).filter((item) => getModuleWall(item) === wall),
+    listItems(design).filter((item) => getItemWall(item) === wall),
     listItemsAgainstWall(space, axis, 1).filter(
       (item) => !nearItems.has(item) || isInFarCorner(item),
     ),

@@ -18,11 +18,11 @@ import { subtractBoxes } from '../geometry/boxSets';
 import { getSurfaceKey } from '../materials/surfaces';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import { addClearances } from './clearances';
-import { findModule } from './designModules';
+import { findModule } from './designItems';
 import { attemptEdit } from './finishEdit';
 import { getCarcassBox, memoizeByParts } from './moduleBox';
 import { getAllowedPushMm } from './pushing';
-import { replaceModule } from './replaceModule';
+import { replaceItem } from './replaceItem';
 import {
   getItemSpace,
   getSideGapMm,
@@ -32,7 +32,7 @@ import {
 } from './space';
 import {
   alignFace,
-  getModuleWall,
+  getItemWall,
   getOuterWidthMm,
   getSide,
   getWallBox,
@@ -178,7 +178,7 @@ function fitSidePart(design, changedModule, direction) {
       ? rebuildModule(changedModule, { widthMm: module.widthMm - missingMm })
       : changedModule;
   const faceX = getFace(box, 'x', direction) + direction * outwardMm;
-  return replaceModule(design, alignFace(fittedModule, direction, faceX));
+  return replaceItem(design, alignFace(fittedModule, direction, faceX));
 }
 
 /** The filler replaces a cover on that side, which it would hide. */
@@ -194,7 +194,7 @@ export function addCover(design, moduleId, direction) {
 /** Returns design with the fillers that a module needs, as far as there is room for them. */
 export function addNeededFillers(design, moduleId) {
   const module = findModule(design, moduleId);
-  const space = getWallSpace(design, getModuleWall(module), module);
+  const space = getWallSpace(design, getItemWall(module), module);
   const direction = [-1, 1].find((side) => needsFiller(space, module, side));
   const filledDesign = direction && attemptEdit(() => addFiller(design, moduleId, direction));
   if (!filledDesign) return design;

@@ -8,7 +8,7 @@ import { getModuleTraits } from '../furniture/traits';
 import { extendBox, getFace, getLength, isInPath, setRange, translateBox } from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
 import { isObstacle } from '../rooms/obstacleTypes';
-import { createInsufficientSpaceError } from './replaceModule';
+import { createInsufficientSpaceError } from './replaceItem';
 import { isSideFree, setCover } from './sideParts';
 import { getSideGapMm, listFreeRanges, listTouchingOccupants, moveIntoRoom } from './space';
 import {

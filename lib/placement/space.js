@@ -19,10 +19,10 @@ import {
 } from '../geometry/boxes';
 import { getRangeLength, subtractRanges } from '../geometry/ranges';
 import { isSolid } from '../rooms/obstacleTypes';
-import { listItems } from './designModules';
+import { listItems } from './designItems';
 import { canCollide, hasHollows, listSolidBoxes } from './hollows';
 import { getItemBox, getModuleBox } from './moduleBox';
-import { alignFace, convertToWallBox, getModuleWall, getRoomBox, getWallBox } from './walls';
+import { alignFace, convertToWallBox, getItemWall, getRoomBox, getWallBox } from './walls';
 
 // The strip along a wall in which free width is measured: up to the worktop, as deep as a wall
 // module.
@@ -57,7 +57,7 @@ export function splitHollowOccupants(space, box) {
 
 /** Returns the space in which item, where it stands, can grow. */
 export function getItemSpace(design, item) {
-  return splitHollowOccupants(getWallSpace(design, getModuleWall(item), item), getWallBox(item));
+  return splitHollowOccupants(getWallSpace(design, getItemWall(item), item), getWallBox(item));
 }
 
 export function getWallGapMm({ roomBox }, box, direction) {

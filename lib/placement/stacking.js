@@ -19,18 +19,18 @@ import {
 import { getRangeLength } from '../geometry/ranges';
 import { isObstacle } from '../rooms/obstacleTypes';
 import { addClearances, getAirGapClearance, listHobClearances } from './clearances';
-import { describeBlocker, findItem, getMountingType, hasSupport } from './designModules';
+import { describeBlocker, findItem, getMountingType, hasSupport } from './designItems';
 import { attemptEdit } from './finishEdit';
 import { listHollows } from './hollows';
 import { convertToRoomBox, getItemBox, getModuleBox } from './moduleBox';
 import { positionItem } from './moveItem';
-import { createInsufficientSpaceError } from './replaceModule';
+import { createInsufficientSpaceError } from './replaceItem';
 import { isStretchable, resizeItem, SIZE_FIELDS_BY_AXIS } from './resizeItem';
 import { canShrinkTo, orientItem } from './slots';
 import { findNearestFreeBox, findNearestFreeItem, listFreeRanges } from './space';
 import {
   convertToWallBox,
-  getModuleWall,
+  getItemWall,
   getWallBox,
   getWallCarcassBox,
   translateOnWall,
@@ -145,7 +145,7 @@ export function placeAbove(design, space, newModule, { neighbour, fillsToCeiling
 export function listHighCabinets(design, wall) {
   const modules = design.modules.filter(
     (module) =>
-      getModuleWall(module) === wall &&
+      getItemWall(module) === wall &&
       getModuleBox(module).maxY >= MIN_OVERHEAD_MM &&
       hasBody(module, 'cabinet'),
   );

@@ -20,8 +20,8 @@ export function getRunDirection(wall) {
   return wall === 'back' || wall === 'right' ? 1 : -1;
 }
 
-export function getModuleWall(module) {
-  return WALLS.find((wall) => WALL_ROTATIONS[wall] === module.rotationDeg);
+export function getItemWall(item) {
+  return WALLS.find((wall) => WALL_ROTATIONS[wall] === item.rotationDeg);
 }
 
 /** Returns the inside of room. A size that is not set is Infinity. */

@@ -13,11 +13,11 @@ import {
   listClearances,
   listFrontClearances,
 } from './clearances';
-import { describeBlocker, listItems } from './designModules';
+import { describeBlocker, listItems } from './designItems';
 import { isColliding, listSolidBoxes } from './hollows';
 import { FILLER_MM, needsCover, needsFiller } from './sideParts';
 import { getWallSpace } from './space';
-import { getModuleWall, getSide, getWallBox } from './walls';
+import { getItemWall, getSide, getWallBox } from './walls';
 
 const INDEX_COLUMN_MM = 1000;
 // How far to each side of an item anything can concern it.
@@ -127,7 +127,7 @@ function listWallWarnings(design, wall, items) {
 }
 
 export function listPlacementWarnings(design) {
-  return Object.entries(groupBy(listItems(design), getModuleWall)).flatMap(([wall, items]) =>
+  return Object.entries(groupBy(listItems(design), getItemWall)).flatMap(([wall, items]) =>
     listWallWarnings(design, wall, items),
   );
 }

@@ -6,7 +6,7 @@ import { isInside, isOverlapping, mergeBoxes, rotateBox } from '../geometry/boxe
 import { getModuleBox, getObstacleBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
-  getModuleWall,
+  getItemWall,
   getWallBox,
   WALL_ROTATIONS,
   WALLS,
@@ -88,7 +88,7 @@ function listCurtains(model) {
     .flatMap((opening) => {
       const { minX, maxX, minZ } = getWallBox(opening);
       const pair = [minX + overlapMm - widthMm, maxX - overlapMm].map((xMm) =>
-        placeProp(getModuleWall(opening), { ...PROPS.curtain, size }, [
+        placeProp(getItemWall(opening), { ...PROPS.curtain, size }, [
           xMm,
           gapMm,
           minZ + CURTAIN.minZ,
@@ -112,7 +112,7 @@ function listSideWallPlacements(roomBox, run, prop, { yMm, gapMm }) {
 function listAlternatives({ design, roomBox }) {
   const [{ modules }] = listMainRuns(design.modules);
   const run = {
-    wall: getModuleWall(modules[0]),
+    wall: getItemWall(modules[0]),
     box: modules.map(getModuleBox).reduce(mergeBoxes),
   };
   const { floorPlant, rug, framedPrint, towel } = PROPS;

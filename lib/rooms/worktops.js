@@ -15,12 +15,12 @@ import {
   rotateBox,
   translateBox,
 } from '../geometry/boxes';
-import { listItems } from '../placement/designModules';
+import { listItems } from '../placement/designItems';
 import { hasHollows, listNestedItems } from '../placement/hollows';
 import { getItemBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
-  getModuleWall,
+  getItemWall,
   getRoomBox,
   getWallBox,
   WALL_ROTATIONS,
@@ -69,7 +69,7 @@ function getOpenGapMm(leftBox, rightBox, applianceBoxes) {
 /** Returns [{ wall, box, moduleIds }] for modules, with each box in the coordinates of wall. */
 function listRuns({ obstacles }, wall, modules) {
   const applianceBoxes = obstacles
-    .filter((item) => getObstacleTraits(item).isUnderWorktop && getModuleWall(item) === wall)
+    .filter((item) => getObstacleTraits(item).isUnderWorktop && getItemWall(item) === wall)
     .map(getWallBox);
   const runs = [];
   for (const module of sortBy(modules, (item) => getWallBox(item).minX)) {
@@ -119,7 +119,7 @@ function fitEnds({ wall, box }, roomBox, stopBoxes) {
  */
 export function listWorktops(design) {
   const modules = listWorktopModules(design);
-  const runs = Object.entries(groupBy(modules, getModuleWall)).flatMap(([wall, wallModules]) =>
+  const runs = Object.entries(groupBy(modules, getItemWall)).flatMap(([wall, wallModules]) =>
     listRuns(design, wall, wallModules),
   );
   const stopBoxes = [

@@ -2,7 +2,7 @@ import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { createModule } from '../../lib/furniture/createModule';
 import { addModule } from '../../lib/placement/addModule';
 import { addObstacle } from '../../lib/placement/addObstacle';
-import { findItem } from '../../lib/placement/designModules';
+import { findItem } from '../../lib/placement/designItems';
 import { getItemPosition, positionItem } from '../../lib/placement/moveItem';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeItem';
 import { createDesign, getNextModuleNumber } from '../../lib/rooms/design';

@@ -3,13 +3,13 @@ import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { MODULE_PRESETS } from '../../lib/furniture/presets';
 import { rotateVector } from '../../lib/geometry/boxes';
 import { duplicateModule } from '../../lib/placement/addModule';
-import { deleteItem, listItems } from '../../lib/placement/designModules';
+import { deleteItem, listItems } from '../../lib/placement/designItems';
 import { fillGap } from '../../lib/placement/fillGap';
 import { findJoint, removeJointCovers } from '../../lib/placement/joint';
 import { createMoveDrag } from '../../lib/placement/moveDrag';
 import { positionItem, rotateItem } from '../../lib/placement/moveItem';
 import { changePart } from '../../lib/placement/partDrags';
-import { replaceModule } from '../../lib/placement/replaceModule';
+import { replaceItem } from '../../lib/placement/replaceItem';
 import { createResizeDrag } from '../../lib/placement/resizeDrag';
 import { resizeItem } from '../../lib/placement/resizeItem';
 import { WALLS } from '../../lib/placement/walls';
@@ -46,7 +46,7 @@ const EDITS = {
       { widthMm: sizeMm },
     ),
   addCovers: (design, module) =>
-    replaceModule(design, rebuildModule(module, { leftCover: true, rightCover: true })),
+    replaceItem(design, rebuildModule(module, { leftCover: true, rightCover: true })),
   dragOnFloor: (design, { id }, { offset }) =>
     finishDrag(design, createMoveDrag(design, id), { ...offset, y: 0 }),
   dragOnWall: (design, { id, rotationDeg }, { offset }) =>

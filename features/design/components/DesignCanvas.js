@@ -22,7 +22,7 @@ import {
 import { expandRect } from '../../../lib/drawing/shapes';
 import { createSelection, findTappedSelection } from '../../../lib/drawing/touchTargets';
 import { convertToScreenRect } from '../../../lib/drawing/viewport';
-import { findItem } from '../../../lib/placement/designModules';
+import { findItem } from '../../../lib/placement/designItems';
 import { findJoint, getJointBox } from '../../../lib/placement/joint';
 import { findDrawnPart } from '../../../lib/placement/partDrags';
 import useCanvasDrag from '../hooks/useCanvasDrag';

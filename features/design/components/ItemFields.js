@@ -5,7 +5,7 @@ import Columns from '../../../components/common/Columns';
 import CommitField from '../../../components/common/CommitField';
 import { COLORS } from '../../../constants/theme';
 import { useMeterReadings } from '../../../contexts/MeterContext';
-import { findItem } from '../../../lib/placement/designModules';
+import { findItem } from '../../../lib/placement/designItems';
 import { createLengthSchema } from '../../../utils/fieldSchemas';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { getFieldLabel } from '../services/itemFields';

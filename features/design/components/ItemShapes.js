@@ -9,7 +9,7 @@ import {
   listObstaclePlanShapes,
 } from '../../../lib/drawing/obstacleShapes';
 import { PLAN_PROJECTION, WALL_PROJECTIONS } from '../../../lib/drawing/projections';
-import { getModuleWall } from '../../../lib/placement/walls';
+import { getItemWall } from '../../../lib/placement/walls';
 import { isObstacle } from '../../../lib/rooms/obstacleTypes';
 
 const OUTLINE_WIDTH = 0.75;
@@ -40,9 +40,7 @@ const ShapesAtOrigin = memo(function ShapesAtOrigin(props) {
 
 function ItemShapes({ item, ...options }) {
   const { xMm, zMm, ...fields } = item;
-  const { projectVector } = options.isPlan
-    ? PLAN_PROJECTION
-    : WALL_PROJECTIONS[getModuleWall(item)];
+  const { projectVector } = options.isPlan ? PLAN_PROJECTION : WALL_PROJECTIONS[getItemWall(item)];
   const { x, y } = projectVector({ x: xMm, y: 0, z: zMm });
   return (
     <G transform={[1, 0, 0, 1, x, y]}>

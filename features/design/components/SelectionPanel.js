@@ -14,7 +14,7 @@ import { duplicateModule } from '../../../lib/placement/addModule';
 import { duplicateObstacle, setDoorHinge } from '../../../lib/placement/addObstacle';
 import { canFillGap, fillGap } from '../../../lib/placement/fillGap';
 import { rotateItem } from '../../../lib/placement/moveItem';
-import { replaceModule } from '../../../lib/placement/replaceModule';
+import { replaceItem } from '../../../lib/placement/replaceItem';
 import { getItemName } from '../../../lib/rooms/labels';
 import { isInWall, isObstacle } from '../../../lib/rooms/obstacleTypes';
 import useDesignEdits from '../hooks/useDesignEdits';
@@ -70,7 +70,7 @@ export function ModuleMenuSheet({ module, hasOtherRooms }) {
     {
       icon: 'swap-horizontal-outline',
       label: t('furniture.mirror'),
-      onPress: () => tryEdit((design) => replaceModule(design, mirrorModule(module))),
+      onPress: () => tryEdit((design) => replaceItem(design, mirrorModule(module))),
     },
     {
       icon: 'create-outline',

@@ -7,7 +7,7 @@ import { createSelection } from '../../../lib/drawing/touchTargets';
 import { getPartName } from '../../../lib/furniture/labels';
 import { listLostEdits } from '../../../lib/furniture/partEdits';
 import { addFittedModule } from '../../../lib/placement/addModule';
-import { deleteItem, findItem, indexModules } from '../../../lib/placement/designModules';
+import { deleteItem, findItem, indexItems } from '../../../lib/placement/designItems';
 import { getItemName } from '../../../lib/rooms/labels';
 
 /** Returns a sentence for each size of module that an edit changed without being asked to. */
@@ -21,14 +21,14 @@ function listSizeNotes(t, module, nextModule) {
 }
 
 function listResizedModuleNotes(t, modules, nextDesign) {
-  const nextModulesById = indexModules(nextDesign.modules);
+  const nextModulesById = indexItems(nextDesign.modules);
   return modules
     .filter(({ id }) => nextModulesById.has(id))
     .flatMap((module) => listSizeNotes(t, module, nextModulesById.get(module.id)));
 }
 
 function listLostEditNotes(t, design, nextDesign) {
-  const nextModulesById = indexModules(nextDesign.modules);
+  const nextModulesById = indexItems(nextDesign.modules);
   const losses = design.modules.flatMap((module) => {
     const nextModule = nextModulesById.get(module.id) ?? { parts: [], partOverrides: {} };
     return nextModule.parts === module.parts ? [] : listLostEdits(module, nextModule);

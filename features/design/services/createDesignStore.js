@@ -2,8 +2,8 @@ import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
 import { createDocumentStore } from '../../../contexts/createDocumentStore';
 import { listFurnishedWalls } from '../../../lib/drawing/frontView';
-import { findItem, findModule, listItems } from '../../../lib/placement/designModules';
-import { getModuleWall, listRoomWalls, WALLS } from '../../../lib/placement/walls';
+import { findItem, findModule, listItems } from '../../../lib/placement/designItems';
+import { getItemWall, listRoomWalls, WALLS } from '../../../lib/placement/walls';
 import { getDesign, saveDesign } from '../../../repositories/designs';
 
 /** Returns the design on screen: the stored one or, during a preview, the suggested one. */
@@ -33,13 +33,13 @@ export function selectPartKey(state) {
 function listWalls(design) {
   return intersection(WALLS, [
     ...listRoomWalls(design.room),
-    ...listItems(design).map(getModuleWall),
+    ...listItems(design).map(getItemWall),
   ]);
 }
 
 function getCurrentWall(state) {
   const item = selectItem(state);
-  if (item) return getModuleWall(item);
+  if (item) return getItemWall(item);
   const walls = listWalls(state.content);
   return walls.includes(state.wall) ? state.wall : walls[0];
 }

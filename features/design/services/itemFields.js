@@ -3,13 +3,13 @@
 import { MIN_LENGTH_MM } from '../../../constants/limits';
 import { getItemPosition, positionItem } from '../../../lib/placement/moveItem';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeItem';
-import { getModuleWall, getRunDirection, getSide } from '../../../lib/placement/walls';
+import { getItemWall, getRunDirection, getSide } from '../../../lib/placement/walls';
 import { isInWall, isObstacle, MIN_OBSTACLE_SIZE_MM } from '../../../lib/rooms/obstacleTypes';
 
 /** Returns the name of a field. alongWallMm is named after the corner that it is measured from. */
 export function getFieldLabel(t, name, item) {
   if (name !== 'alongWallMm') return t([`design.fields.${name}`, `common.sizes.${name}`]);
-  return t(`design.fields.alongWallMm.${getSide(-getRunDirection(getModuleWall(item)))}`);
+  return t(`design.fields.alongWallMm.${getSide(-getRunDirection(getItemWall(item)))}`);
 }
 
 export function listSizeFields(item) {

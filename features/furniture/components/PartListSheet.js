@@ -11,8 +11,8 @@ import useAction from '../../../hooks/useAction';
 import { listRemovedParts } from '../../../lib/furniture/buildModuleParts';
 import { createCustomSpec, createPart } from '../../../lib/furniture/createPart';
 import { getModuleName, getPartTitle, getSurfaceName } from '../../../lib/furniture/labels';
-import { getPartColor } from '../../../lib/furniture/partColor';
 import { addCustomPart, isPartEdited, restorePart } from '../../../lib/furniture/partEdits';
+import { getSurfaceColor } from '../../../lib/materials/surfaces';
 import usePartForm from '../hooks/usePartForm';
 import PartFields from './PartFields';
 
@@ -23,7 +23,7 @@ export function PartRow({ module, part, onPress }) {
     <ListRow
       title={getPartTitle(t, part)}
       subtitle={`${widthMm} × ${heightMm} × ${thicknessMm} · ${getSurfaceName(t, part)}`}
-      leading={<View style={[styles.swatch, { backgroundColor: getPartColor(module, part) }]} />}
+      leading={<View style={[styles.swatch, { backgroundColor: getSurfaceColor(part) }]} />}
       status={isPartEdited(module, part) && t('furniture.part.edited')}
       onPress={onPress}
     />

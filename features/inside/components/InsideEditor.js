@@ -24,7 +24,7 @@ import {
 import { isDivided } from '../../../lib/furniture/zones/zoneEdits';
 import { containsZone } from '../../../lib/furniture/zones/zoneTree';
 import { applyDrag, buildInsideView, findLeafAt } from '../../../lib/inside/insideView';
-import { findModule } from '../../../lib/placement/designModules';
+import { findModule } from '../../../lib/placement/designItems';
 import ContentsSheet from './ContentsSheet';
 import FrontPanel from './FrontPanel';
 import InsideCanvas from './InsideCanvas';

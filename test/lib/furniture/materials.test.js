@@ -1,7 +1,7 @@
 import { changeOptions } from '../../../lib/furniture/changeOptions';
-import { getPartColor } from '../../../lib/furniture/partColor';
 import { editPart } from '../../../lib/furniture/partEdits';
 import { listThicknessWarnings } from '../../../lib/furniture/warnings';
+import { getSurfaceColor } from '../../../lib/materials/surfaces';
 import { buildTestDecor } from '../../support/cutListFixtures';
 import { buildWithOptions, listRoleParts } from './support/inspectParts';
 
@@ -20,7 +20,7 @@ describe('decors', () => {
   const base = buildWithOptions('base', { frontFinish: 'coloured', frontDecor: NAVY });
 
   test('a part is drawn in the colour of its decor', () => {
-    expect(getPartColor(base, findRolePart(base, 'door'))).toBe('#34465F');
+    expect(getSurfaceColor(findRolePart(base, 'door'))).toBe('#34465F');
   });
 
   test("a module's decor leaves with its finish", () => {

@@ -2,7 +2,7 @@ import { isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getModuleTraits, setBlindCorner } from '../../../lib/furniture/traits';
 import { listFixes } from '../../../lib/placement/fixes';
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
-import { replaceModule } from '../../../lib/placement/replaceModule';
+import { replaceItem } from '../../../lib/placement/replaceItem';
 import { resizeItem } from '../../../lib/placement/resizeItem';
 import { resizeRoom } from '../../../lib/placement/resizeRoom';
 import { addFiller } from '../../../lib/placement/sideParts';
@@ -120,7 +120,7 @@ describe('a blind corner', () => {
 
   test('keeps a typed depth through an edit elsewhere', () => {
     const design = buildTestDesign(SQUARE_ROOM, [CORNER_BASE, { wall: 'left' }]);
-    const typedDesign = replaceModule(
+    const typedDesign = replaceItem(
       design,
       setBlindCorner(design.modules[0], { side: 'left', adjoiningDepthMm: 600 }),
     );

@@ -1,6 +1,6 @@
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
 import { positionItem, rotateItem } from '../../../lib/placement/moveItem';
-import { getModuleWall } from '../../../lib/placement/walls';
+import { getItemWall } from '../../../lib/placement/walls';
 import {
   buildTestDesign,
   getPosition,
@@ -49,7 +49,7 @@ describe('a drag across the floor', () => {
   ])('turns the module to face away from the %s wall', (expectedWall, offset) => {
     const design = dragFirstModule(TWO_BASES, offset);
 
-    expect(getModuleWall(design.modules[0])).toBe(expectedWall);
+    expect(getItemWall(design.modules[0])).toBe(expectedWall);
     expect(getPosition(design, 'm1').fromWallMm).toBe(0);
   });
 

@@ -1,4 +1,4 @@
-import { findModule } from '../../../lib/placement/designModules';
+import { findModule } from '../../../lib/placement/designItems';
 import { getModuleBox } from '../../../lib/placement/moduleBox';
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
 import { positionItem } from '../../../lib/placement/moveItem';

@@ -3,7 +3,7 @@ import countBy from 'lodash/countBy';
 import { listDrawnParts } from '../../../lib/furniture/drawnParts';
 import { getPartBox } from '../../../lib/furniture/partGeometry';
 import { isInside, isOverlapping } from '../../../lib/geometry/boxes';
-import { listItems } from '../../../lib/placement/designModules';
+import { listItems } from '../../../lib/placement/designItems';
 import { canCollide } from '../../../lib/placement/hollows';
 import { convertToRoomBox, getItemBox } from '../../../lib/placement/moduleBox';
 import { getRoomBox } from '../../../lib/placement/walls';

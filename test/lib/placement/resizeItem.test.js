@@ -2,7 +2,7 @@ import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
 import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { findMinimumMm } from '../../../lib/furniture/minimumSize';
 import { changePart } from '../../../lib/placement/partDrags';
-import { replaceModule, replaceModules } from '../../../lib/placement/replaceModule';
+import { replaceItem, replaceModules } from '../../../lib/placement/replaceItem';
 import { createResizeDrag } from '../../../lib/placement/resizeDrag';
 import { resizeItem } from '../../../lib/placement/resizeItem';
 import { WALLS } from '../../../lib/placement/walls';
@@ -119,7 +119,7 @@ describe('thicker fronts for a whole L kitchen', () => {
   });
 });
 
-describe('replaceModule', () => {
+describe('replaceItem', () => {
   test('keeps a base on the floor when a foot is lengthened and reset', () => {
     const selection = { moduleId: 'm1', partKey: 'foot1' };
     const design = changePart(buildTestDesign(SQUARE_ROOM, [{}]), selection, { heightMm: 200 });
@@ -135,17 +135,14 @@ describe('replaceModule', () => {
     const otherRooms = { ...design.otherRooms, partCount: 20000 - module.parts.length };
 
     expect(() =>
-      replaceModule({ ...design, otherRooms }, rebuildModule(module, { leftCover: true })),
+      replaceItem({ ...design, otherRooms }, rebuildModule(module, { leftCover: true })),
     ).toThrow(matchUserError('design.errors.partLimit', { nextCount: 20001 }));
   });
 
   test('moves a run out of the corner to make room for a new cover', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{}, {}]);
 
-    const { modules } = replaceModule(
-      design,
-      rebuildModule(design.modules[0], { leftCover: true }),
-    );
+    const { modules } = replaceItem(design, rebuildModule(design.modules[0], { leftCover: true }));
 
     expect(modules.map(({ xMm }) => xMm)).toEqual([18, 618]);
   });
@@ -156,7 +153,7 @@ describe('replaceModule', () => {
     ]);
     const panel = rebuildModule(design.modules[0], { constructionOptions: { hasBattens: false } });
 
-    expect(getPosition(replaceModule(design, panel), 'm1').fromWallMm).toBe(0);
+    expect(getPosition(replaceItem(design, panel), 'm1').fromWallMm).toBe(0);
   });
 });
 

@@ -1,5 +1,5 @@
 import { addFittedModule, duplicateModule } from '../../../lib/placement/addModule';
-import { deleteItem } from '../../../lib/placement/designModules';
+import { deleteItem } from '../../../lib/placement/designItems';
 import { positionItem } from '../../../lib/placement/moveItem';
 import { addFiller } from '../../../lib/placement/sideParts';
 import { SIDE_DIRECTIONS } from '../../../lib/placement/walls';

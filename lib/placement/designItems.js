@@ -3,8 +3,8 @@ import sortBy from 'lodash/sortBy';
 import { getModuleTraits } from '../furniture/traits';
 import { getObstacleTraits, isObstacle } from '../rooms/obstacleTypes';
 
-export function indexModules(modules) {
-  return new Map(modules.map((module) => [module.id, module]));
+export function indexItems(items) {
+  return new Map(items.map((item) => [item.id, item]));
 }
 
 export function listItems({ modules, obstacles }) {
@@ -22,7 +22,7 @@ export function findItem(design, itemId) {
 /** Returns design with each of items in place of the one with its id. It checks no collision. */
 export function setItems(design, items) {
   if (items.length === 0) return design;
-  const itemsById = indexModules(items);
+  const itemsById = indexItems(items);
   const getNextItem = (item) => itemsById.get(item.id) ?? item;
   return {
     ...design,

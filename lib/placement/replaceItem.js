@@ -17,7 +17,7 @@ import {
   findModule,
   hasSupport,
   setItems,
-} from './designModules';
+} from './designItems';
 import { finishEdit } from './finishEdit';
 import { isColliding, listNestedItems } from './hollows';
 import { getItemBox, translateItem } from './moduleBox';
@@ -26,7 +26,7 @@ import { findNearestFreeItem, getWallSpace, moveIntoRoom, splitHollowOccupants }
 import {
   alignFace,
   centerOn,
-  getModuleWall,
+  getItemWall,
   getWallBox,
   getWallCarcassBox,
   translateOnWall,
@@ -72,7 +72,7 @@ function fitAxis({ design, box }, item, axis) {
     return { design, box: setRange(box, axis, target) };
   }
 
-  const space = splitHollowOccupants(getWallSpace(design, getModuleWall(item), item), box);
+  const space = splitHollowOccupants(getWallSpace(design, getItemWall(item), item), box);
   // A module that is taller than the room stands on the floor and gets a warning.
   const maxY = Math.max(space.roomBox.maxY, isObstacle(item) ? 0 : getRangeLength(target));
   const range = findReachableRange(
@@ -98,7 +98,7 @@ function fitAxis({ design, box }, item, axis) {
 function closeCornerGap(design, item, previousBox) {
   const gapMm = previousBox.maxZ - getWallBox(item).maxZ;
   if (gapMm <= 0) return design;
-  return getWallSpace(design, getModuleWall(item), item)
+  return getWallSpace(design, getItemWall(item), item)
     .occupants.filter(({ box }) => box.minZ === previousBox.maxZ && isInPath(previousBox, box, 'z'))
     .reduce((result, { item: other }) => {
       const { x: direction } = rotateVector({ z: -1 }, item.rotationDeg - other.rotationDeg);
@@ -116,7 +116,7 @@ function keepInHollow(design, item, host) {
     ? centerOn(item, hostBox)
     : alignFace(item, -1, moveIntoRoom(getWallBox(item), hostBox, ['x']).minX);
   const movedItem = findNearestFreeItem(
-    getWallSpace(design, getModuleWall(item), item),
+    getWallSpace(design, getItemWall(item), item),
     preferredItem,
   );
   const isInHollow = movedItem && isOverlapping(getItemBox(movedItem), getItemBox(host));
@@ -159,11 +159,11 @@ function fitItem(design, changedItem) {
  * Where it has grown, it pushes its neighbours, and then moves the other way. Throws a UserError if
  * there is no room.
  */
-export function replaceModule(design, changedItem) {
+export function replaceItem(design, changedItem) {
   return finishEdit(design, fitItem(design, changedItem));
 }
 
-/** replaceModule for several modules. Each keeps the distance by which an earlier one pushed it. */
+/** replaceItem for several modules. Each keeps the distance by which an earlier one pushed it. */
 export function replaceModules(design, modules) {
   function fitModule(fittedDesign, module) {
     const start = findModule(design, module.id);
