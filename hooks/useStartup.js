@@ -3,21 +3,16 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { loadAsync } from 'expo-font';
-import difference from 'lodash/difference';
 import { useCallback, useEffect, useState } from 'react';
-import { FILE_TYPES } from '../constants/storage';
 import { useServices } from '../contexts/ServicesContext';
 import { listFilePaths } from '../repositories/filePaths';
 import { getSettings } from '../repositories/settings';
-import { discardFiles } from '../utils/discardFiles';
+import { discardFiles, listUnreferencedPaths } from '../utils/discardFiles';
 
 // This is safe only before the first screen opens: later, a new file may be awaiting its record.
 async function deleteUnusedFiles({ database, files }) {
   const referencedPaths = await database.runQuery(listFilePaths);
-  const storedPaths = Object.values(FILE_TYPES).flatMap(({ directory }) =>
-    files.listPaths(directory),
-  );
-  await discardFiles(files, difference(storedPaths, referencedPaths));
+  await discardFiles(files, listUnreferencedPaths(files, referencedPaths));
   await files.deleteTemporaryFiles();
 }
 

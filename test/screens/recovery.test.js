@@ -2,11 +2,12 @@ import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSyn
 import path from 'node:path';
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { FILE_TYPES } from '../../constants/storage';
 import { createRecoverableDatabase } from '../../services/database/createRecoverableDatabase';
 import { buildPickedDocument, writeBackupFile } from '../support/backupActions';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
-import { createTestServices } from '../support/createTestServices';
+import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import { renderApp } from '../support/renderApp';
 import { seedWorkshop } from '../support/seedWorkshop';
@@ -69,6 +70,15 @@ describe('a database that cannot be opened', () => {
 
     const keptName = readdirSync(directoryPath).find((name) => /^damaged-\d+\.db$/.test(name));
     expect(readFileSync(getPath(keptName)).equals(damagedBytes)).toBe(true);
+  });
+
+  test('keeps a photo that the backup lacks', async () => {
+    const photoPath = await services.files.importFile(PICKED_IMAGE_URI, FILE_TYPES.photo);
+
+    await pressButton('Replace all');
+    await screen.findByText('Casa Ipê');
+
+    expect(services.files.hasFile(`damaged/${photoPath}`)).toBe(true);
   });
 
   test('stays in place with its photos and PDFs when the restore is cancelled', async () => {

@@ -2,8 +2,10 @@ import sumBy from 'lodash/sumBy';
 import { hasChangesSince, hasUnsavedChanges } from '../../../lib/backup/changes';
 import { checkBackupSize, checkFreeSpace } from '../../../lib/backup/limits';
 import { getChangeTimes, isDatabaseIntact, listBackupFiles } from '../../../repositories/backups';
+import { listFilePaths } from '../../../repositories/filePaths';
 import { countRecords } from '../../../repositories/recordTables';
 import { getSettings } from '../../../repositories/settings';
+import { listUnreferencedPaths } from '../../../utils/discardFiles';
 import { isDamagedDatabaseError } from '../../../utils/UserError';
 import { applyBackup } from './applyBackup';
 import { startStep } from './startStep';
@@ -45,6 +47,14 @@ async function compareWithPhone({ isDamaged, counts, changeTimes }, backup, crea
   };
 }
 
+/** Start-up deletes the files that backup does not name, but the damaged database may name them. */
+async function preserveNewerFiles({ files }, backup) {
+  for (const path of listUnreferencedPaths(files, await listFilePaths(backup))) {
+    const copyPath = `damaged/${path}`;
+    if (!files.hasFile(copyPath)) await files.writeBytes(copyPath, await files.readBytes(path));
+  }
+}
+
 /**
  * Validates the picked document { uri, sizeBytes }, awaits confirmRestore({ createdAt, backupCounts,
  * phoneCounts, hasNewerWork, needsBackup }), and restores it if that is true.
@@ -68,8 +78,12 @@ export async function restoreBackup(services, { uri, sizeBytes }, { confirmResto
     const phoneSettings = phoneState.settings;
     const fillDatabase = (database) =>
       applyBackup({ ...services, database }, backupFile.connection, { ...options, phoneSettings });
-    if (phoneState.isDamaged) await services.database.replaceFile(fillDatabase);
-    else await fillDatabase(services.database);
+    if (phoneState.isDamaged) {
+      await preserveNewerFiles(services, backupFile.connection);
+      await services.database.replaceFile(fillDatabase);
+    } else {
+      await fillDatabase(services.database);
+    }
     return true;
   } finally {
     // A failure here must not hide the outcome. The next start deletes the copy.
