@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../components/common/Banner';
 import BottomSheet from '../components/common/BottomSheet';
@@ -189,9 +189,9 @@ function InsideEditorSwitch({ children }) {
   );
 }
 
-function RoomEditor({ parameters }) {
+/** previousDesign is the room before a module was copied into it, and becomes its first undo step. */
+function RoomEditor({ parameters, previousDesign, onOpenRoom }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const commitFields = useCommitFields();
   const result = useOpenDocument(DESIGN_DOCUMENT, parameters);
   const { data: project } = useQuery(getProject, parameters.projectId);
@@ -204,8 +204,9 @@ function RoomEditor({ parameters }) {
     store.getState().requestBottomSheet('rooms');
   }
 
-  // setParams merges, so moduleId is always given.
-  const openRoom = ({ roomId, moduleId }) => navigation.setParams({ roomId, moduleId });
+  useEffect(() => {
+    if (previousDesign) store?.setState({ undoSteps: [previousDesign] });
+  }, [store, previousDesign]);
 
   const screen = (
     <Screen
@@ -219,7 +220,7 @@ function RoomEditor({ parameters }) {
           <>
             <SaveFailure />
             <EditorLayout sceneView={<DesignScene />} />
-            <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={openRoom} />
+            <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={onOpenRoom} />
             <UnsavedChangesGuard />
           </>
         )}
@@ -234,10 +235,25 @@ function RoomEditor({ parameters }) {
 }
 
 /**
- * route.params is { projectId, roomId?, moduleId? }. Without roomId it opens the first room, and
- * moduleId starts selected.
+ * route.params is { projectId, roomId?, moduleId?, bottomSheetName? }. Without roomId it opens the
+ * first room. moduleId starts selected, and bottomSheetName starts open.
  */
-export default function DesignScreen({ route }) {
+export default function DesignScreen({ navigation, route }) {
+  const { projectId, roomId } = route.params;
+  const [previousDesign, setPreviousDesign] = useState(null);
   useMeterReconnection();
-  return <RoomEditor key={route.params.roomId} parameters={route.params} />;
+
+  function openRoom({ previousDesign: design = null, ...parameters }) {
+    setPreviousDesign(design);
+    navigation.replaceParams({ projectId, ...parameters });
+  }
+
+  return (
+    <RoomEditor
+      key={roomId}
+      parameters={route.params}
+      previousDesign={previousDesign?.room.id === roomId ? previousDesign : null}
+      onOpenRoom={openRoom}
+    />
+  );
 }

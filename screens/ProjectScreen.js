@@ -127,7 +127,9 @@ export default function ProjectScreen({ route }) {
             {sheetName === 'newRoom' && (
               <NewRoomSheet
                 project={project}
-                onAdded={(roomId) => navigation.navigate('Design', { projectId, roomId })}
+                onAdded={(roomId) =>
+                  navigation.navigate('Design', { projectId, roomId, bottomSheetName: 'room' })
+                }
                 onClose={() => setSheetName(null)}
               />
             )}

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { addModule, findWarningsButton, pickRoomSize, setRoomSize } from './support/designActions';
-import { addClientAndProject, measureRoom, sendQuote, setUpWorkshop } from './support/jobActions';
+import { addModule, findWarningsButton, setRoomSize } from './support/designActions';
+import { addClientAndProject, sendQuote, setUpWorkshop } from './support/jobActions';
 import { openEmptyDesign } from './support/openEmptyDesign';
 import {
   fillField,
@@ -8,6 +8,7 @@ import {
   findText,
   goBack,
   tapButton,
+  tapElement,
   tapRadio,
 } from './support/previewActions';
 
@@ -46,29 +47,34 @@ test('fills a wall around its obstacles in one undo step', async ({ page }) => {
   await expect(findText(page, '2920 mm free')).toBeVisible();
 });
 
-test('copies a module to another room, and lists both rooms', async ({ page }) => {
+test('copies a module to another room as an undo step, and lists both rooms', async ({ page }) => {
   await page.goto('/');
   await addClientAndProject(page, 'Casa Ipê', 'Kitchen');
   await tapButton(page, 'Add room');
   await tapRadio(page, 'Laundry');
   await tapButton(page, 'Save');
+  await fillField(page, 'Width (back wall)', '1500');
+  await tapButton(page, 'Save');
   await addModule(page, 'Base cabinet');
 
   for (const name of ['More', 'Copy to another room', 'Kitchen']) await tapButton(page, name);
   await expect(findControl(page, 'heading', '2 Base cabinet')).toBeVisible();
+  await tapButton(page, 'Undo');
+  await expect(findControl(page, 'heading', '2 Base cabinet')).toBeHidden();
+  await tapButton(page, 'Redo');
 
   await goBack(page);
   await expect(findControl(page, 'button', 'Kitchen 1 module')).toBeVisible();
   await expect(findControl(page, 'button', 'Laundry 1 module')).toBeVisible();
 });
 
-test('takes the size of a window straight from the laser', async ({ page }) => {
+test('pairs the laser in the editor, and takes the size of a window from it', async ({ page }) => {
   await page.goto('/');
   await addClientAndProject(page, 'Casa Ipê', 'Kitchen');
-  await measureRoom(page, [3120]);
-  await tapButton(page, 'Design');
-  await pickRoomSize(page, { 'Width (back wall)': 3120 });
-  for (const name of ['Obstacle', 'Window', 'Use a measurement']) await tapButton(page, name);
+  for (const name of ['Design', 'Obstacle', 'Window', 'Use a measurement', 'Connect the laser']) {
+    await tapButton(page, name);
+  }
+  await tapElement(findText(page, 'DISTO D2'));
 
   await findText(page, /^The laser is connected/).waitFor();
   await sendReading(page, 1499.5);

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import BottomSheet from '../../../components/common/BottomSheet';
+import Button from '../../../components/common/Button';
 import ChoiceGroup from '../../../components/common/ChoiceGroup';
 import ListRow from '../../../components/common/ListRow';
 import { SPACING } from '../../../constants/theme';
@@ -15,6 +16,7 @@ import useQuery from '../../../hooks/useQuery';
 import { getDimensionName, getItemName } from '../../../lib/rooms/labels';
 import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { listProjectDimensions } from '../../../repositories/dimensions';
+import MeterSheet from '../../measuring/components/MeterSheet';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { getFieldLabel, listPositionFields, listSizeFields } from '../services/itemFields';
 
@@ -28,6 +30,9 @@ export default function MeasurementSheet({ title, children, onPick, onClose }) {
   const room = useDocumentState((state) => state.content.room);
   const { waitingReadings, removeReading } = useMeter();
   const result = useQuery(listProjectDimensions, room.projectId);
+  const [isPairing, setIsPairing] = useState(false);
+  const endPairing = () => setIsPairing(false);
+  if (isPairing) return <MeterSheet onManualEntry={onClose} onClose={endPairing} />;
 
   function pickReading(reading) {
     if (onPick({ valueMm: reading.valueMm, dimensionId: null })) removeReading(reading);
@@ -49,7 +54,10 @@ export default function MeasurementSheet({ title, children, onPick, onClose }) {
   const header = (
     <View style={styles.header}>
       {children}
-      <LaserBanner onReading={(valueMm) => onPick({ valueMm, dimensionId: null })} />
+      <LaserBanner
+        onReading={(valueMm) => onPick({ valueMm, dimensionId: null })}
+        onConnectPress={() => setIsPairing(true)}
+      />
       {result.error && (
         <Banner
           tone="error"
@@ -79,11 +87,19 @@ export default function MeasurementSheet({ title, children, onPick, onClose }) {
 }
 
 // It listens from inside the sheet, because what a sheet covers takes no readings.
-function LaserBanner({ onReading }) {
+function LaserBanner({ onReading, onConnectPress }) {
   const { t } = useTranslation();
   const isConnected = useMeter().status === 'connected';
   useMeterReadings(true, onReading);
-  return isConnected && <Banner tone="info" message={t('design.measurement.laserReady')} />;
+  if (isConnected) return <Banner tone="info" message={t('design.measurement.laserReady')} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="bluetooth-outline"
+      label={t('design.measurement.connect')}
+      onPress={onConnectPress}
+    />
+  );
 }
 
 /** Sets any size or distance of item from a measurement. It stays open, and moves to the next field. */

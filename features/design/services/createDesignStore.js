@@ -93,13 +93,16 @@ function createEditorState(set, get) {
   };
 }
 
-export async function readDesignDocument(connection, { projectId, roomId, moduleId }) {
+export async function readDesignDocument(
+  connection,
+  { projectId, roomId, moduleId, bottomSheetName },
+) {
   const content = await getDesign(connection, projectId, roomId);
-  return content && { content, isStored: true, moduleId };
+  return content && { content, isStored: true, moduleId, bottomSheetName };
 }
 
-/** Returns the document store of a design, with the state of the Design screen. moduleId starts selected. */
-export function createDesignStore({ database }, { content, moduleId }) {
+/** Returns the document store of a design, with the state of the Design screen. */
+export function createDesignStore({ database }, { content, moduleId, bottomSheetName = null }) {
   const store = createDocumentStore({
     initialContent: content,
     writeContent: (design, storedDesign) =>
@@ -109,6 +112,7 @@ export function createDesignStore({ database }, { content, moduleId }) {
   const selection = moduleId ? { moduleId } : null;
   store.setState({
     selection,
+    bottomSheetName,
     wall: getCurrentWall({ content, selection, wall: listFurnishedWalls(content)[0] }),
   });
   // The wall follows the selected item, and stays when that is deselected or deleted.

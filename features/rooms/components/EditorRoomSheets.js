@@ -9,7 +9,7 @@ import { NewRoomSheet } from './RoomSheets';
 
 /**
  * The sheets with which the Design screen switches room, adds one, or copies module to another.
- * onOpenRoom({ roomId, moduleId? }) shows that room.
+ * onOpenRoom({ roomId, moduleId?, bottomSheetName?, previousDesign? }) shows that room.
  */
 export default function EditorRoomSheets({ project, rooms, module, onOpenRoom }) {
   const { t } = useTranslation();
@@ -26,11 +26,12 @@ export default function EditorRoomSheets({ project, rooms, module, onOpenRoom })
     onOpenRoom(await getDestination());
   });
   const openRoom = (roomId) => roomId !== currentRoomId && leaveRoom(() => ({ roomId }));
+  const openNewRoom = (roomId) => leaveRoom(() => ({ roomId, bottomSheetName: 'room' }));
   const copyModule = (room) =>
-    leaveRoom(async () => ({
-      roomId: room.id,
-      moduleId: await copyModuleToRoom(services, module, room),
-    }));
+    leaveRoom(async () => {
+      const { copyId, previousDesign } = await copyModuleToRoom(services, module, room);
+      return { roomId: room.id, moduleId: copyId, previousDesign };
+    });
 
   switch (bottomSheetName) {
     case 'rooms': {
@@ -54,7 +55,7 @@ export default function EditorRoomSheets({ project, rooms, module, onOpenRoom })
       );
     }
     case 'newRoom':
-      return <NewRoomSheet project={project} onAdded={openRoom} onClose={closeBottomSheet} />;
+      return <NewRoomSheet project={project} onAdded={openNewRoom} onClose={closeBottomSheet} />;
     case 'copyToRoom': {
       const items = rooms
         .filter(({ id }) => id !== currentRoomId)

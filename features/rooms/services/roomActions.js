@@ -126,7 +126,7 @@ export async function removeRoom({ database, files }, { id, projectId }) {
   await discardFiles(files, [picturePath]);
 }
 
-/** Puts a copy of module into another room, and returns the id of the copy. */
+/** Puts a copy of module into another room, and returns { copyId, previousDesign } for that room. */
 export function copyModuleToRoom({ createId, database }, module, { id, projectId }) {
   return database.runTransaction(async (connection) => {
     const copyId = createId();
@@ -135,6 +135,6 @@ export function copyModuleToRoom({ createId, database }, module, { id, projectId
       storedDesign,
       design: addModuleCopy(storedDesign, module, copyId),
     });
-    return copyId;
+    return { copyId, previousDesign: storedDesign };
   });
 }
