@@ -105,6 +105,7 @@ const PANEL = {
   traits: ON_WALL,
 };
 const BOARD = { group: 'boards', kind: 'board' };
+const BESIDE_BED = { side: 'beside', anchorKeys: ['bed', 'headboard'] };
 
 export const MODULE_PRESETS = [
   { ...BASE, key: 'base', family: 'base', fields: defineSize(600, 720, 550, 150) },
@@ -233,6 +234,16 @@ export const MODULE_PRESETS = [
     fields: defineSize(450, 400, 400, 150),
     options: { topStyle: 'overSides', support: 'feet' },
     rootZone: defineDrawers(2),
+    traits: { usualPosition: BESIDE_BED },
+  },
+  {
+    key: 'floatingNightstand',
+    group: 'bedroom',
+    kind: 'drawerBank',
+    fields: defineSize(450, 200, 350, 400),
+    options: { topStyle: 'overSides', hasHangingRail: true, hasBandedEnds: true },
+    rootZone: defineDrawers(1),
+    traits: { mountingType: 'wall', usualPosition: BESIDE_BED },
   },
   {
     key: 'chest',
@@ -245,6 +256,14 @@ export const MODULE_PRESETS = [
 
   { ...PANEL, key: 'panel', options: { body: 'panel' } },
   { ...PANEL, key: 'slattedPanel', options: { body: 'panel', hasSlats: true } },
+  {
+    key: 'headboard',
+    group: 'bedroom',
+    kind: 'panel',
+    fields: defineSize(1680, 1000, 18, 100),
+    options: { body: 'panel' },
+    traits: { mountingType: 'wall', usualPosition: { side: 'behind', anchorKeys: ['bed'] } },
+  },
   {
     key: 'lowUnit',
     group: 'livingRoom',
@@ -273,8 +292,17 @@ export const MODULE_PRESETS = [
     group: 'livingRoom',
     kind: 'desk',
     fields: defineSize(1200, 750, 600, 0),
-    options: { topStyle: 'overSides', hasBottom: false, hasBack: false, hasBandedEnds: true },
+    options: { topStyle: 'doubled', hasBottom: false, hasBack: false, hasBandedEnds: true },
     rootZone: createZone({ contents: { type: 'kneeSpace' } }),
+  },
+  {
+    key: 'pedestal',
+    group: 'livingRoom',
+    kind: 'drawerBank',
+    fields: defineSize(400, 600, 500, 80),
+    options: { topStyle: 'overSides', support: 'plinth', supportHeightMm: 80 },
+    rootZone: defineDrawers(3),
+    traits: { usualPosition: { side: 'below', anchorKeys: ['desk'] } },
   },
 
   {
@@ -302,7 +330,7 @@ export const MODULE_PRESETS = [
     fields: defineSize(800, 700, 150, 1200),
     options: { ...WALL.options, frontStyle: 'mirror', handleStyle: 'none' },
     rootZone: defineDoorBays(createDoors('bottom'), createShelves(2)),
-    traits: ON_WALL,
+    traits: { ...ON_WALL, usualPosition: { side: 'above', anchorKeys: ['vanity'] } },
   },
 
   {
@@ -323,6 +351,6 @@ export const MODULE_PRESETS = [
     key: 'floatingShelf',
     fields: defineSize(900, 36, 250, 1400),
     options: { body: 'board', hasBrackets: true },
-    traits: ON_WALL,
+    traits: { ...ON_WALL, usualPosition: { side: 'above', anchorKeys: ['floatingShelf', 'desk'] } },
   },
 ];

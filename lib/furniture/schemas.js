@@ -30,7 +30,7 @@ export const LENGTH_RANGES = {
 
 export const OPTION_CHOICES = {
   backStyle: ['grooved', 'applied'],
-  topStyle: ['betweenSides', 'overSides', 'stretchers', 'stretchersOnEdge'],
+  topStyle: ['betweenSides', 'overSides', 'doubled', 'stretchers', 'stretchersOnEdge'],
   blindSide: ['left', 'right'],
   handleStyle: ['bar', 'groove', 'none'],
   frontStyle: ['board', 'mirror', 'glass'],

@@ -20,6 +20,7 @@ const DEFAULT_TRAITS = {
   isCenteredInSlot: false,
   sharesCovers: false,
   showsInterior: false,
+  usualPosition: null,
 };
 
 export function getPreset(key) {
@@ -36,6 +37,7 @@ export function getPreset(key) {
  * isCenteredInSlot: it is never narrowed, and stands in the middle of its free width.
  * sharesCovers: it has a cover on each free side, and none where it meets another such module.
  * showsInterior: the client's document also draws it without doors.
+ * usualPosition: { side, anchorKeys }, the presets or obstacle types that it is added next to, or null.
  */
 export function getModuleTraits({ presetKey, constructionOptions: options }) {
   return {

@@ -1,3 +1,4 @@
+import filter from 'lodash/filter';
 import maxBy from 'lodash/maxBy';
 import { UserError } from '../../utils/UserError';
 import { getModuleTraits } from '../furniture/traits';
@@ -18,6 +19,7 @@ import {
 } from './slots';
 import { findNearestFreeItem, getItemSpace, getSideGapMm, getWallSpace } from './space';
 import { clearHobs, placeAbove, placeBelow, placeOverhead } from './stacking';
+import { placeAtUsualPosition } from './usualPositions';
 import {
   centerOn,
   getItemWall,
@@ -29,9 +31,10 @@ import {
   SIDE_DIRECTIONS,
 } from './walls';
 
+// In order of preference.
 const POINT_TYPES_BY_FIXTURE = {
   sink: ['water', 'drain'],
-  basin: ['water', 'drain'],
+  basin: ['drain', 'water'],
   cooktop: ['gas'],
 };
 
@@ -71,9 +74,8 @@ function placeAroundFridge(space, module) {
 /** Returns a module with a sink or cooktop moved onto the point that serves it, if that is free. */
 function moveToServicePoint(design, space, module) {
   const pointTypes = POINT_TYPES_BY_FIXTURE[getModuleTraits(module).fixtureType] ?? [];
-  const point = design.obstacles.find(
-    ({ type, rotationDeg }) => pointTypes.includes(type) && rotationDeg === module.rotationDeg,
-  );
+  const { rotationDeg } = module;
+  const [point] = pointTypes.flatMap((type) => filter(design.obstacles, { type, rotationDeg }));
   const isAtPoint = (placed) =>
     placed && isOverlappingOnAxis(getWallBox(placed), getWallBox(point), 'x');
   if (!point) return module;
@@ -84,6 +86,9 @@ function moveToServicePoint(design, space, module) {
 }
 
 function placeInFirstSlot(design, space, newModule, options) {
+  const anchoredItems = options.canAdapt && placeAtUsualPosition(design, space, newModule);
+  if (anchoredItems) return anchoredItems;
+
   const module = orientItem(space, newModule);
   const placeInSpace = (clearSpace) =>
     moveToServicePoint(

@@ -11,7 +11,7 @@ import {
   USUAL_CEILING_MM,
 } from '../rooms/obstacleTypes';
 import { addClearances, listHobClearances, listOwnClearanceConflicts } from './clearances';
-import { findItem, insertItem, listItems, setItems } from './designItems';
+import { findItem, insertItem, listItems, listPanels, setItems } from './designItems';
 import { finishEdit } from './finishEdit';
 import { getObstacleBox } from './moduleBox';
 import { createNarrowSlotError, listSlots, orientItem } from './slots';
@@ -76,9 +76,17 @@ const WALL_CENTERED_TYPES = ['window', 'socket', 'water', 'drain', 'bed', 'tv'];
 // From the far end of the wall. A hob leaves room there for one module.
 const RUN_END_DISTANCES_MM = { door: DOOR_CORNER_DISTANCE_MM, stove: 440, gas: 790, hood: 520 };
 
+/** Returns a bed or TV centred against the first panel of its wall, or null. */
+function centerOnPanel(design, space, obstacle) {
+  const [panel] = ['bed', 'tv'].includes(obstacle.type) ? listPanels(design, space.wall) : [];
+  if (!panel) return null;
+  return centerOn(orientItem(space, obstacle, getWallBox(panel).maxZ), getWallBox(panel));
+}
+
 function moveToUsualPosition(design, space, obstacle) {
   const { type } = obstacle;
   return (
+    centerOnPanel(design, space, obstacle) ||
     centerOnType(design, obstacle, ALIGNMENT_TYPES[type] ?? []) ||
     (WALL_CENTERED_TYPES.includes(type) && centerOnWall(space, obstacle)) ||
     (type in RUN_END_DISTANCES_MM && moveToRunEnd(space, obstacle, RUN_END_DISTANCES_MM[type])) ||

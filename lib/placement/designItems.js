@@ -2,6 +2,7 @@
 import sortBy from 'lodash/sortBy';
 import { getModuleTraits } from '../furniture/traits';
 import { getObstacleTraits, isObstacle } from '../rooms/obstacleTypes';
+import { getItemWall } from './walls';
 
 export function indexItems(items) {
   return new Map(items.map((item) => [item.id, item]));
@@ -9,6 +10,12 @@ export function indexItems(items) {
 
 export function listItems({ modules, obstacles }) {
   return [...modules, ...obstacles];
+}
+
+export function listPanels({ modules }, wall) {
+  return modules.filter(
+    (module) => getModuleTraits(module).body === 'panel' && getItemWall(module) === wall,
+  );
 }
 
 export function findModule(design, moduleId) {

@@ -17,7 +17,12 @@ import { addClearances } from './clearances';
 import { deleteItem, findModule, insertItem } from './designItems';
 import { attemptEdit, finishEdit, measureCorner } from './finishEdit';
 import { makeCornerBlind } from './fixes';
-import { listBaseSpans, listWallCabinetSpans, MAX_PAIRED_DOOR_MM } from './kitchenRuns';
+import {
+  listBaseSpans,
+  listMicrowaveSpans,
+  listWallCabinetSpans,
+  MAX_PAIRED_DOOR_MM,
+} from './kitchenRuns';
 import { buildPresetModule } from './presetModules';
 import { listTouchingModules } from './pushing';
 import { FILLER_MM, getFillerMm, isInCorner, isSideExposed, needsCover } from './sideParts';
@@ -214,6 +219,7 @@ export function getDefaultFillOptions({ modules, obstacles }, wall) {
     hasCooktop:
       !hasFixture('cooktop') && listOfType('stove').length === 0 && !isPointElsewhere('gas'),
     hasWallCabinets: true,
+    hasMicrowave: false,
     hasOverheadBoxes: false,
     hasSlidingDoors: false,
     cornerSides: [],
@@ -229,7 +235,11 @@ export function fillWall(design, wall, options, { settings, createId }) {
   const buildModule = (presetKey, previousModule) =>
     orientItem(space, buildPresetModule(design, getPreset(presetKey), settings, previousModule));
   const context = { wall, options, buildModule, createId };
-  const kitchenRows = [listBaseSpans, ...(options.hasWallCabinets ? [listWallCabinetSpans] : [])];
+  const kitchenRows = [
+    listBaseSpans,
+    options.hasMicrowave && listMicrowaveSpans,
+    options.hasWallCabinets && listWallCabinetSpans,
+  ].filter(Boolean);
   const rows = options.layout === 'kitchen' ? kitchenRows : [listWardrobeSpans];
 
   const rowsDesign = rows.reduce((result, listSpans) => addRow(result, listSpans, context), design);

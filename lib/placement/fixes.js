@@ -23,6 +23,7 @@ import { getItemSpace, getWallSpace, listFreeRanges, listNearestShifts } from '.
 import { raiseUnderside } from './stacking';
 import {
   alignFace,
+  centerOn,
   getItemWall,
   getRoomBox,
   getWallBox,
@@ -190,6 +191,12 @@ const PROPOSERS_BY_TYPE = {
   door: proposeClearing,
   appliance: proposeClearing,
   blockedFront: proposeFrontFixes,
+  pipe: (design, { item, other }) => [
+    {
+      labelKey: 'design.fixes.center',
+      edits: [() => replaceItem(design, centerOn(item, getWallBox(other)))],
+    },
+  ],
   tooTall: (design, { item }) => [proposeLowering(design, item)],
   hob: (design, { item, minY }) => [
     { labelKey: 'design.fixes.raise', edits: [() => raiseUnderside(design, item.id, minY)] },
@@ -233,4 +240,13 @@ export function listFixes(design, warning, warnings = listPlacementWarnings(desi
     if (fixedDesign) fixes.push({ ...label, design: fixedDesign });
   }
   return fixes;
+}
+
+/** Returns design with a cover for each of coverWarnings that has a working fix. */
+export function addSuggestedCovers(design, coverWarnings) {
+  return coverWarnings.map(getWarningKey).reduce((result, key) => {
+    const warnings = listPlacementWarnings(result);
+    const warning = warnings.find((remaining) => getWarningKey(remaining) === key);
+    return (warning && listFixes(result, warning, warnings)[0]?.design) ?? result;
+  }, design);
 }

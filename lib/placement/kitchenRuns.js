@@ -28,6 +28,8 @@ const MIN_FIXTURE_SPAN_MM = 600;
 const MIN_SHORT_CABINET_MM = 300;
 // A lower wall cabinet has a flap.
 const MIN_HINGED_CABINET_MM = 450;
+// An opening of 560, two sides, a filler and a cover.
+const MICROWAVE_SPAN_MM = 670;
 
 /** Returns the width of the fixed panel of a blind corner. */
 function getBlindWidthMm(module) {
@@ -155,15 +157,46 @@ function listHobOccupants(design, wall) {
   });
 }
 
+function getUpperSpace(design, { wall, getClearSpace }, module) {
+  const space = getClearSpace(design, module);
+  return { ...space, occupants: [...space.occupants, ...listHobOccupants(design, wall)] };
+}
+
+/** Returns the span of a microwave niche, as near to an end of the wall as it fits, or none. */
+export function listMicrowaveSpans(design, context) {
+  const { options, buildModule } = context;
+  const niche = buildModule('microwaveNiche');
+  const module = { ...niche, yMm: getWallBox(buildModule('wall')).maxY - niche.heightMm };
+  const space = getUpperSpace(design, context, module);
+  const { minX, maxX } = space.roomBox;
+  const cornerMm = buildModule('cornerWall').widthMm * options.cornerSides.length;
+  const cornerRanges = options.cornerSides.map((side) =>
+    side === 'left' ? { min: minX, max: minX + cornerMm } : { min: maxX - cornerMm, max: maxX },
+  );
+
+  // The niche also takes a rest that is too narrow for a wall cabinet.
+  const listEndRanges = ({ min, max }) =>
+    max - min < MICROWAVE_SPAN_MM + MIN_WALL_CABINET_MM
+      ? [{ min, max }]
+      : [
+          { min, max: min + MICROWAVE_SPAN_MM },
+          { min: max - MICROWAVE_SPAN_MM, max },
+        ];
+  const ranges = listFreeRanges(space, getWallBox(module), 'x')
+    .flatMap((range) => subtractRanges(range, cornerRanges))
+    .filter((range) => getRangeLength(range) >= MICROWAVE_SPAN_MM)
+    .flatMap(listEndRanges);
+  const range = minBy(ranges, ({ min, max }) => Math.min(min - minX, maxX - max));
+  const planUnits = (inner) => [{ module, widthMm: getRangeLength(inner) }];
+  return range ? [{ ...range, planUnits }] : [];
+}
+
 /** Returns the spans of wall cabinets: shorter ones over a window, a hob, a hood or a fridge. */
-export function listWallCabinetSpans(design, { wall, options, buildModule, getClearSpace }) {
+export function listWallCabinetSpans(design, context) {
+  const { options, buildModule } = context;
   const cabinet = buildModule('wall');
   const box = getWallBox(cabinet);
-  const clearSpace = getClearSpace(design, cabinet);
-  const space = {
-    ...clearSpace,
-    occupants: [...clearSpace.occupants, ...listHobOccupants(design, wall)],
-  };
+  const space = getUpperSpace(design, context, cabinet);
   const isUsable = (range) => getRangeLength(range) >= MIN_WALL_CABINET_MM;
   const fullRanges = listFreeRanges(space, box, 'x').filter(isUsable);
   const shortRanges = listFreeRanges(space, { ...box, minY: box.maxY - MIN_SHORT_CABINET_MM }, 'x')

@@ -1,6 +1,7 @@
 import { getThicknessField } from '../furniture/builders/buildBody';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { getModuleTraits } from '../furniture/traits';
+import { getCenter } from '../geometry/boxes';
 import { isInWall, isObstacle } from '../rooms/obstacleTypes';
 import { findItem, getMountingType } from './designItems';
 import { replaceItem } from './replaceItem';
@@ -16,8 +17,21 @@ export function isStretchable(item, axis) {
   return getThicknessField(item.constructionOptions) !== SIZE_FIELDS_BY_AXIS[axis];
 }
 
-// A typed width keeps the side that touches something, and keeps a centred fridge housing centred.
+/** Returns whether item is a module outside any run that is centred on an obstacle of its wall. */
+function isCenteredOnObstacle({ obstacles }, item) {
+  if (isObstacle(item) || getModuleTraits(item).runGroup) return false;
+  const centerX = getCenter(getWallBox(item), 'x');
+  return obstacles.some(
+    (obstacle) =>
+      obstacle.rotationDeg === item.rotationDeg &&
+      Math.abs(getCenter(getWallBox(obstacle), 'x') - centerX) <= 1,
+  );
+}
+
+// A typed width keeps the side that touches something. A fridge housing stays centred in its gap,
+// a vanity on its drain and a headboard on its bed.
 function chooseWidthDirection(design, item) {
+  if (isCenteredOnObstacle(design, item)) return 0;
   const space = getItemSpace(design, item);
   const direction = getRunDirection(space.wall);
   const gapBehindMm = getSideGapMm(space, getWallBox(item), -direction);

@@ -68,7 +68,7 @@ function matchSides(module, neighbour) {
 }
 
 /** Returns the range of x that a module above or below neighbour takes. */
-function getMatchedRange({ wall, roomBox }, neighbour) {
+export function getMatchedRange({ wall, roomBox }, neighbour) {
   const box = isObstacle(neighbour)
     ? getAirGapClearance(neighbour, wall).box
     : getWallCarcassBox(neighbour);

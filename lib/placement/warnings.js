@@ -3,6 +3,8 @@
 // has their parts; one about a hob has the minY that clears it. fixes.js resolves them.
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
+import { getPartBox } from '../furniture/partGeometry';
+import { getModuleTraits } from '../furniture/traits';
 import { isInside, isOverlapping } from '../geometry/boxes';
 import { indexByColumn } from '../geometry/boxSets';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
@@ -15,6 +17,7 @@ import {
 } from './clearances';
 import { describeBlocker, listItems } from './designItems';
 import { isColliding, listSolidBoxes } from './hollows';
+import { convertToRoomBox, getCarcassBox } from './moduleBox';
 import { FILLER_MM, needsCover, needsFiller } from './sideParts';
 import { getWallSpace } from './space';
 import { getItemWall, getSide, getWallBox } from './walls';
@@ -22,6 +25,8 @@ import { getItemWall, getSide, getWallBox } from './walls';
 const INDEX_COLUMN_MM = 1000;
 // How far to each side of an item anything can concern it.
 const NEAR_DISTANCE_MM = 150;
+// How far a valve or the bend of a siphon stands out from its point.
+const PIPE_DEPTH_MM = 80;
 
 function createWarning(type, item, { messageValues, ...details } = {}) {
   const side = details.direction ? `.${getSide(details.direction)}` : '';
@@ -110,6 +115,21 @@ function listModulePlacementWarnings(space, module) {
   return warnings;
 }
 
+/** Returns a warning for each water or drain point among items that a drawer of module runs into. */
+function listPipeWarnings(module, items) {
+  if (!['sink', 'basin'].includes(getModuleTraits(module).fixtureType)) return [];
+  const drawerBoxes = module.parts
+    .filter(({ type }) => type === 'drawerSide' || type === 'drawerEnd')
+    .map((part) => convertToRoomBox(module, getPartBox(part)));
+  return items
+    .filter(({ type }) => type === 'water' || type === 'drain')
+    .filter((point) => {
+      const pipeBox = convertToRoomBox(point, { ...getCarcassBox(point), maxZ: PIPE_DEPTH_MM });
+      return drawerBoxes.some((box) => isOverlapping(box, pipeBox));
+    })
+    .map((point) => createPairWarning('pipe', module, point));
+}
+
 function listWallWarnings(design, wall, items) {
   const wallSpace = getWallSpace(design, wall);
   const listNearOccupants = indexByColumn(wallSpace.occupants, INDEX_COLUMN_MM);
@@ -122,6 +142,7 @@ function listWallWarnings(design, wall, items) {
       ...listRoomWarnings(space, item),
       ...listClearanceWarnings(space, item),
       ...(isObstacle(item) ? [] : listModulePlacementWarnings(space, item)),
+      ...(isObstacle(item) ? [] : listPipeWarnings(item, items)),
     ];
   });
 }

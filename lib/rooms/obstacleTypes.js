@@ -58,7 +58,7 @@ export const OBSTACLE_TYPES = {
     sideGapMm: 50,
     isUnderWorktop: true,
   }),
-  bed: defineType('appliances', [1580, 550, 1980]),
+  bed: defineType('appliances', [1580, 550, 1980], { sideGapMm: 50 }),
   tv: defineType('appliances', [1230, 710, 80], { mountingType: 'wall', yMm: 900 }),
 };
 

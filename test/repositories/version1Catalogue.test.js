@@ -62,6 +62,17 @@ const CORRECTIONS = [
   ],
 ];
 
+// Version 1 had one name for a wardrobe with hinged doors and one without doors.
+const RENAMED_MODULE = { projectName: 'Options', number: 22, name: 'Open wardrobe' };
+
+function listExpectedModules({ name: projectName, modules }) {
+  return modules.map((module) =>
+    projectName === RENAMED_MODULE.projectName && module.number === RENAMED_MODULE.number
+      ? { ...module, name: RENAMED_MODULE.name }
+      : module,
+  );
+}
+
 function describeByKey({ parts }) {
   return Object.fromEntries(parts.map((part) => [part.key, describePart(part)]));
 }
@@ -123,7 +134,7 @@ describe.each([
         parts: module.parts.map(describePart).sort(),
       }));
 
-      expect(descriptions).toMatchObject(expected.modules);
+      expect(descriptions).toMatchObject(listExpectedModules(expected));
     });
 
     test('rebuilds each readable module to the same parts, under the same keys', () => {

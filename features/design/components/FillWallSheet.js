@@ -19,17 +19,17 @@ import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentCo
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { buildFrontView } from '../../../lib/drawing/frontView';
+import { listAppliances } from '../../../lib/furniture/appliances';
 import { getModuleName } from '../../../lib/furniture/labels';
-import { getModuleTraits } from '../../../lib/furniture/traits';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
-import { foldText } from '../../../utils/text';
+import { findRoomGroup } from '../../../lib/rooms/labels';
 import { getErrorMessage, UserError } from '../../../utils/UserError';
 import useDesignEdits from '../hooks/useDesignEdits';
 import RoomSheet from './RoomSheet';
 
 const LAYOUTS = ['kitchen', 'wardrobe'];
 const SWITCHES_BY_LAYOUT = {
-  kitchen: ['hasSink', 'hasCooktop', 'hasWallCabinets', 'hasOverheadBoxes'],
+  kitchen: ['hasSink', 'hasCooktop', 'hasWallCabinets', 'hasOverheadBoxes', 'hasMicrowave'],
   wardrobe: ['hasSlidingDoors', 'hasOverheadBoxes'],
 };
 // The sizes without which a wall has no length, or does not exist.
@@ -43,26 +43,24 @@ const PREVIEW_HEIGHT_SHARE = 0.26;
 
 function getInitialOptions(t, design, wall) {
   const options = getDefaultFillOptions(design, wall);
-  const roomName = foldText(design.room.name);
-  const isBedroom = t('design.fill.bedroomWords')
-    .split(' ')
-    .some((word) => roomName.includes(word));
+  const isBedroom = findRoomGroup(t, design.room) === 'bedroom';
   return isBedroom ? { ...options, layout: 'wardrobe' } : options;
 }
 
 /** Returns the sentences that say what the preview does not show. */
-function listNotes(t, design, filledDesign, { layout, hasSink, hasCooktop }) {
+function listNotes(t, design, filledDesign, { layout, hasSink, hasCooktop, hasMicrowave }) {
   const newModules = differenceBy(filledDesign.modules, design.modules, 'id');
   const names = difference(design.modules, filledDesign.modules).map((module) =>
     getModuleName(t, module),
   );
   const isMissing = (type) =>
     layout === 'kitchen' &&
-    !newModules.some((module) => getModuleTraits(module).fixtureType === type);
+    !newModules.flatMap(listAppliances).some((appliance) => appliance.type === type);
   return [
     t('design.fill.newModules', { count: newModules.length }),
     hasSink && isMissing('sink') && t('design.fill.noSink'),
     hasCooktop && isMissing('cooktop') && t('design.fill.noCooktop'),
+    hasMicrowave && isMissing('microwave') && t('design.fill.noMicrowave'),
     names.length > 0 && t('design.fill.changedModules', { names: names.join(', ') }),
   ].filter(Boolean);
 }
@@ -183,12 +181,12 @@ const styles = StyleSheet.create({
   preview: { gap: SPACING.xs },
   refusal: { justifyContent: 'center' },
   note: { textAlign: 'center' },
-  // Three rows fit either layout, so switching between them moves nothing.
+  // Four rows fit either layout, so switching between them moves nothing.
   switches: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'flex-start',
-    minHeight: 3 * TOUCH_TARGET_SIZE,
+    minHeight: 4 * TOUCH_TARGET_SIZE,
   },
   switch: { width: '50%' },
 });

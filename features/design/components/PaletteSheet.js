@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ import {
   MODULE_PRESETS,
 } from '../../../lib/furniture/presets';
 import { buildPresetModule, buildTemplateModule } from '../../../lib/placement/presetModules';
-import { getItemName } from '../../../lib/rooms/labels';
+import { findRoomGroup, getItemName } from '../../../lib/rooms/labels';
 import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { deleteModuleTemplate, listModuleTemplates } from '../../../repositories/moduleTemplates';
 import { getErrorMessage, UserError } from '../../../utils/UserError';
@@ -149,6 +150,8 @@ export default function PaletteSheet() {
   const { database } = useServices();
   const { data: templates = [] } = useQuery(listModuleTemplates);
   const [templateToDelete, setTemplateToDelete] = useState(null);
+  const roomGroup = findRoomGroup(t, design.room);
+  const presetGroups = sortBy(Object.entries(PRESETS_BY_GROUP), ([group]) => group !== roomGroup);
 
   const [addEntry] = useAction((buildModule, entry) => {
     const module = buildModule(design, entry, settings);
@@ -195,7 +198,7 @@ export default function PaletteSheet() {
             ))}
           </Section>
         )}
-        {Object.entries(PRESETS_BY_GROUP).map(([group, presets]) => (
+        {presetGroups.map(([group, presets]) => (
           <PaletteGroup key={group} title={t(`furniture.presetGroups.${group}`)}>
             {presets.map((preset) => (
               <PresetTile

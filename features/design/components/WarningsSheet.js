@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ActionBar from '../../../components/common/ActionBar';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import BottomSheet from '../../../components/common/BottomSheet';
@@ -11,7 +12,7 @@ import { SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { createSelection } from '../../../lib/drawing/touchTargets';
 import { getPartTitle } from '../../../lib/furniture/labels';
-import { listFixes } from '../../../lib/placement/fixes';
+import { addSuggestedCovers, listFixes } from '../../../lib/placement/fixes';
 import { getWarningKey } from '../../../lib/placement/warnings';
 import { getItemName } from '../../../lib/rooms/labels';
 import useDesignEdits from '../hooks/useDesignEdits';
@@ -70,7 +71,10 @@ export default function WarningsSheet() {
   const insets = useSafeAreaInsets();
   const { warnings, placementWarnings } = useDesignWarnings();
   const { closeBottomSheet, setSelection } = useDocumentStore().getState();
+  const design = useDocumentState((state) => state.content);
   const { applyFix } = useDesignEdits();
+  const coverWarnings = placementWarnings.filter(({ type }) => type === 'cover');
+
   const isEmpty = warnings.length === 0;
 
   useEffect(() => {
@@ -99,6 +103,14 @@ export default function WarningsSheet() {
         )}
         contentContainerStyle={[styles.list, { paddingBottom: SPACING.lg + insets.bottom }]}
       />
+      {coverWarnings.length > 1 && (
+        <ActionBar>
+          <Button
+            label={t('design.fixes.allCovers', { coverCount: coverWarnings.length })}
+            onPress={() => applyFix({ design: addSuggestedCovers(design, coverWarnings) })}
+          />
+        </ActionBar>
+      )}
     </BottomSheet>
   );
 }

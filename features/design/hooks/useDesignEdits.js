@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import { useDocumentStore, useStepMessage } from '../../../contexts/DocumentContext';
@@ -10,21 +11,26 @@ import { addFittedModule } from '../../../lib/placement/addModule';
 import { deleteItem, findItem, indexItems } from '../../../lib/placement/designItems';
 import { getItemName } from '../../../lib/rooms/labels';
 
-/** Returns a sentence for each size of module that an edit changed without being asked to. */
-function listSizeNotes(t, module, nextModule) {
-  const { number, widthMm, heightMm } = nextModule;
-  return [
-    widthMm < module.widthMm && t('design.narrowed', { number, widthMm }),
-    widthMm > module.widthMm && t('design.widened', { number, widthMm }),
-    heightMm < module.heightMm && t('design.shortened', { number, heightMm }),
-  ].filter(Boolean);
-}
+// The size changes that an edit makes without being asked to. Each is named by design.<name>.
+const SIZE_CHANGES = [
+  { name: 'narrowed', field: 'widthMm', sign: -1 },
+  { name: 'widened', field: 'widthMm', sign: 1 },
+  { name: 'shortened', field: 'heightMm', sign: -1 },
+];
 
+/** Returns a sentence for each of SIZE_CHANGES that any of modules has in nextDesign. */
 function listResizedModuleNotes(t, modules, nextDesign) {
-  const nextModulesById = indexItems(nextDesign.modules);
-  return modules
-    .filter(({ id }) => nextModulesById.has(id))
-    .flatMap((module) => listSizeNotes(t, module, nextModulesById.get(module.id)));
+  const modulesById = indexItems(modules);
+  return SIZE_CHANGES.flatMap(({ name, field, sign }) => {
+    const changedModules = nextDesign.modules.filter(
+      (module) => Math.sign(module[field] - modulesById.get(module.id)?.[field]) === sign,
+    );
+    if (changedModules.length > 1) {
+      const numbers = changedModules.map(({ number }) => number).join(', ');
+      return [t(`design.several.${name}`, { numbers })];
+    }
+    return changedModules.map((module) => t(`design.${name}`, pick(module, 'number', field)));
+  });
 }
 
 function listLostEditNotes(t, design, nextDesign) {

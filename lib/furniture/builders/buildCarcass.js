@@ -1,3 +1,4 @@
+import { DOUBLED_THICKNESSES_MM } from '../../../constants/materials';
 import { EDGES } from '../partGeometry';
 import { hasAppliedBack, listBacks } from './buildBacks';
 import {
@@ -20,16 +21,31 @@ const CORNER_CLEARANCE_MM = 50;
 // Each takes the box between the sides and returns the specs that close it at the top, rear first.
 const TOP_BUILDERS = {
   betweenSides: (module, span) => [buildTop(module, span, ['top'])],
-  overSides: (module, span) => [
-    buildTop(module, { ...span, minX: 0, maxX: module.widthMm }, ['top', 'left', 'right']),
-  ],
+  overSides: (module, span) => [buildTopOverSides(module, span)],
+  doubled: (module, span) => [buildDoubledTop(module, span)],
   stretchers: buildFlatStretchers,
   stretchersOnEdge: buildStretchersOnEdge,
 };
 
-function buildTop(module, span, bandedEdges) {
-  const box = { ...span, minY: span.maxY - getThicknessMm(module, 'top') };
+function buildTop(module, span, bandedEdges, thicknessMm) {
+  const box = { ...span, minY: span.maxY - getThicknessMm(module, 'top', thicknessMm) };
   return { key: 'top', type: 'top', plane: 'horizontal', box, bandedEdges };
+}
+
+function buildTopOverSides(module, span, thicknessMm) {
+  const wholeSpan = { ...span, minX: 0, maxX: module.widthMm };
+  return buildTop(module, wholeSpan, ['top', 'left', 'right'], thicknessMm);
+}
+
+/** Two carcass boards. One of a thickness that is never doubled, such as 25, stays single. */
+function buildDoubledTop(module, span) {
+  const doubledMm = 2 * module.constructionOptions.carcassThicknessMm;
+  if (!DOUBLED_THICKNESSES_MM.includes(doubledMm)) return buildTopOverSides(module, span);
+  return { ...buildTopOverSides(module, span, doubledMm), isDoubled: true };
+}
+
+function isTopOverSides({ topStyle }) {
+  return topStyle === 'overSides' || topStyle === 'doubled';
 }
 
 function buildFlatStretchers(module, span) {
@@ -139,9 +155,9 @@ function getRearPlanes(module, backs, hasRailBehind) {
   return { sideMinZ: 0, outerMinZ: gapMm, innerMinZ };
 }
 
-function listBandedSideEdges({ hasBandedEnds, topStyle }) {
-  if (!hasBandedEnds) return ['right'];
-  return topStyle === 'overSides' ? ['right', 'bottom'] : ['right', 'top', 'bottom'];
+function listBandedSideEdges(options) {
+  if (!options.hasBandedEnds) return ['right'];
+  return isTopOverSides(options) ? ['right', 'bottom'] : ['right', 'top', 'bottom'];
 }
 
 /**
@@ -165,7 +181,7 @@ export function buildCarcass(module, rootZone) {
   };
   const tops = TOP_BUILDERS[options.topStyle](module, span);
   const topMinY = Math.min(...tops.map(({ box }) => box.minY));
-  const sideMaxY = options.topStyle === 'overSides' ? topMinY : span.maxY;
+  const sideMaxY = isTopOverSides(options) ? topMinY : span.maxY;
   const sideBox = { ...span, maxY: sideMaxY, minZ: sideMinZ };
   const frame = {
     left: { ...sideBox, minX: 0, maxX: span.minX },

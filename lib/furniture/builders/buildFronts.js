@@ -7,6 +7,7 @@ import {
   getFrontThicknessMm,
   getThicknessMm,
   requireSpace,
+  SpaceError,
   subtractDoorGap,
 } from './partSpecs';
 
@@ -89,7 +90,19 @@ function buildDoors(module, { zone: { front }, face }, createLabel) {
   );
 }
 
-function buildFlap(module, { zone: { front }, face }, createLabel) {
+/** The lowest zones of a cabinet without a bottom have no board for the plates of a flap. */
+export function canHingeAtBottom({ opening }) {
+  return opening.minY > 0;
+}
+
+function buildFlap(module, layout, createLabel) {
+  const {
+    zone: { front },
+    face,
+  } = layout;
+  if (front.hingeEdge === 'bottom' && !canHingeAtBottom(layout)) {
+    throw new SpaceError('flapWithoutBottom');
+  }
   const names = { key: `${front.id}.door1`, label: createLabel('door') };
   return [buildHingedDoor(module, { ...names, face, hingeEdge: front.hingeEdge })];
 }

@@ -4,6 +4,7 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { getLength } from '../../geometry/boxes';
 import { COUNT_RANGES } from '../../records/zone';
+import { canHingeAtBottom } from '../builders/buildFronts';
 import { DEFAULT_RAIL_CLEARANCE_MM, OVEN_VENTILATION_GAP_MM } from '../presetCatalogue';
 import { getShelfCount } from './automaticCounts';
 import { findSiblingLevel, listAncestry, listLayouts } from './layOutZones';
@@ -68,7 +69,7 @@ function createFront(module, layout, type) {
   const nearerEnd = layout.face.minX + layout.face.maxX <= module.widthMm ? 'left' : 'right';
   return {
     doors: createDoors(grooveEdge, nearerEnd),
-    flap: { type, hingeEdge: grooveEdge === 'top' ? 'bottom' : 'top' },
+    flap: { type, hingeEdge: grooveEdge === 'top' && canHingeAtBottom(layout) ? 'bottom' : 'top' },
     sliding: { type, count: null },
     fixed: { type },
   }[type];

@@ -86,13 +86,22 @@ function describeParts({ parts }) {
 test.each([
   [
     'desk',
-    ['leftSide 600×735×15', 'rightSide 600×735×15', 'top 1200×600×15', 'modestyPanel 1170×300×15'],
+    ['leftSide 600×720×15', 'rightSide 600×720×15', 'top 1200×600×30', 'modestyPanel 1170×300×15'],
   ],
   ['flatBoard', ['board 1200×400×18']],
   ['uprightBoard', ['board 600×2200×18']],
   ['floatingShelf', ['floatingShelf 900×250×36']],
 ])('a %s is %j', (key, expectedParts) => {
   expect(describeParts(createFromPreset(key))).toEqual(expectedParts);
+});
+
+test.each([
+  [18, { thicknessMm: 36, isDoubled: true }],
+  [25, { thicknessMm: 25, isDoubled: false }],
+])('the top of a desk of %i mm boards is %j', (carcassThicknessMm, expectedTop) => {
+  const desk = createFromPreset('desk', { constructionDefaults: { carcassThicknessMm } });
+
+  expect(findPart(desk, 'top')).toMatchObject(expectedTop);
 });
 
 test('a floating shelf is a doubled board on concealed brackets', () => {

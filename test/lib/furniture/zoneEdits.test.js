@@ -4,6 +4,7 @@ import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
 import { MODULE_PRESETS } from '../../../lib/furniture/presets';
 import {
   canExtendFront,
+  changeFront,
   divideFront,
   extendFront,
   setContents,
@@ -28,6 +29,7 @@ import { listZones } from '../../../lib/furniture/zones/zoneTree';
 import { getLength } from '../../../lib/geometry/boxes';
 import { interiorSchema } from '../../../lib/records/zone';
 import { UserError } from '../../../utils/UserError';
+import { matchUserError } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
 import {
   buildPreset,
@@ -292,5 +294,21 @@ describe('any sequence of edits', () => {
 
   test('leaves an interior that can be stored', () => {
     modules.forEach(({ interior }) => expect(interiorSchema.parse(interior)).toEqual(interior));
+  });
+});
+
+describe('a low flap in a cabinet without a bottom', () => {
+  const desk = buildPreset('desk');
+  const zoneId = desk.interior.rootZone.id;
+  const closedDesk = setFront(desk, zoneId, 'flap');
+
+  test('is hinged at the top', () => {
+    expect(closedDesk.interior.rootZone.front.hingeEdge).toBe('top');
+  });
+
+  test('cannot be hinged at the bottom', () => {
+    expect(() => changeFront(closedDesk, zoneId, { hingeEdge: 'bottom' })).toThrow(
+      matchUserError('furniture.errors.noRoomFor.flapWithoutBottom'),
+    );
   });
 });

@@ -140,13 +140,6 @@ describe.each([
 
   test('every hinge that is bought has a cup and a plate', () => {
     expectValidCases((module) => {
-      // A cabinet without a bottom has no board for the plates of a flap at the floor.
-      if (
-        !module.constructionOptions.hasBottom &&
-        module.parts.some(({ motion }) => motion?.edge === 'bottom')
-      )
-        return [];
-
       const counts = [
         countHardwareOfType(module, 'hinge'),
         countPositions(module, 'cup'),

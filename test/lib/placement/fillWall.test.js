@@ -78,6 +78,15 @@ test.each([300, 1500, 2700])('the sink covers a water point at %i mm', (alongWal
   );
 });
 
+test('the microwave niche takes the end of the wall that has room for it', () => {
+  const emptyDesign = buildTestDesign(GALLEY, [{ type: 'window', position: { alongWallMm: 400 } }]);
+
+  const { modules } = fillTestWall(emptyDesign, 'back', { hasMicrowave: true, hasCooktop: false });
+
+  const niches = modules.filter(({ presetKey }) => presetKey === 'microwaveNiche');
+  expect(niches.map(getItemBox)).toMatchObject([{ minX: 3120 - 670, maxX: 3120 }]);
+});
+
 test('a room with a stove gets no cooktop', () => {
   expect(
     findFixture(fillTestWall(buildTestDesign(GALLEY, [{ type: 'stove' }])), 'cooktop'),
@@ -116,6 +125,7 @@ test('filling any walls of any room causes no warning but a suggested cover', ()
     wall: wallArbitrary,
     layout: fc.constantFrom('kitchen', 'kitchen', 'wardrobe'),
     hasOverheadBoxes: fc.boolean(),
+    hasMicrowave: fc.boolean(),
     hasSlidingDoors: fc.boolean(),
     cornerSides: fc.subarray(['left', 'right']),
   });

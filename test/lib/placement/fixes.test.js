@@ -1,6 +1,6 @@
 import { isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getModuleTraits, setBlindCorner } from '../../../lib/furniture/traits';
-import { listFixes } from '../../../lib/placement/fixes';
+import { addSuggestedCovers, listFixes } from '../../../lib/placement/fixes';
 import { createMoveDrag } from '../../../lib/placement/moveDrag';
 import { replaceItem } from '../../../lib/placement/replaceItem';
 import { resizeItem } from '../../../lib/placement/resizeItem';
@@ -129,4 +129,16 @@ describe('a blind corner', () => {
 
     expect(getModuleTraits(modules[0]).adjoiningDepthMm).toBe(600);
   });
+});
+
+test('addSuggestedCovers leaves no bare side', () => {
+  const constructionOptions = { frontFinish: 'woodgrain' };
+  const design = buildTestDesign(
+    SQUARE_ROOM,
+    [1800, 600].map((alongWallMm) => ({ constructionOptions, position: { alongWallMm } })),
+  );
+
+  const { modules } = addSuggestedCovers(design, listPlacementWarnings(design));
+
+  expect(modules).toMatchObject(Array(2).fill({ leftCover: true, rightCover: true }));
 });
