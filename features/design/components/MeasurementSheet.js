@@ -9,6 +9,7 @@ import BottomSheet from '../../../components/common/BottomSheet';
 import Button from '../../../components/common/Button';
 import ChoiceGroup from '../../../components/common/ChoiceGroup';
 import ListRow from '../../../components/common/ListRow';
+import MeterSheet from '../../../components/MeterSheet';
 import { SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { useMeter, useMeterReadings } from '../../../contexts/MeterContext';
@@ -16,7 +17,6 @@ import useQuery from '../../../hooks/useQuery';
 import { getDimensionName, getItemName } from '../../../lib/rooms/labels';
 import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { listProjectDimensions } from '../../../repositories/dimensions';
-import MeterSheet from '../../measuring/components/MeterSheet';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { getFieldLabel, listPositionFields, listSizeFields } from '../services/itemFields';
 

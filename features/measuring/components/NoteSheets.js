@@ -5,13 +5,13 @@ import FormField from '../../../components/common/FormField';
 import FormSheet from '../../../components/common/FormSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
+import MeterSheet from '../../../components/MeterSheet';
 import { COLORS } from '../../../constants/theme';
 import { useDocumentStore } from '../../../contexts/DocumentContext';
 import useQuery from '../../../hooks/useQuery';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { listRooms } from '../../../repositories/rooms';
 import { createTextSchema } from '../../../utils/fieldSchemas';
-import MeterSheet from './MeterSheet';
 import PhotoSheet from './PhotoSheet';
 import ShareNoteSheet from './ShareNoteSheet';
 

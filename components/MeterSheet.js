@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import ActionBar from '../../../components/common/ActionBar';
-import AppText from '../../../components/common/AppText';
-import BottomSheet from '../../../components/common/BottomSheet';
-import Button from '../../../components/common/Button';
-import ScrollBody from '../../../components/common/ScrollBody';
-import { useMeter } from '../../../contexts/MeterContext';
-import useAction from '../../../hooks/useAction';
+import { useMeter } from '../contexts/MeterContext';
+import useAction from '../hooks/useAction';
+import ActionBar from './common/ActionBar';
+import AppText from './common/AppText';
+import BottomSheet from './common/BottomSheet';
+import Button from './common/Button';
+import ScrollBody from './common/ScrollBody';
 import MeterScan from './MeterScan';
 
 /** Shows the connected meter, or else scans for one. */

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useMeter } from '../../../contexts/MeterContext';
-import { useServices } from '../../../contexts/ServicesContext';
-import { MeterError } from '../../../lib/meters/MeterError';
+import { useMeter } from '../contexts/MeterContext';
+import { useServices } from '../contexts/ServicesContext';
+import { MeterError } from '../lib/meters/MeterError';
 
 const SCAN_DURATION_MS = 15000;
 const NEW_SCAN = { isScanning: true, devicesById: {}, error: null };
