@@ -1,5 +1,4 @@
 import differenceBy from 'lodash/differenceBy';
-import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
@@ -15,7 +14,7 @@ import {
   insertNewDecors,
   stringifyWithDecorIds,
 } from './decors';
-import { deleteRow, insertRows, parseJsonColumn, upsertRow } from './sql';
+import { deleteRow, insertRows, parseJsonColumn } from './sql';
 
 // The fields that have the same name and value in a module and in its row.
 const PLAIN_MODULE_FIELDS = [
@@ -36,33 +35,46 @@ const PLAIN_MODULE_FIELDS = [
 const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'interiorJson', 'partOverridesJson'];
 const PART_JSON_COLUMNS = ['motionJson', 'hardwareItemsJson'];
 
-// Likewise for a part. A literal is several times faster than pick over thousands of parts.
-function pickPlainPartFields(source) {
-  return {
-    key: source.key,
-    label: source.label,
-    type: source.type,
-    role: source.role,
-    name: source.name ?? null,
-    widthMm: source.widthMm,
-    heightMm: source.heightMm,
-    thicknessMm: source.thicknessMm,
-    xMm: source.xMm,
-    yMm: source.yMm,
-    zMm: source.zMm,
-    plane: source.plane,
-    finish: source.finish,
-    hingeCount: source.hingeCount ?? null,
-    grainAxis: source.grainAxis,
-    qty: source.qty,
-    groupKey: source.groupKey ?? null,
-    grooveEdge: source.grooveEdge ?? null,
-  };
+function selectBoolean(column) {
+  return `json(iif(${column} = 1, 'true', 'false'))`;
 }
+
+// SQLite builds the parts of a module as one JSON text, off the JavaScript thread. Reading thousands
+// of wide rows is several times slower. The last three fields still hold their columns' values.
+const SELECT_PARTS_JSON = `SELECT json_group_array(json_object(
+    'key', key, 'label', label, 'type', type, 'role', role, 'name', name,
+    'widthMm', widthMm, 'heightMm', heightMm, 'thicknessMm', thicknessMm,
+    'xMm', xMm, 'yMm', yMm, 'zMm', zMm, 'plane', plane, 'finish', finish, 'hingeCount', hingeCount,
+    'grainAxis', grainAxis, 'qty', qty, 'groupKey', groupKey, 'grooveEdge', grooveEdge,
+    'bandEdges', json_object(
+      'top', ${selectBoolean('bandTop')}, 'right', ${selectBoolean('bandRight')},
+      'bottom', ${selectBoolean('bandBottom')}, 'left', ${selectBoolean('bandLeft')}),
+    'grainLocked', ${selectBoolean('grainLocked')},
+    'hasMirror', ${selectBoolean('hasMirror')},
+    'isDoubled', ${selectBoolean('isDoubled')},
+    'decor', decorId, 'motion', motionJson, 'hardwareItems', hardwareItemsJson
+  ) ORDER BY sortIndex) FROM parts WHERE moduleId = modules.id`;
 
 function buildPartRow(module, part, sortIndex) {
   return {
-    ...pickPlainPartFields(part),
+    key: part.key,
+    label: part.label,
+    type: part.type,
+    role: part.role,
+    name: part.name ?? null,
+    widthMm: part.widthMm,
+    heightMm: part.heightMm,
+    thicknessMm: part.thicknessMm,
+    xMm: part.xMm,
+    yMm: part.yMm,
+    zMm: part.zMm,
+    plane: part.plane,
+    finish: part.finish,
+    hingeCount: part.hingeCount ?? null,
+    grainAxis: part.grainAxis,
+    qty: part.qty,
+    groupKey: part.groupKey ?? null,
+    grooveEdge: part.grooveEdge ?? null,
     moduleId: module.id,
     sortIndex,
     bandTop: part.bandEdges.top,
@@ -93,50 +105,45 @@ function buildModuleRow(room, module) {
   };
 }
 
-/** Returns a function from a row to { part, isReadable }, which validates each JSON text once. */
-function createPartRowParser(decorsById) {
-  const parseMotion = memoize((json) =>
-    json === null ? null : parseJsonColumn(motionSchema, json),
-  );
-  const parseHardwareItems = memoize((json) =>
-    json === null ? [] : parseJsonColumn(hardwareItemsSchema, json),
-  );
-  return (row) => {
-    const motion = parseMotion(row.motionJson);
-    const hardwareItems = parseHardwareItems(row.hardwareItemsJson);
-    const part = {
-      ...pickPlainPartFields(row),
-      bandEdges: {
-        top: row.bandTop === 1,
-        right: row.bandRight === 1,
-        bottom: row.bandBottom === 1,
-        left: row.bandLeft === 1,
-      },
-      grainLocked: row.grainLocked === 1,
-      decor: decorsById[row.decorId] ?? null,
-      hasMirror: row.hasMirror === 1,
-      isDoubled: row.isDoubled === 1,
-      motion: motion ?? null,
-      hardwareItems: hardwareItems ?? [],
-    };
-    return { part, isReadable: motion !== undefined && hardwareItems !== undefined };
+/** Returns the parsers of one read, which validate each distinct JSON text once. */
+function createColumnParsers(decorsById) {
+  const reviveDecor = createDecorReviver(decorsById);
+  const createParser = (schema, reviver) =>
+    memoize((json) => parseJsonColumn(schema, json, reviver));
+  return {
+    findDecor: (decorId) => decorsById[decorId] ?? null,
+    parseOptions: createParser(constructionOptionsSchema, reviveDecor),
+    parseInterior: createParser(moduleSchema.shape.interior),
+    parsePartOverrides: createParser(partOverridesSchema, reviveDecor),
+    parseMotion: createParser(motionSchema),
+    parseHardwareItems: createParser(hardwareItemsSchema),
   };
 }
 
-function parseModuleRow(row, partRows, { parsePartRow, reviveDecor }) {
+/** Returns { parts, columnsByPartKey }. The latter has the JSON columns of each unreadable part. */
+function parseParts(partsJson, parsers) {
+  const parts = JSON.parse(partsJson);
   const columnsByPartKey = {};
-  const parts = partRows.map((partRow) => {
-    const { part, isReadable } = parsePartRow(partRow);
-    if (!isReadable) columnsByPartKey[part.key] = pick(partRow, PART_JSON_COLUMNS);
-    return part;
-  });
-  const options = parseJsonColumn(
-    constructionOptionsSchema,
-    row.constructionOptionsJson,
-    reviveDecor,
-  );
-  const interior = parseJsonColumn(moduleSchema.shape.interior, row.interiorJson);
-  const partOverrides = parseJsonColumn(partOverridesSchema, row.partOverridesJson, reviveDecor);
+  for (const part of parts) {
+    const { decor: decorId, motion: motionJson, hardwareItems: hardwareItemsJson } = part;
+    const motion = motionJson === null ? null : parsers.parseMotion(motionJson);
+    const hardwareItems =
+      hardwareItemsJson === null ? [] : parsers.parseHardwareItems(hardwareItemsJson);
+    if (motion === undefined || hardwareItems === undefined) {
+      columnsByPartKey[part.key] = { motionJson, hardwareItemsJson };
+    }
+    part.decor = parsers.findDecor(decorId);
+    part.motion = motion ?? null;
+    part.hardwareItems = hardwareItems ?? [];
+  }
+  return { parts, columnsByPartKey };
+}
+
+function parseModuleRow(row, parsers) {
+  const { parts, columnsByPartKey } = parseParts(row.partsJson, parsers);
+  const options = parsers.parseOptions(row.constructionOptionsJson);
+  const interior = parsers.parseInterior(row.interiorJson);
+  const partOverrides = parsers.parsePartOverrides(row.partOverridesJson);
   const module = {
     ...pick(row, PLAIN_MODULE_FIELDS),
     leftCover: row.leftCover === 1,
@@ -154,21 +161,12 @@ function parseModuleRow(row, partRows, { parsePartRow, reviveDecor }) {
 /** Returns the modules whose ownerColumn holds ownerId, by number, with their parts. */
 async function listModules(connection, ownerColumn, ownerId) {
   const rows = await connection.getAllAsync(
-    `SELECT * FROM modules WHERE ${ownerColumn} = ? ORDER BY number`,
+    `SELECT *, (${SELECT_PARTS_JSON}) AS partsJson
+     FROM modules WHERE ${ownerColumn} = ? ORDER BY number`,
     [ownerId],
   );
-  const partRows = await connection.getAllAsync(
-    `SELECT parts.* FROM parts JOIN modules ON modules.id = moduleId
-     WHERE ${ownerColumn} = ? ORDER BY sortIndex`,
-    [ownerId],
-  );
-  const partRowsByModuleId = groupBy(partRows, 'moduleId');
-  const decorsById = await getDecorsById(connection);
-  const parsers = {
-    parsePartRow: createPartRowParser(decorsById),
-    reviveDecor: createDecorReviver(decorsById),
-  };
-  return rows.map((row) => parseModuleRow(row, partRowsByModuleId[row.id] ?? [], parsers));
+  const parsers = createColumnParsers(await getDecorsById(connection));
+  return rows.map((row) => parseModuleRow(row, parsers));
 }
 
 export function listRoomModules(connection, roomId) {
@@ -179,9 +177,15 @@ export function listProjectModules(connection, projectId) {
   return listModules(connection, 'projectId', projectId);
 }
 
-async function replaceModuleParts(connection, module) {
-  await connection.runAsync('DELETE FROM parts WHERE moduleId = ?', [module.id]);
-  const rows = module.parts.map((part, sortIndex) => buildPartRow(module, part, sortIndex));
+async function replaceParts(connection, modules) {
+  if (modules.length === 0) return;
+  await connection.runAsync(
+    'DELETE FROM parts WHERE moduleId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(modules.map(({ id }) => id))],
+  );
+  const rows = modules.flatMap((module) =>
+    module.parts.map((part, sortIndex) => buildPartRow(module, part, sortIndex)),
+  );
   await insertRows(connection, 'parts', rows);
 }
 
@@ -193,9 +197,10 @@ export async function saveRoomModules(connection, room, { storedModules, modules
   const storedModulesById = keyBy(storedModules, 'id');
   const changedModules = modules.filter((module) => module !== storedModulesById[module.id]);
   await insertNewDecors(connection, listModuleDecors(changedModules));
-  for (const module of changedModules) {
-    const storedModule = storedModulesById[module.id];
-    await upsertRow(connection, 'modules', buildModuleRow(room, module));
-    if (module.parts !== storedModule?.parts) await replaceModuleParts(connection, module);
-  }
+  const rows = changedModules.map((module) => buildModuleRow(room, module));
+  await insertRows(connection, 'modules', rows, { isUpsert: true });
+  await replaceParts(
+    connection,
+    changedModules.filter(({ id, parts }) => parts !== storedModulesById[id]?.parts),
+  );
 }

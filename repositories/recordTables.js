@@ -1,5 +1,6 @@
 // Whole-table operations, for the app's database and for a backup alike.
 import sum from 'lodash/sum';
+import { buildBatchInsertSql } from './sql';
 
 // A table precedes the tables that reference it.
 export const RECORD_TABLES = [
@@ -88,14 +89,8 @@ async function deleteAllRows(connection, table, onBatch) {
 
 async function copyAllRows({ source, target }, table, onBatch) {
   const columns = await listEscapedColumns(source, table);
-  const values = columns.map((_, index) => `value ->> ${index}`);
   await visitRowBatches(source, table, async ({ rowsJson, rowCount }) => {
-    // Without MATERIALIZED, SQLite would print and parse each row again for each of its columns.
-    await target.runAsync(
-      `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-       INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM batch`,
-      [rowsJson],
-    );
+    await target.runAsync(buildBatchInsertSql(table, columns), [rowsJson]);
     onBatch(rowCount);
   });
 }

@@ -9,23 +9,35 @@ export async function insertRow(connection, table, row) {
   await connection.runAsync(buildInsertSql(table, Object.keys(row)), Object.values(row));
 }
 
+/** Returns the statement that inserts its one parameter, a JSON array of arrays of values. */
+export function buildBatchInsertSql(table, columns) {
+  // Without MATERIALIZED, SQLite would print and parse each row again for each of its columns.
+  // Without WHERE, it would read a following ON CONFLICT as a join condition.
+  return `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    INSERT INTO ${table} (${columns.join(', ')})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM batch WHERE true`;
+}
+
+// Unlike INSERT OR REPLACE, this keeps the child rows of an existing row.
+function buildUpsertClause(columns) {
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  return `ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`;
+}
+
 /** Inserts rows, which all have the same keys in the same order, with one statement. */
-export async function insertRows(connection, table, rows) {
+export async function insertRows(connection, table, rows, { isUpsert = false } = {}) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   await connection.runAsync(
-    `INSERT INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+    `${buildBatchInsertSql(table, columns)} ${isUpsert ? buildUpsertClause(columns) : ''}`,
     [JSON.stringify(rows.map(Object.values))],
   );
 }
 
-/** Unlike INSERT OR REPLACE, this keeps the child rows of an existing row. */
 export async function upsertRow(connection, table, row) {
   const columns = Object.keys(row);
-  const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
   await connection.runAsync(
-    `${buildInsertSql(table, columns)} ON CONFLICT DO UPDATE SET ${assignments}`,
+    `${buildInsertSql(table, columns)} ${buildUpsertClause(columns)}`,
     Object.values(row),
   );
 }
