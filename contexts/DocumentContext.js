@@ -1,5 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  startTransition,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 import { useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
@@ -61,7 +69,10 @@ export function useOpenDocument({ readDocument, createStore }, parameters) {
       return storeRef.current;
     }
     services.database.runQuery(readDocument, JSON.parse(parametersJson)).then(
-      (opened) => setResult({ data: opened && updateStore(opened) }),
+      (opened) => {
+        const data = opened && updateStore(opened);
+        startTransition(() => setResult({ data }));
+      },
       (error) => setResult({ error }),
     );
   }, [services, readDocument, createStore, parametersJson]);

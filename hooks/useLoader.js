@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
 // Each new progress value renders the caller, so it advances in steps.
@@ -24,7 +24,7 @@ export default function useLoader(loadData, parameter) {
     let lastReport = {};
 
     function publishResult(nextResult) {
-      if (!signal.aborted) setResult(nextResult);
+      if (!signal.aborted) startTransition(() => setResult(nextResult));
     }
     function onProgress(exactProgress, data) {
       const progress = Math.floor(exactProgress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;

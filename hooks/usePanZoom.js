@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -66,7 +66,9 @@ export default function usePanZoom({
   const minScale = fittedViewport.scale * MIN_ZOOM;
   const maxScale = fittedViewport.scale * maxZoom;
 
-  const storeViewport = (nextViewport) => setLastGesture({ viewport: nextViewport, size });
+  // The drawing stays transformed until it has rendered again, so that render need not block.
+  const storeViewport = (nextViewport) =>
+    startTransition(() => setLastGesture({ viewport: nextViewport, size }));
   const moveViewport = (nextViewport) => {
     'worklet';
     liveViewport.set(clampViewport(nextViewport, { minX, minY, maxX, maxY }, size));
@@ -124,6 +126,6 @@ export default function usePanZoom({
     gestures: [pan, Gesture.Race(pinch, tap)],
     fitToView,
     handleLayout: ({ nativeEvent: { layout } }) =>
-      setSize({ width: layout.width, height: layout.height }),
+      startTransition(() => setSize({ width: layout.width, height: layout.height })),
   };
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
 /**
@@ -12,18 +12,21 @@ export default function useQuery(query, ...parameters) {
   const [result, setResult] = useState({});
   const parametersJson = JSON.stringify(parameters);
 
-  const reloadData = useCallback(() => {
+  const readResult = useCallback(() => {
     return database.runQuery(query, ...JSON.parse(parametersJson)).then(
-      (data) => setResult({ data }),
-      (error) => setResult({ error }),
+      (data) => ({ data }),
+      (error) => ({ error }),
     );
   }, [database, query, parametersJson]);
+  const reloadData = useCallback(() => readResult().then(setResult), [readResult]);
 
   useFocusEffect(
     useCallback(() => {
-      reloadData();
+      // This result can mount a whole screen, so it renders in time slices. One that follows a
+      // commit does not, or a field that has just saved would show its previous value meanwhile.
+      readResult().then((nextResult) => startTransition(() => setResult(nextResult)));
       return database.subscribe(reloadData);
-    }, [database, reloadData]),
+    }, [database, readResult, reloadData]),
   );
 
   return { ...result, reloadData };

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import DeferredMount from '../components/common/DeferredMount';
 import { CommitFieldsProvider } from '../contexts/CommitFieldsContext';
 import { ScreenCoverProvider, useIsCovered } from '../contexts/ScreenCoverContext';
 
@@ -20,7 +21,9 @@ export default function StackScreenLayout({ navigation, options, children }) {
   return (
     <ScreenCoverProvider>
       <BackSwipeGuard navigation={navigation} options={options} />
-      <CommitFieldsProvider>{children}</CommitFieldsProvider>
+      <CommitFieldsProvider>
+        <DeferredMount>{children}</DeferredMount>
+      </CommitFieldsProvider>
     </ScreenCoverProvider>
   );
 }

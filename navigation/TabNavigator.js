@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import DeferredMount from '../components/common/DeferredMount';
 import { ScreenCoverProvider } from '../contexts/ScreenCoverContext';
 import useReminders from '../features/agenda/hooks/useReminders';
 import AgendaScreen from '../screens/AgendaScreen';
@@ -16,7 +17,11 @@ export default function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <ScreenCoverProvider>{children}</ScreenCoverProvider>}
+      screenLayout={({ children }) => (
+        <ScreenCoverProvider>
+          <DeferredMount>{children}</DeferredMount>
+        </ScreenCoverProvider>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >
       <Tab.Screen

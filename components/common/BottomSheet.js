@@ -10,6 +10,7 @@ import { BottomSheetContext } from '../../contexts/BottomSheetContext';
 import { useDoubleTapGuard } from '../../contexts/DoubleTapContext';
 import { ScreenCover } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
+import DeferredMount from './DeferredMount';
 import IconButton from './IconButton';
 
 /** Makes Android's back button call onPress while the caller is mounted on the focused screen. */
@@ -99,7 +100,7 @@ export default function BottomSheet({
             onPress={onClose}
           />
         </View>
-        {children}
+        {isTall ? <DeferredMount>{children}</DeferredMount> : children}
       </View>
       {isDocked ? <DockedKeyboardSpacer /> : <KeyboardSpacer />}
     </BottomSheetContext>

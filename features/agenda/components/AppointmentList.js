@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AgendaList, CalendarProvider } from 'react-native-calendars';
@@ -22,7 +22,8 @@ const INITIAL_ITEM_COUNT = 30;
 const INITIAL_OVERDUE_COUNT = 2;
 const OVERDUE_PAGE_SIZE = 20;
 
-function DayHeader({ day, isToday }) {
+// Headers and rows are memoized, because the list renders all of them with each batch that it adds.
+const DayHeader = memo(function DayHeader({ day, isToday }) {
   const { formatLongDate } = useFormatters();
   return (
     <View style={styles.header}>
@@ -31,7 +32,20 @@ function DayHeader({ day, isToday }) {
       </AppText>
     </View>
   );
-}
+});
+
+const DayRow = memo(function DayRow({ appointment, today }) {
+  const { formatTime } = useFormatters();
+  return (
+    <AppointmentRow
+      appointment={appointment}
+      today={today}
+      leading={<AppText weight="medium">{formatTime(appointment.startsAt)}</AppText>}
+      title={appointment.clientName}
+      subtitle={[appointment.projectName, appointment.city].filter(Boolean).join(' · ')}
+    />
+  );
+});
 
 function OverdueAppointments({ appointments, today, onShowMore }) {
   const { t } = useTranslation();
@@ -64,7 +78,6 @@ function OverdueAppointments({ appointments, today, onShowMore }) {
 /** The appointments of view, by day. It scrolls to day. Set its key to the range that it shows. */
 export default function AppointmentList({ view, day, today }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const listRef = useRef(null);
   const result = usePagedQuery(listViewAppointments, { view, day });
   const [overdueCount, setOverdueCount] = useState(INITIAL_OVERDUE_COUNT);
@@ -74,18 +87,6 @@ export default function AppointmentList({ view, day, today }) {
     limit: view === 'list' ? overdueCount + 1 : 0,
   });
   const showMoreOverdue = () => setOverdueCount(overdueCount + OVERDUE_PAGE_SIZE);
-
-  function renderRow({ item: appointment }) {
-    return (
-      <AppointmentRow
-        appointment={appointment}
-        today={today}
-        leading={<AppText weight="medium">{formatTime(appointment.startsAt)}</AppText>}
-        title={appointment.clientName}
-        subtitle={[appointment.projectName, appointment.city].filter(Boolean).join(' · ')}
-      />
-    );
-  }
 
   function renderFreeDay({ section }) {
     if (section.data.length > 0) return null;
@@ -130,7 +131,7 @@ export default function AppointmentList({ view, day, today }) {
             />
           }
           keyExtractor={(appointment) => appointment.id}
-          renderItem={renderRow}
+          renderItem={({ item }) => <DayRow appointment={item} today={today} />}
           renderSectionHeader={(title) => <DayHeader day={title} isToday={title === today} />}
           renderSectionFooter={renderFreeDay}
           onEndReached={result.loadNextPage}

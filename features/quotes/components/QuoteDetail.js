@@ -112,7 +112,8 @@ export default function QuoteDetail({ quote, project, client, onReload }) {
       ) : (
         body
       )}
-      {isDraft && (
+      {/* Storing a picture is a commit, which would restart the search for the total. */}
+      {pricing && (
         <MissingPictures
           projectId={project.id}
           roomIds={quote.rooms.filter((room) => room.isIncluded).map((room) => room.roomId)}
