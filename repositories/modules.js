@@ -33,7 +33,6 @@ const PLAIN_MODULE_FIELDS = [
   'railClearanceMm',
 ];
 const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'interiorJson', 'partOverridesJson'];
-const PART_JSON_COLUMNS = ['motionJson', 'hardwareItemsJson'];
 
 function selectBoolean(column) {
   return `json(iif(${column} = 1, 'true', 'false'))`;
