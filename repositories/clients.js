@@ -67,6 +67,7 @@ export function countClientRecords(connection, clientId) {
     `WITH owned AS (SELECT id FROM projects WHERE clientId = ?1)
      SELECT (SELECT count(*) FROM owned) AS projectCount,
        (SELECT count(*) FROM measurementNotes WHERE projectId IN owned) AS noteCount,
+       (SELECT count(*) FROM modules WHERE projectId IN owned) AS moduleCount,
        (SELECT count(*) FROM quotes WHERE projectId IN owned) AS quoteCount,
        (SELECT count(*) FROM payments WHERE projectId IN owned) AS paymentCount,
        (SELECT count(*) FROM appointments WHERE clientId = ?1) AS appointmentCount`,

@@ -23,8 +23,11 @@ const FILTERS = {
           WHERE projectId = quotes.projectId AND currency = quotes.currency) AS amountCents
       FROM quotes WHERE status = 'accepted' GROUP BY projectId`,
     condition: 'amountCents > 0 AND (acceptedAt IS NOT NULL OR amountCents < totalCents)',
-    columns: `(SELECT min(${DUE_DAY_SQL}) FROM instalments WHERE quoteId = acceptedQuoteId
-      AND runningTotalCents > source.totalCents - source.amountCents) AS dueDay`,
+    // The first day by which more is due than has been received.
+    columns: `(SELECT min(day) FROM (
+        SELECT day, sum(amountCents) OVER (ORDER BY day NULLS LAST) AS runningTotalCents FROM (
+          SELECT ${DUE_DAY_SQL} AS day, amountCents FROM instalments WHERE quoteId = acceptedQuoteId))
+      WHERE runningTotalCents > source.totalCents - source.amountCents) AS dueDay`,
     order: 'dueDay NULLS LAST',
   },
 };

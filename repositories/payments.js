@@ -33,11 +33,12 @@ export async function replaceInstalments(connection, { id: quoteId, paymentPlan,
   await insertRows(connection, 'instalments', rows);
 }
 
+/** Returns them in the order that payments settle them, which an early or late delivery changes. */
 function listDatedInstalments(connection, quoteId, today) {
   return connection.getAllAsync(
     `SELECT instalments.*, ${DUE_DAY_SQL} AS dueDay
      FROM instalments JOIN quotes ON quotes.id = quoteId JOIN projects ON projects.id = projectId
-     WHERE quoteId = ?2 ORDER BY sortIndex`,
+     WHERE quoteId = ?2 ORDER BY dueDay NULLS LAST, sortIndex`,
     [today, quoteId],
   );
 }

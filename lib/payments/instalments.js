@@ -38,13 +38,9 @@ export function resolvePlan({ depositPct, depositCents, dues }, totalCents) {
 
 /** Returns the instalments that sum to totalCents. Without a plan, all is due on delivery. */
 export function listInstalments(plan, totalCents) {
-  const instalments = resolvePlan(plan ?? ALL_ON_DELIVERY, totalCents);
-  return instalments
-    .map((instalment, index) => ({
-      ...instalment,
-      runningTotalCents: sumBy(instalments.slice(0, index + 1), 'amountCents'),
-    }))
-    .filter(({ amountCents }) => amountCents > 0);
+  return resolvePlan(plan ?? ALL_ON_DELIVERY, totalCents).filter(
+    ({ amountCents }) => amountCents > 0,
+  );
 }
 
 export function sumPayments(payments, currency) {
@@ -54,11 +50,11 @@ export function sumPayments(payments, currency) {
 /** Returns what is left of instalments once receivedCents has paid them in order. */
 export function listOpenInstalments(instalments, receivedCents) {
   return instalments
-    .filter(({ runningTotalCents }) => runningTotalCents > receivedCents)
-    .map((instalment) => ({
-      ...instalment,
-      amountCents: Math.min(instalment.amountCents, instalment.runningTotalCents - receivedCents),
-    }));
+    .map((instalment, index) => {
+      const owedCents = sumBy(instalments.slice(0, index + 1), 'amountCents') - receivedCents;
+      return { ...instalment, amountCents: Math.min(instalment.amountCents, owedCents) };
+    })
+    .filter(({ amountCents }) => amountCents > 0);
 }
 
 /** Returns the amount to ask for today: all that has fallen due, or else the next instalment. */

@@ -26,8 +26,6 @@ export const instalmentSchema = z.object({
   // The index in the plan's dues. A due of no amount has no record.
   sortIndex: z.int().nonnegative(),
   amountCents: z.int().positive(),
-  // With all earlier instalments. It is paid once the payments reach this.
-  runningTotalCents: z.int().positive(),
   anchor: anchorSchema,
   offsetDays: z.int().nonnegative(),
 });

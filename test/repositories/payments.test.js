@@ -157,8 +157,30 @@ describe('due days', () => {
     const { projectId } = await seedSale({ quote: { terms: { deliveryDate } } });
     if (delivery) await seedDelivery(projectId, delivery);
 
-    expect(await listDueDays(projectId)).toEqual([TODAY, expectedDay]);
+    expect(await listDueDays(projectId)).toEqual([TODAY, expectedDay].sort());
   });
+
+  test.each([
+    [
+      'an early',
+      ['2027-03-05', 'delivery'],
+      { startsAt: '2027-01-07T12:00:00.000Z', done: 1 },
+      '2027-03-05',
+    ],
+    ['a late', ['delivery', '2027-01-05'], null, null],
+  ])(
+    'leave nothing overdue for a client who pays on time with %s delivery',
+    async (_, laterDues, delivery, expectedDay) => {
+      const paymentPlan = { ...HALF_AND_HALF_PLAN, dues: ['approval', ...laterDues] };
+      const { projectId } = await seedSale({ quote: { paymentPlan } });
+      if (delivery) await seedDelivery(projectId, delivery);
+
+      await seedPayment(database, projectId, { amountCents: 15000 });
+
+      expect(await listDueDays(projectId)).toEqual([expectedDay]);
+      expect(await listRows('toReceive')).toMatchObject([{ dueDay: expectedDay }]);
+    },
+  );
 
   test('follow a plan that is changed after acceptance', async () => {
     const { projectId, quoteId } = await seedSale();
@@ -183,7 +205,7 @@ describe('a receipt', () => {
 
     const text = services.printing.printedDocuments[0].replace(/(<[^>]*>|\s)+/g, ' ');
     expect(text).toContain('We received R$50.00 from Casa Ipê on 01/11/2027');
-    expect(text).toContain('Left to pay R$150.00');
+    expect(text).toContain('Left to pay after this payment R$150.00');
   });
 
   test('is printed once, and shared under its number', async () => {
@@ -231,7 +253,10 @@ test('the delete confirmations of a project and its client count the payments', 
   expect(await database.runQuery(countProjectRecords, projectId)).toMatchObject({
     paymentCount: 1,
   });
-  expect(await database.runQuery(countClientRecords, clientId)).toMatchObject({ paymentCount: 1 });
+  expect(await database.runQuery(countClientRecords, clientId)).toMatchObject({
+    moduleCount: 1,
+    paymentCount: 1,
+  });
 });
 
 test('the Projects list shows the accepted total rather than that of a sent revision', async () => {

@@ -73,12 +73,11 @@ CREATE TABLE instalments (
   quoteId TEXT NOT NULL REFERENCES quotes ON DELETE CASCADE,
   sortIndex INTEGER NOT NULL,
   amountCents INTEGER NOT NULL CHECK (amountCents > 0),
-  runningTotalCents INTEGER NOT NULL,
   anchor TEXT NOT NULL,
   offsetDays INTEGER NOT NULL,
   PRIMARY KEY (quoteId, sortIndex)
 ) STRICT;
-INSERT INTO instalments SELECT id, 1, totalCents, totalCents, 'delivery', 0
+INSERT INTO instalments SELECT id, 1, totalCents, 'delivery', 0
   FROM quotes WHERE frozenAt IS NOT NULL AND totalCents > 0;
 
 CREATE TABLE payments (
