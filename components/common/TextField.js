@@ -9,6 +9,7 @@ import {
   SPACING,
   TOUCH_TARGET_SIZE,
 } from '../../constants/theme';
+import { useDoubleTapGuard } from '../../contexts/DoubleTapContext';
 import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
 import { TrackFieldContext } from './BottomSheetScrollView';
@@ -40,6 +41,8 @@ export default function TextField({
   const trackField = use(TrackFieldContext);
   const fieldRef = useRef(null);
   const inputRef = useRef(null);
+  const { acceptTap } = useDoubleTapGuard();
+  const wasTouchedRef = useRef(false);
   const [isFocused, setIsFocused] = useState(false);
 
   useImperativeHandle(ref, () => inputRef.current, []);
@@ -52,6 +55,8 @@ export default function TextField({
   }, [label, error]);
 
   function handleFocus() {
+    // The system focuses a field without asking, so the second tap of a double tap is undone here.
+    if (wasTouchedRef.current && !acceptTap(inputRef)) return inputRef.current.blur();
     // iOS applies selectTextOnFocus only in focus(), not when a tap or autoFocus starts the edit.
     if (Platform.OS === 'ios' && selectTextOnFocus && value) {
       inputRef.current.setSelection(0, value.length);
@@ -68,7 +73,12 @@ export default function TextField({
   return (
     <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="secondary">{label}</AppText>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+        onTouchStart={() => {
+          wasTouchedRef.current = true;
+        }}
+      >
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           ref={inputRef}

@@ -16,6 +16,7 @@ export default function Touchable({ role = 'button', disabled, style, onPress, .
     props['aria-label'],
     props['aria-checked'],
     props['aria-expanded'],
+    props['aria-valuetext'],
   ].join();
 
   return (

@@ -1,6 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import Button from '../../components/common/Button';
+import TextField from '../../components/common/TextField';
 import { DoubleTapProvider } from '../../contexts/DoubleTapContext';
+import { ServicesContext } from '../../contexts/ServicesContext';
+import { ToastProvider } from '../../contexts/ToastContext';
+import FakeSignatureCanvas from '../../dev/fakes/FakeSignatureCanvas';
+import SketchPad from '../../features/measuring/components/SketchPad';
+import { createI18n } from '../../locales';
 
 let onPress;
 
@@ -10,9 +17,13 @@ function renderButtons(...labels) {
   ));
 }
 
-function tapButton(name, { timestamp, pageX = 100 }) {
+function startTouch({ timestamp, pageX = 100 }) {
   const nativeEvent = { timestamp, pageX, pageY: 500 };
   screen.getByTestId('touchObserver').props.onStartShouldSetResponderCapture({ nativeEvent });
+}
+
+function tapButton(name, touch) {
+  startTouch(touch);
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
@@ -42,6 +53,60 @@ test('a second tap does nothing on a control whose label has changed', () => {
   tapButton('Discard', { timestamp: 200 });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a second tap does nothing on a control whose value has changed', () => {
+  screen.rerender(<>{[<Button key={0} label="Save" aria-valuetext="2/5" onPress={onPress} />]}</>);
+
+  tapButton('Save', { timestamp: 200 });
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  [200, 0],
+  [351, 1],
+])('a tap on a text field %i ms later focuses it %i times', (timestamp, expectedCount) => {
+  const onFocus = jest.fn();
+  screen.rerender(
+    <I18nextProvider i18n={createI18n('en')}>
+      <TextField label="Name" onFocus={onFocus} />
+    </I18nextProvider>,
+  );
+
+  startTouch({ timestamp });
+  fireEvent(screen.getByLabelText('Name'), 'touchStart');
+  fireEvent(screen.getByLabelText('Name'), 'focus');
+
+  expect(onFocus).toHaveBeenCalledTimes(expectedCount);
+});
+
+test.each([
+  [200, 0],
+  [351, 1],
+])('a tap on the sketch pad %i ms later leaves %i dots', (timestamp, expectedCount) => {
+  const onStroke = jest.fn();
+  const viewport = { scale: 1, offsetX: 0, offsetY: 0 };
+  const panZoom = {
+    size: { width: 300, height: 300 },
+    viewport,
+    liveViewport: { get: () => viewport },
+  };
+  const nativeEvent = { offsetX: 10, offsetY: 10, isPrimary: true };
+  screen.rerender(
+    <ServicesContext value={{ SignatureCanvas: FakeSignatureCanvas }}>
+      <ToastProvider>
+        <SketchPad panZoom={panZoom} strokeCount={0} onStroke={onStroke} />
+      </ToastProvider>
+    </ServicesContext>,
+  );
+
+  startTouch({ timestamp });
+  fireEvent(screen.getByTestId('signatureCanvas'), 'pointerDown', { nativeEvent });
+  fireEvent(screen.getByTestId('signatureCanvas'), 'pointerUp', { nativeEvent });
+  jest.runOnlyPendingTimers();
+
+  expect(onStroke).toHaveBeenCalledTimes(expectedCount);
 });
 
 test.each([

@@ -138,6 +138,8 @@ export default function SheetViewer({ sheet, progress, onProgress, onFinish }) {
   }
 
   const secondaryAction = getSecondaryAction();
+  // A button whose value has changed ignores the second tap of a double tap, so no cut is skipped.
+  const stepProps = { 'aria-valuetext': `${cutNumber}/${cutCount}` };
   return (
     <>
       <PartPicker rows={rows} selectedNumber={selectedNumber} onSelectNumber={togglePart} />
@@ -164,9 +166,10 @@ export default function SheetViewer({ sheet, progress, onProgress, onFinish }) {
         )}
       </View>
       <ActionBar>
-        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+        {secondaryAction && <Button variant="secondary" {...stepProps} {...secondaryAction} />}
         {cutNumber < cutCount ? (
           <Button
+            {...stepProps}
             label={t(cut ? 'cutting.cut.next' : 'cutting.cut.start')}
             onPress={() => showCut(cutNumber + 1)}
           />

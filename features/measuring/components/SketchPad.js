@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { PEN, SKETCH_PAGE_CSS, SKETCH_PAGE_SCRIPT } from '../../../constants/noteDrawing';
+import { useDoubleTapGuard } from '../../../contexts/DoubleTapContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { clampPoint } from '../../../lib/measuring/geometry';
@@ -19,6 +20,7 @@ const WEB_VIEW_PROPS = { startInLoadingState: false, injectedJavaScript: SKETCH_
 export default function SketchPad({ panZoom, strokeCount, onStroke }) {
   const { SignatureCanvas } = useServices();
   const { showError } = useToast();
+  const { acceptTap } = useDoubleTapGuard();
   const { size, viewport, liveViewport } = panZoom;
   const padRef = useRef(null);
   // The pad starts a point group at each first touch, including that of a pinch.
@@ -48,6 +50,7 @@ export default function SketchPad({ panZoom, strokeCount, onStroke }) {
   function handleEnd() {
     const isPinch = !isEqual(liveViewport.get(), viewport);
     if (isPinch) return;
+    if (!acceptTap(padRef)) return clearPad();
     groupsRef.current.endedIndexes.push(groupsRef.current.startedCount - 1);
     padRef.current.getData();
   }
