@@ -15,6 +15,16 @@ test('starts a new appointment today at the next whole hour', () => {
   expect(new Date(getDefaultStartsAt('2027-01-11', NOW))).toEqual(new Date('2027-01-11T15:00'));
 });
 
+test.each([
+  ['21:10', '2027-01-12T09:00'],
+  ['23:40', '2027-01-12T09:00'],
+  ['00:30', '2027-01-11T09:00'],
+])('starts an appointment that is added at %s at %s', (time, expectedTime) => {
+  const startsAt = getDefaultStartsAt('2027-01-11', new Date(`2027-01-11T${time}`));
+
+  expect(new Date(startsAt)).toEqual(new Date(expectedTime));
+});
+
 test('starts a new appointment on another day at 09:00', () => {
   expect(new Date(getDefaultStartsAt('2027-01-20', NOW))).toEqual(new Date('2027-01-20T09:00'));
 });
