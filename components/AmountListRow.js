@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS, SPACING } from '../constants/theme';
 import AppText from './common/AppText';
 import Icon from './common/Icon';
 import Touchable from './common/Touchable';
+
+// Titles narrower than this would break inside a word or a date, so the amount moves below them.
+const MIN_TITLES_WIDTH = 80;
 
 /**
  * A list row with an amount, and its detail, at the right. Without onPress it is plain text.
@@ -20,29 +23,32 @@ export default function AmountListRow({
   trailing = onPress && <Icon name="chevron-forward" size={18} />,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const color = isMuted && COLORS.secondaryText;
   const content = (
     <>
       {leading}
-      <View style={styles.titles}>
-        <AppText weight="medium" color={color} numberOfLines={2}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}>
+          <AppText weight="medium" color={color} numberOfLines={3}>
+            {title}
           </AppText>
-        )}
-      </View>
-      <View style={styles.values}>
-        <AppText weight={isMuted ? 'regular' : 'medium'} color={color} style={styles.value}>
-          {amount}
-        </AppText>
-        {Boolean(detail) && (
-          <AppText variant="secondary" color={detailColor} style={styles.value}>
-            {detail}
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.values}>
+          <AppText weight={isMuted ? 'regular' : 'medium'} color={color} style={styles.value}>
+            {amount}
           </AppText>
-        )}
+          {Boolean(detail) && (
+            <AppText variant="secondary" color={detailColor} style={styles.value}>
+              {detail}
+            </AppText>
+          )}
+        </View>
       </View>
       {trailing}
     </>
@@ -79,7 +85,15 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.card,
   },
-  titles: { flex: 1 },
-  values: { maxWidth: '55%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  titles: { flexGrow: 1 },
+  values: { maxWidth: '100%' },
   value: { textAlign: 'right' },
 });

@@ -2,14 +2,19 @@ import { StyleSheet, Text } from 'react-native';
 import { COLORS, FONT_SIZES, FONTS } from '../../constants/theme';
 import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 
+// Inter's tabular figures also widen the hyphen, which would set "Guarda-roupa" as "Guarda - roupa".
+const HYPHENATED_WORD = /[a-zà-ú]-[a-zà-ú]/i;
+
 /** variant is a key of styles, and weight a key of FONTS. */
 export default function AppText({ variant = 'body', weight, color, style, ...props }) {
   const importance = useAccessibilityImportance();
+  const isHyphenated = typeof props.children === 'string' && HYPHENATED_WORD.test(props.children);
   return (
     <Text
       importantForAccessibility={importance}
       style={[
         styles.base,
+        !isHyphenated && styles.tabular,
         styles[variant],
         weight && { fontFamily: FONTS[weight] },
         color && { color },
@@ -21,7 +26,8 @@ export default function AppText({ variant = 'body', weight, color, style, ...pro
 }
 
 const styles = StyleSheet.create({
-  base: { color: COLORS.text, fontFamily: FONTS.regular, fontVariant: ['tabular-nums'] },
+  base: { color: COLORS.text, fontFamily: FONTS.regular },
+  tabular: { fontVariant: ['tabular-nums'] },
   headline: { fontSize: FONT_SIZES.headline, fontFamily: FONTS.semibold },
   total: { fontSize: FONT_SIZES.total, fontFamily: FONTS.semibold },
   title: { fontSize: FONT_SIZES.title, fontFamily: FONTS.semibold },

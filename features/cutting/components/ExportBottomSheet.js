@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +10,6 @@ import ListRow from '../../../components/common/ListRow';
 import ScrollBody from '../../../components/common/ScrollBody';
 import { SPACING } from '../../../constants/theme';
 import { listNarrowRows, MIN_SERVICE_WIDTH_MM } from '../../../lib/cutList/exports/orderLines';
-import { formatFaceSize } from '../../../lib/cutList/labels';
 import { DEFAULT_PDF_SECTIONS, PDF_SECTIONS } from '../../../lib/cutList/pdf/buildWorkshopHtml';
 import { getPartName } from '../../../lib/furniture/labels';
 import ChoiceBottomSheet from './ChoiceBottomSheet';
@@ -18,8 +19,11 @@ function NarrowPartsBanner({ cutList }) {
   const { t } = useTranslation();
   const rows = listNarrowRows(cutList);
   if (rows.length === 0) return null;
-  const parts = rows
-    .map(({ number, part }) => `${number} · ${getPartName(t, part)} ${formatFaceSize(part)}`)
+  const parts = Object.entries(groupBy(rows, ({ part }) => getPartName(t, part)))
+    .map(
+      ([name, namedRows]) =>
+        `${name}: ${t('cutting.columns.number')} ${map(namedRows, 'number').join(', ')}`,
+    )
     .join('\n');
   return (
     <Banner

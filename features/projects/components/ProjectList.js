@@ -149,7 +149,7 @@ export default function ProjectList() {
               key={value}
               label={t(`projects.filters.${value ?? 'all'}`)}
               isSelected={value === filter}
-              style={[styles.filter, value && styles.wrappingFilter]}
+              style={[styles.filter, value === 'awaitingAnswer' && styles.longFilter]}
               onPress={() => setFilter(value)}
             />
           ))}
@@ -178,9 +178,10 @@ export default function ProjectList() {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', gap: SPACING.xs },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   filter: { paddingHorizontal: SPACING.xs },
-  wrappingFilter: { flexShrink: 1 },
+  // Its label takes two lines before the filters take two rows.
+  longFilter: { flexBasis: '30%', flexGrow: 4 },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

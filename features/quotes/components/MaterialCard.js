@@ -8,6 +8,8 @@ import { getBandName } from '../../../lib/materials/labels';
 import { getCostLineName, getPriceUnitName } from '../../../lib/pricing/labels';
 import AmountRow from './AmountRow';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The joiner's purchase costs. lines are the materialLines of calculateCosts. */
 export default function MaterialCard({ lines, materialCents, formatMoney }) {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export default function MaterialCard({ lines, materialCents, formatMoney }) {
   }
 
   function renderLine(line, index) {
-    const label = `${getCostLineName(t, line)} ${formatQuantity(line)}`;
+    const label = `${getCostLineName(t, line)} ${formatQuantity(line).replace(' ', NO_BREAK_SPACE)}`;
     if (line.costCents === null) {
       return (
         <AmountRow
