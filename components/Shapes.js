@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 /** The SVG elements of shapes (see lib/drawing/shapes.js). They inherit their stroke. */
-export default function Shapes({ shapes }) {
+function Shapes({ shapes }) {
   return shapes.map(({ path, radius, ...shape }, index) =>
     path === undefined ? (
       <Rect key={index} rx={radius} {...shape} />
@@ -10,3 +11,5 @@ export default function Shapes({ shapes }) {
     ),
   );
 }
+
+export default memo(Shapes);

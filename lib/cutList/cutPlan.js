@@ -50,13 +50,15 @@ export function buildCutList(modules, settings, project) {
 /**
  * Returns the cut list that the workshop works from: that of modules, with their machining, numbered
  * as in the table of all projectModules. The parts on pinnedSheets are left out of its jobs.
+ * Machining takes most of the time and changes no job, so hasMachining is false for a sheet count.
  */
 export function buildWorkshopCutList(
   modules,
   settings,
-  { project, projectModules = modules, pinnedSheets = [] } = {},
+  { project, projectModules = modules, pinnedSheets = [], hasMachining = true } = {},
 ) {
-  const projectTable = addVariants(buildPartTable(projectModules, project ?? settings));
+  const unmachinedTable = buildPartTable(projectModules, project ?? settings);
+  const projectTable = hasMachining ? addVariants(unmachinedTable) : unmachinedTable;
   const moduleSet = new Set(modules);
   const partTable = mapUnits(projectTable, ({ units }) =>
     units.filter(({ module }) => moduleSet.has(module)),

@@ -44,7 +44,9 @@ function fitPositions(targets, { allowedRanges, blockedRanges }, clearanceMm) {
 
   const positions = [];
   for (const target of targets) {
-    const candidates = sortBy([target, ...allowed.flat(), ...blocked.flat()].filter(isFree));
+    const candidates = isFree(target)
+      ? [target]
+      : sortBy([...allowed, ...blocked].flat().filter(isFree));
     if (candidates.length === 0) return null;
     const position = minBy(candidates, (candidate) => Math.abs(candidate - target));
     positions.push(position);

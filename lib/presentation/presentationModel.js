@@ -90,21 +90,31 @@ function buildDownlightObject({ design, roomBox }) {
   return createSceneObject(quads, { ownerId: 'ceiling', castsShadow: false });
 }
 
-function listPropObjects(model, worktopSurface) {
-  const { design } = model;
-  const moduleObjects = design.modules.slice(0, MAX_DRESSED_MODULE_COUNT).flatMap((module) => {
-    const quads = listModuleProps(module, design).flatMap((prop) => prop.quads);
-    return quads.length > 0 ? [createSceneObject(quads, { item: module })] : [];
-  });
-  const roomObjects = listRoomProps(model, worktopSurface).map(({ wall, box, solids, ownerId }) =>
+/** Returns the scene objects of the props in and on module, which stands in design. */
+export function listModulePropObjects(module, design, { hasProps }) {
+  if (!hasProps || design.modules.indexOf(module) >= MAX_DRESSED_MODULE_COUNT) return [];
+  const quads = listModuleProps(module, design).flatMap((prop) => prop.quads);
+  return quads.length > 0 ? [createSceneObject(quads, { item: module })] : [];
+}
+
+function listRoomPropObjects(model, worktopSurface) {
+  return listRoomProps(model, worktopSurface).map(({ wall, box, solids, ownerId }) =>
     // A prop that lies against a wall would shade the room from the light that enters through it.
     createWallObject(wall, buildSolidQuads(box, solids), { ownerId, castsShadow: box.minY === 0 }),
   );
-  return [...moduleObjects, ...roomObjects];
 }
 
-/** Returns the scene model of design, which must have a module, in style. */
-export function buildPresentationModel(design, style) {
+/**
+ * Returns the scene model of design, which must have a module, in style. A caller that yields between
+ * modules builds modulePropObjects itself.
+ */
+export function buildPresentationModel(
+  design,
+  style,
+  modulePropObjects = design.modules.flatMap((module) =>
+    listModulePropObjects(module, design, style),
+  ),
+) {
   const surfaces = getStyleSurfaces(design, style);
   const model = buildSceneModel(closeRoom(design), surfaces);
   return {
@@ -113,7 +123,8 @@ export function buildPresentationModel(design, style) {
     roomVertexArrays: buildVertexArrays(buildShellQuads(model.roomBox, surfaces)),
     objects: [
       ...model.objects,
-      ...(style.hasProps ? listPropObjects(model, surfaces.worktop) : []),
+      ...modulePropObjects,
+      ...(style.hasProps ? listRoomPropObjects(model, surfaces.worktop) : []),
       ...WALLS.map((wall) => buildSkirtingObject(model.roomBox, wall)),
       buildDownlightObject(model),
     ],

@@ -12,6 +12,7 @@ import {
 } from '../../features/cutting/services/sawProgress';
 import { priceQuote } from '../../features/quotes/services/priceQuote';
 import { findOrCreateQuote } from '../../features/quotes/services/quoteLifecycle';
+import { listJobs } from '../../lib/cutList/cutPlan';
 import { formatModuleNames, formatPieceSize } from '../../lib/cutList/labels';
 import { listCutWarnings } from '../../lib/cutList/listCutWarnings';
 import { listRows } from '../../lib/cutList/partTable';
@@ -26,7 +27,7 @@ import { deleteRow } from '../../repositories/sql';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { buildModuleWithParts, t } from '../support/cutListFixtures';
-import { seedDraft, seedSettings, setTestQuoteStatus } from '../support/seedQuoteRecords';
+import { seedDraft, seedRoom, seedSettings, setTestQuoteStatus } from '../support/seedQuoteRecords';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 
 const SMALL_PART = { widthMm: 700, heightMm: 400 };
@@ -155,6 +156,20 @@ describe('rooms', () => {
       { cutAt: expect.any(String) },
       { cutAt: null },
     ]);
+  });
+
+  test('a cut list without machining has the same jobs', async () => {
+    const project = await seedProject(database, { modules: [buildTestModule('base')] });
+    await startSheet(project.id);
+    await seedRoom(database, project.id, {
+      name: 'Laundry',
+      modules: [buildTestModule('base', { number: 2 })],
+    });
+    const { cutList: expected } = await database.runQuery(readCutList, project.id);
+
+    const { cutList } = await database.runQuery(readCutList, project.id, { hasMachining: false });
+
+    expect(listJobs(cutList)).toEqual(listJobs(expected));
   });
 
   test('deleting the only chosen room returns to the others', async () => {

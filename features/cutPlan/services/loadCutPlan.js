@@ -86,9 +86,10 @@ async function readDesigns(connection, project) {
 /**
  * Returns { project, settings, rooms, designs, modules, offcuts, cutList }. rooms are all those of the
  * project; designs, modules and cutList cover the chosen ones. offcuts are those that the joiner can
- * reserve for the project or release from it, and cutList has the reserved ones.
+ * reserve for the project or release from it, and cutList has the reserved ones. hasMachining is the
+ * option of buildWorkshopCutList.
  */
-export async function readCutList(connection, projectId) {
+export async function readCutList(connection, projectId, { hasMachining } = {}) {
   const project = await getProject(connection, projectId);
   const settings = await getSettings(connection);
   const projectDesigns = project ? await readDesigns(connection, project) : [];
@@ -99,6 +100,7 @@ export async function readCutList(connection, projectId) {
     project,
     projectModules: projectDesigns.flatMap((design) => design.modules),
     pinnedSheets: await listPinnedSheets(connection, projectId),
+    hasMachining,
   });
   const offcuts = (await listStockedOffcuts(connection)).filter(
     (offcut) =>
@@ -121,8 +123,8 @@ export async function readCutList(connection, projectId) {
  * Resolves to the result of readCutList with its cutPlan. During a search, onProgress receives the
  * progress and that result without cutPlan.
  */
-export async function loadCutPlan(services, projectId, { signal, onProgress } = {}) {
-  const inputs = await services.database.runQuery(readCutList, projectId);
+export async function loadCutPlan(services, projectId, { signal, onProgress, hasMachining } = {}) {
+  const inputs = await services.database.runQuery(readCutList, projectId, { hasMachining });
   const cutPlan = await planCuts(
     services,
     { projectId, cutList: inputs.cutList },

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -201,7 +201,7 @@ export default function CutListTabs({
   const cutList = cutPlan ?? data.cutList;
 
   function selectTab(nextTab) {
-    setTab(nextTab);
+    startTransition(() => setTab(nextTab));
     if (nextTab === 'sheets') requireEntitlement();
   }
 

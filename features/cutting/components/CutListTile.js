@@ -4,6 +4,10 @@ import Tile from '../../../components/common/Tile';
 import useLoader from '../../../hooks/useLoader';
 import { loadCutPlan } from '../../cutPlan/services/loadCutPlan';
 
+function loadUnmachinedCutPlan(services, projectId, options) {
+  return loadCutPlan(services, projectId, { ...options, hasMachining: false });
+}
+
 function getSubtitle(t, { data, error }) {
   if (error) return t('cutting.layout.unavailable');
   if (!data?.cutPlan) return t('cutting.layout.calculating');
@@ -14,7 +18,7 @@ function getSubtitle(t, { data, error }) {
 export default function CutListTile({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const result = useLoader(loadCutPlan, projectId);
+  const result = useLoader(loadUnmachinedCutPlan, projectId);
   return (
     <Tile
       icon="grid-outline"

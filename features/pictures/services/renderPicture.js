@@ -1,15 +1,15 @@
-import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import { planPicture } from '../../../lib/presentation/picturePlan';
-import { buildPresentationModel } from '../../../lib/presentation/presentationModel';
+import {
+  buildPresentationModel,
+  listModulePropObjects,
+} from '../../../lib/presentation/presentationModel';
 import { resolveStyle } from '../../../lib/presentation/styles';
 import { getModuleMesh } from '../../../lib/scene/moduleMeshes';
 import { UserError } from '../../../utils/UserError';
 import { createAccumulator } from './createAccumulator';
 import { createScreenPass, runOffscreen } from './offscreenRenderer';
 import { LOGO_SHADER } from './pictureShaders';
-
-const MODULES_PER_TASK = 6;
 
 const FLOAT_TARGET_EXTENSIONS = ['EXT_color_buffer_half_float', 'EXT_color_buffer_float'];
 // As fractions of the picture's width.
@@ -27,6 +27,20 @@ function listImages({ width, height, passCount }, hasPreviews) {
     },
     { width, height, passCount, previewPassCounts: [16, 32] },
   ];
+}
+
+/** Resolves to the plan of a picture. The mesh and props of each module are a task of their own. */
+async function planInSteps({ design, style, view }, yieldControl) {
+  const modulePropObjects = [];
+  for (const module of design.modules) {
+    await yieldControl();
+    getModuleMesh(module);
+    modulePropObjects.push(...listModulePropObjects(module, design, style));
+  }
+  await yieldControl();
+  const model = buildPresentationModel(design, style, modulePropObjects);
+  await yieldControl();
+  return planPicture(model, view);
 }
 
 /**
@@ -57,12 +71,7 @@ export function renderPicture(
     if (!FLOAT_TARGET_EXTENSIONS.some((name) => renderer.extensions.has(name))) {
       throw new UserError('presentation.errors.unsupported');
     }
-    // planPicture would build all the meshes in one task.
-    for (const modules of chunk(design.modules, MODULES_PER_TASK)) {
-      modules.forEach(getModuleMesh);
-      await yieldControl();
-    }
-    const plan = planPicture(buildPresentationModel(design, style), view);
+    const plan = await planInSteps({ design, style, view }, yieldControl);
     const accumulator = createAccumulator(offscreen, plan);
     let drawnPixelCount = 0;
 
@@ -73,6 +82,7 @@ export function renderPicture(
 
     for (const image of images) {
       accumulator.startImage(image);
+      await yieldControl();
       for (let passCount = 1; passCount <= image.passCount; passCount += 1) {
         accumulator.drawPass();
         await graphics.submitFrame(context);

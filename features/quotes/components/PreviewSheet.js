@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Text } from 'react-native-svg';
@@ -16,7 +17,7 @@ import AmountRow from './AmountRow';
 const MAX_HEIGHT = 240;
 
 /** A drawing of the client document, as wide as the padded content of a bottom sheet. */
-function WallDrawing({ drawing }) {
+const WallDrawing = memo(function WallDrawing({ drawing }) {
   const width = useWindowDimensions().width - 2 * SPACING.lg;
   const { viewBox, height, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(drawing, {
     width,
@@ -44,7 +45,7 @@ function WallDrawing({ drawing }) {
       </Svg>
     </View>
   );
-}
+});
 
 function Party({ party: { name, contacts }, style, textStyle }) {
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/common/Banner';
 import Button from '../../../components/common/Button';
@@ -52,8 +52,8 @@ export default function QuoteDetail({ quote, project, client, onReload }) {
 
   const [selectTab] = useAction(async (nextTab) => {
     await actions.commitAmounts();
-    if (isDraft) setDraftTab(nextTab);
-    else setFrozenTab(nextTab);
+    const setTab = isDraft ? setDraftTab : setFrozenTab;
+    startTransition(() => setTab(nextTab));
   });
 
   const body = (
