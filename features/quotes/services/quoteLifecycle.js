@@ -48,11 +48,19 @@ async function insertDraft(connection, fields) {
   return fields.id;
 }
 
+async function findNewestQuoteId(connection, projectId) {
+  const [newestQuote] = await listProjectQuotes(connection, projectId);
+  return newestQuote?.id;
+}
+
 /** Resolves to the id of the project's newest quote, which is a new draft if it has none. */
-export function findOrCreateQuote({ createId, database }, projectId) {
+export async function findOrCreateQuote({ createId, database }, projectId) {
+  // A commit makes the open screen read its designs again, so an existing quote is found without one.
+  const existingId = await database.runQuery(findNewestQuoteId, projectId);
+  if (existingId) return existingId;
   return database.runTransaction(async (connection) => {
-    const [newestQuote] = await listProjectQuotes(connection, projectId);
-    return newestQuote?.id ?? insertDraft(connection, { id: createId(), projectId });
+    const newestId = await findNewestQuoteId(connection, projectId);
+    return newestId ?? insertDraft(connection, { id: createId(), projectId });
   });
 }
 
