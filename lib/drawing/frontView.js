@@ -1,6 +1,7 @@
-import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { isOverlapping } from '../geometry/boxes';
@@ -31,10 +32,12 @@ export function listFurnishedWalls(design) {
   return WALLS.filter((wall) => design.modules.some((module) => getItemWall(module) === wall));
 }
 
-/** Returns the wall with the most modules or else the most obstacles, or undefined in an empty room. */
+/** Returns the wall with the largest area of modules, or else of obstacles, or undefined if none. */
 export function findMainWall({ modules, obstacles }) {
-  const countsByWall = countBy(modules.length > 0 ? modules : obstacles, getItemWall);
-  return maxBy(WALLS, (wall) => countsByWall[wall]);
+  const itemsByWall = groupBy(modules.length > 0 ? modules : obstacles, getItemWall);
+  return maxBy(Object.keys(itemsByWall), (wall) =>
+    sumBy(itemsByWall[wall], ({ widthMm, heightMm }) => widthMm * heightMm),
+  );
 }
 
 // A point is painted over the module that hides it, because its position matters there.

@@ -2,7 +2,7 @@
 import { vec3 } from 'gl-matrix';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import { getGap, mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
+import { getGap, isInPath, mergeBoxes, rotateBox, rotateVector } from '../geometry/boxes';
 import { intersectRay } from '../geometry/points';
 import { getItemBox, getObstacleBox } from '../placement/moduleBox';
 import { convertToWallBox, getWallBox, WALL_ROTATIONS, WALLS } from '../placement/walls';
@@ -35,6 +35,17 @@ function listSightLines(cameraPosition, modules) {
     );
 }
 
+/** Returns the one of modules that the back of obstacle touches, as a bed does its headboard. */
+function findBackingModule(obstacle, modules) {
+  const box = getWallBox(obstacle);
+  return modules.find(
+    (module) =>
+      module.rotationDeg === obstacle.rotationDeg &&
+      getWallBox(module).maxZ === box.minZ &&
+      isInPath(getWallBox(module), box, 'z'),
+  );
+}
+
 function isObstructing(obstacle, sightLines) {
   const box = getObstacleBox(obstacle);
   const blockedLines = sightLines.filter(
@@ -58,13 +69,13 @@ export function listCulledSides(roomBox, [x, y, z]) {
 /**
  * Returns the ids of the modules and obstacles to hide from cameraPosition: a whole run that is
  * seen from behind and covers any front, a window, door or point seen from behind, and any other
- * obstacle that covers much of the fronts.
+ * obstacle that covers much of the fronts, unless it stands against a module.
  */
 export function listHiddenItemIds({ modules, obstacles }, cameraPosition) {
   const [x, , z] = cameraPosition;
   const [reversedModules, facingModules] = partition(modules, (item) => isBehind({ x, z }, item));
   const [reversedObstacles, facingObstacles] = partition(obstacles, (item) =>
-    isBehind({ x, z }, item),
+    isBehind({ x, z }, findBackingModule(item, modules) ?? item),
   );
   const [reversedSolids, reversedPlates] = partition(reversedObstacles, isSolid);
   const sightLines = listSightLines(cameraPosition, facingModules);
@@ -76,6 +87,8 @@ export function listHiddenItemIds({ modules, obstacles }, cameraPosition) {
   return [
     ...coveringRuns.flat(),
     ...reversedPlates,
-    ...facingObstacles.filter((obstacle) => isObstructing(obstacle, sightLines)),
+    ...facingObstacles.filter(
+      (obstacle) => !findBackingModule(obstacle, modules) && isObstructing(obstacle, sightLines),
+    ),
   ].map(({ id }) => id);
 }

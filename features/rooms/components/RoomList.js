@@ -45,7 +45,7 @@ function countWarnings({ design, outdatedSizeCount }, settings) {
   return outdatedSizeCount + listPlacementWarnings(design).length + constructionCount;
 }
 
-/** The front view of the wall that has the most modules, or placeholder in an empty room. */
+/** The front view of the wall that has the most furniture, or placeholder in an empty room. */
 function MainWall({ design, height, isLabelled, placeholder }) {
   const { t } = useTranslation();
   const wall = findMainWall(design);

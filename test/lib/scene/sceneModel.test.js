@@ -8,6 +8,7 @@ import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
 import { pickTarget } from '../../../lib/scene/picking';
 import { buildSceneModel, listHiddenIds } from '../../../lib/scene/sceneModel';
 import { createSurface } from '../../../lib/scene/surfaces';
+import { listHiddenItemIds } from '../../../lib/scene/visibility';
 import { buildFurnishedRoom, FURNISHED_ROOMS } from '../../support/furnishedRooms';
 
 const VIEWPORT = { width: 360, height: 480 };
@@ -85,6 +86,18 @@ describe('hidden items', () => {
 
   test('a galley opens without the run that is seen from behind', () => {
     expect(listHiddenItems(galleyKitchen)).toEqual(['front.0', 'front.1', 'front.2']);
+  });
+
+  test('a bed against its headboard stays, even before a chest of drawers', () => {
+    const design = buildFurnishedRoom([4000, 3400], {
+      back: [
+        ['headboard', 1160],
+        ['@bed', 1210, { fromWallMm: 18 }],
+      ],
+      left: [['chest', 2000]],
+    });
+
+    expect(listHiddenItemIds(design, [5000, 600, 1000])).toEqual([]);
   });
 
   test.each(['cornerKitchen', 'uKitchen'])('the %s opens with every module', (name) => {
