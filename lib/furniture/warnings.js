@@ -1,7 +1,9 @@
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { getBlankThicknessMm, isBoard } from '../materials/surfaces';
 import { listApplianceLayouts } from './appliances';
+import { UPRIGHT_OVERLAP_MM } from './builders/buildCarcass';
 import { listDamageWarnings } from './damage';
 import { listFitProblems } from './partFit';
 import { getBoardKey } from './partKeys';
@@ -39,7 +41,12 @@ function listDoorWarnings({ parts }) {
 /** Returns the longest unsupported length of shelf. upright is that of a blind corner, if any. */
 function getShelfSpanMm(shelf, upright) {
   if (!upright) return shelf.widthMm;
-  const leftSpanMm = upright.xMm + Math.floor(upright.widthMm / 2) - shelf.xMm;
+  // The pin goes as near to the middle of the shelf as the upright allows.
+  const leftSpanMm = clamp(
+    Math.floor(shelf.widthMm / 2),
+    upright.xMm + UPRIGHT_OVERLAP_MM - shelf.xMm,
+    upright.xMm + upright.widthMm - UPRIGHT_OVERLAP_MM - shelf.xMm,
+  );
   return Math.min(shelf.widthMm, Math.max(leftSpanMm, shelf.widthMm - leftSpanMm));
 }
 

@@ -48,7 +48,7 @@ function isBandedLikeFronts(module, part) {
 /** Returns whether part takes the band thickness of the fronts. An inner drawer's front does not. */
 export function hasFrontBand(module, part) {
   if (part.role === 'drawerFront') return part.zMm >= module.depthMm;
-  return part.role === 'door' || isBandedLikeFronts(module, part);
+  return part.role === 'door' || part.type === 'fixedPanel' || isBandedLikeFronts(module, part);
 }
 
 /** Returns the surface of the band on the edges of part. */

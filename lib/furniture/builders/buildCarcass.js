@@ -2,7 +2,6 @@ import { DOUBLED_THICKNESSES_MM } from '../../../constants/materials';
 import { EDGES } from '../partGeometry';
 import { hasAppliedBack, listBacks } from './buildBacks';
 import {
-  centerSpan,
   getBackThicknessMm,
   getFrontGrainAxis,
   getFrontThicknessMm,
@@ -17,6 +16,8 @@ import {
 const MIN_INNER_DEPTH_MM = 70;
 // Lets the door of a blind corner open past the handles of the adjoining run.
 const CORNER_CLEARANCE_MM = 50;
+/** How far the upright of a blind corner reaches behind its door. More would cover the hinge cups. */
+export const UPRIGHT_OVERLAP_MM = 15;
 
 // Each takes the box between the sides and returns the specs that close it at the top, rear first.
 const TOP_BUILDERS = {
@@ -104,9 +105,13 @@ function buildBlindCorner(module, opening) {
   const face = getFrontFace(module);
   const isLeft = constructionOptions.blindSide === 'left';
   const jointXMm = isLeft ? face.minX : face.maxX;
+  const minX = isLeft
+    ? jointXMm + UPRIGHT_OVERLAP_MM - STRIP_WIDTH_MM
+    : jointXMm - UPRIGHT_OVERLAP_MM;
   const uprightBox = {
     ...opening,
-    ...centerSpan({ minX: jointXMm, maxX: jointXMm }, STRIP_WIDTH_MM),
+    minX,
+    maxX: minX + STRIP_WIDTH_MM,
     minZ: depthMm - getThicknessMm(module, 'upright'),
   };
   requireSpace(uprightBox.minZ - opening.minZ, MIN_OPENING_MM, 'depth');

@@ -1,6 +1,7 @@
 // Drawers and spice racks. A "group" is the { key, label } of parts that slide out together.
 import range from 'lodash/range';
 import sum from 'lodash/sum';
+import { mergeBoxes } from '../../geometry/boxes';
 import { EDGES } from '../partGeometry';
 import { LENGTH_RANGES } from '../schemas';
 import { buildFront } from './buildFronts';
@@ -81,13 +82,17 @@ function buildDrawerWall({ key, label }, groupKey, plane, box) {
   return { key, label, type, plane, box, bandedEdges, grainAxis: 'width', groupKey };
 }
 
-/** names is the { key, label } that those of the box's parts start with. */
-function buildDrawerBox(module, names, groupKey, box) {
+/**
+ * Returns the { leftSide, rightSide, frontEnd, rearEnd, bottom } of a box of group. names is the
+ * { key, label } that theirs start with, except for the front end, which all boxes of group share.
+ */
+function buildDrawerBox(module, group, names, box) {
   const getWallMm = (name) => getThicknessMm(module, `${names.key}.${name}`);
+  const frontEnd = nameMember(group, 'frontEnd');
   const leftMm = getWallMm('leftSide');
   const rightMm = getWallMm('rightSide');
   const rearMm = getWallMm('rearEnd');
-  const frontMm = getWallMm('frontEnd');
+  const frontMm = getThicknessMm(module, frontEnd.key);
   const minX = box.minX + leftMm;
   const maxX = box.maxX - rightMm;
   const minZ = box.minZ + rearMm;
@@ -105,41 +110,51 @@ function buildDrawerBox(module, names, groupKey, box) {
   requireSpace(box.maxY - bottomBox.maxY, MIN_INNER_HEIGHT_MM, 'drawer');
 
   const buildWall = (name, plane, wallBox) =>
-    buildDrawerWall(nameMember(names, name), groupKey, plane, wallBox);
-  const bottom = {
-    key,
-    label,
-    type: 'drawerBottom',
-    plane: 'horizontal',
-    material: 'back',
-    box: bottomBox,
-    groupKey,
+    buildDrawerWall(nameMember(names, name), group.label, plane, wallBox);
+  return {
+    leftSide: buildWall('leftSide', 'side', { ...box, maxX: minX }),
+    rightSide: buildWall('rightSide', 'side', { ...box, minX: maxX }),
+    frontEnd: buildDrawerWall(frontEnd, group.label, 'front', { ...box, minX, maxX, minZ: maxZ }),
+    rearEnd: buildWall('rearEnd', 'front', { ...box, minX, maxX, maxZ: minZ }),
+    bottom: {
+      key,
+      label,
+      type: 'drawerBottom',
+      plane: 'horizontal',
+      material: 'back',
+      box: bottomBox,
+      groupKey: group.label,
+    },
   };
-  return [
-    buildWall('leftSide', 'side', { ...box, maxX: minX }),
-    buildWall('rightSide', 'side', { ...box, minX: maxX }),
-    buildWall('frontEnd', 'front', { ...box, minX, maxX, minZ: maxZ }),
-    buildWall('rearEnd', 'front', { ...box, minX, maxX, maxZ: minZ }),
-    bottom,
-  ];
 }
 
-/** Under a sink, a drawer is two boxes that a tie joins, with a channel for the siphon between. */
+/**
+ * Under a sink, a drawer is a U: two boxes with a channel for the siphon between them. Each has a
+ * slide on one side only, so one front end runs across both and carries their inner sides.
+ */
 function buildDrawerBody(module, group, box) {
   const channel = centerSpan(getWholeFace(module), SIPHON.channelWidthMm);
   const crossesSiphon =
     ['sink', 'basin'].includes(module.constructionOptions.fixtureType) &&
     Math.min(channel.minX - box.minX, box.maxX - channel.maxX) >= SIPHON.minBoxWidthMm;
-  if (!crossesSiphon) return buildDrawerBox(module, group, group.label, box);
+  if (!crossesSiphon) return Object.values(buildDrawerBox(module, group, group, box));
 
-  const buildHalf = (name, halfBox) =>
-    buildDrawerBox(module, nameMember(group, name), group.label, halfBox);
-  const tie = nameMember(group, 'frontEnd');
-  const tieBox = { ...box, ...channel, minZ: box.maxZ - getThicknessMm(module, tie.key) };
+  const buildHalf = (name, span) =>
+    buildDrawerBox(module, group, nameMember(group, name), { ...box, ...span });
+  const left = buildHalf('leftBox', { maxX: channel.minX });
+  const right = buildHalf('rightBox', { minX: channel.maxX });
+  const frontEnd = { ...left.frontEnd, box: mergeBoxes(left.frontEnd.box, right.frontEnd.box) };
+  const shortenSide = (side) => ({ ...side, box: { ...side.box, maxZ: frontEnd.box.minZ } });
   return [
-    ...buildHalf('leftBox', { ...box, maxX: channel.minX }),
-    ...buildHalf('rightBox', { ...box, minX: channel.maxX }),
-    buildDrawerWall(tie, group.label, 'front', tieBox),
+    left.leftSide,
+    shortenSide(left.rightSide),
+    left.rearEnd,
+    left.bottom,
+    shortenSide(right.leftSide),
+    right.rightSide,
+    right.rearEnd,
+    right.bottom,
+    frontEnd,
   ];
 }
 

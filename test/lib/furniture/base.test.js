@@ -185,7 +185,7 @@ describe('a blind corner', () => {
   });
 
   test('is refused when it leaves no room for the door', () => {
-    expect(() => buildPreset('cornerBase', { widthMm: 600 })).toThrow(matchMinimum('widthMm', 753));
+    expect(() => buildPreset('cornerBase', { widthMm: 600 })).toThrow(matchMinimum('widthMm', 728));
   });
 });
 

@@ -125,6 +125,20 @@ test("a vanity's drawer leaves 160 mm free for the siphon, from the wall to its 
   expect(countHardwareType(vanity, 'slide')).toBe(1);
 });
 
+test("one front end joins both boxes of a vanity's drawer", () => {
+  expect(getSize(createFromPreset('vanity'), 'drawer1.frontEnd')).toEqual([770 - 26 - 30, 277]);
+});
+
+test.each(['cornerBase', 'cornerWall', 'cornerWardrobe'])(
+  'the door of a %s covers 14 mm of its upright, as it would of a side',
+  (key) => {
+    const module = createFromPreset(key);
+    const [door] = listRoleParts(module, 'door');
+
+    expect(getPartBox(findPart(module, 'upright')).maxX - door.xMm).toBe(14);
+  },
+);
+
 describe('a mirror cabinet', () => {
   const cabinet = createFromPreset('mirrorCabinet', { previousModule: createFromPreset('vanity') });
 
