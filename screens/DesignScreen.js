@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../components/common/Banner';
 import BottomSheet from '../components/common/BottomSheet';
@@ -189,6 +189,11 @@ function InsideEditorSwitch({ children }) {
   );
 }
 
+// Each save reloads the project and its rooms, which would otherwise render the whole editor again.
+const EditorBody = memo(function EditorBody() {
+  return <EditorLayout sceneView={<DesignScene />} />;
+});
+
 /** previousDesign is the room before a module was copied into it, and becomes its first undo step. */
 function RoomEditor({ parameters, previousDesign, onOpenRoom }) {
   const { t } = useTranslation();
@@ -219,7 +224,7 @@ function RoomEditor({ parameters, previousDesign, onOpenRoom }) {
         {() => (
           <>
             <SaveFailure />
-            <EditorLayout sceneView={<DesignScene />} />
+            <EditorBody />
             <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={onOpenRoom} />
             <UnsavedChangesGuard />
           </>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
@@ -35,7 +36,8 @@ export default function WallBar() {
   const viewName = useDocumentState((state) => state.viewName);
   const showsInteriors = useDocumentState((state) => state.showsInteriors);
   const selectedModule = useDocumentState(selectModule);
-  const { warnings } = useDesignWarnings();
+  // The count can follow the drawing by a frame.
+  const { warnings } = useDesignWarnings(useDeferredValue(design));
   const { openBottomSheet, showAdjacentWall, toggleInteriors } = useDocumentStore().getState();
   const freeMm = getFreeWidthMm(design, wall, selectedModule);
   const isMeasured = Number.isFinite(freeMm);

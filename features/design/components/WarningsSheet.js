@@ -69,9 +69,9 @@ function WarningRow({ warning, placementWarnings, onFix }) {
 export default function WarningsSheet() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { warnings, placementWarnings } = useDesignWarnings();
-  const { closeBottomSheet, setSelection } = useDocumentStore().getState();
   const design = useDocumentState((state) => state.content);
+  const { warnings, placementWarnings } = useDesignWarnings(design);
+  const { closeBottomSheet, setSelection } = useDocumentStore().getState();
   const { applyFix } = useDesignEdits();
   const coverWarnings = placementWarnings.filter(({ type }) => type === 'cover');
 

@@ -1,6 +1,5 @@
 import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
-import { useDocumentState } from '../../../contexts/DocumentContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { listModuleWarnings } from '../../../lib/furniture/warnings';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';
@@ -20,8 +19,7 @@ function createWarningLister(settings) {
  * Returns { warnings, placementWarnings }. warnings also has the construction warnings, and is in
  * the order of the modules.
  */
-export default function useDesignWarnings() {
-  const design = useDocumentState((state) => state.content);
+export default function useDesignWarnings(design) {
   const settings = useSettings();
   const listConstructionWarnings = useMemo(() => createWarningLister(settings), [settings]);
   return useMemo(() => {
