@@ -3,12 +3,13 @@ import { changeOptions } from '../../lib/furniture/changeOptions';
 import { getPreset } from '../../lib/furniture/traits';
 import { createInterior } from '../../lib/furniture/zones/zoneTree';
 import { addFittedModule } from '../../lib/placement/addModule';
+import { insertItem } from '../../lib/placement/designItems';
 import { fillGap } from '../../lib/placement/fillGap';
 import { positionItem } from '../../lib/placement/moveItem';
 import { buildPresetModule } from '../../lib/placement/presetModules';
 import { replaceItem } from '../../lib/placement/replaceItem';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeItem';
-import { createDesign } from '../../lib/rooms/design';
+import { createObstacle } from '../../lib/rooms/obstacleTypes';
 
 export function changeLastModule(design, options) {
   return replaceItem(design, changeOptions(design.modules.at(-1), options));
@@ -36,12 +37,19 @@ function addSampleModule(previousDesign, description, { id, settings }) {
   if (fillsGap) design = fillGap(design, id);
   design = setModuleSize(design, id, size);
   design = changeLastModule(design, options);
+  if (description.editModule)
+    design = replaceItem(design, description.editModule(design.modules.at(-1)));
   return positionItem(design, id, position);
 }
 
-export function buildSampleDesign({ room, modules }, { createId, settings }) {
+/** Returns emptyDesign with obstacles, then what furnishRoom adds, and then modules. */
+export function buildSampleDesign(emptyDesign, description, { createId, settings }) {
+  const { obstacles = [], furnishRoom = (design) => design, modules = [] } = description;
+  const measuredDesign = obstacles
+    .map(({ type, ...fields }) => createObstacle(type, { id: createId(), ...fields }))
+    .reduce(insertItem, emptyDesign);
   return modules.reduce(
-    (design, description) => addSampleModule(design, description, { id: createId(), settings }),
-    createDesign({ room }),
+    (design, module) => addSampleModule(design, module, { id: createId(), settings }),
+    furnishRoom(measuredDesign, { createId, settings }),
   );
 }

@@ -82,11 +82,10 @@ export function describeKitchen({ kitchen: texts, labels }) {
         ],
       },
     ],
-    room: { widthMm: 3400, depthMm: 2600, heightMm: 2600 },
-    modules: MODULES,
+    rooms: [{ size: { widthMm: 3400, depthMm: 2600, heightMm: 2600 }, modules: MODULES }],
     quotes: [
       {
-        labourCents: 620000,
+        labourCentsByRoom: [620000],
         items: [
           {
             description: texts.ledStrip,

@@ -4,6 +4,7 @@ import { resolveLanguage } from '../../locales';
 import { getClient, insertClient } from '../../repositories/clients';
 import { getSettings } from '../../repositories/settings';
 import { saveSheetPrice } from '../../repositories/sheetPrices';
+import { describeApartment } from './apartment';
 import { describeKitchen } from './kitchen';
 import { saveSampleAppointment, saveSampleJob } from './saveSampleJob';
 import { SAMPLE_TEXTS } from './texts';
@@ -39,7 +40,13 @@ async function saveMissingRecords(services, imageUris) {
   if (!settings.workshopName) {
     await saveSampleSettings(services, describeWorkshop(texts), imageUris.logo);
   }
-  for (const job of [describeWardrobe(texts), describeTvPanel(texts), describeKitchen(texts)]) {
+  for (const describeJob of [
+    describeWardrobe,
+    describeTvPanel,
+    describeApartment,
+    describeKitchen,
+  ]) {
+    const job = describeJob(texts);
     if (await isMissing(job.client)) await saveSampleJob(services, job, { imageUris, language });
   }
   if (await isMissing(CLIENT_WITHOUT_PROJECT)) {

@@ -1,7 +1,8 @@
-// job is the result of describeKitchen, describeWardrobe or describeTvPanel.
+// job is the result of describeKitchen, describeApartment or one like them.
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
+import zip from 'lodash/zip';
 import { FILE_TYPES } from '../../constants/storage';
 import { changeQuoteStatus, createQuotePdf } from '../../features/quotes/services/issueQuote';
 import {
@@ -20,6 +21,7 @@ import { saveNote } from '../../repositories/notes';
 import { getProjectAccount, insertPayment } from '../../repositories/payments';
 import { insertProject } from '../../repositories/projects';
 import { getQuote, saveDraftRoom, updateDraft } from '../../repositories/quotes';
+import { saveRoom } from '../../repositories/rooms';
 import { getSettings } from '../../repositories/settings';
 import { createFormatters } from '../../utils/formatters';
 import { buildSampleDesign, changeLastModule } from './buildSampleDesign';
@@ -47,8 +49,15 @@ async function changeStoredDesign(connection, projectId, options) {
   await saveDesign(connection, { storedDesign, design });
 }
 
+async function saveSampleRoom(connection, room, description, services) {
+  await saveRoom(connection, room);
+  const storedDesign = await getDesign(connection, room.projectId, room.id);
+  const design = buildSampleDesign(storedDesign, description, services);
+  await saveDesign(connection, { storedDesign, design });
+}
+
 /** Each quote after the first is a revision of the one before. */
-async function saveSampleQuotes(services, { projectId, roomId, quotes, schedule }, language) {
+async function saveSampleQuotes(services, { projectId, roomIds, quotes, schedule }, language) {
   const { database } = services;
   const { currency, defaultTerms } = await database.runQuery(getSettings);
   const i18n = { t: createI18n(language).t, ...createFormatters({ locale: language, currency }) };
@@ -59,14 +68,16 @@ async function saveSampleQuotes(services, { projectId, roomId, quotes, schedule 
     deliveryDate: toDay(addDays(new Date(), schedule.deliveryInDays)),
   };
   let quote = null;
-  for (const { labourCents, items = [], status, changedOptions } of quotes) {
+  for (const { labourCentsByRoom, items = [], status, changedOptions } of quotes) {
     if (changedOptions)
       await database.runTransaction(changeStoredDesign, projectId, changedOptions);
     const quoteId = quote
       ? await reviseQuote(services, quote)
       : await findOrCreateQuote(services, projectId);
     await database.runTransaction(updateDraft, quoteId, { terms });
-    await database.runTransaction(saveDraftRoom, quoteId, { roomId, labourCents });
+    for (const [roomId, labourCents] of zip(roomIds, labourCentsByRoom)) {
+      await database.runTransaction(saveDraftRoom, quoteId, { roomId, labourCents });
+    }
     for (const item of items)
       await saveItem(services, quoteId, { id: services.createId(), ...item });
     if (status === 'draft') return;
@@ -109,10 +120,12 @@ export async function saveSampleJob(services, job, { imageUris, language }) {
     await saveSampleNote(services, { ...note, projectId, photoUri: imageUris[imageName] });
   }
   const settings = await database.runQuery(getSettings);
-  const room = { ...job.room, id: createId(), projectId, name: job.projectName };
-  const design = buildSampleDesign({ ...job, room }, { createId, settings });
-  await database.runTransaction(saveDesign, { storedDesign: null, design });
-  await saveSampleQuotes(services, { ...job, projectId, roomId: room.id }, language);
+  const roomIds = job.rooms.map(() => createId());
+  for (const [sortIndex, { name = job.projectName, size, ...description }] of job.rooms.entries()) {
+    const room = { ...size, id: roomIds[sortIndex], projectId, name, sortIndex };
+    await database.runTransaction(saveSampleRoom, room, description, { createId, settings });
+  }
+  await saveSampleQuotes(services, { ...job, projectId, roomIds }, language);
   await saveSampleDeposit(services, projectId);
   for (const appointment of job.appointments) {
     await saveSampleAppointment(services, { ...appointment, clientId, projectId });

@@ -32,6 +32,14 @@ export const SAMPLE_TEXTS = {
       wallNote: 'Recess',
     },
     tvPanel: { name: 'TV lounge', wallNote: 'TV wall' },
+    apartment: {
+      name: 'Apartment 82',
+      kitchen: 'Kitchen',
+      bathroom: 'Bathroom',
+      bedroom: 'Bedroom',
+      office: 'Office',
+      granite: 'Granite worktop',
+    },
   },
   'pt-BR': {
     terms: {
@@ -65,5 +73,13 @@ export const SAMPLE_TEXTS = {
       wallNote: 'Vão do armário',
     },
     tvPanel: { name: 'Sala de TV', wallNote: 'Parede da TV' },
+    apartment: {
+      name: 'Apartamento 82',
+      kitchen: 'Cozinha',
+      bathroom: 'Banheiro',
+      bedroom: 'Quarto',
+      office: 'Escritório',
+      granite: 'Bancada de granito',
+    },
   },
 };

@@ -44,17 +44,26 @@ export function describeTvPanel({ tvPanel: texts, labels }) {
         ],
       },
     ],
-    room: { widthMm: 3200, depthMm: null, heightMm: 2600 },
-    modules: [
+    rooms: [
       {
-        presetKey: 'slattedPanel',
-        size: { heightMm: 2400 },
-        options: { frontFinish: 'woodgrain', frontDecor: SAMPLE_DECORS.freijo },
-        position: { alongWallMm: 700, aboveFloorMm: 0 },
+        size: { widthMm: 3200, depthMm: null, heightMm: 2600 },
+        modules: [
+          {
+            presetKey: 'slattedPanel',
+            size: { heightMm: 2400 },
+            options: { frontFinish: 'woodgrain', frontDecor: SAMPLE_DECORS.freijo },
+            position: { alongWallMm: 700, aboveFloorMm: 0 },
+          },
+          {
+            presetKey: 'lowUnit',
+            side: 'front',
+            rootZone: LOW_UNIT_ZONE,
+            options: LOW_UNIT_OPTIONS,
+          },
+        ],
       },
-      { presetKey: 'lowUnit', side: 'front', rootZone: LOW_UNIT_ZONE, options: LOW_UNIT_OPTIONS },
     ],
-    quotes: [{ labourCents: 180000, status: 'sent' }],
+    quotes: [{ labourCentsByRoom: [180000], status: 'sent' }],
     schedule: { startInDays: 7, deliveryInDays: 21 },
     appointments: [{ type: 'visit', inDays: 2, hour: 15, leadMin: 120 }],
   };

@@ -49,23 +49,27 @@ export function describeWardrobe({ wardrobe: texts, labels }) {
         ],
       },
     ],
-    room: { widthMm: 2694, depthMm: null, heightMm: 2700 },
-    modules: [
+    rooms: [
       {
-        presetKey: 'slidingWardrobe',
-        fillsGap: true,
-        size: { heightMm: 2550 },
-        rootZone: ROOT_ZONE,
-        options: {
-          frontFinish: 'woodgrain',
-          frontDecor: SAMPLE_DECORS.oak,
-        },
+        size: { widthMm: 2694, depthMm: null, heightMm: 2700 },
+        modules: [
+          {
+            presetKey: 'slidingWardrobe',
+            fillsGap: true,
+            size: { heightMm: 2550 },
+            rootZone: ROOT_ZONE,
+            options: {
+              frontFinish: 'woodgrain',
+              frontDecor: SAMPLE_DECORS.oak,
+            },
+          },
+        ],
       },
     ],
     quotes: [
-      { labourCents: 260000, status: 'sent' },
+      { labourCentsByRoom: [260000], status: 'sent' },
       {
-        labourCents: 280000,
+        labourCentsByRoom: [280000],
         status: 'accepted',
         changedOptions: { drawerCount: 5 },
       },

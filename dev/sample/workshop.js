@@ -5,6 +5,7 @@ const SHEET_PRICES = [
   { thicknessMm: 6, finish: 'coloured', priceCents: 27900 },
   { thicknessMm: 15, finish: 'coloured', priceCents: 39900 },
   { thicknessMm: 18, finish: 'coloured', priceCents: 46900 },
+  { thicknessMm: 6, finish: 'woodgrain', priceCents: 29900 },
   { thicknessMm: 15, finish: 'woodgrain', priceCents: 42900 },
   { thicknessMm: 18, finish: 'woodgrain', priceCents: 49900 },
 ];

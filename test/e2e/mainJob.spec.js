@@ -3,30 +3,18 @@ import { addModule, findModuleLabel } from './support/designActions';
 import { addClientAndProject, setUpWorkshop, tapAndShare } from './support/jobActions';
 import {
   fillField,
+  fillFields,
   findControl,
   findText,
   goBack,
-  selectDevMenuItem,
+  startTapCounter,
   tapButton,
+  tapButtons,
   tapTab,
 } from './support/previewActions';
 import { printLastDocument } from './support/printLastDocument';
 
-const MAX_TAP_COUNT = 30;
-const STRAIGHT_KITCHEN = [
-  'Sink base',
-  'Drawer bank',
-  'Cooktop base',
-  'Oven tower',
-  'Wall cabinet',
-  'Flap cabinet',
-];
-
-/** Runs in the page. */
-function installTapCounter() {
-  globalThis.tapCount = 0;
-  document.addEventListener('touchstart', () => (globalThis.tapCount += 1), { capture: true });
-}
+const MAX_TAP_COUNT = 15;
 
 test('takes a job from a new client to a PDF, and keeps it over a reload', async ({ page }) => {
   // Sheets: 3 × 200.00, of which one is 18 mm, and 120.00.
@@ -84,23 +72,24 @@ test('takes a job from a new client to a PDF, and keeps it over a reload', async
   });
 });
 
-test(`quotes a straight kitchen of six modules in at most ${MAX_TAP_COUNT} taps`, async ({
+test(`quotes a one-wall kitchen in at most ${MAX_TAP_COUNT} taps, typing aside`, async ({
   page,
 }) => {
   await page.goto('/');
-  await selectDevMenuItem(page, 'Load the sample workshop');
-  await page.evaluate(installTapCounter);
+  await setUpWorkshop(page);
+  const countTaps = await startTapCounter(page);
 
-  await addClientAndProject(page, 'Casa Paineira', 'Kitchen');
-  await tapButton(page, 'Design');
-  for (const presetName of STRAIGHT_KITCHEN) await addModule(page, presetName);
+  await addClientAndProject(page, 'Casa Ipê', 'Kitchen');
+  await tapButtons(page, 'Design', 'Fill wall');
+  await fillField(page, 'Width (back wall)', '3120');
+  await tapButtons(page, 'Save', 'Add these');
   await goBack(page);
-  await expect(findText(page, '6 modules')).toBeVisible();
   await tapButton(page, 'Quote');
-  await tapAndShare(page, 'Export PDF');
+  await fillFields(page, { Labour: '4000', Hardware: '900' });
+  const { fileName } = await tapAndShare(page, 'Export PDF');
 
-  const tapCount = await page.evaluate(() => globalThis.tapCount);
-  console.log(`A straight kitchen of six modules took ${tapCount} taps.`);
-  expect(tapCount).toBeGreaterThan(STRAIGHT_KITCHEN.length);
+  const { tapCount } = await countTaps();
+  console.log(`A one-wall kitchen took ${tapCount} taps.`);
+  expect(fileName).toBe('Quote-1-Casa-Ipê.pdf');
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });

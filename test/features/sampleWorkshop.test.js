@@ -6,6 +6,7 @@ import { calculateCosts } from '../../lib/pricing/calculateCosts';
 import { listClients } from '../../repositories/clients';
 import { getDesign } from '../../repositories/designs';
 import { listProjects } from '../../repositories/projects';
+import { listRooms } from '../../repositories/rooms';
 import { getSettings, updateSettings } from '../../repositories/settings';
 import { buildCutPlan } from '../support/buildCutPlan';
 import { createTestServices } from '../support/createTestServices';
@@ -27,7 +28,10 @@ describe('after two simultaneous loads', () => {
     database = services.database;
     settings = await database.runQuery(getSettings);
     projects = await database.runQuery(listProjects);
-    designs = await Promise.all(projects.map(({ id }) => database.runQuery(getDesign, id)));
+    const rooms = await Promise.all(projects.map(({ id }) => database.runQuery(listRooms, id)));
+    designs = await Promise.all(
+      rooms.flat().map(({ projectId, id }) => database.runQuery(getDesign, projectId, id)),
+    );
   });
 
   test('each client exists once', async () => {
@@ -38,12 +42,14 @@ describe('after two simultaneous loads', () => {
       'Edifício Aurora 42',
       'Padaria Central',
       'Pousada Jatobá',
+      'Residencial Araucária 82',
     ]);
   });
 
   test('the jobs are at three different stages', () => {
     expect(Object.fromEntries(projects.map(({ name, status }) => [name, status]))).toEqual({
       Kitchen: 'designed',
+      'Apartment 82': 'designed',
       'TV lounge': 'quoted',
       'Main bedroom': 'approved',
     });

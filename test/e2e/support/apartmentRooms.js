@@ -2,25 +2,16 @@
 import { getCenter } from './designActions';
 import {
   fillField,
+  fillFields,
   findControl,
+  goBack,
   tapButton,
-  tapElement,
+  tapButtons,
+  tapCheckbox,
   tapPoint,
   tapRadio,
   tapTab,
 } from './previewActions';
-
-export async function tapButtons(page, ...names) {
-  for (const name of names) await tapButton(page, name);
-}
-
-export async function fillFields(page, textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) await fillField(page, label, text);
-}
-
-export function tapCheckbox(page, name) {
-  return tapElement(findControl(page, 'checkbox', name));
-}
 
 /** Starts on the project or in the editor's menu of rooms. */
 export async function addMeasuredRoom(page, name, [width, depth]) {
@@ -35,13 +26,6 @@ export async function addMeasuredRoom(page, name, [width, depth]) {
   await tapButton(page, 'Salvar');
 }
 
-/** Gives the whole room oak fronts, from the Materials tab of Options. */
-async function chooseOakFronts(page) {
-  await tapRadio(page, 'Todos');
-  await tapRadio(findControl(page, 'radiogroup', 'Acabamento das frentes'), 'Amadeirado');
-  await tapRadio(findControl(page, 'radiogroup', 'Padrão das frentes'), 'Carvalho');
-}
-
 export async function designKitchen(page) {
   await tapButtons(page, 'Obstáculo', 'Coluna', 'Adicionar', 'Janela');
   await fillFields(page, { Largura: '900', Altura: '600' });
@@ -53,9 +37,11 @@ export async function designKitchen(page) {
   await tapPoint(page, await getCenter(findControl(page, 'button', /^6 Aéreo,/)));
   await tapButton(page, 'Opções');
   await tapTab(page, 'Materiais');
-  await chooseOakFronts(page);
+  await tapRadio(page, 'Todos');
+  await tapRadio(findControl(page, 'radiogroup', 'Acabamento das frentes'), 'Amadeirado');
+  await tapRadio(findControl(page, 'radiogroup', 'Padrão das frentes'), 'Carvalho');
   await tapRadio(page, 'Vidro com perfil de alumínio');
-  await tapButton(page, 'Salvar');
+  await tapButtons(page, 'Salvar', '6 avisos', 'Pôr os 6 tamponamentos');
 }
 
 export async function designBathroom(page) {
@@ -89,5 +75,6 @@ export async function designOffice(page) {
   await tapButtons(page, 'Adicionar', 'Prateleira flutuante');
   await tapButtons(page, 'Adicionar', 'Estante', 'Interior', '+ Divisória');
   await fillField(page, 'Largura', '280');
-  await tapButton(page, 'Voltar');
+  await tapButtons(page, 'Mais', 'Prateleiras: aumentar');
+  await goBack(page);
 }

@@ -84,9 +84,33 @@ export async function fillField(page, label, text) {
   await field.blur();
 }
 
+export async function tapButtons(page, ...names) {
+  for (const name of names) await tapButton(page, name);
+}
+
+export async function fillFields(page, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await fillField(page, label, text);
+}
+
+export function tapCheckbox(page, name) {
+  return tapElement(findControl(page, 'checkbox', name));
+}
+
+/** Returns a function that resolves to the { tapCount, typedFieldCount } since this call. */
+export async function startTapCounter(page) {
+  const counts = await page.evaluateHandle(() => {
+    const totals = { tapCount: 0, typedFieldCount: 0 };
+    document.addEventListener('touchstart', () => (totals.tapCount += 1), { capture: true });
+    // fillField sends one input event.
+    document.addEventListener('input', () => (totals.typedFieldCount += 1), { capture: true });
+    return totals;
+  });
+  return () => counts.jsonValue();
+}
+
 /** Leaves the top screen, and waits until it has gone. */
 export async function goBack(page) {
-  const backButton = await findControl(page, 'button', 'Back').elementHandle();
+  const backButton = await findControl(page, 'button', /^(Back|Voltar)$/).elementHandle();
   await tapElement(backButton);
   await backButton.waitForElementState('hidden');
 }
