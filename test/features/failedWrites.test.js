@@ -6,14 +6,24 @@ import { createFakeFiles } from '../../dev/fakes/createFakeFiles';
 import { removeClient } from '../../features/clients/services/removeClient';
 import { loadCutPlan } from '../../features/cutPlan/services/loadCutPlan';
 import { removeOffcut } from '../../features/cutting/services/offcutStock';
-import { markAsCut } from '../../features/cutting/services/sawProgress';
+import { markAsCut, unmarkAsCut } from '../../features/cutting/services/sawProgress';
 import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
-import { removePayment, savePaymentPlan } from '../../features/payments/services/paymentActions';
+import {
+  removePayment,
+  savePaymentPlan,
+  shareReceipt,
+} from '../../features/payments/services/paymentActions';
 import { changeQuoteStatus } from '../../features/quotes/services/issueQuote';
 import { priceQuote } from '../../features/quotes/services/priceQuote';
-import { saveItem } from '../../features/quotes/services/quoteLifecycle';
+import {
+  adoptCurrentDesign,
+  removeQuote,
+  reviseQuote,
+  saveItem,
+} from '../../features/quotes/services/quoteLifecycle';
+import { savePrices } from '../../features/quotes/services/savePrices';
 import { duplicateRoom } from '../../features/rooms/services/roomActions';
 import { saveRaisedPrices } from '../../features/settings/services/priceList';
 import useStartup from '../../hooks/useStartup';
@@ -36,11 +46,16 @@ import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServi
 import { t } from '../support/cutListFixtures';
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import {
+  buildOnePartModule,
   buildTestItem,
+  createTestI18n,
   exportTestQuote,
   HALF_AND_HALF_PLAN,
+  seedDraft,
   seedPayment,
+  seedRoom,
   seedSettings,
+  setTestQuoteStatus,
 } from '../support/seedQuoteRecords';
 import { buildTestModule, seedClient } from '../support/seedRecords';
 import { seedRoomPicture, seedWorkshop } from '../support/seedWorkshop';
@@ -50,6 +65,18 @@ const WRITE_ERROR = new Error('database or disk is full');
 let seededServices;
 let seededDatabasePath;
 let records;
+let changedSale;
+
+/** A job that was accepted, paid without a receipt and cut, and then gained a room. */
+async function seedChangedSale(services) {
+  const { database } = services;
+  const { projectId, quoteId } = await seedDraft(services, { items: [{ description: 'Freight' }] });
+  await setTestQuoteStatus(services, quoteId, 'accepted');
+  const paymentId = await seedPayment(database, projectId);
+  await markAsCut(services, { projectId, leftoverKeys: ['0.0'] });
+  await seedRoom(database, projectId, { name: 'Hall', modules: [buildOnePartModule()] });
+  return { projectId, paymentId, quote: { id: quoteId, projectId } };
+}
 
 beforeEach(async () => {
   // discardFiles logs a failed delete.
@@ -65,6 +92,7 @@ beforeEach(async () => {
   // The new trim needs new layouts, which a failed export would otherwise leave behind.
   await loadCutPlan(seededServices, records.project.id);
   await priceQuote(seededServices, records.draftId);
+  changedSale = await seedChangedSale(seededServices);
   await seedClient(seededServices.database, { id: 'otherClient' });
   await seededServices.database.runTransaction(updateQuote, records.frozenQuote.id, {
     status: 'accepted',
@@ -125,6 +153,11 @@ function markJobAsCut(services) {
     { ...services, createId: () => 'leftover' },
     { projectId: records.project.id, leftoverKeys: ['0.0'] },
   );
+}
+
+function saveSetup(services) {
+  const lines = [{ priceType: 'sheet', thicknessMm: 15, finish: 'white', priceCents: 1 }];
+  return savePrices(services, lines, { defaultMarginPct: 40 });
 }
 
 function interceptMethods(target, methodNames, beforeCall) {
@@ -210,6 +243,17 @@ describe.each([
       savePaymentPlan(services, records.frozenQuote.id, { ...HALF_AND_HALF_PLAN, depositPct: 30 }),
   ],
   ['a payment delete', (services) => removePayment(services, records.paymentId)],
+  ['a receipt', (services) => shareReceipt(services, changedSale.paymentId, createTestI18n())],
+  [
+    'a revision',
+    (services) => reviseQuote({ ...services, createId: () => 'revision' }, changedSale.quote),
+  ],
+  [
+    'keeping the price of a changed design',
+    (services) => adoptCurrentDesign(services, changedSale.quote),
+  ],
+  ['a quote delete', (services) => removeQuote(services, records.frozenQuote)],
+  ['the first-run set-up', saveSetup],
   ['a price increase', raisePrices],
   ['a new split of boards', splitBoards],
   ['a second accepted quote', acceptSecondQuote],
@@ -218,6 +262,7 @@ describe.each([
     ({ database }) => database.runTransaction(moveProject, records.project.id, 'otherClient'),
   ],
   ['marking a job as cut', markJobAsCut],
+  ['reopening a cut job', (services) => unmarkAsCut(services, changedSale.projectId)],
   ['an offcut delete', (services) => removeOffcut(services, 'offcut')],
   ['a client delete', (services) => removeClient(services, records.client.id)],
   ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
