@@ -48,9 +48,17 @@ function describeBoards(t, parts) {
   return uniq(boards.map((board) => describePartMaterial(t, board))).join(', ');
 }
 
+/** Such a part has the role of a visible surface, but is made of the carcass's board. */
+function isConcealed(module, { role, type, key, zMm }) {
+  if (role === 'drawerFront') return zMm < module.depthMm;
+  return ['spacerStrip', 'crossMember'].includes(type) || key.startsWith('rearPlinth');
+}
+
 function listFinishes(t, module) {
-  const isInnerFront = (part) => part.role === 'drawerFront' && part.zMm < module.depthMm;
-  const partsByRole = groupBy(reject(module.parts, isInnerFront), 'role');
+  const partsByRole = groupBy(
+    reject(module.parts, (part) => isConcealed(module, part)),
+    'role',
+  );
   // A module without sides, such as a panel, has no carcass to tell from its front.
   if (!partsByRole.side) return [describeBoards(t, module.parts)];
   return Object.entries(ROLES_BY_SURFACE).flatMap(([surface, roles]) => {
