@@ -9,7 +9,8 @@ import { listCostedRooms } from './calculatePrices';
 import { getPriceName } from './labels';
 import { calculateProfitCents } from './quoteTotal';
 
-const MAX_NAMED_HARDWARE_COUNT = 2;
+// More materials, or hardware types, than this are counted instead of named.
+const MAX_NAME_COUNT = 2;
 
 /** Returns one cost line for each blank entry of the price list that the total depends on. */
 export function listUnpricedLines(costs, quote) {
@@ -23,13 +24,13 @@ export function listUnpricedLines(costs, quote) {
 }
 
 function listPriceNames(t, lines) {
-  const getName = (line) => getPriceName(t, line);
   const [hardwareLines, materialLines] = partition(lines, { priceType: 'hardware' });
-  if (hardwareLines.length <= MAX_NAMED_HARDWARE_COUNT) return lines.map(getName);
-  return [
-    ...materialLines.map(getName),
-    t('quotes.warnings.hardwareTypes', { count: hardwareLines.length }),
-  ];
+  return Object.entries({ materialTypes: materialLines, hardwareTypes: hardwareLines }).flatMap(
+    ([countKey, group]) =>
+      group.length <= MAX_NAME_COUNT
+        ? group.map((line) => getPriceName(t, line))
+        : t(`quotes.warnings.${countKey}`, { count: group.length }),
+  );
 }
 
 function listDesignWarnings(t, { quote, designs, cutPlan, costs }) {
@@ -61,12 +62,22 @@ function isTypedHardwareLow({ hardwareOverrideCents, typedHardwareQty, calculate
   return hasGrown || hardwareOverrideCents < calculated.hardwareCents;
 }
 
-function listProfitWarnings({ quote, costs, amounts }) {
+/** A room that joins the quote starts without labour, which is easy to miss beside the others'. */
+function listRoomsWithoutLabour({ rooms }) {
+  if (rooms.every(({ labourCents }) => labourCents === 0)) return [];
+  return rooms.filter(({ labourCents, materialCents }) => labourCents === 0 && materialCents > 0);
+}
+
+function listProfitWarnings({ quote, costs, amounts, prices }) {
+  const names = listRoomsWithoutLabour(prices)
+    .map(({ name }) => name)
+    .join(', ');
   const profitCents = calculateProfitCents(amounts);
   return [
     ...listCostedRooms(costs, quote)
       .filter(isTypedHardwareLow)
       .map(({ roomId, name }) => ({ type: 'lowHardware', roomId, messageValues: { name } })),
+    names && { type: 'missingLabour', messageValues: { names } },
     profitCents < 0 && { type: 'belowCost' },
     // Some joiners earn by their labour alone, and use no margin.
     profitCents === 0 && amounts.labourCents === 0 && amounts.totalCents > 0 && { type: 'atCost' },

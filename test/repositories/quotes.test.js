@@ -132,6 +132,26 @@ describe('a draft', () => {
       [],
     ],
     [
+      'labour in only one of two furnished rooms',
+      {
+        rooms: [
+          { name: 'Kitchen', modules: [buildOnePartModule()], labourCents: 1 },
+          { name: 'Hall', modules: [buildOnePartModule()] },
+        ],
+      },
+      ['missingLabour'],
+    ],
+    [
+      'no labour in an empty room',
+      {
+        rooms: [
+          { name: 'Kitchen', modules: [buildOnePartModule()], labourCents: 1 },
+          { name: 'Hall', modules: [] },
+        ],
+      },
+      [],
+    ],
+    [
       'a discount larger than its profit',
       { quote: { marginPct: 10, discountPct: 10 } },
       ['belowCost'],
@@ -155,6 +175,18 @@ describe('a draft', () => {
     const { quoteId } = await seedDraft(services, options);
 
     expect(await listWarningTypes(quoteId)).toEqual(expectedTypes);
+  });
+
+  test('counts its missing prices when there are too many to name', async () => {
+    const { quoteId } = await seedDraft(services, {
+      rooms: [{ name: 'Kitchen', modules: [buildTestModule('base')] }],
+    });
+    const pricing = await priceQuote(services, quoteId);
+    pricing.costs.materialLines.forEach((line) => Object.assign(line, { priceCents: null }));
+
+    const [warning] = listDraftWarnings(t, pricing, '2027-01-11');
+
+    expect(warning.messageValues.names).toMatch(/^4 materials/);
   });
 
   test('is not frozen if it was edited while its PDF printed', async () => {

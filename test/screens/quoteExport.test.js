@@ -263,6 +263,15 @@ describe('a frozen quote', () => {
     });
   });
 
+  test('says before deleting an accepted one that its balance goes too', async () => {
+    await renderProfitableQuote();
+    await selectStatus('Accepted');
+
+    await selectQuoteMenuItem('Delete quote');
+
+    expect(screen.getByText(/no longer be listed as to receive/)).toBeOnTheScreen();
+  });
+
   test('is deleted with its PDF and its copy of the logo', async () => {
     const { files } = await renderProfitableQuote();
     const expectedPaths = listPaths(files);

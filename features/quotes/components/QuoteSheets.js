@@ -162,7 +162,10 @@ export default function QuoteSheets({ quote, pricing, actions }) {
       return (
         <ConfirmDeleteSheet
           title={t('quotes.delete')}
-          message={t('quotes.deleteMessage', { number: quote.number })}
+          message={t(
+            quote.status === 'accepted' ? 'quotes.deleteAcceptedMessage' : 'quotes.deleteMessage',
+            { number: quote.number },
+          )}
           onDelete={() => removeQuote(services, quote)}
           onClose={closeBottomSheet}
         />
