@@ -3,9 +3,9 @@
 import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { RECORD_TABLES } from '../repositories/recordTables';
 import { writeBackupFile } from '../test/support/backupActions';
 import { createStorageServices } from '../test/support/createStorageServices';
+import { dumpDatabase } from '../test/support/createTestDatabase';
 import { buildTestModule } from '../test/support/seedRecords';
 import { seedWorkshop } from '../test/support/seedWorkshop';
 
@@ -23,24 +23,6 @@ function buildModules() {
   );
 }
 
-async function dumpTable(connection, table) {
-  const columns = await connection.getAllAsync('SELECT name FROM pragma_table_info(?)', [table]);
-  const literals = columns.map(({ name }) => `quote(${name})`).join(', ');
-  const rows = await connection.getAllAsync(`SELECT ${literals} FROM ${table} ORDER BY rowid`);
-  return rows.map((row) => `INSERT INTO ${table} VALUES (${Object.values(row).join(', ')})`);
-}
-
-async function dumpDatabase(connection, schemaVersion) {
-  const schema = await connection.getAllAsync(
-    'SELECT sql FROM sqlite_schema WHERE sql IS NOT NULL',
-  );
-  const statements = schema.map(({ sql }) => sql);
-  for (const table of RECORD_TABLES) statements.push(...(await dumpTable(connection, table)));
-  return ['BEGIN', ...statements, `PRAGMA user_version = ${schemaVersion}`, 'COMMIT;\n'].join(
-    ';\n',
-  );
-}
-
 async function generateFixtures() {
   const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'esquadro-'));
   const services = await createStorageServices(cacheDirectory);
@@ -48,10 +30,7 @@ async function generateFixtures() {
   await seedWorkshop(services, buildModules());
 
   const outputPrefix = `test/fixtures/version-${database.schemaVersion}`;
-  writeFileSync(
-    `${outputPrefix}.sql`,
-    await database.runQuery(dumpDatabase, database.schemaVersion),
-  );
+  writeFileSync(`${outputPrefix}.sql`, await database.runQuery(dumpDatabase));
   copyFileSync(await writeBackupFile(services), `${outputPrefix}.esquadro`);
   rmSync(cacheDirectory, { recursive: true });
 }

@@ -78,7 +78,7 @@ async function seedChangedSale(services) {
   return { projectId, paymentId, quote: { id: quoteId, projectId } };
 }
 
-beforeEach(async () => {
+beforeAll(async () => {
   // discardFiles logs a failed delete.
   jest.spyOn(console, 'warn').mockImplementation();
   const directory = createTemporaryDirectory();

@@ -5,6 +5,7 @@ import { getQuote, listProjectQuotes, updateQuote } from '../../repositories/quo
 import { getSettings, updateSettings } from '../../repositories/settings';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { dumpDatabase, loadDump } from '../support/createTestDatabase';
 import { buildTestModule } from '../support/seedRecords';
 import { seedWorkshop } from '../support/seedWorkshop';
 
@@ -27,14 +28,19 @@ const TRUNCATED_JSON = '{"widthMm": 60';
 
 let database;
 let records;
+let seededDump;
 
-beforeEach(async () => {
+beforeAll(async () => {
   const services = await createStorageServices(createTemporaryDirectory());
-  ({ database } = services);
   records = await seedWorkshop(services, [
     buildTestModule('base', { number: 1 }),
     buildTestModule('base', { number: 2, xMm: 2000 }),
   ]);
+  seededDump = await services.database.runQuery(dumpDatabase);
+});
+
+beforeEach(async () => {
+  database = await loadDump(seededDump);
 });
 
 function writeFirstRow(connection, table, column, json) {

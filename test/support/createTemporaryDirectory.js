@@ -4,11 +4,11 @@ import path from 'node:path';
 
 const directories = [];
 
-afterEach(() => {
-  for (const directory of directories.splice(0)) rmSync(directory, { recursive: true });
+afterAll(() => {
+  for (const directory of directories) rmSync(directory, { recursive: true });
 });
 
-/** Returns an empty directory that is deleted after the test. */
+/** Returns an empty directory that is deleted after the last test of the file. */
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'esquadro-'));
   directories.push(directory);

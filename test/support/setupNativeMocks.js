@@ -20,9 +20,15 @@ TextInput.prototype.setSelection = jest.fn();
 // React captures a stack for every element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
+// React reads this clock for every fiber, and the preset's jest.fn would record each call.
+performance.now = Date.now;
+
 // The timeout is in fake time, so a slow machine does not reach it.
 configure({ asyncUtilTimeout: 3000 });
 
-beforeEach(() => {
+function resetClock() {
   jest.useFakeTimers({ now: new Date('2027-01-11T08:00:00-03:00') });
-});
+}
+
+beforeAll(resetClock);
+beforeEach(resetClock);

@@ -1,5 +1,7 @@
-import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { assert, asyncProperty, integer } from 'fast-check';
+import { createFakeFiles } from '../../../dev/fakes/createFakeFiles';
 import { restoreBackup } from '../../../features/backup/services/restoreBackup';
 import {
   buildPickedDocument,
@@ -9,20 +11,38 @@ import {
 } from '../../support/backupActions';
 import { createStorageServices } from '../../support/createStorageServices';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
+import { dumpDatabase, loadDump } from '../../support/createTestDatabase';
 import { executeSqlInFile } from '../../support/executeSqlInFile';
 import { seedSettings } from '../../support/seedQuoteRecords';
 import { seedWorkshop } from '../../support/seedWorkshop';
 
-let source;
+let seededDump;
+let seededFiles;
+let validBackupPath;
 let target;
 let backupPath;
 
+async function createSeededServices() {
+  const services = await createStorageServices(createTemporaryDirectory());
+  await seedWorkshop(services);
+  return services;
+}
+
+beforeAll(async () => {
+  validBackupPath = await writeBackupFile(await createSeededServices());
+  const { database, files } = await createSeededServices();
+  seededDump = await database.runQuery(dumpDatabase);
+  seededFiles = files;
+});
+
 beforeEach(async () => {
-  source = await createStorageServices(createTemporaryDirectory());
-  target = await createStorageServices(createTemporaryDirectory());
-  await seedWorkshop(source);
-  await seedWorkshop(target);
-  backupPath = await writeBackupFile(source);
+  target = {
+    ...(await createStorageServices(createTemporaryDirectory())),
+    database: await loadDump(seededDump),
+    files: createFakeFiles({ entries: seededFiles.urisByPath }),
+  };
+  backupPath = join(createTemporaryDirectory(), 'picked.esquadro');
+  copyFileSync(validBackupPath, backupPath);
 });
 
 /** Expects a rejection with backup.errors[errorName] before any question or change. */
@@ -100,6 +120,7 @@ test.each([
 });
 
 test('refuses a record that names a path outside app storage', async () => {
+  const source = await createSeededServices();
   await seedSettings(source.database, { logoPath: 'SQLite/esquadro.db' });
   backupPath = await writeBackupFile(source);
 

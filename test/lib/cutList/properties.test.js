@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
 import Papa from 'papaparse';
@@ -22,9 +23,13 @@ import {
 } from '../../support/cutListFixtures';
 import { buildPreset } from '../furniture/support/inspectParts';
 
+// A doubled part is cut as two unbanded blanks, which these properties do not model.
+const SINGLE_BOARD_PRESETS = MODULE_PRESETS.filter(
+  ({ key }) => !buildPreset(key).parts.some(({ isDoubled }) => isDoubled),
+);
+
 const moduleFieldsArbitrary = fc.record({
-  // A floating shelf is doubled, so it is not one board.
-  preset: fc.constantFrom(...MODULE_PRESETS.filter(({ key }) => key !== 'floatingShelf')),
+  preset: fc.constantFrom(...SINGLE_BOARD_PRESETS),
   frontFinish: fc.constantFrom(...BOARD_FINISHES),
   frontDecor: fc.constantFrom(
     null,
@@ -35,23 +40,29 @@ const moduleFieldsArbitrary = fc.record({
   handleStyle: fc.constantFrom('bar', 'groove'),
   carcassThicknessMm: fc.constantFrom(15, 18),
 });
-const modulesArbitrary = fc
-  .array(moduleFieldsArbitrary, { minLength: 1, maxLength: 5 })
-  .map((list) =>
-    list.map(({ preset, ...constructionOptions }, index) =>
-      buildPreset(preset.key, { number: index + 1, constructionOptions }),
-    ),
-  );
 // A trim of 200 mm makes the tall parts oversize.
 const sawArbitrary = fc.record({
   kerfMm: fc.integer({ min: 0, max: 5 }),
   trimMm: fc.constantFrom(0, 10, 200),
 });
+const inputsArbitrary = fc.record({
+  moduleFields: fc.array(moduleFieldsArbitrary, { minLength: 1, maxLength: 5 }),
+  saw: sawArbitrary,
+});
+
+// The seed is fixed, so every property draws the same inputs, and each is laid out once.
+const buildCase = memoize(async ({ moduleFields, saw }) => {
+  const modules = moduleFields.map(({ preset, ...constructionOptions }, index) =>
+    buildPreset(preset.key, { number: index + 1, constructionOptions }),
+  );
+  const settings = { ...CUTTING_SETTINGS, ...saw };
+  return { modules, settings, cutPlan: await buildCutPlan(modules, settings) };
+}, JSON.stringify);
 
 function assertForCutPlans(checkCutPlan) {
-  const property = fc.asyncProperty(modulesArbitrary, sawArbitrary, async (modules, saw) => {
-    const settings = { ...CUTTING_SETTINGS, ...saw };
-    await checkCutPlan(await buildCutPlan(modules, settings), { modules, settings });
+  const property = fc.asyncProperty(inputsArbitrary, async (inputs) => {
+    const { cutPlan, modules, settings } = await buildCase(inputs);
+    await checkCutPlan(cutPlan, { modules, settings });
   });
   return fc.assert(property, { numRuns: 15 });
 }
