@@ -36,7 +36,14 @@ test('lists only the filled dimensions of a project', async () => {
   const { database, projectId, note } = await setUpNote({ dimensions: [{}, { valueMm: 3200 }] });
 
   expect(await database.runQuery(listProjectDimensions, projectId)).toEqual([
-    { id: note.dimensions[1].id, number: 2, label: '', valueMm: 3200, noteTitle: 'Sink wall' },
+    {
+      id: note.dimensions[1].id,
+      number: 2,
+      label: '',
+      valueMm: 3200,
+      noteTitle: 'Sink wall',
+      roomId: null,
+    },
   ]);
 });
 

@@ -4,6 +4,7 @@ import { createAgendaServices } from '../support/agendaActions';
 import { changeAppState } from '../support/changeAppState';
 import { renderApp, restartApp } from '../support/renderApp';
 import { seedAppointment } from '../support/seedAppointment';
+import { seedClient } from '../support/seedRecords';
 import { pressButton, pressTab } from '../support/userActions';
 
 let services;
@@ -136,4 +137,18 @@ test('names months and days in Portuguese', async () => {
 
   expect(screen.getByText('Janeiro 2027')).toBeOnTheScreen();
   expect(screen.getByText('Terça-feira, 12 de janeiro de 2027')).toBeOnTheScreen();
+});
+
+test("shows a client's appointments ten at a time", async () => {
+  const client = await seedClient(services.database);
+  for (let index = 0; index < 12; index += 1) {
+    await seedAppointment(services.database, { clientId: client.id });
+  }
+  await renderApp(services);
+
+  await pressButton(client.name);
+  expect(screen.getAllByText('Visit')).toHaveLength(10);
+
+  await pressButton('Show more');
+  expect(screen.getAllByText('Visit')).toHaveLength(12);
 });
