@@ -5,8 +5,9 @@ import { listClients } from '../../repositories/clients';
 import { getDesign } from '../../repositories/designs';
 import { listFilePaths } from '../../repositories/filePaths';
 import { getNote, listNotes } from '../../repositories/notes';
+import { getProjectAccount } from '../../repositories/payments';
 import { listProjects } from '../../repositories/projects';
-import { getQuote, listProjectQuotes } from '../../repositories/quotes';
+import { getQuote, listProjectQuotes, updateQuote } from '../../repositories/quotes';
 import { countAllRows } from '../../repositories/recordTables';
 import { getSettings } from '../../repositories/settings';
 import { createDatabase } from '../../services/database/createDatabase';
@@ -19,6 +20,7 @@ import {
   openFixtureConnection,
   restoreBackupFixture,
 } from '../support/releasedFixtures';
+import { seedPayment } from '../support/seedQuoteRecords';
 
 describe.each([
   ['database', openDatabaseFixture],
@@ -75,7 +77,19 @@ describe.each([
       marginPct: 33.33,
       hasDamagedTerms: false,
       currency: 'BRL',
+      expiresOn: '2027-01-17',
       snapshot: { prices: { rooms: [{ labourCents: 5000000001 }] } },
+    });
+  });
+
+  test('owes the total of its frozen quote on delivery, less what is paid', async () => {
+    const [, { id, totalCents }] = await database.runQuery(listProjectQuotes, project.id);
+    await database.runTransaction(updateQuote, id, { status: 'accepted' });
+
+    await seedPayment(database, project.id, { amountCents: 10000 });
+
+    expect(await database.runQuery(getProjectAccount, project.id, '2027-01-11')).toMatchObject({
+      openInstalments: [{ amountCents: totalCents - 10000, anchor: 'delivery' }],
     });
   });
 });

@@ -1,4 +1,6 @@
+import { buildWorkshopCutList } from '../../../lib/cutList/cutPlan';
 import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
+import { assignOffcuts } from '../../../lib/offcuts/stock';
 import { listSheetPrices } from '../../../repositories/sheetPrices';
 import { buildCutPlan } from '../../support/buildCutPlan';
 import { createTestDatabase } from '../../support/createTestDatabase';
@@ -114,4 +116,13 @@ test('names a typed bottom that no longer reaches its side in a warning', async 
   expect(await listModuleCutWarnings(base)).toEqual([
     '1 Base cabinet · Parts no longer meet: Bottom stops 301 mm short of Side.',
   ]);
+});
+
+test('assigns an offcut that a part without grain fits only when turned', () => {
+  const modules = [buildModuleWithParts([{ widthMm: 700, heightMm: 400 }])];
+  const offcut = { thicknessMm: 15, finish: 'white', decor: null, lengthMm: 600, widthMm: 900 };
+
+  const { materials } = assignOffcuts(buildWorkshopCutList(modules, CUTTING_SETTINGS), [offcut]);
+
+  expect(materials[0].offcuts).toEqual([offcut]);
 });

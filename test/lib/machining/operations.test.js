@@ -1,6 +1,7 @@
 import { buildWorkshopCutList } from '../../../lib/cutList/cutPlan';
 import { listRows } from '../../../lib/cutList/partTable';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
+import { listCupCenters } from '../../../lib/machining/hinges';
 import { deriveMachining } from '../../../lib/machining/operations';
 import { splitByVariant } from '../../../lib/machining/variants';
 import { CUTTING_SETTINGS } from '../../support/cutListFixtures';
@@ -87,6 +88,23 @@ describe('hinges', () => {
     const base = buildPreset('base', { constructionOptions: { cupDistanceMm: 6 } });
 
     expect(listOperations(base, 'door1', 'cup')).toMatchObject([{ distanceMm: 23.5 }]);
+  });
+
+  test('a cup leaves 2 mm of a 12 mm door', () => {
+    const base = buildPreset('base', { constructionOptions: { frontThicknessMm: 12 } });
+
+    expect(listOperations(base, 'door1', 'cup')).toMatchObject([{ depthMm: 10 }]);
+  });
+
+  test.each([
+    ['left', { xMm: 21.5, yMm: 100 }],
+    ['right', { xMm: 375.5, yMm: 100 }],
+    ['bottom', { xMm: 100, yMm: 21.5 }],
+    ['top', { xMm: 100, yMm: 695.5 }],
+  ])('a cup on the %s edge of a 397 × 717 door is centred at %j', (edge, expectedCenter) => {
+    const cup = { edge, distanceMm: 21.5, positionsMm: [100] };
+
+    expect(listCupCenters({ widthMm: 397, heightMm: 717 }, cup)).toEqual([expectedCenter]);
   });
 
   test('a middle hinge moves to 40 above a shelf at its height', () => {

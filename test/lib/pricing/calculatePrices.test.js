@@ -73,6 +73,15 @@ test('each line is within a cent of its exact selling price', () => {
   });
 });
 
+test('a typed hardware cost of zero replaces the calculated one', () => {
+  const costs = { rooms: [{ roomId: 'room', materialCents: 20000, hardwareCents: 5000 }] };
+  const room = { roomId: 'room', labourCents: 0, hardwareOverrideCents: 0 };
+
+  const { amounts } = calculatePrices(costs, { rooms: [room], items: [], marginPct: 0 });
+
+  expect(amounts.totalCents).toBe(20000);
+});
+
 test('rounds the cost of an item half-up: 1.005 m at 1.00 is 1.01', () => {
   expect(calculateItemCostCents({ quantity: 1.005, unitCostCents: 100 })).toBe(101);
 });
