@@ -7,11 +7,29 @@ const origin = `http://localhost:${port}`;
 // A quote draws its pictures in the background, which would take every core in software GL.
 const LOW_PICTURE_QUALITY = { name: 'fakes.graphics', value: JSON.stringify({ mode: 'low' }) };
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Chromium would load two hidden address bar pages for each test, at over a second of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats the entries that stop background requests
+  // and those that keep navigation and input deterministic.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 module.exports = defineConfig({
   testDir: 'test/e2e',
   timeout: 300000,
   expect: { timeout: 30000 },
   workers: 2,
+  fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
   use: {
@@ -24,7 +42,10 @@ module.exports = defineConfig({
     timezoneId: 'America/Sao_Paulo',
     actionTimeout: 30000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES}`],
+    },
   },
   webServer: {
     command: `npm run export && npm run serve -- --port ${port}`,

@@ -11,9 +11,11 @@ test('a toast stands above every control of the screen', async ({ page }) => {
   await setRoomSize(page, { widthMm: 500, heightMm: 2600 });
 
   // The cabinet is narrowed to fit the room, which a toast reports.
-  await addModule(page, 'Base cabinet');
+  const [toastBox] = await Promise.all([
+    page.getByTestId('toast').boundingBox(),
+    addModule(page, 'Base cabinet'),
+  ]);
 
-  const toastBox = await page.getByTestId('toast').boundingBox();
   const backBox = await findControl(page, 'button', 'Back').boundingBox();
   expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(backBox.y);
 });
