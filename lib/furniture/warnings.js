@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { getBlankThicknessMm, isBoard } from '../materials/surfaces';
 import { listApplianceLayouts } from './appliances';
 import { UPRIGHT_OVERLAP_MM } from './builders/buildCarcass';
+import { hasSiphon } from './builders/buildPullOuts';
 import { listDamageWarnings } from './damage';
 import { listFitProblems } from './partFit';
 import { getBoardKey } from './partKeys';
@@ -69,6 +70,15 @@ function listOvenWarnings(module) {
     .map((widthMm) => createWarning('narrowOven', { widthMm, limitMm: USUAL_OVEN_OPENING_MM }));
 }
 
+/** A drawer that is too narrow for two boxes is built as one, in the way of the siphon. */
+function listSiphonWarnings({ widthMm, parts, constructionOptions }) {
+  const crossesMiddle = (part) =>
+    part.type === 'drawerBottom' && part.xMm < widthMm / 2 && part.xMm + part.widthMm > widthMm / 2;
+  return hasSiphon(constructionOptions) && parts.some(crossesMiddle)
+    ? [createWarning('drawerAtSiphon')]
+    : [];
+}
+
 /** Only boards have a standard thickness. That of a doubled board is the one of its blanks. */
 export function hasNonStandardThickness(part, { standardThicknesses }) {
   return isBoard(part) && !standardThicknesses.includes(getBlankThicknessMm(part));
@@ -113,6 +123,7 @@ export function listModuleWarnings(module, settings) {
       ...listDoorWarnings(module),
       ...listShelfWarnings(module),
       ...listOvenWarnings(module),
+      ...listSiphonWarnings(module),
     ],
     (warning) => JSON.stringify(warning),
   );

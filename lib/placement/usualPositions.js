@@ -2,7 +2,7 @@
 // usualPosition trait of its preset says which items those are, and on which side of one it goes.
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { getModuleTraits } from '../furniture/traits';
-import { isInside, isOverlapping } from '../geometry/boxes';
+import { getLength, isInside, isOverlapping } from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
 import { isStructure } from '../rooms/obstacleTypes';
 import { addClearances } from './clearances';
@@ -12,7 +12,7 @@ import { isColliding } from './hollows';
 import { orientItem } from './slots';
 import { getWallSpace } from './space';
 import { getMatchedRange, placeAbove, placeBelow } from './stacking';
-import { alignFace, getItemWall, getWallBox } from './walls';
+import { alignFace, centerOn, getItemWall, getWallBox } from './walls';
 
 function listAnchors(design, wall, anchorKeys) {
   const items = listItems(design).filter((item) => getItemWall(item) === wall);
@@ -71,6 +71,12 @@ function placeBehindAnchor(design, space, newModule, anchor) {
   return hasRoom ? [module, movedAnchor] : null;
 }
 
+function placeMidWall(design, space, newModule) {
+  if (!Number.isFinite(getLength(space.roomBox, 'x'))) return null;
+  const module = centerOn(orientItem(space, newModule), space.roomBox);
+  return isFree(addClearances(design, space, module), module) ? [module] : null;
+}
+
 const PLACERS_BY_SIDE = {
   above: placeOverAnchor,
   below: placeUnderAnchor,
@@ -85,5 +91,6 @@ export function placeAtUsualPosition(design, space, module) {
     const items = attemptEdit(() => PLACERS_BY_SIDE[side](design, space, module, anchor));
     if (items) return items;
   }
-  return null;
+  // A headboard without a bed goes where the bed would, which leaves room for two nightstands.
+  return side === 'behind' ? placeMidWall(design, space, module) : null;
 }

@@ -3,8 +3,8 @@
 // has their parts; one about a hob has the minY that clears it. fixes.js resolves them.
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
+import { hasSiphon } from '../furniture/builders/buildPullOuts';
 import { getPartBox } from '../furniture/partGeometry';
-import { getModuleTraits } from '../furniture/traits';
 import { isInside, isOverlapping } from '../geometry/boxes';
 import { indexByColumn } from '../geometry/boxSets';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
@@ -117,7 +117,7 @@ function listModulePlacementWarnings(space, module) {
 
 /** Returns a warning for each water or drain point among items that a drawer of module runs into. */
 function listPipeWarnings(module, items) {
-  if (!['sink', 'basin'].includes(getModuleTraits(module).fixtureType)) return [];
+  if (!hasSiphon(module.constructionOptions)) return [];
   const drawerBoxes = module.parts
     .filter(({ type }) => type === 'drawerSide' || type === 'drawerEnd')
     .map((part) => convertToRoomBox(module, getPartBox(part)));

@@ -128,6 +128,10 @@ function buildDrawerBox(module, group, names, box) {
   };
 }
 
+export function hasSiphon({ fixtureType }) {
+  return fixtureType === 'sink' || fixtureType === 'basin';
+}
+
 /**
  * Under a sink, a drawer is a U: two boxes with a channel for the siphon between them. Each has a
  * slide on one side only, so one front end runs across both and carries their inner sides.
@@ -135,7 +139,7 @@ function buildDrawerBox(module, group, names, box) {
 function buildDrawerBody(module, group, box) {
   const channel = centerSpan(getWholeFace(module), SIPHON.channelWidthMm);
   const crossesSiphon =
-    ['sink', 'basin'].includes(module.constructionOptions.fixtureType) &&
+    hasSiphon(module.constructionOptions) &&
     Math.min(channel.minX - box.minX, box.maxX - channel.maxX) >= SIPHON.minBoxWidthMm;
   if (!crossesSiphon) return Object.values(buildDrawerBox(module, group, group, box));
 

@@ -127,3 +127,14 @@ test.each([
 
   expect(listMessages(buildWithZone('tower', zone, { widthMm }))).toEqual(expectedMessages);
 });
+
+test.each([
+  [416, []],
+  [415, ['furniture.warnings.drawerAtSiphon']],
+])('a vanity %i mm wide has the warnings %j', (widthMm, expectedKeys) => {
+  const warnings = listModuleWarnings(buildPreset('vanity', { widthMm }), {
+    standardThicknesses: [],
+  });
+
+  expect(warnings.map(({ messageKey }) => messageKey)).toEqual(expectedKeys);
+});

@@ -29,7 +29,7 @@ describe('in a bedroom', () => {
 
   test.each([
     ['before', [BED, HEADBOARD]],
-    ['after', [{ ...HEADBOARD, position: { alongWallMm: 660 } }, BED]],
+    ['after', [HEADBOARD, BED]],
   ])('a bed that is added %s its headboard stands against it', (_, descriptions) => {
     expect(getPosition(buildRoom(...descriptions), 'o1')).toMatchObject({
       alongWallMm: 710,
@@ -39,6 +39,12 @@ describe('in a bedroom', () => {
 
   test('two nightstands take one side of the bed each', () => {
     expect(listWallDistances(buildRoom(BED, NIGHTSTAND, NIGHTSTAND))).toEqual([660 - 450, 2340]);
+  });
+
+  test('without a bed, they take one side of the headboard each', () => {
+    expect(listWallDistances(buildRoom(HEADBOARD, NIGHTSTAND, NIGHTSTAND))).toEqual([
+      660, 210, 2340,
+    ]);
   });
 
   test('a nightstand hangs on a headboard that reaches behind it', () => {
