@@ -143,7 +143,7 @@ function ProposalSheet({ design, wall }) {
         />
         <View style={styles.switches}>
           {switches.map(({ name, isOn, changes }) => (
-            <View key={name} style={styles.switch}>
+            <View key={name} style={name === 'hasMicrowave' ? styles.wideSwitch : styles.switch}>
               <Checkbox
                 label={t(`design.fill.options.${name}`)}
                 isChecked={isOn}
@@ -189,4 +189,6 @@ const styles = StyleSheet.create({
     minHeight: 4 * TOUCH_TARGET_SIZE,
   },
   switch: { width: '50%' },
+  // Leaves the two corners a row of their own, each on its side.
+  wideSwitch: { width: '100%' },
 });
