@@ -1,4 +1,4 @@
-// The tables that a backup has in addition to the records. docs/backup.md describes the format.
+// The tables that a backup has in addition to the records. docs/storage.md describes the format.
 import { BACKUP_APPLICATION_ID, BACKUP_FORMAT_VERSION } from '../lib/backup/format';
 import { insertRow } from './sql';
 

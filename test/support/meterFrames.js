@@ -1,4 +1,5 @@
-// Frames as hex. Unless marked synthetic, they are the published captures that docs/measuring.md credits.
+// Frames as hex. Unless marked synthetic, they are the published captures that
+// docs/device-services.md credits.
 
 export const BOSCH_LENGTH_FRAMES = {
   2271: 'c055100608ba01b4591140000000000000000012',
