@@ -8,12 +8,27 @@ import { findClientByName, insertClient, listClients } from '../repositories/cli
 import ActionBar from './common/ActionBar';
 import BottomSheet from './common/BottomSheet';
 import Button from './common/Button';
+import ConfirmSheet from './common/ConfirmSheet';
 import EmptyState from './common/EmptyState';
-import FilterBar from './common/FilterBar';
+import FilterBar, { SearchField } from './common/FilterBar';
 import ListRow from './common/ListRow';
 import PagedList from './common/PagedList';
-import SearchField from './common/SearchField';
-import SameNameSheet from './SameNameSheet';
+
+/** Asks before a second client gets the name of existingClient. */
+export function SameNameSheet({ existingClient: { name, city, phone }, ...bottomSheetProps }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      title={t('clients.sameName.title')}
+      message={t('clients.sameName.message', {
+        client: [name, city, phone].filter(Boolean).join(' · '),
+      })}
+      confirmLabel={t('clients.sameName.confirm')}
+      confirmVariant="primary"
+      {...bottomSheetProps}
+    />
+  );
+}
 
 /** Searches the clients, or adds one under the typed name. onSelect receives { id, name }. */
 export default function ClientPickerSheet({ onSelect, onClose }) {

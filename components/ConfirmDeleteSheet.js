@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ConfirmSheet from './common/ConfirmSheet';
 
 /** Confirms the deletion of the record that the screen shows, awaits onDelete and goes back. */
-export default function ConfirmDeleteSheet({ onDelete, ...sheetProps }) {
+export default function ConfirmDeleteSheet({ onDelete, ...bottomSheetProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -14,6 +14,10 @@ export default function ConfirmDeleteSheet({ onDelete, ...sheetProps }) {
   }
 
   return (
-    <ConfirmSheet confirmLabel={t('common.delete')} onConfirm={deleteAndGoBack} {...sheetProps} />
+    <ConfirmSheet
+      confirmLabel={t('common.delete')}
+      onConfirm={deleteAndGoBack}
+      {...bottomSheetProps}
+    />
   );
 }

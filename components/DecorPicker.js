@@ -83,7 +83,8 @@ export default function DecorPicker({ label, finish, value, usedDecors = [], onC
   const decors = uniqBy([...usedDecors, ...listOfferedDecors(storedDecors)], 'id').filter(
     (decor) => decor.finish === finish && decor.id !== newDecor?.id,
   );
-  const findNamesake = (name) => findDecorByName(t, [...decors, ...storedDecors], { finish, name });
+  const findDecorWithName = (name) =>
+    findDecorByName(t, [...decors, ...storedDecors], { finish, name });
 
   function selectDecor(decor) {
     setNewDecor(null);
@@ -94,7 +95,7 @@ export default function DecorPicker({ label, finish, value, usedDecors = [], onC
   function changeNewDecor(decor) {
     setNewDecor(decor);
     const name = decor.name.trim() || decor.color;
-    onChange(toPartDecor(findNamesake(name) ?? { ...decor, name }));
+    onChange(toPartDecor(findDecorWithName(name) ?? { ...decor, name }));
   }
 
   function startNewDecor() {
@@ -138,7 +139,7 @@ export default function DecorPicker({ label, finish, value, usedDecors = [], onC
             label={t('materials.decors.name')}
             value={newDecor.name}
             hint={t(
-              findNamesake(newDecor.name)
+              findDecorWithName(newDecor.name)
                 ? 'materials.decors.knownName'
                 : 'materials.decors.nameHint',
             )}

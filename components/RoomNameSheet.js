@@ -13,12 +13,12 @@ export function listUsualRoomNames(t) {
 }
 
 /** Asks for the name of a room or a project, in a field named label, and offers the usual rooms. */
-export default function RoomNameSheet({ label, initialName = '', onSubmit, ...sheetProps }) {
+export default function RoomNameSheet({ label, initialName = '', onSubmit, ...bottomSheetProps }) {
   const { t } = useTranslation();
   const form = useSchemaForm({ name: createTextSchema(t) }, { name: initialName });
   const name = useWatch({ control: form.control, name: 'name' });
   return (
-    <FormSheet form={form} onSubmit={(values) => onSubmit(values.name)} {...sheetProps}>
+    <FormSheet form={form} onSubmit={(values) => onSubmit(values.name)} {...bottomSheetProps}>
       <FormField name="name" label={label} />
       <ChoiceGroup
         options={listUsualRoomNames(t).map((value) => ({ value, label: value }))}

@@ -1,3 +1,5 @@
+import { COLORS } from './theme';
+
 export const DRAWING_COLORS = {
   outline: '#64748B',
   room: '#FFFFFF',
@@ -22,4 +24,38 @@ export const DRAWING_COLORS = {
   selectionFill: 'rgba(37, 99, 235, 0.12)',
   pushedFill: 'rgba(255, 255, 255, 0.7)',
   outsideFill: 'rgba(185, 28, 28, 0.18)',
+};
+
+export const DIAGRAM_COLORS = {
+  waste: COLORS.controlBorder,
+  offcut: COLORS.border,
+  part: COLORS.selectionSurface,
+  outline: COLORS.secondaryText,
+  grain: '#D9C7AE',
+  banding: COLORS.banding,
+  highlight: 'rgba(37, 99, 235, 0.18)',
+  dimmed: 'rgba(246, 248, 251, 0.72)',
+  fence: COLORS.selection,
+  blade: COLORS.danger,
+};
+
+export const SCENE_COLORS = {
+  floor: '#CEC7BC',
+  wall: '#DFDBD5',
+  shadow: '#2B2620',
+  boardCore: '#B79B73',
+  handle: '#62676E',
+  aluminium: '#A9ADB2',
+  brass: '#B8963E',
+  chrome: '#A4A9AF',
+  worktop: '#6F7175',
+  sinkBasin: '#83888F',
+  applianceSteel: '#BEC1C6',
+  applianceTrim: '#34373C',
+  applianceGlass: '#16181C',
+  enamel: '#F5F5F3',
+  daylight: '#DDEDFA',
+  linen: '#EFECE6',
+  upholstery: '#A99F92',
+  blanket: '#7F8B7A',
 };

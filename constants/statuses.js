@@ -25,3 +25,24 @@ export const SUBSCRIPTION_STATUS_COLORS = {
   expired: COLORS.statusGrey,
   none: COLORS.statusGrey,
 };
+
+export const QUOTE_STATUS_COLORS = {
+  draft: COLORS.statusGrey,
+  sent: COLORS.statusBlue,
+  accepted: COLORS.statusGreen,
+  rejected: COLORS.danger,
+};
+
+export const QUOTE_STATUSES = Object.keys(QUOTE_STATUS_COLORS);
+
+export const APPOINTMENT_TYPE_COLORS = {
+  visit: COLORS.statusGrey,
+  measuring: COLORS.statusBlue,
+  delivery: COLORS.statusGreen,
+};
+
+export const APPOINTMENT_STATUS_COLORS = {
+  scheduled: COLORS.statusBlue,
+  overdue: COLORS.statusAmber,
+  done: COLORS.statusGreen,
+};

@@ -1,6 +1,6 @@
 // The two money filters of the Projects list. Each source selects a projectId, an amountCents and a
 // currency, from the covering indexes alone: a row of quotes holds a whole document.
-import { foldSearchQuery } from '../utils/searchText';
+import { foldSearchQuery } from '../utils/text';
 import { DUE_DAY_SQL } from './payments';
 import { buildSearchCondition } from './sql';
 

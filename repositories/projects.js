@@ -1,4 +1,4 @@
-import { foldSearchQuery, foldSearchText } from '../utils/searchText';
+import { foldSearchQuery, foldSearchText } from '../utils/text';
 import { buildSearchCondition, deleteRow, insertRow, updateRow } from './sql';
 
 const SELECT_PROJECTS = `SELECT projects.*, clients.name AS clientName

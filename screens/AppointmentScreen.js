@@ -13,7 +13,7 @@ import useAction from '../hooks/useAction';
 import useQuery from '../hooks/useQuery';
 import { deleteAppointment, getAppointment, updateAppointment } from '../repositories/appointments';
 
-export function DoneButton({ appointment }) {
+function DoneButton({ appointment }) {
   const { t } = useTranslation();
   const { database } = useServices();
   const { showMessage } = useToast();

@@ -11,7 +11,7 @@ import ScrollBody from '../components/common/ScrollBody';
 import { COLORS, SPACING } from '../constants/theme';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
 import { useEnableReminders } from '../features/agenda/hooks/useReminders';
-import BackupSheets, { CountTable } from '../features/backup/components/BackupSheets';
+import BackupBottomSheets, { CountTable } from '../features/backup/components/BackupBottomSheets';
 import useBackupActions from '../features/backup/hooks/useBackupActions';
 import useQuery from '../hooks/useQuery';
 import { countRecords } from '../repositories/recordTables';
@@ -65,7 +65,7 @@ export default function BackupScreen() {
           onPress={actions.startBackup}
         />
       </ActionBar>
-      <BackupSheets actions={actions} />
+      <BackupBottomSheets actions={actions} />
     </Screen>
   );
 }

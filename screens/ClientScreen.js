@@ -2,21 +2,46 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
 import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
+import Section from '../components/common/Section';
 import ContactButtons from '../components/ContactButtons';
 import DeleteRecordSheet from '../components/DeleteRecordSheet';
 import { useServices } from '../contexts/ServicesContext';
 import ClientAppointments from '../features/agenda/components/ClientAppointments';
 import { removeClient } from '../features/clients/services/removeClient';
-import ClientProjects from '../features/projects/components/ClientProjects';
-import NewProjectSheet from '../features/projects/components/NewProjectSheet';
-import useNewProjectSheet from '../features/projects/hooks/useNewProjectSheet';
+import NewProjectSheet, {
+  useNewProjectBottomSheet,
+} from '../features/projects/components/NewProjectSheet';
+import ProjectRow from '../features/projects/components/ProjectRow';
 import useQuery from '../hooks/useQuery';
 import { countClientRecords, getClient } from '../repositories/clients';
+import { listClientProjects } from '../repositories/projects';
+
+function ClientProjects({ clientId, onAdd }) {
+  const { t } = useTranslation();
+  const result = useQuery(listClientProjects, clientId);
+  return (
+    <Section title={t('common.tabs.projects')}>
+      <QueryResult result={result}>
+        {(projects) =>
+          projects.length > 0 && (
+            <Card isList>
+              {projects.map((project) => (
+                <ProjectRow key={project.id} project={project} />
+              ))}
+            </Card>
+          )
+        }
+      </QueryResult>
+      <Button variant="secondary" icon="add" label={t('projects.add')} onPress={onAdd} />
+    </Section>
+  );
+}
 
 function DeleteClientSheet({ client, onClose }) {
   const { t } = useTranslation();
@@ -55,7 +80,7 @@ export default function ClientScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
   const result = useQuery(getClient, clientId);
-  const newProjectSheet = useNewProjectSheet();
+  const newProject = useNewProjectBottomSheet();
   const [isDeleting, setIsDeleting] = useState(false);
   const client = result.data;
 
@@ -81,11 +106,11 @@ export default function ClientScreen({ navigation, route }) {
           <>
             <ScrollBody>
               <ClientDetails client={client} />
-              <ClientProjects clientId={clientId} onAdd={newProjectSheet.openSheet} />
+              <ClientProjects clientId={clientId} onAdd={newProject.openBottomSheet} />
               <ClientAppointments client={client} />
             </ScrollBody>
-            {newProjectSheet.isOpen && (
-              <NewProjectSheet initialClient={client} onClose={newProjectSheet.closeSheet} />
+            {newProject.isOpen && (
+              <NewProjectSheet initialClient={client} onClose={newProject.closeBottomSheet} />
             )}
             {isDeleting && (
               <DeleteClientSheet client={client} onClose={() => setIsDeleting(false)} />

@@ -7,11 +7,10 @@ import Columns from '../components/common/Columns';
 import FormScreen from '../components/common/FormScreen';
 import Section from '../components/common/Section';
 import DamagedSettingBanner from '../components/DamagedSettingBanner';
-import PriceField from '../components/PriceField';
+import PriceField, { useOptionalPrice } from '../components/PriceField';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
 import OptionalPrices from '../features/settings/components/OptionalPrices';
-import useOptionalPrice from '../hooks/useOptionalPrice';
 import useSchemaForm from '../hooks/useSchemaForm';
 import { getHardwareName } from '../lib/furniture/labels';
 import {

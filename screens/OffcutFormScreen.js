@@ -91,7 +91,7 @@ export default function OffcutFormScreen({ route }) {
           />
         )
       }
-      sheet={
+      bottomSheet={
         isDeleting && (
           <ConfirmDeleteSheet
             title={t('cutting.offcuts.delete')}

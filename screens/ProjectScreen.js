@@ -7,6 +7,7 @@ import Card from '../components/common/Card';
 import Columns from '../components/common/Columns';
 import Icon from '../components/common/Icon';
 import IconButton from '../components/common/IconButton';
+import ListRow from '../components/common/ListRow';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
@@ -15,19 +16,135 @@ import Tile from '../components/common/Tile';
 import Touchable from '../components/common/Touchable';
 import { PROJECT_STATUS_COLORS } from '../constants/statuses';
 import { SPACING } from '../constants/theme';
-import CutListTile from '../features/cutting/components/CutListTile';
-import MeasureTile from '../features/measuring/components/MeasureTile';
+import { useServices } from '../contexts/ServicesContext';
+import { loadCutPlan } from '../features/cutPlan/services/loadCutPlan';
 import NoteList from '../features/measuring/components/NoteList';
-import PaymentsRow from '../features/payments/components/PaymentsRow';
-import ProjectSheets from '../features/projects/components/ProjectSheets';
+import ProjectBottomSheets from '../features/projects/components/ProjectBottomSheets';
 import DesignChangedBanner from '../features/quotes/components/DesignChangedBanner';
-import QuoteTile from '../features/quotes/components/QuoteTile';
+import { findOrCreateQuote } from '../features/quotes/services/quoteLifecycle';
 import RoomList, { SingleRoomThumbnail } from '../features/rooms/components/RoomList';
 import { NewRoomSheet, RoomMenuSheet } from '../features/rooms/components/RoomSheets';
+import useAction from '../hooks/useAction';
+import useI18n from '../hooks/useI18n';
+import useLoader from '../hooks/useLoader';
 import useQuery from '../hooks/useQuery';
+import useToday from '../hooks/useToday';
+import { getQuoteStatusName } from '../lib/pricing/labels';
 import { isImplicitRoom } from '../lib/records/room';
+import { listNotes } from '../repositories/notes';
+import { getProjectAccount } from '../repositories/payments';
 import { countProjectRecords, getProject } from '../repositories/projects';
+import { listProjectQuotes } from '../repositories/quotes';
 import { listRooms } from '../repositories/rooms';
+
+function findFreeTitle(t, notes) {
+  const titles = notes.map((note) => note.title);
+  let number = notes.length + 1;
+  while (titles.includes(t('measuring.newTitle', { number }))) number += 1;
+  return t('measuring.newTitle', { number });
+}
+
+/** Starts a new note, which is stored with its first change. */
+function MeasureTile({ projectId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { data: notes } = useQuery(listNotes, projectId);
+
+  function openNewNote() {
+    const newTitle = findFreeTitle(t, notes ?? []);
+    navigation.navigate('Note', { projectId, noteId: createId(), newTitle });
+  }
+
+  return (
+    <Tile
+      icon="resize-outline"
+      title={t('measuring.measure')}
+      subtitle={notes && t('measuring.noteCount', { count: notes.length })}
+      onPress={openNewNote}
+    />
+  );
+}
+
+function loadUnmachinedCutPlan(services, projectId, options) {
+  return loadCutPlan(services, projectId, { ...options, hasMachining: false });
+}
+
+function describeCutPlan(t, { data, error }) {
+  if (error) return t('cutting.layout.unavailable');
+  if (!data?.cutPlan) return t('cutting.layout.calculating');
+  if (data.modules.length === 0) return t('cutting.noParts');
+  return t('cutting.sheetCount', { count: data.cutPlan.sheetCount });
+}
+
+function CutListTile({ projectId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const result = useLoader(loadUnmachinedCutPlan, projectId);
+  return (
+    <Tile
+      icon="grid-outline"
+      title={t('cutting.title')}
+      subtitle={describeCutPlan(t, result)}
+      onPress={() => navigation.navigate('CutList', { projectId })}
+    />
+  );
+}
+
+function describeNewestQuote(t, [quote]) {
+  if (!quote) return t('quotes.noneYet');
+  return t('quotes.tileSummary', { number: quote.number, status: getQuoteStatusName(t, quote) });
+}
+
+function QuoteTile({ projectId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { data: quotes } = useQuery(listProjectQuotes, projectId);
+  const [openQuote] = useAction(async () => {
+    const quoteId = await findOrCreateQuote(services, projectId);
+    navigation.navigate('Quote', { projectId, quoteId });
+  });
+  return (
+    <Tile
+      icon="document-text-outline"
+      title={t('quotes.tile')}
+      subtitle={quotes && describeNewestQuote(t, quotes)}
+      onPress={openQuote}
+    />
+  );
+}
+
+function describeAccount({ t, formatMoney }, { balanceCents, receivedCents }) {
+  if (balanceCents === null) {
+    return receivedCents > 0
+      ? t('payments.summaries.received', { amount: formatMoney(receivedCents) })
+      : t('payments.summaries.none');
+  }
+  if (balanceCents === 0) return t('payments.paidInFull');
+  const amount = formatMoney(Math.abs(balanceCents));
+  return t(balanceCents > 0 ? 'payments.summaries.toReceive' : 'payments.summaries.overpaid', {
+    amount,
+  });
+}
+
+/** Opens the project's payments. It appears once a quote is accepted, or a payment exists. */
+function PaymentsRow({ projectId }) {
+  const navigation = useNavigation();
+  const { data: account } = useQuery(getProjectAccount, projectId, useToday());
+  const i18n = useI18n(account?.currency);
+
+  if (!account?.quote && !account?.receivedCents) return null;
+  return (
+    <Card isList>
+      <ListRow
+        title={i18n.t('payments.title')}
+        subtitle={describeAccount(i18n, account)}
+        onPress={() => navigation.navigate('Payments', { projectId })}
+      />
+    </Card>
+  );
+}
 
 /** Opens the first room. */
 function DesignTile({ projectId }) {
@@ -68,12 +185,12 @@ export default function ProjectScreen({ route }) {
   const navigation = useNavigation();
   const { projectId } = route.params;
   const result = useQuery(readProjectWithRooms, projectId);
-  const [sheetName, setSheetName] = useState(null);
+  const [bottomSheetName, setBottomSheetName] = useState(null);
   const { project, rooms } = result.data ?? {};
   // The open bottom sheet of a room: { bottomSheetName, room, hasModules }.
   const [roomMenu, setRoomMenu] = useState(null);
   const showsRooms = project && !isImplicitRoom(rooms, project);
-  const openNewRoomSheet = () => setSheetName('newRoom');
+  const startNewRoom = () => setBottomSheetName('newRoom');
 
   return (
     <Screen
@@ -84,7 +201,7 @@ export default function ProjectScreen({ route }) {
           <IconButton
             icon="ellipsis-horizontal"
             label={t('projects.menu')}
-            onPress={() => setSheetName('menu')}
+            onPress={() => setBottomSheetName('menu')}
           />
         )
       }
@@ -97,7 +214,7 @@ export default function ProjectScreen({ route }) {
                 {!showsRooms && <SingleRoomThumbnail projectId={projectId} />}
                 <ProjectStatusButton
                   status={project.status}
-                  onPress={() => setSheetName('status')}
+                  onPress={() => setBottomSheetName('status')}
                 />
               </Card>
               <PaymentsRow projectId={projectId} />
@@ -113,32 +230,36 @@ export default function ProjectScreen({ route }) {
               {showsRooms ? (
                 <RoomList
                   rooms={rooms}
-                  onAddPress={openNewRoomSheet}
+                  onAddPress={startNewRoom}
                   onMenuPress={(row) => setRoomMenu({ ...row, bottomSheetName: 'menu' })}
                 />
               ) : (
                 <View style={styles.addRoom}>
-                  <TextButton label={t('rooms.add')} onPress={openNewRoomSheet} />
+                  <TextButton label={t('rooms.add')} onPress={startNewRoom} />
                 </View>
               )}
               <NoteList projectId={projectId} />
             </ScrollBody>
-            <ProjectSheets project={project} sheetName={sheetName} onChangeSheet={setSheetName} />
-            {sheetName === 'newRoom' && (
+            <ProjectBottomSheets
+              project={project}
+              bottomSheetName={bottomSheetName}
+              onChangeBottomSheet={setBottomSheetName}
+            />
+            {bottomSheetName === 'newRoom' && (
               <NewRoomSheet
                 project={project}
                 onAdded={(roomId) =>
                   navigation.navigate('Design', { projectId, roomId, bottomSheetName: 'room' })
                 }
-                onClose={() => setSheetName(null)}
+                onClose={() => setBottomSheetName(null)}
               />
             )}
             {roomMenu && (
               <RoomMenuSheet
                 {...roomMenu}
                 rooms={rooms}
-                onChangeSheet={(bottomSheetName) =>
-                  setRoomMenu(bottomSheetName && { ...roomMenu, bottomSheetName })
+                onChangeSheet={(name) =>
+                  setRoomMenu(name && { ...roomMenu, bottomSheetName: name })
                 }
               />
             )}

@@ -8,7 +8,7 @@ import Card from '../components/common/Card';
 import Header from '../components/common/Header';
 import ScrollBody from '../components/common/ScrollBody';
 import { COLORS } from '../constants/theme';
-import BackupSheets from '../features/backup/components/BackupSheets';
+import BackupBottomSheets from '../features/backup/components/BackupBottomSheets';
 import useBackupActions from '../features/backup/hooks/useBackupActions';
 import { getErrorMessage } from '../utils/UserError';
 
@@ -44,7 +44,7 @@ export default function RecoveryScreen({ onRetry }) {
           onPress={actions.startRestore}
         />
       </ActionBar>
-      <BackupSheets actions={actions} />
+      <BackupBottomSheets actions={actions} />
     </View>
   );
 }

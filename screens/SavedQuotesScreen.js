@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ListRow from '../components/common/ListRow';
 import QueryResult from '../components/common/QueryResult';
 import ProjectFrame from '../components/ProjectFrame';
-import { QUOTE_STATUS_COLORS } from '../constants/quoteStatuses';
+import { QUOTE_STATUS_COLORS } from '../constants/statuses';
 import { priceQuote } from '../features/quotes/services/priceQuote';
 import useI18n from '../hooks/useI18n';
 import useLoader from '../hooks/useLoader';

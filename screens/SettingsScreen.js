@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../components/common/Card';
@@ -6,14 +7,30 @@ import ListRow from '../components/common/ListRow';
 import MenuSheet from '../components/common/MenuSheet';
 import ScrollBody from '../components/common/ScrollBody';
 import Section from '../components/common/Section';
+import { SUBSCRIPTION_STATUS_COLORS } from '../constants/statuses';
+import { useEntitlementStore } from '../contexts/EntitlementContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
-import SubscriptionRow from '../features/subscription/components/SubscriptionRow';
 import useAction from '../hooks/useAction';
-import { formatLeadTime, listLeadTimeOptions } from '../lib/agenda/leadTimes';
+import { formatLeadTime, listLeadTimeOptions } from '../lib/agenda/reminders';
 import { PIX_CURRENCY } from '../lib/payments/pix';
 import { HARDWARE_TYPES } from '../lib/records/part';
 import { updateSettings } from '../repositories/settings';
+
+function SubscriptionRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status } = useEntitlementStore();
+  return (
+    <ListRow
+      title={t('subscription.title')}
+      leading={<Icon name="card-outline" />}
+      status={t(`subscription.statuses.${status}`)}
+      statusColor={SUBSCRIPTION_STATUS_COLORS[status]}
+      onPress={() => navigation.navigate('Subscription')}
+    />
+  );
+}
 
 function DefaultReminderSheet({ onClose }) {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
 const MAX_FILE_NAME_LENGTH = 60;
 
 /** Returns text without case, accents or repeated and outer spaces, for comparing and searching. */
@@ -15,4 +17,19 @@ export function buildFileName(title, extension) {
   const words = title.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? ['Esquadro'];
   const characters = [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH);
   return `${characters.join('')}.${extension}`;
+}
+
+/** foldText without apostrophes, which keyboards spell in several ways and people leave out. */
+export function foldSearchText(text) {
+  return foldText(text).replace(/['‘’ʼ`´]/g, '');
+}
+
+/**
+ * Folds a typed query. A phone number loses its country code, trunk prefix and punctuation, so that
+ * it matches the stored digits however either was typed.
+ */
+export function foldSearchQuery(query) {
+  const number = /\p{L}/u.test(query) ? undefined : parsePhoneNumberFromString(query, 'BR');
+  const isPhoneNumber = number && (query.includes('+') || number.isValid());
+  return isPhoneNumber ? number.nationalNumber : foldSearchText(query);
 }

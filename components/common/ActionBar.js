@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useIsInBottomSheet } from '../../contexts/BottomSheetContext';
 import AppText from './AppText';
+import { useIsInBottomSheet } from './BottomSheet';
 import Columns from './Columns';
 
 /** The buttons at the bottom of a screen or sheet. It stays above the home bar and the keyboard. */

@@ -1,17 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import { BottomSheetContext } from '../../contexts/BottomSheetContext';
 import { useDoubleTapGuard } from '../../contexts/DoubleTapContext';
 import { ScreenCover } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
 import DeferredMount from './DeferredMount';
 import IconButton from './IconButton';
+
+export const BottomSheetContext = createContext(false);
+
+export function useIsInBottomSheet() {
+  return use(BottomSheetContext);
+}
 
 /** Makes Android's back button call onPress while the caller is mounted on the focused screen. */
 function useBackButton(onPress) {

@@ -8,14 +8,14 @@ import Screen from './Screen';
 /**
  * A Screen around a useSchemaForm form, which asks before unsaved changes are discarded. onSubmit
  * receives the parsed values. Afterwards the screen dispatches getExitAction(result of onSubmit),
- * by default going back. sheet is a BottomSheet that the form has open.
+ * by default going back. bottomSheet is a BottomSheet that the form has open.
  */
 export default function FormScreen({
   form,
   submitLabel,
   onSubmit,
   getExitAction = CommonActions.goBack,
-  sheet,
+  bottomSheet,
   children,
   ...screenProps
 }) {
@@ -51,7 +51,7 @@ export default function FormScreen({
           onClose={() => setBlockedAction(null)}
         />
       ) : (
-        sheet
+        bottomSheet
       )}
     </Screen>
   );

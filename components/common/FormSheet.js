@@ -17,7 +17,7 @@ export default function FormSheet({
   onDiscard,
   onDirtyChange,
   children,
-  ...sheetProps
+  ...bottomSheetProps
 }) {
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -34,7 +34,7 @@ export default function FormSheet({
       <DiscardSheet onDiscard={discardChanges} onClose={() => setIsConfirmingDiscard(false)} />
     );
   return (
-    <BottomSheet onClose={requestClose} {...sheetProps}>
+    <BottomSheet onClose={requestClose} {...bottomSheetProps}>
       <FormBody form={form} submitLabel={submitLabel} onSubmit={onSubmit} onCancel={requestClose}>
         {children}
       </FormBody>

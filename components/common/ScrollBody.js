@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
-import { useIsInBottomSheet } from '../../contexts/BottomSheetContext';
+import { useIsInBottomSheet } from './BottomSheet';
 import BottomSheetScrollView from './BottomSheetScrollView';
 
 // Room between the focused field and the keyboard, for its error message and the ActionBar.

@@ -8,7 +8,7 @@ import { HARDWARE_TYPES } from '../records/part';
 const SOFT_CLOSE_TYPES = ['hinge', 'slide'];
 
 /** Returns the hardware of part as it is bought: [{ type, lengthMm?, arm?, isSoftClose?, qty }]. */
-export function listPartHardware(module, part) {
+function listPartHardware(module, part) {
   const { isSoftClose } = module.constructionOptions;
   const items = part.hardwareItems.map((item) => ({
     ...item,

@@ -6,7 +6,7 @@ import { PLANE_AXES } from '../furniture/partGeometry';
 import { getFace, getLength, getRange, isOverlapping, setRange } from '../geometry/boxes';
 import { listHingeCarriers } from '../materials/hinges';
 
-export const CUP_DIAMETER_MM = 35;
+const CUP_DIAMETER_MM = 35;
 const CUP_DEPTH_MM = 12;
 const MIN_CUP_FLOOR_MM = 2;
 const END_DISTANCE_MM = 100;

@@ -1,6 +1,5 @@
 // An event is 0xc0, command, length, payload, CRC. A reply is status, length, payload, CRC.
-import { expandUuid, readFloat32 } from './bytes';
-import { convertMetresToMm } from './convertMetresToMm';
+import { convertMetresToMm, expandUuid, readFloat32 } from './protocol';
 
 const EVENT_MARKER = 0xc0;
 const SUCCESS_STATUS = 0x00;

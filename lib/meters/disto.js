@@ -1,6 +1,5 @@
 // A frame starts with float32 metres, and has no header or checksum.
-import { readFloat32 } from './bytes';
-import { convertMetresToMm } from './convertMetresToMm';
+import { convertMetresToMm, readFloat32 } from './protocol';
 
 const D_SERIES_FRAME_LENGTH = 4;
 const X_SERIES_FRAME_LENGTH = 20;

@@ -1,6 +1,5 @@
 // A frame is ASCII such as "1.234m", possibly padded with whitespace or NUL.
-import { expandUuid } from './bytes';
-import { convertMetresToMm } from './convertMetresToMm';
+import { convertMetresToMm, expandUuid } from './protocol';
 
 // An "m" ends a frame unless it starts another unit, such as "mm" or "m2". So do feet and inches.
 const FRAME_END = /m(?=$|[\s\0]|\d+\.)|ft|in|['"]/g;

@@ -12,7 +12,7 @@ export function scaleHalfUp(value, numerator, denominator) {
   return Number((2n * BigInt(value) * BigInt(numerator) + divisor) / (2n * divisor));
 }
 
-export function calculatePercentCents(amountCents, percent) {
+function calculatePercentCents(amountCents, percent) {
   return scaleHalfUp(amountCents, Math.round(percent * 100), BASIS_POINTS_PER_UNIT);
 }
 

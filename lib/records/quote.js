@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BOARD_FINISHES, GLAZING_FINISHES } from '../../constants/materials';
-import { QUOTE_STATUSES } from '../../constants/quoteStatuses';
+import { QUOTE_STATUSES } from '../../constants/statuses';
 import { frontViewSchema } from '../drawing/frontView';
 import { rectSchema } from '../drawing/shapes';
 import { currencySchema, paymentPlanSchema } from './payment';

@@ -1,5 +1,5 @@
 import { vec3 } from 'gl-matrix';
-import { SCENE_COLORS } from '../../constants/sceneColors';
+import { SCENE_COLORS } from '../../constants/drawing';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
 import { getFace, getRange, isInPath, setRange } from '../geometry/boxes';
 import { AXIS_INDICES, UNIT_VECTORS } from '../geometry/points';

@@ -1,5 +1,5 @@
 // Fixtures are a module's appliances and the room's obstacles. They are drawn, never cut or priced.
-import { SCENE_COLORS } from '../../constants/sceneColors';
+import { SCENE_COLORS } from '../../constants/drawing';
 import { listAppliances } from '../furniture/appliances';
 import { translateBox } from '../geometry/boxes';
 import { getCarcassBox } from '../placement/moduleBox';

@@ -1,6 +1,6 @@
 // Panes of glass and mirror, in or without an aluminium frame.
+import { SCENE_COLORS } from '../../constants/drawing';
 import { GLAZING_COLORS } from '../../constants/materials';
-import { SCENE_COLORS } from '../../constants/sceneColors';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
 import { getFace, setRange } from '../geometry/boxes';
 import { FRAME_WIDTH_MM, isFramed } from '../materials/surfaces';

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
-import { SCENE_COLORS } from '../../constants/sceneColors';
+import { SCENE_COLORS } from '../../constants/drawing';
 import { getPartBox } from '../furniture/partGeometry';
 import { AXES, getLength, sliceBox, translateBox } from '../geometry/boxes';
 import { getCenterPoint } from '../geometry/points';

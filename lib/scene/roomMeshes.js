@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { SCENE_COLORS } from '../../constants/sceneColors';
+import { SCENE_COLORS } from '../../constants/drawing';
 import { getFace, setRange } from '../geometry/boxes';
 import { getModuleBox } from '../placement/moduleBox';
 import { listRoomWalls } from '../placement/walls';

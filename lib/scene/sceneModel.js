@@ -11,7 +11,7 @@
 import { mat4 } from 'gl-matrix';
 import keyBy from 'lodash/keyBy';
 import without from 'lodash/without';
-import { SCENE_COLORS } from '../../constants/sceneColors';
+import { SCENE_COLORS } from '../../constants/drawing';
 import { getRange, isOverlapping, setRange } from '../geometry/boxes';
 import { getModuleBox, getObstacleBox } from '../placement/moduleBox';
 import { getObstacleTraits } from '../rooms/obstacleTypes';

@@ -1,7 +1,7 @@
 import { BleErrorCode, State } from 'react-native-ble-plx';
-import { createFrameAssembler } from '../../lib/meters/createFrameAssembler';
 import { MeterError } from '../../lib/meters/MeterError';
 import { findProfile } from '../../lib/meters/profiles';
+import { createFrameAssembler } from '../../lib/meters/protocol';
 import { assertBluetoothReady, convertBleError } from './bluetoothAccess';
 
 const CONNECTION_TIMEOUT_MS = 10000;

@@ -3,7 +3,7 @@ import { FILE_TYPES } from '../../constants/storage';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { saveSheetProgress } from '../../features/cutting/services/sawProgress';
 import { shareReceipt } from '../../features/payments/services/paymentActions';
-import { keepPicture } from '../../features/pictures/services/roomPictures';
+import { storeRoomPicture } from '../../features/pictures/services/roomPictures';
 import {
   findOrCreateQuote,
   reviseQuote,
@@ -51,7 +51,7 @@ const LINE = { start: { x: -900, y: 0 }, end: { x: 900, y: 0 } };
 /** Keeps the JPEG at uri as the current picture of the project's first room. */
 export async function seedRoomPicture(services, projectId, uri = ROOM_PHOTO_URI) {
   const design = await services.database.runQuery(getDesign, projectId);
-  await keepPicture(services, { design, style: resolveStyle(design, null) }, uri);
+  await storeRoomPicture(services, { design, style: resolveStyle(design, null) }, uri);
 }
 
 async function seedQuotes(services, projectId) {

@@ -8,7 +8,7 @@ import Icon from '../../../components/common/Icon';
 import ListRow from '../../../components/common/ListRow';
 import ScrollBody from '../../../components/common/ScrollBody';
 import ContactButtons from '../../../components/ContactButtons';
-import { APPOINTMENT_STATUS_COLORS } from '../../../constants/appointmentColors';
+import { APPOINTMENT_STATUS_COLORS } from '../../../constants/statuses';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useToday from '../../../hooks/useToday';
 import { getAppointmentStatus } from '../../../lib/agenda/appointments';

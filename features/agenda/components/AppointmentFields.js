@@ -8,8 +8,7 @@ import Columns from '../../../components/common/Columns';
 import SelectField from '../../../components/common/SelectField';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import { APPOINTMENT_TYPES, isDoneAfterMove } from '../../../lib/agenda/appointments';
-import { formatLeadTime } from '../../../lib/agenda/leadTimes';
-import { hasReminderPassed } from '../../../lib/agenda/reminders';
+import { formatLeadTime, hasReminderPassed } from '../../../lib/agenda/reminders';
 import NearbyAppointmentsBanner from './NearbyAppointmentsBanner';
 
 /** Says what the chosen time means for the reminder, or for an appointment that is done. */

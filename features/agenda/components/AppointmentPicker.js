@@ -5,7 +5,7 @@ import MenuSheet from '../../../components/common/MenuSheet';
 import QueryResult from '../../../components/common/QueryResult';
 import DateTimeSheet from '../../../components/DateTimeSheet';
 import useQuery from '../../../hooks/useQuery';
-import { listLeadTimeOptions } from '../../../lib/agenda/leadTimes';
+import { listLeadTimeOptions } from '../../../lib/agenda/reminders';
 import { listClientProjects } from '../../../repositories/projects';
 
 function ClientPicker({ values, onChange, onClose }) {

@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/common/AppText';
 import ListRow from '../../../components/common/ListRow';
-import {
-  APPOINTMENT_STATUS_COLORS,
-  APPOINTMENT_TYPE_COLORS,
-} from '../../../constants/appointmentColors';
+import { APPOINTMENT_STATUS_COLORS, APPOINTMENT_TYPE_COLORS } from '../../../constants/statuses';
 import { getAppointmentStatus } from '../../../lib/agenda/appointments';
 
 /** A ListRow that shows the appointment's type and, if it is done or overdue, its status. */

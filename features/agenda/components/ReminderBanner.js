@@ -7,8 +7,9 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useAction from '../../../hooks/useAction';
 import useQuery from '../../../hooks/useQuery';
-import { fitLeadTime, formatLeadTime } from '../../../lib/agenda/leadTimes';
 import {
+  fitLeadTime,
+  formatLeadTime,
   getReminderDate,
   getReminderStatus,
   MAX_SCHEDULED_COUNT,

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { hasChangesSince, hasUnsavedChanges } from '../../../lib/backup/changes';
-import { checkBackupSize, checkFreeSpace } from '../../../lib/backup/limits';
+import { checkBackupSize, checkFreeSpace } from '../../../lib/backup/format';
 import { getChangeTimes, isDatabaseIntact, listBackupFiles } from '../../../repositories/backups';
 import { listFilePaths } from '../../../repositories/filePaths';
 import { countRecords } from '../../../repositories/recordTables';

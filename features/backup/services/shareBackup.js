@@ -1,8 +1,13 @@
 import { formatISO } from 'date-fns/formatISO';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
-import { BACKUP_EXTENSION, BACKUP_MIME_TYPE } from '../../../lib/backup/format';
-import { checkBackupSize, checkFileLimits, checkFreeSpace } from '../../../lib/backup/limits';
+import {
+  BACKUP_EXTENSION,
+  BACKUP_MIME_TYPE,
+  checkBackupSize,
+  checkFileLimits,
+  checkFreeSpace,
+} from '../../../lib/backup/format';
 import {
   createBackupTables,
   insertBackupFile,

@@ -2,9 +2,10 @@ import isEqual from 'lodash/isEqual';
 import {
   BACKUP_APPLICATION_ID,
   BACKUP_FORMAT_VERSION,
+  checkBackupSize,
+  checkFileLimits,
   findFileType,
 } from '../../../lib/backup/format';
-import { checkBackupSize, checkFileLimits } from '../../../lib/backup/limits';
 import {
   describeSchema,
   getBackupFile,

@@ -15,14 +15,14 @@ import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import useEntitlement from '../../../hooks/useEntitlement';
 import { listAssemblyRooms } from '../../../lib/assembly/assemblyPages';
+import { listPartSections } from '../../../lib/cutList/labels';
 import { listSheets } from '../../../lib/cutList/sheetDiagram';
 import { getHardwareName } from '../../../lib/furniture/labels';
 import { getErrorMessage, UserError } from '../../../utils/UserError';
 import CutWarnings from './CutWarnings';
 import DiagramGate from './DiagramGate';
 import DiagramKey from './DiagramKey';
-import PartList from './PartList';
-import { HardwareRow } from './PartRow';
+import PartRow, { HardwareRow } from './PartRow';
 import SawStatus, { OffcutBanner } from './SawStatus';
 import SheetCard from './SheetCard';
 import { TableHeading } from './TableRow';
@@ -33,6 +33,32 @@ const PAGE_ICONS = {
   wall: 'tablet-landscape-outline',
   module: 'cube-outline',
 };
+
+/** data is a result of loadCutPlan, which has no cutPlan while the layout runs. */
+function PartList({ data, header }) {
+  const { t } = useTranslation();
+  const cutList = data.cutPlan ?? data.cutList;
+  const insets = useSafeAreaInsets();
+  const sections = useMemo(
+    () => listPartSections(t, cutList).map((section) => ({ ...section, data: section.rows })),
+    [t, cutList],
+  );
+  return (
+    <SectionList
+      stickySectionHeadersEnabled
+      sections={sections}
+      initialNumToRender={20}
+      windowSize={5}
+      keyExtractor={(row) => String(row.number)}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      ListHeaderComponent={header}
+      renderSectionHeader={({ section }) => <TableHeading title={section.title} />}
+      renderItem={({ item, index, section }) => (
+        <PartRow row={item} rowIndex={index} isOversize={section.oversizeRows?.includes(item)} />
+      )}
+    />
+  );
+}
 
 function Total({ value, label }) {
   return (

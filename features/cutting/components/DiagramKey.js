@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
-import { DIAGRAM_COLORS } from '../../../constants/diagramColors';
+import { DIAGRAM_COLORS } from '../../../constants/drawing';
 import { SPACING } from '../../../constants/theme';
 
 /** Explains the lines of a diagram. marks are keys of DIAGRAM_COLORS. */

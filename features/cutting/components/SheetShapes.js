@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
 import DimensionMarks from '../../../components/DimensionMarks';
 import Shapes from '../../../components/Shapes';
-import { DIAGRAM_COLORS } from '../../../constants/diagramColors';
+import { DIAGRAM_COLORS } from '../../../constants/drawing';
 import { COLORS, FONT_SIZES, FONTS } from '../../../constants/theme';
 
 function PieceLabel({ label: { x, y, rotationDeg, fontSize, lines } }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Line, Path } from 'react-native-svg';
 import PanZoomView from '../../../components/PanZoomView';
 import ViewportSvg from '../../../components/ViewportSvg';
-import { DIAGRAM_COLORS } from '../../../constants/diagramColors';
+import { DIAGRAM_COLORS } from '../../../constants/drawing';
 import { COLORS, FONT_SIZES } from '../../../constants/theme';
 import usePanZoom from '../../../hooks/usePanZoom';
 import { findPartAt } from '../../../lib/cutList/sheetDiagram';

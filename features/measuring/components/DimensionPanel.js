@@ -1,16 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionBar from '../../../components/common/ActionBar';
 import Button from '../../../components/common/Button';
 import CommitField from '../../../components/common/CommitField';
 import IconButton from '../../../components/common/IconButton';
-import { COLORS, RADII } from '../../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useDocumentStore, useStepMessage } from '../../../contexts/DocumentContext';
 import { useMeter } from '../../../contexts/MeterContext';
 import { findDimension, getDimensionName, isFilled } from '../../../lib/measuring/notes';
 import { createLengthSchema, createTextSchema } from '../../../utils/fieldSchemas';
-import NotePanel from './NotePanel';
+
+// The height of a row of fields. A hint takes the same, so the canvas above does not resize.
+const MIN_HEIGHT = 85;
+
+export function NotePanel({ style, children }) {
+  return <View style={[styles.panel, style]}>{children}</View>;
+}
 
 /** The fields of the active dimension. With the keyboard open they take a single row above it. */
 export default function DimensionPanel({ dimension, keyboardHeight, valueInputRef, onNext }) {
@@ -81,6 +87,16 @@ export default function DimensionPanel({ dimension, keyboardHeight, valueInputRe
 }
 
 const styles = StyleSheet.create({
+  panel: {
+    minHeight: MIN_HEIGHT,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.card,
+  },
   field: { flex: 1 },
   nextButton: {
     alignSelf: 'flex-end',

@@ -81,8 +81,8 @@ function NoteLines({ panZoom, hasGrid, strokes, lines, activeLine }) {
 }
 
 function DimensionLabel({ layout: { dimension, text, labelBox }, isActive }) {
-  const restingTone = isFilled(dimension) ? 'filled' : 'empty';
-  const tone = isActive ? 'active' : restingTone;
+  const inactiveTone = isFilled(dimension) ? 'filled' : 'empty';
+  const tone = isActive ? 'active' : inactiveTone;
   return (
     <View style={[styles.label, styles[tone], labelBox]}>
       {dimension.label !== '' && (

@@ -147,7 +147,7 @@ export default function PaymentPlanForm({
     form.setValue('dues', newDues, { shouldDirty: true });
   }
 
-  const dueSheet = editedIndex !== null && (
+  const duePicker = editedIndex !== null && (
     <DueSheet
       plan={plan}
       index={editedIndex}
@@ -167,7 +167,7 @@ export default function PaymentPlanForm({
       title={t('payments.plan.title')}
       subtitle={subtitle}
       form={form}
-      sheet={dueSheet}
+      bottomSheet={duePicker}
       onSubmit={savePlan}
     >
       {children}

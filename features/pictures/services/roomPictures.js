@@ -46,7 +46,7 @@ function findCurrentPictures(services, designs) {
 }
 
 /** Stores the JPEG at uri, which shows subject, as the picture of its room. */
-export async function keepPicture(services, subject, uri) {
+export async function storeRoomPicture(services, subject, uri) {
   const { database, files } = services;
   const pictureChecksum = await computeSubjectChecksum(services, subject);
   const picturePath = await files.importFile(uri, FILE_TYPES.picture);
@@ -81,7 +81,7 @@ export async function createMissingPictures(
       });
     reportProgress(0);
     const uri = await renderPicture(services, subject, { signal, onProgress: reportProgress });
-    await keepPicture(services, subject, uri);
+    await storeRoomPicture(services, subject, uri);
   }
 }
 

@@ -13,7 +13,7 @@ import { useServices } from '../../../contexts/ServicesContext';
 import useAction from '../../../hooks/useAction';
 import { getErrorMessage } from '../../../utils/UserError';
 import { renderPicture } from '../../pictures/services/renderPicture';
-import { keepPicture, sharePicture } from '../../pictures/services/roomPictures';
+import { storeRoomPicture, sharePicture } from '../../pictures/services/roomPictures';
 
 /** Renders subject until the caller unmounts. Returns { uri, progress, isFinished, error }. */
 function usePicture(subject) {
@@ -53,7 +53,7 @@ export default function PictureSheet({ subject, isTrial, onClose }) {
 
   const [openShareSheet, isSharing] = useAction(() => sharePicture(services, uri, roomName));
   const [keepForQuote, isKeeping] = useAction(async () => {
-    await keepPicture(services, subject, uri);
+    await storeRoomPicture(services, subject, uri);
     setIsKept(true);
   });
 

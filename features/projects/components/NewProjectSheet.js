@@ -8,6 +8,13 @@ import { insertProject } from '../../../repositories/projects';
 import { saveRoom } from '../../../repositories/rooms';
 import useProjectLimit from '../hooks/useProjectLimit';
 
+/** Holds whether NewProjectSheet is open. Opening it is subject to the project limit. */
+export function useNewProjectBottomSheet() {
+  const [isOpen, setIsOpen] = useState(false);
+  const openBottomSheet = useProjectLimit(() => setIsOpen(true));
+  return { isOpen, openBottomSheet, closeBottomSheet: () => setIsOpen(false) };
+}
+
 /** Asks for the client unless initialClient is given, then for the name, and opens the project. */
 export default function NewProjectSheet({ initialClient = null, onClose }) {
   const { t } = useTranslation();

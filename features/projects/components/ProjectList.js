@@ -8,10 +8,9 @@ import AmountListRow from '../../../components/AmountListRow';
 import AppText from '../../../components/common/AppText';
 import Choice from '../../../components/common/Choice';
 import EmptyState from '../../../components/common/EmptyState';
-import FilterBar from '../../../components/common/FilterBar';
+import FilterBar, { SearchField } from '../../../components/common/FilterBar';
 import MenuSheet from '../../../components/common/MenuSheet';
 import PagedList from '../../../components/common/PagedList';
-import SearchField from '../../../components/common/SearchField';
 import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/statuses';
 import { COLORS, SPACING } from '../../../constants/theme';
 import useI18n from '../../../hooks/useI18n';
@@ -23,7 +22,11 @@ import { AMOUNT_FILTERS, listOpenAmounts } from '../../../repositories/openAmoun
 import { listProjects } from '../../../repositories/projects';
 import ProjectRow from './ProjectRow';
 
-function describeWait({ t, formatDate }, { clientName, frozenAt, expiresOn, isExpired }, today) {
+function describePendingQuote(
+  { t, formatDate },
+  { clientName, frozenAt, expiresOn, isExpired },
+  today,
+) {
   const ageDays = Math.max(0, differenceInCalendarDays(parseDay(today), frozenAt));
   const date = formatDate(parseDay(expiresOn));
   return {
@@ -33,7 +36,7 @@ function describeWait({ t, formatDate }, { clientName, frozenAt, expiresOn, isEx
   };
 }
 
-function describeDebt(i18n, { clientName, dueDay }, today) {
+function describeReceivable(i18n, { clientName, dueDay }, today) {
   return {
     subtitle: clientName,
     detail: dueDay ? describeDueDay(i18n, dueDay, today) : i18n.t('projects.awaitsDelivery'),
@@ -45,7 +48,7 @@ function describeDebt(i18n, { clientName, dueDay }, today) {
 function OpenAmountRow({ filter, project, today }) {
   const navigation = useNavigation();
   const i18n = useI18n(project.currency);
-  const describeProject = filter === 'toReceive' ? describeDebt : describeWait;
+  const describeProject = filter === 'toReceive' ? describeReceivable : describePendingQuote;
   return (
     <AmountListRow
       title={project.name}

@@ -9,7 +9,7 @@ import Card from '../../../components/common/Card';
 import CommitField from '../../../components/common/CommitField';
 import LoadingState from '../../../components/common/LoadingState';
 import Section from '../../../components/common/Section';
-import CurrencySymbol from '../../../components/CurrencySymbol';
+import { CurrencySymbol } from '../../../components/PriceField';
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import useI18n from '../../../hooks/useI18n';
 import {

@@ -118,7 +118,7 @@ function Summary({ clientDocument, logoPath }) {
   );
 }
 
-function RoomOpening({ room, labels, picture }) {
+function RoomHeader({ room, labels, picture }) {
   const { t } = useTranslation();
   const { files } = useServices();
   return (
@@ -231,9 +231,9 @@ export default function PreviewSheet({ quoteDocument, footer, onClose }) {
   const { clientDocument } = snapshot;
   const { labels, rooms } = clientDocument;
 
-  function renderRoomOpening({ section: room }) {
+  function renderRoomHeader({ section: room }) {
     return (
-      <RoomOpening
+      <RoomHeader
         room={room}
         labels={labels}
         picture={pictures.find(({ roomId }) => roomId === room.roomId)}
@@ -255,7 +255,7 @@ export default function PreviewSheet({ quoteDocument, footer, onClose }) {
       <SectionList
         sections={rooms.map((room) => ({ ...room, data: room.furniture }))}
         stickySectionHeadersEnabled={false}
-        renderSectionHeader={renderRoomOpening}
+        renderSectionHeader={renderRoomHeader}
         renderItem={renderFurnitureRow}
         renderSectionFooter={renderRoomPrice}
         ListHeaderComponent={<Summary clientDocument={clientDocument} logoPath={logoPath} />}

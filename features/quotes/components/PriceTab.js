@@ -9,7 +9,7 @@ import Icon from '../../../components/common/Icon';
 import ListRow from '../../../components/common/ListRow';
 import ProgressBar from '../../../components/common/ProgressBar';
 import Section from '../../../components/common/Section';
-import { QUOTE_STATUS_COLORS } from '../../../constants/quoteStatuses';
+import { QUOTE_STATUS_COLORS } from '../../../constants/statuses';
 import { COLORS, SPACING } from '../../../constants/theme';
 import useI18n from '../../../hooks/useI18n';
 import { describePlan } from '../../../lib/payments/instalments';

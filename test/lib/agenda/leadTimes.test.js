@@ -1,4 +1,4 @@
-import { fitLeadTime, formatLeadTime, listLeadTimeOptions } from '../../../lib/agenda/leadTimes';
+import { fitLeadTime, formatLeadTime, listLeadTimeOptions } from '../../../lib/agenda/reminders';
 import { createI18n } from '../../../locales';
 
 const { t } = createI18n('en');

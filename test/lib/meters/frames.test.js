@@ -1,10 +1,9 @@
 import { assert, integer, property, uniqueArray } from 'fast-check';
 import range from 'lodash/range';
 import { parseBoschFrame } from '../../../lib/meters/bosch';
-import { convertMetresToMm } from '../../../lib/meters/convertMetresToMm';
-import { createFrameAssembler } from '../../../lib/meters/createFrameAssembler';
 import { parseDistoFrame } from '../../../lib/meters/disto';
 import { findProfile } from '../../../lib/meters/profiles';
+import { convertMetresToMm, createFrameAssembler } from '../../../lib/meters/protocol';
 import {
   BOSCH_LENGTH_FRAMES,
   BOSCH_OTHER_FRAMES,

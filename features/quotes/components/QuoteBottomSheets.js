@@ -1,19 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import ActionBar from '../../../components/common/ActionBar';
+import AppText from '../../../components/common/AppText';
 import Button from '../../../components/common/Button';
 import ConfirmSheet from '../../../components/common/ConfirmSheet';
+import FormSheet from '../../../components/common/FormSheet';
 import MenuSheet from '../../../components/common/MenuSheet';
 import ConfirmDeleteSheet from '../../../components/ConfirmDeleteSheet';
-import { QUOTE_STATUS_COLORS, QUOTE_STATUSES } from '../../../constants/quoteStatuses';
+import DamagedSettingBanner from '../../../components/DamagedSettingBanner';
+import PriceField, { useOptionalPrice } from '../../../components/PriceField';
+import { QUOTE_STATUS_COLORS, QUOTE_STATUSES } from '../../../constants/statuses';
 import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
-import { getQuoteStatusName } from '../../../lib/pricing/labels';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { getPriceFieldLabel, getQuoteStatusName } from '../../../lib/pricing/labels';
 import { removeQuote } from '../services/quoteLifecycle';
+import { savePrices } from '../services/savePrices';
 import DiscountSheet from './DiscountSheet';
 import ItemSheet from './ItemSheet';
-import MissingPricesSheet from './MissingPricesSheet';
 import PreviewSheet from './PreviewSheet';
+
+/** Fills the blank entries of the price list without leaving the quote. lines are cost lines. */
+function MissingPricesSheet({ lines, onClose }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { priceSchema } = useOptionalPrice();
+  const form = useSchemaForm({ prices: z.array(priceSchema) }, { prices: lines.map(() => '') });
+
+  async function saveAndClose({ prices }) {
+    const pricedLines = lines.map((line, index) => ({ ...line, priceCents: prices[index] }));
+    await savePrices(services, pricedLines);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('quotes.missingPrices.title')}
+      form={form}
+      onSubmit={saveAndClose}
+      onClose={onClose}
+    >
+      <DamagedSettingBanner field="hardwarePrices" />
+      <AppText variant="secondary">{t('quotes.missingPrices.hint')}</AppText>
+      {lines.map((line, index) => (
+        <PriceField
+          key={index}
+          name={`prices.${index}`}
+          label={getPriceFieldLabel(t, line)}
+          autoFocus={index === 0}
+        />
+      ))}
+    </FormSheet>
+  );
+}
 
 /** The ActionBar that ends with the export button, under the notice that exporting locks a draft. */
 export function ExportBar({ quote, actions, disabled, children }) {
@@ -33,7 +73,7 @@ export function ExportBar({ quote, actions, disabled, children }) {
 }
 
 /** Renders the open bottom sheet of actions, the result of useQuoteActions. */
-export default function QuoteSheets({ quote, pricing, actions }) {
+export default function QuoteBottomSheets({ quote, pricing, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();

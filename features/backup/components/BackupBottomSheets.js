@@ -138,7 +138,7 @@ function ConfirmRestoreSheet({ comparison, onAnswer }) {
 }
 
 /** Shows the open question or the running task. actions is the result of useBackupActions. */
-export default function BackupSheets({ actions }) {
+export default function BackupBottomSheets({ actions }) {
   const { t } = useTranslation();
   const { restorePrompt, sharedBackup, taskName, status } = actions;
   if (restorePrompt) return <ConfirmRestoreSheet {...restorePrompt} />;

@@ -13,20 +13,20 @@ import useProjectLimit from '../hooks/useProjectLimit';
 import { duplicateProject } from '../services/duplicateProject';
 import { removeProject } from '../services/removeProject';
 
-/** sheetName is 'menu', 'status', 'rename', 'client', 'duplicate', 'delete' or null. */
-export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
+/** bottomSheetName is 'menu', 'status', 'rename', 'client', 'duplicate', 'delete' or null. */
+export default function ProjectBottomSheets({ project, bottomSheetName, onChangeBottomSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const closeSheet = () => onChangeSheet(null);
+  const closeBottomSheet = () => onChangeBottomSheet(null);
   const saveChanges = (changes) =>
     services.database.runTransaction(updateProject, project.id, changes);
   const [changeStatus] = useAction((status) => saveChanges({ status }));
-  const openDuplicateSheet = useProjectLimit(() => onChangeSheet('duplicate'));
+  const startDuplication = useProjectLimit(() => onChangeBottomSheet('duplicate'));
 
   async function renameProject(name) {
     await saveChanges({ name });
-    closeSheet();
+    closeBottomSheet();
   }
 
   const openCopy = useProjectLimit(async (name) => {
@@ -37,22 +37,26 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
 
   const [changeClient] = useAction(async (client) => {
     await services.database.runTransaction(moveProject, project.id, client.id);
-    closeSheet();
+    closeBottomSheet();
   });
 
   const menuItems = [
-    { icon: 'create-outline', label: t('projects.rename'), onPress: () => onChangeSheet('rename') },
+    {
+      icon: 'create-outline',
+      label: t('projects.rename'),
+      onPress: () => onChangeBottomSheet('rename'),
+    },
     {
       icon: 'person-outline',
       label: t('projects.changeClient'),
-      onPress: () => onChangeSheet('client'),
+      onPress: () => onChangeBottomSheet('client'),
     },
-    { icon: 'copy-outline', label: t('projects.duplicate'), onPress: openDuplicateSheet },
+    { icon: 'copy-outline', label: t('projects.duplicate'), onPress: startDuplication },
     {
       icon: 'trash-outline',
       label: t('projects.delete'),
       color: COLORS.danger,
-      onPress: () => onChangeSheet('delete'),
+      onPress: () => onChangeBottomSheet('delete'),
     },
   ];
   const statusItems = PROJECT_STATUSES.map((status) => ({
@@ -62,11 +66,13 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
     onPress: () => changeStatus(status),
   }));
 
-  switch (sheetName) {
+  switch (bottomSheetName) {
     case 'menu':
-      return <MenuSheet title={project.name} items={menuItems} onClose={closeSheet} />;
+      return <MenuSheet title={project.name} items={menuItems} onClose={closeBottomSheet} />;
     case 'status':
-      return <MenuSheet title={t('projects.status')} items={statusItems} onClose={closeSheet} />;
+      return (
+        <MenuSheet title={t('projects.status')} items={statusItems} onClose={closeBottomSheet} />
+      );
     case 'rename':
       return (
         <RoomNameSheet
@@ -74,11 +80,11 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
           title={t('projects.rename')}
           initialName={project.name}
           onSubmit={renameProject}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     case 'client':
-      return <ClientPickerSheet onSelect={changeClient} onClose={closeSheet} />;
+      return <ClientPickerSheet onSelect={changeClient} onClose={closeBottomSheet} />;
     case 'duplicate':
       return (
         <RoomNameSheet
@@ -86,7 +92,7 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
           title={t('projects.duplicate')}
           initialName={t('projects.copyName', { name: project.name })}
           onSubmit={openCopy}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     case 'delete':
@@ -96,7 +102,7 @@ export default function ProjectSheets({ project, sheetName, onChangeSheet }) {
           record={project}
           countRecords={countProjectRecords}
           onDelete={() => removeProject(services, project.id)}
-          onClose={closeSheet}
+          onClose={closeBottomSheet}
         />
       );
     default:

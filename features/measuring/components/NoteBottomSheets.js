@@ -32,7 +32,12 @@ function NoteTitleSheet({ initialTitle, onRename, onClose }) {
 }
 
 /** Renders the bottom sheet named bottomSheetName, which may be null. */
-export default function NoteSheets({ note, bottomSheetName, onChangeBottomSheet, onManualEntry }) {
+export default function NoteBottomSheets({
+  note,
+  bottomSheetName,
+  onChangeBottomSheet,
+  onManualEntry,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: rooms = [] } = useQuery(listRooms, note.projectId);

@@ -1,3 +1,0 @@
-import BackupScreen from '../../screens/BackupScreen';
-
-export default [{ name: 'Backup', component: BackupScreen }];

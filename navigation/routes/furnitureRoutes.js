@@ -1,3 +1,0 @@
-import ConstructionDefaultsScreen from '../../screens/ConstructionDefaultsScreen';
-
-export default [{ name: 'ConstructionDefaults', component: ConstructionDefaultsScreen }];
