@@ -26,6 +26,7 @@ import {
   findText,
   goBack,
   tapButton,
+  tapButtons,
   tapPoint,
   tapRadio,
   tapTab,
@@ -241,6 +242,8 @@ test('a slatted TV panel with a low unit in front of it', async ({ page }) => {
     await addModule(page, 'Low unit', 'In front');
     // The low unit touches the slats: 15 of battens, 18 of board and 18 of slats.
     await expect(findControl(page, 'textbox', 'From wall')).toHaveValue('51');
+    // It has the panel's decor on its fronts, and two white sides in view.
+    await tapButtons(page, '2 warnings', 'Add all 2 cover panels');
     await expect(findWarningsButton(page)).toBeHidden();
     await goBack(page);
   });
