@@ -38,7 +38,7 @@ export default function ClientPickerSheet({ onSelect, onClose }) {
   const [existingClient, setExistingClient] = useState(null);
   const result = usePagedQuery(listClients, { query });
   const name = query.trim();
-  // Above the keyboard, a small screen has room for either the matches or the button.
+  // Above the keyboard, a small screen has space for either the matches or the button.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const showsAddButton = !isKeyboardVisible || result.data?.length === 0;
 

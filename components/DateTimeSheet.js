@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { useFormatters } from '../contexts/SettingsContext';
 import { useToast } from '../contexts/ToastContext';
+import { parseDay, toDay } from '../lib/agenda/days';
 import ActionBar from './common/ActionBar';
 import BottomSheet from './common/BottomSheet';
 import Button from './common/Button';
@@ -37,6 +38,18 @@ export default function DateTimeSheet({ mode, timestamp, onChange, onClose }) {
       onChange={(date) => onChange(startOfMinute(date).toISOString())}
       onClose={onClose}
       onError={showError}
+    />
+  );
+}
+
+/** A DateTimeSheet whose day, and the value that onChange receives, are YYYY-MM-DD. */
+export function DayPickerSheet({ day, onChange, onClose }) {
+  return (
+    <DateTimeSheet
+      mode="date"
+      timestamp={parseDay(day).toISOString()}
+      onChange={(timestamp) => onChange(toDay(timestamp))}
+      onClose={onClose}
     />
   );
 }

@@ -84,7 +84,7 @@ function DeviceRow({ device: { name, rssi }, ...props }) {
   );
 }
 
-/** The body and buttons of the pairing sheet. children follow the list of meters. */
+/** The body and buttons of the pairing bottom sheet. children follow the list of meters. */
 function MeterScan({ onConnected, onManualEntry, children }) {
   const { t } = useTranslation();
   const { linking } = useServices();

@@ -11,10 +11,10 @@ import TabNavigator from './TabNavigator';
 const Stack = createStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.screen } };
-// Each screen draws its own header, so that its sheets can cover it.
+// Each screen draws its own header, so that its bottom sheets can cover it.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-// The iOS back swipe would close a screen together with its open sheet and the text typed there.
+// The iOS back swipe would close a screen together with its open bottom sheet and the text typed there.
 function BackSwipeGuard({ navigation, options }) {
   const isCovered = useIsCovered();
   const [routeOptions] = useState({ gestureEnabled: options.gestureEnabled });

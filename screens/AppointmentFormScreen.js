@@ -78,7 +78,7 @@ export default function AppointmentFormScreen({ route }) {
   const enableReminders = useEnableReminders();
   const [appointmentId] = useState(() => appointment?.id ?? createId());
   const [pickerName, setPickerName] = useState(null);
-  // The form returns to this lead time whenever a new startsAt leaves room for it.
+  // The form returns to this lead time whenever a new startsAt leaves space for it.
   const [preferredLeadMin, setPreferredLeadMin] = useState(appointment?.leadMin ?? defaultLeadMin);
   const form = useSchemaForm(
     createFieldSchemas(t),

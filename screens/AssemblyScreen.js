@@ -41,7 +41,7 @@ function FigureCanvas({ view: { figure, title } }) {
   );
   const panZoom = usePanZoom({ bounds: fitted.bounds, padding: SPACING.sm });
   const { scale } = panZoom.viewport;
-  // Zooming in keeps the size of the text, so more of it finds room beside its part.
+  // Zooming in keeps the size of the text, so more of it finds space beside its part.
   const fontSizeMm = Math.min(fitted.fontSizeMm, FONT_SIZES.caption / scale);
   const { shapes, marks } = useMemo(() => drawFigure(figure, fontSizeMm), [figure, fontSizeMm]);
   return (

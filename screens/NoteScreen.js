@@ -169,7 +169,7 @@ function NoteEditor() {
     </>
   );
 
-  // The keyboard takes half of a small screen, so the bars give their room to the canvas.
+  // The keyboard takes half of a small screen, so the bars give their space to the canvas.
   return (
     <ProjectFrame projectId={note.projectId} title={note.title} actions={headerActions}>
       {keyboardHeight === 0 && (

@@ -8,7 +8,7 @@ import IconButton from '../components/common/IconButton';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
 import SelectField from '../components/common/SelectField';
-import DateTimeSheet from '../components/DateTimeSheet';
+import { DayPickerSheet } from '../components/DateTimeSheet';
 import { COLORS } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
 import { useFormatters } from '../contexts/SettingsContext';
@@ -83,10 +83,9 @@ function TermsForm({ quote }) {
   }
 
   const picker = pickerField && (
-    <DateTimeSheet
-      mode="date"
-      timestamp={parseDay(getPickerDay(pickerField)).toISOString()}
-      onChange={(timestamp) => setDay(pickerField, toDay(timestamp))}
+    <DayPickerSheet
+      day={getPickerDay(pickerField)}
+      onChange={(day) => setDay(pickerField, day)}
       onClose={() => setPickerField(null)}
     />
   );

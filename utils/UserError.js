@@ -8,6 +8,16 @@ export class UserError extends Error {
   }
 }
 
+/** Returns the result of task(), or getFallback(error) if task throws a UserError. */
+export function catchUserError(task, getFallback) {
+  try {
+    return task();
+  } catch (error) {
+    if (error instanceof UserError) return getFallback(error);
+    throw error;
+  }
+}
+
 // The messages of SQLite, Android and iOS for a full disk.
 const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space/i;
 

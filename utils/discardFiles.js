@@ -12,6 +12,16 @@ export async function discardFiles(files, paths) {
   }
 }
 
+/** Resolves to task(). If that rejects, it first discards newPaths, to which task may have added. */
+export async function discardFilesOnFailure(files, newPaths, task) {
+  try {
+    return await task();
+  } catch (error) {
+    await discardFiles(files, newPaths);
+    throw error;
+  }
+}
+
 /** Returns the paths in app storage that are not among referencedPaths. */
 export function listUnreferencedPaths(files, referencedPaths) {
   const directories = uniq(Object.values(FILE_TYPES).map(({ directory }) => directory));

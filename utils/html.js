@@ -2,6 +2,7 @@ import escape from 'lodash/escape';
 
 export const PAGE_SIZE_PT = { width: 595, height: 842 };
 export const PAGE_MARGIN_PT = 36;
+export const CONTENT_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
 
 class Markup {
   constructor(source) {
@@ -25,6 +26,23 @@ function renderValue(value) {
  */
 export function html(strings, ...values) {
   return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
+}
+
+/** Returns the source of a whole document. style and body are results of html; locale is optional. */
+export function buildHtmlSource({ locale, title, style, body }) {
+  return String(
+    html`<!DOCTYPE html>
+      <html lang="${locale}">
+        <head>
+          <meta charset="utf-8" />
+          <title>${title}</title>
+          ${style}
+        </head>
+        <body>
+          ${body}
+        </body>
+      </html>`,
+  );
 }
 
 /** Adds the CSS page size and margins to the source of a whole HTML document. */

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
+export const NO_BREAK_SPACE = '\u00a0';
 const MAX_FILE_NAME_LENGTH = 60;
 
 /** Returns text without case, accents or repeated and outer spaces, for comparing and searching. */

@@ -55,7 +55,7 @@ function DockedKeyboardSpacer() {
 }
 
 /**
- * The one frame of every sheet and dialog. children are usually a ScrollBody and an ActionBar.
+ * The one frame of every bottom sheet and dialog. children are usually a ScrollBody and an ActionBar.
  *
  * It covers its parent view, so render it as the last child of a Screen. It is not a native Modal,
  * over which iOS could present no share sheet, picker or screen. isTall fills the height, for lists.
@@ -76,7 +76,7 @@ export default function BottomSheet({
   const { acceptTap } = useDoubleTapGuard();
   useBackButton(onClose);
 
-  // The keyboard of a field on the screen would cover the sheet.
+  // The keyboard of a field on the screen would cover the bottom sheet.
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);

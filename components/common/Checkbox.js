@@ -4,6 +4,16 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+export function CheckboxIcon({ isChecked }) {
+  return (
+    <Icon
+      name={isChecked ? 'checkbox' : 'square-outline'}
+      size={24}
+      color={isChecked ? COLORS.selection : COLORS.secondaryText}
+    />
+  );
+}
+
 /** A box with its label. onChange receives the new isChecked. */
 export default function Checkbox({ label, isChecked, onChange }) {
   return (
@@ -14,11 +24,7 @@ export default function Checkbox({ label, isChecked, onChange }) {
       style={styles.row}
       onPress={() => onChange(!isChecked)}
     >
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={isChecked ? COLORS.selection : COLORS.secondaryText}
-      />
+      <CheckboxIcon isChecked={isChecked} />
       <AppText style={styles.label}>{label}</AppText>
     </Touchable>
   );

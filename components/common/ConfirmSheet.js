@@ -6,7 +6,7 @@ import BottomSheet from './BottomSheet';
 import Button from './Button';
 import ScrollBody from './ScrollBody';
 
-/** onConfirm may be async; its error is shown and the sheet stays open. */
+/** onConfirm may be async; its error is shown and the bottom sheet stays open. */
 export default function ConfirmSheet({
   title,
   message,

@@ -7,7 +7,7 @@ import ScrollBody from './ScrollBody';
 
 /**
  * items is [{ label, onPress, subtitle?, icon?, color?, isSelected? }]. A press calls onClose and
- * then the item's onPress, which may open another sheet.
+ * then the item's onPress, which may open another bottom sheet.
  */
 export default function MenuSheet({ title, items, onClose }) {
   function selectItem(item) {

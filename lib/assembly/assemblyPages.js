@@ -10,6 +10,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
+import { NO_BREAK_SPACE } from '../../utils/text';
 import { countHardware } from '../cutList/countHardware';
 import { formatFaceSize } from '../cutList/labels';
 import { listRows, setRowUnits } from '../cutList/partTable';
@@ -103,13 +104,13 @@ function listPullOutViews(t, parts, getVariant) {
       'groupKey',
     ),
   ).filter((group) => !group.every(isFrontPart));
-  const alikeGroups = groupBy(pullOuts, (group) =>
+  const identicalGroups = groupBy(pullOuts, (group) =>
     group
       .map((part) => getVariant(part).label)
       .sort()
       .join(),
   );
-  return Object.values(alikeGroups).map(([group, ...others]) => {
+  return Object.values(identicalGroups).map(([group, ...others]) => {
     const [[front], body] = partition(group, isFrontPart);
     return createView(t, 'pullOut', buildExplodedFigure(body, getVariant), {
       frontLabel: front ? getVariant(front).label : '–',
@@ -151,10 +152,10 @@ function getModuleKey(module, rows) {
 }
 
 function listModulePages(t, rooms, { cutOuts, rowsByModule }) {
-  const alikeModules = groupBy(sortBy([...rowsByModule.keys()], 'number'), (module) =>
+  const identicalModules = groupBy(sortBy([...rowsByModule.keys()], 'number'), (module) =>
     getModuleKey(module, rowsByModule.get(module)),
   );
-  return Object.values(alikeModules).map((modules) => {
+  return Object.values(identicalModules).map((modules) => {
     const [module] = modules;
     const rows = rowsByModule.get(module);
     const roomIds = uniq(modules.map(({ roomId }) => roomId));
@@ -162,7 +163,7 @@ function listModulePages(t, rooms, { cutOuts, rowsByModule }) {
     return {
       key: `module ${module.number}`,
       type: 'module',
-      title: modules.map((alikeModule) => getModuleName(t, alikeModule)).join(', '),
+      title: modules.map((groupedModule) => getModuleName(t, groupedModule)).join(', '),
       subtitle: t('cutting.assembly.moduleSize', { size, count: modules.length }),
       roomIds,
       roomNames: rooms
@@ -197,7 +198,9 @@ function createPlanPage(t, design) {
     roomNames: room.name,
     buildContent: () => ({
       views: [createView(t, 'plan', buildPlanFigure(design))],
-      notes: [modules.map((module) => getModuleName(t, module).replace(' ', '\u00a0')).join(' · ')],
+      notes: [
+        modules.map((module) => getModuleName(t, module).replace(' ', NO_BREAK_SPACE)).join(' · '),
+      ],
     }),
   };
 }

@@ -11,7 +11,7 @@ import { isBoard } from '../materials/surfaces';
 import { getItemBox, getObstacleBox } from '../placement/moduleBox';
 import { isPoint } from '../rooms/obstacleTypes';
 
-// A board further from the wall than this leaves room for a plug or a valve behind it.
+// A board further from the wall than this leaves space for a plug or a valve behind it.
 const MAX_WALL_DISTANCE_MM = 100;
 
 function listModuleCutOuts(module, obstacle, roomBox) {

@@ -144,6 +144,6 @@ export function buildExplodedFigure(parts, getVariant) {
   return {
     bounds: layers.map(({ silhouette }) => silhouette).reduce(mergeRects),
     shapes: layers.map(({ box }) => createBoxShape(box)),
-    annotate: (fontSizeMm) => [placeCallouts(requests, { fontSizeMm })],
+    listAnnotations: (fontSizeMm) => [placeCallouts(requests, { fontSizeMm })],
   };
 }

@@ -1,6 +1,6 @@
 /*
- * A figure is a black and white drawing at any scale: { bounds, shapes, annotate }, in mm with y running
- * down. annotate(fontSizeMm) returns its dimensions and numbers as [{ shapes?, lines?, labels? }].
+ * A figure is a black and white drawing at any scale: { bounds, shapes, listAnnotations }, in mm with y running
+ * down. listAnnotations(fontSizeMm) returns its dimensions and numbers as [{ shapes?, lines?, labels? }].
  */
 import isEqual from 'lodash/isEqual';
 import uniqWith from 'lodash/uniqWith';
@@ -35,7 +35,7 @@ function getLineRect({ x1, y1, x2, y2 }) {
 
 /** Returns { bounds, shapes, marks, fontSizeMm }. bounds holds the annotations too. */
 export function drawFigure(figure, fontSizeMm) {
-  const annotations = figure.annotate(fontSizeMm);
+  const annotations = figure.listAnnotations(fontSizeMm);
   const listAll = (field) => annotations.flatMap((annotation) => annotation[field] ?? []);
   const marks = { lines: listAll('lines'), labels: listAll('labels') };
   const rects = [...marks.labels.map(({ rect }) => rect), ...marks.lines.map(getLineRect)];

@@ -160,7 +160,7 @@ function isWallFixing(part) {
 
 /**
  * Returns the figure of module without its fronts and drawers: the bay widths, and each shelf, rod,
- * slide and hinge with its height. A height that has no room beside its part stands at the right.
+ * slide and hinge with its height. A height that has no space beside its part stands at the right.
  */
 export function buildInsideFigure(module, getVariant) {
   const layers = listLayers(module, listCarcassParts(module));
@@ -180,7 +180,7 @@ export function buildInsideFigure(module, getVariant) {
       .map(({ box }) => box.minY),
   ];
 
-  function annotate(fontSizeMm) {
+  function listAnnotations(fontSizeMm) {
     const { labels, unplacedHeightsMm } = placeHeightLabels(
       [
         ...shelves.map(({ box }) => ({
@@ -211,7 +211,7 @@ export function buildInsideFigure(module, getVariant) {
       ...layers.map(({ part, rect }) => createShape(rect, part.role === 'hanger' ? BLACK : WHITE)),
       ...wallFixings.flatMap(({ rect }) => listHatchedShapes(rect, 'none')),
     ],
-    annotate,
+    listAnnotations,
   };
 }
 
@@ -237,6 +237,6 @@ export function buildFrontsFigure(module, faceParts, getVariant) {
       createShape(layer.rect, WHITE),
       ...listCupShapes(layer, getVariant),
     ]),
-    annotate: (fontSizeMm) => [placeCallouts(requests, { fontSizeMm })],
+    listAnnotations: (fontSizeMm) => [placeCallouts(requests, { fontSizeMm })],
   };
 }

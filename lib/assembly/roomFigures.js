@@ -57,7 +57,7 @@ export function buildPlanFigure(design) {
   const levelsX = alongDepth.map(getRect).flatMap(({ minX, maxX }) => [minX, maxX]);
   const levelsY = alongWidth.map(getRect).flatMap(({ minY, maxY }) => [minY, maxY]);
 
-  function annotate(fontSizeMm) {
+  function listAnnotations(fontSizeMm) {
     const widthSpans = room.widthMm ? [[0, room.widthMm]] : [];
     const chains = [
       ...stackWidthChains(widthSpans, { y: bounds.minY, fontSizeMm }),
@@ -85,7 +85,7 @@ export function buildPlanFigure(design) {
   const itemShapes = entries.flatMap(({ item }) =>
     isObstacle(item) ? listObstaclePlanShapes(item) : listPlanShapes(item),
   );
-  return { bounds, shapes: convertToMonochrome(roomShapes, itemShapes), annotate };
+  return { bounds, shapes: convertToMonochrome(roomShapes, itemShapes), listAnnotations };
 }
 
 function getSpan(item) {
@@ -144,7 +144,7 @@ export function buildWallFigure(design, wall, cutOuts) {
     ),
   ];
 
-  function annotate(fontSizeMm) {
+  function listAnnotations(fontSizeMm) {
     const chainOptions = { endsX: wallEndsX, fontSizeMm };
     const chains = [
       ...stackWidthChains(upperSpans, { ...chainOptions, y: bounds.minY }),
@@ -160,5 +160,5 @@ export function buildWallFigure(design, wall, cutOuts) {
       ? [createShape(getRect(item), WHITE), createCrossShape(getRect(item))]
       : buildModuleDrawing(item, { hasOwnFridge: hasOwnFridge(design, item) }).shapes,
   );
-  return { bounds, shapes: convertToMonochrome(roomShapes, itemShapes), annotate };
+  return { bounds, shapes: convertToMonochrome(roomShapes, itemShapes), listAnnotations };
 }

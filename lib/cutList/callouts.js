@@ -66,7 +66,7 @@ function findCallout({ text, anchors }, leadersEm, fontSizeMm, isAccepted) {
 /**
  * Returns { shapes, labels } with a box for each of requests, [{ text, anchors, mayCoverAnchor? }], and
  * a leader to one of its anchors. No box overlaps another or takenRects. With an area, boxes stay
- * inside it, and one that finds no room near its anchors is left out.
+ * inside it, and one that finds no space near its anchors is left out.
  */
 export function placeCallouts(requests, { fontSizeMm, takenRects = [], area }) {
   const dotRadius = DOT_RADIUS_EM * fontSizeMm;

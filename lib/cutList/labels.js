@@ -1,6 +1,7 @@
 // Texts that the screens and the documents share. t is the i18next translation function.
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
+import { NO_BREAK_SPACE } from '../../utils/text';
 import {
   getMaterialName,
   getModuleName,
@@ -13,8 +14,6 @@ import { isStandardBand } from '../materials/bands';
 import { getBandName } from '../materials/labels';
 import { getBlankThicknessMm } from '../materials/surfaces';
 import { countBandedEdges } from './partOrientation';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function formatPieceSize({ lengthMm, widthMm }) {
   return `${lengthMm} × ${widthMm}`;

@@ -1,3 +1,5 @@
+import { EDGES } from '../furniture/partGeometry';
+
 /**
  * Returns part as it lies with its lengthAxis ('width' or 'height') running left to right:
  * { lengthMm, widthMm, bandEdges }. The top and bottom edges of the result are lengthMm long.
@@ -15,7 +17,7 @@ export function orientPart({ widthMm, heightMm, bandEdges }, lengthAxis) {
 
 /** Returns the names of the edges that bandEdges marks, clockwise from the top. */
 export function listBandedEdges(bandEdges) {
-  return ['top', 'right', 'bottom', 'left'].filter((edge) => bandEdges[edge]);
+  return EDGES.filter((edge) => bandEdges[edge]);
 }
 
 /** Counts the banded edges that are as long as the part's width, and as its height. */

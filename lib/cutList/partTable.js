@@ -9,7 +9,7 @@ import { applyMaterialRules } from '../furniture/createPart';
 import { getBandingMm, getBandKey, getCutSize, getPartBand } from '../materials/bands';
 import {
   countBlanks,
-  getBlankThicknessMm,
+  getBlankMaterial,
   getSurfaceKey,
   isBoard,
   isFramed,
@@ -86,10 +86,6 @@ function buildRows(entries) {
 /** Parts are cut from the same sheets and offcuts only if their materials have the same key. */
 export function getMaterialKey({ thicknessMm, finish, decor }) {
   return `${thicknessMm}|${getSurfaceKey({ finish, decor })}`;
-}
-
-function getBlankMaterial(part) {
-  return { thicknessMm: getBlankThicknessMm(part), finish: part.finish, decor: part.decor };
 }
 
 function listMaterials(entries) {

@@ -14,7 +14,7 @@ const ALL_EDGES = { top: true, right: true, bottom: true, left: true };
 const GRAIN_LINE_SPACING_MM = 60;
 // A part number that stands alone may shrink to this share of the font size. Below that it is a callout.
 const MIN_NUMBER_FONT_SHARE = 0.85;
-// One callout serves the parts of one number within this many font sizes of it.
+// One callout labels the parts of one number within this many font sizes of it.
 const CALLOUT_REACH_EM = 3;
 const ANCHOR_SHARES = [0.5, 0.3, 0.7, 0.1, 0.9];
 
@@ -92,7 +92,7 @@ function listAnchors({ xMm, yMm, lengthMm, widthMm }) {
   }));
 }
 
-/** Returns the callouts of parts, which are clipped to area. Each number is served before any repeats. */
+/** Returns the callouts of parts, which are clipped to area. Each number gets one before any repeats. */
 function buildCallouts(parts, { fontSize, labels, area }) {
   const requests = [];
   for (const part of parts) {
@@ -101,8 +101,8 @@ function buildCallouts(parts, { fontSize, labels, area }) {
     const anchors = listAnchors(piece);
     const isNear = ([{ x, y }]) =>
       Math.hypot(x - anchors[0].x, y - anchors[0].y) < CALLOUT_REACH_EM * fontSize;
-    const isServed = requests.some((other) => other.text === text && isNear(other.anchors));
-    if (piece.lengthMm > 0 && piece.widthMm > 0 && !isServed) requests.push({ text, anchors });
+    const hasCallout = requests.some((other) => other.text === text && isNear(other.anchors));
+    if (piece.lengthMm > 0 && piece.widthMm > 0 && !hasCallout) requests.push({ text, anchors });
   }
   return placeCallouts(union(uniqBy(requests, 'text'), requests), {
     fontSizeMm: fontSize,

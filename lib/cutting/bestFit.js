@@ -79,7 +79,7 @@ function applyInsertion({ pattern, stripIndex, stackIndex, piece }) {
 
 /**
  * Adds one copy of type where it costs least, replacing that element of patterns. Returns false if
- * no pattern has room. The optional orientationIndex allows only that piece of type.
+ * no pattern has space. The optional orientationIndex allows only that piece of type.
  */
 export function insertBestFit(patterns, type, orientationIndex) {
   const insertion = findBestInsertion(patterns, type, orientationIndex);

@@ -40,7 +40,7 @@ function findFittingPiece(pieces, lengthMm, widthMm) {
   return pieces.find((piece) => piece.lengthMm <= lengthMm && piece.widthMm <= widthMm);
 }
 
-/** Returns { sheetIndex, rectangleIndex, piece } for the first room for type, or null. */
+/** Returns { sheetIndex, rectangleIndex, piece } for the first free space for type, or null. */
 function findFirstFit(sheets, type, startSheetIndex) {
   const { shortSideMm, areaMm2 } = type;
   const pieces = type.piecesByFrame[0];
@@ -79,12 +79,12 @@ function placePiece(sheet, { rectangleIndex, piece }, minSideMm) {
   updateSizeLimits(sheet);
 }
 
-/** Task that puts each part, largest first, in the first room for it. Returns the patterns. */
+/** Task that puts each part, largest first, in the first free space for it. Returns the patterns. */
 export function* packFirstFitDecreasing({ types, frames }) {
   const minSideMm = minBy(types, 'shortSideMm')?.shortSideMm;
   const sheets = [];
   for (const type of types) {
-    // A sheet with no room for one copy has no room for the next.
+    // A sheet with no space for one copy has no space for the next.
     let startSheetIndex = 0;
     for (let copyIndex = 0; copyIndex < type.copyCount; copyIndex += 1) {
       let fit = findFirstFit(sheets, type, startSheetIndex);

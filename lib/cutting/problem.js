@@ -12,17 +12,25 @@ function normalizePart({ lengthMm, widthMm, grainLocked }) {
     : { lengthMm, widthMm, canRotate };
 }
 
-function fitsSheet(lengthMm, widthMm, sheet) {
+function fitsUnrotated(lengthMm, widthMm, sheet) {
   return lengthMm <= sheet.lengthMm && widthMm <= sheet.widthMm;
+}
+
+/** Returns whether a part of a job fits a sheet or an offcut in an orientation that it may take. */
+export function fitsSheet({ lengthMm, widthMm, grainLocked }, sheet) {
+  return (
+    fitsUnrotated(lengthMm, widthMm, sheet) ||
+    (!grainLocked && fitsUnrotated(widthMm, lengthMm, sheet))
+  );
 }
 
 /** Returns the sizes in which a normalized part fits the sheet: none if it is oversize. */
 function listOrientations({ lengthMm, widthMm, canRotate }, { sheet, kerfMm }) {
   const orientations = [];
-  if (fitsSheet(lengthMm, widthMm, sheet)) {
+  if (fitsUnrotated(lengthMm, widthMm, sheet)) {
     orientations.push({ lengthMm: lengthMm + kerfMm, widthMm: widthMm + kerfMm });
   }
-  if (canRotate && fitsSheet(widthMm, lengthMm, sheet)) {
+  if (canRotate && fitsUnrotated(widthMm, lengthMm, sheet)) {
     orientations.push({ lengthMm: widthMm + kerfMm, widthMm: lengthMm + kerfMm });
   }
   return orientations;

@@ -8,7 +8,7 @@ import { LENGTH_RANGES } from './schemas';
 import { getModuleTraits } from './traits';
 import { hasPullOut, mapZones } from './zones/zoneTree';
 
-/** The tallest module is the typical one: a shorter one makes room for a cooker hood or a seat. */
+/** The tallest module is the typical one: a shorter one makes space for a cooker hood or a seat. */
 function findTypicalModule(modules, runGroup) {
   const runModules = modules.filter(
     (module) => getModuleTraits(module).runGroup === runGroup && !isDamaged(module),

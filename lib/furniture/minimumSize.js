@@ -20,7 +20,7 @@ export function findMinimumMm(module, field) {
   return acceptedMm;
 }
 
-/** Returns the UserError that says what a SpaceError found no room for. */
+/** Returns the UserError that says what a SpaceError found no space for. */
 export function createNoRoomError({ subject }) {
   return new UserError(`furniture.errors.noRoomFor.${subject}`);
 }

@@ -5,8 +5,8 @@ import { isBoard } from '../materials/surfaces';
 const PANEL_ROLES = ['back', 'drawerBottom'];
 const FRAME_ROLES = ['side', 'divider', 'bottom', 'top', 'stretcher', 'shelf', 'drawerBox'];
 // A groove is this much wider and deeper than the panel in it: 6.7 × 8 for 7 mm of a 6 mm back.
-const WIDTH_PLAY_MM = 0.7;
-const DEPTH_PLAY_MM = 1;
+const WIDTH_CLEARANCE_MM = 0.7;
+const DEPTH_CLEARANCE_MM = 1;
 
 /** Returns the groove of board in which the edge of panel lies. */
 function createGroove(board, panel, usualDepthMm) {
@@ -23,8 +23,11 @@ function createGroove(board, panel, usualDepthMm) {
     face: getCenter(panel.box, axes.thickness) > getCenter(board.box, axes.thickness) ? 1 : -1,
     edge: minDistanceMm <= maxDistanceMm ? minEdge : maxEdge,
     distanceMm: Math.max(0, Math.min(minDistanceMm, maxDistanceMm)),
-    widthMm: panel.part.thicknessMm + WIDTH_PLAY_MM,
-    depthMm: Math.min(Math.max(usualDepthMm, insertMm + DEPTH_PLAY_MM), board.part.thicknessMm),
+    widthMm: panel.part.thicknessMm + WIDTH_CLEARANCE_MM,
+    depthMm: Math.min(
+      Math.max(usualDepthMm, insertMm + DEPTH_CLEARANCE_MM),
+      board.part.thicknessMm,
+    ),
   };
 }
 
@@ -35,7 +38,7 @@ function createRebate(board, panel) {
     face: 1,
     edge: 'bottom',
     distanceMm: 0,
-    widthMm: getOverlapLength(board.box, panel.box, 'y') + WIDTH_PLAY_MM,
+    widthMm: getOverlapLength(board.box, panel.box, 'y') + WIDTH_CLEARANCE_MM,
     depthMm: board.box.maxZ - Math.max(board.box.minZ, panel.box.minZ),
   };
 }

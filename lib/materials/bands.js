@@ -33,7 +33,7 @@ export function getBandKey(band) {
   return `${getSurfaceKey(band)}|${band.thicknessMm}|${band.widthMm}`;
 }
 
-/** Returns whether band is the thin, narrow one in the part's own surface, which goes without saying. */
+/** Returns whether band is the thin, narrow one in the part's own surface, which needs no note. */
 export function isStandardBand(band, part) {
   return (
     band.thicknessMm === STANDARD_THICKNESS_MM &&

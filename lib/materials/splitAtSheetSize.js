@@ -1,12 +1,9 @@
 import { orientPart } from '../cutList/partOrientation';
+import { fitsSheet } from '../cutting/problem';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { isDamaged } from '../furniture/damage';
 import { getUsableSheetSize } from '../pricing/sheetPrices';
-import { getBlankThicknessMm, isBoard } from './surfaces';
-
-function getBlankMaterial(part) {
-  return { thicknessMm: getBlankThicknessMm(part), finish: part.finish };
-}
+import { getBlankMaterial, isBoard } from './surfaces';
 
 function listBoards({ constructionOptions: options, parts = [] }) {
   return [
@@ -28,15 +25,13 @@ export function splitAtSheetSize(module, settings) {
   });
 }
 
-function fitsSheet(part, settings) {
+function isOversize(part, settings) {
   const sheet = getUsableSheetSize(settings, getBlankMaterial(part));
-  const { lengthMm, widthMm } = orientPart(part, part.grainAxis);
-  const fits = (alongMm, acrossMm) => alongMm <= sheet.lengthMm && acrossMm <= sheet.widthMm;
-  return fits(lengthMm, widthMm) || (!part.grainLocked && fits(widthMm, lengthMm));
+  return !fitsSheet({ ...orientPart(part, part.grainAxis), grainLocked: part.grainLocked }, sheet);
 }
 
 function countOversizeParts({ parts }, settings) {
-  return parts.filter((part) => isBoard(part) && !fitsSheet(part, settings)).length;
+  return parts.filter((part) => isBoard(part) && isOversize(part, settings)).length;
 }
 
 /** Returns the modules of which splitAtSheetSize would bring an oversize part into cutPlan. */

@@ -68,3 +68,8 @@ export function countBlanks(part) {
 export function getBlankThicknessMm(part) {
   return part.thicknessMm / countBlanks(part);
 }
+
+/** Returns the material of the sheet from which part is cut. */
+export function getBlankMaterial(part) {
+  return { thicknessMm: getBlankThicknessMm(part), finish: part.finish, decor: part.decor };
+}

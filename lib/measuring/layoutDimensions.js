@@ -54,7 +54,7 @@ function listLabelCentres(line, labelSize) {
 
 /**
  * Returns { dimension, line, text, labelBox } for each line that is in view. Every label is
- * wholly inside the view, and avoids the earlier labels where its line has room.
+ * wholly inside the view, and avoids the earlier labels where its line has space.
  */
 export function layoutDimensions(dimensions, { viewport, size, fontScale = 1 }) {
   const layouts = [];

@@ -1,11 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { getMaterialKey } from '../cutList/partTable';
 import { buildSheetDiagram, listSheets } from '../cutList/sheetDiagram';
-
-function fitsOffcut({ lengthMm, widthMm, grainLocked }, offcut) {
-  const fits = (alongMm, acrossMm) => alongMm <= offcut.lengthMm && acrossMm <= offcut.widthMm;
-  return fits(lengthMm, widthMm) || (!grainLocked && fits(widthMm, lengthMm));
-}
+import { fitsSheet } from '../cutting/problem';
 
 /** Returns cutList with each job given those of offcuts that one of its parts fits, and no others. */
 export function assignOffcuts(cutList, offcuts) {
@@ -15,7 +11,7 @@ export function assignOffcuts(cutList, offcuts) {
       offcuts.filter(
         (offcut) =>
           getMaterialKey(offcut) === material.key &&
-          parts.some((part) => part.qty > 0 && fitsOffcut(part, offcut)),
+          parts.some((part) => part.qty > 0 && fitsSheet(part, offcut)),
       ),
       ['lengthMm', 'widthMm'],
     );

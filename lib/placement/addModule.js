@@ -130,7 +130,7 @@ function insertAtSlot(space, coveredModule, slot, options) {
   ];
 }
 
-/** Places a module next to neighbour or, if an obstacle leaves no room there, beyond that. */
+/** Places a module next to neighbour or, if an obstacle leaves no space there, beyond that. */
 function placeBeside(design, space, newModule, { neighbour, side, ...options }) {
   const module = orientItem(space, newModule, getWallBox(neighbour).minZ);
   const direction = SIDE_DIRECTIONS[side];
@@ -205,7 +205,7 @@ export function addFittedModule(design, module, placement) {
   return addNeededFillers(addModule(openedDesign, module, placement), module.id);
 }
 
-/** Returns design with a copy of a module beside it, on a side that has room if possible. */
+/** Returns design with a copy of a module beside it, on a side that has space if possible. */
 export function duplicateModule(design, moduleId, copyId) {
   const module = findModule(design, moduleId);
   const space = addClearances(design, getItemSpace(design, module), module, {
@@ -219,7 +219,7 @@ export function duplicateModule(design, moduleId, copyId) {
   return addFittedModule(design, copy, { side, neighbourId: moduleId, canAdapt: false });
 }
 
-/** Returns design with a copy of a module from another room, on the first wall that has room. */
+/** Returns design with a copy of a module from another room, on the first wall that has space. */
 export function addModuleCopy(design, module, copyId) {
   const copy = { ...removeFillers(module), id: copyId };
   const addToWall = (wall) => addFittedModule(design, copy, { wall, canAdapt: false });

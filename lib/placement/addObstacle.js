@@ -73,7 +73,7 @@ const ALIGNMENT_TYPES = {
   hood: ['stove', 'cooktop', 'gas'],
 };
 const WALL_CENTERED_TYPES = ['window', 'socket', 'water', 'drain', 'bed', 'tv'];
-// From the far end of the wall. A hob leaves room there for one module.
+// From the far end of the wall. A hob leaves space there for one module.
 const RUN_END_DISTANCES_MM = { door: DOOR_CORNER_DISTANCE_MM, stove: 440, gas: 790, hood: 520 };
 
 /** Returns a bed or TV centred against the first panel of its wall, or null. */
@@ -180,7 +180,7 @@ export function addObstacle(design, type, { id, wall }) {
   const space = getWallSpace(design, wall, newObstacle);
   const orientedObstacle = orientItem(space, adaptToRoom(design, space, newObstacle));
   const obstacle = moveToUsualPosition(design, space, orientedObstacle);
-  // A hood belongs over its hob, so the wall cabinets there make room for it.
+  // A hood belongs over its hob, so the wall cabinets there make space for it.
   const raisedModules = type === 'hood' ? design.modules : [];
   return insertObstacle(
     raiseModulesAbove(design, raisedModules, [getObstacleBox(obstacle)]),

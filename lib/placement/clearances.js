@@ -1,4 +1,4 @@
-// A clearance is room outside an item that it needs to have free: { type, box }. That of something
+// A clearance is space outside an item that it needs to have free: { type, box }. That of something
 // hinged also has a hingeBox and a radiusMm, and is then only the quarter circle within its box.
 // Adding a module avoids clearances; a drag may enter one, and gets a warning.
 import memoize from 'lodash/memoize';

@@ -192,7 +192,7 @@ function addRow(design, listSpans, context) {
   return freeBlockedFronts(design, addClearSpans(false)) ?? addClearSpans(true);
 }
 
-/** Returns design with a box up to the ceiling on each high module of the wall that has room. */
+/** Returns design with a box up to the ceiling on each high module of the wall that has space. */
 function addOverheadBoxes(design, { wall, buildModule, createId }) {
   return listHighCabinets(design, wall).reduce((result, module) => {
     const placement = { side: 'above', neighbourId: module.id, fillsToCeiling: true };

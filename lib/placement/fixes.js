@@ -144,7 +144,7 @@ function proposeLowering(design, module) {
   return { labelKey: 'design.fixes.lower', edits: isObstacle(module) ? [] : [lowerModule] };
 }
 
-/** Narrower doors need less room to swing. */
+/** Narrower doors need less space to swing. */
 function proposeMoreDoors(design, module) {
   const count = module.parts.filter(({ role }) => role === 'door').length;
   const createEdit = (doorCount) => () =>

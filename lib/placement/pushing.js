@@ -55,7 +55,7 @@ function isMovable({ occupant: { item, isFixed }, isNested }, wall, axis) {
   return !isObstacle(item) && (turnDeg === 0 || (axis === 'z' && turnDeg % 180 !== 0));
 }
 
-/** Returns how much of push.distanceMm there is room for. A face can always retreat. */
+/** Returns how much of push.distanceMm there is space for. A face can always retreat. */
 export function getAllowedPushMm(space, box, push) {
   const { axis, direction, distanceMm } = push;
   const wallPosition = direction * getFace(space.roomBox, axis, direction);
@@ -69,7 +69,7 @@ export function getAllowedPushMm(space, box, push) {
 }
 
 /**
- * Returns the item that stops a push for which there is no room: a fixed one, or else the first of
+ * Returns the item that stops a push for which there is no space: a fixed one, or else the first of
  * a run that has reached the wall. Returns undefined if only the wall does.
  */
 export function findPushBlocker(space, box, push) {

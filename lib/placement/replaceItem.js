@@ -49,7 +49,7 @@ export function createInsufficientSpaceError(item, axis, freeMm, blocker) {
   });
 }
 
-/** Returns the range nearest to target that box can grow to. It is shorter if there is no room. */
+/** Returns the range nearest to target that box can grow to. It is shorter if there is no space. */
 function findReachableRange(space, box, axis, target) {
   const current = getRange(box, axis);
   const length = getRangeLength(target);
@@ -64,7 +64,7 @@ function findReachableRange(space, box, axis, target) {
   return { min, max: max - min === length ? max : limitMax(min + length) };
 }
 
-/** Gives box the length of item along axis, and pushes the neighbours in design to make room. */
+/** Gives box the length of item along axis, and pushes the neighbours in design to make space. */
 function fitAxis({ design, box }, item, axis) {
   const current = getRange(box, axis);
   const target = getRange(getWallBox(item), axis);
@@ -157,7 +157,7 @@ function fitItem(design, changedItem) {
 /**
  * Returns design with a rebuilt module, or a resized obstacle, in place of its previous version.
  * Where it has grown, it pushes its neighbours, and then moves the other way. Throws a UserError if
- * there is no room.
+ * there is no space.
  */
 export function replaceItem(design, changedItem) {
   return finishEdit(design, fitItem(design, changedItem));

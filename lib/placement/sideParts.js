@@ -106,7 +106,7 @@ export function isInCorner(space, module, box, direction) {
   );
 }
 
-/** Sliding doors, and drawers inside the carcass, need no room beside it. */
+/** Sliding doors, and drawers inside the carcass, need no space beside it. */
 const listOutwardFrontBoxes = memoizeByParts(({ parts, depthMm }) =>
   parts
     .filter(({ motion, zMm }) => motion && motion.axis !== 'x' && zMm >= depthMm)
@@ -162,7 +162,7 @@ export function needsCover(space, module, direction) {
 
 /**
  * Returns design with changedModule, which has a new part on its side in direction. It pushes its
- * run to make room, though into no clearance, and is narrowed by what is still missing.
+ * run to make space, though into no clearance, and is narrowed by what is still missing.
  */
 function fitSidePart(design, changedModule, direction) {
   const module = findModule(design, changedModule.id);
@@ -191,7 +191,7 @@ export function addCover(design, moduleId, direction) {
   return fitSidePart(design, setCover(findModule(design, moduleId), direction, true), direction);
 }
 
-/** Returns design with the fillers that a module needs, as far as there is room for them. */
+/** Returns design with the fillers that a module needs, as far as there is space for them. */
 export function addNeededFillers(design, moduleId) {
   const module = findModule(design, moduleId);
   const space = getWallSpace(design, getItemWall(module), module);

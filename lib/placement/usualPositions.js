@@ -56,7 +56,7 @@ function placeBesideAnchor(design, space, newModule, anchor) {
   return placedModule ? [placedModule] : null;
 }
 
-/** Takes the width of anchor, which moves forward to make room. */
+/** Takes the width of anchor, which moves forward to make space. */
 function placeBehindAnchor(design, space, newModule, anchor) {
   const range = getMatchedRange(space, anchor);
   const sizedModule = rebuildModule(newModule, { widthMm: getRangeLength(range) });
@@ -84,13 +84,13 @@ const PLACERS_BY_SIDE = {
   behind: placeBehindAnchor,
 };
 
-/** Places module at the first of its anchors on the wall of space that has room for it. */
+/** Places module at the first of its anchors on the wall of space that has space for it. */
 export function placeAtUsualPosition(design, space, module) {
   const { side, anchorKeys = [] } = getModuleTraits(module).usualPosition ?? {};
   for (const anchor of listAnchors(design, space.wall, anchorKeys)) {
     const items = attemptEdit(() => PLACERS_BY_SIDE[side](design, space, module, anchor));
     if (items) return items;
   }
-  // A headboard without a bed goes where the bed would, which leaves room for two nightstands.
+  // A headboard without a bed goes where the bed would, which leaves space for two nightstands.
   return side === 'behind' ? placeMidWall(design, space, module) : null;
 }

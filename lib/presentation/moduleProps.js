@@ -143,10 +143,10 @@ function listWorktopProps(module, modules, solidBoxes) {
     const space = getSpaceAbove({ ...slab, minX: fixture.box.maxX - MARGIN_MM }, solidBoxes);
     return fixture.type === 'cooktop' ? [] : arrangeProps(space, [PROPS.bottle]);
   }
-  const bareModules = modules
+  const modulesWithoutFixtures = modules
     .filter((other) => getModuleTraits(other).hasWorktop && listFixtures(other).length === 0)
     .sort((a, b) => b.widthMm - a.widthMm);
-  const prop = [PROPS.fruitBowl, PROPS.sprigs, PROPS.bowls][bareModules.indexOf(module)];
+  const prop = [PROPS.fruitBowl, PROPS.sprigs, PROPS.bowls][modulesWithoutFixtures.indexOf(module)];
   return prop ? arrangeProps(getSpaceAbove(slab, solidBoxes), [prop], 1) : [];
 }
 

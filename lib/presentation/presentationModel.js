@@ -1,4 +1,4 @@
-// The scene model that a client sees: the editor's, in a closed and dressed room.
+// The scene model that a client sees: the editor's, in a closed and decorated room.
 import { AXES, getRange, setRange, translateBox } from '../geometry/boxes';
 import { convertToWallBox, WALL_ROTATIONS, WALLS } from '../placement/walls';
 import { getDrawnRoomBox } from '../scene/framing';
@@ -30,7 +30,7 @@ const DOWNLIGHT = {
   surface: createSurface('#FFFFFF', { material: 'emissive' }),
 };
 // Props for more modules than this would be too small to see.
-const MAX_DRESSED_MODULE_COUNT = 40;
+const MAX_DECORATED_MODULE_COUNT = 40;
 
 function closeRoom(design) {
   const { room } = design;
@@ -92,7 +92,7 @@ function buildDownlightObject({ design, roomBox }) {
 
 /** Returns the scene objects of the props in and on module, which stands in design. */
 export function listModulePropObjects(module, design, { hasProps }) {
-  if (!hasProps || design.modules.indexOf(module) >= MAX_DRESSED_MODULE_COUNT) return [];
+  if (!hasProps || design.modules.indexOf(module) >= MAX_DECORATED_MODULE_COUNT) return [];
   const quads = listModuleProps(module, design).flatMap((prop) => prop.quads);
   return quads.length > 0 ? [createSceneObject(quads, { item: module })] : [];
 }

@@ -267,13 +267,13 @@ export function buildHangingClothesQuads(box) {
     // Each is rotated a little out of square, so that its side shows from the front.
     const rotation = mat4.fromYRotation([], 1.22 + 0.12 * getHalton(index, 2));
     const origin = [xMm, box.maxY, getCenter(box, 'z')];
-    const rotate = (vector) => vec3.transformMat4([], vector, rotation);
+    const rotateAboutY = (vector) => vec3.transformMat4([], vector, rotation);
     const cloth = getCloth(index + Math.round(Math.abs(box.minX + box.maxY)));
     return [...buildShirtQuads(shirtBox, cloth), ...buildBoxQuads(hookBox, CHARCOAL)].map(
       (quad) => ({
         ...quad,
-        corners: quad.corners.map((corner) => vec3.add([], rotate(corner), origin)),
-        normals: quad.normals.map(rotate),
+        corners: quad.corners.map((corner) => vec3.add([], rotateAboutY(corner), origin)),
+        normals: quad.normals.map(rotateAboutY),
       }),
     );
   });

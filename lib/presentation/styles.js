@@ -1,4 +1,4 @@
-// A style is how a room is dressed for the client: { wall, floor, worktop, hasProps }.
+// A style is how a room is decorated for the client: { wall, floor, worktop, hasProps }.
 import mapValues from 'lodash/mapValues';
 import { getModuleTraits } from '../furniture/traits';
 import { createSurface } from '../scene/surfaces';

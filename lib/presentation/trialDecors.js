@@ -1,6 +1,6 @@
 // A trial decor is shown to the client, and never stored. trialSurfaces is { lower?, upper? }: the
 // { finish, decor } on trial for each level of modules.
-import { UserError } from '../../utils/UserError';
+import { catchUserError } from '../../utils/UserError';
 import { changeOptions } from '../furniture/changeOptions';
 import { isFrontPart } from '../furniture/drawnParts';
 import { getModuleTraits } from '../furniture/traits';
@@ -15,17 +15,16 @@ function hasVisibleCarcass({ parts, constructionOptions: options }) {
 }
 
 function applyTrialSurface(module, { finish, decor }) {
-  try {
-    return changeOptions(module, {
-      frontFinish: finish,
-      frontDecor: decor,
-      ...(hasVisibleCarcass(module) && { carcassFinish: finish, carcassDecor: decor }),
-    });
-  } catch (error) {
-    // The editor would refuse this decor for the module too, as it does for a damaged one.
-    if (error instanceof UserError) return module;
-    throw error;
-  }
+  const options = {
+    frontFinish: finish,
+    frontDecor: decor,
+    ...(hasVisibleCarcass(module) && { carcassFinish: finish, carcassDecor: decor }),
+  };
+  // A module that refuses the decor, as a damaged one does, stays as designed.
+  return catchUserError(
+    () => changeOptions(module, options),
+    () => module,
+  );
 }
 
 /** Returns design as it would look in trialSurfaces, or design itself if that changes nothing. */

@@ -1,12 +1,11 @@
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { COLORS } from '../../constants/theme';
-import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../utils/html';
+import { CONTENT_WIDTH_PT, html } from '../../utils/html';
 import { renderShape } from '../drawing/shapes';
 import { buildQrDrawing } from '../payments/pix';
 import { buildDocumentHtml, renderAmountLine, renderSignature } from './documentFrame';
 import { fitWallDrawing } from './wallDrawing';
 
-const CONTENT_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
 const DRAWING_FRAME_PT = { maxHeight: 205, fontSize: 7.5 };
 // A wall that is no wider than this many times its height shares its row with another.
 const MAX_HALF_ROW_ASPECT_RATIO = 1.4;

@@ -1,6 +1,6 @@
 // What a quote and a receipt share: the styles, the letterhead and the summary.
 import { COLORS, FINISH_COLORS } from '../../constants/theme';
-import { html } from '../../utils/html';
+import { buildHtmlSource, html } from '../../utils/html';
 import { getDocumentName } from './labels';
 
 // iOS may omit backgrounds, so all text is dark. The app's fonts are unavailable to the printer.
@@ -278,17 +278,10 @@ export function renderSignature(name, role) {
  * dates, workshop, client, projectName, total }. logoBase64 is a PNG, or null.
  */
 export function buildDocumentHtml(head, logoBase64, sections) {
-  return String(
-    html`<!DOCTYPE html>
-      <html lang="${head.locale}">
-        <head>
-          <meta charset="utf-8" />
-          <title>${getDocumentName(head)}</title>
-          ${STYLES}
-        </head>
-        <body>
-          ${renderHeader(head, logoBase64)} ${renderSummary(head)} ${sections}
-        </body>
-      </html>`,
-  );
+  return buildHtmlSource({
+    locale: head.locale,
+    title: getDocumentName(head),
+    style: STYLES,
+    body: html`${renderHeader(head, logoBase64)} ${renderSummary(head)} ${sections}`,
+  });
 }

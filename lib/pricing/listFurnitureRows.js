@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { memoizeTranslations } from '../../utils/memoizeTranslations';
+import { memoizeTranslations } from '../../utils/memoize';
 import { getKindName, getPartName } from '../furniture/labels';
 import { describePartMaterial } from '../materials/labels';
 

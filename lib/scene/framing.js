@@ -3,6 +3,7 @@ import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { memoizeWeakly } from '../../utils/memoize';
 import { mergeBoxes } from '../geometry/boxes';
 import { listCorners } from '../geometry/points';
 import { convertToRoomBox, getModuleBox, getObstacleBox } from '../placement/moduleBox';
@@ -15,19 +16,12 @@ const THREE_QUARTER_TURN_RAD = 0.42;
 const ROOM_MARGIN_MM = 500;
 const MIN_FURNISHED_BOX = { minX: 0, maxX: 1500, minY: 0, maxY: 2100, minZ: 0, maxZ: 1500 };
 
-// Modules are immutable, so each is measured once.
-const openBoxesByModule = new WeakMap();
-
 /** Returns the box of module in the room, with all its fronts open. */
-export function getOpenModuleBox(module) {
-  if (!openBoxesByModule.has(module)) {
-    const frontBoxes = listFronts(module).map((front) =>
-      convertToRoomBox(module, getOpenBox(front)),
-    );
-    openBoxesByModule.set(module, frontBoxes.reduce(mergeBoxes, getModuleBox(module)));
-  }
-  return openBoxesByModule.get(module);
-}
+export const getOpenModuleBox = memoizeWeakly((module) =>
+  listFronts(module)
+    .map((front) => convertToRoomBox(module, getOpenBox(front)))
+    .reduce(mergeBoxes, getModuleBox(module)),
+);
 
 function listItemBoxes({ modules, obstacles }) {
   return [...modules.map(getOpenModuleBox), ...obstacles.map(getObstacleBox)];

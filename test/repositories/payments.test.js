@@ -5,28 +5,20 @@ import {
   shareReceipt,
 } from '../../features/payments/services/paymentActions';
 import { removeProject } from '../../features/projects/services/removeProject';
-import { reviseQuote, saveItem } from '../../features/quotes/services/quoteLifecycle';
 import { countClientRecords } from '../../repositories/clients';
-import { listOpenAmounts } from '../../repositories/openAmounts';
-import { getProjectAccount } from '../../repositories/payments';
 import { countProjectRecords, getProject, listProjects } from '../../repositories/projects';
 import { deleteQuote } from '../../repositories/quotes';
 import { restoreBackupFile, writeBackupFile } from '../support/backupActions';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
-import { CATALOGUE_PROJECTS, openDatabaseFixture } from '../support/releasedFixtures';
+import { getAccount, listOpenRows, seedRevision, seedSale, TODAY } from '../support/quoteFixtures';
 import { seedAppointment } from '../support/seedAppointment';
 import {
-  buildTestItem,
   createTestI18n,
   HALF_AND_HALF_PLAN,
-  seedDraft,
   seedPayment,
   seedSettings,
-  setTestQuoteStatus,
 } from '../support/seedQuoteRecords';
-
-const TODAY = '2027-01-11';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setTimeout'] });
 
@@ -43,32 +35,9 @@ beforeEach(async () => {
   ({ database } = services);
 });
 
-/** Stores a quote of 200.00 with status: half on approval, and half on delivery. */
-async function seedSale({ status = 'accepted', ...options } = {}) {
-  const ids = await seedDraft(services, options);
-  await setTestQuoteStatus(services, ids.quoteId, status);
-  return ids;
-}
-
-async function seedRevision({ projectId, quoteId }, status) {
-  jest.advanceTimersByTime(1000);
-  const revisionId = await reviseQuote(services, { id: quoteId, projectId });
-  await saveItem(services, revisionId, buildTestItem());
-  await setTestQuoteStatus(services, revisionId, status);
-  jest.advanceTimersByTime(1000);
-}
-
 async function seedDelivery(projectId, fields) {
   const { clientId } = await database.runQuery(getProject, projectId);
   await seedAppointment(database, { clientId, projectId, type: 'delivery', ...fields });
-}
-
-function getAccount(projectId) {
-  return database.runQuery(getProjectAccount, projectId, TODAY);
-}
-
-function listRows(filter, query) {
-  return database.runQuery(listOpenAmounts, { filter, query, today: TODAY });
 }
 
 describe('the balance', () => {
@@ -76,66 +45,72 @@ describe('the balance', () => {
     [5000, 15000],
     [25000, -5000],
   ])('after a payment of %i is %i', async (amountCents, balanceCents) => {
-    const { projectId } = await seedSale();
+    const { projectId } = await seedSale(services);
 
     await seedPayment(database, projectId, { amountCents });
 
-    expect(await getAccount(projectId)).toMatchObject({ balanceCents });
+    expect(await getAccount(services, projectId)).toMatchObject({ balanceCents });
   });
 
   test('counts a payment once if it is submitted twice', async () => {
-    const { projectId } = await seedSale();
+    const { projectId } = await seedSale(services);
 
     await Promise.all([1, 2].map(() => seedPayment(database, projectId, { id: 'payment' })));
 
-    expect(await getAccount(projectId)).toMatchObject({ receivedCents: 10000 });
+    expect(await getAccount(services, projectId)).toMatchObject({ receivedCents: 10000 });
   });
 
   test('keeps the payments through a revision', async () => {
-    const sale = await seedSale();
+    const sale = await seedSale(services);
     await seedPayment(database, sale.projectId);
 
-    await seedRevision(sale, 'accepted');
+    await seedRevision(services, sale, 'accepted');
 
-    expect(await getAccount(sale.projectId)).toMatchObject({
+    expect(await getAccount(services, sale.projectId)).toMatchObject({
       quote: { totalCents: 30000 },
       balanceCents: 20000,
     });
   });
 
   test('is unknown, and the payments stay, when the quote is deleted', async () => {
-    const { projectId, quoteId } = await seedSale();
+    const { projectId, quoteId } = await seedSale(services);
     await seedPayment(database, projectId);
 
     await database.runTransaction(deleteQuote, quoteId);
 
-    expect(await getAccount(projectId)).toMatchObject({ balanceCents: null, receivedCents: 10000 });
+    expect(await getAccount(services, projectId)).toMatchObject({
+      balanceCents: null,
+      receivedCents: 10000,
+    });
   });
 
   test('stays in the currency of its quote when Settings changes', async () => {
-    const { projectId } = await seedSale();
+    const { projectId } = await seedSale(services);
 
     await seedSettings(database, { currency: 'EUR' });
 
-    expect(await getAccount(projectId)).toMatchObject({ currency: 'BRL', balanceCents: 20000 });
+    expect(await getAccount(services, projectId)).toMatchObject({
+      currency: 'BRL',
+      balanceCents: 20000,
+    });
   });
 
   test('ignores a payment in another currency', async () => {
-    const { projectId } = await seedSale({ settings: { currency: 'EUR' } });
+    const { projectId } = await seedSale(services, { settings: { currency: 'EUR' } });
 
     await seedPayment(database, projectId);
 
-    expect(await getAccount(projectId)).toMatchObject({ balanceCents: 20000 });
+    expect(await getAccount(services, projectId)).toMatchObject({ balanceCents: 20000 });
   });
 });
 
 describe('due days', () => {
   async function listDueDays(projectId) {
-    return map((await getAccount(projectId)).openInstalments, 'dueDay');
+    return map((await getAccount(services, projectId)).openInstalments, 'dueDay');
   }
 
   test('count from the local day of approval', async () => {
-    const { projectId } = await seedSale({
+    const { projectId } = await seedSale(services, {
       quote: { paymentPlan: { ...HALF_AND_HALF_PLAN, dues: ['approval', 'nextMonth'] } },
     });
 
@@ -154,7 +129,7 @@ describe('due days', () => {
       '2027-01-07',
     ],
   ])('on delivery is %s', async (_, deliveryDate, delivery, expectedDay) => {
-    const { projectId } = await seedSale({ quote: { terms: { deliveryDate } } });
+    const { projectId } = await seedSale(services, { quote: { terms: { deliveryDate } } });
     if (delivery) await seedDelivery(projectId, delivery);
 
     expect(await listDueDays(projectId)).toEqual([TODAY, expectedDay].sort());
@@ -172,18 +147,18 @@ describe('due days', () => {
     'leave nothing overdue for a client who pays on time with %s delivery',
     async (_, laterDues, delivery, expectedDay) => {
       const paymentPlan = { ...HALF_AND_HALF_PLAN, dues: ['approval', ...laterDues] };
-      const { projectId } = await seedSale({ quote: { paymentPlan } });
+      const { projectId } = await seedSale(services, { quote: { paymentPlan } });
       if (delivery) await seedDelivery(projectId, delivery);
 
       await seedPayment(database, projectId, { amountCents: 15000 });
 
       expect(await listDueDays(projectId)).toEqual([expectedDay]);
-      expect(await listRows('toReceive')).toMatchObject([{ dueDay: expectedDay }]);
+      expect(await listOpenRows(services, 'toReceive')).toMatchObject([{ dueDay: expectedDay }]);
     },
   );
 
   test('follow a plan that is changed after acceptance', async () => {
-    const { projectId, quoteId } = await seedSale();
+    const { projectId, quoteId } = await seedSale(services);
 
     await savePaymentPlan(services, quoteId, {
       depositPct: 0,
@@ -197,7 +172,7 @@ describe('due days', () => {
 
 describe('a receipt', () => {
   test('states the payment and the balance at that time', async () => {
-    const { projectId } = await seedSale();
+    const { projectId } = await seedSale(services);
     const paymentId = await seedPayment(database, projectId, { amountCents: 5000 });
     await seedPayment(database, projectId);
 
@@ -209,7 +184,7 @@ describe('a receipt', () => {
   });
 
   test('is printed once, and shared under its number', async () => {
-    const paymentId = await seedPayment(database, (await seedSale()).projectId);
+    const paymentId = await seedPayment(database, (await seedSale(services)).projectId);
 
     await shareReceipt(services, paymentId, createTestI18n());
     await shareReceipt(services, paymentId, createTestI18n());
@@ -224,7 +199,7 @@ describe('a receipt', () => {
     ['payment', ({ paymentId }) => removePayment(services, paymentId)],
     ['project', ({ projectId }) => removeProject(services, projectId)],
   ])('is deleted with its %s', async (_, removeOwner) => {
-    const { projectId } = await seedSale();
+    const { projectId } = await seedSale(services);
     const paymentId = await seedPayment(database, projectId);
     await shareReceipt(services, paymentId, createTestI18n());
 
@@ -234,19 +209,19 @@ describe('a receipt', () => {
   });
 
   test('never gets the number of one that a restore removed', async () => {
-    const { projectId } = await seedSale();
+    const { projectId } = await seedSale(services);
     const backupPath = await writeBackupFile(services);
     await seedPayment(database, projectId);
     await restoreBackupFile(services, backupPath);
 
     await seedPayment(database, projectId);
 
-    expect((await getAccount(projectId)).payments).toMatchObject([{ receiptNumber: 2 }]);
+    expect((await getAccount(services, projectId)).payments).toMatchObject([{ receiptNumber: 2 }]);
   });
 });
 
 test('the delete confirmations of a project and its client count the payments', async () => {
-  const { projectId } = await seedSale();
+  const { projectId } = await seedSale(services);
   await seedPayment(database, projectId);
   const { clientId } = await database.runQuery(getProject, projectId);
 
@@ -260,107 +235,9 @@ test('the delete confirmations of a project and its client count the payments', 
 });
 
 test('the Projects list shows the accepted total rather than that of a sent revision', async () => {
-  await seedRevision(await seedSale(), 'sent');
+  await seedRevision(services, await seedSale(services), 'sent');
 
   expect(await database.runQuery(listProjects)).toMatchObject([
     { totalCents: 20000, currency: 'BRL' },
   ]);
-});
-
-describe('to receive', () => {
-  test('lists the overdue first, the undated last, and no paid job', async () => {
-    const seedDue = (projectName, due) =>
-      seedSale({
-        projectName,
-        quote: { paymentPlan: { depositPct: 0, depositCents: 0, dues: ['approval', due] } },
-      });
-    await seedDue('Undated', 'delivery');
-    await seedDue('Later', '2027-02-01');
-    await seedPayment(database, (await seedDue('Overdue', '2027-01-07')).projectId);
-    await seedPayment(database, (await seedDue('Paid', '2027-01-01')).projectId, {
-      amountCents: 20000,
-    });
-
-    expect(await listRows('toReceive')).toMatchObject([
-      { name: 'Overdue', amountCents: 10000, dueDay: '2027-01-07' },
-      { name: 'Later', amountCents: 20000 },
-      { name: 'Undated', dueDay: null },
-    ]);
-  });
-
-  test('totals the matching projects in each currency', async () => {
-    await seedSale();
-    await seedSale();
-    await seedSale({ projectName: 'Bedroom' });
-    await seedSale({ settings: { currency: 'EUR' } });
-
-    expect((await listRows('toReceive', 'kitchen'))[0].totals).toEqual([
-      { currency: 'BRL', amountCents: 40000, projectCount: 2 },
-      { currency: 'EUR', amountCents: 20000, projectCount: 1 },
-    ]);
-  });
-
-  describe('a job accepted in version 1', () => {
-    const { id: projectId, quotes } = CATALOGUE_PROJECTS.find(({ name }) => name === 'Part edits');
-    const newerQuote = quotes.findLast(({ status }) => status === 'accepted');
-    const { totalCents } = newerQuote.amounts;
-
-    beforeEach(async () => {
-      services = await openDatabaseFixture('version-1-catalogue');
-      ({ database } = services);
-    });
-
-    test('owes nothing', async () => {
-      expect(await listRows('toReceive')).toEqual([]);
-      expect(await getAccount(projectId)).toMatchObject({ balanceCents: null });
-    });
-
-    test('owes its total once it has a plan', async () => {
-      await savePaymentPlan(services, newerQuote.id, HALF_AND_HALF_PLAN);
-
-      expect(await listRows('toReceive')).toMatchObject([{ amountCents: totalCents }]);
-    });
-
-    test('owes the rest once it has a payment', async () => {
-      await seedPayment(database, projectId);
-
-      expect(await listRows('toReceive')).toMatchObject([{ amountCents: totalCents - 10000 }]);
-    });
-  });
-});
-
-describe('awaiting an answer', () => {
-  test('lists the sent quotes by expiry, and the expired ones last', async () => {
-    const seedSent = (projectName, validityDays) =>
-      seedSale({ status: 'sent', projectName, quote: { terms: { validityDays } } });
-    jest.setSystemTime(new Date('2027-01-01T12:00'));
-    await seedSent('Expired', 9);
-    await seedSent('Later', 30);
-    await seedSent('Today', 10);
-    await seedSale({ status: 'rejected' });
-
-    expect(await listRows('awaitingAnswer')).toMatchObject([
-      { name: 'Today', expiresOn: TODAY, isExpired: 0 },
-      { name: 'Later' },
-      { name: 'Expired', isExpired: 1 },
-    ]);
-  });
-
-  test.each(['sent', 'accepted'])(
-    'lists only the sent revision of a quote that is %s',
-    async (status) => {
-      await seedRevision(await seedSale({ status }), 'sent');
-
-      expect(await listRows('awaitingAnswer')).toMatchObject([{ amountCents: 30000 }]);
-    },
-  );
-
-  test('drops a revision when the client accepts the earlier quote instead', async () => {
-    const sale = await seedSale({ status: 'sent' });
-    await seedRevision(sale, 'sent');
-
-    await setTestQuoteStatus(services, sale.quoteId, 'accepted');
-
-    expect(await listRows('awaitingAnswer')).toEqual([]);
-  });
 });

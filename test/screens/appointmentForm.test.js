@@ -85,7 +85,7 @@ test('returns to the Agenda on the saved day', async () => {
   expect(getButton('Tuesday, March 2, 2027, has appointments')).toBeSelected();
 });
 
-test('takes the default lead time of Settings once the date leaves room for it', async () => {
+test('takes the default lead time of Settings once the date leaves space for it', async () => {
   await services.database.runTransaction(updateSettings, { defaultLeadMin: 120 });
 
   await openForm();

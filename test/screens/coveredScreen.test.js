@@ -9,7 +9,7 @@ function isBackSwipeEnabled() {
   return screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled;
 }
 
-describe('a sheet over a stack screen', () => {
+describe('a bottom sheet over a stack screen', () => {
   beforeEach(async () => {
     await renderApp();
     await pressButton('Add client');
@@ -35,7 +35,7 @@ describe('a sheet over a stack screen', () => {
   });
 });
 
-test('a sheet in one tab leaves the other tabs accessible', async () => {
+test('a bottom sheet in one tab leaves the other tabs accessible', async () => {
   await renderApp();
   await pressTab('Projects');
   await pressButton('Add project');

@@ -130,7 +130,7 @@ describe('the selection panel', () => {
   });
 });
 
-describe('the room sheet', () => {
+describe('the room bottom sheet', () => {
   test('takes a measured dimension', async () => {
     const seedDimension = ({ database, project }) =>
       seedNote(database, { projectId: project.id, dimensions: [{ valueMm: 2694 }] });
@@ -206,7 +206,7 @@ describe('after a failed write', () => {
   });
 });
 
-describe('with a thickness typed in the Edit part sheet', () => {
+describe('with a thickness typed in the Edit part bottom sheet', () => {
   async function typeSideThickness() {
     const editor = await openWithFirstBaseSelected();
     await pressButton('Parts');

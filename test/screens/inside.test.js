@@ -27,7 +27,7 @@ test('a shelf is typed by its height from the floor', async () => {
   expect(await readStoredPart('bay2.shelf1')).toMatchObject({ yMm: 1650 });
 });
 
-test('a height that leaves no room names the cause and keeps the text', async () => {
+test('a height that leaves no space names the cause and keeps the text', async () => {
   await openWardrobeInside();
 
   await fillField('Height', '500');

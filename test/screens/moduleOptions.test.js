@@ -44,7 +44,7 @@ test('a new type and its counts are saved together', async () => {
   expect(listRoleParts(sink, 'back')).toEqual([]);
 });
 
-test('options that need a wider module name the minimum and keep the sheet open', async () => {
+test('options that need a wider module name the minimum and keep the bottom sheet open', async () => {
   await openOptions('1 Base cabinet', [buildTestModule('base')]);
 
   await pressControl('radio', 'Blind corner');

@@ -134,7 +134,7 @@ describe('readings', () => {
   });
 });
 
-describe('the pairing sheet', () => {
+describe('the pairing bottom sheet', () => {
   test('lists a meter that has no name with its signal strength', async () => {
     await openPairing();
 

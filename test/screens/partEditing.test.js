@@ -60,7 +60,7 @@ test('adds a typed thickness to the standard list', async () => {
   expect((await services.database.runQuery(getSettings)).standardThicknesses).toEqual([9, 15, 18]);
 });
 
-test('an undo updates the open sheet and keeps the typed text', async () => {
+test('an undo updates the open bottom sheet and keeps the typed text', async () => {
   await openBaseParts();
   await pressButton(/^Shelf 1/);
   await fillField('Width', '500');

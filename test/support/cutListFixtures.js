@@ -74,7 +74,7 @@ export function buildPlanOfParts(partFields, settings) {
   return buildCutPlan([buildModuleWithParts(partFields)], { ...CUTTING_SETTINGS, ...settings });
 }
 
-export const FORMATTERS = createFormatters({ locale: 'en-GB', currency: 'BRL' });
+const FORMATTERS = createFormatters({ locale: 'en-GB', currency: 'BRL' });
 
 /** Returns what loadCutPlan gives for the cutPlan of one room that is not stored. */
 export function buildPlanData(

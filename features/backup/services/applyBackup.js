@@ -6,7 +6,7 @@ import { getBackupFile, listBackupFiles } from '../../../repositories/backups';
 import { listFilePaths, replaceFilePath } from '../../../repositories/filePaths';
 import { replaceRecords } from '../../../repositories/recordTables';
 import { getSettings, updateSettings } from '../../../repositories/settings';
-import { discardFiles } from '../../../utils/discardFiles';
+import { discardFiles, discardFilesOnFailure } from '../../../utils/discardFiles';
 import { startStep } from './startStep';
 
 const NUMBER_COUNTERS = ['nextQuoteNumber', 'nextReceiptNumber'];
@@ -50,20 +50,16 @@ export async function applyBackup(services, backup, { phoneSettings, ...options 
   const { database, files } = services;
   const fileEntries = await listBackupFiles(backup);
   const writtenPaths = [];
-  let obsoletePaths;
-  try {
+  const obsoletePaths = await discardFilesOnFailure(files, writtenPaths, async () => {
     const reportProgress = startStep('copyFiles', options);
     for (const [index, { path }] of fileEntries.entries()) {
       writtenPaths.push(await restoreFile(services, backup, path));
       reportProgress((index + 1) / fileEntries.length);
     }
-    obsoletePaths = await database.runUntrackedTransaction(restoreRecords, backup, {
+    return database.runUntrackedTransaction(restoreRecords, backup, {
       phoneSettings,
       onProgress: startStep('copyRecords', options),
     });
-  } catch (error) {
-    await discardFiles(files, writtenPaths);
-    throw error;
-  }
+  });
   await discardFiles(files, obsoletePaths);
 }

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   number: { minWidth: 24, lineHeight: 20 },
   description: { flex: 1 },
-  // A size moves under a name that leaves it no room.
+  // A size moves under a name that leaves it no space.
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,7 +32,7 @@ export default function EditorLayout({ sceneView }) {
   const item = useDocumentState(selectItem);
   const { setViewName } = useDocumentStore().getState();
 
-  // A sheet makes room for its own keyboard, which is still closing after the sheet has gone.
+  // A sheet makes space for its own keyboard, which is still closing after the sheet has gone.
   const [isPanelKeyboard, setIsPanelKeyboard] = useState(false);
   if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !item)) setIsPanelKeyboard(false);
   const isTyping = isPanelKeyboard && keyboardHeight > 0;

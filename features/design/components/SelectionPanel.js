@@ -58,7 +58,7 @@ function useModuleTools(module) {
   return useCommonTools(module, { paletteName: 'palette', duplicateItem: duplicateModule });
 }
 
-/** The actions on the selected module that have no room in its toolbar. */
+/** The actions on the selected module that have no space in its toolbar. */
 export function ModuleMenuSheet({ module, hasOtherRooms }) {
   const { t } = useTranslation();
   const { closeBottomSheet, openBottomSheet } = useDocumentStore().getState();

@@ -27,7 +27,7 @@ import {
 } from '../../../lib/inside/insideView';
 
 const SNAP_DISTANCE = 6;
-// The drawing leaves room for the width chain above it and the heights on its right.
+// The drawing leaves space for the width chain above it and the heights on its right.
 const PADDING = { top: 32, right: 52, bottom: 12, left: 12 };
 
 const Drawing = memo(function Drawing({ view, selected, viewport, size }) {

@@ -31,7 +31,7 @@ export default function PhotoSheet({ hasPhoto, onPhoto, onClose }) {
     await onPhoto(uri);
     onClose();
   });
-  // The sheet closes, so that opening it again reads the new permission.
+  // The bottom sheet closes, so that opening it again reads the new permission.
   const [openSystemSettings] = useAction(() => linking.openSystemSettings().then(onClose));
 
   return (

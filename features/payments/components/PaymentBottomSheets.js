@@ -14,7 +14,7 @@ import FormSheet from '../../../components/common/FormSheet';
 import ScrollBody from '../../../components/common/ScrollBody';
 import SelectField from '../../../components/common/SelectField';
 import TextField from '../../../components/common/TextField';
-import DateTimeSheet from '../../../components/DateTimeSheet';
+import { DayPickerSheet } from '../../../components/DateTimeSheet';
 import PixCode from '../../../components/PixCode';
 import { CurrencySymbol } from '../../../components/PriceField';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -24,7 +24,7 @@ import useAction from '../../../hooks/useAction';
 import useI18n from '../../../hooks/useI18n';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import useToday from '../../../hooks/useToday';
-import { parseDay, toDay } from '../../../lib/agenda/days';
+import { parseDay } from '../../../lib/agenda/days';
 import { buildQuotePixPayload, PIX_CURRENCY } from '../../../lib/payments/pix';
 import { PAYMENT_METHODS } from '../../../lib/records/payment';
 import { insertPayment } from '../../../repositories/payments';
@@ -71,10 +71,9 @@ export function NewPaymentSheet({ projectId, account, amountCents, onClose }) {
 
   if (isPickingDay) {
     return (
-      <DateTimeSheet
-        mode="date"
-        timestamp={parseDay(values.paidOn).toISOString()}
-        onChange={(timestamp) => form.setValue('paidOn', toDay(timestamp), { shouldDirty: true })}
+      <DayPickerSheet
+        day={values.paidOn}
+        onChange={(day) => form.setValue('paidOn', day, { shouldDirty: true })}
         onClose={() => setIsPickingDay(false)}
       />
     );

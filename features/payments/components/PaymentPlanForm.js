@@ -10,12 +10,11 @@ import FormScreen from '../../../components/common/FormScreen';
 import ListRow from '../../../components/common/ListRow';
 import ScrollBody from '../../../components/common/ScrollBody';
 import SelectField from '../../../components/common/SelectField';
-import DateTimeSheet from '../../../components/DateTimeSheet';
+import { DayPickerSheet } from '../../../components/DateTimeSheet';
 import PercentOrAmountField, { usePercentOrAmount } from '../../../components/PercentOrAmountField';
 import useI18n from '../../../hooks/useI18n';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import useToday from '../../../hooks/useToday';
-import { parseDay, toDay } from '../../../lib/agenda/days';
 import { getDueName, getInstalmentName, resolvePlan } from '../../../lib/payments/instalments';
 import { DUE_EVENTS } from '../../../lib/records/payment';
 import { createIntegerSchema } from '../../../utils/fieldSchemas';
@@ -61,14 +60,7 @@ function DueSheet({ plan, index, allowsDates, onChange, onClose }) {
   }
 
   if (isPickingDay) {
-    return (
-      <DateTimeSheet
-        mode="date"
-        timestamp={parseDay(day).toISOString()}
-        onChange={(timestamp) => onChange(toDay(timestamp))}
-        onClose={onClose}
-      />
-    );
+    return <DayPickerSheet day={day} onChange={onChange} onClose={onClose} />;
   }
   return (
     <BottomSheet title={getInstalmentName(t, plan, index)} onClose={onClose}>

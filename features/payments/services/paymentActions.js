@@ -12,7 +12,7 @@ import {
 import { getProject } from '../../../repositories/projects';
 import { getAcceptedQuote, getQuote, updateDraft, updateQuote } from '../../../repositories/quotes';
 import { getSettings } from '../../../repositories/settings';
-import { discardFiles } from '../../../utils/discardFiles';
+import { discardFiles, discardFilesOnFailure } from '../../../utils/discardFiles';
 import { createFormatters } from '../../../utils/formatters';
 import { buildFileName } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
@@ -61,12 +61,9 @@ async function createReceipt({ database, files, printing }, inputs, i18n) {
   const logoBase64 = logoPath && files.hasFile(logoPath) ? await files.readBase64(logoPath) : null;
   const pdfUri = await printing.printPdf(buildReceiptHtml(i18n, inputs, logoBase64));
   const receiptPath = await files.importFile(pdfUri, FILE_TYPES.receiptPdf);
-  try {
-    await database.runTransaction(setReceiptPath, inputs.payment.id, receiptPath);
-  } catch (error) {
-    await discardFiles(files, [receiptPath]);
-    throw error;
-  }
+  await discardFilesOnFailure(files, [receiptPath], () =>
+    database.runTransaction(setReceiptPath, inputs.payment.id, receiptPath),
+  );
   return receiptPath;
 }
 

@@ -13,6 +13,17 @@ import useProjectLimit from '../hooks/useProjectLimit';
 import { duplicateProject } from '../services/duplicateProject';
 import { removeProject } from '../services/removeProject';
 
+export function ProjectStatusMenu({ selectedStatus, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const items = PROJECT_STATUSES.map((status) => ({
+    label: t(`projects.statuses.${status}`),
+    color: PROJECT_STATUS_COLORS[status],
+    isSelected: status === selectedStatus,
+    onPress: () => onSelect(status),
+  }));
+  return <MenuSheet title={t('projects.status')} items={items} onClose={onClose} />;
+}
+
 /** bottomSheetName is 'menu', 'status', 'rename', 'client', 'duplicate', 'delete' or null. */
 export default function ProjectBottomSheets({ project, bottomSheetName, onChangeBottomSheet }) {
   const { t } = useTranslation();
@@ -59,19 +70,17 @@ export default function ProjectBottomSheets({ project, bottomSheetName, onChange
       onPress: () => onChangeBottomSheet('delete'),
     },
   ];
-  const statusItems = PROJECT_STATUSES.map((status) => ({
-    label: t(`projects.statuses.${status}`),
-    color: PROJECT_STATUS_COLORS[status],
-    isSelected: status === project.status,
-    onPress: () => changeStatus(status),
-  }));
 
   switch (bottomSheetName) {
     case 'menu':
       return <MenuSheet title={project.name} items={menuItems} onClose={closeBottomSheet} />;
     case 'status':
       return (
-        <MenuSheet title={t('projects.status')} items={statusItems} onClose={closeBottomSheet} />
+        <ProjectStatusMenu
+          selectedStatus={project.status}
+          onSelect={changeStatus}
+          onClose={closeBottomSheet}
+        />
       );
     case 'rename':
       return (

@@ -9,9 +9,8 @@ import AppText from '../../../components/common/AppText';
 import Choice from '../../../components/common/Choice';
 import EmptyState from '../../../components/common/EmptyState';
 import FilterBar, { SearchField } from '../../../components/common/FilterBar';
-import MenuSheet from '../../../components/common/MenuSheet';
 import PagedList from '../../../components/common/PagedList';
-import { PROJECT_STATUS_COLORS, PROJECT_STATUSES } from '../../../constants/statuses';
+import { PROJECT_STATUSES } from '../../../constants/statuses';
 import { COLORS, SPACING } from '../../../constants/theme';
 import useI18n from '../../../hooks/useI18n';
 import usePagedQuery from '../../../hooks/usePagedQuery';
@@ -20,6 +19,7 @@ import { parseDay } from '../../../lib/agenda/days';
 import { describeDueDay } from '../../../lib/payments/instalments';
 import { AMOUNT_FILTERS, listOpenAmounts } from '../../../repositories/openAmounts';
 import { listProjects } from '../../../repositories/projects';
+import { ProjectStatusMenu } from './ProjectBottomSheets';
 import ProjectRow from './ProjectRow';
 
 function describePendingQuote(
@@ -135,12 +135,6 @@ export default function ProjectList() {
   const [filter, setFilter] = useState(null);
   const [isChoosingStatus, setIsChoosingStatus] = useState(false);
   const hasStatusFilter = PROJECT_STATUSES.includes(filter);
-  const statusItems = PROJECT_STATUSES.map((status) => ({
-    label: t(`projects.statuses.${status}`),
-    color: PROJECT_STATUS_COLORS[status],
-    isSelected: status === filter,
-    onPress: () => setFilter(status),
-  }));
 
   return (
     <>
@@ -170,9 +164,9 @@ export default function ProjectList() {
         <StatusList status={filter} query={query} />
       )}
       {isChoosingStatus && (
-        <MenuSheet
-          title={t('projects.status')}
-          items={statusItems}
+        <ProjectStatusMenu
+          selectedStatus={filter}
+          onSelect={setFilter}
           onClose={() => setIsChoosingStatus(false)}
         />
       )}

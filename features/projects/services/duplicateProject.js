@@ -9,7 +9,7 @@ import { listProjectDesigns, saveDesign } from '../../../repositories/designs';
 import { copyNote, listNotes } from '../../../repositories/notes';
 import { getPresentation, savePresentation } from '../../../repositories/presentations';
 import { insertProject, updateProject } from '../../../repositories/projects';
-import { discardFiles } from '../../../utils/discardFiles';
+import { discardFilesOnFailure } from '../../../utils/discardFiles';
 
 /**
  * Copies project with its notes, photos and design, but not its quotes, under name. Returns the id
@@ -57,11 +57,6 @@ export async function duplicateProject({ createId, database, files }, project, n
     await updateProject(connection, copyId, { name });
   }
 
-  try {
-    await database.runTransaction(copyRecords);
-  } catch (error) {
-    await discardFiles(files, copiedPaths);
-    throw error;
-  }
+  await discardFilesOnFailure(files, copiedPaths, () => database.runTransaction(copyRecords));
   return copyId;
 }

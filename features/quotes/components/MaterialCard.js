@@ -6,9 +6,8 @@ import { COLORS, SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import { getBandName } from '../../../lib/materials/labels';
 import { getCostLineName, getPriceUnitName } from '../../../lib/pricing/labels';
+import { NO_BREAK_SPACE } from '../../../utils/text';
 import AmountRow from './AmountRow';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The joiner's purchase costs. lines are the materialLines of calculateCosts. */
 export default function MaterialCard({ lines, materialCents, formatMoney }) {

@@ -5,12 +5,12 @@ import AmountListRow from '../../../components/AmountListRow';
 import AppText from '../../../components/common/AppText';
 import Banner from '../../../components/common/Banner';
 import Card from '../../../components/common/Card';
-import Icon from '../../../components/common/Icon';
+import { CheckboxIcon } from '../../../components/common/Checkbox';
 import ListRow from '../../../components/common/ListRow';
 import ProgressBar from '../../../components/common/ProgressBar';
 import Section from '../../../components/common/Section';
 import { QUOTE_STATUS_COLORS } from '../../../constants/statuses';
-import { COLORS, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import useI18n from '../../../hooks/useI18n';
 import { describePlan } from '../../../lib/payments/instalments';
 import { isItemLeftOut } from '../../../lib/pricing/calculatePrices';
@@ -59,13 +59,7 @@ function DraftRooms({ quote, prices, onToggle }) {
         title={name}
         amount={isIncluded ? price && formatMoney(price.priceCents) : t('quotes.leftOut')}
         isMuted={!isIncluded}
-        leading={
-          <Icon
-            name={isIncluded ? 'checkbox' : 'square-outline'}
-            size={24}
-            color={isIncluded ? COLORS.selection : COLORS.secondaryText}
-          />
-        }
+        leading={<CheckboxIcon isChecked={isIncluded} />}
         trailing={null}
         onPress={() => onToggle(room)}
       />

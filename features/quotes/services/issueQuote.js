@@ -13,7 +13,7 @@ import {
   listProjectQuotes,
   updateQuote,
 } from '../../../repositories/quotes';
-import { discardFiles } from '../../../utils/discardFiles';
+import { discardFilesOnFailure } from '../../../utils/discardFiles';
 import { buildFileName } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
 import { loadQuoteDocument } from './priceQuote';
@@ -66,17 +66,14 @@ async function freezeAndUpdate({ database, files }, quoteDocument, changes) {
     };
   }
 
-  try {
+  await discardFilesOnFailure(files, copiedPaths, async () => {
     const ownFiles = !quote.frozenAt && (await copyPrintedFiles(quoteDocument));
     await database.runTransaction(async (connection) => {
       if (!quote.frozenAt) await freezeDraft(connection, quoteDocument, ownFiles);
       if (changes.status === 'accepted') await rejectAcceptedQuotes(connection, quote.projectId);
       await updateQuote(connection, quote.id, changes);
     });
-  } catch (error) {
-    await discardFiles(files, copiedPaths);
-    throw error;
-  }
+  });
 }
 
 /**
@@ -115,12 +112,9 @@ export async function createQuotePdf(services, quoteId, options) {
   );
   const html = buildQuoteHtml(snapshot.clientDocument, logoBase64, pictures);
   const pdfPath = await files.importFile(await printing.printPdf(html), FILE_TYPES.quotePdf);
-  try {
-    await freezeAndUpdate(services, quoteDocument, { pdfPath });
-  } catch (error) {
-    await discardFiles(files, [pdfPath]);
-    throw error;
-  }
+  await discardFilesOnFailure(files, [pdfPath], () =>
+    freezeAndUpdate(services, quoteDocument, { pdfPath }),
+  );
 }
 
 export function hasStoredPdf({ files }, { pdfPath }) {

@@ -1,5 +1,6 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
-import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import uniqueId from 'lodash/uniqueId';
+import { memo, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { COLORS } from '../../../constants/theme';
@@ -21,8 +22,10 @@ import { getDraggedPart } from '../../../lib/scene/resizeHandles';
 import { buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
 import { isObjectVisible, listHiddenIds } from '../../../lib/scene/sceneModel';
 import { INDICES_PER_QUAD } from '../../../lib/scene/vertexArrays';
+import { memoizeWeakly } from '../../../utils/memoize';
 import { OutlineMaterial, SurfaceMaterial } from './SceneMaterials';
-import VertexGeometry from './VertexGeometry';
+
+const getGeometryKey = memoizeWeakly(() => uniqueId());
 
 // A positive priority makes fiber leave the rendering to the callback.
 const MANUAL_RENDER_PRIORITY = 1;
@@ -37,6 +40,33 @@ const FAINT_OUTLINE = {
 };
 const SELECTION_OUTLINE = { color: COLORS.selection, edgeWidth: 1.25, edgeOpacity: 1 };
 const PART_FILL_OPACITY = 0.3;
+
+function DisposableGeometry({ ref, indices, attributes, children }) {
+  const geometryRef = useRef(null);
+  useImperativeHandle(ref, () => geometryRef.current, []);
+
+  // Fiber detaches the attributes before it disposes of a geometry, so three never deletes their
+  // buffers, and expo-gl does not garbage-collect them. This cleanup runs while they are attached.
+  useLayoutEffect(() => {
+    const geometry = geometryRef.current;
+    return () => geometry.dispose();
+  }, []);
+
+  return (
+    <bufferGeometry ref={geometryRef}>
+      <bufferAttribute attach="index" args={[indices, 1]} />
+      {Object.entries(attributes).map(([name, { array, itemSize }]) => (
+        <bufferAttribute key={name} attach={`attributes-${name}`} args={[array, itemSize]} />
+      ))}
+      {children}
+    </bufferGeometry>
+  );
+}
+
+/** The geometry of a mesh. New vertexArrays replace it, along with its cached bounding sphere. */
+function VertexGeometry({ vertexArrays, ...props }) {
+  return <DisposableGeometry key={getGeometryKey(vertexArrays)} {...vertexArrays} {...props} />;
+}
 
 function applyCamera(threeCamera, { camera, viewport }, sceneBox) {
   threeCamera.position.fromArray(getCameraPosition(camera));

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import Papa from 'papaparse';
-import { memoizeTranslations } from '../../../utils/memoizeTranslations';
+import { memoizeTranslations } from '../../../utils/memoize';
 import { foldText } from '../../../utils/text';
 import { getPartName, getSurfaceName } from '../../furniture/labels';
 import { formatRowMachining } from '../../machining/labels';

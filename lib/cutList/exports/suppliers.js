@@ -1,5 +1,5 @@
 // The formats that board suppliers import: finished sizes of the board parts, length along the grain.
-import { memoizeTranslations } from '../../../utils/memoizeTranslations';
+import { memoizeTranslations } from '../../../utils/memoize';
 import { getModuleName, getPartName } from '../../furniture/labels';
 import { listOrderLines } from './orderLines';
 import { createSurfaceNamer, FORMULA_PATTERN } from './spreadsheet';

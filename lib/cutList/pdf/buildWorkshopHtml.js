@@ -1,7 +1,7 @@
 import intersection from 'lodash/intersection';
 import uniq from 'lodash/uniq';
-import { html } from '../../../utils/html';
-import { memoizeTranslations } from '../../../utils/memoizeTranslations';
+import { buildHtmlSource, html } from '../../../utils/html';
+import { memoizeTranslations } from '../../../utils/memoize';
 import { listAssemblyRooms } from '../../assembly/assemblyPages';
 import { isMachined } from '../../machining/variants';
 import { formatJobName, listPartSections } from '../labels';
@@ -95,17 +95,9 @@ export async function buildWorkshopHtml(data, { t, formatters, date, sections, y
     <p>${project.clientName} · ${formatters.formatDate(date)} · ${t('cutting.pdf.units')}</p>
     ${warnings.map((warning) => html`<p class="warning">${warning}</p>`)}`;
 
-  return String(
-    html`<!DOCTYPE html>
-      <html>
-        <head>
-          <meta charset="utf-8" />
-          <title>${title}</title>
-          ${WORKSHOP_STYLE}
-        </head>
-        <body>
-          ${hasHeading && heading} ${fragments}
-        </body>
-      </html>`,
-  );
+  return buildHtmlSource({
+    title,
+    style: WORKSHOP_STYLE,
+    body: html`${hasHeading && heading} ${fragments}`,
+  });
 }

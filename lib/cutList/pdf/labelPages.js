@@ -3,7 +3,7 @@ import { html } from '../../../utils/html';
 import { getMaterialName, getModuleName, getPartTitle } from '../../furniture/labels';
 import { listMachiningLines } from '../../machining/labels';
 import { formatBanding, formatFaceSize, formatRowNotes, hasBandDeduction } from '../labels';
-import { renderBandingMark } from './renderBandingMark';
+import { renderBandingMark } from './renderPartTable';
 
 // These match the size of .label, .detail and .dense in workshopStyle.js.
 const LABELS_PER_ROW = 3;

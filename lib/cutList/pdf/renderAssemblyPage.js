@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../../utils/html';
+import { CONTENT_WIDTH_PT, html } from '../../../utils/html';
 import { fitFigure } from '../../assembly/figures';
 import { createLineShape, renderShape } from '../../drawing/shapes';
 import { getHardwareName, getSurfaceName } from '../../furniture/labels';
@@ -11,8 +11,8 @@ import { renderTable } from './renderTable';
 const FONT_SIZE_PT = 7.5;
 // The margin between two figures in workshopStyle.js.
 const FIGURE_GAP_PT = 6;
-const PAGE_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT - FIGURE_GAP_PT;
-// A module's views fill two rows, and leave room for its parts. A plan and a wall share a page.
+const PAGE_WIDTH_PT = CONTENT_WIDTH_PT - FIGURE_GAP_PT;
+// A module's views fill two rows, and leave space for its parts. A plan and a wall share a page.
 const FRAMES_BY_VIEW_TYPE = {
   plan: { widthPt: PAGE_WIDTH_PT, heightPt: 250 },
   wall: { widthPt: PAGE_WIDTH_PT, heightPt: 320 },

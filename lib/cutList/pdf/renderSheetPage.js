@@ -1,15 +1,65 @@
-import { html, PAGE_MARGIN_PT, PAGE_SIZE_PT } from '../../../utils/html';
+import chunk from 'lodash/chunk';
+import { CONTENT_WIDTH_PT, html } from '../../../utils/html';
 import { renderShape } from '../../drawing/shapes';
 import { getPartName } from '../../furniture/labels';
-import { formatFaceSize, formatOffcuts, formatSawSetup, getSheetTitle } from '../labels';
+import {
+  formatFaceSize,
+  formatOffcuts,
+  formatPartNumbers,
+  formatPieceSize,
+  formatSawSetup,
+  getSheetTitle,
+} from '../labels';
 import { buildSheetDiagram, listPlacedRows } from '../sheetDiagram';
 import { buildSheetDrawing } from '../sheetDrawing';
 import { renderTexts } from './renderAssemblyPage';
-import { renderCutTables } from './renderCutTables';
+import { renderTable } from './renderTable';
 
-const MAX_DIAGRAM_WIDTH_PT = PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT;
+// A block is a row of tables that no page break divides, so its cuts always read in order.
+const TABLES_PER_BLOCK = 3;
+const CUTS_PER_BLOCK = 57;
+
 const MAX_DIAGRAM_HEIGHT_PT = 360;
 const LABEL_FONT_SIZE_PT = 8;
+
+function listColumns(t) {
+  return [
+    {
+      title: t('cutting.columns.cut'),
+      widthPct: 41,
+      renderCell: (cut) => `${cut.number}. ${t(`cutting.cut.directions.${cut.direction}`)}`,
+    },
+    {
+      title: t('cutting.columns.piece'),
+      widthPct: 28,
+      renderCell: (cut) => formatPieceSize(cut.piece),
+    },
+    {
+      title: t('cutting.columns.fence'),
+      widthPct: 15,
+      isNumeric: true,
+      renderCell: (cut) => html`<b>${cut.fenceMm}</b>`,
+    },
+    {
+      title: t('cutting.columns.part'),
+      widthPct: 16,
+      isNumeric: true,
+      renderCell: (cut) => formatPartNumbers(cut.finishedParts),
+    },
+  ];
+}
+
+function renderCutTables(cuts, { t, sheetTitle }) {
+  const columns = listColumns(t);
+  const numberedCuts = cuts.map((cut, cutIndex) => ({ ...cut, number: cutIndex + 1 }));
+  return chunk(numberedCuts, CUTS_PER_BLOCK).map((blockCuts) => {
+    const tables = chunk(blockCuts, Math.ceil(blockCuts.length / TABLES_PER_BLOCK));
+    return html`<div class="cuts">
+      <h3>${t('cutting.pdf.cutOrder')} · ${sheetTitle}</h3>
+      <div class="columns">${tables.map((items) => renderTable({ columns, items }))}</div>
+    </div>`;
+  });
+}
 
 function renderLabel({ x, y, rotationDeg, fontSize, lines }) {
   const renderLine = ({ text, isBold, baselineY }) =>
@@ -24,7 +74,7 @@ function renderLabel({ x, y, rotationDeg, fontSize, lines }) {
 
 function renderDiagram(diagram, t) {
   const { lengthMm, widthMm } = diagram;
-  const pointsPerMm = Math.min(MAX_DIAGRAM_WIDTH_PT / lengthMm, MAX_DIAGRAM_HEIGHT_PT / widthMm);
+  const pointsPerMm = Math.min(CONTENT_WIDTH_PT / lengthMm, MAX_DIAGRAM_HEIGHT_PT / widthMm);
   const drawing = buildSheetDrawing(diagram, {
     pointsPerMm,
     fontSizePt: LABEL_FONT_SIZE_PT,

@@ -172,7 +172,7 @@ function listBandedSideEdges(options) {
 export function buildCarcass(module, rootZone) {
   const options = module.constructionOptions;
   const backs = listBacks(module, rootZone);
-  // Only a whole back in a groove leaves room for a hanging rail behind it.
+  // Only a whole back in a groove leaves space for a hanging rail behind it.
   const hasRailBehind =
     options.hasHangingRail && backs[0]?.key === 'back' && !hasAppliedBack(module);
   const { sideMinZ, outerMinZ, innerMinZ } = getRearPlanes(module, backs, hasRailBehind);

@@ -204,7 +204,7 @@ function buildTray(module, tray, space) {
   const leftMaxX = space.minX + getThicknessMm(module, leftRail.key);
   const rightMinX = space.maxX - getThicknessMm(module, rightRail.key);
   requireSpace(rightMinX - leftMaxX, RACK.minWidthBetweenRailsMm, 'rack');
-  // There is room for any rail clearance, so that the clearance never affects the parts.
+  // There is space for any rail clearance, so that the clearance never affects the parts.
   requireSpace(space.maxY - railBox.maxY, LENGTH_RANGES.railClearanceMm.maxMm, 'rack');
 
   const board = { type: 'tray', plane: 'horizontal', grainAxis: 'height' };

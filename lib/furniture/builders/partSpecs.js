@@ -20,7 +20,7 @@ export const STRIP_WIDTH_MM = 80;
 /** How far loose shelves and inner drawers stand behind the front of the carcass. */
 export const SETBACK_MM = 20;
 
-/** Thrown by a builder when subject, a key of furniture.errors.noRoomFor, has too little room. */
+/** Thrown by a builder when subject, a key of furniture.errors.noRoomFor, has too little space. */
 export class SpaceError extends Error {
   constructor(subject) {
     super(`The module has too little space for ${subject}`);

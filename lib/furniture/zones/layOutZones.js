@@ -121,7 +121,7 @@ function layOutChildren(module, carcass, layout) {
   return layout;
 }
 
-/** Returns { carcass, rootLayout } for a cabinet. Throws a SpaceError if a zone has no room. */
+/** Returns { carcass, rootLayout } for a cabinet. Throws a SpaceError if a zone has no space. */
 export function layOutCabinet(module) {
   const zone = getBuiltRootZone(module);
   const carcass = buildCarcass(module, zone);

@@ -75,7 +75,7 @@ function setRowDoorCount(row, doorCount) {
   return changeSplit(resized, { childZones });
 }
 
-/** The doors of a base have room for drawers above them. */
+/** The doors of a base have space for drawers above them. */
 function canAddTopDrawers({ interior, constructionOptions }) {
   const bays = findDoorRow(interior.rootZone)?.split.childZones;
   return (

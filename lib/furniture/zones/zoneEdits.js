@@ -1,5 +1,5 @@
 // The edits of the Inside editor that split, size and merge zones. Each returns the rebuilt module,
-// or throws a UserError that says what has no room. Positions are in module coordinates.
+// or throws a UserError that says what has no space. Positions are in module coordinates.
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import { UserError } from '../../../utils/UserError';

@@ -22,7 +22,7 @@ test('uses no sheet for a part that fits an offcut', async () => {
   });
 });
 
-test('fills an offcut although the new sheet has room for its part', async () => {
+test('fills an offcut although the new sheet has space for its part', async () => {
   const parts = [buildJobPart(2000, 600), buildJobPart(700, 400)];
 
   expect(await layoutWithOffcuts(parts, [OFFCUT])).toMatchObject({

@@ -16,7 +16,7 @@ test('labels the width between each two positions, in any order', () => {
   ]);
 });
 
-test('centres a label that has room on its segment', () => {
+test('centres a label that has space on its segment', () => {
   expect(buildWidthChain([0, 1000, 3000], LAYOUT).labels.map(({ x }) => x)).toEqual([500, 2000]);
 });
 

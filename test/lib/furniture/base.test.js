@@ -184,7 +184,7 @@ describe('a blind corner', () => {
     expect(countHardwareType(buildPreset('cornerBase'), 'shelfPin')).toBe(5);
   });
 
-  test('is refused when it leaves no room for the door', () => {
+  test('is refused when it leaves no space for the door', () => {
     expect(() => buildPreset('cornerBase', { widthMm: 600 })).toThrow(matchMinimum('widthMm', 728));
   });
 });

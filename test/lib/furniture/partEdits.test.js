@@ -113,7 +113,7 @@ test('a part under 1 mm is refused', () => {
   expect(() => editLabelledPart(base, 'shelf1', { widthMm: 0 })).toThrow('lengthTooSmall');
 });
 
-test('a thickness that leaves no room is refused with the minimum named', () => {
+test('a thickness that leaves no space is refused with the minimum named', () => {
   expect(() =>
     editLabelledPart(buildTestModule('spiceRack'), 'leftSide', { thicknessMm: 100 }),
   ).toThrow(matchMinimum('widthMm', 211));

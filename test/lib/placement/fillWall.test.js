@@ -78,7 +78,7 @@ test.each([300, 1500, 2700])('the sink covers a water point at %i mm', (alongWal
   );
 });
 
-test('the microwave niche takes the end of the wall that has room for it', () => {
+test('the microwave niche takes the end of the wall that has space for it', () => {
   const emptyDesign = buildTestDesign(GALLEY, [{ type: 'window', position: { alongWallMm: 400 } }]);
 
   const { modules } = fillTestWall(emptyDesign, 'back', { hasMicrowave: true, hasCooktop: false });

@@ -83,7 +83,7 @@ describe('a new module', () => {
     expect(listWallDistances(design)).toEqual([0]);
   });
 
-  test('goes beyond a window that leaves no room beside its neighbour', () => {
+  test('goes beyond a window that leaves no space beside its neighbour', () => {
     const design = buildTestDesign(SQUARE_ROOM, [
       WINDOW,
       { kind: 'wall', widthMm: 300 },
@@ -189,7 +189,7 @@ describe('over a hob', () => {
     );
   });
 
-  test('a wall cabinet makes room for a hood', () => {
+  test('a wall cabinet makes space for a hood', () => {
     const design = buildTestDesign(SQUARE_ROOM, [COOKTOP, WALL_CABINET, { type: 'hood' }]);
 
     expect(['o1', 'm2'].map((id) => getPosition(design, id).aboveFloorMm)).toEqual([1552, 1702]);

@@ -139,7 +139,7 @@ describe('replaceItem', () => {
     ).toThrow(matchUserError('design.errors.partLimit', { nextCount: 20001 }));
   });
 
-  test('moves a run out of the corner to make room for a new cover', () => {
+  test('moves a run out of the corner to make space for a new cover', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{}, {}]);
 
     const { modules } = replaceItem(design, rebuildModule(design.modules[0], { leftCover: true }));
