@@ -1,4 +1,5 @@
 // selected is { item, part }, in which part is undefined when a whole module or obstacle is selected.
+import clamp from 'lodash/clamp';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { getPartBox, getResizeDirection, PLANE_AXES } from '../furniture/partGeometry';
 import { rotateVector } from '../geometry/boxes';
@@ -9,9 +10,6 @@ import { expandRect, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';
 
 export const HANDLE_RADIUS = 8;
-
-// A handle's touch target reaches at most this share into its rect, so the middle stays draggable.
-const MAX_INWARD_RATIO = 0.25;
 
 export function getSelectedRect({ projectBox }, { item, part }) {
   return projectBox(part ? convertToRoomBox(item, getPartBox(part)) : getItemBox(item));
@@ -36,14 +34,23 @@ function getSquare({ x, y }, radius) {
   return expandRect({ minX: x, maxX: x, minY: y, maxY: y }, radius);
 }
 
-function getTouchRect(rect, point, outward, scale) {
-  const radius = TOUCH_TARGET_SIZE / 2 / scale;
-  const length = outward.x === 0 ? rect.maxY - rect.minY : rect.maxX - rect.minX;
-  const outwardShift = Math.max(0, radius - length * MAX_INWARD_RATIO);
-  return getSquare(
-    { x: point.x + outward.x * outwardShift, y: point.y + outward.y * outwardShift },
-    radius,
-  );
+/**
+ * Returns the { point, touchRect } of the handle at the outward edge of rect. On a small rect both
+ * move outwards, so that a whole touch target between two handles still drags the item.
+ */
+function placeHandle(rect, outward, scale) {
+  const edgeCenter = getEdgeCenter(rect, outward);
+  const getOutwardPoint = (distance) => ({
+    x: edgeCenter.x + (outward.x * distance) / scale,
+    y: edgeCenter.y + (outward.y * distance) / scale,
+  });
+  const touchRadius = TOUCH_TARGET_SIZE / 2;
+  const length = scale * (outward.x === 0 ? rect.maxY - rect.minY : rect.maxX - rect.minX);
+  const inwardReach = clamp((length - TOUCH_TARGET_SIZE) / 2, 0, touchRadius);
+  return {
+    point: getOutwardPoint(Math.max(0, HANDLE_RADIUS - inwardReach)),
+    touchRect: getSquare(getOutwardPoint(touchRadius - inwardReach), touchRadius / scale),
+  };
 }
 
 /** Returns [{ face, point, touchRect }], in content units, for each face that view can stretch. */
@@ -55,8 +62,7 @@ export function listHandles({ view: { projection }, selected, scale }) {
       rotateVector({ [face.axis]: face.direction }, selected.item.rotationDeg),
     );
     if (outward.x === 0 && outward.y === 0) return [];
-    const point = getEdgeCenter(rect, outward);
-    return [{ face, point, touchRect: getTouchRect(rect, point, outward, scale) }];
+    return [{ face, ...placeHandle(rect, outward, scale) }];
   });
 }
 

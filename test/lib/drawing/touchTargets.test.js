@@ -38,13 +38,14 @@ describe('a tap', () => {
 });
 
 describe('a drag', () => {
-  test('from the middle of a narrow module moves it, although its handles are near', () => {
-    const canvas = { ...FRONT, selected: { item: spiceRack } };
+  test.each([610, 700, 790])(
+    'from x = %i on a narrow module moves it, and takes no handle',
+    (x) => {
+      const canvas = { ...FRONT, selected: { item: spiceRack } };
 
-    expect(listDraggedFields(canvas, { x: 700, y: -435 }, { x: 100, y: 0 })).toContain(
-      'alongWallMm',
-    );
-  });
+      expect(listDraggedFields(canvas, { x, y: -435 }, { x: 100, y: 0 })).toContain('alongWallMm');
+    },
+  );
 
   test('upwards from a shelf moves the shelf', () => {
     expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, { x: 0, y: -100 })).toEqual(['aboveFloorMm']);
