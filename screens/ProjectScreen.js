@@ -187,7 +187,7 @@ export default function ProjectScreen({ route }) {
   const result = useQuery(readProjectWithRooms, projectId);
   const [bottomSheetName, setBottomSheetName] = useState(null);
   const { project, rooms } = result.data ?? {};
-  // The open bottom sheet of a room: { bottomSheetName, room, hasModules }.
+  // The open bottom sheet of a room: { bottomSheetName, room }.
   const [roomMenu, setRoomMenu] = useState(null);
   const showsRooms = project && !isImplicitRoom(rooms, project);
   const startNewRoom = () => setBottomSheetName('newRoom');
@@ -231,7 +231,7 @@ export default function ProjectScreen({ route }) {
                 <RoomList
                   rooms={rooms}
                   onAddPress={startNewRoom}
-                  onMenuPress={(row) => setRoomMenu({ ...row, bottomSheetName: 'menu' })}
+                  onMenuPress={(room) => setRoomMenu({ room, bottomSheetName: 'menu' })}
                 />
               ) : (
                 <View style={styles.addRoom}>

@@ -4,6 +4,7 @@ import { listProjects } from '../../repositories/projects';
 import { createTestServices } from '../support/createTestServices';
 import { pauseDatabase } from '../support/pauseDatabase';
 import { openProject, renderApp } from '../support/renderApp';
+import { seedRoom } from '../support/seedQuoteRecords';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
 
@@ -88,4 +89,16 @@ test('a deleted project leaves the list', async () => {
 
   expect(await screen.findByText('Bedroom')).toBeOnTheScreen();
   expect(screen.queryByText('Kitchen')).toBeNull();
+});
+
+test("a furnished room's menu offers Present", async () => {
+  const services = await createTestServices();
+  const { id } = await seedProject(services.database, { modules: [buildTestModule('base')] });
+  await seedRoom(services.database, id, { name: 'Hall' });
+  await renderApp(services);
+  await openProject();
+
+  await pressButton('Kitchen: room menu');
+
+  expect(await screen.findByRole('button', { name: 'Present' })).toBeVisible();
 });

@@ -113,7 +113,7 @@ function RoomRow({ room, onMenuPress }) {
         icon="ellipsis-vertical"
         label={t('rooms.menu', { name: room.name })}
         color={COLORS.secondaryText}
-        onPress={() => onMenuPress({ room, hasModules: summary?.design.modules.length > 0 })}
+        onPress={() => onMenuPress(room)}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import RoomNameSheet, { listUsualRoomNames } from '../../../components/RoomNameS
 import { COLORS } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import useAction from '../../../hooks/useAction';
+import useQuery from '../../../hooks/useQuery';
 import { countRoomRecords } from '../../../repositories/rooms';
 import { addRoom, duplicateRoom, moveRoom, removeRoom, renameRoom } from '../services/roomActions';
 
@@ -54,10 +55,11 @@ function DeleteRoomSheet({ room, onClose }) {
 }
 
 /** The menu of room, one of rooms, and the sheets that it leads to. */
-export function RoomMenuSheet({ room, hasModules, rooms, bottomSheetName, onChangeSheet }) {
+export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
+  const { data: counts } = useQuery(countRoomRecords, room.id);
   const [runRoomAction] = useAction((action, ...parameters) =>
     action(services, room, ...parameters),
   );
@@ -82,7 +84,7 @@ export function RoomMenuSheet({ room, hasModules, rooms, bottomSheetName, onChan
   if (bottomSheetName === 'delete') return <DeleteRoomSheet room={room} onClose={closeSheet} />;
 
   const items = [
-    hasModules && {
+    counts?.moduleCount > 0 && {
       icon: 'easel-outline',
       label: t('presentation.open'),
       onPress: () => navigation.navigate('Present', { projectId: room.projectId, roomId: room.id }),
