@@ -63,7 +63,7 @@ describe('Parts and Hardware', () => {
     expect(await screen.findByText('cut 2000 × 899')).toBeVisible();
   });
 
-  test('splits a panel again from the warning that a new trim causes', async () => {
+  test('splits a panel again for a new trim, as a step that can be undone', async () => {
     const services = await createTestServices();
     await seedProject(services.database, {
       modules: [buildTestModule('panel', { widthMm: 3660, heightMm: 2400 })],
@@ -77,6 +77,12 @@ describe('Parts and Hardware', () => {
 
     expect(await screen.findByText(/^White 18 mm · [1-9] sheets/)).toBeVisible();
     expect(screen.queryByText(/does not fit/)).toBeNull();
+
+    await pressButton('Undo');
+
+    expect(
+      await screen.findByRole('button', { name: 'Split them to fit the sheet' }),
+    ).toBeVisible();
   });
 
   test('shows the totals', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,8 @@ import { useToast } from '../../../contexts/ToastContext';
 import useAction from '../../../hooks/useAction';
 import { listCutWarnings } from '../../../lib/cutList/listCutWarnings';
 import { listSplittableModules } from '../../../lib/materials/splitAtSheetSize';
-import { splitModuleBoards } from '../services/splitModuleBoards';
+import { listLostEditNotes } from '../../../lib/rooms/labels';
+import { splitModuleBoards, undoBoardSplit } from '../services/splitModuleBoards';
 
 const COLLAPSED_WARNING_COUNT = 2;
 
@@ -17,10 +19,20 @@ const COLLAPSED_WARNING_COUNT = 2;
 function SplitButton({ projectId, moduleIds }) {
   const { t } = useTranslation();
   const services = useServices();
-  const { showMessage } = useToast();
+  const navigation = useNavigation();
+  const { showError, showUndoMessage } = useToast();
   const [splitBoards, isPending] = useAction(async () => {
-    await splitModuleBoards(services, { projectId, moduleIds });
-    showMessage(t('cutting.warnings.splitDone'));
+    const changes = await splitModuleBoards(services, { projectId, moduleIds });
+    const notes = changes.flatMap(({ storedDesign, design }) =>
+      listLostEditNotes(t, storedDesign, design),
+    );
+    const dismissMessage = showUndoMessage(
+      [t('cutting.warnings.splitDone'), ...notes].join(' '),
+      () => undoBoardSplit(services, changes).catch(showError),
+    );
+    // Another screen can edit these modules, and the undo would overwrite that.
+    navigation.addListener('blur', dismissMessage);
+    navigation.addListener('beforeRemove', dismissMessage);
   });
   return (
     <Button

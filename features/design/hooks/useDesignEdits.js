@@ -1,15 +1,12 @@
 import pick from 'lodash/pick';
-import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 import { useDocumentStore, useStepMessage } from '../../../contexts/DocumentContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { createSelection } from '../../../lib/drawing/touchTargets';
-import { getPartName } from '../../../lib/furniture/labels';
-import { listLostEdits } from '../../../lib/furniture/partEdits';
 import { addFittedModule } from '../../../lib/placement/addModule';
 import { deleteItem, findItem, indexItems } from '../../../lib/placement/designItems';
-import { getItemName } from '../../../lib/rooms/labels';
+import { getItemName, listLostEditNotes } from '../../../lib/rooms/labels';
 
 // The size changes that an edit makes without being asked to. Each is named by design.<name>.
 const SIZE_CHANGES = [
@@ -31,28 +28,6 @@ function listResizedModuleNotes(t, modules, nextDesign) {
     }
     return changedModules.map((module) => t(`design.${name}`, pick(module, 'number', field)));
   });
-}
-
-function listLostEditNotes(t, design, nextDesign) {
-  const nextModulesById = indexItems(nextDesign.modules);
-  const losses = design.modules.flatMap((module) => {
-    const nextModule = nextModulesById.get(module.id) ?? { parts: [], partOverrides: {} };
-    return nextModule.parts === module.parts ? [] : listLostEdits(module, nextModule);
-  });
-  const listNotes = (messageKey, parts) => {
-    const names = uniq(parts.map((part) => getPartName(t, part))).join(', ');
-    return parts.length > 0 ? [t(messageKey, { count: parts.length, names })] : [];
-  };
-  return [
-    ...listNotes(
-      'design.editedPartsRemoved',
-      losses.flatMap((loss) => loss.editedParts),
-    ),
-    ...listNotes(
-      'furniture.returnedParts',
-      losses.flatMap((loss) => loss.returnedParts),
-    ),
-  ];
 }
 
 /** Returns the functions that apply an edit of lib/placement and tell the joiner what it did. */
