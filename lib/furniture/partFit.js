@@ -110,6 +110,15 @@ function listLostContacts(module, parts) {
   return resizedParts.map((part) => findLostContact(module, context, part));
 }
 
+/** An added part keeps its position, so a resize can leave it with no other part to hold it. */
+function findDetachment(parts, part) {
+  const box = getPartBox(part);
+  const isHeld = parts.some(
+    (other) => other !== part && getGapMm(box, getPartBox(other)) <= MAX_PLAY_MM,
+  );
+  return isHeld ? undefined : { name: 'detached', part };
+}
+
 export function listFitProblems(module) {
   if (Object.keys(module.partOverrides).length === 0) return [];
   const parts = module.parts.filter((part) => part.type !== 'custom');
@@ -124,5 +133,6 @@ export function listFitProblems(module) {
     ...collisions,
     ...hangers.map((hanger) => findHangerObstruction(parts, hanger)),
     ...listLostContacts(module, parts),
+    ...parts.filter(({ role }) => role === 'custom').map((part) => findDetachment(parts, part)),
   ].filter(Boolean);
 }

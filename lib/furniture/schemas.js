@@ -3,6 +3,8 @@ import { BOARD_FINISHES, DEFAULT_SHEET_SIZE } from '../../constants/materials';
 import { partDecorSchema } from '../records/decor';
 
 export const MAX_THICKNESS_MM = 100;
+/** Leaves the hinge cups of a blind corner's door free. A migrated corner stores 40. */
+export const UPRIGHT_OVERLAP_MM = 15;
 
 const THICKNESS_RANGE = { minMm: 1, maxMm: MAX_THICKNESS_MM };
 const FILLER_RANGE = { minMm: 0, maxMm: 600 };
@@ -118,6 +120,8 @@ export const constructionOptionsSchema = constructionDefaultsSchema.extend({
 
   blindSide: z.enum(OPTION_CHOICES.blindSide).nullable().default(null),
   adjoiningDepthMm: defineLength('adjoiningDepthMm').default(550),
+  // How far the upright of a blind corner reaches past its panel, behind the door.
+  uprightOverlapMm: z.int().min(0).max(80).default(UPRIGHT_OVERLAP_MM),
 
   hasBattens: z.boolean().default(true),
   hasSlats: z.boolean().default(false),

@@ -3,7 +3,6 @@ import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { getBlankThicknessMm, isBoard } from '../materials/surfaces';
 import { listApplianceLayouts } from './appliances';
-import { UPRIGHT_OVERLAP_MM } from './builders/buildCarcass';
 import { hasSiphon } from './builders/buildPullOuts';
 import { listDamageWarnings } from './damage';
 import { listFitProblems } from './partFit';
@@ -11,6 +10,7 @@ import { getBoardKey } from './partKeys';
 import { MAX_DOOR_WIDTH_MM } from './zones/automaticCounts';
 
 const MAX_SHELF_SPAN_MM = 900;
+const PIN_EDGE_DISTANCE_MM = 15;
 const MIN_SLIDING_DOOR_WIDTH_MM = 500;
 const USUAL_OVEN_OPENING_MM = 560;
 const SHELF_TYPES = ['shelf', 'fixedShelf', 'shoeShelf', 'dishShelf'];
@@ -45,8 +45,8 @@ function getShelfSpanMm(shelf, upright) {
   // The pin goes as near to the middle of the shelf as the upright allows.
   const leftSpanMm = clamp(
     Math.floor(shelf.widthMm / 2),
-    upright.xMm + UPRIGHT_OVERLAP_MM - shelf.xMm,
-    upright.xMm + upright.widthMm - UPRIGHT_OVERLAP_MM - shelf.xMm,
+    upright.xMm + PIN_EDGE_DISTANCE_MM - shelf.xMm,
+    upright.xMm + upright.widthMm - PIN_EDGE_DISTANCE_MM - shelf.xMm,
   );
   return Math.min(shelf.widthMm, Math.max(leftSpanMm, shelf.widthMm - leftSpanMm));
 }

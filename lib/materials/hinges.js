@@ -5,6 +5,8 @@ export const HINGE_ARMS = ['straight', 'cranked', 'inset', 'blindCorner'];
 // A straight arm suits an overlay of 12 to 18 mm and a cranked one 4 to 10, before adjustment.
 const MIN_STRAIGHT_OVERLAY_MM = 11;
 const MIN_CRANKED_OVERLAY_MM = 2;
+// An upright that covers more of its door than this lies over the hinge cups.
+const MAX_UPRIGHT_OVERLAY_MM = 18;
 // No hinge reaches a board that is further than this from the door's edge.
 const MAX_REACH_MM = 20;
 
@@ -54,4 +56,14 @@ export function getHingeArm(module, door) {
   if (carrier.part.plane === 'front') return 'blindCorner';
   if (carrier.overlayMm >= MIN_STRAIGHT_OVERLAY_MM) return 'straight';
   return carrier.overlayMm >= MIN_CRANKED_OVERLAY_MM ? 'cranked' : 'inset';
+}
+
+/** Returns the doors of module whose hinge cups the upright of its blind corner covers. */
+export function listDoorsWithCoveredCups(module) {
+  if (!module.constructionOptions.blindSide) return [];
+  const coversCups = ({ part, overlayMm }) =>
+    part.type === 'upright' && overlayMm > MAX_UPRIGHT_OVERLAY_MM;
+  return module.parts.filter(
+    (part) => part.motion?.type === 'hinge' && listHingeCarriers(module, part).some(coversCups),
+  );
 }

@@ -4,6 +4,8 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { changeOptions } from '../furniture/changeOptions';
+import { resetPart } from '../furniture/partEdits';
+import { UPRIGHT_OVERLAP_MM } from '../furniture/schemas';
 import { canHaveBlindCorner, getModuleTraits, setBlindCorner } from '../furniture/traits';
 import { getQuickCounts } from '../furniture/zones/quickCounts';
 import { getFace, getLength, isOverlapping } from '../geometry/boxes';
@@ -154,6 +156,16 @@ function proposeMoreDoors(design, module) {
   return { labelKey: 'design.fixes.moreDoors', edits: doorCounts.map(createEdit) };
 }
 
+/** A width typed for the upright can cover the cups too, so the second edit also resets that part. */
+function proposeUprightMove(design, module) {
+  const moveUpright = (source) =>
+    replaceItem(design, changeOptions(source, { uprightOverlapMm: UPRIGHT_OVERLAP_MM }));
+  return {
+    labelKey: 'design.fixes.moveUpright',
+    edits: [() => moveUpright(module), () => moveUpright(resetPart(module, 'upright'))],
+  };
+}
+
 function proposeDeletion(design, module) {
   return {
     labelKey: 'design.fixes.delete',
@@ -191,6 +203,7 @@ const PROPOSERS_BY_TYPE = {
   door: proposeClearing,
   appliance: proposeClearing,
   blockedFront: proposeFrontFixes,
+  coveredCups: (design, { item }) => [proposeUprightMove(design, item)],
   pipe: (design, { item, other }) => [
     {
       labelKey: 'design.fixes.center',
@@ -224,7 +237,9 @@ export function listFixes(design, warning, warnings = listPlacementWarnings(desi
     for (const edit of edits) {
       const editedDesign = attemptEdit(edit);
       if (!editedDesign) continue;
-      const fixedDesign = fillerModuleIds.reduce(addNeededFillers, editedDesign);
+      const fixedDesign = fillerModuleIds
+        .filter((id) => findModule(editedDesign, id))
+        .reduce(addNeededFillers, editedDesign);
       if (listPlacementWarnings(fixedDesign).every(isAcceptable)) return fixedDesign;
     }
     return null;

@@ -7,6 +7,7 @@ import { hasSiphon } from '../furniture/builders/buildPullOuts';
 import { getPartBox } from '../furniture/partGeometry';
 import { isInside, isOverlapping } from '../geometry/boxes';
 import { indexByColumn } from '../geometry/boxSets';
+import { listDoorsWithCoveredCups } from '../materials/hinges';
 import { isObstacle, isStructure } from '../rooms/obstacleTypes';
 import {
   findMergedFrontClearance,
@@ -101,6 +102,8 @@ function listFrontWarnings(space, module) {
 function listModulePlacementWarnings(space, module) {
   const diagonalMm = Math.hypot(module.heightMm, module.depthMm);
   const warnings = listFrontWarnings(space, module);
+  const parts = listDoorsWithCoveredCups(module);
+  if (parts.length > 0) warnings.push(createWarning('coveredCups', module, { parts }));
   if (diagonalMm >= space.roomBox.maxY) {
     const messageValues = { diagonalMm: Math.round(diagonalMm), ceilingMm: space.roomBox.maxY };
     warnings.push(createWarning('tooTall', module, { messageValues }));

@@ -73,16 +73,6 @@ function listExpectedModules({ name: projectName, modules }) {
   );
 }
 
-/** Version 1 centred the upright of a blind corner on the door's edge, where it covered the cups. */
-function correctUpright({ parts, constructionOptions: { blindSide } }) {
-  const shiftMm = blindSide === 'left' ? -25 : 25;
-  return {
-    parts: parts.map((part) =>
-      part.type === 'upright' ? { ...part, xMm: part.xMm + shiftMm } : part,
-    ),
-  };
-}
-
 function describeByKey({ parts }) {
   return Object.fromEntries(parts.map((part) => [part.key, describePart(part)]));
 }
@@ -155,7 +145,7 @@ describe.each([
       );
 
       expect(unchangedModules.map((module) => describeByKey(rebuildModule(module)))).toEqual(
-        unchangedModules.map(correctUpright).map(describeByKey),
+        unchangedModules.map(describeByKey),
       );
     });
 

@@ -16,8 +16,6 @@ import {
 const MIN_INNER_DEPTH_MM = 70;
 // Lets the door of a blind corner open past the handles of the adjoining run.
 const CORNER_CLEARANCE_MM = 50;
-/** How far the upright of a blind corner reaches behind its door. More would cover the hinge cups. */
-export const UPRIGHT_OVERLAP_MM = 15;
 
 // Each takes the box between the sides and returns the specs that close it at the top, rear first.
 const TOP_BUILDERS = {
@@ -103,11 +101,10 @@ export function getFrontFace(module) {
 function buildBlindCorner(module, opening) {
   const { widthMm, depthMm, constructionOptions } = module;
   const face = getFrontFace(module);
-  const isLeft = constructionOptions.blindSide === 'left';
+  const { blindSide, uprightOverlapMm } = constructionOptions;
+  const isLeft = blindSide === 'left';
   const jointXMm = isLeft ? face.minX : face.maxX;
-  const minX = isLeft
-    ? jointXMm + UPRIGHT_OVERLAP_MM - STRIP_WIDTH_MM
-    : jointXMm - UPRIGHT_OVERLAP_MM;
+  const minX = isLeft ? jointXMm + uprightOverlapMm - STRIP_WIDTH_MM : jointXMm - uprightOverlapMm;
   const uprightBox = {
     ...opening,
     minX,

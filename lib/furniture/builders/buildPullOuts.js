@@ -176,10 +176,16 @@ export function listDrawerFaces(heightsMm, face) {
   });
 }
 
+/** The lowest of several drawers has a key of its own, so that it keeps its edits at any count. */
+function getDrawerKey({ id, heightsMm }, index) {
+  const isLowest = index > 0 && index === heightsMm.length - 1;
+  return isLowest ? `${id}.lowestDrawer` : `${id}.drawer${index + 1}`;
+}
+
 export function buildDrawers(module, compartment) {
   const { contents, createLabel } = compartment;
   const groups = contents.heightsMm.map((_, index) => ({
-    key: `${contents.id}.drawer${index + 1}`,
+    key: getDrawerKey(contents, index),
     label: createLabel('drawer'),
   }));
   const { specs: spacers, opening, face, innerZMm } = preparePullOuts(module, compartment, groups);

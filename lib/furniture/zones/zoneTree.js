@@ -90,8 +90,8 @@ export function removeChild(zone, index, dividerIndex = Math.max(0, index - 1)) 
 }
 
 /**
- * Returns the tree with count drawers in the zone zoneId. They are added or removed at the bottom.
- * Drawers that stand on their own, inside the carcass or above doors, keep their height.
+ * Returns the tree with count drawers in the zone zoneId. They are added or removed above the lowest
+ * one. Drawers that stand on their own, inside the carcass or above doors, keep their height.
  */
 export function setDrawerCount(zone, zoneId, count, keepsHeight = false) {
   const { split, contents, sizeMm } = zone;
@@ -109,7 +109,11 @@ export function setDrawerCount(zone, zoneId, count, keepsHeight = false) {
   }
   if (zone.id !== zoneId) return zone;
 
-  const heightsMm = times(count, (index) => contents.heightsMm[index] ?? null);
+  const upperHeightsMm = contents.heightsMm.slice(0, -1);
+  const heightsMm = [
+    ...times(count - 1, (index) => upperHeightsMm[index] ?? null),
+    contents.heightsMm.at(-1),
+  ];
   if (!heightsMm.includes(null)) heightsMm[count - 1] = null;
   const growthMm = (count - contents.heightsMm.length) * DRAWER_PITCH_MM;
   return {

@@ -77,6 +77,8 @@ function createTreeBuilder() {
   const keysByOldKey = {};
   // By the start of an old key, up to its first number after the bay's: bay2.drawer.
   const prefixesByOldStart = {};
+  // The old key of the lowest drawer in each stack of several: bay2.drawer3.
+  const lowestDrawerKeys = new Set();
 
   /** The parts whose old keys start with bayPrefix and one of names belong to the new node. */
   function createNode(fields, bayPrefix = '', names = [], groupPrefix = '') {
@@ -96,14 +98,20 @@ function createTreeBuilder() {
   }
 
   function convertKey(oldKey) {
-    const [, bayPrefix, name, rest] = oldKey.match(/^((?:bay\d+\.)?)([a-zA-Z]*)(.*)$/s);
+    const [, bayPrefix, name, number, rest] = oldKey.match(
+      /^((?:bay\d+\.)?)([a-zA-Z]*)(\d*)(.*)$/s,
+    );
     const prefix = prefixesByOldStart[bayPrefix + name];
-    const memberKey = prefix && prefix + name + rest.replace(/\.bottom$/, '.drawerBottom');
+    const newName = lowestDrawerKeys.has(bayPrefix + name + number)
+      ? 'lowestDrawer'
+      : name + number;
+    const memberKey = prefix && prefix + newName + rest.replace(/\.bottom$/, '.drawerBottom');
     return keysByOldKey[oldKey] ?? memberKey ?? oldKey;
   }
 
   return {
     keysByOldKey,
+    lowestDrawerKeys,
     createNode,
     createSplit,
     convertKey,
@@ -129,6 +137,7 @@ function createShelves(tree, bayPrefix, count, style = 'plain') {
 function createDrawers(tree, bayPrefix, count, isInset = false) {
   const fields = { type: 'drawers', heightsMm: createArray(count, () => null), isInset };
   const names = ['drawer', 'leftSpacer', 'rightSpacer', 'leftSpacerStrip', 'rightSpacerStrip'];
+  if (count > 1) tree.lowestDrawerKeys.add(`${bayPrefix}drawer${count}`);
   return tree.createNode(fields, bayPrefix, names);
 }
 
@@ -328,6 +337,8 @@ function convertSpiceRack(tree, { options }) {
 const UNDER_WORKTOP = { topStyle: 'stretchers' };
 const UNDER_SINK = { topStyle: 'stretchersOnEdge', hasBack: false, fixtureType: 'sink' };
 const HUNG = { hasHangingRail: true, hasBandedEnds: true };
+// Version 1 centred the 80 mm upright on the edge of the blind panel.
+const BLIND = { uprightOverlapMm: 40 };
 const WARDROBE = { hasBackPerBay: true };
 
 // By kind and variant: [presetKey, added options, function that returns the root zone].
@@ -335,14 +346,14 @@ const CONVERSIONS = {
   'base.standard': ['base', UNDER_WORKTOP, convertBase],
   'base.sink': ['sinkBase', UNDER_SINK, convertBase],
   'base.cooktop': ['cooktopBase', { ...UNDER_WORKTOP, fixtureType: 'cooktop' }, convertBase],
-  'base.blindCorner': ['cornerBase', UNDER_WORKTOP, convertBase],
+  'base.blindCorner': ['cornerBase', { ...UNDER_WORKTOP, ...BLIND }, convertBase],
   'base.low': ['lowUnit', { topStyle: 'overSides' }, convertLowUnit],
   'drawerBank.standard': ['drawerBank', UNDER_WORKTOP, convertDrawerBank],
   'spiceRack.standard': ['spiceRack', UNDER_WORKTOP, convertSpiceRack],
   'wall.hinged': ['wall', HUNG, convertWall],
   'wall.flap': ['flapWall', HUNG, convertWall],
   'wall.open': ['openWall', HUNG, convertWall],
-  'wall.blindCorner': ['cornerWall', HUNG, convertWall],
+  'wall.blindCorner': ['cornerWall', { ...HUNG, ...BLIND }, convertWall],
   'tower.oven': ['tower', {}, convertOvenTower],
   'tower.pantry': ['pantryTower', {}, convertPantry],
   'fridge.standard': ['fridge', { hasBottom: false }, convertFridgeHousing],

@@ -8,6 +8,7 @@ import {
   restorePart,
 } from '../../../lib/furniture/partEdits';
 import { getPartBox } from '../../../lib/furniture/partGeometry';
+import { setDrawerHeight } from '../../../lib/furniture/zones/fittingEdits';
 import { buildTestModule } from '../../support/seedRecords';
 import {
   buildPreset,
@@ -17,6 +18,7 @@ import {
   getSize,
   listRoleParts,
   listSizes,
+  listZoneIds,
   matchMinimum,
   removeLabelledPart,
 } from './support/inspectParts';
@@ -222,10 +224,28 @@ function listWoodgrainLabels({ parts }) {
   return parts.filter(({ finish }) => finish === 'woodgrain').map(({ label }) => label);
 }
 
-test('a fifth drawer is added below an edited fourth, which keeps its edit', () => {
-  const bank = editLabelledPart(buildTestModule('drawerBank'), 'drawer4.front', WOODGRAIN);
+test.each([2, 3, 5, 6])(
+  'the top and bottom drawers of four keep their edits among %i',
+  (drawerCount) => {
+    const bank = ['drawer1.front', 'drawer4.front'].reduce(
+      (module, label) => editLabelledPart(module, label, WOODGRAIN),
+      buildTestModule('drawerBank'),
+    );
 
-  expect(listWoodgrainLabels(changeOptions(bank, { drawerCount: 5 }))).toEqual(['drawer4.front']);
+    expect(listWoodgrainLabels(changeOptions(bank, { drawerCount }))).toEqual([
+      'drawer1.front',
+      `drawer${drawerCount}.front`,
+    ]);
+  },
+);
+
+test('the bottom drawer keeps its typed height when a drawer is added', () => {
+  const bank = buildTestModule('drawerBank');
+  const sizedBank = setDrawerHeight(bank, listZoneIds(bank, 'drawers')[0], 3, 240);
+
+  expect(getSize(changeOptions(sizedBank, { drawerCount: 5 }), 'drawer5.front')).toEqual(
+    getSize(sizedBank, 'drawer4.front'),
+  );
 });
 
 describe('a third door on a base with an edited door and no shelf', () => {

@@ -1,6 +1,7 @@
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
 import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { addCustomPart } from '../../../lib/furniture/partEdits';
+import { listFitProblems } from '../../../lib/furniture/partFit';
 import { MODULE_PRESETS } from '../../../lib/furniture/presets';
 import { listModuleWarnings } from '../../../lib/furniture/warnings';
 import { createI18n } from '../../../locales';
@@ -137,4 +138,19 @@ test.each([
   });
 
   expect(warnings.map(({ messageKey }) => messageKey)).toEqual(expectedKeys);
+});
+
+test('an added part is reported once a narrower module leaves it outside', () => {
+  const size = { widthMm: 300, heightMm: 200, thicknessMm: 15 };
+  const position = { plane: 'side', xMm: 685, yMm: 15, zMm: 50 };
+  const wideBase = addCustomPart(buildTestModule('base', { widthMm: 800 }), {
+    name: 'Tray divider',
+    ...size,
+    ...position,
+  });
+
+  expect(listFitProblems(wideBase)).toEqual([]);
+  expect(listFitProblems(rebuildModule(wideBase, { widthMm: 500 }))).toMatchObject([
+    { name: 'detached' },
+  ]);
 });

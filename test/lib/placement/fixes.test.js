@@ -63,6 +63,16 @@ test.each([
     [{ type: 'bed' }, { wall: 'left', position: { alongWallMm: 500 } }],
     'moveObstacle',
   ],
+  [
+    'coveredCups',
+    [{ ...CORNER_BASE, constructionOptions: { uprightOverlapMm: 40 } }],
+    'moveUpright',
+  ],
+  [
+    'coveredCups',
+    [{ ...CORNER_BASE, partOverrides: { upright: { widthMm: 120 } } }],
+    'moveUpright',
+  ],
   ['window', [{ type: 'window' }, { kind: 'wall', position: { alongWallMm: 300 } }], 'moveModule'],
   [
     'hob',
@@ -90,6 +100,14 @@ test('a door that would hit the opposite wall becomes two by the fix', () => {
   const [fix] = listFixes(design, findWarning(design, 'blockedFront'));
 
   expect(fix.design.modules[0].parts.filter(isFrontPart)).toHaveLength(2);
+});
+
+test('drawers that no move can free have deletion as their only fix', () => {
+  const design = buildTestDesign({ ...SQUARE_ROOM, depthMm: 900 }, [{ kind: 'drawerBank' }]);
+
+  const fixes = listFixes(design, findWarning(design, 'blockedFront'));
+
+  expect(fixes).toMatchObject([{ labelKey: 'design.fixes.delete', design: { modules: [] } }]);
 });
 
 test('a run that a smaller room leaves outside is narrowed by the fix', () => {
