@@ -14,7 +14,8 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: C
 // Each screen draws its own header, so that its bottom sheets can cover it.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-// The iOS back swipe would close a screen together with its open bottom sheet and the text typed there.
+// The iOS back swipe would close a screen together with its open bottom sheet and the text typed
+// there.
 function BackSwipeGuard({ navigation, options }) {
   const isCovered = useIsCovered();
   const [routeOptions] = useState({ gestureEnabled: options.gestureEnabled });

@@ -37,11 +37,11 @@ import EditPartSheet from '../features/furniture/components/EditPartSheet';
 import {
   RenameModuleSheet,
   SaveTemplateSheet,
-} from '../features/furniture/components/ModuleNameSheets';
+} from '../features/furniture/components/ModuleNameBottomSheets';
 import ModuleOptionsSheet from '../features/furniture/components/ModuleOptionsSheet';
 import PartListSheet from '../features/furniture/components/PartListSheet';
 import InsideEditor from '../features/inside/components/InsideEditor';
-import EditorRoomSheets from '../features/rooms/components/EditorRoomSheets';
+import EditorRoomBottomSheets from '../features/rooms/components/EditorRoomBottomSheets';
 import SceneView from '../features/scene/components/SceneView';
 import useQuery from '../hooks/useQuery';
 import { isDamaged, listDamageWarnings } from '../lib/furniture/damage';
@@ -53,10 +53,10 @@ import { getProject } from '../repositories/projects';
 import { listRooms } from '../repositories/rooms';
 
 const DESIGN_DOCUMENT = { readDocument: readDesignDocument, createStore: createDesignStore };
-const FURNITURE_SHEET_NAMES = ['inside', 'options', 'parts', 'renameModule', 'template'];
+const FURNITURE_BOTTOM_SHEET_NAMES = ['inside', 'options', 'parts', 'renameModule', 'template'];
 
-/** The open sheet, if any, that changes the selected module or one of its parts. */
-function FurnitureSheet() {
+/** The open bottom sheet, if any, that changes the selected module or one of its parts. */
+function FurnitureBottomSheet() {
   const { t } = useTranslation();
   const modules = useDocumentState((state) => state.content.modules);
   const module = useDocumentState(selectModule);
@@ -64,7 +64,7 @@ function FurnitureSheet() {
   const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
   const { closeBottomSheet, setSelection, setHasUnsavedPartEdit } = useDocumentStore().getState();
   const { editDesign } = useDesignEdits();
-  if (!module || !(partKey || FURNITURE_SHEET_NAMES.includes(bottomSheetName))) return null;
+  if (!module || !(partKey || FURNITURE_BOTTOM_SHEET_NAMES.includes(bottomSheetName))) return null;
 
   function selectPart(key) {
     closeBottomSheet();
@@ -115,7 +115,7 @@ function PartEditGuard() {
   );
 }
 
-function EditorSheets(roomProps) {
+function EditorBottomSheets(roomProps) {
   const bottomSheetName = useDocumentState((state) => state.bottomSheetName);
   const item = useDocumentState(selectItem);
   const module = useDocumentState(selectModule);
@@ -130,8 +130,8 @@ function EditorSheets(roomProps) {
         <ModuleMenuSheet module={module} hasOtherRooms={roomProps.rooms.length > 1} />
       )}
       {bottomSheetName === 'warnings' && <WarningsSheet />}
-      <EditorRoomSheets module={module} {...roomProps} />
-      <FurnitureSheet />
+      <EditorRoomBottomSheets module={module} {...roomProps} />
+      <FurnitureBottomSheet />
       <PartEditGuard />
     </>
   );
@@ -225,7 +225,7 @@ function RoomEditor({ parameters, previousDesign, onOpenRoom }) {
           <>
             <SaveFailure />
             <EditorBody />
-            <EditorSheets project={project} rooms={rooms ?? []} onOpenRoom={onOpenRoom} />
+            <EditorBottomSheets project={project} rooms={rooms ?? []} onOpenRoom={onOpenRoom} />
             <UnsavedChangesGuard />
           </>
         )}

@@ -22,8 +22,8 @@ import NoteList from '../features/measuring/components/NoteList';
 import ProjectBottomSheets from '../features/projects/components/ProjectBottomSheets';
 import DesignChangedBanner from '../features/quotes/components/DesignChangedBanner';
 import { findOrCreateQuote } from '../features/quotes/services/quoteLifecycle';
+import { NewRoomSheet, RoomMenuSheet } from '../features/rooms/components/RoomBottomSheets';
 import RoomList, { SingleRoomThumbnail } from '../features/rooms/components/RoomList';
-import { NewRoomSheet, RoomMenuSheet } from '../features/rooms/components/RoomSheets';
 import useAction from '../hooks/useAction';
 import useI18n from '../hooks/useI18n';
 import useLoader from '../hooks/useLoader';
@@ -258,7 +258,7 @@ export default function ProjectScreen({ route }) {
               <RoomMenuSheet
                 {...roomMenu}
                 rooms={rooms}
-                onChangeSheet={(name) =>
+                onChangeBottomSheet={(name) =>
                   setRoomMenu(name && { ...roomMenu, bottomSheetName: name })
                 }
               />

@@ -6,7 +6,10 @@ import AppText from './AppText';
 import { useIsInBottomSheet } from './BottomSheet';
 import Columns from './Columns';
 
-/** The buttons at the bottom of a screen or bottom sheet. It stays above the home bar and the keyboard. */
+/**
+ * The buttons at the bottom of a screen or bottom sheet. It stays above the home bar and the
+ * keyboard.
+ */
 export default function ActionBar({ notice, children }) {
   const insets = useSafeAreaInsets();
   // A bottom sheet rises above the keyboard as a whole.

@@ -55,7 +55,8 @@ function DockedKeyboardSpacer() {
 }
 
 /**
- * The one frame of every bottom sheet and dialog. children are usually a ScrollBody and an ActionBar.
+ * The one frame of every bottom sheet and dialog. children are usually a ScrollBody and an
+ * ActionBar.
  *
  * It covers its parent view, so render it as the last child of a Screen. It is not a native Modal,
  * over which iOS could present no share sheet, picker or screen. isTall fills the height, for lists.

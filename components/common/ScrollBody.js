@@ -8,7 +8,9 @@ import BottomSheetScrollView from './BottomSheetScrollView';
 // Space between the focused field and the keyboard, for its error message and the ActionBar.
 const KEYBOARD_CLEARANCE = 128;
 
-/** The padded, scrolling content of a screen or bottom sheet. It keeps the focused field visible. */
+/**
+ * The padded, scrolling content of a screen or bottom sheet. It keeps the focused field visible.
+ */
 export default function ScrollBody({ children, contentStyle }) {
   const insets = useSafeAreaInsets();
   const isInBottomSheet = useIsInBottomSheet();

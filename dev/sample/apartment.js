@@ -18,7 +18,7 @@ const ALL_OAK = {
 };
 
 /** Gives a wardrobe a mirror on its first door, and the shelf of its last bay 1750 from the floor. */
-function fitOutWardrobe(wardrobe) {
+function editWardrobeInterior(wardrobe) {
   const door = wardrobe.parts.find(({ role }) => role === 'door');
   const [shelf] = wardrobe.interior.rootZone.split.childZones.at(-1).split.dividers;
   return moveDivider(
@@ -71,7 +71,12 @@ const BEDROOM = {
   obstacles: [{ type: 'bed', xMm: 2790, zMm: 3400, rotationDeg: 180 }],
   modules: [
     { presetKey: 'cornerWardrobe', size: { widthMm: 2400 }, options: OAK_FRONTS },
-    { presetKey: 'wardrobe', wall: 'left', size: { widthMm: 1600 }, editModule: fitOutWardrobe },
+    {
+      presetKey: 'wardrobe',
+      wall: 'left',
+      size: { widthMm: 1600 },
+      editModule: editWardrobeInterior,
+    },
     { presetKey: 'headboard', wall: 'front' },
     { presetKey: 'floatingNightstand', wall: 'front', options: ALL_OAK },
     { presetKey: 'floatingNightstand', wall: 'front' },

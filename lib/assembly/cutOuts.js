@@ -1,23 +1,16 @@
 import { listDrawnParts } from '../furniture/drawnParts';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
-import {
-  getOverlapLength,
-  getRange,
-  isOverlapping,
-  rotateBox,
-  translateBox,
-} from '../geometry/boxes';
+import { getOverlapLength, getRange, isOverlapping } from '../geometry/boxes';
 import { isBoard } from '../materials/surfaces';
-import { getItemBox, getObstacleBox } from '../placement/moduleBox';
+import { convertToItemBox, getItemBox, getObstacleBox } from '../placement/moduleBox';
 import { isPoint } from '../rooms/obstacleTypes';
 
 // A board further from the wall than this leaves space for a plug or a valve behind it.
 const MAX_WALL_DISTANCE_MM = 100;
 
 function listModuleCutOuts(module, obstacle, roomBox) {
-  const { xMm, yMm, zMm, rotationDeg } = module;
-  const box = rotateBox(translateBox(roomBox, { x: -xMm, y: -yMm, z: -zMm }), -rotationDeg);
-  const plane = (obstacle.rotationDeg - rotationDeg) % 180 === 0 ? 'front' : 'side';
+  const box = convertToItemBox(module, roomBox);
+  const plane = (obstacle.rotationDeg - module.rotationDeg) % 180 === 0 ? 'front' : 'side';
   const { width, height } = PLANE_AXES[plane];
   // Slats are cut through together with their panel.
   const isCut = (part) =>

@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 
-// Half a frame at 60 Hz, which leaves space for the last step of a slice and for garbage collection.
+// Half a frame at 60 Hz, which leaves space for the last step of a slice and for garbage
+// collection.
 const TIME_SLICE_MS = 8;
 
 // React Native's AbortSignal has neither throwIfAborted() nor reason.

@@ -66,7 +66,7 @@ function getDependentFields({ constructionOptions: previous }, options) {
 }
 
 /** A decor belongs to one finish, so it leaves with it. */
-function dropForeignDecors(options) {
+function dropMismatchedDecors(options) {
   return {
     ...options,
     frontDecor: getDecorOfFinish(options.frontDecor, options.frontFinish),
@@ -80,7 +80,7 @@ function dropForeignDecors(options) {
  */
 export function rebuildModule(module, changes = {}) {
   requireUndamaged(module);
-  const constructionOptions = dropForeignDecors({
+  const constructionOptions = dropMismatchedDecors({
     ...module.constructionOptions,
     ...changes.constructionOptions,
   });

@@ -27,7 +27,7 @@ export function getOptionValues(module) {
 }
 
 /** The other blind side takes the other hand of the whole carcass. */
-function followBlindSide(module, blindSide) {
+function mirrorForBlindSide(module, blindSide) {
   const previousSide = module.constructionOptions.blindSide;
   return previousSide && blindSide && blindSide !== previousSide ? mirrorCarcass(module) : module;
 }
@@ -54,7 +54,7 @@ export function changeOptions(module, values) {
   if (changedNames.length === 0) return module;
 
   const arranged = setQuickCounts(
-    followBlindSide(switched, changedValues.blindSide),
+    mirrorForBlindSide(switched, changedValues.blindSide),
     changedCounts,
   );
   const options = {

@@ -5,24 +5,29 @@ import { canBuild } from './builders/buildBody';
 export const SIZE_FIELDS = ['widthMm', 'heightMm', 'depthMm'];
 const LARGEST_SIZE = { widthMm: MAX_LENGTH_MM, heightMm: MAX_LENGTH_MM, depthMm: MAX_LENGTH_MM };
 
-/**
- * Returns the smallest value of field at which module, which must be buildable, still builds. It
- * searches with the builders, so that no construction rule is stated twice.
- */
-export function findMinimumMm(module, field) {
-  let refusedMm = 0;
-  let acceptedMm = module[field];
-  while (acceptedMm - refusedMm > 1) {
-    const middleMm = Math.floor((refusedMm + acceptedMm) / 2);
-    if (canBuild({ ...module, [field]: middleMm })) acceptedMm = middleMm;
+/** Returns the whole length nearest to range.refusedMm, from range.acceptedMm, that isAccepted. */
+export function bisectLimitMm(range, isAccepted) {
+  let { acceptedMm, refusedMm } = range;
+  while (Math.abs(refusedMm - acceptedMm) > 1) {
+    const middleMm = Math.floor((acceptedMm + refusedMm) / 2);
+    if (isAccepted(middleMm)) acceptedMm = middleMm;
     else refusedMm = middleMm;
   }
   return acceptedMm;
 }
 
+/**
+ * Returns the smallest value of field at which module, which must be buildable, still builds. It
+ * searches with the builders, so that no construction rule is stated twice.
+ */
+export function findMinimumMm(module, field) {
+  const isAccepted = (sizeMm) => canBuild({ ...module, [field]: sizeMm });
+  return bisectLimitMm({ acceptedMm: module[field], refusedMm: 0 }, isAccepted);
+}
+
 /** Returns the UserError that says what a SpaceError found no space for. */
-export function createNoRoomError({ subject }) {
-  return new UserError(`furniture.errors.noRoomFor.${subject}`);
+export function createNoSpaceError({ subject }) {
+  return new UserError(`furniture.errors.noSpaceFor.${subject}`);
 }
 
 /** Returns the UserError that names the minimum which module is under, if any size would do. */
@@ -39,5 +44,5 @@ export function createTooSmallError(module, spaceError) {
       buildable = candidate;
     }
   }
-  return createNoRoomError(spaceError);
+  return createNoSpaceError(spaceError);
 }

@@ -77,7 +77,7 @@ function setField(partOverrides, partKey, field, value) {
 }
 
 /** Returns module without the override of one field, if its parts are the same without it. */
-function dropIdleField(module, partKey, field) {
+function dropRedundantField(module, partKey, field) {
   const partOverrides = setField(module.partOverrides, partKey, field, undefined);
   if (!canBuild({ ...module, partOverrides })) return module;
   const plainModule = rebuildModule(module, { partOverrides });
@@ -126,7 +126,7 @@ export function editPart(module, partKey, changes) {
     ),
     ...(setsSize && { [getThicknessField(options)]: changes.thicknessMm }),
   });
-  return fields.reduce((result, field) => dropIdleField(result, partKey, field), editedModule);
+  return fields.reduce((result, field) => dropRedundantField(result, partKey, field), editedModule);
 }
 
 function dropOverrides(module, keys) {

@@ -12,8 +12,8 @@ import { getPartBox, PLANE_AXES } from './partGeometry';
 import { isWithinKey } from './partKeys';
 
 const GROOVED_TYPES = ['back', 'drawerBottom'];
-// The largest play that the builders leave between a part and what carries it.
-const MAX_PLAY_MM = 3;
+// The largest clearance that the builders leave between a part and what carries it.
+const MAX_CLEARANCE_MM = 3;
 // A hook needs this much above a rod, and the shortest clothes this much below it.
 const HANGER_CLEARANCE = { aboveMm: 30, belowMm: 500 };
 
@@ -86,13 +86,13 @@ function findLostContact(module, { parts, getCalculatedBox }, part) {
     return { name: 'aboveFloor', part, gapMm: box.minY - calculatedBox.minY };
   }
 
-  const playMm = Math.max(MAX_PLAY_MM, module.constructionOptions.doorGapMm + 1);
+  const clearanceMm = Math.max(MAX_CLEARANCE_MM, module.constructionOptions.doorGapMm + 1);
   const problems = parts.flatMap((otherPart) => {
     const otherBox = otherPart !== part && getCalculatedBox(otherPart);
     if (!otherBox || !canBeJoined(part, otherPart)) return [];
     const gapsMm = Object.values(getGaps(calculatedBox, otherBox));
     const calculatedGapMm = Math.max(...gapsMm);
-    const sharesFace = calculatedGapMm <= playMm && gapsMm.filter((mm) => mm >= 0).length <= 1;
+    const sharesFace = calculatedGapMm <= clearanceMm && gapsMm.filter((mm) => mm >= 0).length <= 1;
     const gapMm = getGapMm(box, getPartBox(otherPart));
     const isApart = gapMm >= 0 && gapMm > calculatedGapMm + 1;
     return sharesFace && isApart ? [{ name: 'gap', part, otherPart, gapMm }] : [];

@@ -19,9 +19,9 @@ function getSmallestGrid(part, { maxPieceLengthMm, maxPieceWidthMm }) {
     rowCount: Math.ceil(part.heightMm / maxHeightMm),
   });
   const upright = getGrid(maxPieceWidthMm, maxPieceLengthMm);
-  const turned = getGrid(maxPieceLengthMm, maxPieceWidthMm);
-  if (part.grainLocked) return part.grainAxis === 'height' ? upright : turned;
-  return countPieces(turned) < countPieces(upright) ? turned : upright;
+  const rotated = getGrid(maxPieceLengthMm, maxPieceWidthMm);
+  if (part.grainLocked) return part.grainAxis === 'height' ? upright : rotated;
+  return countPieces(rotated) < countPieces(upright) ? rotated : upright;
 }
 
 /** Cuts the width or height of part into lengthsMm. The cut edges get no banding. */
@@ -66,14 +66,15 @@ function cutAtJoints(part, bays, needsCut) {
 }
 
 /** A part whose size the joiner typed stays whole, and the cut list flags it if it is too large. */
-function staysWhole(module, part) {
+function isExemptFromSplit(module, part) {
   const override = module.partOverrides[part.key];
   return isGlazing(part) || Boolean(override?.isRemoved || override?.widthMm || override?.heightMm);
 }
 
 function splitToFitSheet(module, part, bays) {
   const options = module.constructionOptions;
-  if (countPieces(getSmallestGrid(part, options)) === 1 || staysWhole(module, part)) return [part];
+  if (countPieces(getSmallestGrid(part, options)) === 1 || isExemptFromSplit(module, part))
+    return [part];
 
   const isOversize = (widthMm) => getSmallestGrid({ ...part, widthMm }, options).columnCount > 1;
   const columns = bays ? cutAtJoints(part, listCrossedBays(part, bays), isOversize) : [part];
@@ -99,7 +100,7 @@ export function canBeSplit(part, { bays }) {
 
 /** Returns [part], or its pieces: one for each bay if its spec says so, and none over a sheet. */
 export function splitPart(module, part, { bays, isSplitPerBay }) {
-  if (!isSplitPerBay || !bays || staysWhole(module, part)) {
+  if (!isSplitPerBay || !bays || isExemptFromSplit(module, part)) {
     return splitToFitSheet(module, part, bays);
   }
   const crossedBays = listCrossedBays(part, bays);

@@ -115,7 +115,7 @@ export function setBlindCorner(module, { side, adjoiningDepthMm }) {
 
   const rootZone = dropHiddenBays(blind);
   // The bays differ once the blind one has lost its drawers, so their number stays as it is.
-  const fixBays = (zone) => (zone.split ? changeSplit(zone, { maxBayWidthMm: null }) : zone);
-  const keptZone = containsZone(rootZone, hasPullOut) ? mapZones(rootZone, fixBays) : rootZone;
+  const pinBayCount = (zone) => (zone.split ? changeSplit(zone, { maxBayWidthMm: null }) : zone);
+  const keptZone = containsZone(rootZone, hasPullOut) ? mapZones(rootZone, pinBayCount) : rootZone;
   return rebuildModule(setRootZone(blind, clearBlindEnd(keptZone, side)));
 }

@@ -1,11 +1,11 @@
 // A surface is the { finish, decor } of a part, a sheet or a band. decor is null for a plain finish.
 import { BOARD_FINISHES, GLAZING_COLORS, GLAZING_FINISHES } from '../../constants/materials';
 import { FINISH_COLORS } from '../../constants/theme';
+import { isFrontPart } from '../furniture/drawnParts';
 
 /** The face width of an aluminium frame, which lies inside the box of its part. */
 export const FRAME_WIDTH_MM = 45;
 
-const FRONT_ROLES = ['door', 'drawerFront'];
 const CARCASS_ROLES = [
   'side',
   'divider',
@@ -28,7 +28,7 @@ export function isGlazing({ finish }) {
 
 /** A door or drawer front of glass or mirror stands in an aluminium frame. */
 export function isFramed(part) {
-  return isGlazing(part) && FRONT_ROLES.includes(part.role);
+  return isGlazing(part) && isFrontPart(part);
 }
 
 /** Returns the #RRGGBB colour in which every view draws a surface. */

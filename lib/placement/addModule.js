@@ -44,7 +44,7 @@ const POINT_TYPES_BY_FIXTURE = {
  * Returns placeInSpace(space) for the space that keeps module out of every clearance. If that is
  * refused, it may stand in the way of a front: the warning then offers a blind corner or a move.
  */
-function placeClear(design, space, module, placeInSpace) {
+function placeOutsideClearances(design, space, module, placeInSpace) {
   return (
     attemptEdit(() => placeInSpace(addClearances(design, space, module))) ??
     placeInSpace(addClearances(design, space, module, { avoidsFronts: false }))
@@ -99,7 +99,7 @@ function placeInFirstSlot(design, space, newModule, options) {
   return [
     (options.canAdapt && placeOverhead(design, space, newModule)) ||
       placeAroundFridge(space, module) ||
-      placeClear(design, space, module, placeInSpace),
+      placeOutsideClearances(design, space, module, placeInSpace),
   ];
 }
 
@@ -142,7 +142,7 @@ function placeBeside(design, space, newModule, { neighbour, side, ...options }) 
     return [fitIntoBestSlot(clearSpace, module, slots, options)];
   }
 
-  return placeClear(design, space, module, (clearSpace) => {
+  return placeOutsideClearances(design, space, module, (clearSpace) => {
     const slot = findSlotBeside(clearSpace, module, neighbour, direction);
     try {
       return insertAtSlot(clearSpace, module, slot, options);
@@ -159,7 +159,7 @@ function placeInFront(design, space, newModule, { neighbour }) {
   const module = orientItem(space, newModule, neighbourBox.maxZ);
   const placedModule = findNearestFreeItem(space, centerOn(module, neighbourBox));
   if (!placedModule || getWallBox(module).minZ < neighbourBox.maxZ) {
-    throw new UserError('design.errors.noRoomInFront');
+    throw new UserError('design.errors.noSpaceInFront');
   }
   return [placedModule];
 }

@@ -2,6 +2,7 @@
 // hinged also has a hingeBox and a radiusMm, and is then only the quarter circle within its box.
 // Adding a module avoids clearances; a drag may enter one, and gets a warning.
 import memoize from 'lodash/memoize';
+import { memoizeWeakly } from '../../utils/memoize';
 import { getPartBox } from '../furniture/partGeometry';
 import { getModuleTraits } from '../furniture/traits';
 import {
@@ -18,13 +19,7 @@ import {
 import { getObstacleTraits, isObstacle, isSolid } from '../rooms/obstacleTypes';
 import { listFittedAppliances } from '../rooms/worktops';
 import { listItems } from './designItems';
-import {
-  convertToRoomBox,
-  getCarcassBox,
-  getLocalBox,
-  memoizeByItem,
-  memoizeByParts,
-} from './moduleBox';
+import { convertToRoomBox, getCarcassBox, getLocalBox, memoizeByParts } from './moduleBox';
 import { convertToWallBox, getWallBox } from './walls';
 
 /** The free height over a cooktop or stove that their makers require. */
@@ -108,7 +103,7 @@ function convertClearance(item, clearance, wall) {
 }
 
 function memoizeByItemAndWall(computeValue) {
-  const getItemFunction = memoizeByItem((item) => memoize((wall) => computeValue(item, wall)));
+  const getItemFunction = memoizeWeakly((item) => memoize((wall) => computeValue(item, wall)));
   return (item, wall) => getItemFunction(item)(wall);
 }
 

@@ -46,7 +46,7 @@ const MIN_SLIDING_SPAN_MM = 1300;
 const MAX_WARDROBE_MM = 2700;
 const OVERHEAD_BOX_MM = 400;
 
-const BARE_END = { fillerMm: 0, isCovered: false };
+const UNCOVERED_END = { fillerMm: 0, isCovered: false };
 
 function listWardrobeSpans(design, { options, buildModule, getClearSpace }) {
   const topMm = options.hasOverheadBoxes ? design.room.heightMm - OVERHEAD_BOX_MM : Infinity;
@@ -79,16 +79,19 @@ function buildSpanModules(span, [left, right], coverMm) {
   const getEndMm = ({ fillerMm, isCovered }) => fillerMm + (isCovered ? coverMm : 0);
   const range = { min: span.min + getEndMm(left), max: span.max - getEndMm(right) };
   const units = span.planUnits(range);
-  const restMm = getRangeLength(range) - sumBy(units, 'widthMm');
-  const restEnd = [right, left].find(({ fillerMm }) => fillerMm > 0);
-  const getFillerWidthMm = (end) => end.fillerMm + (end === restEnd ? restMm : 0);
+  const remainderMm = getRangeLength(range) - sumBy(units, 'widthMm');
+  const remainderEnd = [right, left].find(({ fillerMm }) => fillerMm > 0);
+  const getFillerWidthMm = (end) => end.fillerMm + (end === remainderEnd ? remainderMm : 0);
 
   let x = span.min;
   return units.map((unit, index) => {
     const isLast = index === units.length - 1;
-    const [leftEnd, rightEnd] = [index === 0 ? left : BARE_END, isLast ? right : BARE_END];
+    const [leftEnd, rightEnd] = [
+      index === 0 ? left : UNCOVERED_END,
+      isLast ? right : UNCOVERED_END,
+    ];
     const module = rebuildModule(unit.module, {
-      widthMm: unit.widthMm + (isLast && !restEnd ? restMm : 0),
+      widthMm: unit.widthMm + (isLast && !remainderEnd ? remainderMm : 0),
       leftCover: leftEnd.isCovered,
       rightCover: rightEnd.isCovered,
       constructionOptions: {
@@ -118,7 +121,7 @@ function getRowFillerMm({ occupants }, module, direction) {
 
 function chooseEnd(space, module, direction) {
   const { blindSide, sharesCovers } = getModuleTraits(module);
-  if (blindSide === getSide(direction)) return BARE_END;
+  if (blindSide === getSide(direction)) return UNCOVERED_END;
   if (isInCorner(space, module, getWallCarcassBox(module), direction)) {
     return { fillerMm: getRowFillerMm(space, module, direction), isCovered: false };
   }
@@ -128,16 +131,19 @@ function chooseEnd(space, module, direction) {
 
 /** Returns design with the modules of spans. A span that cannot be built stays empty. */
 function addSpans(design, spans, { wall, createId }) {
-  // What an end needs depends on the neighbouring spans, so all are first built with bare ends.
-  const bareRuns = spans
+  // What an end needs depends on the neighbouring spans, so all are first built with uncovered ends.
+  const uncoveredRuns = spans
     .map((span) => ({
       span,
-      modules: attemptEdit(() => buildSpanModules(span, [BARE_END, BARE_END], 0)),
+      modules: attemptEdit(() => buildSpanModules(span, [UNCOVERED_END, UNCOVERED_END], 0)),
     }))
     .filter(({ modules }) => modules);
-  const bareModules = bareRuns.flatMap(({ modules }) => modules);
-  const space = getWallSpace({ ...design, modules: [...design.modules, ...bareModules] }, wall);
-  const modules = bareRuns.flatMap(({ span, modules: [first, ...others] }) => {
+  const uncoveredModules = uncoveredRuns.flatMap(({ modules }) => modules);
+  const space = getWallSpace(
+    { ...design, modules: [...design.modules, ...uncoveredModules] },
+    wall,
+  );
+  const modules = uncoveredRuns.flatMap(({ span, modules: [first, ...others] }) => {
     const ends = [chooseEnd(space, first, -1), chooseEnd(space, others.at(-1) ?? first, 1)];
     const coverMm = first.constructionOptions.frontThicknessMm;
     return attemptEdit(() => buildSpanModules(span, ends, coverMm)) ?? [];
@@ -148,7 +154,7 @@ function addSpans(design, spans, { wall, createId }) {
 }
 
 /** Returns design without a narrow corner module, and with its neighbour blind over its width. */
-function absorbCorner(design, moduleId) {
+function mergeCornerModule(design, moduleId) {
   const module = findModule(design, moduleId);
   const corner = measureCorner(design, module);
   const direction = SIDE_DIRECTIONS[corner.side];
@@ -176,7 +182,7 @@ function freeBlockedFronts(design, nextDesign) {
     const current = freedDesign;
     if (!listNewWarnings(current).some((warning) => warning.item.id === item.id)) continue;
     freedDesign =
-      attemptEdit(() => makeCornerBlind(current, item.id) ?? absorbCorner(current, item.id)) ??
+      attemptEdit(() => makeCornerBlind(current, item.id) ?? mergeCornerModule(current, item.id)) ??
       current;
   }
   return listNewWarnings(freedDesign).length === 0 ? freedDesign : null;

@@ -1,7 +1,7 @@
 // What follows from any edit that adds, moves or rebuilds something.
 import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
-import { UserError } from '../../utils/UserError';
+import { catchUserError, UserError } from '../../utils/UserError';
 import { getModuleTraits, setBlindCorner } from '../furniture/traits';
 import { extendBox, getGap, isInside, isOverlapping } from '../geometry/boxes';
 import { requireProjectLimits } from '../rooms/design';
@@ -40,7 +40,7 @@ export function measureCorner(design, module) {
  * Returns a blind corner with the side and depth that the edit changed around it, so that values
  * which the joiner typed stay until then. If it cannot be built so, a warning names its door.
  */
-function followCorner(design, nextDesign, module) {
+function updateBlindCorner(design, nextDesign, module) {
   const previousModule = findModule(design, module.id);
   const previous = previousModule ? measureCorner(design, previousModule) : {};
   const measured = measureCorner(nextDesign, module);
@@ -80,27 +80,22 @@ function requireNestedItemsFree(design, nextDesign) {
 
 /** Returns the result of edit(), or null if it is refused with a UserError. */
 export function attemptEdit(edit) {
-  try {
-    return edit();
-  } catch (error) {
-    if (error instanceof UserError) return null;
-    throw error;
-  }
+  return catchUserError(edit, () => null);
 }
 
 /** Returns nextDesign, an edit of design, with its blind corners fitted to their surroundings. */
-export function followCorners(design, nextDesign) {
+export function updateBlindCorners(design, nextDesign) {
   const corners = nextDesign.modules.filter((module) => getModuleTraits(module).blindSide);
   return setItems(
     nextDesign,
-    corners.map((module) => followCorner(design, nextDesign, module)),
+    corners.map((module) => updateBlindCorner(design, nextDesign, module)),
   );
 }
 
-/** followCorners, which throws a UserError for a collision in a hollow or a project limit. */
+/** updateBlindCorners, which throws a UserError for a collision in a hollow or a project limit. */
 export function finishEdit(design, nextDesign) {
   requireNestedItemsFree(design, nextDesign);
-  const finishedDesign = followCorners(design, nextDesign);
+  const finishedDesign = updateBlindCorners(design, nextDesign);
   requireProjectLimits(design, finishedDesign);
   return finishedDesign;
 }

@@ -52,7 +52,7 @@ function buildBlindCorner(module, corner) {
 }
 
 /** Returns module widened over the filler in its corner, which the adjoining run would hide. */
-function absorbFiller(design, module) {
+function widenOverFiller(design, module) {
   const direction = SIDE_DIRECTIONS[measureCorner(design, module).side];
   const widthMm = module.widthMm + getFillerMm(module, direction);
   const wideModule = rebuildModule(setFiller(module, direction, 0), { widthMm });
@@ -71,7 +71,7 @@ export function makeCornerBlind(design, moduleId, { growthMm = 0, direction } = 
     direction: direction ?? -SIDE_DIRECTIONS[measureCorner(design, module).side],
     sizeMm: module.widthMm + growthMm,
   });
-  const wideModule = absorbFiller(wideDesign, findModule(wideDesign, moduleId));
+  const wideModule = widenOverFiller(wideDesign, findModule(wideDesign, moduleId));
   const corner = measureCorner(wideDesign, wideModule);
   const blindModule = corner.adjoiningDepthMm !== null && buildBlindCorner(wideModule, corner);
   return blindModule ? replaceItem(wideDesign, blindModule) : null;
@@ -98,7 +98,7 @@ function proposeMove(design, item) {
     other.rotationDeg !== item.rotationDeg ||
     isOverlapping(box, getWallBox(item));
   const pushRun = (x) => () => replaceItem(design, translateOnWall(item, { x }));
-  const moveAlone = (x) => () => moveItem(design, translateOnWall(item, { x }));
+  const moveSingleItem = (x) => () => moveItem(design, translateOnWall(item, { x }));
   return {
     labelKey: isObstacle(item) ? 'design.fixes.moveObstacle' : 'design.fixes.moveModule',
     labelValues: { number: item.number, nameKey: `rooms.obstacles.${item.type}` },
@@ -106,7 +106,7 @@ function proposeMove(design, item) {
       ...listClearShifts(design, item, isFixed).slice(0, 2).map(pushRun),
       ...listClearShifts(design, item, () => true)
         .slice(0, 1)
-        .map(moveAlone),
+        .map(moveSingleItem),
     ],
   };
 }

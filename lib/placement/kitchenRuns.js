@@ -174,7 +174,7 @@ export function listMicrowaveSpans(design, context) {
     side === 'left' ? { min: minX, max: minX + cornerMm } : { min: maxX - cornerMm, max: maxX },
   );
 
-  // The niche also takes a rest that is too narrow for a wall cabinet.
+  // The niche also takes a remainder that is too narrow for a wall cabinet.
   const listEndRanges = ({ min, max }) =>
     max - min < MICROWAVE_SPAN_MM + MIN_WALL_CABINET_MM
       ? [{ min, max }]

@@ -1,24 +1,11 @@
 // Room coordinates: x runs right from the left wall, y up from the floor, z forward from the back
-// wall. A module's xMm, yMm and zMm locate its origin, and rotationDeg turns it about +y there: its
+// wall. A module's xMm, yMm and zMm locate its origin, and rotationDeg rotates it about +y there: its
 // back faces the back wall at 0, the left wall at 90, the front wall at 180, the right wall at 270.
+import { memoizeWeakly } from '../../utils/memoize';
 import { listDrawnParts } from '../furniture/drawnParts';
 import { getPartBox } from '../furniture/partGeometry';
 import { mergeBoxes, rotateBox, translateBox } from '../geometry/boxes';
 import { isObstacle } from '../rooms/obstacleTypes';
-
-// Items and part lists are immutable, so what is derived from one is computed once.
-function memoizeWeakly(computeValue, getKey) {
-  const valuesByKey = new WeakMap();
-  return (item) => {
-    const key = getKey(item);
-    if (!valuesByKey.has(key)) valuesByKey.set(key, computeValue(item));
-    return valuesByKey.get(key);
-  };
-}
-
-export function memoizeByItem(computeValue) {
-  return memoizeWeakly(computeValue, (item) => item);
-}
 
 /** Returns computeValue(module) memoized until the module is rebuilt. A move keeps the value. */
 export function memoizeByParts(computeValue) {
@@ -29,6 +16,11 @@ export function memoizeByParts(computeValue) {
 export function convertToRoomBox(item, box) {
   const { xMm, yMm, zMm, rotationDeg } = item;
   return translateBox(rotateBox(box, rotationDeg), { x: xMm, y: yMm, z: zMm });
+}
+
+/** Converts roomBox from room coordinates to those of item. */
+export function convertToItemBox({ xMm, yMm, zMm, rotationDeg }, roomBox) {
+  return rotateBox(translateBox(roomBox, { x: -xMm, y: -yMm, z: -zMm }), -rotationDeg);
 }
 
 /** Returns the bounds of the carcass of module, in module coordinates. */
@@ -42,12 +34,12 @@ export const getLocalBox = memoizeByParts((module) =>
 );
 
 /** getLocalBox in room coordinates. */
-export const getModuleBox = memoizeByItem((module) =>
+export const getModuleBox = memoizeWeakly((module) =>
   convertToRoomBox(module, getLocalBox(module)),
 );
 
 /** Returns the bounds of obstacle in room coordinates. */
-export const getObstacleBox = memoizeByItem((obstacle) =>
+export const getObstacleBox = memoizeWeakly((obstacle) =>
   convertToRoomBox(obstacle, getCarcassBox(obstacle)),
 );
 

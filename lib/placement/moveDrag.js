@@ -165,8 +165,8 @@ export function createMoveDrag(design, itemId, { isOnWall = false } = {}) {
   // Each rotation keeps its identity from step to step, so its drawing is rendered once.
   const itemsByRotation = {};
 
-  function getStep(fingerOffset, snapDistanceMm) {
-    const offset = removeDrift({ ...fingerOffset, ...lockedOffset }, axes, snapDistanceMm);
+  function getStep(dragOffset, snapDistanceMm) {
+    const offset = removeDrift({ ...dragOffset, ...lockedOffset }, axes, snapDistanceMm);
     const draggedItem = translateItem(item, offset);
     const attachedItem = isOnWall ? null : attachItem(draggedItem, backings, snapDistanceMm);
     const target = attachedItem ?? draggedItem;

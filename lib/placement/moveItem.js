@@ -6,7 +6,7 @@ import { finishEdit } from './finishEdit';
 import { isColliding, listNestedItems } from './hollows';
 import { getItemBox, translateItem } from './moduleBox';
 import { listMovedItems } from './pushing';
-import { removeStrandedFillers } from './sideParts';
+import { removeUnneededFillers } from './sideParts';
 import { findNearestFreeBox, getWallSpace, isBetweenWalls, moveIntoRoom } from './space';
 import {
   convertToWallBox,
@@ -25,7 +25,7 @@ export function moveToBox(item, box) {
   return translateItem(item, { x: box.minX - minX, y: box.minY - minY, z: box.minZ - minZ });
 }
 
-/** Returns item turned to rotationDeg about its centre. */
+/** Returns item rotated to rotationDeg about its centre. */
 export function setItemRotation(item, rotationDeg) {
   if (rotationDeg === item.rotationDeg) return item;
   const rotatedItem = { ...item, rotationDeg };
@@ -47,11 +47,11 @@ export function getMoveSpace(design, item) {
 /** Returns design with movedItem, which the caller has put at a free position. */
 export function moveItem(design, movedItem) {
   if (movedItem === findItem(design, movedItem.id)) return design;
-  const item = isObstacle(movedItem) ? movedItem : removeStrandedFillers(design, movedItem);
+  const item = isObstacle(movedItem) ? movedItem : removeUnneededFillers(design, movedItem);
   return finishEdit(design, setItems(design, listMovedItems(design, item)));
 }
 
-/** Returns design with an item turned a quarter clockwise, at the nearest free position. */
+/** Returns design with an item rotated 90° clockwise, at the nearest free position. */
 export function rotateItem(design, itemId) {
   const previousItem = findItem(design, itemId);
   const item = setItemRotation(previousItem, (previousItem.rotationDeg + 270) % 360);
@@ -59,7 +59,7 @@ export function rotateItem(design, itemId) {
   const box = moveIntoRoom(getItemBox(item), space.roomBox, FLOOR_AXES);
   const freeBox = findNearestFreeBox(space, { item, box }, FLOOR_AXES);
   if (!freeBox || !isBetweenWalls(freeBox, space.roomBox)) {
-    throw new UserError('design.errors.noRoomToRotate');
+    throw new UserError('design.errors.noSpaceToRotate');
   }
   return moveItem(design, moveToBox(item, freeBox));
 }

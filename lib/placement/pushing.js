@@ -51,8 +51,11 @@ function listDisplacements({ occupants }, box, { axis, direction, distanceMm }) 
 function isMovable({ occupant: { item, isFixed }, isNested }, wall, axis) {
   if (isFixed || axis === 'y') return false;
   if (isNested) return !isStructure(item);
-  const turnDeg = item.rotationDeg - WALL_ROTATIONS[wall];
-  return !isObstacle(item) && (turnDeg === 0 || (axis === 'z' && turnDeg % 180 !== 0));
+  const relativeRotationDeg = item.rotationDeg - WALL_ROTATIONS[wall];
+  return (
+    !isObstacle(item) &&
+    (relativeRotationDeg === 0 || (axis === 'z' && relativeRotationDeg % 180 !== 0))
+  );
 }
 
 /** Returns how much of push.distanceMm there is space for. A face can always retreat. */
@@ -102,19 +105,22 @@ export function listTouchingModules(design, module, direction) {
     .filter((other) => other.rotationDeg === module.rotationDeg);
 }
 
-/** Returns movedItem followed by what stands in its hollows in design, moved and turned with it. */
+/** Returns movedItem followed by what stands in its hollows in design, moved and rotated with it. */
 export function listMovedItems(design, movedItem) {
   const item = findItem(design, movedItem.id);
-  const turnDeg = (movedItem.rotationDeg - item.rotationDeg + 360) % 360;
+  const relativeRotationDeg = (movedItem.rotationDeg - item.rotationDeg + 360) % 360;
   const nestedItems = listNestedItems(design, item).map((nested) => {
-    const { x, z } = rotateVector({ x: nested.xMm - item.xMm, z: nested.zMm - item.zMm }, turnDeg);
+    const { x, z } = rotateVector(
+      { x: nested.xMm - item.xMm, z: nested.zMm - item.zMm },
+      relativeRotationDeg,
+    );
     const riseMm = getItemBox(nested).minY === 0 ? 0 : movedItem.yMm - item.yMm;
     return {
       ...nested,
       xMm: movedItem.xMm + x,
       yMm: nested.yMm + riseMm,
       zMm: movedItem.zMm + z,
-      rotationDeg: (nested.rotationDeg + turnDeg) % 360,
+      rotationDeg: (nested.rotationDeg + relativeRotationDeg) % 360,
     };
   });
   return [movedItem, ...nestedItems];

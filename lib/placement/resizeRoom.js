@@ -7,7 +7,7 @@ import { getFace, getGap, getRange, isInPath, rotateVector } from '../geometry/b
 import { DIMENSION_ID_FIELDS, ROOM_SIZE_FIELDS } from '../records/room';
 import { isStructure, USUAL_CEILING_MM } from '../rooms/obstacleTypes';
 import { findItem, listItems, setItems } from './designItems';
-import { followCorners } from './finishEdit';
+import { updateBlindCorners } from './finishEdit';
 import { isColliding } from './hollows';
 import { getItemBox, getModuleBox, translateItem } from './moduleBox';
 import { getFillerMm, MIN_FRONT_GAP_MM, setFiller } from './sideParts';
@@ -127,7 +127,7 @@ export function resizeRoom(design, changes) {
     (obstacle) => isStructure(obstacle) && getItemBox(obstacle).maxY === previousMm,
   );
   const ceiling = { axis: 'y', previousMm, sizeMm: room.heightMm ?? USUAL_CEILING_MM };
-  return followCorners(design, { ...moveFollowers(movedDesign, ceilingItems, ceiling), room });
+  return updateBlindCorners(design, { ...moveFollowers(movedDesign, ceilingItems, ceiling), room });
 }
 
 /**

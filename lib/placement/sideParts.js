@@ -210,7 +210,7 @@ export function addNeededFillers(design, moduleId) {
  * Returns movedModule without a filler that stood in a corner in design and no longer does. The
  * carcass takes the filler's position unless its other side touches something.
  */
-export function removeStrandedFillers(design, movedModule) {
+export function removeUnneededFillers(design, movedModule) {
   const module = findModule(design, movedModule.id);
   const isFillerInCorner = (placed, direction) =>
     isInCorner(getItemSpace(design, placed), placed, getWallBox(placed), direction);

@@ -152,7 +152,10 @@ export function listHighCabinets(design, wall) {
   return sortBy(modules, (module) => getWallBox(module).minX);
 }
 
-/** Returns an overhead box on the first high cabinet that has space for it. Any other module gives null. */
+/**
+ * Returns an overhead box on the first high cabinet that has space for it. Any other module gives
+ * null.
+ */
 export function placeOverhead(design, space, module) {
   if (module.yMm < MIN_OVERHEAD_MM) return null;
   for (const neighbour of listHighCabinets(design, space.wall)) {

@@ -64,11 +64,11 @@ function placeBehindAnchor(design, space, newModule, anchor) {
   const movedAnchor = orientItem(space, anchor, getWallBox(module).maxZ);
   const otherDesign = deleteItem(design, anchor.id);
   const otherSpace = getWallSpace(otherDesign, space.wall);
-  const hasRoom =
+  const hasSpace =
     isFree(addClearances(otherDesign, otherSpace, module), module) &&
     isFree(otherSpace, movedAnchor) &&
     !isColliding(module, movedAnchor);
-  return hasRoom ? [module, movedAnchor] : null;
+  return hasSpace ? [module, movedAnchor] : null;
 }
 
 function placeMidWall(design, space, newModule) {

@@ -3,17 +3,9 @@ import sumBy from 'lodash/sumBy';
 import { listDrawnParts } from '../furniture/drawnParts';
 import { getPartBox } from '../furniture/partGeometry';
 import { getModuleTraits } from '../furniture/traits';
-import {
-  extendBox,
-  getCenter,
-  getGap,
-  getLength,
-  isOverlapping,
-  rotateBox,
-  translateBox,
-} from '../geometry/boxes';
+import { extendBox, getCenter, getGap, getLength, isOverlapping } from '../geometry/boxes';
 import { getDiagonal } from '../geometry/points';
-import { getCarcassBox, getItemBox } from '../placement/moduleBox';
+import { convertToItemBox, getCarcassBox, getItemBox } from '../placement/moduleBox';
 import { getWallBox } from '../placement/walls';
 import { OBSTACLE_TYPES } from '../rooms/obstacleTypes';
 import { WORKTOP_THICKNESS_MM } from '../rooms/worktops';
@@ -175,10 +167,9 @@ function listPanelProps(module, obstacles, solidBoxes) {
 
 /** Returns the boxes that a prop must stay out of, in the coordinates of module. */
 function listSolidBoxes(module, { modules, obstacles }) {
-  const offset = { x: -module.xMm, y: -module.yMm, z: -module.zMm };
   const neighbourBoxes = [...modules, ...obstacles]
     .filter((item) => item !== module)
-    .map((item) => rotateBox(translateBox(getItemBox(item), offset), -module.rotationDeg));
+    .map((item) => convertToItemBox(module, getItemBox(item)));
   return [
     ...listDrawnParts(module).map(getPartBox),
     ...listFixtures(module).map(({ box }) => box),

@@ -11,7 +11,7 @@ export function getItemName(t, item) {
 }
 
 /** Names a result of listProjectDimensions: "Sink wall · Width". */
-export function getDimensionName(t, { noteTitle, label, number }) {
+export function getProjectDimensionName(t, { noteTitle, label, number }) {
   return `${noteTitle} · ${label || t('design.measurement.dimension', { number })}`;
 }
 

@@ -44,10 +44,13 @@ export function buildGridQuads(rows, surface) {
  * the box at each point of its profile. A roundness below 1 brings the section nearer a rectangle.
  */
 export function createLathe({ heights, radii, roundness = 1 }) {
-  const bend = (value) => Math.sign(value) * Math.abs(value) ** roundness;
+  const applyRoundness = (value) => Math.sign(value) * Math.abs(value) ** roundness;
   const section = range(LATHE_SEGMENT_COUNT + 1).map((index) => {
     const angleRad = (2 * Math.PI * (index + 0.5)) / LATHE_SEGMENT_COUNT;
-    return { x: bend(-Math.sin(angleRad)) / 2, z: bend(-Math.cos(angleRad)) / 2 };
+    return {
+      x: applyRoundness(-Math.sin(angleRad)) / 2,
+      z: applyRoundness(-Math.cos(angleRad)) / 2,
+    };
   });
   return (box, surface) => {
     const [centerX, , centerZ] = getCenterPoint(box);

@@ -198,7 +198,7 @@ describe('the eraser', () => {
     return services;
   }
 
-  const rubFirstTwoStrokes = () =>
+  const eraseFirstTwoStrokes = () =>
     dragOnCanvas('eraser', [
       [50, 150],
       [150, 150],
@@ -216,14 +216,14 @@ describe('the eraser', () => {
   test('removes the strokes that a drag crosses', async () => {
     const { getStoredNote } = await openEraser();
 
-    await rubFirstTwoStrokes();
+    await eraseFirstTwoStrokes();
 
     expect(listPaths(await getStoredNote())).toEqual(PATHS.slice(2));
   });
 
   test('makes one undo step of a drag', async () => {
     const { getStoredNote } = await openEraser();
-    await rubFirstTwoStrokes();
+    await eraseFirstTwoStrokes();
 
     await pressButton('Undo');
 

@@ -18,7 +18,7 @@ function StepReadout({ dragStore }) {
 
 /**
  * What a canvas shows at a constant size: width labels, handles and the values of a drag. onSelect
- * serves screen readers, and is null while the Edit part sheet is open.
+ * serves screen readers, and is null while the Edit part bottom sheet is open.
  */
 export default function CanvasOverlay({
   canvas,

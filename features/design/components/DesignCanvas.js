@@ -1,9 +1,18 @@
 import mapValues from 'lodash/mapValues';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
+import { G } from 'react-native-svg';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import DimensionMarks from '../../../components/DimensionMarks';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
+import Shapes from '../../../components/Shapes';
+import { DRAWING_COLORS } from '../../../constants/drawing';
+import { COLORS } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useServices } from '../../../contexts/ServicesContext';
+import useDragGesture from '../../../hooks/useDragGesture';
 import usePanZoom from '../../../hooks/usePanZoom';
 import {
   buildPlanView,
@@ -11,6 +20,7 @@ import {
   buildWallView,
   VIEW_MARGINS_EM,
 } from '../../../lib/drawing/editorViews';
+import { hasOwnFridge } from '../../../lib/drawing/frontView';
 import { getSelectedRect, listHandleRects } from '../../../lib/drawing/handles';
 import {
   findLabelAt,
@@ -19,22 +29,111 @@ import {
   listLeaderLines,
   MAX_FONT_SCALE,
 } from '../../../lib/drawing/labels';
-import { expandRect } from '../../../lib/drawing/shapes';
-import { createSelection, findTappedSelection } from '../../../lib/drawing/touchTargets';
+import { createShape, expandRect } from '../../../lib/drawing/shapes';
+import {
+  createSelection,
+  findTappedSelection,
+  listDragRects,
+  startDrag,
+} from '../../../lib/drawing/touchTargets';
 import { convertToScreenRect } from '../../../lib/drawing/viewport';
+import { isInside } from '../../../lib/geometry/boxes';
 import { findItem } from '../../../lib/placement/designItems';
 import { findJoint, getJointBox } from '../../../lib/placement/joint';
+import { getItemBox } from '../../../lib/placement/moduleBox';
 import { findDrawnPart } from '../../../lib/placement/partDrags';
-import useCanvasDrag from '../hooks/useCanvasDrag';
+import { getRoomBox } from '../../../lib/placement/walls';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { selectItemId, selectPartKey, selectShownDesign } from '../services/createDesignStore';
 import CanvasOverlay from './CanvasOverlay';
-import RoomDrawing from './RoomDrawing';
+import ItemShapes, { OutlinedSvg } from './ItemShapes';
 import SelectionLayer from './SelectionLayer';
+
+const OUTSIDE_MARK_WIDTH = 2;
+const JOINT_MARK_WIDTH = 6;
+
+const SNAP_DISTANCE = 8;
+const IDLE_STATE = { drag: null, startDesign: null, step: null };
 
 const CLOSE_UP_MARGIN_MM = 250;
 // The closest zoom shows about this much, so a finger can move by single millimetres.
 const MIN_VISIBLE_MM = 250;
+
+/**
+ * The room and its items, except the one being dragged. marks is the { lines, labels } of its
+ * dimensions and leader lines, and jointRect marks a cover to remove.
+ */
+function RoomDrawing({ design, canvas, panZoom, dragStore, marks, fontSizeMm, jointRect }) {
+  const { view, showsInteriors, scale } = canvas;
+  const draggedItemId = useStore(dragStore, ({ step }) => step?.item?.id);
+  const entries = view.entries.filter(({ item }) => item.id !== draggedItemId);
+  const roomBox = getRoomBox(design.room);
+  const outsideEntries = entries.filter(({ item }) => !isInside(getItemBox(item), roomBox));
+
+  return (
+    <OutlinedSvg panZoom={panZoom}>
+      <Shapes shapes={view.roomShapes} />
+      {entries.map(({ item }) => (
+        <ItemShapes
+          key={item.id}
+          item={item}
+          isPlan={!view.wall}
+          showsInteriors={showsInteriors}
+          hasOwnFridge={hasOwnFridge(design, item)}
+        />
+      ))}
+      <G stroke={COLORS.danger} strokeWidth={OUTSIDE_MARK_WIDTH / scale}>
+        <Shapes
+          shapes={outsideEntries.map(({ rect }) => createShape(rect, DRAWING_COLORS.outsideFill))}
+        />
+      </G>
+      {jointRect && (
+        <G stroke={DRAWING_COLORS.joint} strokeWidth={JOINT_MARK_WIDTH / scale}>
+          <Shapes shapes={[createShape(jointRect, DRAWING_COLORS.joint)]} />
+        </G>
+      )}
+      <DimensionMarks
+        marks={marks}
+        fontSizeMm={fontSizeMm}
+        isHighlighted={(label) => label.isSelected}
+      />
+    </OutlinedSvg>
+  );
+}
+
+/**
+ * The one-finger drag of a module, handle or shelf on canvas (see lib/drawing/touchTargets.js).
+ * dragStore holds the current step, so that only its subscribers render while the finger moves.
+ * onDrop(drag, step) is called on release. A second finger or the system cancels the drag.
+ */
+function useCanvasDrag({ design, canvas, panZoom, isEnabled, onDrop }) {
+  const { haptics } = useServices();
+  const [dragStore] = useState(() => createStore(() => IDLE_STATE));
+  const dragRects = isEnabled ? listDragRects(canvas) : [];
+
+  function moveDrag(from, to) {
+    const previous = dragStore.getState();
+    const travel = { x: Math.round(to.x - from.x), y: Math.round(to.y - from.y) };
+    const drag = previous.drag ?? startDrag(design, canvas, from, travel);
+    const step = drag?.getStep(
+      canvas.view.projection.unprojectVector(travel),
+      SNAP_DISTANCE / canvas.scale,
+    );
+    if (!step) return;
+    if (step.snapKey !== null && step.snapKey !== previous.step?.snapKey) haptics.playTick();
+    dragStore.setState({ drag, step, startDesign: previous.startDesign ?? design });
+  }
+
+  function endDrag(isReleased) {
+    const { drag, step, startDesign } = dragStore.getState();
+    dragStore.setState(IDLE_STATE);
+    // A step of an older design would revert whatever changed the design during the drag.
+    if (isReleased && startDesign === design) onDrop(drag, step);
+  }
+
+  const gesture = useDragGesture({ panZoom, dragRects, onMove: moveDrag, onEnd: endDrag });
+  return { gesture, dragStore };
+}
 
 /** Returns the options of usePanZoom that fit focus, a selection, or else the whole view. */
 function getFraming(view, focus) {
@@ -97,7 +196,7 @@ export default function DesignCanvas({ isCloseUp }) {
   const panZoom = usePanZoom({
     ...getFraming(view, isCloseUp && selected),
     padding,
-    onTap: selectAt,
+    onTap: selectAtPoint,
   });
   const { viewport, size, isFitted, fitToView } = panZoom;
 
@@ -116,7 +215,7 @@ export default function DesignCanvas({ isCloseUp }) {
     [canvas, viewport, size, isFitted, fontScale, fontSizeMm],
   );
 
-  function selectAt(point) {
+  function selectAtPoint(point) {
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
       return;

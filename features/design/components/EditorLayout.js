@@ -19,7 +19,8 @@ const PANEL_HEIGHT = 168;
 
 /**
  * The tabs, the current view and the panel below it. sceneView is the element of the 3D tab. The
- * keyboard and the docked Edit part sheet leave little height, so the bars give way to the view.
+ * keyboard and the docked Edit part bottom sheet leave little height, so the bars give way to the
+ * view.
  */
 export default function EditorLayout({ sceneView }) {
   const { t } = useTranslation();
@@ -32,7 +33,8 @@ export default function EditorLayout({ sceneView }) {
   const item = useDocumentState(selectItem);
   const { setViewName } = useDocumentStore().getState();
 
-  // A sheet makes space for its own keyboard, which is still closing after the sheet has gone.
+  // A bottom sheet makes space for its own keyboard, which is still closing after the bottom sheet
+  // has gone.
   const [isPanelKeyboard, setIsPanelKeyboard] = useState(false);
   if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !item)) setIsPanelKeyboard(false);
   const isTyping = isPanelKeyboard && keyboardHeight > 0;

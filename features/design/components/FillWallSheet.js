@@ -23,7 +23,7 @@ import { listAppliances } from '../../../lib/furniture/appliances';
 import { getModuleName } from '../../../lib/furniture/labels';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
 import { findRoomGroup } from '../../../lib/rooms/labels';
-import { getErrorMessage, UserError } from '../../../utils/UserError';
+import { catchUserError, getErrorMessage } from '../../../utils/UserError';
 import useDesignEdits from '../hooks/useDesignEdits';
 import RoomSheet from './RoomSheet';
 
@@ -67,13 +67,13 @@ function listNotes(t, design, filledDesign, { layout, hasSink, hasCooktop, hasMi
 
 /** Returns { design, notes }, or { error } if nothing can be proposed. */
 function buildProposal(t, design, wall, options, services) {
-  try {
-    const filledDesign = fillWall(design, wall, options, services);
-    return { design: filledDesign, notes: listNotes(t, design, filledDesign, options) };
-  } catch (error) {
-    if (error instanceof UserError) return { error };
-    throw error;
-  }
+  return catchUserError(
+    () => {
+      const filledDesign = fillWall(design, wall, options, services);
+      return { design: filledDesign, notes: listNotes(t, design, filledDesign, options) };
+    },
+    (error) => ({ error }),
+  );
 }
 
 function Preview({ proposal: { design, notes, error }, wall }) {

@@ -14,7 +14,7 @@ import { SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { useMeter, useMeterReadings } from '../../../contexts/MeterContext';
 import useQuery from '../../../hooks/useQuery';
-import { getDimensionName, getItemName } from '../../../lib/rooms/labels';
+import { getProjectDimensionName, getItemName } from '../../../lib/rooms/labels';
 import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { listProjectDimensions } from '../../../repositories/dimensions';
 import useDesignEdits from '../hooks/useDesignEdits';
@@ -46,7 +46,7 @@ export default function MeasurementSheet({ title, children, onPick, onClose }) {
     })),
     ...sortBy(result.data, ({ roomId }) => roomId !== room.id).map((dimension) => ({
       ...dimension,
-      subtitle: getDimensionName(t, dimension),
+      subtitle: getProjectDimensionName(t, dimension),
       onPress: () => onPick({ valueMm: dimension.valueMm, dimensionId: dimension.id }),
     })),
   ];
@@ -86,7 +86,7 @@ export default function MeasurementSheet({ title, children, onPick, onClose }) {
   );
 }
 
-// It listens from inside the sheet, because what a sheet covers takes no readings.
+// It listens from inside the bottom sheet, because what a bottom sheet covers takes no readings.
 function LaserBanner({ onReading, onConnectPress }) {
   const { t } = useTranslation();
   const isConnected = useMeter().status === 'connected';

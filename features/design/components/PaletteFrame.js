@@ -42,7 +42,7 @@ export function PaletteGroup({ title, children }) {
   );
 }
 
-/** The Add sheet, with a tab for furniture and one for what the room already has. */
+/** The Add bottom sheet, with a tab for furniture and one for what the room already has. */
 export default function PaletteFrame({ children }) {
   const { t } = useTranslation();
   const wall = useDocumentState((state) => state.wall);

@@ -28,7 +28,7 @@ import { buildPresetModule, buildTemplateModule } from '../../../lib/placement/p
 import { findRoomGroup, getItemName } from '../../../lib/rooms/labels';
 import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { deleteModuleTemplate, listModuleTemplates } from '../../../repositories/moduleTemplates';
-import { getErrorMessage, UserError } from '../../../utils/UserError';
+import { catchUserError, getErrorMessage, UserError } from '../../../utils/UserError';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { selectItem } from '../services/createDesignStore';
 import PaletteFrame, { PaletteGroup, PaletteTile } from './PaletteFrame';
@@ -38,13 +38,11 @@ const SIDES = [null, 'left', 'right', 'above', 'below', 'front'];
 const THUMBNAIL_SIZE = 44;
 
 /** Returns { drawing } for the result of buildModule, or { error } if that is refused. */
-function tryDrawing(buildModule) {
-  try {
-    return { drawing: buildModuleDrawing(buildModule()) };
-  } catch (error) {
-    if (error instanceof UserError) return { error };
-    throw error;
-  }
+function tryBuildDrawing(buildModule) {
+  return catchUserError(
+    () => ({ drawing: buildModuleDrawing(buildModule()) }),
+    (error) => ({ error }),
+  );
 }
 
 function PresetTile({ preset, onPress }) {
@@ -53,7 +51,7 @@ function PresetTile({ preset, onPress }) {
   const { showError } = useToast();
   const name = t(`furniture.presets.${preset.key}`);
   const { drawing, error } = useMemo(
-    () => tryDrawing(() => createPresetModule(preset, { settings })),
+    () => tryBuildDrawing(() => createPresetModule(preset, { settings })),
     [preset, settings],
   );
   const showCause = () =>
@@ -75,7 +73,7 @@ function TemplateRow({ template, onPress, onDelete }) {
   const settings = useSettings();
   const { name, module } = template;
   const { drawing, error } = useMemo(
-    () => tryDrawing(() => createTemplateModule(template, { settings })),
+    () => tryBuildDrawing(() => createTemplateModule(template, { settings })),
     [template, settings],
   );
   return (

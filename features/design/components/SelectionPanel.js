@@ -24,7 +24,10 @@ import ItemFields from './ItemFields';
 // Each press of the door's tool gives it the next of these.
 const DOOR_HINGE_SIDES = ['left', 'right', null];
 
-/** Returns the tools that a module and an obstacle share. paletteName is the sheet that Add opens. */
+/**
+ * Returns the tools that a module and an obstacle share. paletteName is the bottom sheet that Add
+ * opens.
+ */
 function useCommonTools(item, { paletteName, duplicateItem }) {
   const { t } = useTranslation();
   const { openBottomSheet } = useDocumentStore().getState();
@@ -153,7 +156,7 @@ function ModulePanel({ item: module, ...panelProps }) {
   const { tryEdit } = useDesignEdits();
   const { add, duplicate, remove } = useModuleTools(module);
   const [showsPosition, setShowsPosition] = useState(false);
-  const createSheetTool = (name, icon) => ({
+  const createBottomSheetTool = (name, icon) => ({
     icon,
     label: t(`design.tools.${name}`),
     onPress: () => openBottomSheet(name),
@@ -182,9 +185,9 @@ function ModulePanel({ item: module, ...panelProps }) {
               onPress: () => openBottomSheet('inside'),
             }
           : duplicate,
-        createSheetTool('options', 'options-outline'),
-        createSheetTool('parts', 'layers-outline'),
-        createSheetTool('more', 'ellipsis-horizontal'),
+        createBottomSheetTool('options', 'options-outline'),
+        createBottomSheetTool('parts', 'layers-outline'),
+        createBottomSheetTool('more', 'ellipsis-horizontal'),
         remove,
       ]}
       {...panelProps}

@@ -10,7 +10,7 @@ import useQuery from '../../../hooks/useQuery';
 import { findJoint, removeJointCovers } from '../../../lib/placement/joint';
 import { listOutdatedSizes, resizeRoom } from '../../../lib/placement/resizeRoom';
 import { DIMENSION_ID_FIELDS } from '../../../lib/records/room';
-import { getDimensionName } from '../../../lib/rooms/labels';
+import { getProjectDimensionName } from '../../../lib/rooms/labels';
 import { listProjectDimensions } from '../../../repositories/dimensions';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { selectShownDesign } from '../services/createDesignStore';
@@ -92,7 +92,11 @@ export function OutdatedSizeBanner({ fallback }) {
   if (!outdatedSize) return fallback;
 
   const { field, sizeMm, dimension } = outdatedSize;
-  const values = { sizeMm, valueMm: dimension.valueMm, name: getDimensionName(t, dimension) };
+  const values = {
+    sizeMm,
+    valueMm: dimension.valueMm,
+    name: getProjectDimensionName(t, dimension),
+  };
   return (
     <SuggestionBar
       message={t(`design.outdatedSize.${field}`, values)}

@@ -2,17 +2,13 @@ import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { listModuleWarnings } from '../../../lib/furniture/warnings';
+import { memoizeByParts } from '../../../lib/placement/moduleBox';
 import { listPlacementWarnings } from '../../../lib/placement/warnings';
 
 /** Returns listModuleWarnings for settings, computed again only for a module that was rebuilt. */
 function createWarningLister(settings) {
-  const warningsByParts = new WeakMap();
-  return (module) => {
-    if (!warningsByParts.has(module.parts)) {
-      warningsByParts.set(module.parts, listModuleWarnings(module, settings));
-    }
-    return warningsByParts.get(module.parts).map((warning) => ({ ...warning, item: module }));
-  };
+  const listWarnings = memoizeByParts((module) => listModuleWarnings(module, settings));
+  return (module) => listWarnings(module).map((warning) => ({ ...warning, item: module }));
 }
 
 /**

@@ -80,9 +80,9 @@ function createEditorState(set, get) {
     /** openBottomSheet, which closes Edit part and first asks if that has unsaved changes. */
     requestBottomSheet(bottomSheetName) {
       const { hasUnsavedPartEdit, setBlockedAction } = get();
-      const open = () => set({ bottomSheetName, preview: null, selection: null });
-      if (hasUnsavedPartEdit) setBlockedAction(open);
-      else open();
+      const deselectAndOpen = () => set({ bottomSheetName, preview: null, selection: null });
+      if (hasUnsavedPartEdit) setBlockedAction(deselectAndOpen);
+      else deselectAndOpen();
     },
 
     /** Shows the next wall: clockwise for step 1, anticlockwise for -1. */

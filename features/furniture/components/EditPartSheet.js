@@ -50,7 +50,7 @@ function useUndoSinceMount() {
   return useDocumentState(hasSteps) ? undoSteps : undefined;
 }
 
-function EditPartForm({ module, part, onSave, ...sheetProps }) {
+function EditPartForm({ module, part, onSave, ...bottomSheetProps }) {
   const { t } = useTranslation();
   const { form, parsedValues } = usePartForm(module, part);
   const undoDrags = useUndoSinceMount();
@@ -58,7 +58,7 @@ function EditPartForm({ module, part, onSave, ...sheetProps }) {
 
   async function saveModule(changedModule) {
     if (changedModule !== module) await onSave([changedModule]);
-    sheetProps.onClose();
+    bottomSheetProps.onClose();
   }
   const [runPartAction] = useAction((changePart) => saveModule(changePart(module, part.key)));
 
@@ -67,7 +67,7 @@ function EditPartForm({ module, part, onSave, ...sheetProps }) {
       form={form}
       onSubmit={(values) => saveModule(applyFormValues(module, part.key, values))}
       onDiscard={undoDrags}
-      {...sheetProps}
+      {...bottomSheetProps}
     >
       <PartFields module={module} part={part} sizeBanner={banner && <Banner {...banner} />} />
       <Columns>
@@ -95,7 +95,7 @@ function EditPartForm({ module, part, onSave, ...sheetProps }) {
 export default function EditPartSheet({ module, partKey, ...props }) {
   const { t } = useTranslation();
   const part = module.parts.find(({ key }) => key === partKey);
-  // An undo can remove the part while its sheet is open.
+  // An undo can remove the part while its bottom sheet is open.
   if (!part) return null;
 
   return (

@@ -1,19 +1,24 @@
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
+import ChoiceGroup from '../../../components/common/ChoiceGroup';
 import Columns from '../../../components/common/Columns';
 import FormSheet from '../../../components/common/FormSheet';
 import TextTabs from '../../../components/common/TextTabs';
+import CountField from '../../../components/CountField';
 import { SPACING } from '../../../constants/theme';
 import { listAppliances } from '../../../lib/furniture/appliances';
 import { canHaveSupport } from '../../../lib/furniture/builders/buildSupport';
 import { getOptionValues, listChangedModules } from '../../../lib/furniture/changeOptions';
+import { hasRails } from '../../../lib/furniture/drawnParts';
 import { getModuleName } from '../../../lib/furniture/labels';
+import { listRelatedPresets, switchPreset } from '../../../lib/furniture/presets';
 import { getModuleTraits } from '../../../lib/furniture/traits';
-import useOptionsForm from '../hooks/useOptionsForm';
-import LayoutFields from './LayoutFields';
+import { getQuickCounts } from '../../../lib/furniture/zones/quickCounts';
+import useOptionsForm, { getFieldValue } from '../hooks/useOptionsForm';
 import OptionField from './OptionField';
 import SurfaceFields from './SurfaceFields';
 import ThicknessWarning from './ThicknessWarning';
@@ -23,6 +28,80 @@ const TABS_BY_BODY = {
   panel: ['layout', 'materials'],
   board: ['materials'],
 };
+
+/** The preset of a module. Choosing another also sets the options that tell the two apart. */
+function PresetField({ module, shownModule }) {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  const { value, onChange } = useController({ name: 'presetKey' }).field;
+  const presets = listRelatedPresets(module);
+  if (presets.length === 0) return null;
+
+  function changePreset(presetKey) {
+    onChange(presetKey);
+    setValue('counts', {}, { shouldDirty: true });
+    Object.entries(switchPreset(module, presetKey).constructionOptions)
+      .filter(([name, option]) => option !== shownModule.constructionOptions[name])
+      .forEach(([name, option]) => setValue(name, getFieldValue(option, name)));
+  }
+
+  return (
+    <ChoiceGroup
+      label={t('furniture.options.presetKey')}
+      options={presets.map(({ key }) => ({
+        value: key,
+        label: t(`furniture.choices.presetKey.${key}`),
+      }))}
+      value={value}
+      onChange={changePreset}
+    />
+  );
+}
+
+/** The form's counts hold only those that the joiner chose. */
+function CountFields({ module }) {
+  const { t } = useTranslation();
+  const { value: counts, onChange } = useController({ name: 'counts' }).field;
+  return Object.entries(getQuickCounts(module)).map(([name, description]) => (
+    <CountField
+      key={name}
+      {...description}
+      label={t(`furniture.options.${name}`)}
+      value={name in counts ? counts[name] : description.value}
+      onChange={(count) => onChange({ ...counts, [name]: count })}
+    />
+  ));
+}
+
+/** The type of a module, and the counts and sizes that apply to the chosen one. */
+function LayoutFields({ module }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState();
+  const shownModule = switchPreset(module, useWatch({ name: 'presetKey' }));
+  const { body, blindSide, hasSlats } = shownModule.constructionOptions;
+
+  // An invalid field blocks saving, so it shows even if its preset is no longer chosen.
+  return (
+    <>
+      <PresetField module={module} shownModule={shownModule} />
+      {Boolean(blindSide) && <OptionField name="blindSide" />}
+      {Boolean(blindSide || errors.adjoiningDepthMm) && <OptionField name="adjoiningDepthMm" />}
+      <CountFields module={shownModule} />
+      {hasRails(module) && <OptionField name="railClearanceMm" />}
+      {Boolean(hasSlats || errors.slatWidthMm || errors.slatGapMm) && (
+        <Columns>
+          <OptionField name="slatWidthMm" />
+          <OptionField name="slatGapMm" />
+        </Columns>
+      )}
+      {body === 'panel' ? (
+        <OptionField name="hasBattens" />
+      ) : (
+        <AppText variant="secondary">{t('furniture.insideHint')}</AppText>
+      )}
+    </>
+  );
+}
 
 /** The covers, fillers and support of a cabinet, the boards of its carcass, and its clearances. */
 function CarcassFields({ module }) {

@@ -1,8 +1,15 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import Checkbox from '../../../components/common/Checkbox';
 import ChoiceField from '../../../components/common/ChoiceField';
 import FormField from '../../../components/common/FormField';
 import { LENGTH_RANGES, OPTION_CHOICES } from '../../../lib/furniture/schemas';
-import CheckboxField from './CheckboxField';
+
+/** A checkbox bound to the boolean field `name` of the enclosing form. */
+export function CheckboxField({ name, label }) {
+  const { value, onChange } = useController({ name }).field;
+  return <Checkbox label={label} isChecked={value} onChange={onChange} />;
+}
 
 /** The field of a construction option that is a length, one of several choices, or on or off. */
 export default function OptionField({ name, choices = OPTION_CHOICES[name], ...props }) {

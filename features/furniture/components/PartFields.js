@@ -17,8 +17,7 @@ import { HINGE_COUNTS } from '../../../lib/furniture/schemas';
 import { isBoard, isFramed, isGlazing } from '../../../lib/materials/surfaces';
 import { parseLengthMm } from '../../../utils/parseNumbers';
 import { hasRailClearanceField } from '../hooks/usePartForm';
-import CheckboxField from './CheckboxField';
-import OptionField from './OptionField';
+import OptionField, { CheckboxField } from './OptionField';
 import SurfaceFields from './SurfaceFields';
 import ThicknessWarning from './ThicknessWarning';
 

@@ -16,7 +16,7 @@ import { getSurfaceColor } from '../../../lib/materials/surfaces';
 import usePartForm from '../hooks/usePartForm';
 import PartFields from './PartFields';
 
-export function PartRow({ module, part, onPress }) {
+function PartRow({ module, part, onPress }) {
   const { t } = useTranslation();
   const { widthMm, heightMm, thicknessMm } = part;
   return (

@@ -82,7 +82,7 @@ export default function usePartForm(module, part) {
   const form = useSchemaForm(fieldSchemas, fieldValues);
   const { control, reset } = form;
 
-  // A drag or an undo can change the part while its sheet is open.
+  // A drag or an undo can change the part while its bottom sheet is open.
   useEffect(() => {
     reset(fieldValues, { keepDirtyValues: true });
   }, [reset, fieldValues]);

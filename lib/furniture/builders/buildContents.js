@@ -21,9 +21,9 @@ import {
   SETBACK_MM,
 } from './partSpecs';
 
-const SHELF_PLAY_MM = 1;
+const SHELF_CLEARANCE_MM = 1;
 const MIN_HANGING_HEIGHT_MM = 600;
-const ROD = { heightMm: 30, thicknessMm: 15, playMm: 5, topGapMm: 60 };
+const ROD = { heightMm: 30, thicknessMm: 15, clearanceMm: 5, topGapMm: 60 };
 const MODESTY_PANEL_HEIGHT_MM = 300;
 
 const LOOSE_SHELVES = {
@@ -47,7 +47,7 @@ export function buildLooseShelf({ key, style, box, uprightBox, createLabel }) {
     plane: 'horizontal',
     material,
     bandedEdges,
-    box: { ...box, maxX: box.maxX - SHELF_PLAY_MM, maxZ },
+    box: { ...box, maxX: box.maxX - SHELF_CLEARANCE_MM, maxZ },
     hardwareItems: material === 'metal' ? [] : [{ type: 'shelfPin', qty: uprightBox ? 5 : 4 }],
   };
 }
@@ -71,7 +71,7 @@ function buildShelves(module, { contents, opening, face, uprightBox, createLabel
 function buildHangers(module, { contents, opening, createLabel }) {
   const pitchMm = Math.floor((opening.maxY - opening.minY) / contents.count);
   requireSpace(pitchMm, MIN_HANGING_HEIGHT_MM, 'hanger');
-  const span = centerSpan(opening, opening.maxX - opening.minX - ROD.playMm);
+  const span = centerSpan(opening, opening.maxX - opening.minX - ROD.clearanceMm);
   return range(contents.count).map((index) => {
     const key = `${contents.id}.hanger${index + 1}`;
     const thicknessMm = getThicknessMm(module, key, ROD.thicknessMm);

@@ -12,7 +12,7 @@
  */
 import range from 'lodash/range';
 
-const GROOVE_PLAY_MM = 1;
+const GROOVE_CLEARANCE_MM = 1;
 
 export const MIN_OPENING_MM = 80;
 /** The width of hanging rails, uprights and battens. */
@@ -20,7 +20,7 @@ export const STRIP_WIDTH_MM = 80;
 /** How far loose shelves and inner drawers stand behind the front of the carcass. */
 export const SETBACK_MM = 20;
 
-/** Thrown by a builder when subject, a key of furniture.errors.noRoomFor, has too little space. */
+/** Thrown by a builder when subject, a key of furniture.errors.noSpaceFor, has too little space. */
 export class SpaceError extends Error {
   constructor(subject) {
     super(`The module has too little space for ${subject}`);
@@ -66,7 +66,7 @@ export function getFrontGrainAxis({ constructionOptions }) {
 
 /** Returns how far a back or drawer bottom enters the groove of a board of thicknessMm. */
 export function getGrooveInsertMm(module, thicknessMm) {
-  return Math.min(module.constructionOptions.grooveDepthMm, thicknessMm) - GROOVE_PLAY_MM;
+  return Math.min(module.constructionOptions.grooveDepthMm, thicknessMm) - GROOVE_CLEARANCE_MM;
 }
 
 /** Returns count whole lengths that sum to totalMm. The first ones take the remainder. */

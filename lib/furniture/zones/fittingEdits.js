@@ -165,7 +165,7 @@ export function extendFront(module, zoneId, step) {
 }
 
 /** Returns the zone of layout with a front of its own. Drawers and appliances show theirs. */
-function giveOwnFront(module, layout, { id, type }) {
+function addOwnFront(module, layout, { id, type }) {
   const { zone } = layout;
   if (zone.contents?.type === 'drawers') {
     return { ...zone, contents: { ...zone.contents, isInset: false } };
@@ -180,7 +180,7 @@ export function divideFront(module, zoneId) {
   return editFronts(module, zoneId, ({ zone, children }) =>
     changeSplit(
       { ...zone, front: null },
-      { childZones: children.map((child) => giveOwnFront(module, child, zone.front)) },
+      { childZones: children.map((child) => addOwnFront(module, child, zone.front)) },
     ),
   );
 }
@@ -208,7 +208,7 @@ function stackDrawers(zone, isInset) {
 }
 
 /** Returns module with what contents of type need from it. */
-function prepareFor(module, type) {
+function applyContentsRequirements(module, type) {
   const { constructionOptions: options, railClearanceMm } = module;
   if (type === 'rack') {
     return { ...module, railClearanceMm: railClearanceMm ?? DEFAULT_RAIL_CLEARANCE_MM };
@@ -223,7 +223,7 @@ function prepareFor(module, type) {
  * front before it. So do drawers, except behind the doors of a tall cabinet.
  */
 export function setContents(module, zoneId, type) {
-  return editFronts(prepareFor(module, type), zoneId, (layout) => {
+  return editFronts(applyContentsRequirements(module, type), zoneId, (layout) => {
     const merged = mergeInside(layout);
     const cover = findCover(layout) ?? (merged.front && { ...layout, zone: merged });
     const isBehindTallDoors =

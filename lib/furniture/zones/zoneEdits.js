@@ -6,7 +6,7 @@ import { UserError } from '../../../utils/UserError';
 import { getLength } from '../../geometry/boxes';
 import { buildBody, canBuild } from '../builders/buildBody';
 import { rebuildModule } from '../buildModuleParts';
-import { createNoRoomError } from '../minimumSize';
+import { bisectLimitMm, createNoSpaceError } from '../minimumSize';
 import { editPart, setOverride } from '../partEdits';
 import { getShelfCount } from './automaticCounts';
 import { findContentsLayout, findSiblingLevel, flattenLayout, listLayouts } from './layOutZones';
@@ -28,7 +28,7 @@ function findLayout(module, zoneId) {
 }
 
 /** Once the joiner edits a zone, the bays and shelves no longer follow the module's size. */
-function fixCounts(module) {
+function pinAutomaticCounts(module) {
   const layouts = listLayouts(module);
   const rootZone = mapZones(layouts[0].zone, ({ omittedBelowMm, ...zone }) => {
     if (zone.split) return changeSplit(zone, { maxBayWidthMm: null });
@@ -44,7 +44,7 @@ function fixCounts(module) {
  * a new version of that zone or of one around it.
  */
 function changeZone(module, zoneId, change) {
-  const layouts = listLayouts(fixCounts(module));
+  const layouts = listLayouts(pinAutomaticCounts(module));
   const changedZone = change(layouts.find(({ zone }) => zone.id === zoneId));
   const replaceZone = (zone) => (zone.id === changedZone.id ? changedZone : zone);
   return setRootZone(module, mapZones(layouts[0].zone, replaceZone));
@@ -52,7 +52,7 @@ function changeZone(module, zoneId, change) {
 
 function rebuildZones(module) {
   const { spaceError } = buildBody(module);
-  if (spaceError) throw createNoRoomError(spaceError);
+  if (spaceError) throw createNoSpaceError(spaceError);
   return rebuildModule(module);
 }
 
@@ -289,19 +289,14 @@ export function moveDivider(module, dividerId, positionMm) {
 export function limitDividerPosition(module, dividerId, positionMm) {
   const isAccepted = (mm) => canBuild(shiftDivider(module, dividerId, mm));
   if (isAccepted(positionMm)) return positionMm;
-  let [acceptedMm, refusedMm] = [findDivider(module, dividerId).startMm, positionMm];
-  while (Math.abs(refusedMm - acceptedMm) > 1) {
-    const middleMm = Math.floor((acceptedMm + refusedMm) / 2);
-    if (isAccepted(middleMm)) acceptedMm = middleMm;
-    else refusedMm = middleMm;
-  }
-  return acceptedMm;
+  const acceptedMm = findDivider(module, dividerId).startMm;
+  return bisectLimitMm({ acceptedMm, refusedMm: positionMm }, isAccepted);
 }
 
 export function setDividerStyle(module, dividerId, style) {
   return editZone(module, findDivider(module, dividerId).zoneId, ({ zone }) => {
-    const restyle = (divider) => (divider.id === dividerId ? { ...divider, style } : divider);
-    return changeSplit(zone, { dividers: zone.split.dividers.map(restyle) });
+    const applyStyle = (divider) => (divider.id === dividerId ? { ...divider, style } : divider);
+    return changeSplit(zone, { dividers: zone.split.dividers.map(applyStyle) });
   });
 }
 

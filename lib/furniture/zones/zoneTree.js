@@ -64,7 +64,7 @@ export function removeFronts(zone) {
 }
 
 /** One of siblings must be free to take what the others leave. If none is, it is that at index. */
-function releaseOne(siblings, index = siblings.length - 1) {
+function ensureUnsizedSibling(siblings, index = siblings.length - 1) {
   if (siblings.some(({ sizeMm }) => sizeMm === null)) return siblings;
   return siblings.map((zone) => (zone === siblings[index] ? { ...zone, sizeMm: null } : zone));
 }
@@ -75,7 +75,7 @@ function releaseOne(siblings, index = siblings.length - 1) {
  */
 export function removeChild(zone, index, dividerIndex = Math.max(0, index - 1)) {
   const { axis, childZones, dividers } = zone.split;
-  const keptZones = releaseOne(
+  const keptZones = ensureUnsizedSibling(
     childZones.filter((_, childIndex) => childIndex !== index),
     dividerIndex,
   );
@@ -129,7 +129,7 @@ export function setChildCount(zone, count) {
   if (count === childZones.length) return zone;
   const copy = { ...childZones.at(-1), sizeMm: null };
   return changeSplit(zone, {
-    childZones: releaseOne(times(count, (index) => childZones[index] ?? copy)),
+    childZones: ensureUnsizedSibling(times(count, (index) => childZones[index] ?? copy)),
     dividers: times(count - 1, (index) => dividers[index] ?? { style: 'fixed' }),
   });
 }

@@ -54,8 +54,8 @@ function DeleteRoomSheet({ room, onClose }) {
   );
 }
 
-/** The menu of room, one of rooms, and the sheets that it leads to. */
-export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
+/** The menu of room, one of rooms, and the bottom sheets that it leads to. */
+export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeBottomSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
@@ -63,11 +63,11 @@ export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
   const [runRoomAction] = useAction((action, ...parameters) =>
     action(services, room, ...parameters),
   );
-  const closeSheet = () => onChangeSheet(null);
+  const closeBottomSheet = () => onChangeBottomSheet(null);
 
   async function submitName(name) {
     await renameRoom(services, room, name);
-    closeSheet();
+    closeBottomSheet();
   }
 
   if (bottomSheetName === 'rename') {
@@ -77,11 +77,12 @@ export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
         title={t('rooms.rename')}
         initialName={room.name}
         onSubmit={submitName}
-        onClose={closeSheet}
+        onClose={closeBottomSheet}
       />
     );
   }
-  if (bottomSheetName === 'delete') return <DeleteRoomSheet room={room} onClose={closeSheet} />;
+  if (bottomSheetName === 'delete')
+    return <DeleteRoomSheet room={room} onClose={closeBottomSheet} />;
 
   const items = [
     counts?.moduleCount > 0 && {
@@ -89,7 +90,11 @@ export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
       label: t('presentation.open'),
       onPress: () => navigation.navigate('Present', { projectId: room.projectId, roomId: room.id }),
     },
-    { icon: 'create-outline', label: t('rooms.rename'), onPress: () => onChangeSheet('rename') },
+    {
+      icon: 'create-outline',
+      label: t('rooms.rename'),
+      onPress: () => onChangeBottomSheet('rename'),
+    },
     room.id !== rooms[0].id && {
       icon: 'arrow-up-outline',
       label: t('rooms.moveUp'),
@@ -109,8 +114,8 @@ export function RoomMenuSheet({ room, rooms, bottomSheetName, onChangeSheet }) {
       icon: 'trash-outline',
       label: t('rooms.delete'),
       color: COLORS.danger,
-      onPress: () => onChangeSheet('delete'),
+      onPress: () => onChangeBottomSheet('delete'),
     },
   ];
-  return <MenuSheet title={room.name} items={items.filter(Boolean)} onClose={closeSheet} />;
+  return <MenuSheet title={room.name} items={items.filter(Boolean)} onClose={closeBottomSheet} />;
 }

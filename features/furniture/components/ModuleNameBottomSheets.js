@@ -8,7 +8,7 @@ import { getKindName } from '../../../lib/furniture/labels';
 import { insertModuleTemplate } from '../../../repositories/moduleTemplates';
 import { createTextSchema } from '../../../utils/fieldSchemas';
 
-function NameSheet({ module, isOptional, hint, onSubmit, ...sheetProps }) {
+function NameSheet({ module, isOptional, hint, onSubmit, ...bottomSheetProps }) {
   const { t } = useTranslation();
   const form = useSchemaForm(
     { name: createTextSchema(t, { isOptional }) },
@@ -17,11 +17,11 @@ function NameSheet({ module, isOptional, hint, onSubmit, ...sheetProps }) {
 
   async function submitName({ name }) {
     await onSubmit(name);
-    sheetProps.onClose();
+    bottomSheetProps.onClose();
   }
 
   return (
-    <FormSheet form={form} onSubmit={submitName} {...sheetProps}>
+    <FormSheet form={form} onSubmit={submitName} {...bottomSheetProps}>
       <FormField name="name" label={t('furniture.part.name')} hint={hint} selectTextOnFocus />
     </FormSheet>
   );

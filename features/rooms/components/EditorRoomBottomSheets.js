@@ -5,13 +5,14 @@ import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentCo
 import { useServices } from '../../../contexts/ServicesContext';
 import useAction from '../../../hooks/useAction';
 import { copyModuleToRoom } from '../services/roomActions';
-import { NewRoomSheet } from './RoomSheets';
+import { NewRoomSheet } from './RoomBottomSheets';
 
 /**
- * The sheets with which the Design screen switches room, adds one, or copies module to another.
+ * The bottom sheets with which the Design screen switches room, adds one, or copies module to
+ * another.
  * onOpenRoom({ roomId, moduleId?, bottomSheetName?, previousDesign? }) shows that room.
  */
-export default function EditorRoomSheets({ project, rooms, module, onOpenRoom }) {
+export default function EditorRoomBottomSheets({ project, rooms, module, onOpenRoom }) {
   const { t } = useTranslation();
   const services = useServices();
   const { getState } = useDocumentStore();
