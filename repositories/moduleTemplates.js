@@ -23,7 +23,7 @@ export async function listModuleTemplates(connection) {
   }));
 }
 
-/** module is a module of a design. Its place in the room and its parts are left out. */
+/** module is a module of a design. Its position in the room and its parts are left out. */
 export async function insertModuleTemplate(connection, { id, name, module }) {
   await insertNewDecors(connection, listModuleDecors([module]));
   const moduleJson = stringifyWithDecorIds(templateModuleSchema.parse(module));

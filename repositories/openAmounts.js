@@ -1,8 +1,7 @@
 // The two money filters of the Projects list. Each source selects a projectId, an amountCents and a
 // currency, from the covering indexes alone: a row of quotes holds a whole document.
-import { foldSearchQuery } from '../utils/text';
 import { DUE_DAY_SQL } from './payments';
-import { buildSearchCondition } from './sql';
+import { buildProjectSearch } from './projects';
 
 const FILTERS = {
   // The newest issued quote is sent, and the job has not been closed since.
@@ -40,10 +39,7 @@ export const AMOUNT_FILTERS = Object.keys(FILTERS);
  */
 export async function listOpenAmounts(connection, { filter, query = '', today, limit = -1 }) {
   const { source, condition, columns, order } = FILTERS[filter];
-  const search = buildSearchCondition(
-    "projects.searchText || ' ' || clients.searchText",
-    foldSearchQuery(query),
-  );
+  const search = buildProjectSearch(query);
   const rows = await connection.getAllAsync(
     `WITH matches AS MATERIALIZED (
        SELECT projects.id, projects.name, updatedAt, clients.name AS clientName, amountCents, currency,

@@ -68,12 +68,17 @@ export function getProject(connection, projectId) {
   return connection.getFirstAsync(`${SELECT_PROJECTS} WHERE projects.id = ?`, [projectId]);
 }
 
-/** Returns the projects whose name or client matches query, most recently changed first. */
-export function listProjects(connection, { query = '', status = null, limit = -1 } = {}) {
-  const search = buildSearchCondition(
+/** buildSearchCondition for a query that joins projects and clients. */
+export function buildProjectSearch(query) {
+  return buildSearchCondition(
     "projects.searchText || ' ' || clients.searchText",
     foldSearchQuery(query),
   );
+}
+
+/** Returns the projects whose name or client matches query, most recently changed first. */
+export function listProjects(connection, { query = '', status = null, limit = -1 } = {}) {
+  const search = buildProjectSearch(query);
   return connection.getAllAsync(
     `${SELECT_LISTED_PROJECTS} WHERE status = coalesce(?, status) AND ${search.sql}
      ORDER BY updatedAt DESC LIMIT ?`,

@@ -6,6 +6,7 @@ import { getClient } from './clients';
 import { getProject } from './projects';
 import { trackOwnerStatus } from './projectStatus';
 import {
+  buildColumns,
   buildSearchCondition,
   deleteRow,
   insertRow,
@@ -18,22 +19,15 @@ import {
 const JSON_FIELDS = ['terms', 'paymentPlan', 'snapshot'];
 const ITEM_COLUMNS = 'id, roomId, description, quantity, unit, unitCostCents, hasMargin';
 
-function buildColumns(fields) {
-  const columns = Object.entries(fields).map(([field, value]) =>
-    JSON_FIELDS.includes(field) ? [`${field}Json`, JSON.stringify(value)] : [field, value],
-  );
-  return Object.fromEntries(columns);
-}
-
 /** Null terms read back as hasDamagedTerms. */
 export function insertQuote(connection, quote) {
   const createdAt = new Date().toISOString();
-  return insertRow(connection, 'quotes', { ...buildColumns(quote), createdAt });
+  return insertRow(connection, 'quotes', { ...buildColumns(quote, JSON_FIELDS), createdAt });
 }
 
 export function updateQuote(connection, quoteId, changes) {
   return trackOwnerStatus(connection, 'quotes', quoteId, () =>
-    updateRow(connection, 'quotes', quoteId, buildColumns(changes)),
+    updateRow(connection, 'quotes', quoteId, buildColumns(changes, JSON_FIELDS)),
   );
 }
 

@@ -1,7 +1,7 @@
 import { settingsSchema } from '../lib/records/settings';
 import { listDecors } from './decors';
 import { listStoredSheetPrices } from './sheetPrices';
-import { parseJsonColumn, updateRow } from './sql';
+import { buildColumns, parseJsonColumn, updateRow } from './sql';
 
 const SETTINGS_ID = 1;
 
@@ -35,8 +35,5 @@ export async function getSettings(connection) {
 }
 
 export function updateSettings(connection, changes) {
-  const columns = Object.entries(changes).map(([field, value]) =>
-    JSON_FIELDS.includes(field) ? [`${field}Json`, JSON.stringify(value)] : [field, value],
-  );
-  return updateRow(connection, 'settings', SETTINGS_ID, Object.fromEntries(columns));
+  return updateRow(connection, 'settings', SETTINGS_ID, buildColumns(changes, JSON_FIELDS));
 }

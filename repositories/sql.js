@@ -62,6 +62,14 @@ export function buildSearchCondition(expression, query) {
   return { sql: words.map(() => `instr(${expression}, ?) > 0`).join(' AND '), parameters: words };
 }
 
+/** Returns the columns of fields. Each of jsonFields is stored as JSON, in `${field}Json`. */
+export function buildColumns(fields, jsonFields) {
+  const columns = Object.entries(fields).map(([field, value]) =>
+    jsonFields.includes(field) ? [`${field}Json`, JSON.stringify(value)] : [field, value],
+  );
+  return Object.fromEntries(columns);
+}
+
 /** Returns the validated value of a JSON column, or undefined if json is malformed or invalid. */
 export function parseJsonColumn(schema, json, reviver) {
   try {

@@ -12,7 +12,7 @@ import AppText from './AppText';
 import DeferredMount from './DeferredMount';
 import IconButton from './IconButton';
 
-export const BottomSheetContext = createContext(false);
+const BottomSheetContext = createContext(false);
 
 export function useIsInBottomSheet() {
   return use(BottomSheetContext);

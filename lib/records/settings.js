@@ -10,7 +10,7 @@ import { defaultTermsSchema } from './quote';
 // null is "no price"; 0 is free.
 const priceSchema = z.int().nonnegative().nullable();
 
-export const sheetPriceSchema = z.object({
+const sheetPriceSchema = z.object({
   thicknessMm: z.int().positive(),
   finish: z.enum(BOARD_FINISHES),
   priceCents: priceSchema,

@@ -34,7 +34,7 @@ test('a handle stretches a base to the wall module above, in one undo step', asy
   await expect(findControl(page, 'textbox', 'Width')).toHaveValue('600');
 });
 
-test('a base dragged from under a wall module to the left wall turns to it', async ({ page }) => {
+test('a base dragged from under a wall module to the left wall rotates to it', async ({ page }) => {
   await tapTab(page, 'Plan');
   const { center } = await locateSelection(page);
 

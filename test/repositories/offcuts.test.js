@@ -113,7 +113,7 @@ describe('a stocked 900 × 600 offcut', () => {
       await markAsCutKeepingLeftovers(services, projectId);
     });
 
-    test('gives way in the stock to what is left of it', async () => {
+    test('is replaced in the stock by its leftovers', async () => {
       expect(await listStockSizes()).toEqual(['900 × 197', '197 × 400']);
     });
 

@@ -15,7 +15,7 @@ async function openPresent() {
   return editor;
 }
 
-test('trying a decor and dressing the room change nothing in the stored design', async () => {
+test('trying a decor and styling the room change nothing in the stored design', async () => {
   const { readStoredDesign } = await openPresent();
   const expectedDesign = await readStoredDesign();
 

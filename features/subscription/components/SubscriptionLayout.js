@@ -27,7 +27,7 @@ const OUTCOME_TONES = {
   failed: 'error',
 };
 
-export function BenefitList() {
+function BenefitList() {
   const { t } = useTranslation();
   return (
     <Card>
@@ -44,7 +44,7 @@ export function BenefitList() {
   );
 }
 
-export function LegalLinks() {
+function LegalLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -60,7 +60,7 @@ export function LegalLinks() {
   );
 }
 
-export function OutcomeBanner({ phase }) {
+function OutcomeBanner({ phase }) {
   const { t } = useTranslation();
   const tone = OUTCOME_TONES[phase];
   return (

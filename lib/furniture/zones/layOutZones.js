@@ -1,5 +1,5 @@
 /*
- * Gives each zone of a cabinet its place. A "layout" is
+ * Gives each zone of a cabinet its position. A "layout" is
  * { zone, parent, opening, face, frame, lengthMm, isCovered, isBlind, children, dividers }.
  *
  * frame holds the boxes of the { left, right, top, bottom } boards around the opening. lengthMm is

@@ -117,7 +117,7 @@ describe('a frozen quote', () => {
 });
 
 describe('createMissingPictures', () => {
-  test('leaves a current picture alone', async () => {
+  test('keeps a current picture', async () => {
     await createMissingPictures(services, { projectId });
 
     expect(services.graphics.counts.jpegCount).toBe(0);

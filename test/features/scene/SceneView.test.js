@@ -218,7 +218,7 @@ describe('resize handles', () => {
 });
 
 describe('camera', () => {
-  test('keeps the selected part in view when a sheet shrinks the view', async () => {
+  test('keeps the selected part in view when a bottom sheet shrinks the view', async () => {
     await renderSceneView({ design, selection: SIDE_SELECTION });
 
     await layOutScene({ width: 320, height: 120 });

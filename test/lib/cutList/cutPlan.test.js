@@ -118,7 +118,7 @@ test('names a typed bottom that no longer reaches its side in a warning', async 
   ]);
 });
 
-test('assigns an offcut that a part without grain fits only when turned', () => {
+test('assigns an offcut that a part without grain fits only when rotated', () => {
   const modules = [buildModuleWithParts([{ widthMm: 700, heightMm: 400 }])];
   const offcut = { thicknessMm: 15, finish: 'white', decor: null, lengthMm: 600, widthMm: 900 };
 

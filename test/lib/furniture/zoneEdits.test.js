@@ -97,7 +97,7 @@ describe('sizing', () => {
     expect(listBayWidths(moved)).toEqual([900, 660, 780]);
   });
 
-  test('a moved shelf takes its hanger along', () => {
+  test('a moved shelf also moves its hanger', () => {
     const moved = moveDivider(wardrobe, findDividerId(wardrobe, hangerId, 'top'), 1650);
 
     expect(['bay1.shelf1', 'bay1.hanger1'].map((label) => findPart(moved, label).yMm)).toEqual([

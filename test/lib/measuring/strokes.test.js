@@ -20,7 +20,7 @@ test('finds a stroke that the eraser crosses between two touch events', () => {
   expect(listTouchedStrokes([CORNER], swipe, 100)).toEqual([CORNER]);
 });
 
-test('spares a stroke when the eraser is only inside its bounds', () => {
+test('keeps a stroke when the eraser is only inside its bounds', () => {
   const point = { x: 0, y: 400 };
 
   expect(listTouchedStrokes([CORNER], { start: point, end: point }, 100)).toEqual([]);

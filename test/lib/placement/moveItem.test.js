@@ -102,7 +102,7 @@ describe('a typed position', () => {
   });
 });
 
-test('rotating turns a module clockwise and keeps it inside the room', () => {
+test('rotateItem rotates a module clockwise and keeps it inside the room', () => {
   const design = rotateItem(buildTestDesign(SQUARE_ROOM, [{ widthMm: 1200 }]), 'm1');
 
   expect(design.modules[0]).toMatchObject({ rotationDeg: 270, zMm: 0 });

@@ -46,7 +46,7 @@ describe('a new obstacle', () => {
     expect(getPosition(design, 'o2').alongWallMm).toBe(1000 - 380);
   });
 
-  test('is refused where the modules leave no room', () => {
+  test('is refused where the modules leave no space', () => {
     const design = buildTestDesign(SQUARE_ROOM, [{ widthMm: 2400 }]);
 
     expect(() => addTestItem(design, { type: 'stove' })).toThrow(
@@ -127,7 +127,7 @@ describe('a moved module', () => {
     },
   );
 
-  test('turns to stand against the side of a full-height block', () => {
+  test('rotates to stand against the side of a full-height block', () => {
     const design = buildTestDesign(SQUARE_ROOM, [
       { type: 'column', size: { widthMm: 1000, depthMm: 1500 } },
       { position: { alongWallMm: 1500 } },

@@ -23,7 +23,7 @@ test('stops a shelf on the bottom of its carcass', () => {
   expect(getDraggedShelf(createShelfDrag(design, selection), { y: -2000 }).yMm).toBe(15);
 });
 
-test('shortens a part along the axis of its turned module', () => {
+test('shortens a part along the axis of its rotated module', () => {
   const drag = createPartResizeDrag(design, selection, 'z');
 
   expect(getDraggedShelf(drag, { x: -100 }).heightMm).toBe(shelf.heightMm - 100);

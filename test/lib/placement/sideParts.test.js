@@ -81,7 +81,7 @@ describe('a cover', () => {
 });
 
 describe('addFiller', () => {
-  test('pushes the run while the wall has room', () => {
+  test('pushes the run while the wall has space', () => {
     const design = addFiller(buildTestDesign(SQUARE_ROOM, [{}, {}]), 'm1', -1);
 
     expect(listWallDistances(design)).toEqual([0, 650]);

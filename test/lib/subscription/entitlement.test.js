@@ -55,7 +55,7 @@ test('trialUsed never resets', () => {
 describe.each(['2027-02-02', '2027-03-01'])('after an inactive response on %s', (day) => {
   const ended = mergeEntitlement(CACHED, INACTIVE_RESPONSE, Date.parse(day));
 
-  test('setting the clock back does not revive the subscription', () => {
+  test('setting the clock back does not reactivate the subscription', () => {
     const entitlement = mergeEntitlement(ended, INACTIVE_RESPONSE, NOW_MS);
 
     expect(getEntitlementStatus(entitlement, NOW_MS)).toBe('expired');

@@ -98,7 +98,7 @@ test.each([
   expect(await createBilling(storeState).billing.purchase('monthly')).toBe(expectedOutcome);
 });
 
-test('a purchase rejects when the sheet cannot open', async () => {
+test('a purchase rejects when the purchase dialog cannot open', async () => {
   await expect(createBilling({ launchCode: 3 }).billing.purchase('monthly')).rejects.toThrow(
     'responseCode 3',
   );
