@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import meanBy from 'lodash/meanBy';
 import uniqBy from 'lodash/uniqBy';
 import { placeCallouts } from '../cutList/callouts';
-import { expandRect, mergeRects } from '../drawing/shapes';
+import { createSquare, mergeRects } from '../drawing/shapes';
 import { getPartBox, PLANE_AXES } from '../furniture/partGeometry';
 import {
   getCenter,
@@ -118,8 +118,8 @@ function findVisiblePoint(layer, layers, marginMm) {
       [axes.thickness]: getLevel(axes.thickness, thickness),
     });
     const z = getDiagonal({ x, y });
-    const point = expandRect({ minX: x, maxX: x, minY: y, maxY: y }, marginMm);
-    const area = { ...point, minZ: z - marginMm / 2, maxZ: z + marginMm / 2 };
+    const square = createSquare({ x, y }, marginMm);
+    const area = { ...square, minZ: z - marginMm / 2, maxZ: z + marginMm / 2 };
     if (!coveringLayers.some(({ silhouette }) => isOverlapping(silhouette, area))) return { x, y };
   }
   return undefined;

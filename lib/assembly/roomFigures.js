@@ -18,7 +18,7 @@ import { createLineShape, createShape, getRectCenter } from '../drawing/shapes';
 import { sliceBox } from '../geometry/boxes';
 import { formatLetters } from '../machining/variants';
 import { getCarcassBox } from '../placement/moduleBox';
-import { getWallCarcassBox } from '../placement/walls';
+import { listCarcassEnds } from '../placement/walls';
 import { isObstacle, isPoint, isStructure } from '../rooms/obstacleTypes';
 import { BLACK, listLabelRects, markHeights, stackWidthChains, WHITE } from './figures';
 
@@ -88,15 +88,10 @@ export function buildPlanFigure(design) {
   return { bounds, shapes: convertToMonochrome(roomShapes, itemShapes), listAnnotations };
 }
 
-function getSpan(item) {
-  const { minX, maxX } = getWallCarcassBox(item);
-  return [minX, maxX];
-}
-
 /** Returns the [{ letter, obstacle }] of a wall, from left to right. */
 export function listLetteredObstacles(design, wall) {
   const obstacles = listWallItems(design, wall).filter(isObstacle);
-  return sortBy(obstacles, (obstacle) => getSpan(obstacle)[0]).map((obstacle, index) => ({
+  return sortBy(obstacles, (obstacle) => listCarcassEnds(obstacle)[0]).map((obstacle, index) => ({
     letter: formatLetters(index),
     obstacle,
   }));
@@ -129,8 +124,11 @@ export function buildWallFigure(design, wall, cutOuts) {
   const columnSpans = listSideViews(design, wall)
     .filter(({ item }) => isStructure(item) && !isRaised(item))
     .map(({ rect }) => [rect.minX, rect.maxX]);
-  const upperSpans = [...raisedItems.map(getSpan), ...(wallEndsX.length === 2 ? [wallEndsX] : [])];
-  const lowerSpans = [...floorItems.map(getSpan), ...columnSpans];
+  const upperSpans = [
+    ...raisedItems.map(listCarcassEnds),
+    ...(wallEndsX.length === 2 ? [wallEndsX] : []),
+  ];
+  const lowerSpans = [...floorItems.map(listCarcassEnds), ...columnSpans];
   const heightsMm = [0, ...dimensions.heightsMm, ...modules.map(({ yMm }) => yMm)];
   const createRequest = (item, text) => ({
     text,

@@ -1,7 +1,13 @@
 // Numbers in boxes, for things too small to hold them. Labels are those of dimensionChains.js.
 import overEvery from 'lodash/overEvery';
 import range from 'lodash/range';
-import { containsRect, createLineShape, createShape, expandRect } from '../drawing/shapes';
+import {
+  containsRect,
+  createLineShape,
+  createShape,
+  createSquare,
+  expandRect,
+} from '../drawing/shapes';
 import { isInPath } from '../geometry/boxes';
 
 // Lengths as multiples of the font size.
@@ -36,10 +42,6 @@ export function createTextLabel(text, { x, y }, fontSizeMm) {
 
 export function isRectFree(rect, takenRects) {
   return !takenRects.some((takenRect) => isInPath(rect, takenRect, 'z'));
-}
-
-function createSquare({ x, y }, radius) {
-  return { minX: x - radius, maxX: x + radius, minY: y - radius, maxY: y + radius };
 }
 
 export function createDotShape(center, radius, fill) {

@@ -2,7 +2,7 @@
 // size in those units: on a canvas, the size in points divided by the scale.
 //
 // Each function returns { lines, labels }. A line is { x1, y1, x2, y2 }. A label is { text, x, y,
-// textAnchor, rect }: x and y start its baseline, as in SVG, and rect is the room that it takes.
+// textAnchor, rect }: x and y start its baseline, as in SVG, and rect is its bounds.
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 

@@ -14,7 +14,7 @@ import { getItemBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
   getRoomBox,
-  getWallCarcassBox,
+  listCarcassEnds,
   listRoomWalls,
   WALL_ROTATIONS,
 } from '../placement/walls';
@@ -50,7 +50,7 @@ const BELOW = { x: 0, y: 1 };
 const CHAIN_DISTANCES_EM = { top: 0.6, right: 0.2, bottom: 0.95 };
 const BOTTOM_LABEL_GAP_EM = 0.55;
 
-/** The room around each view for its labels and dimensions, as multiples of the font size. */
+/** The margin around each view for its labels and dimensions, as multiples of the font size. */
 export const VIEW_MARGINS_EM = {
   plan: { top: 2.2, right: 3.8, bottom: 2.2, left: 3.8 },
   front: {
@@ -96,7 +96,7 @@ function createWidthLabel({ item, rect }, layout) {
 }
 
 /** Returns whether item is on the wall, above or behind whatever stands on the floor. */
-function isHung(item) {
+function isWallMounted(item) {
   return isRaised(item) || (!isObstacle(item) && getModuleTraits(item).body === 'panel');
 }
 
@@ -105,7 +105,7 @@ function createPlanLabel(entry) {
   const { item, rect } = entry;
   if (isObstacle(item)) return createWidthLabel(entry, { isHidden: true });
   const direction = PLAN_PROJECTION.projectVector(rotateVector({ z: -1 }, item.rotationDeg));
-  if (isHung(item)) {
+  if (isWallMounted(item)) {
     const anchor = getEdgeCenter(expandRect(rect, WALL_THICKNESS_MM), direction);
     return createWidthLabel(entry, { anchor, direction, target: getRectCenter(rect) });
   }
@@ -114,7 +114,7 @@ function createPlanLabel(entry) {
 }
 
 function isOnBottomChain(item) {
-  return !isHung(item) && !isPoint(item);
+  return !isWallMounted(item) && !isPoint(item);
 }
 
 function createFrontLabel(entry) {
@@ -128,13 +128,13 @@ function createFrontLabel(entry) {
 
 /** Returns a label for each entry. Wall modules of one width, one above the other, share one. */
 function listLabels(entries, createLabel) {
-  const hungModules = entries
+  const wallMountedModules = entries
     .map(({ item }) => item)
-    .filter((item) => isHung(item) && !isObstacle(item));
-  const labelledModules = uniqBy(sortBy(hungModules, 'yMm'), (module) =>
+    .filter((item) => isWallMounted(item) && !isObstacle(item));
+  const labelledModules = uniqBy(sortBy(wallMountedModules, 'yMm'), (module) =>
     String([module.rotationDeg, ...listCarcassEnds(module)]),
   );
-  const stackedModules = new Set(difference(hungModules, labelledModules));
+  const stackedModules = new Set(difference(wallMountedModules, labelledModules));
   return entries.map((entry) =>
     stackedModules.has(entry.item)
       ? createWidthLabel(entry, { isHidden: true })
@@ -185,11 +185,6 @@ export function buildPlanView(design, currentWall) {
 }
 
 /** Returns the ends of the width that item is labelled with. */
-function listCarcassEnds(item) {
-  const { minX, maxX } = getWallCarcassBox(item);
-  return [minX, maxX];
-}
-
 /** Returns the heights of the underside and the top of item, other than the floor. A point has one. */
 function listLevels(item) {
   const { minY, maxY } = getItemBox(item);

@@ -6,7 +6,7 @@ import { rotateVector } from '../geometry/boxes';
 import { convertToRoomBox, getItemBox } from '../placement/moduleBox';
 import { isStretchable } from '../placement/resizeItem';
 import { isPoint } from '../rooms/obstacleTypes';
-import { expandRect, getEdgeCenter } from './shapes';
+import { createSquare, getEdgeCenter } from './shapes';
 import { convertToScreenPoint } from './viewport';
 
 export const HANDLE_RADIUS = 8;
@@ -30,10 +30,6 @@ function listStretchableFaces({ item, part }) {
   ].filter((face) => face && isStretchable(item, face.axis));
 }
 
-function getSquare({ x, y }, radius) {
-  return expandRect({ minX: x, maxX: x, minY: y, maxY: y }, radius);
-}
-
 /**
  * Returns the { point, touchRect } of the handle at the outward edge of rect. On a small rect both
  * move outwards, so that a whole touch target between two handles still drags the item.
@@ -49,7 +45,7 @@ function placeHandle(rect, outward, scale) {
   const inwardReach = clamp((length - TOUCH_TARGET_SIZE) / 2, 0, touchRadius);
   return {
     point: getOutwardPoint(Math.max(0, HANDLE_RADIUS - inwardReach)),
-    touchRect: getSquare(getOutwardPoint(touchRadius - inwardReach), touchRadius / scale),
+    touchRect: createSquare(getOutwardPoint(touchRadius - inwardReach), touchRadius / scale),
   };
 }
 
@@ -69,6 +65,6 @@ export function listHandles({ view: { projection }, selected, scale }) {
 /** Returns the screen rects that the drawn handles cover. */
 export function listHandleRects(canvas, viewport) {
   return listHandles(canvas).map(({ point }) =>
-    getSquare(convertToScreenPoint(viewport, point), HANDLE_RADIUS),
+    createSquare(convertToScreenPoint(viewport, point), HANDLE_RADIUS),
   );
 }

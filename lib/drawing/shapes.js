@@ -61,6 +61,11 @@ export function renderShape({ path, x, y, width, height, fill, radius = 0 }) {
   />`;
 }
 
+/** Returns the rect that extends radius from a point along both axes. */
+export function createSquare({ x, y }, radius) {
+  return { minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius };
+}
+
 export function mergeRects(a, b) {
   return {
     minX: Math.min(a.minX, b.minX),

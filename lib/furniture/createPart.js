@@ -97,8 +97,8 @@ export function applyMaterialRules(part) {
   const decor = getDecorOfFinish(part.decor, part.finish);
   const isDoubled = part.isDoubled && canBeDoubled(part);
   if (isGlazing(part)) {
-    const bareFields = { hasMirror: false, grainLocked: false, grooveEdge: null };
-    return { ...part, ...bareFields, decor, isDoubled, bandEdges: NO_BAND_EDGES };
+    const clearedFields = { hasMirror: false, grainLocked: false, grooveEdge: null };
+    return { ...part, ...clearedFields, decor, isDoubled, bandEdges: NO_BAND_EDGES };
   }
   return decor === part.decor && isDoubled === part.isDoubled
     ? part

@@ -114,7 +114,7 @@ function listLostContacts(module, parts) {
 function findDetachment(parts, part) {
   const box = getPartBox(part);
   const isHeld = parts.some(
-    (other) => other !== part && getGapMm(box, getPartBox(other)) <= MAX_PLAY_MM,
+    (other) => other !== part && getGapMm(box, getPartBox(other)) <= MAX_CLEARANCE_MM,
   );
   return isHeld ? undefined : { name: 'detached', part };
 }

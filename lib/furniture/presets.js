@@ -66,12 +66,15 @@ function switchRootZone(rootZone, previousRoot, nextRoot) {
   if (!keepsContents) return nextRoot;
 
   const { distribution, maxBayWidthMm, childZones: nextBays } = nextRoot.split;
-  const bareRoot = removeFronts(rootZone);
+  const rootWithoutFronts = removeFronts(rootZone);
   return changeSplit(
-    { ...bareRoot, front: nextRoot.front },
+    { ...rootWithoutFronts, front: nextRoot.front },
     {
       ...(rootZone.split.maxBayWidthMm && { distribution, maxBayWidthMm }),
-      childZones: bareRoot.split.childZones.map((bay) => ({ ...bay, front: nextBays[0].front })),
+      childZones: rootWithoutFronts.split.childZones.map((bay) => ({
+        ...bay,
+        front: nextBays[0].front,
+      })),
     },
   );
 }

@@ -32,7 +32,7 @@ import {
   translateOnWall,
 } from './walls';
 
-const NO_ROOM_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };
+const NO_SPACE_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };
 
 /**
  * Returns the error for an item that is longer along axis than the freeMm available to it. blocker
@@ -40,7 +40,7 @@ const NO_ROOM_KEYS = { x: 'noWidth', y: 'noHeight', z: 'noDepth' };
  */
 export function createInsufficientSpaceError(item, axis, freeMm, blocker) {
   const neededMm = getLength(getWallBox(item), axis);
-  const key = axis === 'x' && neededMm > item.widthMm ? 'noWidthWithCovers' : NO_ROOM_KEYS[axis];
+  const key = axis === 'x' && neededMm > item.widthMm ? 'noWidthWithCovers' : NO_SPACE_KEYS[axis];
   return new UserError(`design.errors.${key}`, {
     ...describeSubject(item),
     ...describeBlocker(blocker, axis === 'y' ? 'ceiling' : 'wall'),
@@ -134,7 +134,7 @@ function fitItem(design, changedItem) {
     z: previousBox.minZ - minZ,
   });
   const targetBox = getWallBox(item);
-  // Shrinking first frees the room that growth along another axis may need.
+  // Shrinking first frees the space that growth along another axis may need.
   const axes = sortBy(
     ['x', 'y', 'z'],
     (axis) => getLength(targetBox, axis) - getLength(previousBox, axis),

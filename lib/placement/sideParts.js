@@ -219,10 +219,10 @@ export function removeUnneededFillers(design, movedModule) {
     .filter((side) => isFillerInCorner(module, side) && !isFillerInCorner(movedModule, side))
     .reduce((result, direction) => {
       const box = getWallBox(result);
-      const bareModule = setFiller(result, direction, 0);
+      const moduleWithoutFiller = setFiller(result, direction, 0);
       const isTouching = getSideGapMm(getItemSpace(design, result), box, -direction) === 0;
       return isTouching
-        ? bareModule
-        : alignFace(bareModule, direction, getFace(box, 'x', direction));
+        ? moduleWithoutFiller
+        : alignFace(moduleWithoutFiller, direction, getFace(box, 'x', direction));
     }, movedModule);
 }

@@ -1,6 +1,6 @@
 // A space is what limits an item, in the coordinates of a wall: { wall, roomBox, occupants }. An
 // occupant is { item, box }. Its box is the bounds of its item unless it has isFixed: it is then one
-// solid piece of a hollow module or, with isClearance, room that its item needs to have free.
+// solid piece of a hollow module or, with isClearance, space that its item needs to have free.
 //
 // Every box here is in the coordinates of the space, and a direction is 1 or -1 along x.
 import clamp from 'lodash/clamp';

@@ -126,11 +126,11 @@ function fitIntoFreeHeight(space, module, { startY, direction, fillsHeight, isAn
 /** Returns a module on top of neighbour or, over a work surface, at its own usual height. */
 export function placeAbove(design, space, newModule, { neighbour, fillsToCeiling }) {
   const { maxY, minZ } = getWallBox(neighbour);
-  const hungModule = hasSupport(newModule)
+  const moduleWithoutSupport = hasSupport(newModule)
     ? changeOptions(newModule, { support: 'none' })
     : newModule;
   const isStacked = maxY > MAX_WORK_SURFACE_MM || newModule.yMm <= maxY;
-  const module = matchNeighbour(space, orientItem(space, hungModule, minZ), neighbour, {
+  const module = matchNeighbour(space, orientItem(space, moduleWithoutSupport, minZ), neighbour, {
     isStacked,
     isOverhead: maxY >= MIN_OVERHEAD_MM,
   });

@@ -1,4 +1,4 @@
-// Wall coordinates are room coordinates turned to face one wall: x runs right along it, y up and
+// Wall coordinates are room coordinates rotated to face one wall: x runs right along it, y up and
 // z out into the room. The placement rules use them, so each is written once for all four walls.
 import { getCenter, getFace, getLength, rotateBox, rotateVector } from '../geometry/boxes';
 import { convertToRoomBox, getCarcassBox, getItemBox, translateItem } from './moduleBox';
@@ -47,6 +47,12 @@ export function getWallBox(item) {
 
 export function getWallCarcassBox(item) {
   return rotateBox(convertToRoomBox(item, getCarcassBox(item)), -item.rotationDeg);
+}
+
+/** Returns the [minX, maxX] of the carcass of item, in wall coordinates. */
+export function listCarcassEnds(item) {
+  const { minX, maxX } = getWallCarcassBox(item);
+  return [minX, maxX];
 }
 
 /** Returns item moved by an offset in the coordinates of its own wall. */

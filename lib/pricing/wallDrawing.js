@@ -2,7 +2,7 @@
 import { DRAWING_COLORS } from '../../constants/drawing';
 import { COLORS } from '../../constants/theme';
 import { buildFrontView, listWallModules } from '../drawing/frontView';
-import { createShape, expandRect, mergeRects } from '../drawing/shapes';
+import { createShape, createSquare, expandRect, mergeRects } from '../drawing/shapes';
 import { getWallBox } from '../placement/walls';
 
 // Lengths as multiples of the font size.
@@ -67,7 +67,7 @@ function annotateModule({ number, minX, maxX, minY, maxY }, emMm) {
   if (Math.min(maxX - minX, maxY - minY) < 2 * radiusMm) return null;
   const x = (minX + maxX) / 2;
   const y = (minY + maxY) / 2;
-  const circle = expandRect({ minX: x, maxX: x, minY: y, maxY: y }, radiusMm);
+  const circle = createSquare({ x, y }, radiusMm);
   return {
     shapes: [createShape(circle, COLORS.card, radiusMm)],
     label: { text: number, x, y: y + (DIGIT_HEIGHT_EM * emMm) / 2, angleDeg: 0 },

@@ -71,7 +71,7 @@ export function getObstacleTraits(obstacle) {
   return OBSTACLE_TYPES[obstacle.type];
 }
 
-/** Returns whether item takes up room, so that no other solid item can overlap it. */
+/** Returns whether item occupies space, so that no other solid item can overlap it. */
 export function isSolid(item) {
   return !isObstacle(item) || getObstacleTraits(item).overlap === 'collides';
 }

@@ -15,7 +15,7 @@ import { COLORS, FONT_SIZES, TOUCH_TARGET_SIZE } from '../../../constants/theme'
 import { useServices } from '../../../contexts/ServicesContext';
 import useDragGesture from '../../../hooks/useDragGesture';
 import usePanZoom from '../../../hooks/usePanZoom';
-import { createShape, expandRect } from '../../../lib/drawing/shapes';
+import { createShape, createSquare } from '../../../lib/drawing/shapes';
 import { convertToScreenRect } from '../../../lib/drawing/viewport';
 import { getLength } from '../../../lib/geometry/boxes';
 import {
@@ -129,8 +129,8 @@ export default function InsideCanvas({ view, selected, onTap, onDrop }) {
 
   const gesture = useDragGesture({
     panZoom,
-    dragRects: handles.map(({ point: { x, y } }) =>
-      expandRect({ minX: x, maxX: x, minY: y, maxY: y }, TOUCH_TARGET_SIZE / 2 / viewport.scale),
+    dragRects: handles.map(({ point }) =>
+      createSquare(point, TOUCH_TARGET_SIZE / 2 / viewport.scale),
     ),
     onMove: moveDrag,
     onEnd: endDrag,
