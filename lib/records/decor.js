@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { BOARD_FINISHES } from '../../constants/materials';
-
-const centsSchema = z.int().nonnegative();
+import { centsSchema } from './payment';
 
 /** The bands that have a price: 0.45, 1 and 2 mm thick, and any band for a board over 19 mm. */
 export const BAND_TYPES = ['thin', 'medium', 'thick', 'wide'];

@@ -5,6 +5,7 @@ import { PIX_KEY_TYPES } from '../payments/pix';
 export const DUE_EVENTS = ['approval', 'delivery'];
 export const PAYMENT_METHODS = ['pix', 'cash', 'card', 'transfer', 'boleto', 'cheque'];
 
+export const centsSchema = z.int().nonnegative();
 export const currencySchema = z.enum(Object.keys(CURRENCY_SYMBOLS));
 
 const anchorSchema = z.union([z.enum(DUE_EVENTS), z.iso.date()]);
@@ -13,7 +14,7 @@ const anchorSchema = z.union([z.enum(DUE_EVENTS), z.iso.date()]);
 export const paymentPlanSchema = z.object({
   // null if the deposit is the amount depositCents.
   depositPct: z.number().min(0).max(100).nullable(),
-  depositCents: z.int().nonnegative(),
+  depositCents: centsSchema,
   // When the deposit and each instalment is due. 'nextMonth' is a month after the previous one.
   dues: z
     .tuple([anchorSchema], z.union([anchorSchema, z.literal('nextMonth')]))

@@ -1,13 +1,10 @@
 import { z } from 'zod';
+import { placementSchema } from './sheetLayout';
 
-// Sizes are as placed. xMm runs along the length of the sheet.
-const placementSchema = z.object({
+const pinnedPlacementSchema = z.object({
   // The number that the part had when it was pinned. It chooses among parts of one size.
   partNumber: z.int().positive(),
-  xMm: z.int(),
-  yMm: z.int(),
-  lengthMm: z.int(),
-  widthMm: z.int(),
+  ...placementSchema.omit({ partIndex: true }).shape,
 });
 
 /**
@@ -28,7 +25,7 @@ export const pinnedSheetSchema = z.object({
   trimMm: z.int().nonnegative(),
   // The rooms of its plan. It never stands in for a part of another room.
   roomIds: z.array(z.string()),
-  placements: z.array(placementSchema).min(1),
+  placements: z.array(pinnedPlacementSchema).min(1),
   // The cut that the joiner is at, from 1; 0 before the first and after the last.
   cutNumber: z.int().nonnegative(),
   isFinished: z.boolean(),

@@ -3,9 +3,8 @@ import { BOARD_FINISHES, GLAZING_FINISHES } from '../../constants/materials';
 import { QUOTE_STATUSES } from '../../constants/statuses';
 import { frontViewSchema } from '../drawing/frontView';
 import { rectSchema } from '../drawing/shapes';
-import { currencySchema, paymentPlanSchema } from './payment';
+import { centsSchema, currencySchema, paymentPlanSchema } from './payment';
 
-const centsSchema = z.int().nonnegative();
 const textsSchema = z.array(z.string());
 
 export const defaultTermsSchema = z.object({

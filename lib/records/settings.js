@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { BOARD_FINISHES } from '../../constants/materials';
-import { CURRENCY_SYMBOLS, LANGUAGE_NAMES } from '../../constants/settings';
+import { LANGUAGE_NAMES } from '../../constants/settings';
 import { constructionDefaultsSchema } from '../furniture/schemas';
 import { bandPricesSchema, decorSchema } from './decor';
-import { paymentPlanSchema, pixAccountSchema } from './payment';
+import { centsSchema, currencySchema, paymentPlanSchema, pixAccountSchema } from './payment';
 import { bandThicknessSchema } from './project';
 import { defaultTermsSchema } from './quote';
 
 // null is "no price"; 0 is free.
-const priceSchema = z.int().nonnegative().nullable();
+const priceSchema = centsSchema.nullable();
 
 const sheetPriceSchema = z.object({
   thicknessMm: z.int().positive(),
@@ -27,7 +27,7 @@ export const settingsSchema = z.object({
   phone: z.string().nullable(),
   address: z.string().nullable(),
   taxId: z.string().nullable(),
-  currency: z.enum(Object.keys(CURRENCY_SYMBOLS)),
+  currency: currencySchema,
   // null follows the phone.
   language: z.enum(Object.keys(LANGUAGE_NAMES)).nullable(),
 
@@ -39,7 +39,7 @@ export const settingsSchema = z.object({
   glassPriceCentsPerM2: priceSchema,
   mirrorPriceCentsPerM2: priceSchema,
   // By the keys of lib/pricing/hardwarePrices.js. A type without an entry has no price.
-  hardwarePrices: z.record(z.string(), z.int().nonnegative()).default({}),
+  hardwarePrices: z.record(z.string(), centsSchema).default({}),
 
   kerfMm: z.int().nonnegative(),
   // Cut off each edge of a sheet.

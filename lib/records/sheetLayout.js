@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 // Sizes are as placed. xMm runs along the length of the sheet.
-const placementSchema = z.object({
+export const placementSchema = z.object({
   // An index into the parts of the job.
   partIndex: z.int().nonnegative(),
   xMm: z.int(),

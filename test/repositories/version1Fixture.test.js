@@ -101,11 +101,14 @@ test('the version 1 backup holds every file that its records name', async () => 
 });
 
 test('a later version migrates the backup before it restores it', async () => {
-  const migration = (connection) =>
+  const addInitialColumn = (connection) =>
     connection.execAsync(
       'ALTER TABLE clients ADD COLUMN initial TEXT; UPDATE clients SET initial = substr(name, 1, 1)',
     );
-  const database = createDatabase(async () => openSqliteConnection(), [...MIGRATIONS, migration]);
+  const database = createDatabase(
+    async () => openSqliteConnection(),
+    [...MIGRATIONS, addInitialColumn],
+  );
   await database.openConnection();
 
   const { rowsByTable } = await readStoredState(

@@ -1,51 +1,14 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { G, Text } from 'react-native-svg';
+import { Image, SectionList, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Columns from '../../../components/common/Columns';
 import PixCode from '../../../components/PixCode';
-import Shapes from '../../../components/Shapes';
-import { DRAWING_COLORS } from '../../../constants/drawing';
 import { PICTURE_QUALITY } from '../../../constants/storage';
-import { COLORS, FINISH_COLORS, FONT_SIZES, FONTS, SPACING } from '../../../constants/theme';
+import { COLORS, FINISH_COLORS, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
-import { fitWallDrawing } from '../../../lib/pricing/wallDrawing';
 import AmountRow from './AmountRow';
-
-const MAX_HEIGHT = 240;
-
-/** A drawing of the client document, as wide as the padded content of a bottom sheet. */
-const WallDrawing = memo(function WallDrawing({ drawing }) {
-  const width = useWindowDimensions().width - 2 * SPACING.lg;
-  const { viewBox, height, shapes, labels, fontSizeMm, strokeWidthMm } = fitWallDrawing(drawing, {
-    width,
-    maxHeight: MAX_HEIGHT,
-    fontSize: FONT_SIZES.caption,
-  });
-  return (
-    <View accessible role="img" aria-label={drawing.title}>
-      <Svg width={width} height={height} viewBox={viewBox}>
-        <G stroke={DRAWING_COLORS.outline} strokeWidth={strokeWidthMm}>
-          <Shapes shapes={shapes} />
-        </G>
-        {labels.map(({ text, transform }, index) => (
-          <Text
-            key={index}
-            transform={transform}
-            fill={COLORS.sectionText}
-            fontFamily={FONTS.regular}
-            fontSize={fontSizeMm}
-            textAnchor="middle"
-          >
-            {text}
-          </Text>
-        ))}
-      </Svg>
-    </View>
-  );
-});
+import WallDrawing from './WallDrawing';
 
 function Party({ party: { name, contacts }, style, textStyle }) {
   return (
