@@ -17,14 +17,18 @@ import { PIX_CURRENCY } from '../lib/payments/pix';
 import { HARDWARE_TYPES } from '../lib/records/part';
 import { updateSettings } from '../repositories/settings';
 
+function SettingsRow({ icon, ...props }) {
+  return <ListRow leading={<Icon name={icon} />} {...props} />;
+}
+
 function SubscriptionRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status } = useEntitlementStore();
   return (
-    <ListRow
+    <SettingsRow
+      icon="card-outline"
       title={t('subscription.title')}
-      leading={<Icon name="card-outline" />}
       status={t(`subscription.statuses.${status}`)}
       statusColor={SUBSCRIPTION_STATUS_COLORS[status]}
       onPress={() => navigation.navigate('Subscription')}
@@ -45,10 +49,6 @@ function DefaultReminderSheet({ onClose }) {
     onPress: () => saveLeadTime(value),
   }));
   return <MenuSheet title={t('settings.reminder')} items={items} onClose={onClose} />;
-}
-
-function SettingsRow({ icon, ...props }) {
-  return <ListRow leading={<Icon name={icon} />} {...props} />;
 }
 
 export default function SettingsScreen({ navigation }) {
