@@ -50,7 +50,7 @@ test('options that need a wider module name the minimum and keep the bottom shee
   await pressControl('radio', 'Blind corner');
   await pressButton('Save');
 
-  expect(screen.getByText('With these options the minimum width is 753 mm.')).toBeOnTheScreen();
+  expect(screen.getByText('With these options the minimum width is 728 mm.')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Blind corner' })).toBeChecked();
 });
 
