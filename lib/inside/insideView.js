@@ -1,6 +1,7 @@
 // The drawing of the Inside editor: one module from the front, in mm, with x from its left side and
 // y running down from the floor, as in every front view.
 import clamp from 'lodash/clamp';
+import intersection from 'lodash/intersection';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
@@ -172,7 +173,7 @@ function createHandle(module, { axis, box, across, ...target }) {
  * Returns what can be dragged when a layout is selected: the dividers around it and its loose
  * shelves. Each is { axis, rect, point, positionMm } with a dividerId, or a partKey and its limitsMm.
  */
-export function listInsideHandles({ module }, selected) {
+export function listInsideHandles({ module, shelves: visibleShelves }, selected) {
   const { zone, opening: across } = selected;
   const dividers = Object.entries(SIDE_AXES).flatMap(([side, axis]) => {
     const divider = findDividerAt(selected, side);
@@ -181,7 +182,7 @@ export function listInsideHandles({ module }, selected) {
       : [];
   });
   const parts = zone.contents?.type === 'shelves' ? listContentsParts(module, zone) : [];
-  const shelves = sortBy(parts, 'yMm').map((part, index, sorted) => {
+  const shelves = sortBy(intersection(parts, visibleShelves), 'yMm').map((part, index, sorted) => {
     const floorMm = index > 0 ? getPartBox(sorted[index - 1]).maxY : across.minY;
     const ceilingMm = sorted[index + 1]?.yMm ?? across.maxY;
     const limitsMm = [floorMm + MIN_OPENING_MM, ceilingMm - MIN_OPENING_MM - part.thicknessMm];

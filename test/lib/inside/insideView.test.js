@@ -52,3 +52,9 @@ describe('the hanging space of bay 1 of a wardrobe', () => {
     expect(getDragStep(view, topHandle, { x: 0, y: travelMm }, 20).positionMm).toBe(expectedMm);
   });
 });
+
+test('a shelf behind a drawn door has no handle', () => {
+  const view = buildInsideView(buildPreset('base'), { showsFronts: true });
+
+  expect(listInsideHandles(view, findLeafAt(view, { x: 0, y: 0 }))).toEqual([]);
+});
