@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import AppText from './AppText';
+import { ColumnCountContext } from './Columns';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -22,12 +24,13 @@ export default function Button({
   ...props
 }) {
   const color = LABEL_COLORS[variant];
+  const isInColumn = use(ColumnCountContext) > 0;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isPending}
       disabled={disabled || isPending}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isInColumn && styles.stretched, style]}
       {...props}
     >
       {isPending && <ActivityIndicator color={color} />}
@@ -50,6 +53,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },
+  // As tall as a neighbour whose label wraps.
+  stretched: { flexGrow: 1 },
   primary: { backgroundColor: COLORS.primary },
   save: { backgroundColor: COLORS.save },
   danger: {

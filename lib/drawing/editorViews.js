@@ -57,7 +57,8 @@ export const VIEW_MARGINS_EM = {
     top: CHAIN_DISTANCES_EM.top + WIDTH_CHAIN_EXTENT_EM,
     right: CHAIN_DISTANCES_EM.right + HEIGHT_MARKS_EXTENT_EM,
     bottom: CHAIN_DISTANCES_EM.bottom + BOTTOM_LABEL_GAP_EM + WIDTH_CHAIN_EXTENT_EM,
-    left: 1,
+    // Fits the handle beside a small module in the corner.
+    left: 1.4,
   },
 };
 

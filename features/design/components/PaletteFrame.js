@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Section from '../../../components/common/Section';
@@ -12,11 +12,15 @@ import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentCo
 // The names of the two bottom sheets that share the frame, one for each tab.
 const PALETTE_NAMES = ['palette', 'obstacles'];
 const TILE_DRAWING_HEIGHT = 52;
+// At font scale 1, a word such as "Escrivaninha" needs this window width to fit in three columns.
+const MIN_THREE_COLUMN_WIDTH = 290;
 
 /** Without a drawing, it shows warning in that place. */
 export function PaletteTile({ name, drawing, warning, onPress }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_THREE_COLUMN_WIDTH;
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasTwoColumns && styles.wideCell]}>
       <Touchable style={styles.tile} onPress={onPress}>
         {drawing ? (
           <ShapeDrawing drawing={drawing} height={TILE_DRAWING_HEIGHT} />
@@ -68,6 +72,7 @@ export default function PaletteFrame({ children }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
+  wideCell: { width: '50%' },
   tile: {
     flexGrow: 1,
     gap: SPACING.xs,

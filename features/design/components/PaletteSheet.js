@@ -219,5 +219,5 @@ const styles = StyleSheet.create({
   templateTexts: { flex: 1 },
   placement: { gap: SPACING.xs },
   sides: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  side: { flexBasis: '30%' },
+  side: { minWidth: '30%' },
 });

@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Choice from '../../../components/common/Choice';
 import Icon from '../../../components/common/Icon';
@@ -11,6 +11,10 @@ import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentCo
 import { getFreeWidthMm } from '../../../lib/placement/space';
 import useDesignWarnings from '../hooks/useDesignWarnings';
 import { selectModule } from '../services/createDesignStore';
+
+// At font scale 1, the wall's name needs this window width beside a toggle with a label.
+const MIN_LABELLED_WIDTH = 300;
+const TITLES_WIDTH = 132;
 
 function WarningsButton({ count, onPress }) {
   const { t } = useTranslation();
@@ -31,6 +35,8 @@ function WarningsButton({ count, onPress }) {
 /** The current wall with its free width, the warnings, and the front view's interior toggle. */
 export default function WallBar() {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_LABELLED_WIDTH;
   const design = useDocumentState((state) => state.content);
   const wall = useDocumentState((state) => state.wall);
   const viewName = useDocumentState((state) => state.viewName);
@@ -43,7 +49,7 @@ export default function WallBar() {
   const isMeasured = Number.isFinite(freeMm);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isCompact && styles.compactBar]}>
       <View style={styles.wall}>
         <IconButton
           icon="chevron-back"
@@ -53,7 +59,7 @@ export default function WallBar() {
         />
         <Touchable
           accessibilityHint={t('design.room.title')}
-          style={styles.titles}
+          style={[styles.titles, { flexBasis: TITLES_WIDTH * fontScale }]}
           onPress={() => openBottomSheet('room')}
         >
           <AppText variant="section" numberOfLines={1} adjustsFontSizeToFit>
@@ -78,7 +84,17 @@ export default function WallBar() {
       {warnings.length > 0 && (
         <WarningsButton count={warnings.length} onPress={() => openBottomSheet('warnings')} />
       )}
-      {viewName === 'front' && (
+      {viewName === 'front' && isCompact && (
+        <IconButton
+          role="checkbox"
+          aria-checked={showsInteriors}
+          icon={showsInteriors ? 'eye' : 'eye-outline'}
+          label={t('design.interiors')}
+          color={showsInteriors ? COLORS.selection : COLORS.sectionText}
+          onPress={toggleInteriors}
+        />
+      )}
+      {viewName === 'front' && !isCompact && (
         <Choice
           role="checkbox"
           label={t('design.interiors')}
@@ -93,8 +109,9 @@ export default function WallBar() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: SPACING.xs, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
+  compactBar: { gap: 0, paddingRight: 0 },
   wall: { flex: 1, flexDirection: 'row' },
-  titles: { flexBasis: 132, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  titles: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   warnings: {
     alignItems: 'center',
     justifyContent: 'center',
