@@ -62,7 +62,7 @@ export default function usePanZoom({
     if (!isFromGesture) liveViewport.set(viewport);
   }, [isFromGesture, liveViewport, viewport]);
 
-  const fitToView = useCallback(() => setLastGesture(null), []);
+  const fitToView = useCallback(() => startTransition(() => setLastGesture(null)), []);
   const minScale = fittedViewport.scale * MIN_ZOOM;
   const maxScale = fittedViewport.scale * maxZoom;
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { COLORS, FONT_SIZES, FONTS } from '../../constants/theme';
 import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
@@ -6,7 +7,7 @@ import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 const HYPHENATED_WORD = /[a-zà-ú]-[a-zà-ú]/i;
 
 /** variant is a key of styles, and weight a key of FONTS. */
-export default function AppText({ variant = 'body', weight, color, style, ...props }) {
+function AppText({ variant = 'body', weight, color, style, ...props }) {
   const importance = useAccessibilityImportance();
   const isHyphenated = typeof props.children === 'string' && HYPHENATED_WORD.test(props.children);
   return (
@@ -24,6 +25,8 @@ export default function AppText({ variant = 'body', weight, color, style, ...pro
     />
   );
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create({
   base: { color: COLORS.text, fontFamily: FONTS.regular },
