@@ -35,7 +35,7 @@ const PLAIN_MODULE_FIELDS = [
 const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'interiorJson', 'partOverridesJson'];
 
 function selectBoolean(column) {
-  return `json(iif(${column} = 1, 'true', 'false'))`;
+  return `iif(${column} = 1, jsonb('true'), jsonb('false'))`;
 }
 
 // SQLite builds the parts of a module as one JSON text, off the JavaScript thread. Reading thousands
@@ -52,7 +52,7 @@ const SELECT_PARTS_JSON = `SELECT json_group_array(json_object(
     'hasMirror', ${selectBoolean('hasMirror')},
     'isDoubled', ${selectBoolean('isDoubled')},
     'decor', decorId, 'motion', motionJson, 'hardwareItems', hardwareItemsJson
-  ) ORDER BY sortIndex) FROM parts WHERE moduleId = modules.id`;
+  )) FROM (SELECT * FROM parts WHERE moduleId = modules.id ORDER BY sortIndex)`;
 
 function buildPartRow(module, part, sortIndex) {
   return {

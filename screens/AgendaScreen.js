@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ActionBar from '../components/common/ActionBar';
@@ -22,7 +22,10 @@ function usePreference(key) {
   const [value, setValue] = useState();
 
   useEffect(() => {
-    preferences.getItem(key).then(setValue, () => setValue(null));
+    preferences
+      .getItem(key)
+      .catch(() => null)
+      .then((storedValue) => startTransition(() => setValue(storedValue)));
   }, [preferences, key]);
 
   function storeValue(newValue) {

@@ -13,16 +13,6 @@ import {
   setRootZone,
 } from './zones/zoneTree';
 
-const DEFAULT_TRAITS = {
-  mountingType: 'floor',
-  level: 'lower',
-  runGroup: null,
-  isCenteredInSlot: false,
-  sharesCovers: false,
-  showsInterior: false,
-  usualPosition: null,
-};
-
 export function getPreset(key) {
   return PRESETS_BY_KEY[key];
 }
@@ -40,10 +30,15 @@ export function getPreset(key) {
  * usualPosition: { side, anchorKeys }, the presets or obstacle types that it is added next to, or null.
  */
 export function getModuleTraits({ presetKey, constructionOptions: options }) {
+  const { traits = {} } = PRESETS_BY_KEY[presetKey];
   return {
-    ...DEFAULT_TRAITS,
-    ...PRESETS_BY_KEY[presetKey].traits,
-    ...(options.support !== 'none' && { mountingType: 'floor' }),
+    mountingType: options.support === 'none' ? (traits.mountingType ?? 'floor') : 'floor',
+    level: traits.level ?? 'lower',
+    runGroup: traits.runGroup ?? null,
+    isCenteredInSlot: traits.isCenteredInSlot ?? false,
+    sharesCovers: traits.sharesCovers ?? false,
+    showsInterior: traits.showsInterior ?? false,
+    usualPosition: traits.usualPosition ?? null,
     body: options.body,
     hasWorktop: options.topStyle === 'stretchers' || options.topStyle === 'stretchersOnEdge',
     fixtureType: options.fixtureType,

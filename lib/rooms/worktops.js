@@ -15,6 +15,7 @@ import {
   rotateBox,
   translateBox,
 } from '../geometry/boxes';
+import { indexByColumn } from '../geometry/boxSets';
 import { listItems } from '../placement/designItems';
 import { hasHollows, listNestedItems } from '../placement/hollows';
 import { getItemBox } from '../placement/moduleBox';
@@ -31,6 +32,7 @@ export const WORKTOP_THICKNESS_MM = 20;
 const OVERHANG_MM = 12;
 // The stone spans a gap of up to this width, between two modules or before a wall.
 const MAX_SPANNED_GAP_MM = 100;
+const INDEX_COLUMN_MM = 1000;
 
 /** listAppliances, with a sink or cooktop raised onto the worktop. */
 export function listFittedAppliances(module) {
@@ -90,16 +92,16 @@ function listRuns({ obstacles }, wall, modules) {
   return runs;
 }
 
-/** Returns the box of run with each end brought to the wall or the box of stopBoxes that is near. */
-function fitEnds({ wall, box }, roomBox, stopBoxes) {
+/** Returns the box of run with each end brought to the wall or the stop that is near. */
+function fitEnds({ wall, box }, roomBox, listNearStops) {
   const reachMm = MAX_SPANNED_GAP_MM + 1;
   const nearBox = rotateBox(
     { ...box, minX: box.minX - reachMm, maxX: box.maxX + reachMm },
     WALL_ROTATIONS[wall],
   );
-  const nearBoxes = stopBoxes
-    .filter((stopBox) => isOverlapping(nearBox, stopBox))
-    .map((stopBox) => convertToWallBox(stopBox, wall));
+  const nearBoxes = listNearStops(nearBox)
+    .filter((stop) => isOverlapping(nearBox, stop.box))
+    .map((stop) => convertToWallBox(stop.box, wall));
   return [-1, 1].reduce((fittedBox, direction) => {
     const wallX = getFace(convertToWallBox(roomBox, wall), 'x', direction);
     // The gap to the overhang of an adjoining worktop is negative.
@@ -126,8 +128,12 @@ export function listWorktops(design) {
     ...listItems(design).filter(isSolid).map(getItemBox),
     ...runs.map(({ wall, box }) => rotateBox(box, WALL_ROTATIONS[wall])),
   ];
+  const listNearStops = indexByColumn(
+    stopBoxes.map((box) => ({ box })),
+    INDEX_COLUMN_MM,
+  );
   return runs.map((run) => {
-    const box = fitEnds(run, getRoomBox(design.room), stopBoxes);
+    const box = fitEnds(run, getRoomBox(design.room), listNearStops);
     return { ...run, box: rotateBox(box, WALL_ROTATIONS[run.wall]), lengthMm: getLength(box, 'x') };
   });
 }

@@ -123,6 +123,7 @@ export default function AppointmentList({ view, day, today }) {
           avoidDateUpdates
           sections={sections}
           initialNumToRender={view === 'week' ? weekItemCount : INITIAL_ITEM_COUNT}
+          maxToRenderPerBatch={5}
           windowSize={5}
           ListHeaderComponent={
             <OverdueAppointments

@@ -8,6 +8,7 @@ import { createStore } from 'zustand/vanilla';
 import DimensionMarks from '../../../components/DimensionMarks';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
 import Shapes from '../../../components/Shapes';
+import { isInDrawnArea } from '../../../components/ViewportSvg';
 import { DRAWING_COLORS } from '../../../constants/drawing';
 import { COLORS } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
@@ -66,7 +67,9 @@ const MIN_VISIBLE_MM = 250;
 function RoomDrawing({ design, canvas, panZoom, dragStore, marks, fontSizeMm, jointRect }) {
   const { view, showsInteriors, scale } = canvas;
   const draggedItemId = useStore(dragStore, ({ step }) => step?.item?.id);
-  const entries = view.entries.filter(({ item }) => item.id !== draggedItemId);
+  const entries = view.entries.filter(
+    ({ item, rect }) => item.id !== draggedItemId && isInDrawnArea(panZoom, rect),
+  );
   const roomBox = getRoomBox(design.room);
   const outsideEntries = entries.filter(({ item }) => !isInside(getItemBox(item), roomBox));
 
