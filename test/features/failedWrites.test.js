@@ -38,13 +38,14 @@ import { listRooms } from '../../repositories/rooms';
 import { getSettings } from '../../repositories/settings';
 import { createDatabase } from '../../services/database/createDatabase';
 import { createFormatters } from '../../utils/formatters';
-import { readStoredState, restoreBackupFile } from '../support/backupActions';
+import { readStoredState, restoreBackupFile, writeBackupFile } from '../support/backupActions';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { t } from '../support/cutListFixtures';
 import { openSqliteConnection } from '../support/openSqliteConnection';
+import { restoreBackupFixture } from '../support/releasedFixtures';
 import {
   buildOnePartModule,
   buildTestItem,
@@ -64,6 +65,7 @@ const WRITE_ERROR = new Error('database or disk is full');
 
 let seededServices;
 let seededDatabasePath;
+let otherBackupPath;
 let records;
 let changedSale;
 
@@ -98,6 +100,7 @@ beforeAll(async () => {
     status: 'accepted',
   });
   await seededServices.database.closeConnection();
+  otherBackupPath = await writeBackupFile(await restoreBackupFixture('version-1'));
 });
 
 function throwSaveError(store) {
@@ -265,7 +268,7 @@ describe.each([
   ['reopening a cut job', (services) => unmarkAsCut(services, changedSale.projectId)],
   ['an offcut delete', (services) => removeOffcut(services, 'offcut')],
   ['a client delete', (services) => removeClient(services, records.client.id)],
-  ['a restore', (services) => restoreBackupFile(services, 'test/fixtures/version-1.esquadro')],
+  ['a restore', (services) => restoreBackupFile(services, otherBackupPath)],
 ])('%s', (_, operation) => {
   test.each([
     ['one write fails', (index, failedIndex) => index === failedIndex],
