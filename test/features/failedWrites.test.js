@@ -7,7 +7,10 @@ import { removeClient } from '../../features/clients/services/removeClient';
 import { loadCutPlan } from '../../features/cutPlan/services/loadCutPlan';
 import { removeOffcut } from '../../features/cutting/services/offcutStock';
 import { markAsCut, unmarkAsCut } from '../../features/cutting/services/sawProgress';
-import { splitModuleBoards } from '../../features/cutting/services/splitModuleBoards';
+import {
+  splitModuleBoards,
+  undoBoardSplit,
+} from '../../features/cutting/services/splitModuleBoards';
 import { createDesignStore } from '../../features/design/services/createDesignStore';
 import { createNoteStore } from '../../features/measuring/services/createNoteStore';
 import {
@@ -142,6 +145,14 @@ async function splitBoards(services) {
   await splitModuleBoards(services, { projectId, moduleIds: modules.map(({ id }) => id) });
 }
 
+async function undoSplit(services) {
+  const design = await services.database.runQuery(getDesign, records.project.id);
+  const modules = design.modules.map((module) =>
+    rebuildModule(module, { constructionOptions: { maxPieceLengthMm: 3000 } }),
+  );
+  await undoBoardSplit(services, [{ storedDesign: { ...design, modules }, design }]);
+}
+
 function acceptSecondQuote(services) {
   return changeQuoteStatus(services, records.draftId, {
     status: 'accepted',
@@ -259,6 +270,7 @@ describe.each([
   ['the first-run set-up', saveSetup],
   ['a price increase', raisePrices],
   ['a new split of boards', splitBoards],
+  ['undoing a split of boards', undoSplit],
   ['a second accepted quote', acceptSecondQuote],
   [
     'a move to another client',
