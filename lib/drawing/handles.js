@@ -31,8 +31,8 @@ function listStretchableFaces({ item, part }) {
 }
 
 /**
- * Returns the { point, touchRect } of the handle at the outward edge of rect. On a small rect both
- * move outwards, so that a whole touch target between two handles still drags the item.
+ * Returns the { point, touchRect } of the handle at the outward edge of rect. The middle of rect
+ * must stay draggable, so the handle lies outside a rect that is shorter than a touch target.
  */
 function placeHandle(rect, outward, scale) {
   const edgeCenter = getEdgeCenter(rect, outward);
@@ -42,7 +42,8 @@ function placeHandle(rect, outward, scale) {
   });
   const touchRadius = TOUCH_TARGET_SIZE / 2;
   const length = scale * (outward.x === 0 ? rect.maxY - rect.minY : rect.maxX - rect.minX);
-  const inwardReach = clamp((length - TOUCH_TARGET_SIZE) / 2, 0, touchRadius);
+  const spareLength = length - TOUCH_TARGET_SIZE;
+  const inwardReach = spareLength < 0 ? 0 : clamp(spareLength / 2, HANDLE_RADIUS, touchRadius);
   return {
     point: getOutwardPoint(Math.max(0, HANDLE_RADIUS - inwardReach)),
     touchRect: createSquare(getOutwardPoint(touchRadius - inwardReach), touchRadius / scale),
