@@ -3,22 +3,23 @@
 import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { MODULE_PRESETS } from '../lib/furniture/presets';
 import { writeBackupFile } from '../test/support/backupActions';
 import { createStorageServices } from '../test/support/createStorageServices';
 import { dumpDatabase } from '../test/support/createTestDatabase';
 import { buildTestModule } from '../test/support/seedRecords';
 import { seedWorkshop } from '../test/support/seedWorkshop';
 
-const KINDS = ['base', 'wall', 'tower', 'wardrobe', 'panel', 'fridge', 'spiceRack', 'drawerBank'];
-const MODULE_SPACING_MM = 1200;
+const MODULE_SPACING_MM = 3000;
 
 function buildModules() {
-  return KINDS.map((kind, index) =>
+  return MODULE_PRESETS.map(({ key: presetKey, kind }, index) =>
     buildTestModule(kind, {
+      presetKey,
       number: index + 1,
       xMm: index * MODULE_SPACING_MM,
-      ...(kind !== 'spiceRack' && { widthMm: 900 }),
-      ...(kind === 'base' && { partOverrides: { bottom: { thicknessMm: 18 } } }),
+
+      ...(presetKey === 'base' && { partOverrides: { bottom: { thicknessMm: 18 } } }),
     }),
   );
 }

@@ -147,7 +147,7 @@ test(`quotes an apartment in at most ${MAX_TAP_COUNT} taps, makes it and is paid
       'Fita de borda': '2',
     });
     await tapButtons(page, 'Salvar', 'Adicionar cliente');
-    await fillField(page, 'Nome', 'Helena Prado');
+    await fillField(page, 'Nome', 'Edifício Jacarandá');
     await tapButtons(page, 'Salvar', 'Adicionar projeto');
     await fillField(page, 'Nome do projeto', 'Apartamento 82');
     await tapButton(page, 'Salvar');
