@@ -1,6 +1,6 @@
 import { seedProject } from '../../support/seedRecords';
 import { connectPreviewDatabase } from './connectPreviewDatabase';
-import { tapButton, tapTab } from './previewActions';
+import { findControl, tapButton, tapTab } from './previewActions';
 
 export async function openEmptyDesign(page) {
   await page.goto('/');
@@ -8,4 +8,5 @@ export async function openEmptyDesign(page) {
   await tapTab(page, 'Projects');
   await tapButton(page, /Kitchen/);
   await tapButton(page, 'Design');
+  await findControl(page, 'button', 'Add module').waitFor();
 }
