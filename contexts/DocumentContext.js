@@ -4,11 +4,13 @@ import {
   startTransition,
   use,
   useCallback,
+  useDeferredValue,
   useEffect,
   useRef,
   useState,
 } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useServices } from './ServicesContext';
 import { useToast } from './ToastContext';
 
@@ -21,6 +23,15 @@ export function useDocumentStore() {
 
 export function useDocumentState(selectState) {
   return useStore(useDocumentStore(), selectState);
+}
+
+/**
+ * useDocumentState for a drawing. The result, a shallowly compared object, is the prop of a memoised
+ * component, which then follows the document in a background render of short tasks. A control that
+ * edits must not lag like this, or the second tap of a double tap would repeat its edit.
+ */
+export function useDeferredSnapshot(selectSnapshot) {
+  return useDeferredValue(useDocumentState(useShallow(selectSnapshot)));
 }
 
 /**

@@ -7,10 +7,10 @@ import { TOUCH_SLOP } from './usePanZoom';
 
 /**
  * Returns the one-finger gesture that drags, instead of panning, from any of dragRects. All points
- * are in content units. onMove(from, to) follows the finger, and onEnd(isReleased) is false when a
- * second finger or the system cancels the drag.
+ * are in content units. The optional onTouch(point) is called on touch-down, onMove(from, to) follows
+ * the finger, and onEnd(isReleased) is false when a second finger or the system cancels the drag.
  */
-export default function useDragGesture({ panZoom, dragRects, onMove, onEnd }) {
+export default function useDragGesture({ panZoom, dragRects, onTouch, onMove, onEnd }) {
   const { liveViewport, isPanSuspended } = panZoom;
   const downPoint = useSharedValue(null);
 
@@ -36,6 +36,7 @@ export default function useDragGesture({ panZoom, dragRects, onMove, onEnd }) {
       if (numberOfPointers > 1 || !dragRects.some((rect) => containsPoint(rect, point))) return;
       downPoint.set(point);
       isPanSuspended.set(true);
+      if (onTouch) scheduleOnRN(onTouch, point);
     })
     .onTouchesDown(({ numberOfTouches }) => {
       if (numberOfTouches > 1) handlePointerEnd(false);

@@ -185,7 +185,6 @@ export function buildPlanView(design, currentWall) {
   };
 }
 
-/** Returns the ends of the width that item is labelled with. */
 /** Returns the heights of the underside and the top of item, other than the floor. A point has one. */
 function listLevels(item) {
   const { minY, maxY } = getItemBox(item);

@@ -79,7 +79,7 @@ export function listDragRects(canvas) {
   ];
 }
 
-function startHandleDrag(design, canvas, point) {
+function findHandleDrag(design, canvas, point) {
   const touchedHandles = listHandles(canvas).filter(({ touchRect }) =>
     containsPoint(touchRect, point),
   );
@@ -105,18 +105,19 @@ function findTouchedShelf(canvas, item, point) {
   return minBy(targets, ({ rect }) => Math.abs(getRectCenter(rect).y - point.y))?.part;
 }
 
-function startItemDrag(design, canvas, point, travel) {
+/**
+ * Returns the drags that a finger at point starts by moving { sideways, vertically }, or null. Each
+ * also has its item.
+ */
+export function findDrags(design, canvas, point) {
+  const handleDrag = findHandleDrag(design, canvas, point);
+  if (handleDrag) return { sideways: handleDrag, vertically: handleDrag };
+
   const items = listItemsAt(canvas, point);
   const item = items.find((touched) => touched === canvas.selected?.item) ?? items[0];
   if (!item) return null;
-  const shelf = Math.abs(travel.y) > Math.abs(travel.x) && findTouchedShelf(canvas, item, point);
-  const drag = shelf
-    ? createShelfDrag(design, { moduleId: item.id, partKey: shelf.key })
-    : createMoveDrag(design, item.id, { isOnWall: Boolean(canvas.view.wall) });
-  return { ...drag, item };
-}
-
-/** Returns the drag, with its item, of a finger that went down at point and moved by travel. */
-export function startDrag(design, canvas, point, travel) {
-  return startHandleDrag(design, canvas, point) ?? startItemDrag(design, canvas, point, travel);
+  const moveDrag = createMoveDrag(design, item.id, { isOnWall: Boolean(canvas.view.wall) });
+  const shelf = findTouchedShelf(canvas, item, point);
+  const shelfDrag = shelf && createShelfDrag(design, { moduleId: item.id, partKey: shelf.key });
+  return { sideways: { ...moveDrag, item }, vertically: { ...(shelfDrag ?? moveDrag), item } };
 }

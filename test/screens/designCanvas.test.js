@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { listFrontShapes } from '../../lib/drawing/moduleShapes';
 import { buildTestDesign, SQUARE_ROOM } from '../support/buildDesigns';
@@ -64,6 +64,18 @@ test('a snap gives a haptic tick', async () => {
 
   expect(screen.getByLabelText('Width')).toHaveDisplayValue('1000');
   expect(services.haptics.playTick).toHaveBeenCalledTimes(1);
+});
+
+test('a drag of an outdated drawing does not revert the newer change', async () => {
+  const { services, readStoredDesign } = await openWithFirstBaseSelected();
+  await dragWidth({ fromMm: 600, toMm: 800 });
+  const undoButton = screen.getByRole('button', { name: 'Undo' });
+  // The snap's tick comes in the middle of the next drag.
+  services.haptics.playTick.mockImplementation(() => fireEvent.press(undoButton));
+
+  await dragWidth({ fromMm: 800, toMm: 980 });
+
+  expect(await readStoredDesign()).toMatchObject(TWO_BASES);
 });
 
 test('a module that a drag does not affect is not drawn again', async () => {

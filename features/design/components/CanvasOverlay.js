@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DragHandle, DragReadout } from '../../../components/DragOverlay';
 import { listHandles } from '../../../lib/drawing/handles';
+import { WithoutDraggedItem } from '../hooks/useCanvasDrag';
 import { getFieldLabel } from '../services/itemFields';
 import CanvasLabel from './CanvasLabel';
 
@@ -16,6 +17,20 @@ function StepReadout({ dragStore }) {
   return <DragReadout text={texts.join(' · ')} />;
 }
 
+function Handles({ canvas, liveViewport, dragStore }) {
+  const { t } = useTranslation();
+  const isDragging = useStore(dragStore, ({ drag }) => drag !== null);
+  if (isDragging) return null;
+  return listHandles(canvas).map(({ face, point }, index) => (
+    <DragHandle
+      key={index}
+      label={t(`design.handles.${face.axis}.${face.direction > 0 ? 'max' : 'min'}`)}
+      point={point}
+      liveViewport={liveViewport}
+    />
+  ));
+}
+
 /**
  * What a canvas shows at a constant size: width labels, handles and the values of a drag. onSelect
  * serves screen readers, and is null while the Edit part bottom sheet is open.
@@ -27,22 +42,11 @@ export default function CanvasOverlay({
   dragStore,
   onSelect,
 }) {
-  const { t } = useTranslation();
-  const draggedItemId = useStore(dragStore, ({ drag }) => drag?.item.id);
-  const handles = draggedItemId ? [] : listHandles(canvas);
   return (
     <View style={styles.overlay}>
-      {handles.map(({ face, point }, index) => (
-        <DragHandle
-          key={index}
-          label={t(`design.handles.${face.axis}.${face.direction > 0 ? 'max' : 'min'}`)}
-          point={point}
-          liveViewport={liveViewport}
-        />
-      ))}
-      {labels
-        .filter((label) => label.key !== draggedItemId)
-        .map((label) => (
+      <Handles canvas={canvas} liveViewport={liveViewport} dragStore={dragStore} />
+      <WithoutDraggedItem dragStore={dragStore}>
+        {labels.map((label) => (
           <CanvasLabel
             key={label.key}
             label={label}
@@ -52,6 +56,7 @@ export default function CanvasOverlay({
             onSelect={onSelect}
           />
         ))}
+      </WithoutDraggedItem>
       <StepReadout dragStore={dragStore} />
     </View>
   );

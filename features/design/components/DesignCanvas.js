@@ -1,19 +1,15 @@
 import mapValues from 'lodash/mapValues';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { G } from 'react-native-svg';
-import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
 import DimensionMarks from '../../../components/DimensionMarks';
 import PanZoomView, { getFitButtonRect } from '../../../components/PanZoomView';
 import Shapes from '../../../components/Shapes';
 import { isInDrawnArea } from '../../../components/ViewportSvg';
 import { DRAWING_COLORS } from '../../../constants/drawing';
 import { COLORS } from '../../../constants/theme';
-import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
-import { useServices } from '../../../contexts/ServicesContext';
-import useDragGesture from '../../../hooks/useDragGesture';
+import { useDeferredSnapshot, useDocumentStore } from '../../../contexts/DocumentContext';
 import usePanZoom from '../../../hooks/usePanZoom';
 import {
   buildPlanView,
@@ -31,12 +27,7 @@ import {
   MAX_FONT_SCALE,
 } from '../../../lib/drawing/labels';
 import { createShape, expandRect } from '../../../lib/drawing/shapes';
-import {
-  createSelection,
-  findTappedSelection,
-  listDragRects,
-  startDrag,
-} from '../../../lib/drawing/touchTargets';
+import { createSelection, findTappedSelection } from '../../../lib/drawing/touchTargets';
 import { convertToScreenRect } from '../../../lib/drawing/viewport';
 import { isInside } from '../../../lib/geometry/boxes';
 import { findItem } from '../../../lib/placement/designItems';
@@ -44,6 +35,7 @@ import { findJoint, getJointBox } from '../../../lib/placement/joint';
 import { getItemBox } from '../../../lib/placement/moduleBox';
 import { findDrawnPart } from '../../../lib/placement/partDrags';
 import { getRoomBox } from '../../../lib/placement/walls';
+import useCanvasDrag, { WithoutDraggedItem } from '../hooks/useCanvasDrag';
 import useDesignEdits from '../hooks/useDesignEdits';
 import { selectItemId, selectPartKey, selectShownDesign } from '../services/createDesignStore';
 import CanvasOverlay from './CanvasOverlay';
@@ -52,9 +44,6 @@ import SelectionLayer from './SelectionLayer';
 
 const OUTSIDE_MARK_WIDTH = 2;
 const JOINT_MARK_WIDTH = 6;
-
-const SNAP_DISTANCE = 8;
-const IDLE_STATE = { drag: null, startDesign: null, step: null };
 
 const CLOSE_UP_MARGIN_MM = 250;
 // The closest zoom shows about this much, so a finger can move by single millimetres.
@@ -66,29 +55,30 @@ const MIN_VISIBLE_MM = 250;
  */
 function RoomDrawing({ design, canvas, panZoom, dragStore, marks, fontSizeMm, jointRect }) {
   const { view, showsInteriors, scale } = canvas;
-  const draggedItemId = useStore(dragStore, ({ step }) => step?.item?.id);
-  const entries = view.entries.filter(
-    ({ item, rect }) => item.id !== draggedItemId && isInDrawnArea(panZoom, rect),
-  );
+  const entries = view.entries.filter(({ rect }) => isInDrawnArea(panZoom, rect));
   const roomBox = getRoomBox(design.room);
   const outsideEntries = entries.filter(({ item }) => !isInside(getItemBox(item), roomBox));
 
   return (
     <OutlinedSvg panZoom={panZoom}>
       <Shapes shapes={view.roomShapes} />
-      {entries.map(({ item }) => (
-        <ItemShapes
-          key={item.id}
-          item={item}
-          isPlan={!view.wall}
-          showsInteriors={showsInteriors}
-          hasOwnFridge={hasOwnFridge(design, item)}
-        />
-      ))}
+      <WithoutDraggedItem dragStore={dragStore}>
+        {entries.map(({ item }) => (
+          <ItemShapes
+            key={item.id}
+            item={item}
+            isPlan={!view.wall}
+            showsInteriors={showsInteriors}
+            hasOwnFridge={hasOwnFridge(design, item)}
+          />
+        ))}
+      </WithoutDraggedItem>
       <G stroke={COLORS.danger} strokeWidth={OUTSIDE_MARK_WIDTH / scale}>
-        <Shapes
-          shapes={outsideEntries.map(({ rect }) => createShape(rect, DRAWING_COLORS.outsideFill))}
-        />
+        <WithoutDraggedItem dragStore={dragStore}>
+          {outsideEntries.map(({ item, rect }) => (
+            <Shapes key={item.id} shapes={[createShape(rect, DRAWING_COLORS.outsideFill)]} />
+          ))}
+        </WithoutDraggedItem>
       </G>
       {jointRect && (
         <G stroke={DRAWING_COLORS.joint} strokeWidth={JOINT_MARK_WIDTH / scale}>
@@ -102,40 +92,6 @@ function RoomDrawing({ design, canvas, panZoom, dragStore, marks, fontSizeMm, jo
       />
     </OutlinedSvg>
   );
-}
-
-/**
- * The one-finger drag of a module, handle or shelf on canvas (see lib/drawing/touchTargets.js).
- * dragStore holds the current step, so that only its subscribers render while the finger moves.
- * onDrop(drag, step) is called on release. A second finger or the system cancels the drag.
- */
-function useCanvasDrag({ design, canvas, panZoom, isEnabled, onDrop }) {
-  const { haptics } = useServices();
-  const [dragStore] = useState(() => createStore(() => IDLE_STATE));
-  const dragRects = isEnabled ? listDragRects(canvas) : [];
-
-  function moveDrag(from, to) {
-    const previous = dragStore.getState();
-    const travel = { x: Math.round(to.x - from.x), y: Math.round(to.y - from.y) };
-    const drag = previous.drag ?? startDrag(design, canvas, from, travel);
-    const step = drag?.getStep(
-      canvas.view.projection.unprojectVector(travel),
-      SNAP_DISTANCE / canvas.scale,
-    );
-    if (!step) return;
-    if (step.snapKey !== null && step.snapKey !== previous.step?.snapKey) haptics.playTick();
-    dragStore.setState({ drag, step, startDesign: previous.startDesign ?? design });
-  }
-
-  function endDrag(isReleased) {
-    const { drag, step, startDesign } = dragStore.getState();
-    dragStore.setState(IDLE_STATE);
-    // A step of an older design would revert whatever changed the design during the drag.
-    if (isReleased && startDesign === design) onDrop(drag, step);
-  }
-
-  const gesture = useDragGesture({ panZoom, dragRects, onMove: moveDrag, onEnd: endDrag });
-  return { gesture, dragStore };
 }
 
 /** Returns the options of usePanZoom that fit focus, a selection, or else the whole view. */
@@ -163,19 +119,12 @@ function layOutAnnotations(canvas, { viewport, size, isFitted, fontScale, fontSi
   return { labels, marks: { ...marks, lines } };
 }
 
-/** The plan or the front view. With isCloseUp it fits the selection instead of the room. */
-export default function DesignCanvas({ isCloseUp }) {
+const CanvasContent = memo(function CanvasContent({ snapshot, isCloseUp }) {
+  const { design, isPreviewing, viewName, wall, showsInteriors, itemId, partKey, jointModuleId } =
+    snapshot;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const design = useDocumentState(selectShownDesign);
-  const isPreviewing = useDocumentState((state) => selectShownDesign(state) !== state.content);
-  const wall = useDocumentState((state) => state.wall);
-  const jointModuleId = useDocumentState((state) => state.jointModuleId);
-  const viewName = useDocumentState((state) => state.viewName);
   const isPlan = viewName === 'plan';
-  const showsInteriors = useDocumentState((state) => state.showsInteriors) && !isPlan;
-  const itemId = useDocumentState(selectItemId);
-  const partKey = useDocumentState(selectPartKey);
   const { requestSelection, setSelection, suggestJoint } = useDocumentStore().getState();
   const { tryEdit } = useDesignEdits();
 
@@ -234,13 +183,7 @@ export default function DesignCanvas({ isCloseUp }) {
     if (!findJoint(design, drag.item.id)) suggestJoint(drag.item.id);
   }
 
-  const { gesture, dragStore } = useCanvasDrag({
-    design,
-    canvas,
-    panZoom,
-    isEnabled: !isPreviewing,
-    onDrop: applyDrag,
-  });
+  const { gesture, dragStore } = useCanvasDrag({ snapshot, canvas, panZoom, onDrop: applyDrag });
   const layerProps = { canvas, panZoom, dragStore };
 
   return (
@@ -262,4 +205,28 @@ export default function DesignCanvas({ isCloseUp }) {
       <SelectionLayer {...layerProps} />
     </PanZoomView>
   );
+});
+
+function selectSnapshot(state) {
+  const { content, viewName, wall, jointModuleId } = state;
+  const design = selectShownDesign(state);
+  return {
+    design,
+    isPreviewing: design !== content,
+    viewName,
+    wall,
+    showsInteriors: state.showsInteriors && viewName !== 'plan',
+    itemId: selectItemId(state),
+    partKey: selectPartKey(state),
+    jointModuleId,
+  };
+}
+
+/** The plan or the front view. With isCloseUp it fits the selection instead of the room. */
+export default function DesignCanvas({ isCloseUp }) {
+  const snapshot = useDeferredSnapshot(selectSnapshot);
+  const isCloseUpDeferred = useDeferredValue(isCloseUp);
+  // The plan and each wall start fitted.
+  const key = snapshot.viewName === 'plan' ? 'plan' : snapshot.wall;
+  return <CanvasContent key={key} snapshot={snapshot} isCloseUp={isCloseUpDeferred} />;
 }

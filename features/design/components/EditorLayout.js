@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -27,16 +27,17 @@ export default function EditorLayout({ sceneView }) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const viewName = useDocumentState((state) => state.viewName);
-  const wall = useDocumentState((state) => state.wall);
   const hasBottomSheet = useDocumentState((state) => state.bottomSheetName !== null);
   const isEditingPart = useDocumentState((state) => selectPartKey(state) !== null);
-  const item = useDocumentState(selectItem);
+  const hasSelection = useDocumentState((state) => Boolean(selectItem(state)));
   const { setViewName } = useDocumentStore().getState();
 
   // A bottom sheet makes space for its own keyboard, which is still closing after the bottom sheet
   // has gone.
   const [isPanelKeyboard, setIsPanelKeyboard] = useState(false);
-  if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !item)) setIsPanelKeyboard(false);
+  if (isPanelKeyboard && (hasBottomSheet || isEditingPart || !hasSelection))
+    setIsPanelKeyboard(false);
+  const handleFieldFocus = useCallback(() => setIsPanelKeyboard(true), []);
   const isTyping = isPanelKeyboard && keyboardHeight > 0;
 
   const isCompact = isTyping || isEditingPart;
@@ -52,21 +53,13 @@ export default function EditorLayout({ sceneView }) {
         />
       )}
       <View style={styles.view}>
-        {viewName === 'scene' ? (
-          sceneView
-        ) : (
-          <DesignCanvas key={viewName === 'plan' ? viewName : wall} isCloseUp={isCompact} />
-        )}
+        {viewName === 'scene' ? sceneView : <DesignCanvas isCloseUp={isCompact} />}
       </View>
       {!isEditingPart && (
         <View style={[styles.panel, { paddingBottom: isTyping ? keyboardHeight : insets.bottom }]}>
           <View style={!isTyping && styles.panelContent}>
-            {item ? (
-              <SelectionPanel
-                item={item}
-                isTyping={isTyping}
-                onFieldFocus={() => setIsPanelKeyboard(true)}
-              />
+            {hasSelection ? (
+              <SelectionPanel isTyping={isTyping} onFieldFocus={handleFieldFocus} />
             ) : (
               <RoomPanel />
             )}

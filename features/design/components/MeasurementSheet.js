@@ -14,11 +14,16 @@ import { SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { useMeter, useMeterReadings } from '../../../contexts/MeterContext';
 import useQuery from '../../../hooks/useQuery';
-import { getProjectDimensionName, getItemName } from '../../../lib/rooms/labels';
+import { getItemName, getProjectDimensionName } from '../../../lib/rooms/labels';
 import { isPoint } from '../../../lib/rooms/obstacleTypes';
 import { listProjectDimensions } from '../../../repositories/dimensions';
 import useDesignEdits from '../hooks/useDesignEdits';
-import { getFieldLabel, listPositionFields, listSizeFields } from '../services/itemFields';
+import {
+  getFieldLabel,
+  listPositionFields,
+  listSizeFields,
+  setItemField,
+} from '../services/itemFields';
 
 /**
  * Offers the laser's next reading, its waiting readings and the project's measured dimensions, those
@@ -113,7 +118,7 @@ export function ItemMeasurementSheet({ item }) {
   const [fieldIndex, setFieldIndex] = useState(isPoint(item) ? listSizeFields(item).length : 0);
 
   function fillField({ valueMm }) {
-    const isAccepted = Boolean(tryEdit(fields[fieldIndex].edit, valueMm));
+    const isAccepted = Boolean(tryEdit(setItemField, item.id, { ...fields[fieldIndex], valueMm }));
     if (isAccepted && fieldIndex === fields.length - 1) closeBottomSheet();
     else if (isAccepted) setFieldIndex(fieldIndex + 1);
     return isAccepted;

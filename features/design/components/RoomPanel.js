@@ -21,7 +21,8 @@ function formatRoomSize(t, room) {
 /** Stands in for the SelectionPanel while nothing is selected. */
 export default function RoomPanel() {
   const { t } = useTranslation();
-  const design = useDocumentState((state) => state.content);
+  const room = useDocumentState((state) => state.content.room);
+  const isEmpty = useDocumentState((state) => state.content.modules.length === 0);
   const viewName = useDocumentState((state) => state.viewName);
   const { openBottomSheet } = useDocumentStore().getState();
   const viewHint = viewName === 'scene' ? 'scene' : 'drawing';
@@ -43,12 +44,12 @@ export default function RoomPanel() {
       <ListRow
         aria-label={t('design.room.title')}
         title={t('design.room.title')}
-        subtitle={formatRoomSize(t, design.room)}
+        subtitle={formatRoomSize(t, room)}
         onPress={() => openBottomSheet('room')}
       />
       <View style={styles.body}>
         <AppText variant="secondary" style={styles.hint}>
-          {t(`design.hints.${design.modules.length === 0 ? 'empty' : viewHint}`)}
+          {t(`design.hints.${isEmpty ? 'empty' : viewHint}`)}
         </AppText>
         <View style={styles.actions}>
           <Toolbar tools={tools} style={styles.tools} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
@@ -18,6 +18,7 @@ import { replaceItem } from '../../../lib/placement/replaceItem';
 import { getItemName } from '../../../lib/rooms/labels';
 import { isInWall, isObstacle } from '../../../lib/rooms/obstacleTypes';
 import useDesignEdits from '../hooks/useDesignEdits';
+import { selectItem } from '../services/createDesignStore';
 import { listPositionFields, listSizeFields } from '../services/itemFields';
 import ItemFields from './ItemFields';
 
@@ -28,7 +29,7 @@ const DOOR_HINGE_SIDES = ['left', 'right', null];
  * Returns the tools that a module and an obstacle share. paletteName is the bottom sheet that Add
  * opens.
  */
-function useCommonTools(item, { paletteName, duplicateItem }) {
+function useCommonTools(itemId, { paletteName, duplicateItem }) {
   const { t } = useTranslation();
   const { openBottomSheet } = useDocumentStore().getState();
   const { addItem, removeItem, tryEdit } = useDesignEdits();
@@ -41,24 +42,24 @@ function useCommonTools(item, { paletteName, duplicateItem }) {
     rotate: {
       icon: 'refresh-outline',
       label: t('design.tools.rotate'),
-      onPress: () => tryEdit(rotateItem, item.id),
+      onPress: () => tryEdit(rotateItem, itemId),
     },
     duplicate: {
       icon: 'copy-outline',
       label: t('design.tools.duplicate'),
-      onPress: () => addItem((design, copyId) => duplicateItem(design, item.id, copyId)),
+      onPress: () => addItem((design, copyId) => duplicateItem(design, itemId, copyId)),
     },
     remove: {
       icon: 'trash-outline',
       label: t('common.delete'),
       color: COLORS.danger,
-      onPress: () => removeItem(item),
+      onPress: () => removeItem(itemId),
     },
   };
 }
 
-function useModuleTools(module) {
-  return useCommonTools(module, { paletteName: 'palette', duplicateItem: duplicateModule });
+function useModuleTools(moduleId) {
+  return useCommonTools(moduleId, { paletteName: 'palette', duplicateItem: duplicateModule });
 }
 
 /** The actions on the selected module that have no space in its toolbar. */
@@ -66,7 +67,7 @@ export function ModuleMenuSheet({ module, hasOtherRooms }) {
   const { t } = useTranslation();
   const { closeBottomSheet, openBottomSheet } = useDocumentStore().getState();
   const { tryEdit } = useDesignEdits();
-  const { duplicate, rotate } = useModuleTools(module);
+  const { duplicate, rotate } = useModuleTools(module.id);
   const items = [
     module.interior && duplicate,
     rotate,
@@ -110,18 +111,66 @@ export function ModuleMenuSheet({ module, hasOtherRooms }) {
   );
 }
 
-/**
- * The name of item, its rows of fields and its tools. links and tools are [{ label, onPress }], and
- * run once the typed text is stored. While isTyping, only the fields show.
- */
-function ItemPanel({ item, links, fieldRows, tools, isTyping, onFieldFocus }) {
-  const { t } = useTranslation();
+/** Returns the truthy ones of controls, [{ label, onPress }], made to store the typed text first. */
+function useCommittingControls(controls) {
   const commitFields = useCommitFields();
-  const deferPresses = (controls) =>
-    controls
-      .filter(Boolean)
-      .map((control) => ({ ...control, onPress: () => commitFields().then(control.onPress) }));
+  return controls
+    .filter(Boolean)
+    .map((control) => ({ ...control, onPress: () => commitFields().then(control.onPress) }));
+}
 
+const ModuleToolbar = memo(function ModuleToolbar({ moduleId, hasInterior }) {
+  const { t } = useTranslation();
+  const { openBottomSheet } = useDocumentStore().getState();
+  const { add, duplicate, remove } = useModuleTools(moduleId);
+  const createBottomSheetTool = (name, icon, label = t(`design.tools.${name}`)) => ({
+    icon,
+    label,
+    onPress: () => openBottomSheet(name),
+  });
+  const tools = useCommittingControls([
+    add,
+    hasInterior ? createBottomSheetTool('inside', 'grid-outline', t('inside.title')) : duplicate,
+    createBottomSheetTool('options', 'options-outline'),
+    createBottomSheetTool('parts', 'layers-outline'),
+    createBottomSheetTool('more', 'ellipsis-horizontal'),
+    remove,
+  ]);
+  return <Toolbar tools={tools} />;
+});
+
+const ObstacleToolbar = memo(function ObstacleToolbar({ obstacleId, type, hingeSide, canRotate }) {
+  const { t } = useTranslation();
+  const { openBottomSheet } = useDocumentStore().getState();
+  const { tryEdit } = useDesignEdits();
+  const { add, rotate, duplicate, remove } = useCommonTools(obstacleId, {
+    paletteName: 'obstacles',
+    duplicateItem: duplicateObstacle,
+  });
+  const nextHingeIndex = (DOOR_HINGE_SIDES.indexOf(hingeSide) + 1) % DOOR_HINGE_SIDES.length;
+  const tools = useCommittingControls([
+    add,
+    {
+      icon: 'color-wand-outline',
+      label: t('design.tools.fill'),
+      onPress: () => openBottomSheet('fill'),
+    },
+    canRotate && rotate,
+    type === 'door' && {
+      icon: 'swap-horizontal-outline',
+      label: t(`design.tools.hinge.${hingeSide ?? 'none'}`),
+      onPress: () => tryEdit(setDoorHinge, obstacleId, DOOR_HINGE_SIDES[nextHingeIndex]),
+    },
+    duplicate,
+    remove,
+  ]);
+  return <Toolbar tools={tools} />;
+});
+
+/** The name of item with its links, its rows of fields and its toolbar. isTyping shows only the fields. */
+function ItemPanel({ item, links, fieldRows, toolbar, isTyping, onFieldFocus }) {
+  const { t } = useTranslation();
+  const committingLinks = useCommittingControls(links);
   return (
     <>
       {!isTyping && (
@@ -129,7 +178,7 @@ function ItemPanel({ item, links, fieldRows, tools, isTyping, onFieldFocus }) {
           <AppText role="heading" weight="medium" numberOfLines={1} style={styles.name}>
             {getItemName(t, item)}
           </AppText>
-          {deferPresses(links).map((link) => (
+          {committingLinks.map((link) => (
             <TextButton key={link.label} {...link} />
           ))}
         </View>
@@ -144,7 +193,7 @@ function ItemPanel({ item, links, fieldRows, tools, isTyping, onFieldFocus }) {
           />
         ))}
       </View>
-      {!isTyping && <Toolbar key={item.id} tools={deferPresses(tools)} />}
+      {!isTyping && toolbar}
     </>
   );
 }
@@ -152,15 +201,8 @@ function ItemPanel({ item, links, fieldRows, tools, isTyping, onFieldFocus }) {
 function ModulePanel({ item: module, ...panelProps }) {
   const { t } = useTranslation();
   const design = useDocumentState((state) => state.content);
-  const { openBottomSheet } = useDocumentStore().getState();
   const { tryEdit } = useDesignEdits();
-  const { add, duplicate, remove } = useModuleTools(module);
   const [showsPosition, setShowsPosition] = useState(false);
-  const createBottomSheetTool = (name, icon) => ({
-    icon,
-    label: t(`design.tools.${name}`),
-    onPress: () => openBottomSheet(name),
-  });
 
   return (
     <ItemPanel
@@ -176,20 +218,13 @@ function ModulePanel({ item: module, ...panelProps }) {
         },
       ]}
       fieldRows={[showsPosition ? listPositionFields(module, design.room) : listSizeFields(module)]}
-      tools={[
-        add,
-        module.interior
-          ? {
-              icon: 'grid-outline',
-              label: t('inside.title'),
-              onPress: () => openBottomSheet('inside'),
-            }
-          : duplicate,
-        createBottomSheetTool('options', 'options-outline'),
-        createBottomSheetTool('parts', 'layers-outline'),
-        createBottomSheetTool('more', 'ellipsis-horizontal'),
-        remove,
-      ]}
+      toolbar={
+        <ModuleToolbar
+          key={module.id}
+          moduleId={module.id}
+          hasInterior={Boolean(module.interior)}
+        />
+      }
       {...panelProps}
     />
   );
@@ -199,13 +234,7 @@ function ObstaclePanel({ item: obstacle, ...panelProps }) {
   const { t } = useTranslation();
   const room = useDocumentState((state) => state.content.room);
   const { openBottomSheet } = useDocumentStore().getState();
-  const { tryEdit } = useDesignEdits();
-  const { add, rotate, duplicate, remove } = useCommonTools(obstacle, {
-    paletteName: 'obstacles',
-    duplicateItem: duplicateObstacle,
-  });
-  const nextHingeIndex =
-    (DOOR_HINGE_SIDES.indexOf(obstacle.hingeSide) + 1) % DOOR_HINGE_SIDES.length;
+  const { id, type, hingeSide } = obstacle;
 
   return (
     <ItemPanel
@@ -214,22 +243,15 @@ function ObstaclePanel({ item: obstacle, ...panelProps }) {
         { label: t('design.measurement.use'), onPress: () => openBottomSheet('measurement') },
       ]}
       fieldRows={[listSizeFields(obstacle), listPositionFields(obstacle, room)]}
-      tools={[
-        add,
-        {
-          icon: 'color-wand-outline',
-          label: t('design.tools.fill'),
-          onPress: () => openBottomSheet('fill'),
-        },
-        !isInWall(obstacle) && rotate,
-        obstacle.type === 'door' && {
-          icon: 'swap-horizontal-outline',
-          label: t(`design.tools.hinge.${obstacle.hingeSide ?? 'none'}`),
-          onPress: () => tryEdit(setDoorHinge, obstacle.id, DOOR_HINGE_SIDES[nextHingeIndex]),
-        },
-        duplicate,
-        remove,
-      ]}
+      toolbar={
+        <ObstacleToolbar
+          key={id}
+          obstacleId={id}
+          type={type}
+          hingeSide={hingeSide}
+          canRotate={!isInWall(obstacle)}
+        />
+      }
       {...panelProps}
     />
   );
@@ -237,7 +259,9 @@ function ObstaclePanel({ item: obstacle, ...panelProps }) {
 
 /** The panel of the selected module or obstacle. */
 export default function SelectionPanel(props) {
-  return isObstacle(props.item) ? <ObstaclePanel {...props} /> : <ModulePanel {...props} />;
+  const item = useDocumentState(selectItem);
+  const Panel = isObstacle(item) ? ObstaclePanel : ModulePanel;
+  return <Panel item={item} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
@@ -7,7 +7,7 @@ import Icon from '../../../components/common/Icon';
 import IconButton from '../../../components/common/IconButton';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
-import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import { useDeferredSnapshot, useDocumentStore } from '../../../contexts/DocumentContext';
 import { getFreeWidthMm } from '../../../lib/placement/space';
 import useDesignWarnings from '../hooks/useDesignWarnings';
 import { selectModule } from '../services/createDesignStore';
@@ -32,18 +32,12 @@ function WarningsButton({ count, onPress }) {
   );
 }
 
-/** The current wall with its free width, the warnings, and the front view's interior toggle. */
-export default function WallBar() {
+const WallBarContent = memo(function WallBarContent({ snapshot }) {
+  const { design, wall, viewName, showsInteriors, selectedModule } = snapshot;
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_LABELLED_WIDTH;
-  const design = useDocumentState((state) => state.content);
-  const wall = useDocumentState((state) => state.wall);
-  const viewName = useDocumentState((state) => state.viewName);
-  const showsInteriors = useDocumentState((state) => state.showsInteriors);
-  const selectedModule = useDocumentState(selectModule);
-  // The count can follow the drawing by a frame.
-  const { warnings } = useDesignWarnings(useDeferredValue(design));
+  const { warnings } = useDesignWarnings(design);
   const { openBottomSheet, showAdjacentWall, toggleInteriors } = useDocumentStore().getState();
   const freeMm = getFreeWidthMm(design, wall, selectedModule);
   const isMeasured = Number.isFinite(freeMm);
@@ -105,6 +99,16 @@ export default function WallBar() {
       )}
     </View>
   );
+});
+
+function selectSnapshot(state) {
+  const { content: design, wall, viewName, showsInteriors } = state;
+  return { design, wall, viewName, showsInteriors, selectedModule: selectModule(state) };
+}
+
+/** The current wall with its free width, the warnings, and the front view's interior toggle. */
+export default function WallBar() {
+  return <WallBarContent snapshot={useDeferredSnapshot(selectSnapshot)} />;
 }
 
 const styles = StyleSheet.create({

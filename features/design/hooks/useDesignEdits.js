@@ -96,10 +96,10 @@ export default function useDesignEdits() {
     );
   }
 
-  function removeItem(item) {
+  function removeItem(itemId) {
     const { content: design, commitContent } = getState();
-    commitContent(deleteItem(design, item.id));
-    showStepMessage(t('design.deleted', { name: getItemName(t, item) }));
+    commitContent(deleteItem(design, itemId));
+    showStepMessage(t('design.deleted', { name: getItemName(t, findItem(design, itemId)) }));
   }
 
   /** Commits a result of listFixes. */

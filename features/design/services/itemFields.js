@@ -1,5 +1,5 @@
-// A field is a size or distance of an item that can be typed: { name, valueMm, minMm, edit }.
-// edit(design, valueMm) returns the design with that value.
+// A field is a size or distance of an item that can be typed: { name, valueMm, minMm }.
+import findKey from 'lodash/findKey';
 import { MIN_LENGTH_MM } from '../../../constants/limits';
 import { getItemPosition, positionItem } from '../../../lib/placement/moveItem';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../../lib/placement/resizeItem';
@@ -15,11 +15,10 @@ export function getFieldLabel(t, name, item) {
 export function listSizeFields(item) {
   return Object.entries(SIZE_FIELDS_BY_AXIS)
     .filter(([axis]) => axis !== 'z' || !isInWall(item))
-    .map(([axis, name]) => ({
+    .map(([, name]) => ({
       name,
       valueMm: item[name],
       minMm: isObstacle(item) ? MIN_OBSTACLE_SIZE_MM : MIN_LENGTH_MM,
-      edit: (design, sizeMm) => resizeItem(design, item.id, { axis, sizeMm }),
     }));
 }
 
@@ -28,10 +27,13 @@ export function listPositionFields(item, room) {
     .filter(
       ([name, valueMm]) => Number.isFinite(valueMm) && (name !== 'fromWallMm' || !isInWall(item)),
     )
-    .map(([name, valueMm]) => ({
-      name,
-      valueMm,
-      minMm: 0,
-      edit: (design, distanceMm) => positionItem(design, item.id, { [name]: distanceMm }),
-    }));
+    .map(([name, valueMm]) => ({ name, valueMm, minMm: 0 }));
+}
+
+/** Returns design with the field name of an item set to valueMm. */
+export function setItemField(design, itemId, { name, valueMm }) {
+  const axis = findKey(SIZE_FIELDS_BY_AXIS, (sizeField) => sizeField === name);
+  return axis
+    ? resizeItem(design, itemId, { axis, sizeMm: valueMm })
+    : positionItem(design, itemId, { [name]: valueMm });
 }

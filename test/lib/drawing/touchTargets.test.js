@@ -1,5 +1,5 @@
 import { buildPlanView, buildWallView } from '../../../lib/drawing/editorViews';
-import { findTappedSelection, startDrag } from '../../../lib/drawing/touchTargets';
+import { findDrags, findTappedSelection } from '../../../lib/drawing/touchTargets';
 import { buildTestDesign, SQUARE_ROOM } from '../../support/buildDesigns';
 
 const design = buildTestDesign(SQUARE_ROOM, [{}, { kind: 'wall' }, { kind: 'spiceRack' }]);
@@ -12,8 +12,8 @@ const BASE_INTERIOR = { ...FRONT, selected: { item: base }, showsInteriors: true
 const UNDER_WALL_MODULE = { x: 300, y: 200 };
 const ON_SHELF = { x: 300, y: -(base.yMm + shelf.yMm) };
 
-function listDraggedFields(canvas, point, travel) {
-  const drag = startDrag(design, canvas, point, travel);
+function listDraggedFields(canvas, point, direction) {
+  const drag = findDrags(design, canvas, point)[direction];
   return Object.keys(drag.getStep({ x: 0, y: 0, z: 0 }, 0).values);
 }
 
@@ -43,15 +43,15 @@ describe('a drag', () => {
     (x) => {
       const canvas = { ...FRONT, selected: { item: spiceRack } };
 
-      expect(listDraggedFields(canvas, { x, y: -435 }, { x: 100, y: 0 })).toContain('alongWallMm');
+      expect(listDraggedFields(canvas, { x, y: -435 }, 'sideways')).toContain('alongWallMm');
     },
   );
 
   test('upwards from a shelf moves the shelf', () => {
-    expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, { x: 0, y: -100 })).toEqual(['aboveFloorMm']);
+    expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, 'vertically')).toEqual(['aboveFloorMm']);
   });
 
   test('sideways from a shelf moves its module', () => {
-    expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, { x: 100, y: 0 })).toContain('alongWallMm');
+    expect(listDraggedFields(BASE_INTERIOR, ON_SHELF, 'sideways')).toContain('alongWallMm');
   });
 });
