@@ -19,7 +19,7 @@ export default function ContactButtons({ phone }) {
   if (!links) return null;
 
   return (
-    <Columns>
+    <Columns isStackable>
       <Button
         variant="secondary"
         icon="call-outline"

@@ -7,6 +7,7 @@ import { MAX_NAME_LENGTH } from '../constants/limits';
 import { COLORS, RADII, SPACING } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
 import { useSettings } from '../contexts/SettingsContext';
+import useIsNarrow from '../hooks/useIsNarrow';
 import { getSurfaceName } from '../lib/furniture/labels';
 import { listOfferedDecors, toPartDecor } from '../lib/materials/decors';
 import { findDecorByName } from '../lib/materials/labels';
@@ -40,12 +41,14 @@ export function SurfaceSample({ surface, style }) {
 }
 
 function Swatch({ label, isSelected, style, onPress, children }) {
+  const isNarrow = useIsNarrow();
+
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.swatch, isSelected && styles.selected, style]}
+      style={[styles.swatch, isNarrow && styles.wideSwatch, isSelected && styles.selected, style]}
       onPress={onPress}
     >
       {children}
@@ -61,7 +64,7 @@ function Swatch({ label, isSelected, style, onPress, children }) {
   );
 }
 
-/** One option of a radio group of surfaces. It is a quarter of its row wide unless style says more. */
+/** One option of a radio group of surfaces. It takes a column of its row, or the width in style. */
 export function DecorSwatch({ surface, ...props }) {
   const { t } = useTranslation();
   return (
@@ -171,6 +174,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADII.card,
   },
+  wideSwatch: { width: '33.33%' },
   selected: { borderColor: COLORS.selection, backgroundColor: COLORS.selectionSurface },
   label: { textAlign: 'center' },
   sample: {

@@ -167,7 +167,7 @@ export default function AssemblyScreen({ navigation, route }) {
   return (
     <Screen
       title={page.title}
-      subtitle={`${page.roomNames} · ${page.subtitle}`}
+      subtitle={`${page.subtitle} · ${page.roomNames}`}
       actions={
         <>
           {renderPageButton('chevron-up', t('cutting.assembly.previous'), pages[pageIndex - 1])}

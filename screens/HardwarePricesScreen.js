@@ -57,7 +57,7 @@ function SizePrices({ type }) {
         {renderField(softCloseItem, getHardwareName(t, softCloseItem))}
         {listHardwareSizes(type).map((item) => (
           <Section key={getHardwarePriceKey(item)} title={getHardwareName(t, item)}>
-            <Columns>
+            <Columns isStackable>
               {renderField(item, t('materials.hardware.standard'))}
               {renderField({ ...item, isSoftClose: true }, t('materials.hardware.softClose'))}
             </Columns>

@@ -19,9 +19,6 @@ import { termsSchema } from '../lib/records/quote';
 import { getQuote, updateDraft } from '../repositories/quotes';
 import { UserError } from '../utils/UserError';
 
-// The height of SelectField's label and the gap below it.
-const LABEL_HEIGHT = 22;
-
 const DATE_FIELDS = ['startDate', 'deliveryDate'];
 
 /** Shows the optional day in the form field `name`, with a button that clears it. */
@@ -48,7 +45,7 @@ function TermsDateField({ name, onPress }) {
           icon="close"
           label={t('quotes.terms.clearDate', { label })}
           color={COLORS.secondaryText}
-          style={styles.clearButton}
+
           onPress={() => onChange(null)}
         />
       )}
@@ -119,7 +116,6 @@ export default function QuoteTermsScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   field: { flex: 1 },
-  clearButton: { marginTop: LABEL_HEIGHT },
 });

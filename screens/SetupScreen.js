@@ -48,7 +48,7 @@ export default function SetupScreen() {
     return (
       <Section title={t(titleKey)}>
         {chunk(sectionLines, 2).map((rowLines, rowIndex) => (
-          <Columns key={rowIndex}>
+          <Columns key={rowIndex} isStackable>
             {rowLines.map((line) => {
               const name = `prices.${lines.indexOf(line)}`;
               return (

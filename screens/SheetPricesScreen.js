@@ -42,7 +42,8 @@ function SheetPriceRow({ priceFieldName, material, size, fallback, onEditSize })
     <Columns>
       <PriceField
         name={priceFieldName}
-        label={name}
+        label={t(`common.finishes.${material.finish}`)}
+        aria-label={name}
         fallbackCents={fallback?.priceCents}
         hint={fallback && t('settings.sheets.fallbackHint', fallback)}
       />
@@ -251,5 +252,5 @@ export default function SheetPricesScreen() {
 const styles = StyleSheet.create({
   size: { gap: SPACING.xs },
   // The height of the adjacent TextField, including its border.
-  sizeButton: { minHeight: TOUCH_TARGET_SIZE + 2 },
+  sizeButton: { flexGrow: 0, minHeight: TOUCH_TARGET_SIZE + 2, paddingHorizontal: 0 },
 });

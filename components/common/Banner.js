@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -12,6 +13,8 @@ const TONES = {
 
 // A longer message takes the full width, with the action below it.
 const MAX_INLINE_MESSAGE_LENGTH = 80;
+// In a narrow window, so does any message beside a longer action.
+const MAX_NARROW_ACTION_LENGTH = 10;
 
 /** tone is a key of TONES. */
 export default function Banner({
@@ -23,7 +26,11 @@ export default function Banner({
   style,
 }) {
   const { icon, color } = TONES[tone];
-  const isStacked = Boolean(onAction) && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isNarrow = useIsNarrow();
+  const isStacked =
+    Boolean(onAction) &&
+    (message.length > MAX_INLINE_MESSAGE_LENGTH ||
+      (isNarrow && actionLabel.length > MAX_NARROW_ACTION_LENGTH));
   const layout = isStacked ? stackedStyles : inlineStyles;
   return (
     <View style={[styles.banner, layout.banner, styles[tone], style]}>

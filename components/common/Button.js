@@ -1,8 +1,7 @@
-import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import AppText from './AppText';
-import { ColumnCountContext } from './Columns';
+import { useIsInColumn } from './Columns';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -24,7 +23,7 @@ export default function Button({
   ...props
 }) {
   const color = LABEL_COLORS[variant];
-  const isInColumn = use(ColumnCountContext) > 0;
+  const isInColumn = useIsInColumn();
   return (
     <Touchable
       aria-label={label}

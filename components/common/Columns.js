@@ -1,22 +1,28 @@
-import { Children, createContext } from 'react';
+import { Children, createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
 
-/** The number of columns in the enclosing row, or 0 outside one. */
-export const ColumnCountContext = createContext(0);
+const ColumnContext = createContext(false);
 
-/** Lays children out side by side at equal widths. */
-export default function Columns({ children }) {
+export function useIsInColumn() {
+  return use(ColumnContext);
+}
+
+/** Lays children out side by side at equal widths. isStackable stacks them in a narrow window. */
+export default function Columns({ isStackable = false, children }) {
+  const isStacked = useIsNarrow() && isStackable;
+  const renderColumn = (child) => child && <View style={!isStacked && styles.column}>{child}</View>;
+
   return (
-    <View style={styles.row}>
-      <ColumnCountContext value={Children.toArray(children).length}>
-        {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
-      </ColumnCountContext>
+    <View style={[styles.columns, !isStacked && styles.row]}>
+      <ColumnContext value={true}>{Children.map(children, renderColumn)}</ColumnContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  columns: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

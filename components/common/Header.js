@@ -21,7 +21,7 @@ export default function Header({ title, subtitle, actions, onBack, onTitlePress 
             role="heading"
             variant="title"
             color={COLORS.onNavigation}
-            numberOfLines={1}
+            numberOfLines={subtitle ? 1 : 2}
             style={styles.title}
           >
             {title}

@@ -13,12 +13,8 @@ import { useDoubleTapGuard } from '../../contexts/DoubleTapContext';
 import { useAccessibilityImportance } from '../../contexts/ScreenCoverContext';
 import AppText from './AppText';
 import { TrackFieldContext } from './BottomSheetScrollView';
-import { ColumnCountContext } from './Columns';
 
 const NUMERIC_PROPS = { inputMode: 'decimal', returnKeyType: 'done' };
-// From this many columns a label shrinks, since a second line would put its box out of line.
-const MIN_NARROW_COLUMN_COUNT = 3;
-const NARROW_LABEL_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /** A labelled TextInput. leading, unit and trailing stand inside the border; hint or error below. */
 export default function TextField({
@@ -43,7 +39,6 @@ export default function TextField({
   const { t } = useTranslation();
   const importance = useAccessibilityImportance();
   const trackField = use(TrackFieldContext);
-  const isNarrow = use(ColumnCountContext) >= MIN_NARROW_COLUMN_COUNT;
   const fieldRef = useRef(null);
   const inputRef = useRef(null);
   const { acceptTap } = useDoubleTapGuard();
@@ -77,11 +72,7 @@ export default function TextField({
 
   return (
     <View ref={fieldRef} style={[styles.field, style]}>
-      {!isLabelHidden && (
-        <AppText variant="secondary" {...(isNarrow && NARROW_LABEL_PROPS)}>
-          {label}
-        </AppText>
-      )}
+      {!isLabelHidden && <AppText variant="secondary">{label}</AppText>}
       <View
         style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}
         onTouchStart={() => {

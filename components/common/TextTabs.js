@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -8,6 +9,9 @@ const MAX_EQUAL_TAB_COUNT = 3;
 
 /** Underlined tabs within a screen. tabs is [{ value, label }]. */
 export default function TextTabs({ tabs, value, onChange }) {
+  const isNarrow = useIsNarrow();
+  const minWidth = tabs.length <= MAX_EQUAL_TAB_COUNT ? `${Math.floor(100 / tabs.length)}%` : 0;
+
   return (
     <View role="tablist" style={styles.bar}>
       {tabs.map((tab) => {
@@ -17,16 +21,11 @@ export default function TextTabs({ tabs, value, onChange }) {
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
-            style={[
-              styles.tab,
-              tabs.length > MAX_EQUAL_TAB_COUNT && styles.fittedTab,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.tab, { minWidth }, isSelected && styles.selected]}
             onPress={() => onChange(tab.value)}
           >
             <AppText
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              variant={isNarrow ? 'secondary' : 'body'}
               weight="medium"
               color={isSelected ? COLORS.text : COLORS.secondaryText}
             >
@@ -42,19 +41,19 @@ export default function TextTabs({ tabs, value, onChange }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderBottomWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.card,
   },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 0,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
-  fittedTab: { flexBasis: 'auto' },
+
   selected: { borderColor: COLORS.selection },
 });

@@ -1,19 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-// Above this font scale, a word such as "Orçamento" does not fit beside the icon at 320 points.
-const MAX_ROW_FONT_SCALE = 1.15;
-
 export default function Tile({ icon, title, subtitle, onPress }) {
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={subtitle}
-      style={[styles.tile, fontScale > MAX_ROW_FONT_SCALE && styles.column]}
+      style={[styles.tile, isNarrow && styles.column]}
       onPress={onPress}
     >
       <Icon name={icon} size={22} color={COLORS.selection} />

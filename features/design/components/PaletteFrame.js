@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import BottomSheet from '../../../components/common/BottomSheet';
 import Section from '../../../components/common/Section';
@@ -8,17 +8,15 @@ import Touchable from '../../../components/common/Touchable';
 import ShapeDrawing from '../../../components/ShapeDrawing';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
+import useIsNarrow from '../../../hooks/useIsNarrow';
 
 // The names of the two bottom sheets that share the frame, one for each tab.
 const PALETTE_NAMES = ['palette', 'obstacles'];
 const TILE_DRAWING_HEIGHT = 52;
-// At font scale 1, a word such as "Escrivaninha" needs this window width to fit in three columns.
-const MIN_THREE_COLUMN_WIDTH = 290;
 
 /** Without a drawing, it shows warning in that place. */
 export function PaletteTile({ name, drawing, warning, onPress }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const hasTwoColumns = useIsNarrow();
   return (
     <View style={[styles.cell, hasTwoColumns && styles.wideCell]}>
       <Touchable style={styles.tile} onPress={onPress}>

@@ -109,7 +109,7 @@ function PlacementChoices({ neighbour, hasCeiling, placement, onChange }) {
   const label = t('design.palette.position', { name: getItemName(t, neighbour) });
   return (
     <View role="radiogroup" aria-label={label} style={styles.placement}>
-      <AppText variant="secondary" numberOfLines={1}>
+      <AppText variant="secondary" numberOfLines={2}>
         {label}
       </AppText>
       <View style={styles.sides}>

@@ -72,7 +72,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   hint: { paddingHorizontal: SPACING.lg, textAlign: 'center' },
-  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
-  tools: { flex: 1 },
-  addButton: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+  },
+  tools: { flexGrow: 1 },
+  addButton: { flexGrow: 1, flexBasis: 120 },
 });

@@ -8,12 +8,11 @@ import IconButton from '../../../components/common/IconButton';
 import Touchable from '../../../components/common/Touchable';
 import { COLORS, RADII, SPACING } from '../../../constants/theme';
 import { useDeferredSnapshot, useDocumentStore } from '../../../contexts/DocumentContext';
+import useIsNarrow from '../../../hooks/useIsNarrow';
 import { getFreeWidthMm } from '../../../lib/placement/space';
 import useDesignWarnings from '../hooks/useDesignWarnings';
 import { selectModule } from '../services/createDesignStore';
 
-// At font scale 1, the wall's name needs this window width beside a toggle with a label.
-const MIN_LABELLED_WIDTH = 300;
 const TITLES_WIDTH = 132;
 
 function WarningsButton({ count, onPress }) {
@@ -35,15 +34,15 @@ function WarningsButton({ count, onPress }) {
 const WallBarContent = memo(function WallBarContent({ snapshot }) {
   const { design, wall, viewName, showsInteriors, selectedModule } = snapshot;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_LABELLED_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { warnings } = useDesignWarnings(design);
   const { openBottomSheet, showAdjacentWall, toggleInteriors } = useDocumentStore().getState();
   const freeMm = getFreeWidthMm(design, wall, selectedModule);
   const isMeasured = Number.isFinite(freeMm);
 
   return (
-    <View style={[styles.bar, isCompact && styles.compactBar]}>
+    <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       <View style={styles.wall}>
         <IconButton
           icon="chevron-back"
@@ -56,14 +55,13 @@ const WallBarContent = memo(function WallBarContent({ snapshot }) {
           style={[styles.titles, { flexBasis: TITLES_WIDTH * fontScale }]}
           onPress={() => openBottomSheet('room')}
         >
-          <AppText variant="section" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="section" style={styles.title}>
             {t(`design.walls.${wall}`)}
           </AppText>
           <AppText
             variant="caption"
             color={isMeasured ? undefined : COLORS.statusBlue}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            style={styles.title}
           >
             {isMeasured ? t('design.freeWidth', { freeMm }) : t('design.room.setSize')}
           </AppText>
@@ -78,7 +76,7 @@ const WallBarContent = memo(function WallBarContent({ snapshot }) {
       {warnings.length > 0 && (
         <WarningsButton count={warnings.length} onPress={() => openBottomSheet('warnings')} />
       )}
-      {viewName === 'front' && isCompact && (
+      {viewName === 'front' && isNarrow && (
         <IconButton
           role="checkbox"
           aria-checked={showsInteriors}
@@ -88,7 +86,7 @@ const WallBarContent = memo(function WallBarContent({ snapshot }) {
           onPress={toggleInteriors}
         />
       )}
-      {viewName === 'front' && !isCompact && (
+      {viewName === 'front' && !isNarrow && (
         <Choice
           role="checkbox"
           label={t('design.interiors')}
@@ -113,9 +111,10 @@ export default function WallBar() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: SPACING.xs, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
-  compactBar: { gap: 0, paddingRight: 0 },
+  narrowBar: { gap: 0, paddingRight: 0 },
   wall: { flex: 1, flexDirection: 'row' },
   titles: { flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  title: { textAlign: 'center' },
   warnings: {
     alignItems: 'center',
     justifyContent: 'center',

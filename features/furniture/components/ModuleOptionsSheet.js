@@ -89,7 +89,7 @@ function LayoutFields({ module }) {
       <CountFields module={shownModule} />
       {hasRails(module) && <OptionField name="railClearanceMm" />}
       {Boolean(hasSlats || errors.slatWidthMm || errors.slatGapMm) && (
-        <Columns>
+        <Columns isStackable>
           <OptionField name="slatWidthMm" />
           <OptionField name="slatGapMm" />
         </Columns>
@@ -116,7 +116,7 @@ function CarcassFields({ module }) {
     <>
       <OptionField name="leftCover" />
       <OptionField name="rightCover" />
-      <Columns>
+      <Columns isStackable>
         <OptionField name="leftFillerMm" placeholder={t('furniture.noFiller')} />
         <OptionField name="rightFillerMm" placeholder={t('furniture.noFiller')} />
       </Columns>

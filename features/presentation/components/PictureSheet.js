@@ -108,7 +108,11 @@ export default function PictureSheet({ subject, isTrial, onClose }) {
         </ActionBar>
       ) : (
         <ActionBar>
-          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            variant="secondary"
+            label={t(error ? 'common.close' : 'common.cancel')}
+            onPress={onClose}
+          />
         </ActionBar>
       )}
     </BottomSheet>

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Toolbar from '../../../components/common/Toolbar';
 import { DecorSwatch } from '../../../components/DecorPicker';
 import { COLORS, SPACING } from '../../../constants/theme';
@@ -20,6 +20,12 @@ const FIELD_ICONS = {
   worktop: 'layers-outline',
 };
 const WHITE_BOARD = { finish: 'white', decor: null };
+const SWATCH_WIDTH = 72;
+
+function RowSwatch(props) {
+  const { fontScale } = useWindowDimensions();
+  return <DecorSwatch style={{ width: SWATCH_WIDTH * fontScale }} {...props} />;
+}
 
 /** surface is the { finish, decor } on trial, or undefined for that of module. */
 function DecorSwatches({ module, surface, onChange }) {
@@ -33,19 +39,17 @@ function DecorSwatches({ module, surface, onChange }) {
   ];
   return (
     <>
-      <DecorSwatch
+      <RowSwatch
         surface={{ finish: frontFinish, decor: frontDecor }}
         label={t('presentation.asDesigned')}
         isSelected={!surface}
-        style={styles.swatch}
         onPress={() => onChange(undefined)}
       />
       {options.map((option) => (
-        <DecorSwatch
+        <RowSwatch
           key={getSurfaceKey(option)}
           surface={option}
           isSelected={Boolean(surface) && getSurfaceKey(surface) === getSurfaceKey(option)}
-          style={styles.swatch}
           onPress={() => onChange(option)}
         />
       ))}
@@ -56,7 +60,7 @@ function DecorSwatches({ module, surface, onChange }) {
 function StyleSwatches({ choices, value, onChange }) {
   const { t } = useTranslation();
   return Object.entries(choices).map(([key, { color, material }]) => (
-    <DecorSwatch
+    <RowSwatch
       key={key}
       surface={{
         finish: material === 'planks' ? 'woodgrain' : 'coloured',
@@ -64,7 +68,6 @@ function StyleSwatches({ choices, value, onChange }) {
       }}
       label={t(`presentation.choices.${key}`)}
       isSelected={key === value}
-      style={styles.swatch}
       onPress={() => onChange(key)}
     />
   ));
@@ -129,5 +132,4 @@ const styles = StyleSheet.create({
   panel: { backgroundColor: COLORS.card },
   // Two lines of a label fit, so the canvas above keeps its size from row to row.
   swatches: { minHeight: 84, padding: SPACING.xs },
-  swatch: { width: 72 },
 });

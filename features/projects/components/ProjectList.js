@@ -178,7 +178,7 @@ const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   filter: { paddingHorizontal: SPACING.xs },
   // Its label takes two lines before the filters take two rows.
-  longFilter: { flexBasis: '30%', flexGrow: 4 },
+  longFilter: { flexBasis: '27%', flexGrow: 4 },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -58,7 +58,7 @@ export async function designBedroom(page) {
   await tapButtons(page, 'Peças', /^Vão 1 · Porta 1/);
   await tapCheckbox(page, 'Espelho colado na face');
   await tapButtons(page, 'Salvar', 'Interior');
-  await fillField(page, 'Prat. de cima', '1750');
+  await fillField(page, 'Prat. sup.', '1750');
 
   await tapButtons(page, 'Voltar', 'Parede à esquerda', 'Obstáculo', 'Cama', 'Adicionar');
   await tapTab(page, 'Móveis');
