@@ -64,9 +64,11 @@ export function summarizeRowMachining(t, row) {
     });
     return uniq(texts).map((text) => ({ text, qty }));
   });
+  // The qty of a row on one sheet counts only the parts there, and its variants all of them.
+  const rowQty = sumBy(variantRows, 'qty');
   const summaries = Object.entries(groupBy(entries, 'text')).map(([text, group]) => {
     const qty = sumBy(group, 'qty');
-    return qty === row.qty ? text : t('cutting.machining.share', { text, qty, rowQty: row.qty });
+    return qty === rowQty ? text : t('cutting.machining.share', { text, qty, rowQty });
   });
   const labels = without(
     variantRows.map(({ variant }) => variant.label),

@@ -1,9 +1,12 @@
 import { buildWorkshopCutList } from '../../../lib/cutList/cutPlan';
 import { listRows } from '../../../lib/cutList/partTable';
+import { listPlacedRows } from '../../../lib/cutList/sheetDiagram';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
 import { listCupCenters } from '../../../lib/machining/hinges';
+import { summarizeRowMachining } from '../../../lib/machining/labels';
 import { deriveMachining } from '../../../lib/machining/operations';
 import { splitByVariant } from '../../../lib/machining/variants';
+import { createI18n } from '../../../locales';
 import { CUTTING_SETTINGS } from '../../support/cutListFixtures';
 import { buildPreset } from '../furniture/support/inspectParts';
 
@@ -174,4 +177,14 @@ describe('variants', () => {
       expect.stringMatching(/^\d+ ×8$/),
     ]);
   });
+});
+
+test('a row that has one of its two parts on a sheet keeps its machining summary', () => {
+  const { t } = createI18n('en');
+  const [row] = listRows(buildWorkshopCutList([buildPreset('base')], CUTTING_SETTINGS));
+
+  const [placedRow] = listPlacedRows([{ row }]);
+
+  expect([row.qty, placedRow.qty]).toEqual([2, 1]);
+  expect(summarizeRowMachining(t, placedRow)).toBe(summarizeRowMachining(t, row));
 });
