@@ -1,5 +1,6 @@
+import { getFrontFace } from './builders/buildCarcass';
 import { getApplianceOpening } from './builders/buildContents';
-import { centerSpan, getWholeFace } from './builders/partSpecs';
+import { centerSpan } from './builders/partSpecs';
 import { listLayouts } from './zones/layOutZones';
 import { containsZone, hasAppliance } from './zones/zoneTree';
 
@@ -27,10 +28,11 @@ function getFridgeFace({ zone, parent, opening, face }) {
 
 function getWorktopApplianceBox(module) {
   const { maxWidthMm, widthRatio, depthInsetRatio, heightMm } = WORKTOP_APPLIANCE;
-  const widthMm = Math.min(maxWidthMm, Math.round(module.widthMm * widthRatio));
+  const face = getFrontFace(module);
+  const widthMm = Math.min(maxWidthMm, Math.round((face.maxX - face.minX) * widthRatio));
   const insetMm = Math.round(module.depthMm * depthInsetRatio);
   return {
-    ...centerSpan(getWholeFace(module), widthMm),
+    ...centerSpan(face, widthMm),
     minY: module.heightMm,
     maxY: module.heightMm + heightMm,
     minZ: insetMm,

@@ -83,6 +83,12 @@ function centerOnPanel(design, space, obstacle) {
   return centerOn(orientItem(space, obstacle, getWallBox(panel).maxZ), getWallBox(panel));
 }
 
+/** Returns a fridge at the front end of a side wall, which leaves the back corner to the runs, or null. */
+function moveToSideWallEnd(space, obstacle) {
+  const isOnSideWall = obstacle.type === 'fridge' && ['left', 'right'].includes(space.wall);
+  return isOnSideWall ? moveToRunEnd(space, obstacle, getObstacleTraits(obstacle).sideGapMm) : null;
+}
+
 function moveToUsualPosition(design, space, obstacle) {
   const { type } = obstacle;
   return (
@@ -90,6 +96,7 @@ function moveToUsualPosition(design, space, obstacle) {
     centerOnType(design, obstacle, ALIGNMENT_TYPES[type] ?? []) ||
     (WALL_CENTERED_TYPES.includes(type) && centerOnWall(space, obstacle)) ||
     (type in RUN_END_DISTANCES_MM && moveToRunEnd(space, obstacle, RUN_END_DISTANCES_MM[type])) ||
+    moveToSideWallEnd(space, obstacle) ||
     moveToRunStart(space, obstacle)
   );
 }

@@ -12,9 +12,13 @@ export function listItems({ modules, obstacles }) {
   return [...modules, ...obstacles];
 }
 
-export function listPanels({ modules }, wall) {
-  return modules.filter(
-    (module) => getModuleTraits(module).body === 'panel' && getItemWall(module) === wall,
+export function listModulesOnWall({ modules }, wall) {
+  return modules.filter((module) => getItemWall(module) === wall);
+}
+
+export function listPanels(design, wall) {
+  return listModulesOnWall(design, wall).filter(
+    (module) => getModuleTraits(module).body === 'panel',
   );
 }
 

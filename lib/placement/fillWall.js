@@ -1,44 +1,33 @@
-// Fills the free width of a wall from the presets, row by row. A row is a function from a design and
-// a context to its spans (see kitchenRuns.js). The context is { wall, options, buildModule(presetKey),
-// getClearSpace(design, module) }.
-import differenceBy from 'lodash/differenceBy';
-import sumBy from 'lodash/sumBy';
+// Fills the free width of a wall from the presets, row by row (see rows.js).
+import difference from 'lodash/difference';
+import findLast from 'lodash/findLast';
+import memoize from 'lodash/memoize';
 import times from 'lodash/times';
-import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
 import { UserError } from '../../utils/UserError';
 import { rebuildModule } from '../furniture/buildModuleParts';
-import { canHaveBlindCorner, getModuleTraits, getPreset } from '../furniture/traits';
-import { getFace } from '../geometry/boxes';
+import { getModuleTraits, getPreset } from '../furniture/traits';
 import { getRangeLength } from '../geometry/ranges';
-import { getNextModuleNumber } from '../rooms/design';
-import { isObstacle } from '../rooms/obstacleTypes';
 import { addFittedModule } from './addModule';
-import { addClearances } from './clearances';
-import { deleteItem, findModule, insertItem } from './designItems';
-import { attemptEdit, finishEdit, measureCorner } from './finishEdit';
-import { makeCornerBlind } from './fixes';
+import { findModule, listModulesOnWall } from './designItems';
+import { attemptEdit } from './finishEdit';
 import {
-  listBaseSpans,
-  listMicrowaveSpans,
-  listWallCabinetSpans,
-  MAX_PAIRED_DOOR_MM,
-} from './kitchenRuns';
+  assignCorners,
+  assignFixtures,
+  isUnedited,
+  listCornerBlockers,
+  listCornerSides,
+  listRunModules,
+  readRunOptions,
+  setOptions,
+} from './kitchenPlan';
+import { BASE_ROW, getClearSpace, listMicrowaveSpans, WALL_CABINET_ROW } from './kitchenRuns';
 import { buildPresetModule } from './presetModules';
-import { listTouchingModules } from './pushing';
-import { FILLER_MM, getFillerMm, isInCorner, isSideExposed, needsCover } from './sideParts';
+import { addRow, freeBlockedFronts } from './rows';
 import { orientItem } from './slots';
 import { getWallSpace, listFreeRanges } from './space';
 import { listHighCabinets } from './stacking';
-import {
-  alignFace,
-  getItemWall,
-  getOuterWidthMm,
-  getSide,
-  getWallBox,
-  getWallCarcassBox,
-  SIDE_DIRECTIONS,
-} from './walls';
-import { getWarningKey, listPlacementWarnings } from './warnings';
+import { getItemWall, getWallBox, WALLS } from './walls';
 
 const MIN_WARDROBE_MM = 500;
 const MIN_SLIDING_SPAN_MM = 1300;
@@ -46,9 +35,8 @@ const MIN_SLIDING_SPAN_MM = 1300;
 const MAX_WARDROBE_MM = 2700;
 const OVERHEAD_BOX_MM = 400;
 
-const UNCOVERED_END = { fillerMm: 0, isCovered: false };
-
-function listWardrobeSpans(design, { options, buildModule, getClearSpace }) {
+function listWardrobeSpans(design, run) {
+  const { options, buildModule } = run;
   const topMm = options.hasOverheadBoxes ? design.room.heightMm - OVERHEAD_BOX_MM : Infinity;
   function buildWardrobe(presetKey) {
     const module = buildModule(presetKey);
@@ -66,148 +54,74 @@ function listWardrobeSpans(design, { options, buildModule, getClearSpace }) {
     return { ...range, planUnits };
   }
 
-  return listFreeRanges(getClearSpace(design, chosen), getWallBox(chosen), 'x')
+  return listFreeRanges(getClearSpace(design, run, chosen), getWallBox(chosen), 'x')
     .filter((range) => getRangeLength(range) >= MIN_WARDROBE_MM)
     .map(createSpan);
 }
 
 /**
- * Returns the modules of span, side by side. Each end is { fillerMm, isCovered }. The millimetres
- * that do not divide evenly go to a filler or, without one, to the last module.
+ * Returns design with a box up to the ceiling on each high module of the wall that has space. Each
+ * has the materials of earlierBox, if there is one, or else of the module under it.
  */
-function buildSpanModules(span, [left, right], coverMm) {
-  const getEndMm = ({ fillerMm, isCovered }) => fillerMm + (isCovered ? coverMm : 0);
-  const range = { min: span.min + getEndMm(left), max: span.max - getEndMm(right) };
-  const units = span.planUnits(range);
-  const remainderMm = getRangeLength(range) - sumBy(units, 'widthMm');
-  const remainderEnd = [right, left].find(({ fillerMm }) => fillerMm > 0);
-  const getFillerWidthMm = (end) => end.fillerMm + (end === remainderEnd ? remainderMm : 0);
+function addOverheadBoxes(design, { wall, options, buildModule, createId, earlierBox }) {
+  if (!options.hasOverheadBoxes) return design;
 
-  let x = span.min;
-  return units.map((unit, index) => {
-    const isLast = index === units.length - 1;
-    const [leftEnd, rightEnd] = [
-      index === 0 ? left : UNCOVERED_END,
-      isLast ? right : UNCOVERED_END,
-    ];
-    const module = rebuildModule(unit.module, {
-      widthMm: unit.widthMm + (isLast && !remainderEnd ? remainderMm : 0),
-      leftCover: leftEnd.isCovered,
-      rightCover: rightEnd.isCovered,
-      constructionOptions: {
-        leftFillerMm: getFillerWidthMm(leftEnd),
-        rightFillerMm: getFillerWidthMm(rightEnd),
-      },
-    });
-    const placedModule = alignFace(module, -1, x);
-    x = getWallBox(placedModule).maxX;
-    return placedModule;
-  });
-}
-
-/** Returns the width of the filler of another row at the same end, so that the doors line up. */
-function getRowFillerMm({ occupants }, module, direction) {
-  const endX = getFace(getWallBox(module), 'x', direction);
-  const fillersMm = occupants
-    .filter(
-      ({ item, box }) =>
-        !isObstacle(item) &&
-        item.rotationDeg === module.rotationDeg &&
-        getFace(box, 'x', direction) === endX,
-    )
-    .map(({ item }) => getFillerMm(item, direction));
-  return Math.max(FILLER_MM, ...fillersMm);
-}
-
-function chooseEnd(space, module, direction) {
-  const { blindSide, sharesCovers } = getModuleTraits(module);
-  if (blindSide === getSide(direction)) return UNCOVERED_END;
-  if (isInCorner(space, module, getWallCarcassBox(module), direction)) {
-    return { fillerMm: getRowFillerMm(space, module, direction), isCovered: false };
-  }
-  const isCovered = (sharesCovers ? isSideExposed : needsCover)(space, module, direction);
-  return { fillerMm: 0, isCovered };
-}
-
-/** Returns design with the modules of spans. A span that cannot be built stays empty. */
-function addSpans(design, spans, { wall, createId }) {
-  // What an end needs depends on the neighbouring spans, so all are first built with uncovered ends.
-  const uncoveredRuns = spans
-    .map((span) => ({
-      span,
-      modules: attemptEdit(() => buildSpanModules(span, [UNCOVERED_END, UNCOVERED_END], 0)),
-    }))
-    .filter(({ modules }) => modules);
-  const uncoveredModules = uncoveredRuns.flatMap(({ modules }) => modules);
-  const space = getWallSpace(
-    { ...design, modules: [...design.modules, ...uncoveredModules] },
-    wall,
-  );
-  const modules = uncoveredRuns.flatMap(({ span, modules: [first, ...others] }) => {
-    const ends = [chooseEnd(space, first, -1), chooseEnd(space, others.at(-1) ?? first, 1)];
-    const coverMm = first.constructionOptions.frontThicknessMm;
-    return attemptEdit(() => buildSpanModules(span, ends, coverMm)) ?? [];
-  });
-  const addNumbered = (result, module) =>
-    insertItem(result, { ...module, id: createId(), number: getNextModuleNumber(result) });
-  return finishEdit(design, modules.reduce(addNumbered, design));
-}
-
-/** Returns design without a narrow corner module, and with its neighbour blind over its width. */
-function mergeCornerModule(design, moduleId) {
-  const module = findModule(design, moduleId);
-  const corner = measureCorner(design, module);
-  const direction = SIDE_DIRECTIONS[corner.side];
-  const neighbour = listTouchingModules(design, module, -direction).find(
-    (other) => other.yMm === module.yMm && other.heightMm === module.heightMm,
-  );
-  const isPlain = canHaveBlindCorner(module) && !getModuleTraits(module).fixtureType;
-  if (!neighbour || !isPlain || getModuleTraits(neighbour).fixtureType === 'cooktop') return null;
-  const growthMm = getOuterWidthMm(module);
-  const doorsMm = neighbour.widthMm + module.widthMm - corner.adjoiningDepthMm - FILLER_MM;
-  if (doorsMm > 2 * MAX_PAIRED_DOOR_MM) return null;
-  return makeCornerBlind(deleteItem(design, moduleId), neighbour.id, { growthMm, direction });
-}
-
-/** Returns nextDesign with a blind corner for each front that it newly blocks, or null. */
-function freeBlockedFronts(design, nextDesign) {
-  const listBlockedFronts = (checked) =>
-    listPlacementWarnings(checked).filter(({ type }) => type === 'blockedFront');
-  const knownWarnings = listBlockedFronts(design);
-  const listNewWarnings = (checked) =>
-    differenceBy(listBlockedFronts(checked), knownWarnings, getWarningKey);
-
-  let freedDesign = nextDesign;
-  for (const { item } of uniqBy(listNewWarnings(nextDesign), 'item.id')) {
-    const current = freedDesign;
-    if (!listNewWarnings(current).some((warning) => warning.item.id === item.id)) continue;
-    freedDesign =
-      attemptEdit(() => makeCornerBlind(current, item.id) ?? mergeCornerModule(current, item.id)) ??
-      current;
-  }
-  return listNewWarnings(freedDesign).length === 0 ? freedDesign : null;
-}
-
-/** Runs a row up to the adjoining runs if their corners can be made blind, or else clear of them. */
-function addRow(design, listSpans, context) {
-  function addClearSpans(avoidsFronts) {
-    const getClearSpace = (current, module) =>
-      addClearances(current, getWallSpace(current, context.wall), module, { avoidsFronts });
-    return addSpans(design, listSpans(design, { ...context, getClearSpace }), context);
-  }
-  return freeBlockedFronts(design, addClearSpans(false)) ?? addClearSpans(true);
-}
-
-/** Returns design with a box up to the ceiling on each high module of the wall that has space. */
-function addOverheadBoxes(design, { wall, buildModule, createId }) {
   return listHighCabinets(design, wall).reduce((result, module) => {
     const placement = { side: 'above', neighbourId: module.id, fillsToCeiling: true };
-    const box = { ...buildModule('overheadBox', module), id: createId() };
+    const box = { ...buildModule('overheadBox', earlierBox ?? module), id: createId() };
     return (
       attemptEdit(() => freeBlockedFronts(result, addFittedModule(result, box, placement))) ??
       result
     );
   }, design);
+}
+
+/** Returns design with a row on each of runs, in the order that closes their corners. */
+function addCorneredRows(design, row, runs) {
+  return assignCorners(design, row, runs).reduce(
+    (result, run) => addRow(result, row.listSpans, run),
+    design,
+  );
+}
+
+/** A niche for which run has no space goes to another of runs. */
+function addMicrowave(design, run, runs) {
+  if (!run.options.hasMicrowave) return design;
+  const hostRun = [run, ...without(runs, run)]
+    .map((other) => setOptions(other, { cornerSides: listCornerSides(other, runs) }))
+    .find((other) => listMicrowaveSpans(design, other).length > 0);
+  return hostRun ? addRow(design, listMicrowaveSpans, hostRun) : design;
+}
+
+function addKitchen(design, runs) {
+  const baseDesign = addCorneredRows(design, BASE_ROW, runs);
+  const nicheDesign = runs.reduce((result, run) => addMicrowave(result, run, runs), baseDesign);
+  const upperRuns = runs.filter(({ options }) => options.hasWallCabinets);
+  return runs.reduce(addOverheadBoxes, addCorneredRows(nicheDesign, WALL_CABINET_ROW, upperRuns));
+}
+
+/**
+ * Returns design with run and the earlier proposals for the other walls, planned as one kitchen.
+ * Returns null if none has doors in a corner of run, or if the plan would lose a sink or cooktop.
+ */
+function replanKitchen(design, run, createRun) {
+  const blockingWalls = listCornerBlockers(design, run.wall).map(getItemWall);
+  if (blockingWalls.length === 0) return null;
+  // A gap in a run was left on purpose, so that run is no longer a proposal.
+  const isFull = (other) =>
+    addKitchen(design, [setOptions(other, { hasMicrowave: false })]).modules.length ===
+    design.modules.length;
+  const proposedRuns = without(WALLS, run.wall)
+    .map((wall) => createRun(wall, readRunOptions(design, wall)))
+    .filter((other) => isUnedited(design, other) && isFull(other));
+  if (!proposedRuns.some(({ wall }) => blockingWalls.includes(wall))) return null;
+
+  const proposedModules = proposedRuns.flatMap(({ wall }) => listRunModules(design, wall));
+  const clearedDesign = { ...design, modules: difference(design.modules, proposedModules) };
+  const plannedDesign = addKitchen(clearedDesign, assignFixtures(clearedDesign, proposedRuns, run));
+  const countFixtures = ({ modules }) =>
+    modules.filter((module) => getModuleTraits(module).fixtureType).length;
+  return countFixtures(plannedDesign) >= countFixtures(design) ? plannedDesign : null;
 }
 
 /** Returns the options of fillWall that suit what the room already has. */
@@ -237,22 +151,26 @@ export function getDefaultFillOptions({ modules, obstacles }, wall) {
  * the fields of getDefaultFillOptions. Throws a UserError if nothing fits.
  */
 export function fillWall(design, wall, options, { settings, createId }) {
-  const space = getWallSpace(design, wall);
-  const buildModule = (presetKey, previousModule) =>
-    orientItem(space, buildPresetModule(design, getPreset(presetKey), settings, previousModule));
-  const context = { wall, options, buildModule, createId };
-  const kitchenRows = [
-    listBaseSpans,
-    options.hasMicrowave && listMicrowaveSpans,
-    options.hasWallCabinets && listWallCabinetSpans,
-  ].filter(Boolean);
-  const rows = options.layout === 'kitchen' ? kitchenRows : [listWardrobeSpans];
+  function createRun(runWall, runOptions) {
+    const space = getWallSpace(design, runWall);
+    const buildModule = (presetKey, previousModule) =>
+      orientItem(space, buildPresetModule(design, getPreset(presetKey), settings, previousModule));
+    return {
+      wall: runWall,
+      options: runOptions,
+      buildModule: memoize(buildModule, (presetKey, previous) => `${presetKey} ${previous?.id}`),
+      createId,
+      avoidsFronts: false,
+      earlierBox: findLast(design.modules, { presetKey: 'overheadBox' }),
+    };
+  }
 
-  const rowsDesign = rows.reduce((result, listSpans) => addRow(result, listSpans, context), design);
-  const filledDesign = options.hasOverheadBoxes
-    ? addOverheadBoxes(rowsDesign, context)
-    : rowsDesign;
-  if (getNextModuleNumber(filledDesign) === getNextModuleNumber(design)) {
+  const run = createRun(wall, options);
+  const filledDesign =
+    options.layout === 'kitchen'
+      ? (replanKitchen(design, run, createRun) ?? addKitchen(design, [run]))
+      : addOverheadBoxes(addRow(design, listWardrobeSpans, run), run);
+  if (listModulesOnWall(filledDesign, wall).every(({ id }) => findModule(design, id))) {
     throw new UserError('design.errors.nothingToFill');
   }
   return filledDesign;

@@ -35,6 +35,8 @@ import {
 import { getWarningKey, listPlacementWarnings } from './warnings';
 
 const MIN_BLIND_DOOR_MM = 300;
+/** The width of doors that a sink or a cooktop needs under it. */
+export const MIN_FIXTURE_MM = 600;
 // A module that is too narrow for a fixed panel and a door is widened by the first that suffices.
 const BLIND_GROWTHS_MM = [0, 200, 400, 600];
 const MAX_FIX_COUNT = 2;
@@ -48,7 +50,8 @@ const MINOR_TYPES = ['filler', 'cover'];
 function buildBlindCorner(module, corner) {
   const blindModule = attemptEdit(() => setBlindCorner(module, corner));
   const doors = blindModule && findMergedFrontClearance(blindModule, getItemWall(module));
-  return doors && getLength(doors.box, 'x') >= MIN_BLIND_DOOR_MM ? blindModule : null;
+  const minMm = getModuleTraits(module).fixtureType ? MIN_FIXTURE_MM : MIN_BLIND_DOOR_MM;
+  return doors && getLength(doors.box, 'x') >= minMm ? blindModule : null;
 }
 
 /** Returns module widened over the filler in its corner, which the adjoining run would hide. */

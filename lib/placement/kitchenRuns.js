@@ -2,34 +2,56 @@
 // which returns [{ module, widthMm }] from left to right for what its fillers and covers leave.
 // All the doors of a span have one width, and a module takes one or two of them.
 import clamp from 'lodash/clamp';
+import compact from 'lodash/compact';
 import findLast from 'lodash/findLast';
+import isNull from 'lodash/isNull';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import takeRightWhile from 'lodash/takeRightWhile';
+import takeWhile from 'lodash/takeWhile';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 import { rebuildModule } from '../furniture/buildModuleParts';
+import { LENGTH_RANGES } from '../furniture/schemas';
 import { getModuleTraits, setBlindCorner } from '../furniture/traits';
-import { getCenter, getLength, getRange, setRange } from '../geometry/boxes';
+import { getCenter, getLength, getRange, isOverlappingOnAxis, setRange } from '../geometry/boxes';
 import { getRangeLength, subtractRanges } from '../geometry/ranges';
 import { isObstacle } from '../rooms/obstacleTypes';
-import { findMergedFrontClearance, getAirGapClearance, listHobClearances } from './clearances';
+import {
+  addClearances,
+  findMergedFrontClearance,
+  getAirGapClearance,
+  listHobClearances,
+} from './clearances';
+import { MIN_FIXTURE_MM } from './fixes';
 import { getModuleBox } from './moduleBox';
-import { listFreeRanges } from './space';
+import { getWallSpace, listFreeRanges } from './space';
 import { convertToWallBox, getItemWall, getWallBox } from './walls';
 
 // Behind a pair of wider doors, a shelf would sag.
 export const MAX_PAIRED_DOOR_MM = 455;
 const MAX_SINGLE_DOOR_MM = 600;
 const MIN_BASE_MM = 300;
-const MIN_WALL_CABINET_MM = 250;
+export const MIN_WALL_CABINET_MM = 250;
 const MIN_SPICE_RACK_MM = 150;
-const MIN_FIXTURE_SPAN_MM = 600;
 const MIN_SHORT_CABINET_MM = 300;
 // A lower wall cabinet has a flap.
 const MIN_HINGED_CABINET_MM = 450;
 // An opening of 560, two sides, a filler and a cover.
 const MICROWAVE_SPAN_MM = 670;
+// Added to the distance of a position that is taken only if there is no other.
+const POOR_POSITION_MM = 10000;
+
+/** The obstacles that locate a fixture, in order of preference. */
+export const SINK_POINT_TYPES = ['water', 'drain', 'window'];
+export const COOKTOP_POINT_TYPES = ['hood', 'gas'];
+
+/** Returns the space of the wall of run, with the clearances that module must stay out of. */
+export function getClearSpace(design, { wall, avoidsFronts }, module) {
+  return addClearances(design, getWallSpace(design, wall), module, { avoidsFronts });
+}
 
 /** Returns the width of the fixed panel of a blind corner. */
 function getBlindWidthMm(module) {
@@ -39,14 +61,17 @@ function getBlindWidthMm(module) {
 
 /** Returns [left, right]: a blind corner for each end of range that is in one of cornerSides, or null. */
 function listCornerModules({ roomBox }, range, cornerSides, buildCorner) {
-  const isAtWall = { left: range.min === roomBox.minX, right: range.max === roomBox.maxX };
-  return ['left', 'right'].map((side) => {
-    if (!cornerSides.includes(side) || !isAtWall[side]) return null;
+  const wallGapsMm = { left: range.min - roomBox.minX, right: roomBox.maxX - range.max };
+  const corners = ['left', 'right'].map((side) => {
+    if (!cornerSides.includes(side)) return null;
+    // A column in the corner takes the place of part of the fixed panel.
     const module = buildCorner();
-    const { adjoiningDepthMm } = getModuleTraits(module);
-    const isWideEnough = getRangeLength(range) >= module.widthMm * cornerSides.length;
-    return isWideEnough ? setBlindCorner(module, { side, adjoiningDepthMm }) : null;
+    const widthMm = module.widthMm - wallGapsMm[side];
+    const adjoiningDepthMm = getModuleTraits(module).adjoiningDepthMm - wallGapsMm[side];
+    if (adjoiningDepthMm < LENGTH_RANGES.adjoiningDepthMm.minMm) return null;
+    return rebuildModule(setBlindCorner(module, { side, adjoiningDepthMm }), { widthMm });
   });
+  return sumBy(compact(corners), 'widthMm') <= getRangeLength(range) ? corners : [null, null];
 }
 
 /** Returns { doorMm, startX, cells }. A cell is one door: null, or the unit that it belongs to. */
@@ -85,7 +110,7 @@ function fillFreeCells(division, module) {
 }
 
 /** Returns the x of the middle of the first obstacle on wall that is one of types, or undefined. */
-function findObstacleX({ obstacles }, wall, types) {
+export function findObstacleX({ obstacles }, wall, types) {
   const [obstacle] = types.flatMap((type) =>
     obstacles.filter((other) => other.type === type && getItemWall(other) === wall),
   );
@@ -94,7 +119,7 @@ function findObstacleX({ obstacles }, wall, types) {
 
 /** Returns { range, x } for a sink or cooktop: at pointX, or else at a share of the widest range. */
 function locateFixture(ranges, pointX, widestShare) {
-  const usableRanges = ranges.filter((range) => getRangeLength(range) >= MIN_FIXTURE_SPAN_MM);
+  const usableRanges = ranges.filter((range) => getRangeLength(range) >= MIN_FIXTURE_MM);
   if (pointX !== undefined) {
     const getDistanceMm = ({ min, max }) => Math.abs(clamp(pointX, min, max) - pointX);
     return { range: minBy(usableRanges, getDistanceMm), x: pointX };
@@ -105,8 +130,8 @@ function locateFixture(ranges, pointX, widestShare) {
 
 /** Returns { sink, cooktop }. One without a point of its own goes to the half that the other leaves. */
 function locateFixtures(design, wall, ranges, { hasSink, hasCooktop }) {
-  const waterX = findObstacleX(design, wall, ['water', 'drain', 'window']);
-  const gasX = findObstacleX(design, wall, ['hood', 'gas']);
+  const waterX = findObstacleX(design, wall, SINK_POINT_TYPES);
+  const gasX = findObstacleX(design, wall, COOKTOP_POINT_TYPES);
   const middleX = locateFixture(ranges, undefined, 0.5).x;
   const isSinkOnRight = waterX === undefined ? gasX < middleX : waterX > middleX;
   const offsetShare = hasSink && hasCooktop ? 0.22 : 0;
@@ -117,34 +142,70 @@ function locateFixtures(design, wall, ranges, { hasSink, hasCooktop }) {
   };
 }
 
-/** Returns the spans under the worktop. context is described in fillWall.js. */
-export function listBaseSpans(design, context) {
-  const { wall, options, buildModule, getClearSpace } = context;
+/** Returns whether a cooktop in the two cells from index would touch the sink or be under a window. */
+function isPoorCooktopPosition({ obstacles }, wall, { doorMm, startX, cells }, index) {
+  const minX = startX + index * doorMm;
+  const isOverCooktop = (window) =>
+    isOverlappingOnAxis(getWallBox(window), { minX, maxX: minX + 2 * doorMm }, 'x');
+  return (
+    [cells[index - 1], cells[index + 2]].some((unit) => unit?.module.presetKey === 'sinkBase') ||
+    obstacles.some(
+      (item) => item.type === 'window' && getItemWall(item) === wall && isOverCooktop(item),
+    )
+  );
+}
+
+/** Returns whether taking the cell at index would leave a single door on both sides of it. */
+function isSplittingPairs({ cells }, index) {
+  return [
+    takeRightWhile(cells.slice(0, index), isNull),
+    takeWhile(cells.slice(index + 1), isNull),
+  ].every((freeCells) => freeCells.length % 2 === 1);
+}
+
+/** Returns the spans under the worktop. run is described in rows.js. */
+export function listBaseSpans(design, run) {
+  const { wall, options, buildModule } = run;
   const base = buildModule('base');
-  const space = getClearSpace(design, base);
+  const space = getClearSpace(design, run, base);
   const ranges = listFreeRanges(space, getWallBox(base), 'x').filter(
     (range) => getRangeLength(range) >= MIN_SPICE_RACK_MM,
   );
   const { sink, cooktop } = locateFixtures(design, wall, ranges, options);
   const drawerRange = sink.range ?? maxBy(ranges, getRangeLength);
 
-  function planBases(range, innerRange) {
+  const hasCooktopPoint = findObstacleX(design, wall, COOKTOP_POINT_TYPES) !== undefined;
+
+  function planBases(range, corners, innerRange) {
     const widthMm = getRangeLength(innerRange);
     if (widthMm < MIN_BASE_MM) return [{ module: buildModule('spiceRack'), widthMm }];
-    const corners = listCornerModules(space, range, options.cornerSides, () =>
-      buildModule('cornerBase'),
-    );
     const division = divideIntoDoors(innerRange, corners);
-    const assignNear = (presetKey, doorCount, x) =>
-      assignCells(division, buildModule(presetKey), doorCount, (centerX) => Math.abs(centerX - x));
+    function assignNear(presetKey, doorCount, x, isPoor = () => false) {
+      const getCost = (centerX, index) =>
+        Math.abs(centerX - x) + (isPoor(index) ? POOR_POSITION_MM : 0);
+      assignCells(division, buildModule(presetKey), doorCount, getCost);
+    }
     const fixtureDoorCount = Math.min(2, division.cells.length);
     if (range === sink.range) assignNear('sinkBase', fixtureDoorCount, sink.x);
-    if (range === cooktop.range) assignNear('cooktopBase', fixtureDoorCount, cooktop.x);
-    if (range === drawerRange) assignNear('drawerBank', 1, (range.min + range.max) / 2);
+    if (range === cooktop.range) {
+      const isPoor = (index) =>
+        !hasCooktopPoint && isPoorCooktopPosition(design, wall, division, index);
+      assignNear('cooktopBase', fixtureDoorCount, cooktop.x, isPoor);
+    }
+    if (range === drawerRange) {
+      const isPoor = (index) => isSplittingPairs(division, index);
+      assignNear('drawerBank', 1, (range.min + range.max) / 2, isPoor);
+    }
     return fillFreeCells(division, base);
   }
 
-  return ranges.map((range) => ({ ...range, planUnits: (inner) => planBases(range, inner) }));
+  return ranges.map((range) => {
+    const corners = listCornerModules(space, range, options.cornerSides, () =>
+      buildModule('cornerBase'),
+    );
+    const planUnits = (inner) => planBases(range, corners, inner);
+    return { ...range, hasBlindCorner: corners.some(Boolean), planUnits };
+  });
 }
 
 /** Returns the clearances over the hobs, as wide as their base or their gap in the run. */
@@ -157,19 +218,19 @@ function listHobOccupants(design, wall) {
   });
 }
 
-function getUpperSpace(design, { wall, getClearSpace }, module) {
-  const space = getClearSpace(design, module);
-  return { ...space, occupants: [...space.occupants, ...listHobOccupants(design, wall)] };
+function getUpperSpace(design, run, module) {
+  const space = getClearSpace(design, run, module);
+  return { ...space, occupants: [...space.occupants, ...listHobOccupants(design, run.wall)] };
 }
 
 /** Returns the span of a microwave niche, as near to an end of the wall as it fits, or none. */
-export function listMicrowaveSpans(design, context) {
-  const { options, buildModule } = context;
+export function listMicrowaveSpans(design, run) {
+  const { options, buildModule } = run;
   const niche = buildModule('microwaveNiche');
   const module = { ...niche, yMm: getWallBox(buildModule('wall')).maxY - niche.heightMm };
-  const space = getUpperSpace(design, context, module);
+  const space = getUpperSpace(design, run, module);
   const { minX, maxX } = space.roomBox;
-  const cornerMm = buildModule('cornerWall').widthMm * options.cornerSides.length;
+  const cornerMm = buildModule('cornerWall').widthMm;
   const cornerRanges = options.cornerSides.map((side) =>
     side === 'left' ? { min: minX, max: minX + cornerMm } : { min: maxX - cornerMm, max: maxX },
   );
@@ -192,11 +253,11 @@ export function listMicrowaveSpans(design, context) {
 }
 
 /** Returns the spans of wall cabinets: shorter ones over a window, a hob, a hood or a fridge. */
-export function listWallCabinetSpans(design, context) {
-  const { options, buildModule } = context;
+export function listWallCabinetSpans(design, run) {
+  const { options, buildModule } = run;
   const cabinet = buildModule('wall');
   const box = getWallBox(cabinet);
-  const space = getUpperSpace(design, context, cabinet);
+  const space = getUpperSpace(design, run, cabinet);
   const isUsable = (range) => getRangeLength(range) >= MIN_WALL_CABINET_MM;
   const fullRanges = listFreeRanges(space, box, 'x').filter(isUsable);
   const shortRanges = listFreeRanges(space, { ...box, minY: box.maxY - MIN_SHORT_CABINET_MM }, 'x')
@@ -215,6 +276,7 @@ export function listWallCabinetSpans(design, context) {
     const corners = listCornerModules(space, range, cornerSides, () => buildModule('cornerWall'));
     return {
       ...range,
+      hasBlindCorner: corners.some(Boolean),
       planUnits: (inner) => fillFreeCells(divideIntoDoors(inner, corners), module),
     };
   }
@@ -227,3 +289,6 @@ export function listWallCabinetSpans(design, context) {
     'min',
   );
 }
+
+export const BASE_ROW = { presetKey: 'base', listSpans: listBaseSpans };
+export const WALL_CABINET_ROW = { presetKey: 'wall', listSpans: listWallCabinetSpans };

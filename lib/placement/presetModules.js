@@ -14,7 +14,10 @@ import { getRoomBox } from './walls';
 function findPreviousModule(modules, preset) {
   const isSameLevel = (module) =>
     (getModuleTraits(module).level === 'upper') === (preset.traits?.level === 'upper');
-  return findLast(modules, isSameLevel) ?? modules.at(-1);
+  // An overhead box can have the materials of the wall cabinets, so no base continues it.
+  const isContinued = (module) =>
+    isSameLevel(module) && (module.presetKey !== 'overheadBox' || preset.key === 'overheadBox');
+  return findLast(modules, isContinued) ?? modules.at(-1);
 }
 
 /** Returns the greatest height at which module fits under ceilingMm and can be stood up there. */

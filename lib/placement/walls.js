@@ -20,6 +20,11 @@ export function getRunDirection(wall) {
   return wall === 'back' || wall === 'right' ? 1 : -1;
 }
 
+/** Returns the wall at the end of wall in direction. */
+export function getAdjoiningWall(wall, direction) {
+  return WALLS.at((WALLS.indexOf(wall) + direction) % WALLS.length);
+}
+
 export function getItemWall(item) {
   return WALLS.find((wall) => WALL_ROTATIONS[wall] === item.rotationDeg);
 }

@@ -6,10 +6,10 @@ import { isInside, isOverlapping, mergeBoxes, rotateBox } from '../geometry/boxe
 import { getModuleBox, getObstacleBox } from '../placement/moduleBox';
 import {
   convertToWallBox,
+  getAdjoiningWall,
   getItemWall,
   getWallBox,
   WALL_ROTATIONS,
-  WALLS,
 } from '../placement/walls';
 import { listWorktops } from '../rooms/worktops';
 import { getOpenModuleBox, listMainRuns } from '../scene/framing';
@@ -101,7 +101,7 @@ function listCurtains(model) {
 /** Returns the placement of prop on each wall beside a run, gapMm in front of the run. */
 function listSideWallPlacements(roomBox, run, prop, { yMm, gapMm }) {
   return [1, -1].map((step) => {
-    const wall = WALLS.at((WALLS.indexOf(run.wall) + step) % WALLS.length);
+    const wall = getAdjoiningWall(run.wall, step);
     const { minX, maxX } = convertToWallBox(run.box, wall);
     const xMm = step > 0 ? maxX + gapMm : minX - gapMm - prop.size[0];
     return placeProp(wall, prop, [xMm, yMm, convertToWallBox(roomBox, wall).minZ]);

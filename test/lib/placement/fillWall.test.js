@@ -2,15 +2,17 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import differenceBy from 'lodash/differenceBy';
 import without from 'lodash/without';
+import { changeOptions } from '../../../lib/furniture/changeOptions';
 import { isFrontPart } from '../../../lib/furniture/drawnParts';
 import { getModuleTraits } from '../../../lib/furniture/traits';
 import { listModuleWarnings } from '../../../lib/furniture/warnings';
 import { isInside } from '../../../lib/geometry/boxes';
+import { deleteItem, setItems } from '../../../lib/placement/designItems';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
 import { attemptEdit } from '../../../lib/placement/finishEdit';
 import { getItemBox } from '../../../lib/placement/moduleBox';
 import { getFreeWidthMm } from '../../../lib/placement/space';
-import { WALLS } from '../../../lib/placement/walls';
+import { getItemWall, WALLS } from '../../../lib/placement/walls';
 import { getWarningKey, listPlacementWarnings } from '../../../lib/placement/warnings';
 import { OBSTACLE_TYPES } from '../../../lib/rooms/obstacleTypes';
 import { listWorktops } from '../../../lib/rooms/worktops';
@@ -101,6 +103,95 @@ test.each([[['left']], [[]]])(
     expect(getFreeWidthMm(fillTestWall(design, 'left'), 'left')).toBe(0);
   },
 );
+
+test('the cooktop is neither beside the sink nor under the window', () => {
+  const design = fillTestWall(buildTestDesign(GALLEY, [{ type: 'window' }]));
+
+  const { maxX } = getItemBox(findFixture(design, 'cooktop'));
+  expect(maxX).toBeLessThan(getItemBox(design.obstacles[0]).minX);
+  expect(maxX).toBeLessThan(getItemBox(findFixture(design, 'sink')).minX);
+});
+
+describe('a U-shaped kitchen', () => {
+  const ROOM = { widthMm: 2400, depthMm: 2800, heightMm: 2600 };
+  const fillWalls = (design, walls) =>
+    walls.reduce((result, wall) => fillTestWall(result, wall), design);
+
+  describe.each([[['back', 'left', 'right']], [['left', 'right', 'back']]])(
+    'filled as %j',
+    (walls) => {
+      let design;
+
+      beforeAll(() => {
+        design = fillWalls(buildTestDesign(ROOM, [{ type: 'window' }]), walls);
+      });
+
+      test('has no gap in its corners', () => {
+        expect(walls.map((wall) => getFreeWidthMm(design, wall))).toEqual([0, 0, 0]);
+      });
+
+      test('has no front that cannot open', () => {
+        expect(listPlacementWarnings(design)).toEqual([]);
+      });
+
+      test('has the sink under the window and the cooktop on a side wall', () => {
+        expect(getItemWall(findFixture(design, 'sink'))).toBe('back');
+        expect(getItemWall(findFixture(design, 'cooktop'))).not.toBe('back');
+      });
+    },
+  );
+
+  test('closes a corner that has a column', () => {
+    const design = fillWalls(buildTestDesign(ROOM, [{ type: 'column' }]), ['back', 'left']);
+
+    expect(design.modules.filter(({ presetKey }) => presetKey === 'cornerBase')).toHaveLength(1);
+    expect(listPlacementWarnings(design)).toEqual([]);
+  });
+
+  test('has a new fridge at the front end of a side wall', () => {
+    const { obstacles } = buildTestDesign(ROOM, [{ type: 'fridge', wall: 'right' }]);
+
+    expect(getItemBox(obstacles[0]).maxZ).toBe(2800 - 50);
+  });
+
+  test('keeps the glass doors of an earlier run', () => {
+    const design = fillTestWall(buildTestDesign(ROOM, []));
+    const glazedModule = changeOptions(design.modules.at(-1), { frontStyle: 'glass' });
+
+    const { modules } = fillTestWall(setItems(design, [glazedModule]), 'left');
+
+    expect(modules).toContain(glazedModule);
+  });
+
+  test('keeps a gap that was made in an earlier run', () => {
+    const fullDesign = fillTestWall(buildTestDesign(ROOM, []));
+    const design = deleteItem(fullDesign, findFixture(fullDesign, 'cooktop').id);
+
+    expect(getFreeWidthMm(fillTestWall(design, 'left'), 'back')).toBe(
+      getFreeWidthMm(design, 'back'),
+    );
+  });
+
+  test('makes an edited run blind by narrowing the neighbour of its corner module', () => {
+    const design = buildTestDesign(ROOM, [{ widthMm: 800 }, { widthMm: 900 }]);
+
+    const { modules } = fillTestWall(design, 'left');
+
+    expect(modules.slice(0, 2).map(({ widthMm }) => widthMm)).toEqual([
+      618 + 455,
+      1700 - 618 - 455,
+    ]);
+  });
+});
+
+test('a base does not continue the materials of an overhead box', () => {
+  const design = buildTestDesign(GALLEY, [
+    {},
+    { presetKey: 'overheadBox', constructionOptions: { frontFinish: 'woodgrain' } },
+  ]);
+
+  expect(findFixture(fillTestWall(design), 'sink').constructionOptions.frontFinish).toBe('white');
+});
 
 test('a wardrobe is as wide as the wall less its two fillers', () => {
   const { modules } = fillTestWall(buildTestDesign({ ...GALLEY, widthMm: 2500 }, []), 'back', {
