@@ -181,7 +181,8 @@ describe('variants', () => {
 
 test('a row that has one of its two parts on a sheet keeps its machining summary', () => {
   const { t } = createI18n('en');
-  const [row] = listRows(buildWorkshopCutList([buildPreset('base')], CUTTING_SETTINGS));
+  const rows = listRows(buildWorkshopCutList([buildPreset('base')], CUTTING_SETTINGS));
+  const row = rows.find(({ part }) => part.type === 'side');
 
   const [placedRow] = listPlacedRows([{ row }]);
 
