@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { createContext, use, useCallback, useLayoutEffect, useState } from 'react';
+import { createContext, startTransition, use, useCallback, useLayoutEffect, useState } from 'react';
 
 const IsCoveredContext = createContext(false);
 const RegisterCoverContext = createContext(noop);
@@ -7,9 +7,11 @@ const RegisterCoverContext = createContext(noop);
 /** Wraps one screen, and tracks whether a ScreenCover is mounted in it. */
 export function ScreenCoverProvider({ children }) {
   const [coverCount, setCoverCount] = useState(0);
+  // Every text and control of the screen renders again, so this is a background render.
   const registerCover = useCallback(() => {
-    setCoverCount((count) => count + 1);
-    return () => setCoverCount((count) => count - 1);
+    const addToCount = (change) => startTransition(() => setCoverCount((count) => count + change));
+    addToCount(1);
+    return () => addToCount(-1);
   }, []);
 
   return (

@@ -3,6 +3,7 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../components/common/Banner';
 import BottomSheet from '../components/common/BottomSheet';
+import DeferredMount from '../components/common/DeferredMount';
 import DiscardSheet from '../components/common/DiscardSheet';
 import QueryResult from '../components/common/QueryResult';
 import Screen from '../components/common/Screen';
@@ -180,18 +181,28 @@ function InsideEditorSwitch({ children }) {
       actions={<UndoButtons />}
     >
       <SaveFailure />
-      <InsideEditor
-        module={module}
-        onSave={(changedModules) => editDesign(replaceModules, changedModules)}
-        onClose={closeBottomSheet}
-      />
+      <DeferredMount>
+        <InsideEditor
+          module={module}
+          onSave={(changedModules) => editDesign(replaceModules, changedModules)}
+          onClose={closeBottomSheet}
+        />
+      </DeferredMount>
     </Screen>
   );
 }
 
 // Each save reloads the project and its rooms, which would otherwise render the whole editor again.
 const EditorBody = memo(function EditorBody() {
-  return <EditorLayout sceneView={<DesignScene />} />;
+  return (
+    <EditorLayout
+      sceneView={
+        <DeferredMount>
+          <DesignScene />
+        </DeferredMount>
+      }
+    />
+  );
 });
 
 /** previousDesign is the room before a module was copied into it, and becomes its first undo step. */

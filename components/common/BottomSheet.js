@@ -106,7 +106,7 @@ export default function BottomSheet({
             onPress={onClose}
           />
         </View>
-        {isTall ? <DeferredMount>{children}</DeferredMount> : children}
+        {children}
       </View>
       {isDocked ? <DockedKeyboardSpacer /> : <KeyboardSpacer />}
     </BottomSheetContext>
@@ -126,7 +126,9 @@ export default function BottomSheet({
         disabled={!closesOnBackdrop}
         onPress={() => acceptTap() && onClose()}
       />
-      <ScreenCover>{frame}</ScreenCover>
+      <ScreenCover>
+        <DeferredMount>{frame}</DeferredMount>
+      </ScreenCover>
     </View>
   );
 }
