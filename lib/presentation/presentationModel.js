@@ -91,8 +91,8 @@ function buildDownlightObject({ design, roomBox }) {
 }
 
 /** Returns the scene objects of the props in and on module, which stands in design. */
-export function listModulePropObjects(module, design, { hasProps }) {
-  if (!hasProps || design.modules.indexOf(module) >= MAX_DECORATED_MODULE_COUNT) return [];
+export function listModulePropObjects(module, design) {
+  if (design.modules.indexOf(module) >= MAX_DECORATED_MODULE_COUNT) return [];
   const quads = listModuleProps(module, design).flatMap((prop) => prop.quads);
   return quads.length > 0 ? [createSceneObject(quads, { item: module })] : [];
 }
@@ -105,25 +105,20 @@ function listRoomPropObjects(model, worktopSurface) {
 }
 
 /**
- * Returns the scene model of design, which must have a module, in style. A caller that yields between
- * modules builds modulePropObjects itself.
+ * Returns the scene model of design, which must have a module, in style. The props of its modules
+ * are slow to build, so whoever draws a model that hasProps calls listModulePropObjects for each.
  */
-export function buildPresentationModel(
-  design,
-  style,
-  modulePropObjects = design.modules.flatMap((module) =>
-    listModulePropObjects(module, design, style),
-  ),
-) {
+export function buildPresentationModel(design, style) {
   const surfaces = getStyleSurfaces(design, style);
   const model = buildSceneModel(closeRoom(design), surfaces);
   return {
     ...model,
+    hasProps: style.hasProps,
     box: addOverhang(model.box, Object.keys(AXES)),
     roomVertexArrays: buildVertexArrays(buildShellQuads(model.roomBox, surfaces)),
     objects: [
       ...model.objects,
-      ...modulePropObjects,
+
       ...(style.hasProps ? listRoomPropObjects(model, surfaces.worktop) : []),
       ...WALLS.map((wall) => buildSkirtingObject(model.roomBox, wall)),
       buildDownlightObject(model),

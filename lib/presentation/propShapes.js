@@ -1,5 +1,6 @@
 // A prop is { size, solids }: its [width, height, depth] in mm, and what lib/scene/solids.js draws.
 import { mat4, vec3 } from 'gl-matrix';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import times from 'lodash/times';
 import { getCenter, getLength } from '../geometry/boxes';
@@ -267,12 +268,14 @@ export function buildHangingClothesQuads(box) {
     // Each is rotated a little out of square, so that its side shows from the front.
     const rotation = mat4.fromYRotation([], 1.22 + 0.12 * getHalton(index, 2));
     const origin = [xMm, box.maxY, getCenter(box, 'z')];
-    const rotateAboutY = (vector) => vec3.transformMat4([], vector, rotation);
+    // Adjacent quads share their corners and normals.
+    const rotateAboutY = memoize((vector) => vec3.transformMat4([], vector, rotation));
+    const moveCorner = memoize((corner) => vec3.add([], rotateAboutY(corner), origin));
     const cloth = getCloth(index + Math.round(Math.abs(box.minX + box.maxY)));
     return [...buildShirtQuads(shirtBox, cloth), ...buildBoxQuads(hookBox, CHARCOAL)].map(
       (quad) => ({
         ...quad,
-        corners: quad.corners.map((corner) => vec3.add([], rotateAboutY(corner), origin)),
+        corners: quad.corners.map(moveCorner),
         normals: quad.normals.map(rotateAboutY),
       }),
     );

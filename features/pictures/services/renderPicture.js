@@ -29,18 +29,20 @@ function listImages({ width, height, passCount }, hasPreviews) {
   ];
 }
 
-/** Resolves to the plan of a picture. The mesh and props of each module are a task of their own. */
+/** Resolves to the plan of a picture. Each module's mesh is one task, and its props another. */
 async function planInSteps({ design, style, view }, yieldControl) {
-  const modulePropObjects = [];
+  await yieldControl();
+  const model = buildPresentationModel(design, style);
+  const objects = [...model.objects];
   for (const module of design.modules) {
     await yieldControl();
     getModuleMesh(module);
-    modulePropObjects.push(...listModulePropObjects(module, design, style));
+    if (!model.hasProps) continue;
+    await yieldControl();
+    objects.push(...listModulePropObjects(module, design));
   }
   await yieldControl();
-  const model = buildPresentationModel(design, style, modulePropObjects);
-  await yieldControl();
-  return planPicture(model, view);
+  return planPicture({ ...model, objects }, view);
 }
 
 /**
@@ -50,7 +52,7 @@ async function planInSteps({ design, style, view }, yieldControl) {
  * signal aborts it between two passes. onProgress receives 0 to 1, and onPreview the URIs of
  * unfinished images. quality is like PICTURE_QUALITY; its passCount is a power of 2, and at least 4.
  */
-export function renderPicture(
+export async function renderPicture(
   { graphics, scheduler },
   { design, style = resolveStyle(design, null), view },
   { signal, onProgress, onPreview, quality = graphics.getPictureQuality() } = {},
@@ -66,12 +68,14 @@ export function renderPicture(
     if (signal?.aborted) throw new UserError('presentation.errors.cancelled');
   }
 
+  await yieldControl();
   return runOffscreen(graphics, async (offscreen) => {
     const { renderer, context } = offscreen;
     if (!FLOAT_TARGET_EXTENSIONS.some((name) => renderer.extensions.has(name))) {
       throw new UserError('presentation.errors.unsupported');
     }
     const plan = await planInSteps({ design, style, view }, yieldControl);
+    await yieldControl();
     const accumulator = createAccumulator(offscreen, plan);
     let drawnPixelCount = 0;
 

@@ -13,6 +13,7 @@ import {
   listCorners,
 } from '../../../lib/geometry/points';
 import { getObstacleBox } from '../../../lib/placement/moduleBox';
+import { listModulePropObjects } from '../../../lib/presentation/presentationModel';
 import { getCameraPosition, getProjectionMatrix } from '../../../lib/scene/camera';
 import { isModuleClosed, listDrawRanges } from '../../../lib/scene/drawRanges';
 import { getGroupPose, getOpenFraction } from '../../../lib/scene/frontStates';
@@ -165,17 +166,45 @@ const ModuleMesh = memo(function ModuleMesh({
   );
 });
 
+const ObjectMesh = memo(function ObjectMesh({ object, isVisible, material }) {
+  return (
+    <mesh
+      visible={isVisible}
+      material={material}
+      matrix-elements={object.matrix}
+      matrixAutoUpdate={false}
+    >
+      <VertexGeometry vertexArrays={object.vertexArrays} />
+    </mesh>
+  );
+});
+
+/** The props in and on module. They are built again only when an item of the design changes. */
+const ModulePropMeshes = memo(function ModulePropMeshes({
+  module,
+  modules,
+  obstacles,
+  ...meshProps
+}) {
+  const objects = useMemo(
+    () => listModulePropObjects(module, { modules, obstacles }),
+    [module, modules, obstacles],
+  );
+  return objects.map((object, index) => <ObjectMesh key={index} object={object} {...meshProps} />);
+});
+
 /** The modules and objects of model. While a part is selected, hidden modules are outlined. */
 function ModelMeshes({ store, model, selected, hiddenIds }) {
   const areFixturesVisible = useStore(store, (state) => state.areFixturesVisible) && !selected.part;
   const areDoorsVisible = useStore(store, (state) => state.areDoorsVisible);
   const moduleLimit = useStore(store, (state) => state.moduleLimit);
-  const { modules } = model.design;
-  useFrame(() => store.getState().raiseModuleLimit(modules.length));
+  const { modules, obstacles } = model.design;
+  useFrame(() => store.getState().raiseModuleLimit(modules));
   // All the meshes share these materials, so three sets the uniforms once a frame.
   const [surfaceMaterial, setSurfaceMaterial] = useState(null);
   const [glassMaterial, setGlassMaterial] = useState(null);
   const [outlineMaterial, setOutlineMaterial] = useState(null);
+  const builtModules = surfaceMaterial ? modules.slice(0, moduleLimit) : [];
 
   function renderModule(module) {
     const isHidden = hiddenIds.includes(module.id);
@@ -193,17 +222,27 @@ function ModelMeshes({ store, model, selected, hiddenIds }) {
     );
   }
 
+  function renderModuleProps(module) {
+    return (
+      <ModulePropMeshes
+        key={module.id}
+        module={module}
+        modules={modules}
+        obstacles={obstacles}
+        isVisible={!hiddenIds.includes(module.id)}
+        material={surfaceMaterial}
+      />
+    );
+  }
+
   function renderObject(object, index) {
     return (
-      <mesh
+      <ObjectMesh
         key={index}
-        visible={isObjectVisible(object, { hiddenIds, areFixturesVisible })}
+        object={object}
+        isVisible={isObjectVisible(object, { hiddenIds, areFixturesVisible })}
         material={surfaceMaterial}
-        matrix-elements={object.matrix}
-        matrixAutoUpdate={false}
-      >
-        <VertexGeometry vertexArrays={object.vertexArrays} />
-      </mesh>
+      />
     );
   }
 
@@ -217,7 +256,8 @@ function ModelMeshes({ store, model, selected, hiddenIds }) {
         depthWrite={false}
       />
       <OutlineMaterial ref={setOutlineMaterial} {...FAINT_OUTLINE} />
-      {surfaceMaterial && modules.slice(0, moduleLimit).map(renderModule)}
+      {builtModules.map(renderModule)}
+      {model.hasProps && builtModules.map(renderModuleProps)}
       {surfaceMaterial && model.objects.map(renderObject)}
     </group>
   );

@@ -100,6 +100,17 @@ function SceneCanvas(props) {
   );
 }
 
+function BuildProgress({ store, moduleCount }) {
+  const { t } = useTranslation();
+  const moduleLimit = useStore(store, (state) => state.moduleLimit);
+  if (moduleLimit >= moduleCount) return null;
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label={t('scene.building')} progress={moduleLimit / moduleCount} />
+    </View>
+  );
+}
+
 function SceneFailure({ onRetry }) {
   const { t } = useTranslation();
   return (
@@ -123,7 +134,6 @@ export default function SceneViewport({ store, model, selected = {}, onSelect, c
   const { haptics } = useServices();
   const { modules } = model.design;
   const hasLayout = useStore(store, (state) => state.viewport !== null);
-  const moduleLimit = useStore(store, (state) => state.moduleLimit);
 
   useLayoutEffect(() => {
     store.getState().reconcileFronts(modules);
@@ -168,11 +178,7 @@ export default function SceneViewport({ store, model, selected = {}, onSelect, c
             {hasLayout && <SceneCanvas store={store} model={model} selected={selected} />}
           </View>
         </GestureDetector>
-        {moduleLimit < modules.length && (
-          <View style={styles.progress}>
-            <ProgressBar label={t('scene.building')} progress={moduleLimit / modules.length} />
-          </View>
-        )}
+        <BuildProgress store={store} moduleCount={modules.length} />
         {children}
       </View>
     </ErrorBoundary>

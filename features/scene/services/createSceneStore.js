@@ -17,7 +17,8 @@ import { easeProgress } from '../../../lib/scene/motion';
 const ANIMATION_DURATION_S = 0.4;
 // The first frame after an idle period reports that whole period as its duration.
 const MAX_FRAME_DURATION_S = 0.05;
-const MODULES_BUILT_PER_FRAME = 6;
+// About two base cabinets. A frame builds at least one module, however many parts it has.
+const PARTS_BUILT_PER_FRAME = 20;
 
 function advanceTransition({ from, to, progress }, progressStep) {
   const nextProgress = progress + progressStep;
@@ -64,7 +65,7 @@ export function createSceneStore(getFittedCamera) {
       areFixturesVisible: true,
       areDoorsVisible: true,
       // Only this many modules are drawn, so the first build is spread over several frames.
-      moduleLimit: MODULES_BUILT_PER_FRAME,
+      moduleLimit: 0,
       // { field, sizeMm, step, startX, startY } while a resize handle is dragged.
       resizeDrag: null,
 
@@ -110,10 +111,15 @@ export function createSceneStore(getFittedCamera) {
       toggleDoors() {
         set({ areDoorsVisible: !get().areDoorsVisible });
       },
-      raiseModuleLimit(moduleCount) {
-        if (get().moduleLimit === Infinity) return;
-        const moduleLimit = get().moduleLimit + MODULES_BUILT_PER_FRAME;
-        set({ moduleLimit: moduleLimit < moduleCount ? moduleLimit : Infinity });
+      raiseModuleLimit(modules) {
+        let { moduleLimit } = get();
+        if (moduleLimit === Infinity) return;
+        let partCount = 0;
+        while (moduleLimit < modules.length && partCount < PARTS_BUILT_PER_FRAME) {
+          partCount += modules[moduleLimit].parts.length;
+          moduleLimit += 1;
+        }
+        set({ moduleLimit: moduleLimit < modules.length ? moduleLimit : Infinity });
       },
       setResizeDrag(resizeDrag) {
         set({ resizeDrag });

@@ -48,6 +48,11 @@ function advanceFrames(frameCount, frameDurationS = 1 / 60) {
   return act(() => renderer.advanceFrames(frameCount, frameDurationS));
 }
 
+async function renderUntilBuilt(content) {
+  renderer = await createThreeRenderer(content);
+  while (store.getState().moduleLimit < Infinity) await advanceFrames(1);
+}
+
 beforeEach(() => {
   const modules = [base, drawerBank];
   const points = listFramedPoints(createDesign({ room: OPEN_ROOM, modules }));
@@ -58,7 +63,7 @@ beforeEach(() => {
 afterEach(() => renderer.unmount());
 
 test('slides an opened drawer out by its travel', async () => {
-  renderer = await createThreeRenderer(createContent());
+  await renderUntilBuilt(createContent());
 
   store.getState().toggleFront(drawerBank, 'drawer1');
   await advanceFrames(30);
@@ -67,7 +72,7 @@ test('slides an opened drawer out by its travel', async () => {
 });
 
 test('does not skip the animation after a long idle period', async () => {
-  renderer = await createThreeRenderer(createContent());
+  await renderUntilBuilt(createContent());
 
   store.getState().toggleFront(drawerBank, 'drawer1');
   await advanceFrames(1, 60);
@@ -76,7 +81,7 @@ test('does not skip the animation after a long idle period', async () => {
 });
 
 test('moves a module without replacing its geometry', async () => {
-  renderer = await createThreeRenderer(createContent());
+  await renderUntilBuilt(createContent());
   const { geometry } = findMesh(drawerBank, null);
 
   await renderer.update(createContent({ modules: [base, { ...drawerBank, xMm: 1200 }] }));
@@ -86,7 +91,7 @@ test('moves a module without replacing its geometry', async () => {
 });
 
 test('replaces the geometry of a resized module', async () => {
-  renderer = await createThreeRenderer(createContent());
+  await renderUntilBuilt(createContent());
 
   await renderer.update(createContent({ modules: [rebuildModule(base, { widthMm: 800 })] }));
 
@@ -96,19 +101,19 @@ test('replaces the geometry of a resized module', async () => {
 });
 
 test('highlights the selected part', async () => {
-  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+  await renderUntilBuilt(createContent({ selected: SELECTED_SIDE }));
 
   expect(getHighlightSize()).toEqual([15, 720, 550]);
 });
 
 test('highlights the whole module if no part is selected', async () => {
-  renderer = await createThreeRenderer(createContent({ selected: { module: base } }));
+  await renderUntilBuilt(createContent({ selected: { module: base } }));
 
   expect(getHighlightSize()).toEqual([600, 870, 568]);
 });
 
 test('stretches the highlight during a resize drag', async () => {
-  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+  await renderUntilBuilt(createContent({ selected: SELECTED_SIDE }));
 
   await act(async () => store.getState().setResizeDrag({ field: 'heightMm', sizeMm: 900 }));
 
@@ -116,14 +121,14 @@ test('stretches the highlight during a resize drag', async () => {
 });
 
 test('makes only the other modules transparent while a part is selected', async () => {
-  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+  await renderUntilBuilt(createContent({ selected: SELECTED_SIDE }));
 
   expect(findMesh(base, null).material.transparent).toBe(false);
   expect(findMesh(drawerBank, null).material.transparent).toBe(true);
 });
 
 test('hides the worktop while a part is selected', async () => {
-  renderer = await createThreeRenderer(createContent({ selected: SELECTED_SIDE }));
+  await renderUntilBuilt(createContent({ selected: SELECTED_SIDE }));
 
   const worktop = findMesh(base, null).parent.parent.children.find(({ isMesh }) => isMesh);
   expect(worktop.visible).toBe(false);
@@ -132,10 +137,28 @@ test('hides the worktop while a part is selected', async () => {
 test('hides a module that stands between the camera and the others', async () => {
   const tower = buildTestModule('tower', { xMm: 1500, zMm: 2400, rotationDeg: 180 });
 
-  renderer = await createThreeRenderer(createContent({ modules: [base, drawerBank, tower] }));
+  await renderUntilBuilt(createContent({ modules: [base, drawerBank, tower] }));
 
   expect(findMesh(tower, null).parent.visible).toBe(false);
 });
+
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  'a model with hasProps %s draws %i mesh for the props of a base',
+  async (hasProps, expectedCount) => {
+    const model = {
+      ...buildSceneModel(createDesign({ room: OPEN_ROOM, modules: [base] })),
+      hasProps,
+    };
+
+    await renderUntilBuilt(<SceneContent store={store} model={model} selected={{}} />);
+
+    const meshes = findMesh(base, null).parent.parent.children.filter(({ isMesh }) => isMesh);
+    expect(meshes).toHaveLength(model.objects.length + expectedCount);
+  },
+);
 
 describe('a design of 20 modules', () => {
   const modules = times(20, (index) => ({ ...base, id: `base${index}`, xMm: index * 600 }));
@@ -146,10 +169,10 @@ describe('a design of 20 modules', () => {
     expect(findMesh(modules.at(-1), null)).toBeUndefined();
   });
 
-  test('is complete after three more frames', async () => {
+  test('is complete after a frame for each module', async () => {
     renderer = await createThreeRenderer(createContent({ modules }));
 
-    await advanceFrames(3);
+    await advanceFrames(modules.length);
 
     expect(findMesh(modules.at(-1), null)).toBeDefined();
   });
