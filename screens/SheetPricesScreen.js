@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,15 +34,15 @@ import { findFallbackPrice } from '../lib/pricing/sheetPrices';
 import { BAND_TYPES } from '../lib/records/decor';
 import { createLengthSchema } from '../utils/fieldSchemas';
 
-/** The price and sheet size of material. fallback is a result of findFallbackPrice. */
-function SheetPriceRow({ priceFieldName, material, size, fallback, onEditSize }) {
+/** The price and sheet size of a row. The form renders at each keystroke, so its rows are memoised. */
+const SheetPriceRow = memo(function SheetPriceRow({ index, material, size, fallback, onEditSize }) {
   const { t } = useTranslation();
   const name = getMaterialName(t, material);
   const sizeText = `${size.sheetWidthMm} × ${size.sheetHeightMm}`;
   return (
     <Columns>
       <PriceField
-        name={priceFieldName}
+        name={`rows.${index}.priceCents`}
         label={t(`common.finishes.${material.finish}`)}
         aria-label={name}
         fallbackCents={fallback?.priceCents}
@@ -54,12 +55,12 @@ function SheetPriceRow({ priceFieldName, material, size, fallback, onEditSize })
           label={sizeText}
           aria-label={t('settings.sheets.sizeOf', { name, size: sizeText })}
           style={styles.sizeButton}
-          onPress={onEditSize}
+          onPress={() => onEditSize(index)}
         />
       </View>
     </Columns>
   );
-}
+}, isEqual);
 
 /** Edits size, the { sheetWidthMm, sheetHeightMm } of material. */
 function SheetSizeBottomSheet({ material, size, onSubmit, onClose }) {
@@ -146,7 +147,7 @@ function SheetPricesForm({ sheetPrices }) {
     'bandPriceCentsPerM',
     ...Object.values(GLAZING_PRICE_FIELDS),
   ]);
-  const [resizedRow, setResizedRow] = useState(null);
+  const [resizedIndex, setResizedIndex] = useState(null);
   const form = useSchemaForm(
     {
       rows: z.array(z.looseObject({ priceCents: priceSchema })),
@@ -189,29 +190,30 @@ function SheetPricesForm({ sheetPrices }) {
   }
 
   function applySize(size) {
-    form.setValue(`rows.${resizedRow.index}.size`, size, { shouldDirty: true });
-    setResizedRow(null);
+    form.setValue(`rows.${resizedIndex}.size`, size, { shouldDirty: true });
+    setResizedIndex(null);
   }
 
   function renderRow(row) {
     return (
       <SheetPriceRow
         key={row.index}
-        priceFieldName={`rows.${row.index}.priceCents`}
+        index={row.index}
         material={row.material}
         size={row.size}
         fallback={findFallbackPrice(typedPrices, row.material)}
-        onEditSize={() => setResizedRow(row)}
+        onEditSize={setResizedIndex}
       />
     );
   }
 
+  const resizedRow = rows[resizedIndex];
   const sizeBottomSheet = resizedRow && (
     <SheetSizeBottomSheet
       material={resizedRow.material}
       size={resizedRow.size}
       onSubmit={applySize}
-      onClose={() => setResizedRow(null)}
+      onClose={() => setResizedIndex(null)}
     />
   );
 

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import TextField from './TextField';
 
 /** A TextField bound to the field `name` of the enclosing FormScreen or FormSheet. */
-export default function FormField({ name, onBlur, ...props }) {
+function FormField({ name, onBlur, ...props }) {
   const {
     field: { ref, value, onChange, onBlur: markTouched },
     fieldState,
@@ -24,3 +25,6 @@ export default function FormField({ name, onBlur, ...props }) {
     />
   );
 }
+
+// useForm renders its whole form a second time on mounting.
+export default memo(FormField);
