@@ -3,7 +3,7 @@ import { startTransition, useCallback, useRef, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 
 // Each new progress value renders the caller, so it advances in steps.
-const PROGRESS_STEP_COUNT = 25;
+const PROGRESS_STEP_COUNT = 10;
 
 /**
  * useQuery for a slow use case: loadData(services, parameter, { signal, onProgress }). A run is
