@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import * as indexedDb from 'idb-keyval';
+import noop from 'lodash/noop';
 import { createDeviceDatabase } from '../services/database';
 import * as images from '../services/images';
 import {
@@ -9,7 +10,6 @@ import {
   documentPicker,
   haptics,
   localization,
-  scheduler,
 } from '../services/system';
 import { createFakeDeviceServices } from './fakes';
 import { createFakeBackupFiles } from './fakes/createFakeBackupFiles';
@@ -18,6 +18,12 @@ import { createFakeFiles } from './fakes/createFakeFiles';
 import { createFakeGraphics } from './fakes/createFakeGraphics';
 import { createFakeNotifications } from './fakes/createFakeNotifications';
 import { createPersistentFake } from './fakes/createPersistentFake';
+
+// React Native runs an idle callback as soon as no other task is waiting, like this background task.
+// A browser's waits for the next frame, which would make a sheet layout several times slower.
+const PREVIEW_SCHEDULER = {
+  yieldControl: () => globalThis.scheduler.postTask(noop, { priority: 'background' }),
+};
 
 /** The services of the browser preview: fakes for what a browser lacks, the real ones otherwise. */
 export async function createPreviewServices() {
@@ -32,6 +38,7 @@ export async function createPreviewServices() {
     }),
     graphics: await createPersistentFake('graphics', createFakeGraphics),
     notifications: await createPersistentFake('notifications', createFakeNotifications),
+    scheduler: PREVIEW_SCHEDULER,
     secureStore: AsyncStorage,
   };
   const services = {
@@ -46,7 +53,6 @@ export async function createPreviewServices() {
     images,
     localization,
     preferences: AsyncStorage,
-    scheduler,
   };
   // The preview tests inspect and drive the fakes through this global.
   globalThis.previewServices = services;
