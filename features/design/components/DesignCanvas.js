@@ -44,6 +44,8 @@ import SelectionLayer from './SelectionLayer';
 
 const OUTSIDE_MARK_WIDTH = 2;
 const JOINT_MARK_WIDTH = 6;
+// In points per mm. Below it a cabinet is under 12 points wide, and its parts cannot be told apart.
+const MIN_DETAILED_SCALE = 0.02;
 
 const CLOSE_UP_MARGIN_MM = 250;
 // The closest zoom shows about this much, so a finger can move by single millimetres.
@@ -68,6 +70,7 @@ function RoomDrawing({ design, canvas, panZoom, dragStore, marks, fontSizeMm, jo
             key={item.id}
             item={item}
             isPlan={!view.wall}
+            isDistant={scale < MIN_DETAILED_SCALE}
             showsInteriors={showsInteriors}
             hasOwnFridge={hasOwnFridge(design, item)}
           />

@@ -9,6 +9,8 @@ import {
   listObstaclePlanShapes,
 } from '../../../lib/drawing/obstacleShapes';
 import { PLAN_PROJECTION, WALL_PROJECTIONS } from '../../../lib/drawing/projections';
+import { createShape } from '../../../lib/drawing/shapes';
+import { getItemBox } from '../../../lib/placement/moduleBox';
 import { getItemWall } from '../../../lib/placement/walls';
 import { isObstacle } from '../../../lib/rooms/obstacleTypes';
 
@@ -38,9 +40,17 @@ const ShapesAtOrigin = memo(function ShapesAtOrigin(props) {
   return <Shapes shapes={listItemShapes(item, { isPlan, showsInteriors, hasOwnFridge })} />;
 });
 
-function ItemShapes({ item, ...options }) {
+/** With isDistant, a module in the front view is only its outline. */
+function ItemShapes({ item, isDistant, ...options }) {
+  const { projectBox, projectVector } = options.isPlan
+    ? PLAN_PROJECTION
+    : WALL_PROJECTIONS[getItemWall(item)];
+  if (isDistant && !options.isPlan && !isObstacle(item))
+    return (
+      <Shapes shapes={[createShape(projectBox(getItemBox(item)), DRAWING_COLORS.footprint)]} />
+    );
+
   const { xMm, zMm, ...fields } = item;
-  const { projectVector } = options.isPlan ? PLAN_PROJECTION : WALL_PROJECTIONS[getItemWall(item)];
   const { x, y } = projectVector({ x: xMm, y: 0, z: zMm });
   return (
     <G transform={[1, 0, 0, 1, x, y]}>

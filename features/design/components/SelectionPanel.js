@@ -5,7 +5,7 @@ import AppText from '../../../components/common/AppText';
 import MenuSheet from '../../../components/common/MenuSheet';
 import TextButton from '../../../components/common/TextButton';
 import Toolbar from '../../../components/common/Toolbar';
-import { COLORS, SPACING } from '../../../constants/theme';
+import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useCommitFields } from '../../../contexts/CommitFieldsContext';
 import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentContext';
 import { getModuleName } from '../../../lib/furniture/labels';
@@ -175,7 +175,7 @@ function ItemPanel({ item, links, fieldRows, toolbar, isTyping, onFieldFocus }) 
     <>
       {!isTyping && (
         <View style={styles.header}>
-          <AppText role="heading" weight="medium" numberOfLines={1} style={styles.name}>
+          <AppText role="heading" weight="medium" numberOfLines={2} style={styles.name}>
             {getItemName(t, item)}
           </AppText>
           {committingLinks.map((link) => (
@@ -266,12 +266,13 @@ export default function SelectionPanel(props) {
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  name: { flex: 1, paddingVertical: SPACING.md },
+  name: { flex: 1 },
   fields: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   typing: { paddingVertical: SPACING.sm },
 });
