@@ -35,15 +35,18 @@ function getInsertionCost({ frame, freeWidthMm }, strip, stack, piece) {
 /** Returns the cheapest insertion of piece into pattern, or bestInsertion if none costs less. */
 function findCheaperInsertion(pattern, piece, bestInsertion) {
   const { frame, strips, freeWidthMm } = pattern;
+  const minGapMm = piece.widthMm - freeWidthMm;
+  const maxStripLengthMm = frame.lengthMm - piece.lengthMm;
   let insertion = bestInsertion;
   for (let stripIndex = 0; stripIndex <= strips.length; stripIndex += 1) {
     const strip = strips[stripIndex] ?? EMPTY_STRIP;
-    const maxStackWidthMm = strip.widthMm + freeWidthMm - piece.widthMm;
+    const maxStackWidthMm = strip.widthMm - minGapMm;
     if (maxStackWidthMm < 0) continue;
-    const minStackLengthMm = piece.lengthMm - (frame.lengthMm - strip.lengthMm);
+    const minStackLengthMm = strip.lengthMm - maxStripLengthMm;
     const { stacks } = strip;
-    const startIndex = strip.minStackWidthMm > maxStackWidthMm ? stacks.length : 0;
-    for (let stackIndex = startIndex; stackIndex <= stacks.length; stackIndex += 1) {
+    const startIndex = strip.maxGapMm < minGapMm ? stacks.length : 0;
+    const endIndex = minStackLengthMm > 0 ? stacks.length : stacks.length + 1;
+    for (let stackIndex = startIndex; stackIndex < endIndex; stackIndex += 1) {
       const stack = stacks[stackIndex] ?? EMPTY_STACK;
       if (stack.widthMm > maxStackWidthMm || stack.lengthMm < minStackLengthMm) continue;
       const cost = getInsertionCost(pattern, strip, stack, piece);
@@ -55,15 +58,17 @@ function findCheaperInsertion(pattern, piece, bestInsertion) {
   return insertion;
 }
 
-function findBestInsertion(patterns, { shortSideMm, areaMm2, piecesByFrame }, orientationIndex) {
+function findBestInsertion(patterns, { areaMm2, piecesByFrame }, orientationIndex) {
   let insertion = null;
   for (let patternIndex = 0; patternIndex < patterns.length; patternIndex += 1) {
     const pattern = patterns[patternIndex];
-    if (pattern.maxGapMm < shortSideMm || pattern.freeAreaMm2 < areaMm2) continue;
+    if (pattern.freeAreaMm2 < areaMm2) continue;
     const pieces = piecesByFrame[pattern.frame.index];
     for (let pieceIndex = 0; pieceIndex < pieces.length; pieceIndex += 1) {
       if (orientationIndex !== undefined && pieceIndex !== orientationIndex) continue;
-      insertion = findCheaperInsertion(pattern, pieces[pieceIndex], insertion);
+      const piece = pieces[pieceIndex];
+      if (piece.lengthMm > pattern.maxEndGapMm && piece.widthMm > pattern.maxSideGapMm) continue;
+      insertion = findCheaperInsertion(pattern, piece, insertion);
     }
   }
   return insertion;

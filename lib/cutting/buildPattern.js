@@ -1,54 +1,29 @@
-import sumBy from 'lodash/sumBy';
+// A candidate is a strip in the form of a knapsack item. The inventory keeps the last one of each
+// width, which is stale once some of its pieces have been placed.
 import { buildStrip } from './buildStrip';
-import { canReservePieces, releasePieces, reservePieces } from './inventory';
-import { compareByDecreasingDensity, solveKnapsack } from './knapsack';
-import { createPattern, listStripPieces } from './patterns';
+import { canReservePieces, refreshInventory, releasePieces, reservePieces } from './inventory';
+import { compareByDecreasingDensity, isAvailable, solveKnapsack } from './knapsack';
+import { createPattern, listPatternPieces } from './patterns';
 
-const MAX_CANDIDATE_COUNT = 45;
+const MAX_CANDIDATE_COUNT = 64;
 
-/** A candidate is a strip in the form of a knapsack item. Its first type limits its repeats. */
-function createCandidate(firstBlock, inventory) {
-  const strip = buildStrip(firstBlock, inventory);
-  const pieces = listStripPieces(strip);
-  const { type, widthMm } = firstBlock;
-  let value = 0;
-  let count = 0;
-  for (let index = 0; index < pieces.length; index += 1) {
-    value += Math.ceil(pieces[index].type.value);
-    if (pieces[index].type === type) count += 1;
-  }
-  return {
-    sizeMm: widthMm,
-    value,
-    valuePerMm: Math.ceil(value / widthMm),
-    type,
-    count,
-    strip,
-    pieces,
-  };
-}
-
-/**
- * Task that returns one candidate for each width among the first blocks that fit freeWidthMm. A
- * candidate from the cache may be stale: some of its pieces may have been placed since.
- */
-function* listCandidates(inventory, freeWidthMm) {
-  const { firstBlocks, stripCandidatesByWidth } = inventory;
-  const candidates = new Set();
+/** Returns a Map from each strip width to try within freeWidthMm to the block that starts it. */
+function findFirstBlocks({ firstBlocks }, freeWidthMm) {
+  const blocksByWidth = new Map();
   for (let index = 0; index < firstBlocks.length; index += 1) {
     const block = firstBlocks[index];
-    if (block.widthMm > freeWidthMm || block.type.remainingCount < block.count) continue;
-    let candidate = stripCandidatesByWidth.get(block.widthMm);
-    // The knapsack never selects a candidate whose first type has run out, so it is rebuilt here.
-    if (!candidate || candidate.type.remainingCount < candidate.count) {
-      candidate = createCandidate(block, inventory);
-      stripCandidatesByWidth.set(block.widthMm, candidate);
-      yield 0;
-    }
-    candidates.add(candidate);
-    if (candidates.size === MAX_CANDIDATE_COUNT) break;
+    const { widthMm } = block;
+    if (widthMm > freeWidthMm || blocksByWidth.has(widthMm) || !isAvailable(block)) continue;
+    blocksByWidth.set(widthMm, block);
+    if (blocksByWidth.size === MAX_CANDIDATE_COUNT) break;
   }
-  return [...candidates].sort(compareByDecreasingDensity);
+  return blocksByWidth;
+}
+
+function rebuildCandidate(inventory, firstBlock) {
+  const candidate = buildStrip(firstBlock, inventory);
+  inventory.stripCandidatesByWidth.set(firstBlock.widthMm, candidate);
+  return candidate;
 }
 
 /**
@@ -56,29 +31,50 @@ function* listCandidates(inventory, freeWidthMm) {
  * once it is selected, because fewer pieces seldom make a more valuable strip.
  */
 function* selectCandidates(inventory, freeWidthMm) {
+  const blocksByWidth = findFirstBlocks(inventory, freeWidthMm);
+  const candidates = [];
+  for (const block of blocksByWidth.values()) {
+    let candidate = inventory.stripCandidatesByWidth.get(block.widthMm);
+    // The knapsack never selects an unavailable candidate, so that is rebuilt here.
+    if (!candidate || !isAvailable(candidate)) {
+      candidate = rebuildCandidate(inventory, block);
+      yield 0;
+    }
+    candidates.push(candidate);
+  }
   for (;;) {
-    const selection = solveKnapsack(yield* listCandidates(inventory, freeWidthMm), freeWidthMm);
-    const staleCandidates = selection.filter(({ pieces }) => !canReservePieces(pieces));
-    if (staleCandidates.length === 0) return selection;
-    staleCandidates.forEach(({ sizeMm }) => inventory.stripCandidatesByWidth.delete(sizeMm));
+    const selection = solveKnapsack(candidates.sort(compareByDecreasingDensity), freeWidthMm);
+    const staleCandidates = new Set(selection.filter(({ pieces }) => !canReservePieces(pieces)));
+    if (staleCandidates.size === 0) return selection;
+    for (const candidate of staleCandidates) {
+      const block = blocksByWidth.get(candidate.widthMm);
+      candidates[candidates.indexOf(candidate)] = rebuildCandidate(inventory, block);
+    }
+    yield 0;
   }
 }
 
-/** Task that fills one sheet from inventory and returns { pattern, value }. Reserves nothing. */
+/** Task that fills one sheet from inventory. Returns { pattern, pieces, value }; reserves nothing. */
 export function* buildPattern(inventory) {
+  refreshInventory(inventory);
   const { frame } = inventory;
-  const candidates = [];
+  const strips = [];
+  let freeWidthMm = frame.widthMm;
+  let value = 0;
   let selection;
   do {
-    selection = yield* selectCandidates(inventory, frame.widthMm - sumBy(candidates, 'sizeMm'));
+    selection = yield* selectCandidates(inventory, freeWidthMm);
     // Candidates can share pieces, so the rest is selected again after the first conflict.
     for (const candidate of selection) {
       if (!canReservePieces(candidate.pieces)) break;
       reservePieces(candidate.pieces);
-      candidates.push(candidate);
+      strips.push(candidate.node);
+      freeWidthMm -= candidate.widthMm;
+      value += candidate.value;
     }
   } while (selection.length > 0);
-  candidates.forEach((candidate) => releasePieces(candidate.pieces));
-  const strips = candidates.map((candidate) => candidate.strip);
-  return { pattern: createPattern(frame, strips), value: sumBy(candidates, 'value') };
+  const pattern = createPattern(frame, strips);
+  const pieces = listPatternPieces(pattern);
+  releasePieces(pieces);
+  return { pattern, pieces, value };
 }

@@ -1,16 +1,15 @@
 import { releasePieces, reservePieces } from './inventory';
-import { solveKnapsack } from './knapsack';
-import { createStack, createStrip } from './patterns';
+import { createItem, isAvailable, reserveItem, solveKnapsack } from './knapsack';
+import { createStack, createStrip, listStripPieces } from './patterns';
 
 const MAX_BLOCK_COUNT = 20;
 
 /** Returns the first MAX_BLOCK_COUNT available blocks that fit lengthMm by widthMm. */
-function listFittingBlocks(blocks, lengthMm, widthMm) {
+function listFittingBlocks({ blocks, blockIndexesByWidth }, lengthMm, widthMm) {
   const fittingBlocks = [];
-  for (let index = 0; index < blocks.length; index += 1) {
+  for (let index = blockIndexesByWidth[widthMm]; index < blocks.length; index += 1) {
     const block = blocks[index];
-    if (block.widthMm > widthMm || block.sizeMm > lengthMm) continue;
-    if (block.type.remainingCount < block.count) continue;
+    if (block.widthMm > widthMm || block.sizeMm > lengthMm || !isAvailable(block)) continue;
     fittingBlocks.push(block);
     if (fittingBlocks.length === MAX_BLOCK_COUNT) break;
   }
@@ -29,37 +28,36 @@ function findBestPiece(piecesByWidth, lengthMm, widthMm) {
   return bestPiece;
 }
 
-/** Reserves and appends pieces while the stack stays within stripWidthMm. */
-function completeStack(pieces, stripWidthMm, { piecesByWidth }) {
-  const { lengthMm, widthMm } = pieces[0];
-  let freeWidthMm = stripWidthMm - pieces.length * widthMm;
-  let piece = findBestPiece(piecesByWidth, lengthMm, freeWidthMm);
+/** Returns stack with the further pieces that fit stripWidthMm, and reserves those. */
+function completeStack(stack, stripWidthMm, piecesByWidth) {
+  let freeWidthMm = stripWidthMm - stack.widthMm;
+  let piece = findBestPiece(piecesByWidth, stack.lengthMm, freeWidthMm);
+  if (!piece) return stack;
+  const pieces = [...stack.pieces];
   while (piece) {
     pieces.push(piece);
     reservePieces([piece]);
     freeWidthMm -= piece.widthMm;
-    piece = findBestPiece(piecesByWidth, lengthMm, freeWidthMm);
+    piece = findBestPiece(piecesByWidth, stack.lengthMm, freeWidthMm);
   }
   return createStack(pieces);
 }
 
-function reserveBlock({ piece, count }) {
-  piece.type.remainingCount -= count;
-  return Array(count).fill(piece);
-}
-
-/** Returns a valuable strip that starts with firstBlock and has its width. Reserves nothing. */
+/**
+ * Returns a valuable strip that starts with firstBlock and has its width, as a knapsack item.
+ * Reserves nothing.
+ */
 export function buildStrip(firstBlock, inventory) {
   const { widthMm } = firstBlock;
-  const freeLengthMm = inventory.frame.lengthMm - firstBlock.sizeMm;
-  const firstPieces = reserveBlock(firstBlock);
-  const blocks = solveKnapsack(
-    listFittingBlocks(inventory.blocks, freeLengthMm, widthMm),
-    freeLengthMm,
+  const { frame, piecesByWidth } = inventory;
+  const freeLengthMm = frame.lengthMm - firstBlock.sizeMm;
+  reserveItem(firstBlock);
+  const blocks = solveKnapsack(listFittingBlocks(inventory, freeLengthMm, widthMm), freeLengthMm);
+  blocks.forEach(reserveItem);
+  const strip = createStrip(
+    [firstBlock].concat(blocks).map(({ node }) => completeStack(node, widthMm, piecesByWidth)),
   );
-  const stacks = [firstPieces, ...blocks.map(reserveBlock)].map((pieces) =>
-    completeStack(pieces, widthMm, inventory),
-  );
-  stacks.forEach((stack) => releasePieces(stack.pieces));
-  return createStrip(stacks);
+  const pieces = listStripPieces(strip);
+  releasePieces(pieces);
+  return createItem(strip, pieces, widthMm);
 }

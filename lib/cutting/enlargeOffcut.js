@@ -9,11 +9,9 @@ import {
 import { addUnplacedPieces, createSearch, placeUnplacedParts } from './ruinAndRecreate';
 
 // Each insertion scans every pattern of the solution, so this bounds its time in a large job.
-const MAX_PATTERN_COUNT = 16;
+const MAX_PATTERN_COUNT = 8;
 // Each target exceeds the largest offcut by this share of a sheet.
 const TARGET_STEP = 0.004;
-// At the area lower bound no sheet can be saved, so the search gets only this share of its budget.
-const BUDGET_SHARE_AT_BOUND = 0.3;
 
 /** Returns frames, each narrowed by an offcut of its full length and at least offcutAreaMm2. */
 function narrowFrames(frames, offcutAreaMm2) {
@@ -48,12 +46,11 @@ function reserveOffcut({ frame, strips }, offcutAreaMm2) {
 /**
  * Task that reserves an ever larger offcut on the emptiest sheet, and places the displaced parts by
  * ruin and recreate. An offcut that grows to a whole sheet saves that sheet. Returns the patterns of
- * the last complete layout.
+ * the last complete layout. budgetShare scales the insertion budget.
  */
-export function* enlargeOffcut(problem, initialPatterns, random) {
+export function* enlargeOffcut(problem, initialPatterns, random, budgetShare) {
   const { frames, sheetAreaMm2 } = problem;
-  const isAtBound = initialPatterns.length === problem.minSheetCount;
-  const search = createSearch(problem, random, isAtBound ? BUDGET_SHARE_AT_BOUND : 1);
+  const search = createSearch(problem, random, budgetShare);
   let patterns = initialPatterns;
   while (search.remainingInsertionCount > 0) {
     const offcutAreaMm2 = getLargestOffcutAreaMm2(patterns);

@@ -1,54 +1,31 @@
 import sortBy from 'lodash/sortBy';
-import { enlargeOffcut } from './enlargeOffcut';
 import { packFirstFitDecreasing } from './firstFitDecreasing';
-import { getLargestOffcutAreaMm2, listPlacedPieces } from './patterns';
+import { listPlacedPieces } from './patterns';
 import { buildProblem } from './problem';
 import { createRandom } from './random';
 import { getInsertionBudget } from './ruinAndRecreate';
 import { createScheduler } from './scheduler';
+import { getUsualSearchWork, searchPatterns } from './searchPatterns';
 import { fillOffcuts, subtractOffcutParts } from './stockedOffcuts';
 import { validateJob } from './validateJob';
-import { getPassCount, runValueCorrection } from './valueCorrection';
 
 export { MAX_PART_COUNT } from './validateJob';
 
 const DEFAULT_SEED = 1;
-const VALUE_CORRECTION_PROGRESS_SHARE = 0.7;
-
-/** Resolves to patterns with fewer sheets or a larger offcut, or else to initialPatterns. */
-async function searchPatterns(problem, initialPatterns, { seed, scheduler, progressRange }) {
-  if (problem.partCount === 0) return initialPatterns;
-  const random = createRandom(seed);
-  const [startProgress, endProgress] = progressRange;
-  const packedPatterns = await scheduler.runTask(
-    runValueCorrection(problem, initialPatterns, random),
-    {
-      totalWork: getPassCount(problem) * problem.partCount,
-      endProgress: startProgress + VALUE_CORRECTION_PROGRESS_SHARE * (endProgress - startProgress),
-    },
-  );
-  const patterns = await scheduler.runTask(enlargeOffcut(problem, packedPatterns, random), {
-    totalWork: getInsertionBudget(problem),
-    endProgress,
-  });
-  const isBetter =
-    patterns.length < initialPatterns.length ||
-    getLargestOffcutAreaMm2(patterns) > getLargestOffcutAreaMm2(initialPatterns);
-  return isBetter ? patterns : initialPatterns;
-}
 
 /** Resolves to { sheetPatterns, offcutPatterns }, with a pattern for each stocked offcut. */
 async function solveProblem(problem, { seed, scheduler }) {
+  const runSearch = (searchedProblem, initialPatterns, endProgress) =>
+    scheduler.runTask(searchPatterns(searchedProblem, initialPatterns, createRandom(seed)), {
+      totalWork: getUsualSearchWork(searchedProblem),
+      endProgress,
+    });
   const hasOffcuts = problem.framesByOffcut.length > 0;
   const firstFitPatterns = await scheduler.runTask(packFirstFitDecreasing(problem), {
     totalWork: problem.partCount,
     endProgress: 0.1,
   });
-  const sheetPatterns = await searchPatterns(problem, firstFitPatterns, {
-    seed,
-    scheduler,
-    progressRange: [0.1, hasOffcuts ? 0.5 : 0.98],
-  });
+  const sheetPatterns = await runSearch(problem, firstFitPatterns, hasOffcuts ? 0.5 : 0.98);
   if (!hasOffcuts) return { sheetPatterns, offcutPatterns: [] };
 
   const offcutPatterns = await scheduler.runTask(fillOffcuts(problem, createRandom(seed)), {
@@ -64,11 +41,7 @@ async function solveProblem(problem, { seed, scheduler }) {
     { totalWork: sheetPatterns.length, endProgress: 0.62 },
   );
   return {
-    sheetPatterns: await searchPatterns(remainder.problem, remainder.patterns, {
-      seed,
-      scheduler,
-      progressRange: [0.62, 0.98],
-    }),
+    sheetPatterns: await runSearch(remainder.problem, remainder.patterns, 0.98),
     offcutPatterns,
   };
 }

@@ -29,10 +29,11 @@ export function createStack(pieces) {
   return { pieces, lengthMm, widthMm, areaMm2 };
 }
 
+/** maxGapMm is the free width beside the narrowest stack. */
 export function createStrip(stacks) {
   let lengthMm = 0;
   let widthMm = 0;
-  let minStackWidthMm = Infinity;
+  let minStackWidthMm = stacks[0]?.widthMm ?? 0;
   let areaMm2 = 0;
   for (let index = 0; index < stacks.length; index += 1) {
     const stack = stacks[index];
@@ -41,36 +42,34 @@ export function createStrip(stacks) {
     if (stack.widthMm < minStackWidthMm) minStackWidthMm = stack.widthMm;
     areaMm2 += stack.areaMm2;
   }
-  return { stacks, lengthMm, widthMm, minStackWidthMm, areaMm2 };
+  return { stacks, lengthMm, widthMm, maxGapMm: widthMm - minStackWidthMm, areaMm2 };
 }
 
-/** Returns an upper bound on the short side of a piece that can be added to the strips. */
-function getMaxGapMm(frame, strips, freeWidthMm) {
-  let maxGapMm = freeWidthMm;
-  for (let index = 0; index < strips.length; index += 1) {
-    const strip = strips[index];
-    const endGapMm = frame.lengthMm - strip.lengthMm;
-    const sideGapMm = strip.widthMm - strip.minStackWidthMm + freeWidthMm;
-    if (endGapMm > maxGapMm) maxGapMm = endGapMm;
-    if (sideGapMm > maxGapMm) maxGapMm = sideGapMm;
-  }
-  return maxGapMm;
-}
-
+/** A piece fits only if it is at most maxEndGapMm long, or at most maxSideGapMm wide. */
 export function createPattern(frame, strips) {
   let freeWidthMm = frame.widthMm;
   let freeAreaMm2 = frame.lengthMm * frame.widthMm;
+  let minStripLengthMm = frame.lengthMm;
+  let maxStripGapMm = 0;
   for (let index = 0; index < strips.length; index += 1) {
-    freeWidthMm -= strips[index].widthMm;
-    freeAreaMm2 -= strips[index].areaMm2;
+    const { lengthMm, widthMm, maxGapMm, areaMm2 } = strips[index];
+    freeWidthMm -= widthMm;
+    freeAreaMm2 -= areaMm2;
+    if (lengthMm < minStripLengthMm) minStripLengthMm = lengthMm;
+    if (maxGapMm > maxStripGapMm) maxStripGapMm = maxGapMm;
   }
-  const maxGapMm = getMaxGapMm(frame, strips, freeWidthMm);
-  return { frame, strips, freeWidthMm, freeAreaMm2, maxGapMm };
+  const maxEndGapMm = frame.lengthMm - minStripLengthMm;
+  const maxSideGapMm = maxStripGapMm + freeWidthMm;
+  return { frame, strips, freeWidthMm, freeAreaMm2, maxEndGapMm, maxSideGapMm };
 }
 
 /** A pattern's offcut is the rectangle beside its strips, which one edge-to-edge cut releases. */
+export function getOffcutAreaMm2({ frame, freeWidthMm }) {
+  return frame.lengthMm * freeWidthMm;
+}
+
 export function getLargestOffcutAreaMm2(patterns) {
-  return max(patterns.map(({ frame, freeWidthMm }) => frame.lengthMm * freeWidthMm));
+  return max(patterns.map(getOffcutAreaMm2));
 }
 
 export function getFreeAreaMm2(patterns) {

@@ -1,6 +1,5 @@
 // Every size in a problem includes one kerf, and so does the sheet. Pieces that touch are then one
 // kerf apart, and the kerf of the last piece in a row lies outside the real sheet.
-import sumBy from 'lodash/sumBy';
 import { MAX_LENGTH_MM } from '../../constants/limits';
 import { createFrames } from './patterns';
 
@@ -64,21 +63,35 @@ function createType(orientations) {
   return type;
 }
 
-// A typed array sorts without a comparator callback, so 20,000 keys fit in one time slice.
-function listTypesByDecreasingKey(typesByKey) {
+function* listTypesByDecreasingKey(typesByKey) {
+  // A typed array sorts without a comparator callback, so 20,000 keys fit in one time slice.
   const keys = new Float64Array([...typesByKey.keys()]).sort().reverse();
-  return Array.from(keys, (key) => typesByKey.get(key));
+  const types = [];
+  for (const key of keys) {
+    yield 0;
+    types.push(typesByKey.get(key));
+  }
+  return types;
 }
 
-/** Returns the problem of placing type.copyCount copies of each type on sheets with frames. */
-export function createProblem(types, frames) {
+/** Task that returns the problem of placing type.copyCount copies of each type in frames. */
+export function* createProblem(types, frames) {
   const sheetAreaMm2 = frames[0].lengthMm * frames[0].widthMm;
-  const partAreaMm2 = sumBy(types, (type) => type.areaMm2 * type.copyCount);
+  let partCount = 0;
+  let pieceCount = 0;
+  let partAreaMm2 = 0;
+  for (const { copyCount, areaMm2, piecesByFrame } of types) {
+    yield 0;
+    partCount += copyCount;
+    pieceCount += piecesByFrame[0].length;
+    partAreaMm2 += copyCount * areaMm2;
+  }
   return {
     types,
     frames,
     sheetAreaMm2,
-    partCount: sumBy(types, (type) => type.copyCount),
+    partCount,
+    pieceCount,
     minSheetCount: Math.ceil(partAreaMm2 / sheetAreaMm2),
   };
 }
@@ -105,12 +118,11 @@ export function* buildProblem(job) {
     type.copyCount += part.qty;
     while (type.partIndexes.length < type.copyCount) type.partIndexes.push(partIndex);
   }
-  const types = listTypesByDecreasingKey(typesByKey);
-  yield 0;
+  const types = yield* listTypesByDecreasingKey(typesByKey);
   const createBoardFrames = ({ lengthMm, widthMm }) =>
     createFrames(lengthMm + job.kerfMm, widthMm + job.kerfMm);
   return {
-    ...createProblem(types, createBoardFrames(job.sheet)),
+    ...(yield* createProblem(types, createBoardFrames(job.sheet))),
     framesByOffcut: (job.offcuts ?? []).map(createBoardFrames),
     oversizePartIndexes,
   };

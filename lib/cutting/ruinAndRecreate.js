@@ -8,12 +8,14 @@ import {
   listStripPieces,
 } from './patterns';
 
-const MAX_INSERTION_COUNT = 10000;
-const MAX_INSERTIONS_PER_PART = 500;
+const MAX_INSERTION_COUNT = 5000;
+const MAX_INSERTIONS_PER_PART = 250;
 // The time of an insertion grows with the parts on a sheet, so above this count the budget shrinks.
 const MAX_PARTS_PER_SHEET = 50;
-const MAX_REMOVAL_COUNT = 3;
-const TOURNAMENT_SHARE = 0.2;
+// A yield costs a good part of an insertion.
+const INSERTIONS_PER_YIELD = 8;
+const MAX_REMOVAL_COUNT = 4;
+const TOURNAMENT_SHARE = 0.3;
 const SHEET_REMOVAL_PROBABILITY = 0.05;
 const STRIP_REMOVAL_PROBABILITY = 0.3;
 const RANDOM_ORIENTATION_PROBABILITY = 0.2;
@@ -21,16 +23,16 @@ const RANDOM_ORIENTATION_PROBABILITY = 0.2;
 const WEIGHT_GROWTH_RATE = 1;
 const FREE_AREA_REWARD = 1.4;
 
-export function getInsertionBudget({ partCount, minSheetCount }) {
-  const budget = Math.min(MAX_INSERTION_COUNT, MAX_INSERTIONS_PER_PART * partCount);
-  return budget * Math.min(1, (MAX_PARTS_PER_SHEET * minSheetCount) / partCount);
+export function getInsertionBudget({ partCount, minSheetCount }, budgetShare = 1) {
+  const budget = budgetShare * Math.min(MAX_INSERTION_COUNT, MAX_INSERTIONS_PER_PART * partCount);
+  return Math.ceil(budget * Math.min(1, (MAX_PARTS_PER_SHEET * minSheetCount) / partCount));
 }
 
 /** Returns the state that consecutive calls of placeUnplacedParts share. */
-export function createSearch(problem, random, budgetShare = 1) {
+export function createSearch(problem, random, budgetShare) {
   return {
     random,
-    remainingInsertionCount: budgetShare * getInsertionBudget(problem),
+    remainingInsertionCount: getInsertionBudget(problem, budgetShare),
     weightGrowthRate: WEIGHT_GROWTH_RATE / problem.partCount,
   };
 }
@@ -143,7 +145,7 @@ function* buildNeighbour(solution, weights, search) {
     for (let pendingCount = count; pendingCount > 0; pendingCount -= 1) {
       if (search.remainingInsertionCount <= 0) return null;
       search.remainingInsertionCount -= 1;
-      yield 1;
+      if (search.remainingInsertionCount % INSERTIONS_PER_YIELD === 0) yield INSERTIONS_PER_YIELD;
       if (insertCopy(patterns, type, random)) continue;
       unplacedCounts.set(type, pendingCount);
       slack -= pendingCount * weight;

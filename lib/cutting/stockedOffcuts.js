@@ -61,5 +61,5 @@ export function* subtractOffcutParts({ types, frames }, sheetPatterns, offcutPat
     yield 1;
   }
   const remainingTypes = types.filter((type) => type.copyCount > 0);
-  return { problem: createProblem(remainingTypes, frames), patterns };
+  return { problem: yield* createProblem(remainingTypes, frames), patterns };
 }
