@@ -9,7 +9,7 @@ import {
 import { addUnplacedPieces, createSearch, placeUnplacedParts } from './ruinAndRecreate';
 
 // Each insertion scans every pattern of the solution, so this bounds its time in a large job.
-const MAX_PATTERN_COUNT = 8;
+const MAX_PATTERN_COUNT = 16;
 // Each target exceeds the largest offcut by this share of a sheet.
 const TARGET_STEP = 0.004;
 
