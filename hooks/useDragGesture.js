@@ -7,7 +7,7 @@ import { TOUCH_SLOP } from './usePanZoom';
 
 /**
  * Returns the one-finger gesture that drags, instead of panning, from any of dragRects. All points
- * are in content units. The optional onTouch(point) is called on touch-down, onMove(from, to) follows
+ * are in content units. onTouch(point) is called on touch-down, onMove(from, to) follows
  * the finger, and onEnd(isReleased) is false when a second finger or the system cancels the drag.
  */
 export default function useDragGesture({ panZoom, dragRects, onTouch, onMove, onEnd }) {
@@ -36,7 +36,7 @@ export default function useDragGesture({ panZoom, dragRects, onTouch, onMove, on
       if (numberOfPointers > 1 || !dragRects.some((rect) => containsPoint(rect, point))) return;
       downPoint.set(point);
       isPanSuspended.set(true);
-      if (onTouch) scheduleOnRN(onTouch, point);
+      scheduleOnRN(onTouch, point);
     })
     .onTouchesDown(({ numberOfTouches }) => {
       if (numberOfTouches > 1) handlePointerEnd(false);

@@ -65,7 +65,7 @@ const Drawing = memo(function Drawing({ view, selected, viewport, size }) {
 function HandleLayer({ view, selected, handles, panZoom, dragStore }) {
   const { t } = useTranslation();
   const drag = useStore(dragStore);
-  if (!drag) {
+  if (!drag?.step) {
     return handles.map(({ side = 'shelf', point }, index) => (
       <DragHandle
         key={index}
@@ -100,7 +100,7 @@ function HandleLayer({ view, selected, handles, panZoom, dragStore }) {
 export default function InsideCanvas({ view, selected, onTap, onDrop }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  // null, or { view, handle, step }.
+  // null, or { view, handle }, with a step once the finger has moved.
   const [dragStore] = useState(() => createStore(() => null));
   const panZoom = usePanZoom({
     bounds: view.bounds,
@@ -110,21 +110,25 @@ export default function InsideCanvas({ view, selected, onTap, onDrop }) {
   const { viewport, size } = panZoom;
   const handles = useMemo(() => listInsideHandles(view, selected), [view, selected]);
 
-  function moveDrag(from, to) {
-    const previous = dragStore.getState();
+  // The limits take a search, so they are found on touch-down and do not delay the first step.
+  function startDrag(from) {
     const getDistance = ({ point }) => Math.hypot(point.x - from.x, point.y - from.y);
-    const handle = previous?.handle ?? addDragLimits(view, minBy(handles, getDistance));
+    dragStore.setState({ view, handle: addDragLimits(view, minBy(handles, getDistance)) }, true);
+  }
+
+  function moveDrag(from, to) {
+    const { handle, step: previousStep } = dragStore.getState();
     const travel = { x: to.x - from.x, y: to.y - from.y };
     const step = getDragStep(view, handle, travel, SNAP_DISTANCE / viewport.scale);
-    if (step.isSnapped && step.positionMm !== previous?.step.positionMm) haptics.playTick();
-    dragStore.setState({ view: previous?.view ?? view, handle, step }, true);
+    if (step.isSnapped && step.positionMm !== previousStep?.positionMm) haptics.playTick();
+    dragStore.setState({ step });
   }
 
   function endDrag(isReleased) {
     const drag = dragStore.getState();
     dragStore.setState(null, true);
     // An undo during the drag may have removed its divider.
-    if (isReleased && drag?.view === view) onDrop(drag.handle, drag.step.positionMm);
+    if (isReleased && drag.step && drag.view === view) onDrop(drag.handle, drag.step.positionMm);
   }
 
   const gesture = useDragGesture({
@@ -132,6 +136,7 @@ export default function InsideCanvas({ view, selected, onTap, onDrop }) {
     dragRects: handles.map(({ point }) =>
       createSquare(point, TOUCH_TARGET_SIZE / 2 / viewport.scale),
     ),
+    onTouch: startDrag,
     onMove: moveDrag,
     onEnd: endDrag,
   });
