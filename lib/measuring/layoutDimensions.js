@@ -2,6 +2,7 @@
 // could be read as belonging to that one.
 // Everything here is in screen points. A box is { left, top, width, height }.
 import minBy from 'lodash/minBy';
+import without from 'lodash/without';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { clampValue, convertToScreenPoint } from '../drawing/viewport';
 import { clipLine, getDistanceToLine, interpolateLine } from './geometry';
@@ -52,35 +53,49 @@ function listLabelCentres(line, labelSize) {
   ];
 }
 
+/** Returns the boxes that the label of a value, with name above it unless that is empty, tries in turn. */
+function listLabelBoxes({ visibleLine, valueText }, name, { size, fontScale = 1 }) {
+  const valueWidth = LABEL_BASE_WIDTH + valueText.length * DIGIT_WIDTH;
+  const nameWidth = Math.min(NAME_PADDING + name.length * NAME_CHARACTER_WIDTH, MAX_NAME_WIDTH);
+  const labelSize = {
+    width: Math.max(valueWidth, nameWidth) * fontScale,
+    height: (LABEL_HEIGHT + (name ? NAME_HEIGHT : 0)) * fontScale,
+  };
+  return listLabelCentres(visibleLine, labelSize).map((centre) =>
+    buildLabelBox(centre, labelSize, size),
+  );
+}
+
+function findFreeBox(boxes, layouts) {
+  return boxes.find((box) => !layouts.some(({ labelBox }) => hasOverlap(box, labelBox)));
+}
+
 /**
- * Returns { dimension, line, text, labelBox } for each line that is in view. Every label is
- * wholly inside the view, and avoids the earlier labels where its line has space.
+ * Returns { dimension, line, text, name, labelBox } for each line that is in view, which is
+ * { viewport, size, fontScale? }. Every label is wholly inside the view, and avoids the others where
+ * its line has space. name is empty where it would cover another label.
  */
-export function layoutDimensions(dimensions, { viewport, size, fontScale = 1 }) {
+export function layoutDimensions(dimensions, view) {
   const layouts = [];
   for (const dimension of dimensions.filter(({ line }) => line)) {
     const line = {
-      start: convertToScreenPoint(viewport, dimension.line.start),
-      end: convertToScreenPoint(viewport, dimension.line.end),
+      start: convertToScreenPoint(view.viewport, dimension.line.start),
+      end: convertToScreenPoint(view.viewport, dimension.line.end),
     };
-    const visibleLine = clipLine(line, size);
+    const visibleLine = clipLine(line, view.size);
     if (!visibleLine) continue;
 
     const valueText = String(dimension.valueMm ?? '?');
-    const valueWidth = LABEL_BASE_WIDTH + valueText.length * DIGIT_WIDTH;
-    const nameWidth = Math.min(
-      NAME_PADDING + dimension.label.length * NAME_CHARACTER_WIDTH,
-      MAX_NAME_WIDTH,
-    );
-    const labelSize = {
-      width: Math.max(valueWidth, nameWidth) * fontScale,
-      height: (LABEL_HEIGHT + (dimension.label ? NAME_HEIGHT : 0)) * fontScale,
-    };
-    const boxes = listLabelCentres(visibleLine, labelSize).map((centre) =>
-      buildLabelBox(centre, labelSize, size),
-    );
-    const freeBox = boxes.find((box) => !layouts.some(({ labelBox }) => hasOverlap(box, labelBox)));
-    layouts.push({ dimension, line, text: `${valueText} mm`, labelBox: freeBox ?? boxes[0] });
+    const layout = { dimension, line, visibleLine, valueText, text: `${valueText} mm`, name: '' };
+    const boxes = listLabelBoxes(layout, '', view);
+    layouts.push({ ...layout, labelBox: findFreeBox(boxes, layouts) ?? boxes[0] });
+  }
+
+  // The names come last, because a value with a hidden digit reads as another value.
+  for (const layout of layouts.filter(({ dimension }) => dimension.label)) {
+    const name = layout.dimension.label;
+    const labelBox = findFreeBox(listLabelBoxes(layout, name, view), without(layouts, layout));
+    if (labelBox) Object.assign(layout, { name, labelBox });
   }
   return layouts;
 }

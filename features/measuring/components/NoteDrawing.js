@@ -80,14 +80,14 @@ function NoteLines({ panZoom, hasGrid, strokes, lines, activeLine }) {
   );
 }
 
-function DimensionLabel({ layout: { dimension, text, labelBox }, isActive }) {
+function DimensionLabel({ layout: { dimension, text, name, labelBox }, isActive }) {
   const inactiveTone = isFilled(dimension) ? 'filled' : 'empty';
   const tone = isActive ? 'active' : inactiveTone;
   return (
     <View style={[styles.label, styles[tone], labelBox]}>
-      {dimension.label !== '' && (
+      {name !== '' && (
         <AppText variant="caption" color={TEXT_COLORS[tone]} numberOfLines={1}>
-          {dimension.label}
+          {name}
         </AppText>
       )}
       <AppText variant="secondary" weight="medium" color={TEXT_COLORS[tone]} numberOfLines={1}>

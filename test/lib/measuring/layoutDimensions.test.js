@@ -42,6 +42,18 @@ test('separates the labels of lines that cross at their centres', () => {
   expect(second.labelBox.top + second.labelBox.height).toBeLessThanOrEqual(first.labelBox.top);
 });
 
+test('omits a name that would cover the value of another line', () => {
+  const dimensions = [70, 95, 170].map((y) => ({
+    label: 'Window',
+    valueMm: 2600,
+    line: { start: { x: 100, y }, end: { x: 210, y } },
+  }));
+
+  const layouts = layoutDimensions(dimensions, VIEW);
+
+  expect(layouts.map(({ name }) => name)).toEqual(['', '', 'Window']);
+});
+
 test('puts the label of a short line above it', () => {
   const [{ labelBox }] = layoutLines([150, 100, 190, 100]);
 
