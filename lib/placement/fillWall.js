@@ -125,7 +125,7 @@ function replanKitchen(design, run, createRun) {
 }
 
 /** Returns the options of fillWall that suit what the room already has. */
-export function getDefaultFillOptions({ modules, obstacles }, wall) {
+export function getDefaultFillOptions({ room, modules, obstacles }, wall) {
   const listOfType = (type) => obstacles.filter((obstacle) => obstacle.type === type);
   const hasFixture = (type) =>
     modules.some((module) => getModuleTraits(module).fixtureType === type);
@@ -140,7 +140,8 @@ export function getDefaultFillOptions({ modules, obstacles }, wall) {
       !hasFixture('cooktop') && listOfType('stove').length === 0 && !isPointElsewhere('gas'),
     hasWallCabinets: true,
     hasMicrowave: false,
-    hasOverheadBoxes: false,
+    hasOverheadBoxes:
+      room.heightMm !== null && modules.some(({ presetKey }) => presetKey === 'overheadBox'),
     hasSlidingDoors: false,
     cornerSides: [],
   };

@@ -148,6 +148,12 @@ describe('a U-shaped kitchen', () => {
     expect(listPlacementWarnings(design)).toEqual([]);
   });
 
+  test('continues the overhead boxes of an earlier run', () => {
+    const design = buildTestDesign(ROOM, [{ presetKey: 'overheadBox' }]);
+
+    expect(getDefaultFillOptions(design, 'left').hasOverheadBoxes).toBe(true);
+  });
+
   test('has a new fridge at the front end of a side wall', () => {
     const { obstacles } = buildTestDesign(ROOM, [{ type: 'fridge', wall: 'right' }]);
 
