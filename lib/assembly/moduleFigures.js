@@ -112,7 +112,7 @@ function listFittingLabels({ x, heightMm, direction }, fontSizeMm) {
   const text = String(heightMm);
   const { maxX: halfWidth } = createTextLabel(text, { x: 0, y: 0 }, fontSizeMm).rect;
   const distance = (2 * SYMBOL_RADIUS_EM + LABEL_GAP_EM) * fontSizeMm + halfWidth;
-  return [0, 0.4, -0.4].map((shiftEm) =>
+  return [0, 0.4, -0.4, 0.8].map((shiftEm) =>
     createTextLabel(
       text,
       { x: x + direction * distance, y: shiftEm * fontSizeMm - heightMm },
@@ -170,7 +170,7 @@ export function buildInsideFigure(module, getVariant) {
   const shelves = layers.filter(({ part }) => SHELF_ROLES.includes(part.role));
   const wallFixings = layers.filter(({ part }) => isWallFixing(part));
   const boardRects = layers
-    .filter(({ part }) => part.plane !== 'front' || part.role === 'hanger')
+    .filter(({ part }) => part.plane !== 'front' || part.role === 'hanger' || isWallFixing(part))
     .map(({ rect }) => rect);
   const outerHeightsMm = [
     module.yMm,

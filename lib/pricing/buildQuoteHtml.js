@@ -52,8 +52,10 @@ function renderFurnitureRow({ number, name, contents, finishes, size }) {
 
 function renderRoom({ title, drawings, furniture, priceLines }, labels, picture) {
   return html`<section>
-    <h2>${title}</h2>
-    ${picture && renderPicture(picture, labels.pictureCaption)}
+    <div class="unbroken">
+      <h2>${title}</h2>
+      ${picture && renderPicture(picture, labels.pictureCaption)}
+    </div>
     <div class="drawings">${drawings.map(renderDrawing)}</div>
     <p class="muted note">${labels.drawingNote}</p>
     <table class="furniture">
@@ -68,10 +70,12 @@ function renderRoom({ title, drawings, furniture, priceLines }, labels, picture)
         ${furniture.map(renderFurnitureRow)}
       </tbody>
     </table>
-    <p class="muted note">${labels.sizeNote}</p>
-    <table class="room-price unbroken">
-      ${priceLines.map(renderAmountLine)}
-    </table>
+    <div class="room-end unbroken">
+      <p class="muted note">${labels.sizeNote}</p>
+      <table class="room-price">
+        ${priceLines.map(renderAmountLine)}
+      </table>
+    </div>
   </section>`;
 }
 

@@ -118,6 +118,8 @@ const STYLES = html`<style>
   }
   .drawings {
     text-align: center;
+    orphans: 1;
+    widows: 1;
   }
   figure.half {
     display: inline-block;
@@ -156,6 +158,9 @@ const STYLES = html`<style>
   .furniture,
   .room-price {
     margin-top: 6pt;
+  }
+  .room-end {
+    break-before: avoid;
   }
   .room-price,
   .sums {

@@ -54,10 +54,15 @@ function isConcealed(module, { role, type, key, zMm }) {
   return ['spacerStrip', 'crossMember'].includes(type) || key.startsWith('rearPlinth');
 }
 
+/** A fixed front or a blind panel has the role of a filler, but the client sees it as a front. */
+function getVisibleRole({ role, type }) {
+  return ['fixedPanel', 'blindPanel'].includes(type) ? 'door' : role;
+}
+
 function listFinishes(t, module) {
   const partsByRole = groupBy(
     reject(module.parts, (part) => isConcealed(module, part)),
-    'role',
+    getVisibleRole,
   );
   // A module without sides, such as a panel, has no carcass to tell from its front.
   if (!partsByRole.side) return [describeBoards(t, module.parts)];

@@ -61,10 +61,10 @@ function annotateHeight({ minX, minY, maxY }, emMm) {
   };
 }
 
-/** Returns the { shapes, label } of the module's circled number, or null if it does not fit. */
+/** Returns the { shapes, label } of the module's circled number, or null if the module is narrower. */
 function annotateModule({ number, minX, maxX, minY, maxY }, emMm) {
   const radiusMm = MARKER_RADIUS_EM * emMm;
-  if (Math.min(maxX - minX, maxY - minY) < 2 * radiusMm) return null;
+  if (maxX - minX < 2 * radiusMm) return null;
   const x = (minX + maxX) / 2;
   const y = (minY + maxY) / 2;
   const circle = createSquare({ x, y }, radiusMm);

@@ -18,6 +18,13 @@ export default function AmountRow({ label, detail, amount, ...amountProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  // A large total in large text moves below its label.
+  label: { flex: 1, minWidth: '18%' },
 });

@@ -91,7 +91,8 @@ export async function buildWorkshopHtml(data, { t, formatters, date, sections, y
   // Every other section starts a page and names the job, so the heading would stand alone.
   const hasHeading =
     warnings.length > 0 || sections.includes('purchases') || sections.includes('parts');
-  const heading = html`<h1>${title}</h1>
+  const heading = html`<h1>${t('cutting.title')}</h1>
+    <p><b>${jobName}</b></p>
     <p>${project.clientName} · ${formatters.formatDate(date)} · ${t('cutting.pdf.units')}</p>
     ${warnings.map((warning) => html`<p class="warning">${warning}</p>`)}`;
 

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import { html } from '../../../utils/html';
-import { getMaterialName, getModuleName, getPartTitle } from '../../furniture/labels';
+import { getModuleName, getPartTitle, getSurfaceName } from '../../furniture/labels';
 import { listMachiningLines } from '../../machining/labels';
 import { formatBanding, formatFaceSize, formatRowNotes, hasBandDeduction } from '../labels';
 import { renderBandingMark } from './renderPartTable';
@@ -40,8 +40,10 @@ function renderLabel(label, { t, project }) {
       <span class="line"><b>${variant.label}</b> ${getPartTitle(t, part)}</span>
       ${renderBandingMark(part.bandEdges)}
     </div>
-    <div class="line">
-      <b>${formatFaceSize(row.cutSize)}</b> <small>${getMaterialName(t, material)}</small>
+    <div class="size-line">
+      <b>${formatFaceSize(row.cutSize)}</b>
+      <small class="line">${getSurfaceName(t, material)}</small>
+      <small>${material.thicknessMm} mm</small>
     </div>
     <div class="line">${getModuleName(t, module)}</div>
     <div class="line detail">

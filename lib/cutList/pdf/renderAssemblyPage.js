@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
+import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 import { CONTENT_WIDTH_PT, html } from '../../../utils/html';
 import { fitFigure } from '../../assembly/figures';
@@ -21,6 +22,9 @@ const FRAMES_BY_VIEW_TYPE = {
   exploded: { widthPt: 345, heightPt: 225 },
   pullOut: { widthPt: 165, heightPt: 150 },
 };
+
+// A longer name, repeated in a narrow column, would push a module's parts onto another page.
+const MAX_MATERIAL_LENGTH = 20;
 
 // A module with more parts, such as a wardrobe, takes two pages.
 const MAX_SINGLE_PAGE_PART_COUNT = 45;
@@ -74,7 +78,8 @@ function renderParts(t, rows) {
     {
       title: t('cutting.columns.material'),
       widthPct: 19,
-      renderCell: ({ part }) => getSurfaceName(t, part),
+      renderCell: ({ part }) =>
+        truncate(getSurfaceName(t, part), { length: MAX_MATERIAL_LENGTH, omission: '…' }),
     },
     {
       title: t('cutting.columns.size'),

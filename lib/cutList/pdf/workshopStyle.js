@@ -130,6 +130,8 @@ export const WORKSHOP_STYLE = html`<style>
   }
   .figures {
     text-align: center;
+    orphans: 1;
+    widows: 1;
   }
   figure {
     display: inline-block;
@@ -163,6 +165,12 @@ export const WORKSHOP_STYLE = html`<style>
   }
   .label b {
     font-size: 11pt;
+  }
+  .size-line {
+    display: flex;
+    align-items: baseline;
+    gap: 2pt;
+    white-space: nowrap;
   }
   .line {
     overflow: hidden;

@@ -63,6 +63,14 @@ test('lists a module with its size, contents and finishes', async () => {
   ]);
 });
 
+test('lists the fixed front of a vanity with its fronts, not as a filler', async () => {
+  const { furniture } = await buildRoomSection({
+    modules: [buildTestModule('base', { presetKey: 'vanity' })],
+  });
+
+  expect(furniture[0].finishes).toEqual(['Fronts: White 18 mm', 'Carcass: White 15 mm']);
+});
+
 test.each([
   ['3 trays', buildTestModule('spiceRack')],
   [
