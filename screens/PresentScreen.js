@@ -30,6 +30,26 @@ async function readPresentedRoom(connection, { projectId, roomId }) {
   };
 }
 
+/** The Make picture button and the PictureSheet that it opens on the result of getSubject. */
+function PictureControls({ getSubject, isTrial }) {
+  const { t } = useTranslation();
+  const [subject, setSubject] = useState(null);
+  return (
+    <>
+      <ActionBar>
+        <Button
+          icon="camera-outline"
+          label={t('presentation.makePicture')}
+          onPress={() => setSubject(getSubject())}
+        />
+      </ActionBar>
+      {subject && (
+        <PictureSheet subject={subject} isTrial={isTrial} onClose={() => setSubject(null)} />
+      )}
+    </>
+  );
+}
+
 function PresentedRoom({ designJson, roomStyle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,7 +58,6 @@ function PresentedRoom({ designJson, roomStyle }) {
   const { showError } = useToast();
   const viewRef = useRef(null);
   const [trialSurfaces, setTrialSurfaces] = useState({});
-  const [subject, setSubject] = useState(null);
   const storedDesign = useMemo(() => JSON.parse(designJson), [designJson]);
   const design = useMemo(
     () => applyTrialSurfaces(storedDesign, trialSurfaces),
@@ -73,20 +92,10 @@ function PresentedRoom({ designJson, roomStyle }) {
         onTrialChange={(changes) => setTrialSurfaces({ ...trialSurfaces, ...changes })}
         onStyleChange={changeStyle}
       />
-      <ActionBar>
-        <Button
-          icon="camera-outline"
-          label={t('presentation.makePicture')}
-          onPress={() => setSubject({ design, style: roomStyle, view: viewRef.current.getView() })}
-        />
-      </ActionBar>
-      {subject && (
-        <PictureSheet
-          subject={subject}
-          isTrial={subject.design !== storedDesign}
-          onClose={() => setSubject(null)}
-        />
-      )}
+      <PictureControls
+        getSubject={() => ({ design, style: roomStyle, view: viewRef.current.getView() })}
+        isTrial={design !== storedDesign}
+      />
     </View>
   );
 }

@@ -1,6 +1,14 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
 import uniqueId from 'lodash/uniqueId';
-import { memo, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { COLORS } from '../../../constants/theme';
@@ -314,7 +322,9 @@ function ModuleHighlight({ store, module, part }) {
 }
 
 /** All that is inside the GL canvas. selected is { module?, part?, obstacle? }. */
-export default function SceneContent({ store, model, selected, onError }) {
+export default function SceneContent({ store, model: latestModel, selected, onError }) {
+  // A new decor rebuilds every mesh, which a background render divides into short tasks.
+  const model = useDeferredValue(latestModel);
   const hiddenIds = useStore(
     store,
     useShallow(({ camera }) => listHiddenIds(model, camera, selected)),

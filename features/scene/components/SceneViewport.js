@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import DeferredMount from '../../../components/common/DeferredMount';
 import EmptyState from '../../../components/common/EmptyState';
 import ErrorBoundary from '../../../components/common/ErrorBoundary';
 import ProgressBar from '../../../components/common/ProgressBar';
@@ -95,7 +96,9 @@ function SceneCanvas(props) {
       onCreated={handleCreated}
     >
       <color attach="background" args={[COLORS.screen]} />
-      <SceneContent {...props} onError={setError} />
+      <DeferredMount>
+        <SceneContent {...props} onError={setError} />
+      </DeferredMount>
     </Canvas>
   );
 }
