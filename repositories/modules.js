@@ -3,6 +3,7 @@ import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
+import { z } from 'zod';
 import { markDamaged } from '../lib/furniture/damage';
 import { constructionOptionsSchema } from '../lib/furniture/schemas';
 import { listModuleDecors } from '../lib/materials/decors';
@@ -34,25 +35,45 @@ const PLAIN_MODULE_FIELDS = [
 ];
 const MODULE_JSON_COLUMNS = ['constructionOptionsJson', 'interiorJson', 'partOverridesJson'];
 
-function selectBoolean(column) {
-  return `iif(${column} = 1, jsonb('true'), jsonb('false'))`;
-}
+const PART_COLUMNS = [
+  'key',
+  'label',
+  'type',
+  'role',
+  'name',
+  'widthMm',
+  'heightMm',
+  'thicknessMm',
+  'xMm',
+  'yMm',
+  'zMm',
+  'plane',
+  'finish',
+  'hingeCount',
+  'grainAxis',
+  'qty',
+  'groupKey',
+  'grooveEdge',
+  'bandTop',
+  'bandRight',
+  'bandBottom',
+  'bandLeft',
+  'grainLocked',
+  'hasMirror',
+  'isDoubled',
+  'decorId',
+  'motionJson',
+  'hardwareItemsJson',
+];
+const PART_INDEXES = Object.fromEntries(PART_COLUMNS.map((column, index) => [column, index]));
 
 // SQLite builds the parts of a module as one JSON text, off the JavaScript thread. Reading thousands
-// of wide rows is several times slower. The last three fields still hold their columns' values.
-const SELECT_PARTS_JSON = `SELECT json_group_array(json_object(
-    'key', key, 'label', label, 'type', type, 'role', role, 'name', name,
-    'widthMm', widthMm, 'heightMm', heightMm, 'thicknessMm', thicknessMm,
-    'xMm', xMm, 'yMm', yMm, 'zMm', zMm, 'plane', plane, 'finish', finish, 'hingeCount', hingeCount,
-    'grainAxis', grainAxis, 'qty', qty, 'groupKey', groupKey, 'grooveEdge', grooveEdge,
-    'bandEdges', json_object(
-      'top', ${selectBoolean('bandTop')}, 'right', ${selectBoolean('bandRight')},
-      'bottom', ${selectBoolean('bandBottom')}, 'left', ${selectBoolean('bandLeft')}),
-    'grainLocked', ${selectBoolean('grainLocked')},
-    'hasMirror', ${selectBoolean('hasMirror')},
-    'isDoubled', ${selectBoolean('isDoubled')},
-    'decor', decorId, 'motion', motionJson, 'hardwareItems', hardwareItemsJson
-  )) FROM (SELECT * FROM parts WHERE moduleId = modules.id ORDER BY sortIndex)`;
+// of wide rows, or of objects with their keys, is much slower.
+const SELECT_PARTS_JSON = `SELECT json_group_array(json_array(${PART_COLUMNS.join(', ')}) ORDER BY sortIndex)
+  FROM parts WHERE moduleId = modules.id`;
+
+// Most modules differ in some option, so this schema runs for each of them.
+const compiledOptionsSchema = z.compile(constructionOptionsSchema);
 
 function buildPartRow(module, part, sortIndex) {
   return {
@@ -110,8 +131,8 @@ function createColumnParsers(decorsById) {
   const createParser = (schema, reviver) =>
     memoize((json) => parseJsonColumn(schema, json, reviver));
   return {
-    findDecor: (decorId) => decorsById[decorId] ?? null,
-    parseOptions: createParser(constructionOptionsSchema, reviveDecor),
+    findDecor: (decorId) => (decorId && decorsById[decorId]) ?? null,
+    parseOptions: createParser(compiledOptionsSchema, reviveDecor),
     parseInterior: createParser(moduleSchema.shape.interior),
     parsePartOverrides: createParser(partOverridesSchema, reviveDecor),
     parseMotion: createParser(motionSchema),
@@ -119,38 +140,65 @@ function createColumnParsers(decorsById) {
   };
 }
 
-/** Returns { parts, columnsByPartKey }. The latter has the JSON columns of each unreadable part. */
-function parseParts(partsJson, parsers) {
-  const parts = JSON.parse(partsJson);
-  const columnsByPartKey = {};
-  for (const part of parts) {
-    const { decor: decorId, motion: motionJson, hardwareItems: hardwareItemsJson } = part;
-    const motion = motionJson === null ? null : parsers.parseMotion(motionJson);
-    const hardwareItems =
-      hardwareItemsJson === null ? [] : parsers.parseHardwareItems(hardwareItemsJson);
-    if (motion === undefined || hardwareItems === undefined) {
-      columnsByPartKey[part.key] = { motionJson, hardwareItemsJson };
-    }
-    part.decor = parsers.findDecor(decorId);
-    part.motion = motion ?? null;
-    part.hardwareItems = hardwareItems ?? [];
+/** values are those of PART_COLUMNS. If their JSON is unreadable, columnsByPartKey gets that text. */
+function parsePart(values, parsers, columnsByPartKey) {
+  const key = values[PART_INDEXES.key];
+  const motionJson = values[PART_INDEXES.motionJson];
+  const hardwareItemsJson = values[PART_INDEXES.hardwareItemsJson];
+  const motion = motionJson === null ? null : parsers.parseMotion(motionJson);
+  const hardwareItems =
+    hardwareItemsJson === null ? [] : parsers.parseHardwareItems(hardwareItemsJson);
+  if (motion === undefined || hardwareItems === undefined) {
+    columnsByPartKey[key] = { motionJson, hardwareItemsJson };
   }
-  return { parts, columnsByPartKey };
+  return {
+    key,
+    label: values[PART_INDEXES.label],
+    type: values[PART_INDEXES.type],
+    role: values[PART_INDEXES.role],
+    name: values[PART_INDEXES.name],
+    widthMm: values[PART_INDEXES.widthMm],
+    heightMm: values[PART_INDEXES.heightMm],
+    thicknessMm: values[PART_INDEXES.thicknessMm],
+    xMm: values[PART_INDEXES.xMm],
+    yMm: values[PART_INDEXES.yMm],
+    zMm: values[PART_INDEXES.zMm],
+    plane: values[PART_INDEXES.plane],
+    finish: values[PART_INDEXES.finish],
+    hingeCount: values[PART_INDEXES.hingeCount],
+    grainAxis: values[PART_INDEXES.grainAxis],
+    qty: values[PART_INDEXES.qty],
+    groupKey: values[PART_INDEXES.groupKey],
+    grooveEdge: values[PART_INDEXES.grooveEdge],
+    bandEdges: {
+      top: values[PART_INDEXES.bandTop] === 1,
+      right: values[PART_INDEXES.bandRight] === 1,
+      bottom: values[PART_INDEXES.bandBottom] === 1,
+      left: values[PART_INDEXES.bandLeft] === 1,
+    },
+    grainLocked: values[PART_INDEXES.grainLocked] === 1,
+    hasMirror: values[PART_INDEXES.hasMirror] === 1,
+    isDoubled: values[PART_INDEXES.isDoubled] === 1,
+    decor: parsers.findDecor(values[PART_INDEXES.decorId]),
+    motion: motion ?? null,
+    hardwareItems: hardwareItems ?? [],
+  };
 }
 
 function parseModuleRow(row, parsers) {
-  const { parts, columnsByPartKey } = parseParts(row.partsJson, parsers);
-  const options = parsers.parseOptions(row.constructionOptionsJson);
-  const interior = parsers.parseInterior(row.interiorJson);
-  const partOverrides = parsers.parsePartOverrides(row.partOverridesJson);
+  const { constructionOptionsJson, interiorJson, partOverridesJson, partsJson, ...fields } = row;
+  const columnsByPartKey = {};
+  const options = parsers.parseOptions(constructionOptionsJson);
+  const interior = parsers.parseInterior(interiorJson);
+  const partOverrides = parsers.parsePartOverrides(partOverridesJson);
   const module = {
-    ...pick(row, PLAIN_MODULE_FIELDS),
+    ...fields,
     leftCover: row.leftCover === 1,
     rightCover: row.rightCover === 1,
     constructionOptions: options,
     interior,
     partOverrides,
-    parts,
+    parts: JSON.parse(partsJson).map((values) => parsePart(values, parsers, columnsByPartKey)),
   };
   const isReadable = options && interior !== undefined && partOverrides;
   if (isReadable && isEmpty(columnsByPartKey)) return module;
@@ -160,7 +208,8 @@ function parseModuleRow(row, parsers) {
 /** Returns the modules whose ownerColumn holds ownerId, by number, with their parts. */
 async function listModules(connection, ownerColumn, ownerId) {
   const rows = await connection.getAllAsync(
-    `SELECT *, (${SELECT_PARTS_JSON}) AS partsJson
+    `SELECT ${[...PLAIN_MODULE_FIELDS, ...MODULE_JSON_COLUMNS].join(', ')}, leftCover, rightCover,
+       (${SELECT_PARTS_JSON}) AS partsJson
      FROM modules WHERE ${ownerColumn} = ? ORDER BY number`,
     [ownerId],
   );
