@@ -1,4 +1,5 @@
 // lib/rooms/design.js describes a design.
+import identity from 'lodash/identity';
 import sumBy from 'lodash/sumBy';
 import { listRoomModules, saveRoomModules } from './modules';
 import { listRoomObstacles, saveRoomObstacles } from './obstacles';
@@ -36,11 +37,20 @@ export async function getDesign(connection, projectId, roomId) {
   return room ? readDesign(connection, room, await listRoomTotals(connection, projectId)) : null;
 }
 
-export async function listProjectDesigns(connection, projectId) {
+/**
+ * Returns the designs of all the project's rooms, or of those in roomIds. mapDesign runs between the
+ * queries of two rooms, so its work comes in short tasks.
+ */
+export async function listProjectDesigns(
+  connection,
+  projectId,
+  { roomIds, mapDesign = identity } = {},
+) {
   const roomTotals = await listRoomTotals(connection, projectId);
   const designs = [];
   for (const room of await listRooms(connection, projectId)) {
-    designs.push(await readDesign(connection, room, roomTotals));
+    if (roomIds && !roomIds.includes(room.id)) continue;
+    designs.push(mapDesign(await readDesign(connection, room, roomTotals)));
   }
   return designs;
 }

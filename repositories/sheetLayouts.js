@@ -1,8 +1,12 @@
+import { z } from 'zod';
 import { sheetLayoutSchema } from '../lib/records/sheetLayout';
 import { parseJsonColumn } from './sql';
 
 // Beyond its current layouts, a project keeps this many, so that an undone edit needs no search.
 const MAX_EARLIER_LAYOUT_COUNT = 50;
+
+// A layout has up to 20,000 placements to validate.
+const compiledLayoutSchema = z.compile(sheetLayoutSchema);
 
 /** Returns the stored layout, or undefined if there is no valid one. */
 export async function getSheetLayout(connection, { projectId, jobHash }) {
@@ -10,7 +14,7 @@ export async function getSheetLayout(connection, { projectId, jobHash }) {
     'SELECT layoutJson FROM sheetLayouts WHERE projectId = ? AND jobHash = ?',
     [projectId, jobHash],
   );
-  return parseJsonColumn(sheetLayoutSchema, row?.layoutJson);
+  return parseJsonColumn(compiledLayoutSchema, row?.layoutJson);
 }
 
 /** Stores layout, unless its project has been deleted, and drops the oldest outside currentHashes. */

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { memoizeWeakly } from '../../utils/memoize';
 import { getHingeArm, HINGE_ARMS } from '../materials/hinges';
 import { isFramed } from '../materials/surfaces';
 import { HARDWARE_TYPES } from '../records/part';
@@ -20,11 +21,14 @@ function listPartHardware(module, part) {
   return [...items, { type: 'doorFrame', lengthMm: 2 * (part.widthMm + part.heightMm), qty: 1 }];
 }
 
+// A quote counts each module twice: in its room, and in the whole project.
+const listModuleHardware = memoizeWeakly((module) =>
+  module.parts.flatMap((part) => listPartHardware(module, part)),
+);
+
 /** Returns the items of listPartHardware, summed over all parts, in the order of HARDWARE_TYPES. */
 export function countHardware(modules) {
-  const items = modules.flatMap((module) =>
-    module.parts.flatMap((part) => listPartHardware(module, part)),
-  );
+  const items = modules.flatMap(listModuleHardware);
   const itemGroups = Object.values(
     groupBy(
       items,

@@ -49,16 +49,17 @@ export function buildCutList(modules, settings, project) {
 
 /**
  * Returns the cut list that the workshop works from: that of modules, with their machining, numbered
- * as in the table of all projectModules. The parts on pinnedSheets are left out of its jobs.
- * Machining takes most of the time and changes no job, so hasMachining is false for a sheet count.
+ * as in projectTable. The parts on pinnedSheets are left out of its jobs.
  */
 export function buildWorkshopCutList(
   modules,
   settings,
-  { project, projectModules = modules, pinnedSheets = [], hasMachining = true } = {},
+  {
+    project,
+    projectTable = addVariants(buildPartTable(modules, project ?? settings)),
+    pinnedSheets = [],
+  } = {},
 ) {
-  const unmachinedTable = buildPartTable(projectModules, project ?? settings);
-  const projectTable = hasMachining ? addVariants(unmachinedTable) : unmachinedTable;
   const moduleSet = new Set(modules);
   const partTable = mapUnits(projectTable, ({ units }) =>
     units.filter(({ module }) => moduleSet.has(module)),
@@ -79,7 +80,13 @@ function applyLayout(material, layout, trimMm) {
     ...NO_PROGRESS,
     ...fields,
     kerfMm: job.kerfMm,
-    placements: placements.map(({ partIndex, ...piece }) => ({ ...piece, row: rows[partIndex] })),
+    placements: placements.map(({ partIndex, xMm, yMm, lengthMm, widthMm }) => ({
+      xMm,
+      yMm,
+      lengthMm,
+      widthMm,
+      row: rows[partIndex],
+    })),
   });
   const [offcutSheets, sheets] = partition(
     [

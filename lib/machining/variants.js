@@ -1,12 +1,15 @@
 // The parts of one row are cut alike. Those that are also machined alike are one variant:
 // { label, index, part, operations }. label is the row's number, with a letter if it has several.
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
+import { memoizeWeakly } from '../../utils/memoize';
 import { mapUnits, setRowUnits } from '../cutList/partTable';
 import { deriveMachining } from './operations';
 
 // I and O would be read as digits, and D, E, L and R as a hand in one of the app's languages.
 const LETTERS = 'ABCFGHJKMNPQSTUVWXYZ';
+
+/** deriveMachining, cached for as long as the module exists. */
+export const getMachining = memoizeWeakly(deriveMachining);
 
 /** Returns the entry of LETTERS at index. AA follows Z. */
 export function formatLetters(index) {
@@ -43,7 +46,6 @@ function compareUnits(a, b) {
 
 /** Returns partTable with a variant in each unit. Letters follow the modules, from left to right. */
 export function addVariants(partTable) {
-  const getMachining = memoize(deriveMachining);
   return mapUnits(partTable, (row) => {
     const variantsByKey = new Map();
     const sortedUnits = [...row.units].sort(compareUnits);

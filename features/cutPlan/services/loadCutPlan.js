@@ -1,8 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import zip from 'lodash/zip';
 import { applyLayouts, buildWorkshopCutList, listJobs } from '../../../lib/cutList/cutPlan';
+import { buildPartTable } from '../../../lib/cutList/partTable';
 import { layoutSheets } from '../../../lib/cutting/layoutSheets';
 import { validateJob } from '../../../lib/cutting/validateJob';
+import { addVariants, getMachining } from '../../../lib/machining/variants';
 import { assignOffcuts } from '../../../lib/offcuts/stock';
 import { isImplicitRoom } from '../../../lib/records/room';
 import { listCutListRoomIds } from '../../../repositories/cutListRooms';
@@ -10,6 +12,7 @@ import { listProjectDesigns } from '../../../repositories/designs';
 import { listStockedOffcuts } from '../../../repositories/offcuts';
 import { listPinnedSheets } from '../../../repositories/pinnedSheets';
 import { getProject } from '../../../repositories/projects';
+import { listRooms } from '../../../repositories/rooms';
 import { getSettings } from '../../../repositories/settings';
 import { getSheetLayout, saveSheetLayout } from '../../../repositories/sheetLayouts';
 
@@ -68,40 +71,43 @@ export async function planCuts(services, { projectId, cutList }, { signal, onPro
 }
 
 /** Returns the designs of project, with a roomId and a roomName in each module. */
-async function readDesigns(connection, project) {
-  const designs = await listProjectDesigns(connection, project.id);
-  const hasNamedRooms = !isImplicitRoom(
-    designs.map(({ room }) => room),
-    project,
-  );
-  return designs.map((design) => {
+async function readDesigns(connection, project, hasMachining) {
+  const hasNamedRooms = !isImplicitRoom(await listRooms(connection, project.id), project);
+  function mapDesign(design) {
     const roomFields = {
       roomId: design.room.id,
       roomName: hasNamedRooms ? design.room.name : null,
     };
-    return { ...design, modules: design.modules.map((module) => ({ ...module, ...roomFields })) };
-  });
+    const modules = design.modules.map((module) => ({ ...module, ...roomFields }));
+    // This fills the cache that addVariants reads.
+    if (hasMachining) modules.forEach(getMachining);
+    return { ...design, modules };
+  }
+
+  return listProjectDesigns(connection, project.id, { mapDesign });
 }
 
 /**
  * Returns { project, settings, rooms, designs, modules, offcuts, cutList }. rooms are all those of the
  * project; designs, modules and cutList cover the chosen ones. offcuts are those that the joiner can
- * reserve for the project or release from it, and cutList has the reserved ones. hasMachining is the
- * option of buildWorkshopCutList.
+ * reserve for the project or release from it, and cutList has the reserved ones. Machining is slow
+ * and changes no job, so hasMachining is false for a sheet count.
  */
-export async function readCutList(connection, projectId, { hasMachining } = {}) {
+export async function readCutList(connection, projectId, { hasMachining = true } = {}) {
   const project = await getProject(connection, projectId);
+  const projectDesigns = project ? await readDesigns(connection, project, hasMachining) : [];
   const settings = await getSettings(connection);
-  const projectDesigns = project ? await readDesigns(connection, project) : [];
+  // A query follows each slow step, so that the UI runs between them.
+  const unmachinedTable = buildPartTable(
+    projectDesigns.flatMap((design) => design.modules),
+    project ?? settings,
+  );
   const roomIds = await listCutListRoomIds(connection, projectId);
+  const projectTable = hasMachining ? addVariants(unmachinedTable) : unmachinedTable;
+  const pinnedSheets = await listPinnedSheets(connection, projectId);
   const designs = projectDesigns.filter(({ room }) => roomIds.includes(room.id));
   const modules = designs.flatMap((design) => design.modules);
-  const cutList = buildWorkshopCutList(modules, settings, {
-    project,
-    projectModules: projectDesigns.flatMap((design) => design.modules),
-    pinnedSheets: await listPinnedSheets(connection, projectId),
-    hasMachining,
-  });
+  const cutList = buildWorkshopCutList(modules, settings, { projectTable, pinnedSheets });
   const offcuts = (await listStockedOffcuts(connection)).filter(
     (offcut) =>
       [null, projectId].includes(offcut.projectId) &&

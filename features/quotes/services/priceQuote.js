@@ -7,7 +7,7 @@ import { calculateQuoteCosts } from '../../../lib/pricing/calculateCosts';
 import { calculatePrices } from '../../../lib/pricing/calculatePrices';
 import { listDraftWarnings } from '../../../lib/pricing/draftWarnings';
 import { quoteAmountsSchema } from '../../../lib/records/quote';
-import { getDesign } from '../../../repositories/designs';
+import { listProjectDesigns } from '../../../repositories/designs';
 import { listPayments } from '../../../repositories/payments';
 import { getQuoteDetails, summarizeDesign } from '../../../repositories/quotes';
 import { getSettings } from '../../../repositories/settings';
@@ -21,10 +21,8 @@ async function readQuoteInputs(connection, quoteId) {
   const { quote } = details;
   if (quote.frozenAt) return details;
 
-  const designs = [];
-  for (const { roomId } of quote.rooms.filter((room) => room.isIncluded)) {
-    designs.push(await getDesign(connection, quote.projectId, roomId));
-  }
+  const roomIds = quote.rooms.filter((room) => room.isIncluded).map((room) => room.roomId);
+  const designs = await listProjectDesigns(connection, quote.projectId, { roomIds });
   return { ...details, settings: await getSettings(connection), designs };
 }
 
