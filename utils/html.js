@@ -15,6 +15,7 @@ class Markup {
 }
 
 function renderValue(value) {
+  if (typeof value === 'number') return value;
   if (value instanceof Markup) return value.source;
   if (Array.isArray(value)) return value.map(renderValue).join('');
   return value === false ? '' : escape(value);
@@ -25,7 +26,11 @@ function renderValue(value) {
  * concatenated; null, undefined and false render nothing. String(result) is the HTML source.
  */
 export function html(strings, ...values) {
-  return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
+  let source = strings[0];
+  for (let index = 0; index < values.length; index += 1) {
+    source += renderValue(values[index]) + strings[index + 1];
+  }
+  return new Markup(source);
 }
 
 /** Returns the source of a whole document. style and body are results of html; locale is optional. */

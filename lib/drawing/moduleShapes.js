@@ -24,7 +24,7 @@ import {
 } from './shapes';
 
 const MIN_RAISED_HEIGHT_MM = 500;
-const INDEX_COLUMN_MM = 100;
+const INDEX_COLUMN_MM = 500;
 
 /** Returns whether item hangs high enough for another to stand below it. */
 export function isRaised(item) {

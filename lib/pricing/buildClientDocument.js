@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import compact from 'lodash/compact';
 import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
+import { memoizeTranslations } from '../../utils/memoize';
 import { formatTaxId } from '../../utils/taxId';
 import { parseDay, toDay } from '../agenda/days';
 import { listFurnishedWalls } from '../drawing/frontView';
@@ -207,7 +208,8 @@ export function getExpiryDay({ terms }, issuedOn) {
 }
 
 /** pricing is a draft's result of priceQuote, with the day issuedOn and the project's receivedCents. */
-export function buildClientDocument(i18n, pricing) {
+export function buildClientDocument(baseI18n, pricing) {
+  const i18n = { ...baseI18n, t: memoizeTranslations(baseI18n.t) };
   const { t, locale, formatDate, formatMoney } = i18n;
   const { quote, project, client, settings, amounts, issuedOn } = pricing;
   const expiryDate = formatDate(parseDay(getExpiryDay(quote, issuedOn)));

@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy';
 import reject from 'lodash/reject';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { memoizeTranslations } from '../../utils/memoize';
 import { getKindName, getPartName } from '../furniture/labels';
 import { describePartMaterial } from '../materials/labels';
 
@@ -95,6 +94,5 @@ function describeModule(t, module) {
 
 /** Returns the rows of the furniture table of the client document. */
 export function listFurnitureRows(t, modules) {
-  const translateOnce = memoizeTranslations(t);
-  return modules.map((module) => describeModule(translateOnce, module));
+  return modules.map((module) => describeModule(t, module));
 }
