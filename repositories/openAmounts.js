@@ -3,6 +3,9 @@
 import { DUE_DAY_SQL } from './payments';
 import { buildProjectSearch } from './projects';
 
+// Keeps SQLite from merging a subquery into its user, which would compute a column at each use.
+const NO_FLATTENING = 'LIMIT -1 OFFSET 0';
+
 const FILTERS = {
   // The newest issued quote is sent, and the job has not been closed since.
   awaitingAnswer: {
@@ -17,15 +20,19 @@ const FILTERS = {
   },
   // getProjectAccount gives the same balance for one project.
   toReceive: {
-    source: `SELECT projectId, id AS acceptedQuoteId, max(number), totalCents, currency, acceptedAt,
+    source: `SELECT projectId, id AS acceptedQuoteId, number, totalCents, currency, acceptedAt,
         totalCents - (SELECT coalesce(sum(amountCents), 0) FROM payments
           WHERE projectId = quotes.projectId AND currency = quotes.currency) AS amountCents
-      FROM quotes WHERE status = 'accepted' GROUP BY projectId`,
-    condition: 'amountCents > 0 AND (acceptedAt IS NOT NULL OR amountCents < totalCents)',
+      FROM quotes WHERE status = 'accepted' AND amountCents > 0 ${NO_FLATTENING}`,
+    condition: `(acceptedAt IS NOT NULL OR amountCents < totalCents) AND NOT EXISTS (
+      SELECT 1 FROM quotes
+      WHERE status = 'accepted' AND projectId = source.projectId AND number > source.number)`,
     // The first day by which more is due than has been received.
     columns: `(SELECT min(day) FROM (
-        SELECT day, sum(amountCents) OVER (ORDER BY day NULLS LAST) AS runningTotalCents FROM (
-          SELECT ${DUE_DAY_SQL} AS day, amountCents FROM instalments WHERE quoteId = acceptedQuoteId))
+        SELECT day, sum(amountCents) OVER (ORDER BY day) AS runningTotalCents FROM (
+          SELECT ${DUE_DAY_SQL} AS day, amountCents FROM instalments
+          WHERE quoteId = acceptedQuoteId ${NO_FLATTENING})
+        WHERE day IS NOT NULL)
       WHERE runningTotalCents > source.totalCents - source.amountCents) AS dueDay`,
     order: 'dueDay NULLS LAST',
   },
