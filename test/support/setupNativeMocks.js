@@ -21,7 +21,7 @@ TextInput.prototype.setSelection = jest.fn();
 Error.stackTraceLimit = 10;
 
 // React reads this clock for every fiber, and the preset's jest.fn would record each call.
-performance.now = Date.now;
+performance.now = jest.now;
 
 // The timeout is in fake time, so a slow machine does not reach it.
 configure({ asyncUtilTimeout: 3000 });
