@@ -4,8 +4,12 @@ import { addSecondProject } from '../support/addSecondProject';
 import { advanceClockTo, chooseDate, chooseOption, chooseTime } from '../support/agendaActions';
 import { buildTestDesign, OPEN_ROOM } from '../support/buildDesigns';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
-import { dragWidth, openDesignEditor, selectModule } from '../support/designActions';
-import { openModuleTool } from '../support/furnitureActions';
+import {
+  dragWidth,
+  openDesignEditor,
+  openModuleTool,
+  selectModule,
+} from '../support/designActions';
 import { openNote, pairMeter, sendReading } from '../support/noteActions';
 import { openProject, renderApp } from '../support/renderApp';
 import { findAmount, renderProfitableQuote, renderQuote } from '../support/renderQuote';

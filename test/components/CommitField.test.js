@@ -1,4 +1,4 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
@@ -7,8 +7,8 @@ import { CommitFieldsProvider, useCommitFields } from '../../contexts/CommitFiel
 import { ToastProvider } from '../../contexts/ToastContext';
 import { createI18n } from '../../locales';
 import { createLengthSchema } from '../../utils/fieldSchemas';
-import { changeAppState } from '../support/changeAppState';
-import { fillField } from '../support/userActions';
+import { changeAppState } from '../support/appEvents';
+import { fillField, typeWithoutBlur } from '../support/userActions';
 
 const i18n = createI18n('en');
 
@@ -34,10 +34,6 @@ function renderField(props) {
   return onCommit;
 }
 
-function typeWithoutBlur(text) {
-  fireEvent.changeText(screen.getByLabelText('Width'), text);
-}
-
 function hideKeyboard() {
   const [, listener] = KeyboardEvents.addListener.mock.calls.findLast(
     ([eventName]) => eventName === 'keyboardDidHide',
@@ -55,7 +51,7 @@ test('commits the parsed value on blur', async () => {
 
 test('commits when the keyboard hides without a blur event', async () => {
   const onCommit = renderField();
-  typeWithoutBlur('800');
+  await typeWithoutBlur('Width', '800');
 
   await hideKeyboard();
 
@@ -99,14 +95,14 @@ test('useCommitFields names the field whose text is refused', async () => {
     </Providers>
   );
   const { result } = renderHook(useCommitFields, { wrapper: FieldProviders });
-  typeWithoutBlur('abc');
+  await typeWithoutBlur('Width', 'abc');
 
   expect(await act(() => result.current())).toEqual(['Width']);
 });
 
 test.each(['inactive', 'background'])('commits when the app state becomes %s', async (appState) => {
   const onCommit = renderField();
-  typeWithoutBlur('2450');
+  await typeWithoutBlur('Width', '2450');
 
   await changeAppState(appState);
 
@@ -115,7 +111,7 @@ test.each(['inactive', 'background'])('commits when the app state becomes %s', a
 
 test('keeps the text as typed after a commit in the background', async () => {
   renderField();
-  typeWithoutBlur('2.450');
+  await typeWithoutBlur('Width', '2.450');
   await changeAppState('background');
 
   screen.rerender(<WidthField storedText="2450" />);
@@ -125,7 +121,7 @@ test('keeps the text as typed after a commit in the background', async () => {
 
 test('commits typed text when it unmounts', async () => {
   const onCommit = renderField();
-  typeWithoutBlur('800');
+  await typeWithoutBlur('Width', '800');
 
   await screen.rerenderAsync(null);
 
@@ -134,16 +130,16 @@ test('commits typed text when it unmounts', async () => {
 
 test('reports invalid text when it unmounts', async () => {
   renderField();
-  typeWithoutBlur('abc');
+  await typeWithoutBlur('Width', 'abc');
 
   await screen.rerenderAsync(null);
 
   expect(await screen.findByText(/Width: “abc” was not saved/)).toBeOnTheScreen();
 });
 
-test('a new storedText replaces the typed text', () => {
+test('a new storedText replaces the typed text', async () => {
   renderField();
-  typeWithoutBlur('8');
+  await typeWithoutBlur('Width', '8');
 
   screen.rerender(<WidthField storedText="1235" />);
 

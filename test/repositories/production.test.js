@@ -7,7 +7,7 @@ import { listRows } from '../../lib/cutList/partTable';
 import { buildSheetDiagram, listSheets } from '../../lib/cutList/sheetDiagram';
 import { createDesign } from '../../lib/rooms/design';
 import { saveCutListRoomIds } from '../../repositories/cutListRooms';
-import { getDesign, saveDesign } from '../../repositories/designs';
+import { saveDesign } from '../../repositories/designs';
 import { deleteRoom } from '../../repositories/rooms';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
@@ -20,7 +20,7 @@ import {
   startSheet,
 } from '../support/productionActions';
 import { seedDraft, seedRoom, seedSettings, setTestQuoteStatus } from '../support/seedQuoteRecords';
-import { buildTestModule, seedProject } from '../support/seedRecords';
+import { buildTestModule, changeStoredDesign, seedProject } from '../support/seedRecords';
 
 const LARGE_PART = { widthMm: 2000, heightMm: 1500 };
 
@@ -38,10 +38,11 @@ async function seedBedroom(projectId, partFields) {
   await database.runTransaction(saveDesign, { storedDesign: null, design });
 }
 
-async function replaceParts(projectId, partFields) {
-  const storedDesign = await database.runQuery(getDesign, projectId);
-  const modules = [{ ...storedDesign.modules[0], parts: buildModuleWithParts(partFields).parts }];
-  await database.runTransaction(saveDesign, { storedDesign, design: { ...storedDesign, modules } });
+function replaceParts(projectId, partFields) {
+  const { parts } = buildModuleWithParts(partFields);
+  return database.runTransaction(changeStoredDesign, { projectId }, ({ modules: [module] }) => ({
+    modules: [{ ...module, parts }],
+  }));
 }
 
 async function loadDiagrams(projectId) {

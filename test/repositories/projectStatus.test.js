@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAppointment, updateAppointment } from '../../repositories/appointments';
-import { getDesign, saveDesign } from '../../repositories/designs';
 import { deleteNote } from '../../repositories/notes';
 import { getProject, updateProject } from '../../repositories/projects';
 import { deleteQuote, insertQuote, updateQuote } from '../../repositories/quotes';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { seedAppointment } from '../support/seedAppointment';
 import { seedNote } from '../support/seedNote';
-import { buildTestModule, seedProject } from '../support/seedRecords';
+import { buildTestModule, changeStoredDesign, seedProject } from '../support/seedRecords';
 
 let database;
 let project;
@@ -27,9 +26,10 @@ function seedFilledNote() {
   return seedNote(database, { projectId: project.id, dimensions: [{ valueMm: 2450 }] });
 }
 
-async function replaceModules(modules) {
-  const storedDesign = await database.runQuery(getDesign, project.id);
-  await database.runTransaction(saveDesign, { storedDesign, design: { ...storedDesign, modules } });
+function replaceModules(modules) {
+  return database.runTransaction(changeStoredDesign, { projectId: project.id }, () => ({
+    modules,
+  }));
 }
 
 async function seedExportedQuote(status = 'draft') {

@@ -1,7 +1,15 @@
-import { adoptCurrentDesign, reviseQuote } from '../../features/quotes/services/quoteLifecycle';
+import { FILE_TYPES } from '../../constants/storage';
+import { getUriBase64 } from '../../dev/fakes/dataUris';
+import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import {
+  adoptCurrentDesign,
+  removeQuote,
+  reviseQuote,
+} from '../../features/quotes/services/quoteLifecycle';
+import { saveWorkshop } from '../../features/settings/services/saveWorkshop';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
-import { getDesign, saveDesign } from '../../repositories/designs';
-import { updateProject } from '../../repositories/projects';
+import { updateClient } from '../../repositories/clients';
+import { getProject, updateProject } from '../../repositories/projects';
 import {
   findOutdatedQuote,
   getAcceptedRoomIds,
@@ -22,7 +30,7 @@ import {
   seedSettings,
   setTestQuoteStatus,
 } from '../support/seedQuoteRecords';
-import { buildTestModule } from '../support/seedRecords';
+import { buildTestModule, changeStoredDesign } from '../support/seedRecords';
 
 let services;
 let database;
@@ -33,14 +41,55 @@ beforeEach(async () => {
 });
 
 function changeModules(projectId, roomId, getModules) {
-  return database.runTransaction(async (connection) => {
-    const storedDesign = await getDesign(connection, projectId, roomId);
-    await saveDesign(connection, {
-      storedDesign,
-      design: { ...storedDesign, modules: getModules(storedDesign.modules) },
-    });
-  });
+  return database.runTransaction(changeStoredDesign, { projectId, roomId }, ({ modules }) => ({
+    modules: getModules(modules),
+  }));
 }
+
+describe('an exported quote', () => {
+  let logoPath;
+  let projectId;
+  let quoteId;
+
+  beforeEach(async () => {
+    logoPath = await services.files.importFile(ROOM_PHOTO_URI, FILE_TYPES.logo);
+    ({ projectId, quoteId } = await seedDraft(services, { settings: { logoPath } }));
+    await exportTestQuote(services, quoteId);
+  });
+
+  test('moves the project to quoted', async () => {
+    expect(await database.runQuery(getProject, projectId)).toMatchObject({ status: 'quoted' });
+  });
+
+  test('moves the project to approved when it is accepted', async () => {
+    await setTestQuoteStatus(services, quoteId, 'accepted');
+
+    expect(await database.runQuery(getProject, projectId)).toMatchObject({ status: 'approved' });
+  });
+
+  test('prints the same document after the prices, design, client and logo change', async () => {
+    const { clientId } = await database.runQuery(getProject, projectId);
+    await services.files.deleteFile((await database.runQuery(getQuote, quoteId)).pdfPath);
+    await seedSettings(database, {
+      sheetPrices: [{ thicknessMm: 15, finish: 'white', priceCents: 24000 }],
+    });
+    await database.runTransaction(changeStoredDesign, { projectId }, () => ({ modules: [] }));
+    await database.runTransaction(updateClient, { id: clientId, name: 'Other' });
+    await saveWorkshop(services, { logo: null, workshopName: 'Other' });
+
+    await exportTestQuote(services, quoteId);
+
+    const [firstHtml, secondHtml] = services.printing.printedDocuments;
+    expect(secondHtml).toBe(firstHtml);
+    expect(secondHtml).toContain(getUriBase64(ROOM_PHOTO_URI));
+  });
+
+  test('is deleted with its PDF and its copy of the logo', async () => {
+    await removeQuote(services, await database.runQuery(getQuote, quoteId));
+
+    expect([...services.files.urisByPath.keys()]).toEqual([logoPath]);
+  });
+});
 
 describe('a revision', () => {
   test('has the rooms, items, margin, discount and plan of its quote', async () => {

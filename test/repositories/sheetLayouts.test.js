@@ -5,8 +5,7 @@ import { layoutSheets } from '../../lib/cutting/layoutSheets';
 import { countAllRows } from '../../repositories/recordTables';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
-import { buildModuleWithParts } from '../support/cutListFixtures';
-import { seedProject } from '../support/seedRecords';
+import { seedParts } from '../support/productionActions';
 import { seedWorkshop } from '../support/seedWorkshop';
 
 jest.mock('../../lib/cutting/layoutSheets');
@@ -21,16 +20,12 @@ beforeEach(async () => {
   );
 });
 
-async function seedParts(partFields) {
-  return (await seedProject(services.database, { modules: [buildModuleWithParts(partFields)] })).id;
-}
-
 function executeSql(sql) {
   return services.database.runTransaction((connection) => connection.execAsync(sql));
 }
 
 test('keeps a stored layout when the search would now give another', async () => {
-  const projectId = await seedParts([{ qty: 3 }]);
+  const projectId = await seedParts(services, [{ qty: 3 }]);
   const { cutPlan: expectedPlan } = await loadCutPlan(services, projectId);
   layoutSheets.mockResolvedValue({ sheets: [], oversizePartIndexes: [] });
 
@@ -38,7 +33,7 @@ test('keeps a stored layout when the search would now give another', async () =>
 });
 
 test('searches again if the stored layout is unreadable', async () => {
-  const projectId = await seedParts([{}]);
+  const projectId = await seedParts(services, [{}]);
   await loadCutPlan(services, projectId);
   await executeSql(`UPDATE sheetLayouts SET layoutJson = '{"sheets'`);
 
@@ -46,7 +41,7 @@ test('searches again if the stored layout is unreadable', async () => {
 });
 
 test('keeps the current layout and 50 earlier ones', async () => {
-  const projectId = await seedParts([{}]);
+  const projectId = await seedParts(services, [{}]);
   for (const widthMm of range(100, 160)) {
     await executeSql(`UPDATE parts SET widthMm = ${widthMm}`);
     await loadCutPlan(services, projectId);
@@ -56,7 +51,7 @@ test('keeps the current layout and 50 earlier ones', async () => {
 });
 
 test('refuses a material of more than 20000 parts before it searches any other', async () => {
-  const projectId = await seedParts([{}, { thicknessMm: 6, qty: 20001 }]);
+  const projectId = await seedParts(services, [{}, { thicknessMm: 6, qty: 20001 }]);
 
   await expect(loadCutPlan(services, projectId)).rejects.toThrow('cutting.errors.tooManyParts');
   expect(layoutSheets).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { updateSettings } from '../../repositories/settings';
 import { createAgendaServices } from '../support/agendaActions';
-import { changeAppState } from '../support/changeAppState';
+import { changeAppState } from '../support/appEvents';
 import { renderApp, restartApp } from '../support/renderApp';
 import { seedAppointment } from '../support/seedAppointment';
 import { seedClient } from '../support/seedRecords';

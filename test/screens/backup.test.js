@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
 import { listClients } from '../../repositories/clients';
+import { advanceTime, runEvent } from '../support/appEvents';
 import { buildPickedDocument, writeBackupFile } from '../support/backupActions';
+import { copySeededWorkshop } from '../support/copySeededWorkshop';
 import { createStorageServices } from '../support/createStorageServices';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { createTestServices } from '../support/createTestServices';
@@ -10,7 +12,7 @@ import { renderApp } from '../support/renderApp';
 import { seedAppointment } from '../support/seedAppointment';
 import { seedSettings } from '../support/seedQuoteRecords';
 import { seedWorkshop } from '../support/seedWorkshop';
-import { pressButton, pressTab } from '../support/userActions';
+import { pressButton, pressButtons, pressTab } from '../support/userActions';
 
 let services;
 
@@ -41,18 +43,16 @@ function suspendSecondCall(methodName) {
     .spyOn(services.files, methodName)
     .mockImplementationOnce(method)
     .mockImplementationOnce((...parameters) => resumed.then(() => method(...parameters)));
-  return () =>
-    act(async () => {
-      resumeCall();
-      await jest.advanceTimersByTimeAsync(0);
-    });
+  return () => runEvent(resumeCall);
 }
 
 describe('backing up', () => {
   let note;
 
   beforeEach(async () => {
-    ({ note } = await seedWorkshop(services));
+    const { storage, records } = await copySeededWorkshop();
+    Object.assign(services, storage);
+    note = records.note;
     await openBackupScreen();
   });
 
@@ -68,7 +68,7 @@ describe('backing up', () => {
     ['Yes, saved', 'Last backup on 01/11/2027'],
     ['No', 'No backup yet'],
   ])('after the answer "%s", Settings shows "%s"', async (answer, expectedText) => {
-    for (const name of ['Back up now', answer, 'Back']) await pressButton(name);
+    await pressButtons('Back up now', answer, 'Back');
 
     expect(await screen.findByRole('button', { name: expectedText })).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('backing up', () => {
     await pressButton('Back');
     await pressTab('Projects');
 
-    for (const name of ['Back up', 'Back up now', 'Yes, saved', 'Back']) await pressButton(name);
+    await pressButtons('Back up', 'Back up now', 'Yes, saved', 'Back');
 
     await screen.findByText('Kitchen');
     expect(screen.queryByText(/days without a backup/)).toBeNull();
@@ -124,16 +124,21 @@ describe('backing up', () => {
 });
 
 describe('restoring', () => {
+  let backupPath;
+
+  beforeAll(async () => {
+    const source = await createStorageServices(createTemporaryDirectory());
+    await seedWorkshop(source);
+    backupPath = await writeBackupFile(source);
+  });
+
   beforeEach(async () => {
     await seedAppointment(services.database, {
       clientName: 'Padaria Central',
       startsAt: '2027-01-20T15:00',
     });
-    const source = await createStorageServices(createTemporaryDirectory());
-    await seedWorkshop(source);
-    services.documentPicker.pickDocument.mockResolvedValue(
-      buildPickedDocument(await writeBackupFile(source)),
-    );
+
+    services.documentPicker.pickDocument.mockResolvedValue(buildPickedDocument(backupPath));
     await openBackupScreen();
   });
 
@@ -152,7 +157,7 @@ describe('restoring', () => {
   });
 
   test('warns when the phone has newer work', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
     await act(() => seedSettings(services.database, { bandPriceCentsPerM: 250 }));
 
     await pressButton('Restore');
@@ -161,7 +166,7 @@ describe('restoring', () => {
   });
 
   test('can back up the phone first', async () => {
-    for (const name of ['Restore', 'Back up first']) await pressButton(name);
+    await pressButtons('Restore', 'Back up first');
 
     expect(services.sharing.sharedFiles).toHaveLength(1);
     await expectUnchangedClients();
@@ -170,7 +175,7 @@ describe('restoring', () => {
   test('asks for permission to show the restored reminders', async () => {
     services.notifications.status = 'undetermined';
 
-    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+    await pressButtons('Restore', 'Replace all');
 
     expect(services.notifications.listPendingReminders()).toMatchObject([
       { date: new Date('2027-01-12T09:00') },
@@ -178,7 +183,7 @@ describe('restoring', () => {
   });
 
   test('lists only the restored clients afterwards', async () => {
-    for (const name of ['Restore', 'Replace all', 'Back']) await pressButton(name);
+    await pressButtons('Restore', 'Replace all', 'Back');
     await pressTab('Clients');
 
     expect(await screen.findByText('Casa Ipê')).toBeOnTheScreen();
@@ -186,7 +191,7 @@ describe('restoring', () => {
   });
 
   test("replaces the phone's reminders with the backup's", async () => {
-    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+    await pressButtons('Restore', 'Replace all');
 
     expect(services.notifications.listPendingReminders()).toMatchObject([
       { date: new Date('2027-01-12T09:00') },
@@ -194,7 +199,7 @@ describe('restoring', () => {
   });
 
   test('changes nothing when the question is cancelled', async () => {
-    for (const name of ['Restore', 'Cancel']) await pressButton(name);
+    await pressButtons('Restore', 'Cancel');
 
     await expectUnchangedClients();
   });
@@ -202,7 +207,7 @@ describe('restoring', () => {
   test('changes nothing when a tapped reminder opens another screen meanwhile', async () => {
     const { notifications } = services;
     const resumeRestore = suspendSecondCall('writeBytes');
-    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+    await pressButtons('Restore', 'Replace all');
 
     await act(async () => notifications.tapReminder(notifications.listPendingReminders()[0]));
     await resumeRestore();
@@ -229,7 +234,7 @@ describe('restoring', () => {
   test('names a disk that fills meanwhile', async () => {
     jest.spyOn(services.files, 'writeBytes').mockRejectedValue(new Error('write failed: ENOSPC'));
 
-    for (const name of ['Restore', 'Replace all']) await pressButton(name);
+    await pressButtons('Restore', 'Replace all');
 
     expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   });

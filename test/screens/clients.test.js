@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FILE_TYPES } from '../../constants/storage';
 import { listClients } from '../../repositories/clients';
 import { countProjects } from '../../repositories/projects';
 import { insertRow } from '../../repositories/sql';
-import { changeAppState } from '../support/changeAppState';
+import { advanceTime, changeAppState } from '../support/appEvents';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
 import { seedAppointment } from '../support/seedAppointment';
@@ -61,7 +61,7 @@ test('lists a visit as today from midnight', async () => {
   await renderWithClient();
   jest.setSystemTime(new Date('2027-01-12T00:00'));
 
-  await act(() => jest.advanceTimersByTimeAsync(30000));
+  await advanceTime(30000);
 
   expect(screen.getByText(/^Today 10:00/)).toBeOnTheScreen();
 });

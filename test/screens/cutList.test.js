@@ -1,34 +1,28 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
-import { decodeUriBytes } from '../../dev/fakes/dataUris';
 import { layOutCanvas, tapCanvas } from '../support/canvasActions';
 import { createTestServices } from '../support/createTestServices';
-import { buildModuleWithParts } from '../support/cutListFixtures';
-import { openProject, renderApp } from '../support/renderApp';
+import {
+  openCutList,
+  openModulesCutList,
+  RAIL,
+  selectExport,
+  SHELVES,
+} from '../support/cutListActions';
+import { seedParts, SMALL_PART } from '../support/productionActions';
+import { openProject, openSetting, renderApp } from '../support/renderApp';
 import { seedSettings } from '../support/seedQuoteRecords';
 import { buildTestModule, seedProject } from '../support/seedRecords';
-import { pressButton, pressControl, pressTab } from '../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressButtons,
+  pressControl,
+  pressTab,
+} from '../support/userActions';
 
-const SHELVES = {
-  widthMm: 2000,
-  heightMm: 900,
-  qty: 2,
-  bandedEdges: ['top'],
-  hardwareItems: [{ type: 'shelfPin', qty: 8 }],
-};
-const RAIL = { name: 'Rail', widthMm: 470, heightMm: 40 };
 const FIRST_SHEET = 'White 15 mm · 1 of 1';
-
-async function openCutList(partFields, serviceOverrides) {
-  const services = await createTestServices(serviceOverrides);
-  const modules = partFields.length > 0 ? [buildModuleWithParts(partFields)] : [];
-  await seedProject(services.database, { modules });
-  await renderApp(services);
-  await openProject();
-  await pressButton('Cut list');
-  return services;
-}
 
 async function openSheet(partFields, title = FIRST_SHEET) {
   await openCutList(partFields);
@@ -37,14 +31,9 @@ async function openSheet(partFields, title = FIRST_SHEET) {
   await layOutCanvas('Sheet diagram');
 }
 
-async function selectExport(label) {
-  await pressButton('Export');
-  await pressButton(label);
-}
-
 describe('Parts and Hardware', () => {
   test('offers the design when there are no parts', async () => {
-    await openCutList([]);
+    await openModulesCutList([]);
 
     await pressButton('Open the design');
 
@@ -214,11 +203,7 @@ describe('Sheets', () => {
 });
 
 test("lists a module's drilling with its assembly drawing", async () => {
-  const services = await createTestServices();
-  await seedProject(services.database, { modules: [buildTestModule('base')] });
-  await renderApp(services);
-  await openProject();
-  await pressButton('Cut list');
+  await openModulesCutList([buildTestModule('base')]);
   await pressTab('Assembly');
 
   await pressButton('1 Base cabinet');
@@ -228,77 +213,21 @@ test("lists a module's drilling with its assembly drawing", async () => {
   expect(screen.getByText(/hinge plates 101 \/ 618; shelves 352/)).toBeVisible();
 });
 
-describe('Export', () => {
-  test('shares the workshop PDF', async () => {
-    const { sharing } = await openCutList([SHELVES]);
+test('cuts a part from an offcut that was typed into the stock', async () => {
+  const services = await createTestServices();
+  await seedParts(services, [SMALL_PART]);
+  await openSetting(/^Offcuts/, services);
+  await pressButton('Add offcut');
+  await fillField('Length', '90 cm');
+  await fillField('Width', '600');
+  await pressButton('Save');
+  expect(await screen.findByText('900 × 600')).toBeVisible();
+  await pressButton('Back');
+  await openProject();
 
-    await selectExport('Workshop PDF');
+  await pressButtons('Cut list', 'Use offcuts', 'Save');
 
-    expect(sharing.sharedFiles).toMatchObject([
-      { fileName: 'Cut-list-Kitchen-Casa-Ipê.pdf', mimeType: 'application/pdf' },
-    ]);
-  });
-
-  test('adds labels to the PDF on request', async () => {
-    const { printing } = await openCutList([SHELVES]);
-
-    await selectExport('Labels or chosen sections');
-    await pressControl('checkbox', 'Labels');
-    await pressButton('Create PDF');
-
-    expect(printing.printedDocuments).toEqual([expect.stringContaining('class="label"')]);
-  });
-
-  test.each([
-    ['Spreadsheet', 'Parts-Kitchen-Casa-Ipê.csv', '1;Shelf;1 Base cabinet;2000;900;15;2;'],
-    ['Cortecloud file', 'Cortecloud-Kitchen-Casa-Ipê.txt', '2\t2000\t900\tShelf (1)'],
-    ['Cortecloud with machining', 'Cortecloud-Kitchen-Casa-Ipê.json', '"c":2000,"l":900'],
-    ['Leo Madeiras file', 'Leo-Madeiras-Kitchen-Casa-Ipê.csv', 'White 15;White 22x0.45;;;;Kitchen'],
-    ['CutList Optimizer file', 'CutList-Optimizer-Kitchen-Casa-Ipê.csv', '2000,900,2,White 15'],
-  ])('shares the part list for "%s" as %s', async (label, expectedName, expectedText) => {
-    const { sharing } = await openCutList([SHELVES]);
-
-    await selectExport(label);
-
-    const [{ fileName, uri }] = sharing.sharedFiles;
-    expect(fileName).toBe(expectedName);
-    expect(Buffer.from(decodeUriBytes(uri)).toString()).toContain(expectedText);
-  });
-
-  test('shares the purchase list as text', async () => {
-    const { sharing } = await openCutList([SHELVES]);
-
-    await selectExport('Send the purchase list');
-
-    expect(sharing.sharedTexts).toEqual([expect.stringContaining('1 × White 15 mm 2750 × 1840')]);
-  });
-
-  test('names the parts that a cutting service may refuse', async () => {
-    await openCutList([SHELVES, RAIL, { heightMm: 65 }]);
-
-    await pressButton('Export');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/under 65 mm wide: Rail: No\. 3$/);
-  });
-
-  test('copies the Cortecloud list to the clipboard', async () => {
-    const { clipboard } = await openCutList([SHELVES]);
-
-    await selectExport('Copy for Cortecloud');
-
-    expect(clipboard.copyText).toHaveBeenCalledWith(expect.stringContaining('2\t2000\t900\t'));
-    expect(screen.getByText(/Part list copied/)).toBeVisible();
-  });
-
-  test('names the cause when the PDF cannot be written', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
-    const printing = { printPdf: jest.fn().mockRejectedValue(new Error('ENOSPC')) };
-    await openCutList([SHELVES], { printing });
-
-    await selectExport('Workshop PDF');
-
-    expect(screen.getByText(/storage is full/)).toBeVisible();
-  });
+  expect(await screen.findByRole('heading', { name: 'White 15 mm · 0 sheets' })).toBeVisible();
 });
 
 describe('without a subscription', () => {

@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { changePart } from '../../lib/placement/partDrags';
-import { listRooms, saveRoom } from '../../repositories/rooms';
 import {
   buildTestDesign,
   listWallDistances,
@@ -10,8 +9,15 @@ import {
 } from '../support/buildDesigns';
 import { layOutCanvas, tapCanvas } from '../support/canvasActions';
 import { openDesignEditor, selectModule } from '../support/designActions';
-import { seedNote } from '../support/seedNote';
-import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
+import { seedAppointment } from '../support/seedAppointment';
+import {
+  fillField,
+  pressButton,
+  pressButtons,
+  pressControl,
+  pressTab,
+  typeWithoutBlur,
+} from '../support/userActions';
 
 const EMPTY_ROOM = { room: OPEN_ROOM, modules: [] };
 const TWO_BASES = buildTestDesign(SQUARE_ROOM, [{}, {}]);
@@ -26,8 +32,7 @@ describe('adding', () => {
   test('takes two taps a module', async () => {
     const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM);
 
-    for (const name of ['Add module', 'Sink base', 'Add', 'Drawer bank', 'Add', 'Wall cabinet'])
-      await pressButton(name);
+    await pressButtons('Add module', 'Sink base', 'Add', 'Drawer bank', 'Add', 'Wall cabinet');
 
     expect(listWallDistances(await readStoredDesign())).toEqual([0, 1250, 0]);
   });
@@ -35,7 +40,7 @@ describe('adding', () => {
   test('uses the wall that is in view', async () => {
     const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM);
 
-    for (const name of ['Wall to the left', 'Add module', 'Base cabinet']) await pressButton(name);
+    await pressButtons('Wall to the left', 'Add module', 'Base cabinet');
 
     expect((await readStoredDesign()).modules[0].rotationDeg).toBe(90);
   });
@@ -54,7 +59,7 @@ describe('adding', () => {
       buildTestDesign(OPEN_ROOM, [{ kind: 'tower' }]),
     );
 
-    for (const name of ['Add module', 'Pantry tower', 'Preview']) await pressButton(name);
+    await pressButtons('Add module', 'Pantry tower', 'Preview');
 
     expect(screen.getByText(/^Preview: modules 1 and 2 joined/)).toBeOnTheScreen();
     expect((await readStoredDesign()).modules[0].rightCover).toBe(true);
@@ -82,7 +87,7 @@ describe('the selection panel', () => {
 
   test('duplicates a module at the width that is still being typed', async () => {
     const { readStoredDesign } = await openWithFirstBaseSelected();
-    fireEvent.changeText(screen.getByLabelText('Width'), '450');
+    await typeWithoutBlur('Width', '450');
 
     await pressButton('More');
     await pressButton('Duplicate');
@@ -127,51 +132,6 @@ describe('the selection panel', () => {
     await attemptEdit();
 
     expect(screen.getByText(/saved data cannot be read/)).toBeOnTheScreen();
-  });
-});
-
-describe('the room bottom sheet', () => {
-  test('takes a measured dimension', async () => {
-    const seedDimension = ({ database, project }) =>
-      seedNote(database, { projectId: project.id, dimensions: [{ valueMm: 2694 }] });
-    const { readStoredDesign } = await openDesignEditor(EMPTY_ROOM, seedDimension);
-
-    for (const name of ['Room size', 'Width (back wall): use a measurement', /2694 mm/, 'Save'])
-      await pressButton(name);
-
-    expect((await readStoredDesign()).room).toMatchObject({
-      ...OPEN_ROOM,
-      widthMm: 2694,
-      widthDimensionId: expect.any(String),
-    });
-  });
-
-  test('offers the new value of a dimension that was corrected', async () => {
-    async function seedCorrectedDimension({ database, project }) {
-      const note = await seedNote(database, {
-        projectId: project.id,
-        dimensions: [{ valueMm: 3050 }],
-      });
-      const [room] = await database.runQuery(listRooms, project.id);
-      await database.runTransaction(saveRoom, { ...room, widthDimensionId: note.dimensions[0].id });
-    }
-    const { readStoredDesign } = await openDesignEditor(TWO_BASES, seedCorrectedDimension);
-
-    await pressButton('Use 3050');
-
-    expect((await readStoredDesign()).room.widthMm).toBe(3050);
-  });
-
-  test('flags the modules outside a smaller room, and moves nothing', async () => {
-    const { readStoredDesign } = await openDesignEditor(TWO_BASES);
-    await pressButton('Room size');
-
-    await fillField('Width (back wall)', '1000');
-    await pressButton('Save');
-    await pressButton('2 warnings');
-
-    expect(screen.getByText(/It reaches outside the room/)).toBeOnTheScreen();
-    expect((await readStoredDesign()).modules).toEqual(TWO_BASES.modules);
   });
 });
 
@@ -268,20 +228,36 @@ test('changing the view, the wall and the selection writes nothing', async () =>
   expect(handleCommit).not.toHaveBeenCalled();
 });
 
-describe('the project screen', () => {
-  test('invites the joiner to start an empty design', async () => {
-    await openDesignEditor(EMPTY_ROOM);
+/** Opens the editor on one base. tapReminder opens an appointment of its project on top of it. */
+async function openEditorWithReminder() {
+  let appointment;
+  const editor = await openDesignEditor(
+    buildTestDesign(SQUARE_ROOM, [{}]),
+    async ({ database, project: { id, clientId } }) => {
+      appointment = await seedAppointment(database, { clientId, projectId: id });
+    },
+  );
+  const tapReminder = () =>
+    act(async () => editor.services.notifications.tapReminder({ appointmentId: appointment.id }));
+  return { ...editor, tapReminder };
+}
 
-    await pressButton('Back');
+test('continues from the changes of a second editor that was opened on top', async () => {
+  const { readStoredDesign, tapReminder } = await openEditorWithReminder();
+  await tapReminder();
+  await pressButtons('Kitchen', 'Design', 'Add module', 'Drawer bank');
 
-    expect(await screen.findByText(/No furniture yet/)).toBeOnTheScreen();
-  });
+  await pressButtons('Back', 'Back', 'Back', 'Add module', 'Spice rack');
 
-  test('shows the wall with the most modules', async () => {
-    await openDesignEditor(buildTestDesign(SQUARE_ROOM, [{}, { wall: 'left' }, { wall: 'left' }]));
+  expect(listWallDistances(await readStoredDesign())).toEqual([0, 600, 1100]);
+});
 
-    await pressButton('Back');
+test('keeps its undo steps after a screen that did not change the design', async () => {
+  const { tapReminder } = await openEditorWithReminder();
+  await pressButtons('Add module', 'Drawer bank');
+  await tapReminder();
 
-    expect(await screen.findByRole('img', { name: 'Left wall' })).toBeOnTheScreen();
-  });
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
 });

@@ -3,8 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { updateSettings } from '../../repositories/settings';
 import { findPart } from '../lib/furniture/support/inspectParts';
 import { fireGesture, layOutCanvas } from '../support/canvasActions';
-import { findCanvasPoint, openDesignEditor } from '../support/designActions';
-import { openModuleTool } from '../support/furnitureActions';
+import { findCanvasPoint, openDesignEditor, openModuleTool } from '../support/designActions';
 import { buildTestModule } from '../support/seedRecords';
 import { fillField, pressButton, pressTab } from '../support/userActions';
 

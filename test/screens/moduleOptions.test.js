@@ -1,9 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildPreset, findPart, listRoleParts } from '../lib/furniture/support/inspectParts';
-import { openDesignEditor } from '../support/designActions';
-import { openModuleTool } from '../support/furnitureActions';
+import { openDesignEditor, openModuleTool } from '../support/designActions';
 import { buildTestModule } from '../support/seedRecords';
-import { fillField, pressButton, pressControl, pressTab } from '../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressButtons,
+  pressControl,
+  pressTab,
+} from '../support/userActions';
 
 function openOptions(moduleName, modules, room) {
   return openModuleTool({ modules, room, moduleName, toolLabel: 'Options' });
@@ -87,7 +92,7 @@ test('a stored null rail clearance shows as 0', async () => {
 
 test('saving during the preview of a joint stores the options and not the preview', async () => {
   const { readStoredDesign } = await openDesignEditor({ modules: [buildPreset('pantryTower')] });
-  for (const name of ['Add module', 'Pantry tower', 'Preview', 'Options']) await pressButton(name);
+  await pressButtons('Add module', 'Pantry tower', 'Preview', 'Options');
 
   await pressControl('radio', '1');
   await pressButton('Save');

@@ -1,14 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
 import { listRooms, saveRoom } from '../../repositories/rooms';
 import { updateRow } from '../../repositories/sql';
 import { UserError } from '../../utils/UserError';
+import { changeAppState, commitChange, runEvent, runSql } from '../support/appEvents';
 import { layOutCanvas } from '../support/canvasActions';
-import { changeAppState } from '../support/changeAppState';
-import { openNote, runDeviceEvent } from '../support/noteActions';
-import { runSql } from '../support/runSql';
+import { openNote } from '../support/noteActions';
 import { seedAppointment } from '../support/seedAppointment';
-import { fillField, pressButton, pressToastUndo } from '../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressButtons,
+  pressToastUndo,
+  typeWithoutBlur,
+} from '../support/userActions';
 
 async function openEmptyDimension() {
   const services = await openNote({ dimensions: [{}, {}] });
@@ -67,7 +72,7 @@ describe('dimensions', () => {
 
   test('take the value that is being typed when Next dimension is pressed', async () => {
     const { getStoredNote } = await openEmptyDimension();
-    fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+    await typeWithoutBlur('Value', '2450');
 
     await pressButton('Next dimension');
 
@@ -79,7 +84,7 @@ describe('dimensions', () => {
 
   test('do not advance from an ambiguous value', async () => {
     await openEmptyDimension();
-    fireEvent.changeText(screen.getByLabelText('Value'), '2,45');
+    await typeWithoutBlur('Value', '2,45');
 
     await pressButton('Next dimension');
 
@@ -145,7 +150,7 @@ describe('the title', () => {
 test('shares a picture that lists every dimension', async () => {
   const { images, sharing } = await openNote({ dimensions: [{ label: 'Sill', valueMm: 900 }, {}] });
   images.captureView = async () => ROOM_PHOTO_URI;
-  for (const name of ['Note menu', 'Share as an image']) await pressButton(name);
+  await pressButtons('Note menu', 'Share as an image');
   await layOutCanvas('Picture of the note');
   expect(screen.getByLabelText('Picture of the note')).toHaveTextContent(
     /^Sink wallKitchen · Casa Ipê.*Sill900 mmDimension 2/,
@@ -163,9 +168,9 @@ test('offers a choice of room once the project has several', async () => {
   await pressButton('Note menu');
   expect(screen.queryByText('Room')).toBeNull();
   const [room] = await database.runQuery(listRooms, (await getStoredNote()).projectId);
-  await act(() => database.runTransaction(saveRoom, { ...room, id: 'pantry', name: 'Pantry' }));
+  await commitChange(database, saveRoom, { ...room, id: 'pantry', name: 'Pantry' });
 
-  for (const name of ['Room', 'Pantry', 'Back']) await pressButton(name);
+  await pressButtons('Room', 'Pantry', 'Back');
 
   expect(await screen.findByRole('button', { name: 'Sink wall' })).toHaveTextContent(/Pantry · /);
 });
@@ -174,7 +179,7 @@ describe('a note under a tapped reminder', () => {
   async function returnToNoteAfter(sql) {
     const { database, notifications } = await openNote({ dimensions: [{ valueMm: 2450 }] });
     const { id: appointmentId } = await act(() => seedAppointment(database));
-    await runDeviceEvent(() => notifications.tapReminder({ appointmentId }));
+    await runEvent(() => notifications.tapReminder({ appointmentId }));
     await runSql(database, sql);
     await pressButton('Back');
   }
@@ -195,7 +200,7 @@ describe('a note under a tapped reminder', () => {
 test('shows the values of a note whose sketch is damaged', async () => {
   const { database, getStoredNote } = await openNote({ dimensions: [{ valueMm: 2450 }] });
   const { id } = await getStoredNote();
-  await act(() => database.runTransaction(updateRow, 'measurementNotes', id, { sketchJson: '{' }));
+  await commitChange(database, updateRow, 'measurementNotes', id, { sketchJson: '{' });
 
   await pressButton('Back');
   await pressButton('Sink wall');
@@ -224,7 +229,7 @@ describe('a failed write', () => {
     jest
       .spyOn(database, 'runTransaction')
       .mockRejectedValueOnce(new UserError('common.errors.diskFull'));
-    fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+    await typeWithoutBlur('Value', '2450');
 
     await pressButton('Back');
 
@@ -252,7 +257,7 @@ describe('a failed write', () => {
 test('stores a value that is still being typed when the app goes to the background', async () => {
   const { getStoredNote } = await openNote();
   await pressButton('Add dimension');
-  fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+  await typeWithoutBlur('Value', '2450');
 
   await changeAppState('background');
 

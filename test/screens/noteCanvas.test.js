@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
 import { parseStroke } from '../../lib/measuring/strokes';
+import { runEvent } from '../support/appEvents';
 import { fireGesture, tapCanvas } from '../support/canvasActions';
-import { openNote, runDeviceEvent } from '../support/noteActions';
+import { openNote } from '../support/noteActions';
 import { pressButton } from '../support/userActions';
 
 // From (100, 150) to (300, 150) on screen.
@@ -151,7 +152,7 @@ test('sketches when camera permission is denied', async () => {
   await pressButton('Close');
 
   await pressButton('Sketch');
-  await runDeviceEvent(() => drawStroke([200, 150], [210, 160]));
+  await runEvent(() => drawStroke([200, 150], [210, 160]));
 
   expect((await getStoredNote()).strokes).toHaveLength(1);
 });
@@ -160,7 +161,7 @@ test('stores each of two quick strokes once', async () => {
   const { getStoredNote } = await openNote();
   await pressButton('Sketch');
 
-  await runDeviceEvent(() => {
+  await runEvent(() => {
     drawStroke([200, 150], [210, 160]);
     drawStroke([100, 50], [500, 50]);
   });
@@ -173,7 +174,7 @@ test('ignores a touch that the system cancelled', async () => {
   await pressButton('Sketch');
   touchPad('pointerDown', 10, 10);
 
-  await runDeviceEvent(() => drawStroke([200, 150], [210, 160]));
+  await runEvent(() => drawStroke([200, 150], [210, 160]));
 
   expect(listPaths(await getStoredNote())).toEqual(['M0 0L100 100']);
 });
@@ -181,10 +182,10 @@ test('ignores a touch that the system cancelled', async () => {
 test('does not restore an undone stroke with the next one', async () => {
   const { getStoredNote } = await openNote();
   await pressButton('Sketch');
-  await runDeviceEvent(() => drawStroke([10, 10], [20, 20]));
+  await runEvent(() => drawStroke([10, 10], [20, 20]));
 
   await pressButton('Undo');
-  await runDeviceEvent(() => drawStroke([200, 150], [210, 160]));
+  await runEvent(() => drawStroke([200, 150], [210, 160]));
 
   expect(listPaths(await getStoredNote())).toEqual(['M0 0L100 100']);
 });

@@ -1,8 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { BleManager } from 'react-native-ble-plx';
 import { createFakeMeter } from '../../dev/fakes/createFakeMeter';
-import { openNote, pairMeter, runDeviceEvent, sendReading } from '../support/noteActions';
+import { createMeter } from '../../services/meter';
+import { runEvent } from '../support/appEvents';
+import { createMockBleManager } from '../support/createMockBleManager';
+import { BOSCH_LENGTH_FRAMES, CHARACTERISTICS } from '../support/meterFrames';
+import { openNote, pairMeter, sendReading } from '../support/noteActions';
 import { openProject, restartApp } from '../support/renderApp';
-import { fillField, pressButton, pressToastUndo } from '../support/userActions';
+import { fillField, pressButton, pressToastUndo, typeWithoutBlur } from '../support/userActions';
+
+jest.mock('react-native-ble-plx', () => ({
+  ...jest.requireActual('react-native-ble-plx'),
+  BleManager: jest.fn(),
+}));
 
 async function openPairedNote() {
   const services = await openNote({ dimensions: [{}, {}] });
@@ -47,7 +57,7 @@ describe('readings', () => {
   test('replace a value that is being typed, with a message whose Undo restores it', async () => {
     const { meter, getStoredNote } = await openPairedNote();
     await pressButton('Next dimension');
-    fireEvent.changeText(screen.getByLabelText('Value'), '2450');
+    await typeWithoutBlur('Value', '2450');
     await sendReading(meter, 900);
 
     await pressToastUndo('Dimension 1 changed from 2450 to 900 mm.');
@@ -118,7 +128,7 @@ describe('readings', () => {
   test('in another unit ask for metres', async () => {
     const { meter } = await openPairedNote();
 
-    await runDeviceEvent(() => meter.sendReadingError('unitNotMetres'));
+    await runEvent(() => meter.sendReadingError('unitNotMetres'));
 
     expect(screen.getByRole('alert', { name: /a length in metres/ })).toBeOnTheScreen();
   });
@@ -204,7 +214,7 @@ describe('the link', () => {
 
   test('shows as lost while typing still works', async () => {
     const { meter, getStoredNote } = await openPairedNote();
-    await runDeviceEvent(() => meter.interruptLink({ devices: [] }));
+    await runEvent(() => meter.interruptLink({ devices: [] }));
 
     await pressButton('Next dimension');
     await fillField('Value', '2450');
@@ -215,9 +225,9 @@ describe('the link', () => {
 
   test('reconnects when the meter is back in range', async () => {
     const { meter } = await openPairedNote();
-    await runDeviceEvent(() => meter.interruptLink({ devices: [] }), 7000);
+    await runEvent(() => meter.interruptLink({ devices: [] }), 7000);
 
-    await runDeviceEvent(meter.restoreConditions, 3000);
+    await runEvent(meter.restoreConditions, 3000);
 
     expect(screen.getByRole('button', { name: 'Connected' })).toBeOnTheScreen();
   });
@@ -237,4 +247,27 @@ describe('the link', () => {
 
     expect(await screen.findByRole('button', { name: 'No meter' })).toBeOnTheScreen();
   });
+});
+
+test('stores the next reading once after a Bosch meter without a name reconnects', async () => {
+  const characteristic = CHARACTERISTICS.boschGlm5027;
+  const { manager, peripheral } = createMockBleManager({ characteristics: [characteristic] });
+  BleManager.mockImplementation(() => manager);
+  const { database, getStoredNote } = await openNote(
+    { dimensions: [{}] },
+    { meter: createMeter() },
+  );
+  await pressButton('No meter');
+  await runEvent(() =>
+    peripheral.sendAdvertisement({ serviceUUIDs: [characteristic.serviceUUID] }),
+  );
+  await pressButton('Unnamed meter');
+  await pressButton('Next dimension');
+  jest.spyOn(database, 'runTransaction');
+
+  await runEvent(peripheral.dropLink);
+  await runEvent(() => peripheral.sendPacket(BOSCH_LENGTH_FRAMES[2271]));
+
+  expect((await getStoredNote()).dimensions).toMatchObject([{ valueMm: 2271, source: 'laser' }]);
+  expect(database.runTransaction).toHaveBeenCalledTimes(1);
 });

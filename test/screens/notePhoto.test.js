@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeCamera } from '../../dev/fakes/createFakeCamera';
 import { ROOM_PHOTO_URI } from '../../dev/fakes/roomPhoto';
+import { advanceTime, runEvent } from '../support/appEvents';
 import { PICKED_IMAGE_URI } from '../support/createTestServices';
-import { openNote, runDeviceEvent } from '../support/noteActions';
-import { fillField, pressButton } from '../support/userActions';
+import { openNote } from '../support/noteActions';
+import { fillField, pressButton, pressButtons } from '../support/userActions';
 
 async function openNoteWithPhoto() {
   const services = await openNote();
@@ -15,7 +16,7 @@ async function openNoteWithPhoto() {
 async function closeNote() {
   await pressButton('Back');
   // The screen unmounts when its transition ends.
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 }
 
 describe('the photo', () => {
@@ -28,7 +29,7 @@ describe('the photo', () => {
     images.pickImage.mockResolvedValue(`file:///${fileName}`);
     images.normalizeImage.mockResolvedValue({ uri: PICKED_IMAGE_URI, width: 800, height: 600 });
 
-    for (const name of ['Photo', 'Library']) await pressButton(name);
+    await pressButtons('Photo', 'Library');
 
     expect(images.normalizeImage).toHaveBeenCalledWith(`file:///${fileName}`, {
       maxSizePx: 2048,
@@ -41,11 +42,11 @@ describe('the photo', () => {
     const { images, getStoredNote } = await openNote();
     let finishImport;
     images.normalizeImage.mockReturnValue(new Promise((resolve) => (finishImport = resolve)));
-    for (const name of ['Photo', 'Take photo', 'Close']) await pressButton(name);
+    await pressButtons('Photo', 'Take photo', 'Close');
     await closeNote();
-    for (const name of ['Sink wall', 'Add dimension']) await pressButton(name);
+    await pressButtons('Sink wall', 'Add dimension');
 
-    await runDeviceEvent(() => finishImport({ uri: ROOM_PHOTO_URI, width: 600, height: 800 }));
+    await runEvent(() => finishImport({ uri: ROOM_PHOTO_URI, width: 600, height: 800 }));
     await fillField('Value', '2450');
 
     expect(await getStoredNote()).toMatchObject({
@@ -104,14 +105,14 @@ describe('the photo', () => {
   test('loses its file on Delete note', async () => {
     const { files } = await openNoteWithPhoto();
 
-    for (const name of ['Note menu', 'Delete note', 'Delete']) await pressButton(name);
+    await pressButtons('Note menu', 'Delete note', 'Delete');
 
     expect(files.urisByPath.size).toBe(0);
   });
 
   test('loses its file when the note closes after Delete photo', async () => {
     const { files } = await openNoteWithPhoto();
-    for (const name of ['Note menu', 'Delete photo', 'Delete']) await pressButton(name);
+    await pressButtons('Note menu', 'Delete photo', 'Delete');
 
     await closeNote();
 

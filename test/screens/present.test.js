@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../support/appEvents';
+import { buildTestDesign, OPEN_ROOM } from '../support/buildDesigns';
+import { layOutCanvas } from '../support/canvasActions';
 import { createStubGraphics } from '../support/createStubGraphics';
-import { openDesignEditor } from '../support/designActions';
+import { dragWidth, openDesignEditor, selectModule } from '../support/designActions';
 import { exportWithoutSending, renderQuote } from '../support/renderQuote';
 import { FULL_PRICE_LIST } from '../support/seedQuoteRecords';
 import { buildTestModule } from '../support/seedRecords';
@@ -47,4 +50,23 @@ test('without a GL context a quote says so, and exports with its elevations', as
   await exportWithoutSending();
 
   expect(printing.printedDocuments[0]).toContain('Back wall');
+});
+
+test('edits the design in the front view after the 3D view has failed', async () => {
+  // React logs each error that a boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const { readStoredDesign } = await openDesignEditor(buildTestDesign(OPEN_ROOM, [{}]));
+  await pressTab('3D');
+  await layOutCanvas('3D view');
+  // The preset's GLView never creates a context.
+  await advanceTime(10000);
+  expect(screen.getByText('The 3D view could not open')).toBeOnTheScreen();
+  logError.mockRestore();
+
+  await pressTab('Front');
+  await layOutCanvas('Front view of the wall');
+  await selectModule('1 Base cabinet');
+  await dragWidth({ fromMm: 600, toMm: 800 });
+
+  expect((await readStoredDesign()).modules[0].widthMm).toBe(800);
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getDesign } from '../../repositories/designs';
 import { listProjects } from '../../repositories/projects';
+import { pauseDatabase } from '../support/appEvents';
 import { createTestServices } from '../support/createTestServices';
-import { pauseDatabase } from '../support/pauseDatabase';
 import { openProject, renderApp } from '../support/renderApp';
 import { seedRoom } from '../support/seedQuoteRecords';
 import { buildTestModule, seedProject } from '../support/seedRecords';

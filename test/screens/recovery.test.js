@@ -11,7 +11,7 @@ import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServi
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import { renderApp } from '../support/renderApp';
 import { seedWorkshop } from '../support/seedWorkshop';
-import { pressButton, pressTab } from '../support/userActions';
+import { pressButton, pressButtons, pressTab } from '../support/userActions';
 
 const PAGE_SIZE_BYTES = 4096;
 
@@ -99,7 +99,7 @@ test('a damaged table is reported, and restored from Settings', async () => {
   await screen.findByText(/is damaged. Restore a backup/);
 
   await pressTab('Settings');
-  for (const name of ['Backup', 'Restore', 'Replace all', 'Back']) await pressButton(name);
+  await pressButtons('Backup', 'Restore', 'Replace all', 'Back');
   await pressTab('Projects');
 
   expect(await screen.findByText('Kitchen')).toBeOnTheScreen();

@@ -1,19 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../dev/fakes/createFakeBilling';
 import { buildPixPayload } from '../../lib/payments/pix';
+import { runSql } from '../support/appEvents';
 import { createTestServices } from '../support/createTestServices';
+import { seedSale } from '../support/quoteFixtures';
 import { openProject, renderApp } from '../support/renderApp';
 import { findAmount } from '../support/renderQuote';
-import { runSql } from '../support/runSql';
-import { buildOnePartModule, seedDraft, setTestQuoteStatus } from '../support/seedQuoteRecords';
+import { buildOnePartModule, seedDraft } from '../support/seedQuoteRecords';
 import { buildTestModule, seedProject } from '../support/seedRecords';
 import { fillField, pressButton, pressControl } from '../support/userActions';
 
 /** Opens the payments of an accepted quote of 200.00: half on approval, and half on delivery. */
 async function renderPayments({ settings, ...serviceOverrides } = {}) {
   const services = await createTestServices(serviceOverrides);
-  const { quoteId } = await seedDraft(services, { settings });
-  await setTestQuoteStatus(services, quoteId, 'accepted');
+  await seedSale(services, { settings });
   await renderApp(services);
   await openProject();
   await pressButton('Payments');

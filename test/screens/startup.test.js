@@ -5,13 +5,11 @@ import App from '../../App';
 import { FILE_TYPES } from '../../constants/storage';
 import { createDatabase } from '../../services/database/createDatabase';
 import { MIGRATIONS } from '../../services/database/migrations';
+import { copySeededWorkshop } from '../support/copySeededWorkshop';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
-import { createTestDatabase } from '../support/createTestDatabase';
 import { createTestServices, PICKED_IMAGE_URI } from '../support/createTestServices';
-import { executeSqlInFile } from '../support/executeSqlInFile';
-import { openSqliteConnection } from '../support/openSqliteConnection';
+import { executeSqlInFile, openSqliteConnection } from '../support/openSqliteConnection';
 import { renderApp } from '../support/renderApp';
-import { seedWorkshop } from '../support/seedWorkshop';
 import { pressButton } from '../support/userActions';
 
 const FAILING_MIGRATION = 'DELETE FROM clients; ALTER TABLE missingTable ADD COLUMN name TEXT';
@@ -21,8 +19,7 @@ let services;
 
 beforeEach(async () => {
   databasePath = path.join(createTemporaryDirectory(), 'esquadro.db');
-  services = await createTestServices({ database: await createTestDatabase(databasePath) });
-  await seedWorkshop(services);
+  services = await createTestServices((await copySeededWorkshop(databasePath)).storage);
   await services.database.closeConnection();
 });
 

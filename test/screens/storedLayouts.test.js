@@ -1,12 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { layoutSheets } from '../../lib/cutting/layoutSheets';
-import { getDesign, saveDesign } from '../../repositories/designs';
 import { updateSettings } from '../../repositories/settings';
 import { saveSheetPrice } from '../../repositories/sheetPrices';
+import { commitChange } from '../support/appEvents';
 import { createTestServices } from '../support/createTestServices';
+import { openCutList } from '../support/cutListActions';
 import { buildModuleWithParts } from '../support/cutListFixtures';
 import { openProject, renderApp, restartApp } from '../support/renderApp';
-import { buildTestModule, seedProject } from '../support/seedRecords';
+import { buildTestModule, changeStoredDesign, seedProject } from '../support/seedRecords';
 import { pressButton } from '../support/userActions';
 
 jest.mock('../../lib/cutting/layoutSheets');
@@ -33,26 +34,8 @@ function suspendSearches(progress = 0) {
   });
 }
 
-async function openCutList() {
-  const services = await createTestServices();
-  const project = await seedProject(services.database, {
-    modules: [buildModuleWithParts([PANELS])],
-  });
-  await renderApp(services);
-  await openProject();
-  await pressButton('Cut list');
-  return { ...services, project };
-}
-
-function commitChange(database, ...transactionArguments) {
-  return act(async () => {
-    await database.runTransaction(...transactionArguments);
-    await jest.advanceTimersByTimeAsync(0);
-  });
-}
-
 test('searches once for the Project, Cut list and Quote screens', async () => {
-  await openCutList();
+  await openCutList([PANELS]);
 
   await pressButton('Back');
   await pressButton('Quote');
@@ -62,7 +45,7 @@ test('searches once for the Project, Cut list and Quote screens', async () => {
 });
 
 test('does not search again after a restart', async () => {
-  await restartApp(await openCutList());
+  await restartApp(await openCutList([PANELS]));
 
   await openProject();
 
@@ -108,7 +91,7 @@ describe('scheduling', () => {
 });
 
 test('does not search again after a price change', async () => {
-  const { database } = await openCutList();
+  const { database } = await openCutList([PANELS]);
 
   await commitChange(database, saveSheetPrice, {
     thicknessMm: 15,
@@ -120,7 +103,7 @@ test('does not search again after a price change', async () => {
 });
 
 test('follows a change of kerf', async () => {
-  const { database } = await openCutList();
+  const { database } = await openCutList([PANELS]);
 
   await commitChange(database, updateSettings, { kerfMm: 5 });
 
@@ -128,12 +111,11 @@ test('follows a change of kerf', async () => {
 });
 
 test('shows no sheet count while the layout of a changed design runs', async () => {
-  const { database, project } = await openCutList();
-  const storedDesign = await database.runQuery(getDesign, project.id);
-  const design = { ...storedDesign, modules: [buildModuleWithParts([PANELS, PANELS])] };
+  const { database, project } = await openCutList([PANELS]);
+  const modules = [buildModuleWithParts([PANELS, PANELS])];
   suspendSearches();
 
-  await commitChange(database, saveDesign, { storedDesign, design });
+  await commitChange(database, changeStoredDesign, { projectId: project.id }, () => ({ modules }));
 
   expect(screen.getByLabelText('4 parts')).toBeVisible();
   expect(screen.getByLabelText('– sheets')).toBeVisible();
@@ -142,7 +124,7 @@ test('shows no sheet count while the layout of a changed design runs', async () 
 test('shows progress above the part table while the search runs', async () => {
   suspendSearches(0.4);
 
-  await openCutList();
+  await openCutList([PANELS]);
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
   expect(screen.getByText('2750 × 918 × 15')).toBeVisible();
@@ -150,7 +132,7 @@ test('shows progress above the part table while the search runs', async () => {
 
 test('aborts the search on Cancel', async () => {
   suspendSearches();
-  await openCutList();
+  await openCutList([PANELS]);
 
   await pressButton('Cancel');
 
@@ -160,7 +142,7 @@ test('aborts the search on Cancel', async () => {
 
 test('finishes a cancelled layout on Try again', async () => {
   suspendSearches();
-  await openCutList();
+  await openCutList([PANELS]);
   await pressButton('Cancel');
 
   allowSearches();
@@ -171,7 +153,7 @@ test('finishes a cancelled layout on Try again', async () => {
 
 test('exports the PDF while the search of the screen is unfinished', async () => {
   suspendSearches();
-  const { sharing } = await openCutList();
+  const { sharing } = await openCutList([PANELS]);
 
   allowSearches();
   await pressButton('Export');
@@ -181,7 +163,7 @@ test('exports the PDF while the search of the screen is unfinished', async () =>
 });
 
 test('warns on the quote when a new trim makes a part oversize', async () => {
-  const { database } = await openCutList();
+  const { database } = await openCutList([PANELS]);
   await commitChange(database, updateSettings, { trimMm: 10 });
 
   await pressButton('Back');

@@ -1,7 +1,7 @@
 import { GLView } from 'expo-gl';
 import { AppState } from 'react-native';
 import { saveJpeg } from '../../services/graphics';
-import { changeAppState } from '../support/changeAppState';
+import { changeAppState } from '../support/appEvents';
 import { createStubGraphics } from '../support/createStubGraphics';
 
 jest.mock('expo-gl', () => ({ GLView: { takeSnapshotAsync: jest.fn() } }));

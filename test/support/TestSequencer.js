@@ -1,17 +1,18 @@
 const { default: DefaultSequencer } = require('@jest/test-sequencer');
-const union = require('lodash/union');
-const uniqBy = require('lodash/uniqBy');
+const sortBy = require('lodash/sortBy');
+
+function getPriority({ path, context }) {
+  if (path.endsWith('checks.test.js')) return 0;
+  return context.config.displayName.name === 'unit' ? 1 : 2;
+}
 
 /**
- * Runs one file of each project, then the unit tests, then the rest. With a cold cache, one worker
- * thus transforms React Native for each platform; in the default order, every worker would.
+ * Starts the acceptance checks, which load the whole app, and runs the unit tests beside them. With
+ * a cold cache, one worker thus transforms the app for each platform; in the default order, every
+ * worker would.
  */
 module.exports = class TestSequencer extends DefaultSequencer {
   sort(tests) {
-    const sortedTests = super.sort(tests);
-    const unitTests = sortedTests.filter(
-      ({ context }) => context.config.displayName.name === 'unit',
-    );
-    return union(uniqBy(sortedTests, 'context'), unitTests, sortedTests);
+    return sortBy(super.sort(tests), getPriority);
   }
 };

@@ -1,5 +1,5 @@
-import { act } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
+import { advanceTime } from './appEvents';
 import { createTestServices } from './createTestServices';
 import { fillField, pressButton } from './userActions';
 
@@ -12,7 +12,7 @@ export function createAgendaServices(options) {
 
 /** Runs the timers up to localTime, such as '2027-01-12T09:00'. */
 export function advanceClockTo(localTime) {
-  return act(() => jest.advanceTimersByTimeAsync(new Date(localTime) - Date.now()));
+  return advanceTime(new Date(localTime) - Date.now());
 }
 
 export async function chooseOption(fieldLabel, optionName) {
@@ -20,8 +20,8 @@ export async function chooseOption(fieldLabel, optionName) {
   await pressButton(optionName);
 }
 
-export async function chooseDate(day) {
-  await pressButton('Date');
+export async function chooseDate(day, fieldLabel = 'Date') {
+  await pressButton(fieldLabel);
   await fillField('YYYY-MM-DD', day);
   await pressButton('OK');
 }

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { getDesign } from '../../repositories/designs';
+import { advanceTime } from './appEvents';
 import { fireGesture, layOutCanvas, tapCanvas } from './canvasActions';
 import { createTestServices } from './createTestServices';
 import { openProject, renderApp } from './renderApp';
@@ -26,7 +27,7 @@ export async function openDesignEditor(design, prepare) {
 
 /** Returns the centre, in canvas points, of the width label or handle labelled label. */
 export async function findCanvasPoint(label) {
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await advanceTime(50);
   const element = screen.getByLabelText(label);
   const { width, height } = StyleSheet.flatten(element.props.style);
   const [{ translateX }, { translateY }] = getAnimatedStyle(element).transform;
@@ -49,4 +50,15 @@ export async function dragWidth({ fromMm, toMm, endState = State.END }) {
     ...[0.25, 0.5, 0.75, 1].map((progress) => createEvent(State.ACTIVE, progress)),
     createEvent(endState, 1),
   ]);
+}
+
+/**
+ * Opens the editor on modules, selects the one named moduleName and presses the tool toolLabel.
+ * Returns the services, and a function that reads the stored modules.
+ */
+export async function openModuleTool({ modules, room, moduleName, toolLabel }) {
+  const { services, readStoredDesign } = await openDesignEditor({ modules, room });
+  await selectModule(moduleName);
+  await pressButton(toolLabel);
+  return { services, readStoredModules: async () => (await readStoredDesign()).modules };
 }

@@ -1,11 +1,11 @@
-import { act } from '@testing-library/react-native';
 import { getNote } from '../../repositories/notes';
+import { runEvent } from './appEvents';
 import { layOutCanvas } from './canvasActions';
 import { createTestServices } from './createTestServices';
 import { openProject, renderApp } from './renderApp';
 import { seedNote } from './seedNote';
 import { seedProject } from './seedRecords';
-import { pressButton } from './userActions';
+import { pressButton, pressButtons } from './userActions';
 
 // A blank page fits this at 10 page units a point, with its origin at (200, 150).
 const CANVAS_SIZE = { width: 400, height: 300 };
@@ -25,19 +25,10 @@ export async function openNote(noteFields, serviceOverrides) {
   return { ...services, getStoredNote: () => services.database.runQuery(getNote, note.id) };
 }
 
-export async function pairMeter(name = 'DISTO D2') {
-  await pressButton('No meter');
-  await pressButton(name);
-}
-
-/** Runs triggerEvent, which drives a fake device, and then advances the clock by elapsedMs. */
-export function runDeviceEvent(triggerEvent, elapsedMs = 0) {
-  return act(async () => {
-    triggerEvent();
-    await jest.advanceTimersByTimeAsync(elapsedMs);
-  });
+export async function pairMeter() {
+  await pressButtons('No meter', 'DISTO D2');
 }
 
 export function sendReading(meter, valueMm) {
-  return runDeviceEvent(() => meter.sendReading(valueMm));
+  return runEvent(() => meter.sendReading(valueMm));
 }

@@ -14,3 +14,9 @@ export function openSqliteConnection(filePath = ':memory:') {
     closeAsync: async () => database.close(),
   };
 }
+
+export async function executeSqlInFile(filePath, sql) {
+  const connection = openSqliteConnection(filePath);
+  await connection.execAsync(sql);
+  await connection.closeAsync();
+}

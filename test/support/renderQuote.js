@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { FILE_TYPES } from '../../constants/storage';
 import { createTestServices, PICKED_IMAGE_URI } from './createTestServices';
 import { openProject, renderApp } from './renderApp';
@@ -50,4 +50,10 @@ export async function selectQuoteMenuItem(name) {
 export async function selectStatus(name) {
   await selectQuoteMenuItem('Status');
   await pressButton(name);
+}
+
+/** Opens the preview, and returns the queries within it. */
+export async function openPreview() {
+  await pressButton('Preview');
+  return within(screen.getAllByLabelText('Preview').at(-1));
 }

@@ -3,7 +3,7 @@ import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { createModule } from '../../lib/furniture/createModule';
 import { createDesign } from '../../lib/rooms/design';
 import { insertClient } from '../../repositories/clients';
-import { saveDesign } from '../../repositories/designs';
+import { getDesign, saveDesign } from '../../repositories/designs';
 import { insertProject } from '../../repositories/projects';
 
 /** Returns a module with an id and its parts. */
@@ -31,4 +31,13 @@ export async function seedProject(
     await saveDesign(connection, { storedDesign: null, design });
   });
   return project;
+}
+
+/** Stores the design of a room, by default the first, with the fields of getChanges(storedDesign). */
+export async function changeStoredDesign(connection, { projectId, roomId }, getChanges) {
+  const storedDesign = await getDesign(connection, projectId, roomId);
+  await saveDesign(connection, {
+    storedDesign,
+    design: { ...storedDesign, ...getChanges(storedDesign) },
+  });
 }

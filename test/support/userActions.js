@@ -1,17 +1,17 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-
-// Runs the promises and zero-delay timers that an event started.
-function flushUpdates() {
-  return act(() => jest.advanceTimersByTimeAsync(0));
-}
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { advanceTime } from './appEvents';
 
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-  await flushUpdates();
+  await advanceTime(0);
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
 }
 
 export function pressTab(name) {
@@ -23,13 +23,17 @@ export async function pressToastUndo(message) {
   const toast = within(await screen.findByTestId('toast'));
   expect(toast.getByRole('alert')).toHaveTextContent(message);
   fireEvent.press(toast.getByRole('button', { name: 'Undo' }));
-  await flushUpdates();
+  await advanceTime(0);
+}
+
+export async function typeWithoutBlur(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Replaces the text of the field labelled label, and leaves the field. */
 export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await flushUpdates();
+  await typeWithoutBlur(label, text);
+  await advanceTime(0);
   fireEvent(screen.getByLabelText(label), 'blur');
-  await flushUpdates();
+  await advanceTime(0);
 }

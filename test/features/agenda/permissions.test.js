@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { chooseDate, chooseOption, createAgendaServices } from '../../support/agendaActions';
-import { changeAppState } from '../../support/changeAppState';
+import { changeAppState } from '../../support/appEvents';
 import { renderApp } from '../../support/renderApp';
 import { seedAppointment } from '../../support/seedAppointment';
 import { seedClient } from '../../support/seedRecords';

@@ -4,7 +4,7 @@ import App from '../../../App';
 import { deleteAppointment, saveAppointment } from '../../../repositories/appointments';
 import { updateSettings } from '../../../repositories/settings';
 import { advanceClockTo, createAgendaServices } from '../../support/agendaActions';
-import { changeAppState } from '../../support/changeAppState';
+import { changeAppState, commitChange } from '../../support/appEvents';
 import { renderApp } from '../../support/renderApp';
 import { seedAppointment } from '../../support/seedAppointment';
 import { fillField, pressButton } from '../../support/userActions';
@@ -19,13 +19,6 @@ beforeEach(async () => {
 
 function listPendingTitles() {
   return services.notifications.listPendingReminders().map((reminder) => reminder.title);
-}
-
-function commitChange(task, ...parameters) {
-  return act(async () => {
-    await services.database.runTransaction(task, ...parameters);
-    await jest.advanceTimersByTimeAsync(0);
-  });
 }
 
 test('schedules stored appointments at launch', async () => {
@@ -69,7 +62,7 @@ test("schedules restored rows, ignoring another phone's notificationId", async (
   await renderApp(services);
   const restoredRow = { ...appointment, id: 'restored', type: 'delivery', notificationId: 'stale' };
 
-  await commitChange(async (connection) => {
+  await commitChange(services.database, async (connection) => {
     await deleteAppointment(connection, appointment.id);
     await saveAppointment(connection, restoredRow);
   });
@@ -80,7 +73,7 @@ test("schedules restored rows, ignoring another phone's notificationId", async (
 test('translates the reminder when the language changes', async () => {
   await renderApp(services);
 
-  await commitChange(updateSettings, { language: 'pt-BR' });
+  await commitChange(services.database, updateSettings, { language: 'pt-BR' });
 
   expect(listPendingTitles()).toEqual(['Visita · Ana']);
 });

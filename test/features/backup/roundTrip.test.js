@@ -6,6 +6,7 @@ import { findOrCreateQuote } from '../../../features/quotes/services/quoteLifecy
 import { getNote } from '../../../repositories/notes';
 import { getQuote } from '../../../repositories/quotes';
 import { readStoredState, restoreBackupFile, writeBackupFile } from '../../support/backupActions';
+import { copySeededWorkshop } from '../../support/copySeededWorkshop';
 import { createStorageServices } from '../../support/createStorageServices';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { seedSettings } from '../../support/seedQuoteRecords';
@@ -21,9 +22,10 @@ let records;
 beforeEach(async () => {
   sourceCacheDirectory = createTemporaryDirectory();
   targetCacheDirectory = createTemporaryDirectory();
-  source = await createStorageServices(sourceCacheDirectory);
+  const workshop = await copySeededWorkshop();
+  source = { ...(await createStorageServices(sourceCacheDirectory)), ...workshop.storage };
   target = await createStorageServices(targetCacheDirectory);
-  records = await seedWorkshop(source);
+  records = workshop.records;
   // A backup holds its own date, and the clock stands still.
   await seedSettings(source.database, { lastBackupAt: new Date().toISOString() });
 });

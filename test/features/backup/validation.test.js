@@ -1,7 +1,6 @@
 import { copyFileSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { assert, asyncProperty, integer } from 'fast-check';
-import { createFakeFiles } from '../../../dev/fakes/createFakeFiles';
 import { restoreBackup } from '../../../features/backup/services/restoreBackup';
 import {
   buildPickedDocument,
@@ -9,15 +8,13 @@ import {
   restoreBackupFile,
   writeBackupFile,
 } from '../../support/backupActions';
+import { copySeededWorkshop } from '../../support/copySeededWorkshop';
 import { createStorageServices } from '../../support/createStorageServices';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
-import { dumpDatabase, loadDump } from '../../support/createTestDatabase';
-import { executeSqlInFile } from '../../support/executeSqlInFile';
+import { executeSqlInFile } from '../../support/openSqliteConnection';
 import { seedSettings } from '../../support/seedQuoteRecords';
 import { seedWorkshop } from '../../support/seedWorkshop';
 
-let seededDump;
-let seededFiles;
 let validBackupPath;
 let target;
 let backupPath;
@@ -30,16 +27,12 @@ async function createSeededServices() {
 
 beforeAll(async () => {
   validBackupPath = await writeBackupFile(await createSeededServices());
-  const { database, files } = await createSeededServices();
-  seededDump = await database.runQuery(dumpDatabase);
-  seededFiles = files;
 });
 
 beforeEach(async () => {
   target = {
     ...(await createStorageServices(createTemporaryDirectory())),
-    database: await loadDump(seededDump),
-    files: createFakeFiles({ entries: seededFiles.urisByPath }),
+    ...(await copySeededWorkshop()).storage,
   };
   backupPath = join(createTemporaryDirectory(), 'picked.esquadro');
   copyFileSync(validBackupPath, backupPath);

@@ -3,7 +3,7 @@ import { duplicateProject } from '../../../features/projects/services/duplicateP
 import { removeProject } from '../../../features/projects/services/removeProject';
 import { findOrCreateQuote, removeQuote } from '../../../features/quotes/services/quoteLifecycle';
 import { createObstacle } from '../../../lib/rooms/obstacleTypes';
-import { getDesign, saveDesign } from '../../../repositories/designs';
+import { getDesign } from '../../../repositories/designs';
 import { listFilePaths } from '../../../repositories/filePaths';
 import { savePresentation } from '../../../repositories/presentations';
 import { getProject } from '../../../repositories/projects';
@@ -11,7 +11,7 @@ import { getQuote } from '../../../repositories/quotes';
 import { createStubGraphics } from '../../support/createStubGraphics';
 import { createTestServices } from '../../support/createTestServices';
 import { buildOnePartModule, exportTestQuote } from '../../support/seedQuoteRecords';
-import { seedProject } from '../../support/seedRecords';
+import { changeStoredDesign, seedProject } from '../../support/seedRecords';
 import { seedRoomPicture } from '../../support/seedWorkshop';
 
 const CHOSEN_BASE64 = btoa('chosen picture');
@@ -27,10 +27,8 @@ beforeEach(async () => {
   await seedRoomPicture(services, projectId, `data:image/jpeg;base64,${CHOSEN_BASE64}`);
 });
 
-async function changeDesign(getChanges) {
-  const storedDesign = await services.database.runQuery(getDesign, projectId);
-  const design = { ...storedDesign, ...getChanges(storedDesign) };
-  await services.database.runTransaction(saveDesign, { storedDesign, design });
+function changeDesign(getChanges) {
+  return services.database.runTransaction(changeStoredDesign, { projectId }, getChanges);
 }
 
 function moveModule() {

@@ -1,22 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
-import range from 'lodash/range';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { editPart } from '../../../lib/furniture/partEdits';
 import { createDesign } from '../../../lib/rooms/design';
-import { listWorktops } from '../../../lib/rooms/worktops';
 import { fitCamera, projectPoint } from '../../../lib/scene/camera';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
 import { findPart } from '../../lib/furniture/support/inspectParts';
-import { buildTestDesign, OPEN_ROOM } from '../../support/buildDesigns';
+import { OPEN_ROOM } from '../../support/buildDesigns';
 import { CANVAS_SIZE, fireGesture } from '../../support/canvasActions';
-import { changeAppState } from '../../support/changeAppState';
 import { buildTestModule } from '../../support/seedRecords';
 import { pressButton } from '../../support/userActions';
 import {
-  advanceTime,
+  finishAnimations,
   layOutScene,
   mockGlContext,
   renderSceneView,
@@ -50,7 +47,7 @@ async function touchScene(roomPoint, testId = 'sceneTap') {
     testId,
     [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })),
   );
-  await advanceTime();
+  await finishAnimations();
 }
 
 function panScene(translationX, numberOfPointers) {
@@ -86,7 +83,7 @@ beforeEach(async () => {
 });
 
 // Fiber has one animation loop for all canvases, which must stop before the fake timers are reset.
-afterEach(() => advanceTime());
+afterEach(() => finishAnimations());
 
 describe('touches', () => {
   test('a tap on a fixed part selects it', async () => {
@@ -101,7 +98,7 @@ describe('touches', () => {
     const { onSelect } = await renderSceneView({ design });
     const { onContextCreate } = GLView.mock.lastCall[0];
     await act(async () => onContextCreate(context));
-    await advanceTime();
+    await finishAnimations();
 
     await touchScene(ON_RIGHT_SIDE);
 
@@ -244,7 +241,7 @@ describe('camera', () => {
     await panScene(50, 2);
 
     await pressButton('Fit to screen');
-    await advanceTime();
+    await finishAnimations();
 
     expect(getHandlePoint()).toEqual(getScreenPoint(ON_RIGHT_SIDE_TOP));
   });
@@ -256,58 +253,5 @@ describe('camera', () => {
     await updateProps({ selection: SIDE_SELECTION });
 
     expect(getHandlePoint()).toEqual(getScreenPoint(ON_RIGHT_SIDE_TOP));
-  });
-});
-
-describe('rendering', () => {
-  test('renders no frames while idle', async () => {
-    await renderSceneView({ design });
-    expect(context.endFrameEXP).toHaveBeenCalled();
-    context.endFrameEXP.mockClear();
-
-    await advanceTime(60000);
-
-    expect(context.endFrameEXP).not.toHaveBeenCalled();
-  });
-
-  test('renders again when the app returns to the foreground', async () => {
-    await renderSceneView({ design });
-    context.endFrameEXP.mockClear();
-
-    await changeAppState('active');
-    await advanceTime();
-
-    expect(context.endFrameEXP).toHaveBeenCalled();
-  });
-
-  test('draws each closed module, each worktop, the room and the shadows with one call a frame', async () => {
-    const kinds = ['base', 'wall', 'drawerBank', 'wall', 'spiceRack', 'tower'];
-    const descriptions = range(30).map((index) => ({ kind: kinds[index % kinds.length] }));
-    const kitchen = buildTestDesign(OPEN_ROOM, descriptions);
-    await renderSceneView({ design: kitchen });
-    context.drawElements.mockClear();
-    context.endFrameEXP.mockClear();
-
-    await pressButton('Fit to screen');
-    await advanceTime();
-
-    const drawCallCount =
-      context.drawElements.mock.calls.length / context.endFrameEXP.mock.calls.length;
-    expect(drawCallCount).toBe(32 + listWorktops(kitchen).length);
-  });
-
-  test('deletes as many GL buffers as an edit creates', async () => {
-    const { updateProps } = await renderSceneView({ design });
-    context.createBuffer.mockClear();
-
-    await updateProps({
-      design: {
-        ...design,
-        modules: [editPart(base, findPart(base, 'shelf1').key, { thicknessMm: 25 })],
-      },
-    });
-
-    expect(context.createBuffer).toHaveBeenCalled();
-    expect(context.deleteBuffer).toHaveBeenCalledTimes(context.createBuffer.mock.calls.length);
   });
 });

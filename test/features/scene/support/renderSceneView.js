@@ -1,6 +1,6 @@
 // The real fiber Canvas and three run here. A test file that uses this mocks expo-gl's GLView.
 import { NavigationContext } from '@react-navigation/native';
-import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ServicesContext } from '../../../../contexts/ServicesContext';
 import SceneView from '../../../../features/scene/components/SceneView';
 import { createI18n } from '../../../../locales';
+import { advanceTime } from '../../../support/appEvents';
 import { CANVAS_SIZE, layOutCanvas } from '../../../support/canvasActions';
 import { createThreeRenderer } from './createThreeRenderer';
 
@@ -32,8 +33,8 @@ export async function mockGlContext() {
   return context;
 }
 
-export function advanceTime(durationMs = 1500) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+export function finishAnimations() {
+  return advanceTime(1500);
 }
 
 /** Gives the view and the Canvas inside it their size, and waits until they are idle. */
@@ -41,7 +42,7 @@ export async function layOutScene(size = CANVAS_SIZE) {
   await layOutCanvas('3D view', size);
   const layout = { x: 0, y: 0, ...size };
   await fireEventAsync(screen.getByTestId('sceneCanvas'), 'layout', { nativeEvent: { layout } });
-  await advanceTime();
+  await finishAnimations();
 }
 
 /** Renders a SceneView until it is idle. Returns its callbacks and updateProps(changedProps). */
@@ -64,7 +65,7 @@ export async function renderSceneView(initialProps) {
 
   async function updateProps(changedProps) {
     screen.rerender(createElement(changedProps));
-    await advanceTime();
+    await finishAnimations();
   }
 
   render(createElement());
