@@ -1,11 +1,15 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./scripts/findChromium');
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
+const coreCount = availableParallelism();
 
 const origin = `http://localhost:${port}`;
 // A quote draws its pictures in the background, which would take every core in software GL.
 const LOW_PICTURE_QUALITY = { name: 'fakes.graphics', value: JSON.stringify({ mode: 'low' }) };
+
+const LONG_SPECS = /\b(apartment|mainJob|present|wholeJobs)\.spec\.js$/;
 
 const DISABLED_CHROMIUM_FEATURES = [
   // Chromium would load two hidden address bar pages for each test, at over a second of CPU time.
@@ -28,7 +32,7 @@ module.exports = defineConfig({
   testDir: 'test/e2e',
   timeout: 300000,
   expect: { timeout: 30000 },
-  workers: 2,
+  workers: coreCount,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
@@ -47,8 +51,13 @@ module.exports = defineConfig({
       args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES}`],
     },
   },
+  // The long tests start first, so that no core waits for one at the end.
+  projects: [
+    { name: 'long', testMatch: LONG_SPECS },
+    { name: 'short', testIgnore: LONG_SPECS },
+  ],
   webServer: {
-    command: `npm run export && npm run serve -- --port ${port}`,
+    command: `npm run export -- --max-workers ${coreCount} && npm run serve -- --port ${port}`,
     cwd: 'dev',
     port,
     timeout: 900000,

@@ -23,7 +23,7 @@ import {
   tapRadio,
   tapTab,
 } from './support/previewActions';
-import { printLastDocument } from './support/printLastDocument';
+import { readPdfText } from './support/printLastDocument';
 
 const MAX_TAP_COUNT = 160;
 
@@ -203,13 +203,12 @@ test(`quotes an apartment in at most ${MAX_TAP_COUNT} taps, makes it and is paid
     await fillField(page, 'Porcentagem ou valor', '5');
     await tapButton(page, 'Salvar');
     await expect(findText(page, EXPECTED_TOTAL)).toBeVisible();
-    const { fileName } = await tapAndShare(page, 'Exportar PDF');
+    const file = await tapAndShare(page, 'Exportar PDF');
 
     const { tapCount, typedFieldCount } = await countTaps();
     console.log(`The apartment took ${tapCount} taps and ${typedFieldCount} typed fields.`);
     expect(tapCount + typedFieldCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
-    const { pageTexts } = await printLastDocument(page, test.info().outputPath(fileName));
-    const text = pageTexts.join(' ').replace(/\s+/g, ' ');
+    const text = await readPdfText(page, file);
     expect(text).toContain(EXPECTED_TOTAL);
     expect(text.match(/Imagem ilustrativa/g)).toHaveLength(3);
     expect(text).not.toContain('Escrivaninha');

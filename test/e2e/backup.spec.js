@@ -48,18 +48,12 @@ test('moves a workshop to another install through a downloaded backup', async ({
   await otherPage.close();
 });
 
-test("names a truncated file as the cause from expo-sqlite's error", async ({ page }) => {
+test("tells a truncated file from a foreign one by expo-sqlite's error", async ({ page }) => {
   await openBackupScreen(page);
 
   await pickBackup(page, readFileSync(FIXTURE_PATH).subarray(0, 50000));
-
   await expect(findText(page, /incomplete or damaged/)).toBeVisible();
-});
-
-test("names a foreign file as the cause from expo-sqlite's error", async ({ page }) => {
-  await openBackupScreen(page);
 
   await pickBackup(page, readFileSync('assets/icon.png'));
-
   await expect(findText(page, /not an Esquadro backup/)).toBeVisible();
 });

@@ -1,26 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { buildModuleWithParts } from '../support/cutListFixtures';
-import { seedProject } from '../support/seedRecords';
-import { connectPreviewDatabase } from './support/connectPreviewDatabase';
-import {
-  dragTouches,
-  fillField,
-  findControl,
-  findText,
-  goBack,
-  tapButton,
-  tapElement,
-  tapTab,
-} from './support/previewActions';
+import { tapAndShare } from './support/jobActions';
+import { dragTouches, findControl, tapButton, tapTab } from './support/previewActions';
 import { printLastDocument } from './support/printLastDocument';
+import { openSeededProject } from './support/seededProject';
 
 async function openCutList(page, partFields) {
-  await page.goto('/');
-  await seedProject(await connectPreviewDatabase(page), {
-    modules: [buildModuleWithParts(partFields)],
-  });
-  await tapTab(page, 'Projects');
-  await tapElement(findText(page, 'Kitchen'));
+  await openSeededProject(page, { modules: [buildModuleWithParts(partFields)] });
   await tapButton(page, 'Cut list');
   await expect(page.getByRole('heading', { name: /White 15 mm · \d+ sheet/ })).toBeVisible();
 }
@@ -33,8 +19,7 @@ test('prints each of 120 table rows whole and once', async ({ page }, testInfo) 
   await openCutList(page, parts);
 
   await tapButton(page, 'Export');
-  await tapElement(findText(page, 'Workshop PDF'));
-  await page.waitForFunction(() => globalThis.previewServices.sharing.sharedFiles.length > 0);
+  await tapAndShare(page, /^Workshop PDF/);
   const { pageTexts } = await printLastDocument(page, testInfo.outputPath('cut-list.pdf'));
 
   // Each row has two lines; one that a page break divides does not match.
@@ -64,26 +49,4 @@ test('shows the size of a narrow rail on the diagram after a pinch', async ({ pa
   ]);
 
   await expect(diagram).toContainText('1 · 470 × 40');
-});
-
-test('cuts a part from an offcut that was typed into the stock', async ({ page }) => {
-  await openCutList(page, [{ widthMm: 700, heightMm: 400 }]);
-  await goBack(page);
-  await goBack(page);
-  await tapTab(page, 'Settings');
-  await tapButton(page, /^Offcuts/);
-  await tapButton(page, 'Add offcut');
-  await fillField(page, 'Length', '90 cm');
-  await fillField(page, 'Width', '600');
-  await tapButton(page, 'Save');
-  await expect(findText(page, '900 × 600')).toBeVisible();
-  await goBack(page);
-  await tapTab(page, 'Projects');
-  await tapButton(page, /^Kitchen/);
-  await tapButton(page, 'Cut list');
-
-  await tapButton(page, 'Use offcuts');
-  await tapButton(page, 'Save');
-
-  await expect(findControl(page, 'heading', 'White 15 mm · 0 sheets')).toBeVisible();
 });

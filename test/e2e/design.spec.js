@@ -1,13 +1,8 @@
 import { expect, test } from '@playwright/test';
-import {
-  addModule,
-  findModuleLabel,
-  getCenter,
-  selectModule,
-  setRoomSize,
-} from './support/designActions';
-import { openEmptyDesign } from './support/openEmptyDesign';
+import { buildTestDesign } from '../support/buildDesigns';
+import { findModuleLabel, getCenter, selectModule } from './support/designActions';
 import { dragTouches, findControl, findText, tapButton, tapTab } from './support/previewActions';
+import { openSeededDesign } from './support/seededProject';
 
 /** Returns the side handles of the selected module and the point between them. */
 async function locateSelection(page) {
@@ -17,10 +12,8 @@ async function locateSelection(page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openEmptyDesign(page);
-  await setRoomSize(page, { widthMm: 2400, depthMm: 2400, heightMm: 2600 });
-  await addModule(page, 'Base cabinet');
-  await addModule(page, 'Wall cabinet');
+  const room = { widthMm: 2400, depthMm: 2400, heightMm: 2600 };
+  await openSeededDesign(page, buildTestDesign(room, [{ kind: 'base' }, { kind: 'wall' }]));
   await selectModule(page, 1);
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addModule, findModuleLabel } from './support/designActions';
-import { addClientAndProject, setUpWorkshop, tapAndShare } from './support/jobActions';
+import { addClientAndProject, openPricedWorkshop, tapAndShare } from './support/jobActions';
 import {
   fillField,
   fillFields,
@@ -15,6 +15,27 @@ import {
 import { printLastDocument } from './support/printLastDocument';
 
 const MAX_TAP_COUNT = 15;
+
+/** Enters the workshop's name, logo and sheet prices. Starts and ends on the Clients tab. */
+async function setUpWorkshop(page) {
+  await tapTab(page, 'Settings');
+  await tapButton(page, /^Workshop/);
+  await fillField(page, 'Workshop name', 'Marcenaria Cedro');
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await tapButton(page, 'Choose logo');
+  await (await fileChooserPromise).setFiles('dev/sample/images/logo.png');
+  await findControl(page, 'button', 'Remove logo').waitFor();
+  await tapButton(page, 'Save');
+
+  await tapButton(page, /^Sheets and banding/);
+  await fillFields(page, {
+    'White 6 mm': '120',
+    'White 15 mm': '200',
+    'Edge banding, per metre': '2',
+  });
+  await tapButton(page, 'Save');
+  await tapTab(page, 'Clients');
+}
 
 test('takes a job from a new client to a PDF, and keeps it over a reload', async ({ page }) => {
   // Sheets: 3 × 200.00, of which one is 18 mm, and 120.00.
@@ -75,8 +96,7 @@ test('takes a job from a new client to a PDF, and keeps it over a reload', async
 test(`quotes a one-wall kitchen in at most ${MAX_TAP_COUNT} taps, typing aside`, async ({
   page,
 }) => {
-  await page.goto('/');
-  await setUpWorkshop(page);
+  await openPricedWorkshop(page);
   const countTaps = await startTapCounter(page);
 
   await addClientAndProject(page, 'Casa Ipê', 'Kitchen');

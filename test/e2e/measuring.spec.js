@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
+import { pairMeter } from './support/jobActions';
 import {
   dragTouches,
-  fillField,
   findControl,
   findText,
   selectDevMenuItem,
   tapButton,
-  tapElement,
 } from './support/previewActions';
+import { openSeededProject } from './support/seededProject';
 
 /** Each of fingers is [fromX, fromY, toX, toY], as fractions of the canvas. */
 async function dragOnCanvas(page, ...fingers) {
@@ -23,13 +23,7 @@ async function dragOnCanvas(page, ...fingers) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await tapButton(page, 'Add client');
-  await fillField(page, 'Name', 'Casa Ipê');
-  await tapButton(page, 'Save');
-  await tapButton(page, 'Add project');
-  await fillField(page, 'Project name', 'Kitchen');
-  await tapButton(page, 'Save');
+  await openSeededProject(page);
   await tapButton(page, 'Measure');
 });
 
@@ -42,9 +36,7 @@ test('focuses the value of a dragged line when no meter is connected', async ({ 
 test('fills a line on a photo from the meter', async ({ page }) => {
   await tapButton(page, 'Photo');
   await tapButton(page, 'Take photo');
-  await tapButton(page, 'No meter');
-  await tapElement(findText(page, 'DISTO D2'));
-  await findControl(page, 'button', 'Connected').waitFor();
+  await pairMeter(page);
 
   await dragOnCanvas(page, [0.1, 0.3, 0.9, 0.3]);
   await selectDevMenuItem(page, 'Meter: send 1234.6 mm');
@@ -52,13 +44,13 @@ test('fills a line on a photo from the meter', async ({ page }) => {
   await expect(findText(page, '1235 mm')).toBeVisible();
 });
 
-for (const toolName of ['Dimension', 'Sketch']) {
-  test(`zooms without drawing on a pinch with the ${toolName} tool`, async ({ page }) => {
+test('a pinch zooms without drawing, with either drawing tool', async ({ page }) => {
+  for (const toolName of ['Dimension', 'Sketch']) {
     await tapButton(page, toolName);
 
     await dragOnCanvas(page, [0.4, 0.5, 0.2, 0.5], [0.6, 0.5, 0.8, 0.5]);
     await tapButton(page, 'Fit to screen');
 
-    await expect(findControl(page, 'button', 'Undo')).toBeDisabled();
-  });
-}
+    await expect(findControl(page, 'button', 'Undo'), toolName).toBeDisabled();
+  }
+});

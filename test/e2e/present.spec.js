@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import difference from 'lodash/difference';
+import { tapAndShare } from './support/jobActions';
 import {
   findControl,
   goBack,
@@ -66,8 +67,7 @@ test('a presented room gives a picture to share and to print in its quote', asyn
   await test.step('a trial decor is shared with the logo, and cannot go into the quote', async () => {
     await tapRadio(page, 'Terracotta');
     await tapButton(page, 'Make picture');
-    await tapButton(page, 'Share');
-    await page.waitForFunction(() => globalThis.previewServices.sharing.sharedFiles.length > 0);
+    await tapAndShare(page, 'Share');
 
     const [red, green] = await readSharedPixel(page, { x: 0.55, y: 0.64 });
     expect(red).toBeGreaterThan(1.4 * green);
@@ -86,8 +86,7 @@ test('a presented room gives a picture to share and to print in its quote', asyn
     await goBack(page);
     await goBack(page);
     await tapButton(page, 'Quote');
-    await tapButton(page, 'Export PDF');
-    await page.waitForFunction(() => globalThis.previewServices.sharing.sharedFiles.length > 1);
+    await tapAndShare(page, 'Export PDF');
 
     const html = await page.evaluate(() =>
       globalThis.previewServices.printing.printedDocuments.at(-1),

@@ -13,9 +13,9 @@ import { printHtml } from './support/printLastDocument';
 const LOGO_BASE64 = readFileSync('assets/icon.png', 'base64');
 const CONTENT_WIDTH_PX = Math.floor(((PAGE_SIZE_PT.width - 2 * PAGE_MARGIN_PT) * 96) / 72);
 
-async function printQuote(page, documentOptions, logoBase64 = null) {
+async function printQuote(browser, documentOptions, logoBase64 = null) {
   const html = buildQuoteHtml(await buildTestDocument(documentOptions), logoBase64);
-  const { pdf, pageTexts } = await printHtml(page, html, test.info().outputPath('quote.pdf'));
+  const { pdf, pageTexts } = await printHtml(browser, html, test.info().outputPath('quote.pdf'));
   return { pdf, pageTexts, text: pageTexts.join('\n') };
 }
 
@@ -34,8 +34,11 @@ async function scanPdfPage({ pdfJsSource, pdfBase64, pageNumber }) {
   return globalThis.jsQR(canvasContext.getImageData(0, 0, width, height).data, width, height)?.data;
 }
 
-test("prints the deposit's Pix code, which scans and copies as the same text", async ({ page }) => {
-  const { pdf, pageTexts } = await printQuote(page, {
+test("prints the deposit's Pix code, which scans and copies as the same text", async ({
+  browser,
+  page,
+}) => {
+  const { pdf, pageTexts } = await printQuote(browser, {
     modules: [buildOnePartModule()],
     workshop: { pixAccount: PIX_ACCOUNT },
     quote: { paymentPlan: HALF_AND_HALF_PLAN },
@@ -54,8 +57,8 @@ test("prints the deposit's Pix code, which scans and copies as the same text", a
   expect(pageTexts[pageIndex].split('\n')).toContain(expectedText);
 });
 
-test('prints the logo and the total on A4', async ({ page }) => {
-  const { pdf, text } = await printQuote(page, { modules: [buildOnePartModule()] }, LOGO_BASE64);
+test('prints the logo and the total on A4', async ({ browser }) => {
+  const { pdf, text } = await printQuote(browser, { modules: [buildOnePartModule()] }, LOGO_BASE64);
 
   const parsedPdf = await getDocumentProxy(new Uint8Array(pdf));
   const [, , widthPt, heightPt] = (await parsedPdf.getPage(1)).view;
@@ -64,35 +67,35 @@ test('prints the logo and the total on A4', async ({ page }) => {
   expect(text).toContain('R$3,380.00');
 });
 
-test('prints no image without a logo', async ({ page }) => {
-  const { pdf } = await printQuote(page);
+test('prints no image without a logo', async ({ browser }) => {
+  const { pdf } = await printQuote(browser);
 
   expect(pdf.includes('/Subtype /Image')).toBe(false);
 });
 
-test('prints selling prices, and no cost or margin', async ({ page }) => {
+test('prints selling prices, and no cost or margin', async ({ browser }) => {
   // Costs of 200.00, 20.00 and 2,400.00, with a margin of 30%.
   const modules = [buildOnePartModule({ hardwareItems: [{ type: 'hinge', qty: 4 }] })];
 
-  const { text } = await printQuote(page, { modules });
+  const { text } = await printQuote(browser, { modules });
 
   const expectedAmounts = ['R$260.00', 'R$26.00', 'R$3,120.00', 'R$3,406.00'];
   expect(new Set(text.match(/R\$[\d,]+\.\d\d/g))).toEqual(new Set(expectedAmounts));
   expect(text).not.toMatch(/margin|cost|profit|%/i);
 });
 
-test('prints markup in a name as typed', async ({ page }) => {
-  const { text } = await printQuote(page, { client: { name: '<b>Silva & Filhos</b>' } });
+test('prints markup in a name as typed', async ({ browser }) => {
+  const { text } = await printQuote(browser, { client: { name: '<b>Silva & Filhos</b>' } });
 
   expect(text).toContain('<b>Silva & Filhos</b>');
 });
 
-test('prints each of 120 modules once, and whole on one page', async ({ page }) => {
+test('prints each of 120 modules once, and whole on one page', async ({ browser }) => {
   const modules = times(120, (index) =>
     buildTestModule('base', { number: index + 1, widthMm: 700 + index, xMm: index * 850 }),
   );
 
-  const { pageTexts } = await printQuote(page, { modules });
+  const { pageTexts } = await printQuote(browser, { modules });
 
   const rowPattern =
     /(\d+)\s+Base cabinet\s+2 doors, 1 shelf\s+Fronts.+\s+Carcass.+\s+(\d+) × 720 × 550/g;

@@ -1,13 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { addModule, getCenter } from './support/designActions';
-import {
-  fillField,
-  findControl,
-  tapButton,
-  tapPoint,
-  tapRadio,
-  tapTab,
-} from './support/previewActions';
+import { buildTestModule } from '../support/seedRecords';
+import { getCenter } from './support/designActions';
+import { findControl, tapPoint, tapTab } from './support/previewActions';
+import { openSeededDesign } from './support/seededProject';
 
 const IDLE_FRAME_COUNT = 30;
 
@@ -35,15 +30,7 @@ function countRenders(page) {
 
 test('a tap opens a door, and the idle view then renders no frames', async ({ page }) => {
   await page.addInitScript(installRenderCounter);
-  await page.goto('/');
-  await tapButton(page, 'Add client');
-  await fillField(page, 'Name', 'Casa Ipê');
-  await tapButton(page, 'Save');
-  await tapButton(page, 'Add project');
-  await tapRadio(page, 'Kitchen');
-  await tapButton(page, 'Save');
-  await tapButton(page, 'Design');
-  await addModule(page, 'Base cabinet');
+  await openSeededDesign(page, { modules: [buildTestModule('base')] });
   await tapTab(page, '3D');
   const view = findControl(page, 'group', '3D view');
   await page.waitForFunction(() => globalThis.renderCount > 0);

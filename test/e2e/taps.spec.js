@@ -1,14 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { addModule, setRoomSize } from './support/designActions';
-import { openEmptyDesign } from './support/openEmptyDesign';
-import { doubleTapElement, findControl, goBack, tapButton } from './support/previewActions';
-
-test.beforeEach(async ({ page }) => {
-  await openEmptyDesign(page);
-});
+import { addModule } from './support/designActions';
+import { doubleTapElement, findControl, tapButton } from './support/previewActions';
+import { openSeededDesign, openSeededProject } from './support/seededProject';
 
 test('a toast stands above every control of the screen', async ({ page }) => {
-  await setRoomSize(page, { widthMm: 500, heightMm: 2600 });
+  await openSeededDesign(page, { room: { widthMm: 500, heightMm: 2600 } });
 
   // The cabinet is narrowed to fit the room, which a toast reports.
   const [toastBox] = await Promise.all([
@@ -21,7 +17,7 @@ test('a toast stands above every control of the screen', async ({ page }) => {
 });
 
 test('a double tap on Delete project does not confirm itself', async ({ page }) => {
-  await goBack(page);
+  await openSeededProject(page);
   await tapButton(page, 'Project menu');
 
   await doubleTapElement(findControl(page, 'button', 'Delete project'), { xRatio: 0.75 });

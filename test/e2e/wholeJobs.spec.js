@@ -16,8 +16,8 @@ import {
   listPartRows,
   listReminderTimes,
   measureRoom,
+  openPricedWorkshop,
   sendQuote,
-  setUpWorkshop,
 } from './support/jobActions';
 import {
   dragTouches,
@@ -31,7 +31,7 @@ import {
   tapRadio,
   tapTab,
 } from './support/previewActions';
-import { printLastDocument } from './support/printLastDocument';
+import { readPdfText } from './support/printLastDocument';
 
 // Far enough ahead for the tests to run on the real clock.
 const DELIVERY_DAY = '2099-03-12';
@@ -45,11 +45,6 @@ async function checkCutPlan(page, { moduleName, expectedRows, expectedSheetTitle
   await tapTab(page, 'Sheets');
   await expect(findControl(page, 'button', expectedSheetTitle)).toBeVisible();
   await goBack(page);
-}
-
-async function readPdfText(page, { fileName }) {
-  const { pageTexts } = await printLastDocument(page, test.info().outputPath(fileName));
-  return pageTexts.join(' ').replace(/\s+/g, ' ');
 }
 
 async function acceptAndBookDelivery(page, projectName) {
@@ -88,12 +83,9 @@ async function arrangeWardrobe(page) {
   await goBack(page);
 }
 
-test.describe.configure({ mode: 'parallel' });
-
 test.beforeEach(async ({ page }) => {
   test.slow();
-  await page.goto('/');
-  await setUpWorkshop(page);
+  await openPricedWorkshop(page);
 });
 
 test('an L-shaped kitchen with one decor below and another above', async ({ page }) => {
@@ -124,8 +116,7 @@ test('an L-shaped kitchen with one decor below and another above', async ({ page
     }
     await expect(findControl(page, 'heading', '11 Wall cabinet')).toBeVisible();
     // The white sides of the fridge housing and of the wall cabinet face each other.
-    for (const name of ['2 warnings', 'Add cover panel', 'Add cover panel'])
-      await tapButton(page, name);
+    await tapButtons(page, '2 warnings', 'Add cover panel', 'Add cover panel');
     await expect(findWarningsButton(page)).toBeHidden();
     await goBack(page);
   });

@@ -1,6 +1,8 @@
 // The steps that whole jobs share. Unless it says otherwise, each starts and ends on the project.
 import { expect } from '@playwright/test';
 import Papa from 'papaparse';
+import { seedSettings } from '../../support/seedQuoteRecords';
+import { connectPreviewDatabase } from './connectPreviewDatabase';
 import {
   dragTouches,
   fillField,
@@ -13,30 +15,19 @@ import {
   tapTab,
 } from './previewActions';
 
-const LOGO_PATH = 'dev/sample/images/logo.png';
-const PRICES_BY_LABEL = {
-  'White 6 mm': '120',
-  'White 15 mm': '200',
-  'Coloured 18 mm': '450',
-  'Woodgrain 18 mm': '500',
-  'Edge banding, per metre': '2',
-};
-
-/** Enters the workshop's name, logo and sheet prices. Starts and ends on the Clients tab. */
-export async function setUpWorkshop(page) {
-  await tapTab(page, 'Settings');
-  await tapButton(page, /^Workshop/);
-  await fillField(page, 'Workshop name', 'Marcenaria Cedro');
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose logo');
-  await (await fileChooserPromise).setFiles(LOGO_PATH);
-  await findControl(page, 'button', 'Remove logo').waitFor();
-  await tapButton(page, 'Save');
-
-  await tapButton(page, /^Sheets and banding/);
-  for (const [label, price] of Object.entries(PRICES_BY_LABEL)) await fillField(page, label, price);
-  await tapButton(page, 'Save');
-  await tapTab(page, 'Clients');
+/** Opens the preview of a workshop that has a name and sheet prices, on the Clients tab. */
+export async function openPricedWorkshop(page) {
+  await page.goto('/');
+  await seedSettings(await connectPreviewDatabase(page), {
+    workshopName: 'Marcenaria Cedro',
+    sheetPrices: [
+      { finish: 'white', thicknessMm: 6, priceCents: 12000 },
+      { finish: 'white', thicknessMm: 15, priceCents: 20000 },
+      { finish: 'coloured', thicknessMm: 18, priceCents: 45000 },
+      { finish: 'woodgrain', thicknessMm: 18, priceCents: 50000 },
+    ],
+    bandPriceCentsPerM: 200,
+  });
 }
 
 /** Starts on the Clients tab. roomName is one of the suggested project names. */
@@ -49,12 +40,17 @@ export async function addClientAndProject(page, clientName, roomName) {
   await tapButton(page, 'Save');
 }
 
-/** Pairs the meter in a new note, and draws a dimension for each of its readingsMm. */
-export async function measureRoom(page, readingsMm) {
-  await tapButton(page, 'Measure');
+/** Starts and ends on a note. */
+export async function pairMeter(page) {
   await tapButton(page, 'No meter');
   await tapElement(findText(page, 'DISTO D2'));
   await findControl(page, 'button', 'Connected').waitFor();
+}
+
+/** Pairs the meter in a new note, and draws a dimension for each of its readingsMm. */
+export async function measureRoom(page, readingsMm) {
+  await tapButton(page, 'Measure');
+  await pairMeter(page);
 
   const canvas = findControl(page, 'group', 'Drawing area');
   for (const [index, readingMm] of readingsMm.entries()) {
