@@ -48,7 +48,11 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES}`],
+      args: [
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES}`,
+        // Each page would optimise SQLite's WebAssembly again, which takes longer than it saves.
+        '--js-flags=--no-wasm-tier-up --no-wasm-dynamic-tiering',
+      ],
     },
   },
   // The long tests start first, so that no core waits for one at the end.

@@ -166,6 +166,15 @@ function saveSetup(services) {
   return savePrices(services, lines, { defaultMarginPct: 40 });
 }
 
+function restoreOtherBackup(services) {
+  // Validation migrates an empty file for its schema, which would take most of each run.
+  const createFile = () => services.backupFiles.openCopy(seededDatabasePath);
+  return restoreBackupFile(
+    { ...services, backupFiles: { ...services.backupFiles, createFile } },
+    otherBackupPath,
+  );
+}
+
 function interceptMethods(target, methodNames, beforeCall) {
   const methods = methodNames.map((name) => [
     name,
@@ -275,7 +284,7 @@ describe.each([
   ['reopening a cut job', (services) => unmarkAsCut(services, changedSale.projectId)],
   ['an offcut delete', (services) => removeOffcut(services, 'offcut')],
   ['a client delete', (services) => removeClient(services, records.client.id)],
-  ['a restore', (services) => restoreBackupFile(services, otherBackupPath)],
+  ['a restore', restoreOtherBackup],
 ])('%s', (_, operation) => {
   test.each([
     ['one write fails', (index, failedIndex) => index === failedIndex],

@@ -13,7 +13,7 @@ import { getSettings } from '../../repositories/settings';
 import { createDatabase } from '../../services/database/createDatabase';
 import { MIGRATIONS } from '../../services/database/migrations';
 import { readStoredState } from '../support/backupActions';
-import { createTestDatabase } from '../support/createTestDatabase';
+import { createTestDatabase, dumpDatabase, loadDump } from '../support/createTestDatabase';
 import { openSqliteConnection } from '../support/openSqliteConnection';
 import {
   openDatabaseFixture,
@@ -26,11 +26,17 @@ describe.each([
   ['database', openDatabaseFixture],
   ['backup', restoreBackupFixture],
 ])('the version 1 %s', (_, openFixture) => {
+  let migratedDump;
   let database;
   let project;
 
+  beforeAll(async () => {
+    const services = await openFixture('version-1');
+    migratedDump = await services.database.runQuery(dumpDatabase);
+  });
+
   beforeEach(async () => {
-    ({ database } = await openFixture('version-1'));
+    database = await loadDump(migratedDump);
     [project] = await database.runQuery(listProjects);
   });
 

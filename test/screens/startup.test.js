@@ -34,17 +34,16 @@ async function renderFailedStartup(
 }
 
 describe('unreferenced files', () => {
-  test.each(Object.keys(FILE_TYPES))(
-    'deletes only the %s that no record names',
-    async (typeName) => {
-      const expectedPaths = [...services.files.urisByPath.keys()];
-      await services.files.importFile(PICKED_IMAGE_URI, FILE_TYPES[typeName]);
+  test('deletes only the files that no record names, of every type', async () => {
+    const expectedPaths = [...services.files.urisByPath.keys()];
+    for (const fileType of Object.values(FILE_TYPES)) {
+      await services.files.importFile(PICKED_IMAGE_URI, fileType);
+    }
 
-      await renderApp(services);
+    await renderApp(services);
 
-      expect([...services.files.urisByPath.keys()]).toEqual(expectedPaths);
-    },
-  );
+    expect([...services.files.urisByPath.keys()]).toEqual(expectedPaths);
+  });
 
   test('deletes temporary files', async () => {
     const deleteTemporaryFiles = jest.spyOn(services.files, 'deleteTemporaryFiles');

@@ -8,12 +8,12 @@ import { deriveMachining } from '../../../lib/machining/operations';
 import { splitByVariant } from '../../../lib/machining/variants';
 import { createI18n } from '../../../locales';
 import { CUTTING_SETTINGS } from '../../support/cutListFixtures';
-import { buildPreset } from '../furniture/support/inspectParts';
+import { buildPreset, findPart } from '../furniture/support/inspectParts';
 
 const BACK_GROOVE = { type: 'groove', distanceMm: 15, widthMm: 6.7, depthMm: 8 };
 
 function listOperations(module, label, type) {
-  const part = module.parts.find((candidate) => candidate.label === label);
+  const part = findPart(module, label);
   return (deriveMachining(module).get(part) ?? []).filter((operation) => operation.type === type);
 }
 

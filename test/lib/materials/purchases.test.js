@@ -122,10 +122,8 @@ describe('glazing', () => {
 });
 
 describe('hinges', () => {
-  function listHinges(presetKey, constructionOptions = {}) {
-    return buildListOfPreset(presetKey, constructionOptions).hardwareItems.filter(
-      ({ type }) => type === 'hinge',
-    );
+  function listHinges(presetKey) {
+    return buildListOfPreset(presetKey).hardwareItems.filter(({ type }) => type === 'hinge');
   }
 
   test.each([

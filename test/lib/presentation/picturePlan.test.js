@@ -24,10 +24,9 @@ import { buildPreset } from '../furniture/support/inspectParts';
 
 const SIZE = { width: 1440, height: 1080 };
 
-function planRoom(design, view) {
+function planRoom(design) {
   return planPicture(
     buildPresentationModel(design, { ...resolveStyle(design, null), hasProps: false }),
-    view,
   );
 }
 
