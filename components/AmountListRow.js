@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS, SPACING } from '../constants/theme';
 import AppText from './common/AppText';
 import Icon from './common/Icon';
+import { ROW_STYLE, RowTitles } from './common/ListRow';
 import Touchable from './common/Touchable';
 
 // Titles narrower than this would break inside a word or a date, so the amount moves below them.
@@ -29,16 +30,13 @@ export default function AmountListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}>
-          <AppText weight="medium" color={color} numberOfLines={3}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="secondary" numberOfLines={3}>
-              {subtitle}
-            </AppText>
-          )}
-        </View>
+        <RowTitles
+          title={title}
+          titleColor={color}
+          subtitle={subtitle}
+          maxLineCount={3}
+          style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}
+        />
         <View style={styles.values}>
           <AppText weight={isMuted ? 'regular' : 'medium'} color={color} style={styles.value}>
             {amount}
@@ -74,17 +72,7 @@ export default function AmountListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    padding: SPACING.md,
-    borderBottomWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.card,
-  },
+  row: { ...ROW_STYLE, gap: SPACING.sm },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -3,8 +3,8 @@ import { COLORS, RADII } from '../constants/theme';
 import IconButton from './common/IconButton';
 
 /** An IconButton with its own surface, for use over a drawing. */
-export default function CanvasButton({ color = COLORS.sectionText, style, ...props }) {
-  return <IconButton color={color} style={[styles.button, style]} {...props} />;
+export default function CanvasButton({ style, ...props }) {
+  return <IconButton color={COLORS.sectionText} style={[styles.button, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

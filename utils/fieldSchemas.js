@@ -82,12 +82,12 @@ export function createPercentSchema(t, { isOptional } = {}) {
   return createFieldSchema(t, parseText, { isOptional, maxPercent: MAX_PERCENT });
 }
 
-export function createIntegerSchema(t, { isOptional, min, max }) {
+export function createIntegerSchema(t, { min, max }) {
   function parseText(text) {
     const value = Number(text);
     return /^\d+$/.test(text) && value >= min && value <= max
       ? { value }
       : { errorCode: 'integerRange' };
   }
-  return createFieldSchema(t, parseText, { isOptional, min, max });
+  return createFieldSchema(t, parseText, { min, max });
 }

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
-export function SearchField({ label, value, onChangeText, style }) {
+export function SearchField({ label, value, onChangeText }) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -16,7 +16,6 @@ export function SearchField({ label, value, onChangeText, style }) {
       maxLength={100}
       autoCorrect={false}
       returnKeyType="search"
-      style={style}
       leading={<Icon name="search-outline" size={18} />}
       trailing={
         value !== '' && (

@@ -12,7 +12,6 @@ import Screen from './Screen';
  */
 export default function FormScreen({
   form,
-  submitLabel,
   onSubmit,
   getExitAction = CommonActions.goBack,
   bottomSheet,
@@ -37,12 +36,7 @@ export default function FormScreen({
 
   return (
     <Screen {...screenProps}>
-      <FormBody
-        form={form}
-        submitLabel={submitLabel}
-        onSubmit={submitAndExit}
-        onCancel={() => navigation.goBack()}
-      >
+      <FormBody form={form} onSubmit={submitAndExit} onCancel={() => navigation.goBack()}>
         {children}
       </FormBody>
       {blockedAction ? (

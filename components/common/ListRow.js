@@ -4,6 +4,33 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+export const ROW_STYLE = {
+  minHeight: 56,
+  flexDirection: 'row',
+  alignItems: 'center',
+  paddingLeft: SPACING.lg,
+  paddingRight: SPACING.md,
+  paddingVertical: SPACING.md,
+  borderBottomWidth: 1,
+  borderColor: COLORS.border,
+  backgroundColor: COLORS.card,
+};
+
+export function RowTitles({ title, titleColor, subtitle, maxLineCount, style }) {
+  return (
+    <View style={style}>
+      <AppText weight="medium" color={titleColor} numberOfLines={maxLineCount}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="secondary" numberOfLines={maxLineCount}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 /** A row that opens something. status (coloured) and detail (secondary) stand at its right. */
 export default function ListRow({
   title,
@@ -19,16 +46,13 @@ export default function ListRow({
   return (
     <Touchable style={styles.row} {...props}>
       {leading}
-      <View style={styles.titles}>
-        <AppText weight="medium" color={titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <RowTitles
+        title={title}
+        titleColor={titleColor}
+        subtitle={subtitle}
+        maxLineCount={2}
+        style={styles.titles}
+      />
       {Boolean(status || detail) && (
         <View style={styles.values}>
           {Boolean(status) && (
@@ -49,18 +73,7 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
-    paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.card,
-  },
+  row: { ...ROW_STYLE, gap: SPACING.md },
   titles: { flex: 1 },
   values: { maxWidth: '45%' },
   value: { textAlign: 'right' },

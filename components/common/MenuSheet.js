@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import BottomSheet from './BottomSheet';
 import Icon from './Icon';
@@ -17,7 +16,7 @@ export default function MenuSheet({ title, items, onClose }) {
 
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <ScrollBody contentStyle={styles.list}>
+      <ScrollBody isList>
         {items.map((item, index) => (
           <ListRow
             key={`${index} ${item.label}`}
@@ -34,5 +33,3 @@ export default function MenuSheet({ title, items, onClose }) {
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { padding: 0, gap: 0 } });

@@ -10,12 +10,15 @@ const KEYBOARD_CLEARANCE = 128;
 
 /**
  * The padded, scrolling content of a screen or bottom sheet. It keeps the focused field visible.
+ * isList removes the padding, for ListRow children.
  */
-export default function ScrollBody({ children, contentStyle }) {
+export default function ScrollBody({ isList = false, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const isInBottomSheet = useIsInBottomSheet();
   const content = (
-    <View style={[styles.content, { marginBottom: insets.bottom }, contentStyle]}>{children}</View>
+    <View style={[!isList && styles.padded, { marginBottom: insets.bottom }, contentStyle]}>
+      {children}
+    </View>
   );
 
   if (isInBottomSheet) return <BottomSheetScrollView>{content}</BottomSheetScrollView>;
@@ -30,4 +33,4 @@ export default function ScrollBody({ children, contentStyle }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: SPACING.lg, gap: SPACING.md } });
+const styles = StyleSheet.create({ padded: { padding: SPACING.lg, gap: SPACING.md } });

@@ -109,13 +109,13 @@ export function buildModuleDrawing(item, options) {
  * Returns { wall, bounds, shapes } for the modules, worktops and obstacles of a wall that has some,
  * and the columns and beams that meet it. The shapes are in painting order.
  */
-export function buildFrontView(design, wall, { showsInteriors = false } = {}) {
+export function buildFrontView(design, wall) {
   const drawings = [
     ...listSideViews(design, wall)
       .filter(({ item }) => isStructure(item))
       .map((sideView) => ({ bounds: sideView.rect, shapes: listSideViewShapes(sideView) })),
     ...listWallItems(design, wall).map((item) =>
-      buildModuleDrawing(item, { showsInteriors, hasOwnFridge: hasOwnFridge(design, item) }),
+      buildModuleDrawing(item, { hasOwnFridge: hasOwnFridge(design, item) }),
     ),
     ...listWorktopRects(design, wall).map((rect) => ({
       bounds: rect,

@@ -253,7 +253,7 @@ export function listMicrowaveSpans(design, run) {
 }
 
 /** Returns the spans of wall cabinets: shorter ones over a window, a hob, a hood or a fridge. */
-export function listWallCabinetSpans(design, run) {
+function listWallCabinetSpans(design, run) {
   const { options, buildModule } = run;
   const cabinet = buildModule('wall');
   const box = getWallBox(cabinet);

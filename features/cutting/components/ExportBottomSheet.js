@@ -81,7 +81,7 @@ export default function ExportBottomSheet({ cutList, actions, onClose }) {
 
   return (
     <BottomSheet title={t('cutting.export.title')} onClose={onClose}>
-      <ScrollBody contentStyle={styles.list}>
+      <ScrollBody isList>
         {renderExport('pdf', 'document-text-outline', () => actions.sharePdf(DEFAULT_PDF_SECTIONS))}
         {renderRow('pdfSections', 'options-outline', {
           onPress: () => setIsChoosingSections(true),
@@ -102,6 +102,5 @@ export default function ExportBottomSheet({ cutList, actions, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: 0, gap: 0 },
   banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
 });

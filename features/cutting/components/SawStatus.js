@@ -97,32 +97,27 @@ export function MarkAsCutBottomSheet({ data: { project, cutPlan }, onClose }) {
   );
 }
 
-export function UnmarkAsCutBottomSheet({ data: { project }, onClose }) {
+/** Confirms revertWork(services, projectId), with the texts of cutting.<name>. */
+function RevertBottomSheet({ name, revertWork, data: { project }, onClose }) {
   const { t } = useTranslation();
   const services = useServices();
   return (
     <ConfirmSheet
-      title={t('cutting.unmarkAsCut.title')}
-      message={t('cutting.unmarkAsCut.message')}
-      confirmLabel={t('cutting.unmarkAsCut.confirm')}
-      onConfirm={() => unmarkAsCut(services, project.id).then(onClose)}
+      title={t(`cutting.${name}.title`)}
+      message={t(`cutting.${name}.message`)}
+      confirmLabel={t(`cutting.${name}.confirm`)}
+      onConfirm={() => revertWork(services, project.id).then(onClose)}
       onClose={onClose}
     />
   );
 }
 
-export function ClearProgressBottomSheet({ data: { project }, onClose }) {
-  const { t } = useTranslation();
-  const services = useServices();
-  return (
-    <ConfirmSheet
-      title={t('cutting.clearProgress.title')}
-      message={t('cutting.clearProgress.message')}
-      confirmLabel={t('cutting.clearProgress.confirm')}
-      onConfirm={() => clearProgress(services, project.id).then(onClose)}
-      onClose={onClose}
-    />
-  );
+export function UnmarkAsCutBottomSheet(props) {
+  return <RevertBottomSheet name="unmarkAsCut" revertWork={unmarkAsCut} {...props} />;
+}
+
+export function ClearProgressBottomSheet(props) {
+  return <RevertBottomSheet name="clearProgress" revertWork={clearProgress} {...props} />;
 }
 
 export default function SawStatus({ cutPlan, onOpenBottomSheet }) {

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import BottomSheet from '../../../components/common/BottomSheet';
 import ChoiceField from '../../../components/common/ChoiceField';
@@ -64,7 +64,7 @@ function DueSheet({ plan, index, allowsDates, onChange, onClose }) {
   }
   return (
     <BottomSheet title={getInstalmentName(t, plan, index)} onClose={onClose}>
-      <ScrollBody contentStyle={styles.menu}>
+      <ScrollBody isList>
         {(index === 0 ? DUE_EVENTS : [...DUE_EVENTS, 'nextMonth']).map((due) => (
           <ListRow
             key={due}
@@ -191,5 +191,3 @@ export default function PaymentPlanForm({
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ menu: { padding: 0, gap: 0 } });
