@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
 const inlineStyles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   content: { flex: 1, paddingBottom: SPACING.sm },
-  action: { maxWidth: '35%', justifyContent: 'center' },
+  action: { maxWidth: '40%', justifyContent: 'center' },
 });
 
 const stackedStyles = StyleSheet.create({

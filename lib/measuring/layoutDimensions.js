@@ -38,7 +38,7 @@ function hasOverlap(first, second) {
   );
 }
 
-/** A label that would hide its whole line stands above or below it instead. */
+/** A label that would hide its whole line stands to either side of it instead. */
 function listLabelCentres(line, labelSize) {
   const spanX = Math.abs(line.end.x - line.start.x);
   const spanY = Math.abs(line.end.y - line.start.y);
@@ -46,11 +46,11 @@ function listLabelCentres(line, labelSize) {
     return LABEL_FRACTIONS.map((fraction) => interpolateLine(line, fraction));
   }
   const { x, y } = interpolateLine(line, 0.5);
-  const offsetY = spanY / 2 + labelSize.height;
-  return [
-    { x, y: y - offsetY },
-    { x, y: y + offsetY },
-  ];
+  const offset =
+    spanY > spanX
+      ? { x: (spanX + labelSize.width + LABEL_HEIGHT) / 2, y: 0 }
+      : { x: 0, y: spanY / 2 + labelSize.height };
+  return [-1, 1].map((sign) => ({ x: x - sign * offset.x, y: y + sign * offset.y }));
 }
 
 /** Returns the boxes that the label of a value, with name above it unless that is empty, tries in turn. */

@@ -60,6 +60,12 @@ test('puts the label of a short line above it', () => {
   expect(labelBox.top + labelBox.height).toBeLessThan(100);
 });
 
+test('puts the label of a short vertical line at its right', () => {
+  const [{ labelBox }] = layoutLines([150, 100, 150, 130]);
+
+  expect(labelBox.left).toBeGreaterThan(150);
+});
+
 test.each([
   ['the nearer of two lines', { x: 30, y: 70 }, 2],
   ['the label beside a short line', { x: 240, y: 155 }, 3],
