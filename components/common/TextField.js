@@ -91,6 +91,7 @@ export default function TextField({
           placeholderTextColor={COLORS.secondaryText}
           style={[
             styles.input,
+            leading && styles.inputAfterLeading,
             unit && styles.inputWithUnit,
             inputProps.multiline && styles.multiline,
             inputStyle,
@@ -142,6 +143,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  inputAfterLeading: { paddingHorizontal: 6 },
   inputWithUnit: { paddingLeft: SPACING.sm, paddingRight: 0 },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   unit: { paddingLeft: 2, paddingRight: 6 },

@@ -140,7 +140,7 @@ export default function InsideEditor({ module, onSave, onClose }) {
           <View style={isTyping ? styles.typing : styles.panelContent}>
             {!isTyping && (
               <View style={styles.header}>
-                <AppText role="heading" weight="medium" numberOfLines={1} style={styles.title}>
+                <AppText role="heading" weight="medium" numberOfLines={2} style={styles.title}>
                   {getZoneTitle(t, view, layout, showsFronts)}
                 </AppText>
                 {parent && (

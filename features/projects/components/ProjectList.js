@@ -176,7 +176,7 @@ export default function ProjectList() {
 
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  filter: { paddingHorizontal: SPACING.xs },
+  filter: { paddingHorizontal: 2 },
   // Its label takes two lines before the filters take two rows.
   longFilter: { flexBasis: '27%', flexGrow: 4 },
   totals: {
