@@ -5,6 +5,7 @@ import differenceBy from 'lodash/differenceBy';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import { memoizeWeakly } from '../../utils/memoize';
 import { rebuildModule } from '../furniture/buildModuleParts';
 import { canHaveBlindCorner, getModuleTraits } from '../furniture/traits';
 import { getFace } from '../geometry/boxes';
@@ -167,10 +168,12 @@ function freeCorner(design, module) {
   );
 }
 
+const listBlockedFronts = memoizeWeakly((design) =>
+  listPlacementWarnings(design).filter(({ type }) => type === 'blockedFront'),
+);
+
 /** Returns nextDesign with a blind corner for each front that it newly blocks, or null. */
 export function freeBlockedFronts(design, nextDesign) {
-  const listBlockedFronts = (checked) =>
-    listPlacementWarnings(checked).filter(({ type }) => type === 'blockedFront');
   const knownWarnings = listBlockedFronts(design);
   const listBlockedModules = (checked) =>
     differenceBy(listBlockedFronts(checked), knownWarnings, getWarningKey).map(({ item }) => item);

@@ -1,9 +1,4 @@
-import difference from 'lodash/difference';
-import differenceBy from 'lodash/differenceBy';
 import noop from 'lodash/noop';
-import some from 'lodash/some';
-import uniq from 'lodash/uniq';
-import without from 'lodash/without';
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +17,8 @@ import { useDocumentState, useDocumentStore } from '../../../contexts/DocumentCo
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { buildFrontView } from '../../../lib/drawing/frontView';
-import { listAppliances } from '../../../lib/furniture/appliances';
-import { getModuleName } from '../../../lib/furniture/labels';
-import { getMountingType, listModulesOnWall } from '../../../lib/placement/designItems';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
-import { listCornerBlockers } from '../../../lib/placement/kitchenPlan';
-import { getItemWall } from '../../../lib/placement/walls';
+import { listFillNotes } from '../../../lib/placement/listFillNotes';
 import { findRoomGroup } from '../../../lib/rooms/labels';
 import { catchUserError, getErrorMessage } from '../../../utils/UserError';
 import useDesignEdits from '../hooks/useDesignEdits';
@@ -45,7 +36,6 @@ const REQUIRED_FIELDS_BY_WALL = {
   right: ['widthMm', 'depthMm'],
   front: ['widthMm', 'depthMm'],
 };
-const OPTIONS_BY_APPLIANCE = { sink: 'hasSink', cooktop: 'hasCooktop', microwave: 'hasMicrowave' };
 const PREVIEW_HEIGHT_SHARE = 0.26;
 
 function getInitialOptions(t, design, wall) {
@@ -54,59 +44,12 @@ function getInitialOptions(t, design, wall) {
   return isBedroom ? { ...options, layout: 'wardrobe' } : options;
 }
 
-/** Returns the sentence for an appliance that does not fit or has changed walls, if any. */
-function describeAppliance(t, design, filledDesign, { type, isRequested }) {
-  const listHosts = ({ modules }) =>
-    modules.filter((module) => some(listAppliances(module), { type }));
-  const [hosts, nextHosts] = [design, filledDesign].map(listHosts);
-  if (nextHosts.length < hosts.length + Number(isRequested))
-    return t(`design.fill.missing.${type}`);
-  const [wall] = difference(nextHosts.map(getItemWall), hosts.map(getItemWall));
-  return !isRequested && wall && t(`design.fill.moved.${type}`, { wall: getWallText(t, wall) });
-}
-
-function getWallText(t, wall) {
-  return t(`design.walls.${wall}`).toLowerCase();
-}
-
-/** Returns the sentence for what the proposal does to the other walls, if anything. */
-function describeOtherWalls(t, design, filledDesign, wall) {
-  const newModules = differenceBy(filledDesign.modules, design.modules, 'id');
-  const walls = without(uniq(newModules.map(getItemWall)), wall).map((other) =>
-    getWallText(t, other),
-  );
-  if (walls.length > 0) return t('design.fill.dividedWalls', { walls: walls.join(', ') });
-  const names = difference(design.modules, filledDesign.modules).map((module) =>
-    getModuleName(t, module),
-  );
-  return names.length > 0 && t('design.fill.changedModules', { names: names.join(', ') });
-}
-
-/** Returns the sentences that say what the preview does not show. */
-function listNotes(t, design, filledDesign, wall, options) {
-  const newModules = differenceBy(listModulesOnWall(filledDesign, wall), design.modules, 'id');
-  const blockerNames = listCornerBlockers(filledDesign, wall)
-    .filter((module) => getMountingType(module) === 'floor')
-    .map((module) => getModuleName(t, module));
-  return [
-    t('design.fill.newModules', { count: newModules.length }),
-    describeOtherWalls(t, design, filledDesign, wall),
-    blockerNames.length > 0 && t('design.fill.openCorner', { names: blockerNames.join(', ') }),
-    ...Object.entries(OPTIONS_BY_APPLIANCE).map(([type, option]) =>
-      describeAppliance(t, design, filledDesign, {
-        type,
-        isRequested: options.layout === 'kitchen' && options[option],
-      }),
-    ),
-  ].filter(Boolean);
-}
-
 /** Returns { design, notes }, or { error } if nothing can be proposed. */
 function buildProposal(t, design, wall, options, services) {
   return catchUserError(
     () => {
       const filledDesign = fillWall(design, wall, options, services);
-      return { design: filledDesign, notes: listNotes(t, design, filledDesign, wall, options) };
+      return { design: filledDesign, notes: listFillNotes(t, design, filledDesign, wall, options) };
     },
     (error) => ({ error }),
   );

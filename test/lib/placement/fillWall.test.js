@@ -10,12 +10,14 @@ import { isInside } from '../../../lib/geometry/boxes';
 import { deleteItem, setItems } from '../../../lib/placement/designItems';
 import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall';
 import { attemptEdit } from '../../../lib/placement/finishEdit';
+import { listFillNotes } from '../../../lib/placement/listFillNotes';
 import { getItemBox } from '../../../lib/placement/moduleBox';
 import { getFreeWidthMm } from '../../../lib/placement/space';
 import { getItemWall, WALLS } from '../../../lib/placement/walls';
 import { getWarningKey, listPlacementWarnings } from '../../../lib/placement/warnings';
 import { OBSTACLE_TYPES } from '../../../lib/rooms/obstacleTypes';
 import { listWorktops } from '../../../lib/rooms/worktops';
+import { createI18n } from '../../../locales';
 import { getSettings } from '../../../repositories/settings';
 import {
   addTestItem,
@@ -140,6 +142,26 @@ describe('a U-shaped kitchen', () => {
       });
     },
   );
+
+  function listLeftWallNotes(design) {
+    const options = getDefaultFillOptions(design, 'left');
+    return listFillNotes(createI18n('en').t, design, fillTestWall(design, 'left'), 'left', options);
+  }
+
+  test('says which wall it divides again, and where the cooktop goes', () => {
+    const [, ...notes] = listLeftWallNotes(fillTestWall(buildTestDesign(ROOM, [])));
+
+    expect(notes).toEqual([
+      'To close the corner, it also redivides: back wall.',
+      'The cooktop moves to the left wall.',
+    ]);
+  });
+
+  test('names the module for which a corner stays empty', () => {
+    expect(listLeftWallNotes(buildTestDesign(ROOM, [{ kind: 'drawerBank' }]))).toContain(
+      'The corner stays empty so that these can open: 1 Drawer bank.',
+    );
+  });
 
   test('closes a corner that has a column', () => {
     const design = fillWalls(buildTestDesign(ROOM, [{ type: 'column' }]), ['back', 'left']);
