@@ -54,7 +54,7 @@ function* selectCandidates(inventory, freeWidthMm) {
   }
 }
 
-/** Task that fills one sheet from inventory. Returns { pattern, pieces, value }; reserves nothing. */
+/** Task that fills one sheet and returns { pattern, pieces, value }. Reserves nothing. */
 export function* buildPattern(inventory) {
   refreshInventory(inventory);
   const { frame } = inventory;

@@ -28,7 +28,7 @@ function listUniformBlocks(pieces, frame) {
   return blocks;
 }
 
-/** Returns the blocks of each piece with one of the next shorter ones, such as a side and a door. */
+/** Returns the blocks of a piece and one of the next shorter ones, such as a side and a door. */
 function listPairBlocks(pieces, frame) {
   const pairsPerPiece = Math.min(MAX_PAIRS_PER_PIECE, Math.floor(MAX_PAIR_COUNT / pieces.length));
   const piecesByLength = [...pieces].sort((first, second) => second.lengthMm - first.lengthMm);

@@ -12,7 +12,7 @@ const MAX_INSERTION_COUNT = 5000;
 const MAX_INSERTIONS_PER_PART = 250;
 // The time of an insertion grows with the parts on a sheet, so above this count the budget shrinks.
 const MAX_PARTS_PER_SHEET = 50;
-// A yield costs a good part of an insertion.
+// A yield passes through every calling task and reads the clock, so it covers several insertions.
 const INSERTIONS_PER_YIELD = 8;
 const MAX_REMOVAL_COUNT = 4;
 const TOURNAMENT_SHARE = 0.3;

@@ -26,7 +26,7 @@ function getPassCount({ pieceCount, partCount }, { passBudget }) {
   return Math.max(1, Math.round(passBudget / (FIXED_PASS_COST + pieceCount + partCost)));
 }
 
-/** Returns SHEET_EFFORT if the parts of the emptiest sheet could fit the others' avoidable waste. */
+/** Returns SHEET_EFFORT if the emptiest sheet's parts could fit the others' avoidable waste. */
 function getEffort({ partCount, sheetAreaMm2 }, patterns) {
   const { freeAreaMm2 } = maxBy(patterns, 'freeAreaMm2');
   const wasteMm2 = getFreeAreaMm2(patterns) - freeAreaMm2;

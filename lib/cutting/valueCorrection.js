@@ -20,7 +20,7 @@ function adjustValue(type, rate) {
   type.value = Math.ceil(type.value * (1 + rate));
 }
 
-/** Task that raises the values of the types on sheets with above-average waste, and lowers the rest. */
+/** Task that raises the values of types on sheets with above-average waste, and lowers the rest. */
 export function* correctValues({ types, sheetAreaMm2 }, patterns, random) {
   const meanFreeAreaMm2 = meanBy(patterns, 'freeAreaMm2');
   for (const pattern of patterns) {
