@@ -12,7 +12,7 @@ import { getFace } from '../geometry/boxes';
 import { getRangeLength } from '../geometry/ranges';
 import { getNextModuleNumber } from '../rooms/design';
 import { isObstacle } from '../rooms/obstacleTypes';
-import { deleteItem, insertItem } from './designItems';
+import { deleteItem, findModule, insertItem } from './designItems';
 import { attemptEdit, finishEdit, measureCorner } from './finishEdit';
 import { makeCornerBlind, MIN_FIXTURE_MM } from './fixes';
 import { MAX_PAIRED_DOOR_MM } from './kitchenRuns';
@@ -160,12 +160,7 @@ function listWideningEdits(design, module) {
 /** Returns design with module blind in its corner, by the first edit that works, or design itself. */
 function freeCorner(design, module) {
   const edits = [() => makeCornerBlind(design, module.id), ...listWideningEdits(design, module)];
-  const blindDesign = edits.reduce((result, edit) => result ?? attemptEdit(edit), null) ?? design;
-  // A cooktop moves with the doors under it, and may come under a lower wall cabinet.
-  return difference(blindDesign.modules, design.modules).reduce(
-    (result, { id }) => clearHobs(result, id),
-    blindDesign,
-  );
+  return edits.reduce((result, edit) => result ?? attemptEdit(edit), null) ?? design;
 }
 
 const listBlockedFronts = memoizeWeakly((design) =>
@@ -191,9 +186,23 @@ export function freeBlockedFronts(design, nextDesign) {
   return blockedModules.length === 0 ? freedDesign : null;
 }
 
+/** Returns nextDesign without the modules that design lacks and whose fronts cannot open. */
+function removeBlockedModules(design, nextDesign) {
+  return listBlockedFronts(nextDesign)
+    .filter(({ item }) => !findModule(design, item.id))
+    .reduce((result, { item }) => deleteItem(result, item.id), nextDesign);
+}
+
 /** Runs a row up to the adjoining runs if their corners can be made blind, or else clear of them. */
 export function addRow(design, listSpans, run) {
   const addClearSpans = (avoidsFronts) =>
     addSpans(design, listSpans(design, { ...run, avoidsFronts }), run);
-  return freeBlockedFronts(design, addClearSpans(false)) ?? addClearSpans(true);
+  const rowDesign =
+    freeBlockedFronts(design, addClearSpans(false)) ??
+    removeBlockedModules(design, addClearSpans(true));
+  // A new cooktop, or one that a blind corner has moved, can come under an earlier wall cabinet.
+  return difference(rowDesign.modules, design.modules).reduce(
+    (result, { id }) => clearHobs(result, id),
+    rowDesign,
+  );
 }

@@ -114,6 +114,12 @@ test('the cooktop is neither beside the sink nor under the window', () => {
   expect(maxX).toBeLessThan(getItemBox(findFixture(design, 'sink')).minX);
 });
 
+test('a new cooktop raises an earlier wall cabinet over it', () => {
+  const design = buildTestDesign(GALLEY, [{ kind: 'wall', position: { alongWallMm: 1800 } }]);
+
+  expect(listPlacementWarnings(fillTestWall(design))).toEqual([]);
+});
+
 describe('a U-shaped kitchen', () => {
   const ROOM = { widthMm: 2400, depthMm: 2800, heightMm: 2600 };
   const fillWalls = (design, walls) =>
