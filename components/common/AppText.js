@@ -9,13 +9,13 @@ const HYPHENATED_WORD = /[a-zà-ú]-[a-zà-ú]/i;
 /** variant is a key of styles, and weight a key of FONTS. */
 function AppText({ variant = 'body', weight, color, style, ...props }) {
   const importance = useAccessibilityImportance();
-  const isHyphenated = typeof props.children === 'string' && HYPHENATED_WORD.test(props.children);
+  const isHyphenated = HYPHENATED_WORD.test(String(props.children));
   return (
     <Text
       importantForAccessibility={importance}
       style={[
         styles.base,
-        !isHyphenated && styles.tabular,
+        isHyphenated ? styles.proportional : styles.tabular,
         styles[variant],
         weight && { fontFamily: FONTS[weight] },
         color && { color },
@@ -30,6 +30,7 @@ export default memo(AppText);
 
 const styles = StyleSheet.create({
   base: { color: COLORS.text, fontFamily: FONTS.regular },
+  proportional: { fontVariant: ['proportional-nums'] },
   tabular: { fontVariant: ['tabular-nums'] },
   headline: { fontSize: FONT_SIZES.headline, fontFamily: FONTS.semibold },
   total: { fontSize: FONT_SIZES.total, fontFamily: FONTS.semibold },

@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: COLORS.selection },
   invalid: { borderColor: COLORS.danger },
-  leading: { paddingLeft: SPACING.md },
+  leading: { paddingLeft: SPACING.sm },
   input: {
     flex: 1,
     minWidth: 0,
