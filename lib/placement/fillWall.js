@@ -14,7 +14,7 @@ import { attemptEdit } from './finishEdit';
 import {
   assignCorners,
   assignFixtures,
-  isUnedited,
+  isAsProposed,
   listCornerBlockers,
   listCornerSides,
   listRunModules,
@@ -104,16 +104,12 @@ function addKitchen(design, runs) {
  * Returns design with run and the earlier proposals for the other walls, planned as one kitchen.
  * Returns null if none has doors in a corner of run, or if the plan would lose a sink or cooktop.
  */
-function replanKitchen(design, run, createRun) {
+function replanKitchen(design, run, createRun, proposals) {
   const blockingWalls = listCornerBlockers(design, run.wall).map(getItemWall);
   if (blockingWalls.length === 0) return null;
-  // A gap in a run was left on purpose, so that run is no longer a proposal.
-  const isFull = (other) =>
-    addKitchen(design, [setOptions(other, { hasMicrowave: false })]).modules.length ===
-    design.modules.length;
   const proposedRuns = without(WALLS, run.wall)
     .map((wall) => createRun(wall, readRunOptions(design, wall)))
-    .filter((other) => isUnedited(design, other) && isFull(other));
+    .filter((other) => isAsProposed(design, other, proposals));
   if (!proposedRuns.some(({ wall }) => blockingWalls.includes(wall))) return null;
 
   const proposedModules = proposedRuns.flatMap(({ wall }) => listRunModules(design, wall));
@@ -150,8 +146,10 @@ export function getDefaultFillOptions({ room, modules, obstacles }, wall) {
 /**
  * Returns design with new modules over the free width of wall, whose length must be set. options has
  * the fields of getDefaultFillOptions. Throws a UserError if nothing fits.
+ *
+ * proposals has the new modules of each earlier result that was accepted. Only those can be replaced.
  */
-export function fillWall(design, wall, options, { settings, createId }) {
+export function fillWall(design, wall, options, { settings, createId, proposals = [] }) {
   function createRun(runWall, runOptions) {
     const space = getWallSpace(design, runWall);
     const buildModule = (presetKey, previousModule) =>
@@ -169,7 +167,7 @@ export function fillWall(design, wall, options, { settings, createId }) {
   const run = createRun(wall, options);
   const filledDesign =
     options.layout === 'kitchen'
-      ? (replanKitchen(design, run, createRun) ?? addKitchen(design, [run]))
+      ? (replanKitchen(design, run, createRun, proposals) ?? addKitchen(design, [run]))
       : addOverheadBoxes(addRow(design, listWardrobeSpans, run), run);
   if (listModulesOnWall(filledDesign, wall).every(({ id }) => findModule(design, id))) {
     throw new UserError('design.errors.nothingToFill');

@@ -23,8 +23,6 @@ import {
   MIN_WALL_CABINET_MM,
   SINK_POINT_TYPES,
 } from './kitchenRuns';
-import { listTouchingModules } from './pushing';
-import { getFreeWidthMm } from './space';
 import {
   convertToWallBox,
   getAdjoiningWall,
@@ -38,8 +36,17 @@ const RUN_PRESET_KEYS = [
   ...['wall', 'flapWall', 'cornerWall', 'microwaveNiche', 'overheadBox'],
 ];
 const SIDES = Object.keys(SIDE_DIRECTIONS);
-// The last module of a span can take this much of what does not divide evenly.
-const MAX_REMAINDER_MM = 20;
+const PLACEMENT_FIELDS = [
+  'id',
+  'xMm',
+  'yMm',
+  'zMm',
+  'widthMm',
+  'heightMm',
+  'depthMm',
+  'leftCover',
+  'rightCover',
+];
 // What a corner and a sink with its draining space take from the worktop.
 const CORNER_WORKTOP_MM = 620;
 const SINK_WORKTOP_MM = 1700;
@@ -95,28 +102,17 @@ function isPlainPreset(module, { buildModule }) {
   return module.name === null && isEqual(rebuiltModule?.parts, module.parts);
 }
 
-/** Returns whether module and its neighbour on the right are one or two doors of the same width. */
-function hasEvenDoors(design, module) {
-  const isInSpan = (other) => {
-    const { runGroup, blindSide } = getModuleTraits(other);
-    return runGroup !== null && !blindSide && other.heightMm === module.heightMm;
-  };
-  const neighbour = isInSpan(module) && listTouchingModules(design, module, 1).find(isInSpan);
-  return (
-    !neighbour ||
-    [0.5, 1, 2].some(
-      (ratio) => Math.abs(neighbour.widthMm - ratio * module.widthMm) <= MAX_REMAINDER_MM,
-    )
-  );
-}
-
-/** Returns whether the wall of run has a kitchen in which no width, option or part was edited. */
-export function isUnedited(design, run) {
+/** Returns whether the wall of run has a kitchen that is still as in one of proposals. */
+export function isAsProposed(design, run, proposals) {
   const modules = listRunModules(design, run.wall);
+  const listPlacements = (candidates) =>
+    listRunModules({ modules: candidates }, run.wall).map((module) =>
+      pick(module, PLACEMENT_FIELDS),
+    );
   return (
-    Number.isFinite(getFreeWidthMm(design, run.wall)) &&
     modules.some((module) => getModuleTraits(module).hasWorktop) &&
-    modules.every((module) => hasEvenDoors(design, module) && isPlainPreset(module, run))
+    proposals.some((proposal) => isEqual(listPlacements(proposal), listPlacements(modules))) &&
+    modules.every((module) => isPlainPreset(module, run))
   );
 }
 

@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import noop from 'lodash/noop';
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
@@ -45,10 +46,10 @@ function getInitialOptions(t, design, wall) {
 }
 
 /** Returns { design, notes }, or { error } if nothing can be proposed. */
-function buildProposal(t, design, wall, options, services) {
+function buildProposal(t, design, wall, options, context) {
   return catchUserError(
     () => {
-      const filledDesign = fillWall(design, wall, options, services);
+      const filledDesign = fillWall(design, wall, options, context);
       return { design: filledDesign, notes: listFillNotes(t, design, filledDesign, wall, options) };
     },
     (error) => ({ error }),
@@ -82,12 +83,13 @@ function ProposalSheet({ design, wall }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const settings = useSettings();
-  const { closeBottomSheet, setSelection } = useDocumentStore().getState();
+  const proposals = useDocumentState((state) => state.fillProposals);
+  const { addFillProposal, closeBottomSheet, setSelection } = useDocumentStore().getState();
   const { editDesign } = useDesignEdits();
   const [options, setOptions] = useState(() => getInitialOptions(t, design, wall));
   const proposal = useMemo(
-    () => buildProposal(t, design, wall, options, { settings, createId }),
-    [t, design, wall, options, settings, createId],
+    () => buildProposal(t, design, wall, options, { settings, createId, proposals }),
+    [t, design, wall, options, settings, createId, proposals],
   );
 
   const switches = [
@@ -105,6 +107,7 @@ function ProposalSheet({ design, wall }) {
     closeBottomSheet();
     setSelection(null);
     editDesign(() => proposal.design);
+    addFillProposal(differenceBy(proposal.design.modules, design.modules, 'id'));
   }
 
   return (

@@ -55,6 +55,8 @@ function createEditorState(set, get) {
     jointModuleId: null,
     // { baseDesign, design }. It shows while the content is baseDesign, and is never stored.
     preview: null,
+    // The proposals of fillWall. They are not stored, so a reopened room keeps all its modules.
+    fillProposals: [],
     hasUnsavedPartEdit: false,
     // What the joiner asked for while hasUnsavedPartEdit. It runs if they discard that edit.
     blockedAction: null,
@@ -66,6 +68,7 @@ function createEditorState(set, get) {
     setSelection: (selection) => set({ selection }),
     suggestJoint: (jointModuleId) => set({ jointModuleId, preview: null }),
     setPreview: (design) => set({ preview: design && { baseDesign: get().content, design } }),
+    addFillProposal: (modules) => set({ fillProposals: [...get().fillProposals, modules] }),
     setHasUnsavedPartEdit: (isDirty = false) => set({ hasUnsavedPartEdit: isDirty }),
     setBlockedAction: (blockedAction) => set({ blockedAction }),
 

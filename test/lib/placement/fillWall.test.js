@@ -12,6 +12,7 @@ import { fillWall, getDefaultFillOptions } from '../../../lib/placement/fillWall
 import { attemptEdit } from '../../../lib/placement/finishEdit';
 import { listFillNotes } from '../../../lib/placement/listFillNotes';
 import { getItemBox } from '../../../lib/placement/moduleBox';
+import { resizeItem } from '../../../lib/placement/resizeItem';
 import { getFreeWidthMm } from '../../../lib/placement/space';
 import { getItemWall, WALLS } from '../../../lib/placement/walls';
 import { getWarningKey, listPlacementWarnings } from '../../../lib/placement/warnings';
@@ -30,6 +31,8 @@ import { createTestDatabase } from '../../support/createTestDatabase';
 const GALLEY = { widthMm: 3120, depthMm: 1850, heightMm: 2620 };
 
 let settings;
+// Every result of fillTestWall counts as accepted. The ids are random, so no test sees another's.
+const proposals = [];
 
 beforeAll(async () => {
   settings = await (await createTestDatabase()).runQuery(getSettings);
@@ -37,7 +40,13 @@ beforeAll(async () => {
 
 function fillTestWall(design, wall = 'back', options = {}) {
   const allOptions = { ...getDefaultFillOptions(design, wall), ...options };
-  return fillWall(design, wall, allOptions, { settings, createId: randomUUID });
+  const filledDesign = fillWall(design, wall, allOptions, {
+    settings,
+    createId: randomUUID,
+    proposals,
+  });
+  proposals.push(differenceBy(filledDesign.modules, design.modules, 'id'));
+  return filledDesign;
 }
 
 function findFixture({ modules }, type) {
@@ -195,6 +204,27 @@ describe('a U-shaped kitchen', () => {
     const { modules } = fillTestWall(setItems(design, [glazedModule]), 'left');
 
     expect(modules).toContain(glazedModule);
+  });
+
+  test('keeps the modules of a run that was built by hand', () => {
+    const kinds = ['base', 'base', 'drawerBank', 'drawerBank'];
+    const design = buildTestDesign(
+      ROOM,
+      kinds.map((kind) => ({ kind, widthMm: 600 })),
+    );
+
+    const { modules } = fillTestWall(design, 'left');
+
+    expect(modules).toEqual(expect.arrayContaining(design.modules.slice(2)));
+  });
+
+  test('keeps a typed depth in an earlier run', () => {
+    const design = fillTestWall(buildTestDesign(ROOM, []));
+    const { id } = design.modules.at(-1);
+
+    const { modules } = fillTestWall(resizeItem(design, id, { axis: 'z', sizeMm: 280 }), 'left');
+
+    expect(modules).toContainEqual(expect.objectContaining({ id, depthMm: 280 }));
   });
 
   test('keeps a gap that was made in an earlier run', () => {
