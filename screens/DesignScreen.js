@@ -124,7 +124,11 @@ function EditorBottomSheets(roomProps) {
     <>
       {bottomSheetName === 'palette' && <PaletteSheet />}
       {bottomSheetName === 'obstacles' && <ObstacleSheet />}
-      {bottomSheetName === 'fill' && <FillWallSheet />}
+      {bottomSheetName === 'fill' && (
+        <DeferredMount>
+          <FillWallSheet />
+        </DeferredMount>
+      )}
       {bottomSheetName === 'room' && <RoomSheet />}
       {bottomSheetName === 'measurement' && item && <ItemMeasurementSheet item={item} />}
       {bottomSheetName === 'more' && module && (
