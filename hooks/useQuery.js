@@ -1,6 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { startTransition, useCallback, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
+
+const keepResult = (currentResult) => currentResult;
 
 /**
  * Runs query(connection, ...parameters) when the screen gains focus, and after each commit while it
@@ -9,15 +11,20 @@ import { useServices } from '../contexts/ServicesContext';
  */
 export default function useQuery(query, ...parameters) {
   const { database } = useServices();
+  const navigation = useNavigation();
   const [result, setResult] = useState({});
   const parametersJson = JSON.stringify(parameters);
 
+  // Resolves to an argument of setResult. A commit often precedes a navigation, and the queries that
+  // it has queued would then only delay the next screen.
   const readResult = useCallback(() => {
-    return database.runQuery(query, ...JSON.parse(parametersJson)).then(
-      (data) => ({ data }),
-      (error) => ({ error }),
-    );
-  }, [database, query, parametersJson]);
+    async function readIfFocused(connection) {
+      if (!navigation.isFocused()) return keepResult;
+      const data = await query(connection, ...JSON.parse(parametersJson));
+      return navigation.isFocused() ? { data } : keepResult;
+    }
+    return database.runQuery(readIfFocused).catch((error) => ({ error }));
+  }, [database, navigation, query, parametersJson]);
   const reloadData = useCallback(() => readResult().then(setResult), [readResult]);
 
   useFocusEffect(
