@@ -8,6 +8,7 @@ import { ToastProvider } from '../../contexts/ToastContext';
 import FakeSignatureCanvas from '../../dev/fakes/FakeSignatureCanvas';
 import SketchPad from '../../features/measuring/components/SketchPad';
 import { createI18n } from '../../locales';
+import { startTouch } from '../support/userActions';
 
 let onPress;
 
@@ -15,11 +16,6 @@ function renderButtons(...labels) {
   return labels.map((label, index) => (
     <Button key={index} label={label} onPress={() => onPress(label)} />
   ));
-}
-
-function startTouch({ timestamp, pageX = 100 }) {
-  const nativeEvent = { timestamp, pageX, pageY: 500 };
-  screen.getByTestId('touchObserver').props.onStartShouldSetResponderCapture({ nativeEvent });
 }
 
 function tapButton(name, touch) {

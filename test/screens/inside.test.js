@@ -5,7 +5,7 @@ import { findPart } from '../lib/furniture/support/inspectParts';
 import { fireGesture, layOutCanvas } from '../support/canvasActions';
 import { findCanvasPoint, openDesignEditor, openModuleTool } from '../support/designActions';
 import { buildTestModule } from '../support/seedRecords';
-import { fillField, pressButton, pressTab } from '../support/userActions';
+import { fillField, pressButton, pressTab, startTouch } from '../support/userActions';
 
 /** Opens the Inside editor of a 2400 mm wardrobe. It starts on the hanging space of bay 2. */
 async function openWardrobeInside() {
@@ -50,6 +50,20 @@ test('a dragged divider is one undo step of the design', async () => {
   await pressButton('Undo');
 
   expect(await readStoredPart('divider2')).toMatchObject({ xMm: 1590 });
+});
+
+test('a double tap on Divide does not also divide the resulting front', async () => {
+  await openWardrobeInside();
+  await pressTab('Fronts');
+  await pressButton('Extend left');
+
+  for (const timestamp of [0, 150]) {
+    startTouch({ timestamp });
+    await pressButton('Divide');
+  }
+
+  // A second division would have left each space of the bay with its own front.
+  expect(screen.getByRole('button', { name: 'Divide' })).toBeEnabled();
 });
 
 test('a renamed module is saved as a template, which the palette adds', async () => {

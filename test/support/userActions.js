@@ -37,3 +37,9 @@ export async function fillField(label, text) {
   fireEvent(screen.getByLabelText(label), 'blur');
   await advanceTime(0);
 }
+
+/** Reports a touch to the double-tap guard, which fireEvent.press does not. */
+export function startTouch({ timestamp, pageX = 100 }) {
+  const nativeEvent = { timestamp, pageX, pageY: 500 };
+  screen.getByTestId('touchObserver').props.onStartShouldSetResponderCapture({ nativeEvent });
+}

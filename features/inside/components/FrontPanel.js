@@ -104,7 +104,8 @@ export default function FrontPanel({ layout, tryEdit }) {
           onChange={(index) => tryEdit(changeFront, [choices[index].fields])}
         />
       </View>
-      <Toolbar tools={tools} />
+      {/* Each tool changes layout.face, so the second tap of a double tap meets a new control. */}
+      <Toolbar key={JSON.stringify(layout.face)} tools={tools} />
     </>
   );
 }
