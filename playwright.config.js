@@ -58,7 +58,8 @@ module.exports = defineConfig({
   // The long tests start first, so that no core waits for one at the end.
   projects: [
     { name: 'long', testMatch: LONG_SPECS },
-    { name: 'short', testIgnore: LONG_SPECS },
+    // These open no quote, and restoring a storage state costs each test another page.
+    { name: 'short', testIgnore: LONG_SPECS, use: { storageState: { cookies: [], origins: [] } } },
   ],
   webServer: {
     command: `npm run export -- --max-workers ${coreCount} && npm run serve -- --port ${port}`,

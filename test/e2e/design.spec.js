@@ -29,6 +29,7 @@ test('a handle stretches a base to the wall module above, in one undo step', asy
 
 test('a base dragged from under a wall module to the left wall rotates to it', async ({ page }) => {
   await tapTab(page, 'Plan');
+  await findControl(page, 'group', 'Plan of the room').waitFor();
   const { center } = await locateSelection(page);
 
   await dragTouches(page, [{ from: center, to: { x: center.x - 10, y: center.y + 140 } }]);
