@@ -3,7 +3,8 @@ const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./scripts/findChromium');
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
-const coreCount = availableParallelism();
+// More browsers would only wait for the longest test.
+const workerCount = Math.min(availableParallelism(), 4);
 
 const origin = `http://localhost:${port}`;
 // A quote draws its pictures in the background, which would take every core in software GL.
@@ -32,7 +33,7 @@ module.exports = defineConfig({
   testDir: 'test/e2e',
   timeout: 300000,
   expect: { timeout: 30000 },
-  workers: coreCount,
+  workers: workerCount,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
@@ -62,7 +63,7 @@ module.exports = defineConfig({
     { name: 'short', testIgnore: LONG_SPECS, use: { storageState: { cookies: [], origins: [] } } },
   ],
   webServer: {
-    command: `npm run export -- --max-workers ${coreCount} && npm run serve -- --port ${port}`,
+    command: `npm run export -- --max-workers ${workerCount} && npm run serve -- --port ${port}`,
     cwd: 'dev',
     port,
     timeout: 900000,

@@ -54,11 +54,7 @@ export function buildCutList(modules, settings, project) {
 export function buildWorkshopCutList(
   modules,
   settings,
-  {
-    project,
-    projectTable = addVariants(buildPartTable(modules, project ?? settings)),
-    pinnedSheets = [],
-  } = {},
+  { projectTable = addVariants(buildPartTable(modules, settings)), pinnedSheets = [] } = {},
 ) {
   const moduleSet = new Set(modules);
   const partTable = mapUnits(projectTable, ({ units }) =>

@@ -6,12 +6,6 @@ import { MAX_MODULE_COUNT } from '../../constants/limits';
 import { UserError } from '../../utils/UserError';
 import { MAX_PART_COUNT } from '../cutting/validateJob';
 
-const NO_OTHER_ROOMS = { moduleCount: 0, partCount: 0, maxModuleNumber: 0 };
-
-export function createDesign({ room, modules = [], obstacles = [], otherRooms = NO_OTHER_ROOMS }) {
-  return { room, modules, obstacles, otherRooms };
-}
-
 /** Returns the design of room with a copy of everything in design. */
 export function copyDesign(design, room, createId) {
   const copyItem = (item) => ({ ...item, id: createId() });

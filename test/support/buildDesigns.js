@@ -5,11 +5,17 @@ import { addObstacle } from '../../lib/placement/addObstacle';
 import { findItem } from '../../lib/placement/designItems';
 import { getItemPosition, positionItem } from '../../lib/placement/moveItem';
 import { resizeItem, SIZE_FIELDS_BY_AXIS } from '../../lib/placement/resizeItem';
-import { createDesign, getNextModuleNumber } from '../../lib/rooms/design';
+import { getNextModuleNumber } from '../../lib/rooms/design';
 import { buildPreset } from '../lib/furniture/support/inspectParts';
 
 export const OPEN_ROOM = { widthMm: null, depthMm: null, heightMm: null };
 export const SQUARE_ROOM = { widthMm: 3000, depthMm: 3000, heightMm: 2700 };
+
+const NO_OTHER_ROOMS = { moduleCount: 0, partCount: 0, maxModuleNumber: 0 };
+
+export function createDesign({ room, modules = [], obstacles = [], otherRooms = NO_OTHER_ROOMS }) {
+  return { room, modules, obstacles, otherRooms };
+}
 
 function addTestModule(design, { kind = 'base', presetKey, ...fields }) {
   const id = `m${getNextModuleNumber(design)}`;

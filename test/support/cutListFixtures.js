@@ -4,10 +4,10 @@ import uniq from 'lodash/uniq';
 import { listRows } from '../../lib/cutList/partTable';
 import { buildWorkshopHtml, DEFAULT_PDF_SECTIONS } from '../../lib/cutList/pdf/buildWorkshopHtml';
 import { createModule } from '../../lib/furniture/createModule';
-import { createDesign } from '../../lib/rooms/design';
 import { createI18n } from '../../locales';
 import { createFormatters } from '../../utils/formatters';
 import { buildCutPlan } from './buildCutPlan';
+import { createDesign } from './buildDesigns';
 
 export const { t } = createI18n('en');
 

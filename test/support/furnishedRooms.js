@@ -1,9 +1,9 @@
 // Rooms of each layout that a picture must handle. Items stand exactly where they are described.
 import { rotateVector } from '../../lib/geometry/boxes';
 import { convertToWallBox, getRoomBox, WALL_ROTATIONS } from '../../lib/placement/walls';
-import { createDesign } from '../../lib/rooms/design';
 import { createObstacle, isObstacle } from '../../lib/rooms/obstacleTypes';
 import { buildPreset } from '../lib/furniture/support/inspectParts';
+import { createDesign } from './buildDesigns';
 
 const SAGE = { frontFinish: 'coloured' };
 const OAK = { frontFinish: 'woodgrain' };

@@ -3,7 +3,6 @@ import { BOARD_FINISHES } from '../../constants/materials';
 import { changeQuoteStatus, createQuotePdf } from '../../features/quotes/services/issueQuote';
 import { findOrCreateQuote, saveItem } from '../../features/quotes/services/quoteLifecycle';
 import { HARDWARE_TYPES } from '../../lib/records/part';
-import { createDesign } from '../../lib/rooms/design';
 import { createI18n } from '../../locales';
 import { saveDesign } from '../../repositories/designs';
 import { insertPayment } from '../../repositories/payments';
@@ -12,6 +11,7 @@ import { saveDraftRoom, updateDraft } from '../../repositories/quotes';
 import { updateSettings } from '../../repositories/settings';
 import { saveSheetPrice } from '../../repositories/sheetPrices';
 import { createFormatters } from '../../utils/formatters';
+import { createDesign } from './buildDesigns';
 import { buildTestModule, seedClient } from './seedRecords';
 
 const NO_BANDING = { top: false, right: false, bottom: false, left: false };

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { rebuildModule } from '../../lib/furniture/buildModuleParts';
 import { createModule } from '../../lib/furniture/createModule';
-import { createDesign } from '../../lib/rooms/design';
 import { insertClient } from '../../repositories/clients';
 import { getDesign, saveDesign } from '../../repositories/designs';
 import { insertProject } from '../../repositories/projects';
+import { createDesign } from './buildDesigns';
 
 /** Returns a module with an id and its parts. */
 export function buildTestModule(kind, properties) {

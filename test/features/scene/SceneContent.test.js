@@ -3,12 +3,11 @@ import { act } from 'react';
 import SceneContent from '../../../features/scene/components/SceneContent';
 import { createSceneStore } from '../../../features/scene/services/createSceneStore';
 import { rebuildModule } from '../../../lib/furniture/buildModuleParts';
-import { createDesign } from '../../../lib/rooms/design';
 import { fitCamera } from '../../../lib/scene/camera';
 import { getInitialAngles, listFramedPoints } from '../../../lib/scene/framing';
 import { buildSceneModel } from '../../../lib/scene/sceneModel';
 import { findPart } from '../../lib/furniture/support/inspectParts';
-import { OPEN_ROOM } from '../../support/buildDesigns';
+import { createDesign, OPEN_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
 import { createThreeRenderer } from './support/createThreeRenderer';
 

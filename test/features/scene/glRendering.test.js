@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import range from 'lodash/range';
 import { editPart } from '../../../lib/furniture/partEdits';
-import { createDesign } from '../../../lib/rooms/design';
 import { listWorktops } from '../../../lib/rooms/worktops';
 import { findPart } from '../../lib/furniture/support/inspectParts';
 import { advanceTime, changeAppState } from '../../support/appEvents';
-import { buildTestDesign, OPEN_ROOM } from '../../support/buildDesigns';
+import { buildTestDesign, createDesign, OPEN_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
 import { pressButton } from '../../support/userActions';
 import {

@@ -30,10 +30,9 @@ const SIDES = {
 };
 const FOOT = { role: 'foot', finish: 'metal' };
 
-function exportParts(buildText, partFields, project) {
-  const cutList = buildWorkshopCutList([buildModuleWithParts(partFields)], CUTTING_SETTINGS, {
-    project,
-  });
+function exportParts(buildText, partFields, bandThicknesses) {
+  const settings = { ...CUTTING_SETTINGS, ...bandThicknesses };
+  const cutList = buildWorkshopCutList([buildModuleWithParts(partFields)], settings);
   return buildText(cutList, { t, projectName: 'Cozinha' });
 }
 

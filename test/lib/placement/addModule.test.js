@@ -2,10 +2,10 @@ import { duplicateModule } from '../../../lib/placement/addModule';
 import { deleteItem } from '../../../lib/placement/designItems';
 import { getFreeWidthMm } from '../../../lib/placement/space';
 import { WALL_ROTATIONS, WALLS } from '../../../lib/placement/walls';
-import { createDesign } from '../../../lib/rooms/design';
 import {
   addTestItem,
   buildTestDesign,
+  createDesign,
   getPosition,
   listWallDistances,
   matchUserError,

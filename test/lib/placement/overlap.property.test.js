@@ -7,8 +7,8 @@ import { listItems } from '../../../lib/placement/designItems';
 import { canCollide } from '../../../lib/placement/hollows';
 import { convertToRoomBox, getItemBox } from '../../../lib/placement/moduleBox';
 import { getRoomBox } from '../../../lib/placement/walls';
-import { createDesign } from '../../../lib/rooms/design';
 import { isObstacle } from '../../../lib/rooms/obstacleTypes';
+import { createDesign } from '../../support/buildDesigns';
 import { applyEdit, designEditArbitrary } from '../../support/designEditArbitrary';
 
 const roomArbitrary = fc.record({

@@ -14,11 +14,10 @@ import {
 } from '../../../lib/presentation/picturePlan';
 import { buildPresentationModel } from '../../../lib/presentation/presentationModel';
 import { resolveStyle } from '../../../lib/presentation/styles';
-import { createDesign } from '../../../lib/rooms/design';
 import { getCameraPosition, projectPoint } from '../../../lib/scene/camera';
 import { getModuleMesh } from '../../../lib/scene/moduleMeshes';
 import { listHiddenItemIds } from '../../../lib/scene/visibility';
-import { OPEN_ROOM } from '../../support/buildDesigns';
+import { createDesign, OPEN_ROOM } from '../../support/buildDesigns';
 import { buildFurnishedRoom, FURNISHED_ROOMS, rotateDesign } from '../../support/furnishedRooms';
 import { buildPreset } from '../furniture/support/inspectParts';
 

@@ -1,7 +1,6 @@
 import chunk from 'lodash/chunk';
 import { enclosePoints } from '../../../lib/geometry/points';
 import { getRoomBox } from '../../../lib/placement/walls';
-import { createDesign } from '../../../lib/rooms/design';
 import {
   getDrawnRoomBox,
   getInitialAngles,
@@ -9,7 +8,7 @@ import {
   listFramedPoints,
 } from '../../../lib/scene/framing';
 import { buildRoomVertexArrays, buildShadowVertexArrays } from '../../../lib/scene/roomMeshes';
-import { OPEN_ROOM, SQUARE_ROOM } from '../../support/buildDesigns';
+import { createDesign, OPEN_ROOM, SQUARE_ROOM } from '../../support/buildDesigns';
 import { buildTestModule } from '../../support/seedRecords';
 
 const base = buildTestModule('base');
