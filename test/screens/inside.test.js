@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { updateSettings } from '../../repositories/settings';
+import { insertRow } from '../../repositories/sql';
 import { findPart } from '../lib/furniture/support/inspectParts';
 import { fireGesture, layOutCanvas } from '../support/canvasActions';
 import { findCanvasPoint, openDesignEditor, openModuleTool } from '../support/designActions';
@@ -94,4 +95,19 @@ test('with a 36 mm carcass, the palette opens and marks what cannot be built', a
 
   expect(screen.getByRole('button', { name: /Spice rack/ })).toHaveTextContent(/Does not fit/);
   expect(screen.getByRole('button', { name: 'Base cabinet' })).toHaveTextContent('Base cabinet');
+});
+
+test('a damaged template is refused with its cause', async () => {
+  await openDesignEditor({ modules: [] }, ({ database }) =>
+    database.runTransaction(insertRow, 'moduleTemplates', {
+      id: 'a',
+      name: 'Bar',
+      moduleJson: '{',
+    }),
+  );
+  await pressButton('Add module');
+
+  await pressButton(/^Bar/);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^This template cannot be read/);
 });

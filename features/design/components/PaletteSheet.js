@@ -71,6 +71,7 @@ function PresetTile({ preset, onPress }) {
 function TemplateRow({ template, onPress, onDelete }) {
   const { t } = useTranslation();
   const settings = useSettings();
+  const { showError } = useToast();
   const { name, module } = template;
   const { drawing, error } = useMemo(
     () => tryBuildDrawing(() => createTemplateModule(template, { settings })),
@@ -78,7 +79,7 @@ function TemplateRow({ template, onPress, onDelete }) {
   );
   return (
     <View style={styles.template}>
-      <Touchable style={styles.templateButton} disabled={!drawing} onPress={onPress}>
+      <Touchable style={styles.templateButton} onPress={error ? () => showError(error) : onPress}>
         <View style={styles.thumbnail}>
           {drawing && <ShapeDrawing drawing={drawing} height={THUMBNAIL_SIZE} />}
         </View>
@@ -86,7 +87,7 @@ function TemplateRow({ template, onPress, onDelete }) {
           <AppText weight="medium" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="secondary">
+          <AppText variant="secondary" color={error && COLORS.statusAmber}>
             {error
               ? getErrorMessage(t, error)
               : [module.widthMm, module.heightMm, module.depthMm].join(' × ')}
