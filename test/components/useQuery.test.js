@@ -15,12 +15,12 @@ test.each([
   async ({ isFocused, expectedCount }) => {
     const database = await createTestDatabase();
     const navigation = { isFocused: jest.fn(() => true), addListener: () => noop };
-    const wrapper = ({ children }) => (
+    const Providers = ({ children }) => (
       <ServicesContext value={{ database }}>
         <NavigationContext value={navigation}>{children}</NavigationContext>
       </ServicesContext>
     );
-    const { result } = renderHook(() => useQuery(listClients, {}), { wrapper });
+    const { result } = renderHook(() => useQuery(listClients, {}), { wrapper: Providers });
     await waitFor(() => expect(result.current.data).toEqual([]));
     navigation.isFocused.mockReturnValue(isFocused);
 
