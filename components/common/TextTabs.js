@@ -54,6 +54,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
-
   selected: { borderColor: COLORS.selection },
 });

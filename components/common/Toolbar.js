@@ -43,7 +43,6 @@ const styles = StyleSheet.create({
   },
   tool: {
     flexGrow: 1,
-
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
